@@ -1,0 +1,171 @@
+import type { ComponentType, ReactElement, Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+/** `denied` can be requested again; `blocked` can change only in the system settings. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
+
+export interface PermissionAdapter {
+  /** Reads the status without showing a prompt. */
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+}
+
+export interface StorageAdapter {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface NetworkAdapter {
+  /** Calls `listener` with the current state, then after every network change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** Opens a WebSocket that carries `accessToken` in its handshake, never in `url`. */
+  createSocket(url: string, accessToken: string): WebSocket;
+}
+
+export interface LinkingAdapter {
+  /** Returns the deep link that launched the app, if any. */
+  getInitialUrl(): Promise<string | null>;
+  subscribe(listener: (url: string) => void): Unsubscribe;
+  /** Resolves to false if no installed app handles `url`. */
+  openUrl(url: string): Promise<boolean>;
+  openSettings(): Promise<void>;
+}
+
+/** WGS-84 degrees. */
+export interface Coordinate {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationAdapter extends PermissionAdapter {
+  /** Rejects if the position is unavailable or the lookup times out. */
+  getCoordinate(): Promise<Coordinate>;
+}
+
+export interface LocalPhoto {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface CameraViewProps {
+  isActive: boolean;
+  onError(error: Error): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface QrScannerProps extends CameraViewProps {
+  /** Called repeatedly while a QR code is in view. */
+  onScan(text: string): void;
+}
+
+export interface PhotoCameraHandle {
+  capturePhoto(): Promise<LocalPhoto>;
+}
+
+export interface PhotoCameraProps extends CameraViewProps {
+  position: 'back' | 'front';
+  ref: Ref<PhotoCameraHandle>;
+}
+
+/** The components draw only the viewfinder. Screens draw the controls. */
+export interface CameraAdapter extends PermissionAdapter {
+  QrScanner: ComponentType<QrScannerProps>;
+  PhotoCamera: ComponentType<PhotoCameraProps>;
+}
+
+export interface ResizeOptions {
+  maxSidePixels: number;
+  /** From 0 to 1. */
+  jpegQuality: number;
+}
+
+export interface PhotosAdapter {
+  /** Resolves to null if the user cancels. */
+  pickFromGallery(): Promise<LocalPhoto | null>;
+  /** Returns an upright JPEG. A smaller photo is not enlarged. */
+  resizePhoto(photo: LocalPhoto, options: ResizeOptions): Promise<LocalPhoto>;
+  /** Returns a multipart body with the JPEG in the field `fieldName`. */
+  createFormData(fieldName: string, photo: LocalPhoto): Promise<FormData>;
+}
+
+export interface MapPin {
+  id: string;
+  coordinate: Coordinate;
+  accessibilityLabel: string;
+  /** Drawn centered on `coordinate`. */
+  marker: ReactElement;
+}
+
+export interface MapViewProps {
+  /** The map frames these pins, and frames them again when their ids change. */
+  pins: MapPin[];
+  /** Shown when `pins` is empty. */
+  defaultCenter: Coordinate;
+  /** The ISO 3166-1 code of the area shown. It selects the datum of the map tiles. */
+  countryCode: string;
+  colorScheme: 'light' | 'dark';
+  isInteractive: boolean;
+  showsUserLocation?: boolean;
+  onPinPress?(pinId: string): void;
+  onMapPress?(coordinate: Coordinate): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface MapAdapter {
+  /** False on Android without a Google Maps key, where mounting `MapView` would crash. */
+  isAvailable: boolean;
+  MapView: ComponentType<MapViewProps>;
+}
+
+export interface ShareAdapter {
+  /** Opens the share sheet. Resolves also when the user cancels. */
+  shareText(text: string): Promise<void>;
+}
+
+export type NotificationChannelId = 'activity' | 'requests' | 'messages';
+
+export type NotificationData = Record<string, string>;
+
+export interface LocalNotification {
+  /** A notification replaces a displayed one with the same id. */
+  id: string;
+  channelId: NotificationChannelId;
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
+export interface NotificationsAdapter extends PermissionAdapter {
+  /** Creates or renames the Android notification channels. */
+  setChannelNames(names: Record<NotificationChannelId, string>): Promise<void>;
+  displayNotification(notification: LocalNotification): Promise<void>;
+  cancelNotifications(ids: string[]): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
+  /** Reports each press once, including the press that launched the app. */
+  subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
+  /** Starts or stops the periodic background task that fetches undelivered notifications. */
+  setBackgroundFetchEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export interface CrashReporterAdapter {
+  reportError(error: unknown): void;
+}
+
+/** Everything that the app needs from the phone. The entry point passes it to `<App>`. */
+export interface Device {
+  storage: StorageAdapter;
+  network: NetworkAdapter;
+  linking: LinkingAdapter;
+  location: LocationAdapter;
+  camera: CameraAdapter;
+  photos: PhotosAdapter;
+  map: MapAdapter;
+  share: ShareAdapter;
+  notifications: NotificationsAdapter;
+  crashReporter: CrashReporterAdapter;
+}
