@@ -1,0 +1,80 @@
+import type { Device, LocalPhoto } from '../../src/device/types';
+import { createEmitter } from './createEmitter';
+import { createFakeCamera } from './createFakeCamera';
+import { createFakeMap } from './createFakeMap';
+import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeNotifications } from './createFakeNotifications';
+import { createFakePermission } from './createFakePermission';
+import { SYSTEM_SETTINGS_URL, type FakeDeviceState } from './fakeDeviceState';
+import { createFakeDeviceStore, type FakeDeviceStore } from './fakeDeviceStore';
+import { createMemoryPlatform, type FakePlatform } from './fakePlatform';
+
+export interface FakeDeviceControls extends FakeDeviceStore {
+  openDeepLink(url: string): void;
+  pressNotification(id: string): void;
+}
+
+export interface FakeDevice {
+  device: Device;
+  controls: FakeDeviceControls;
+}
+
+type CallLogKey = 'openedUrls' | 'sharedTexts' | 'reportedErrors';
+
+export function createFakeDevice(
+  initialState: Partial<FakeDeviceState> = {},
+  platformOverrides: Partial<FakePlatform> = {},
+): FakeDevice {
+  const platform = { ...createMemoryPlatform(), ...platformOverrides };
+  const store = createFakeDeviceStore(initialState);
+  const deepLinks = createEmitter<string>();
+  const { notifications, pressNotification } = createFakeNotifications(store);
+  const { launchUrl } = store.getState();
+  store.setState({ launchUrl: null, launchNotificationData: null });
+
+  function recordCall(key: CallLogKey, value: string): void {
+    store.setState({ [key]: [...store.getState()[key], value] });
+  }
+
+  function getPhoto(): LocalPhoto {
+    return store.getState().chosenPhoto ?? platform.getSamplePhoto();
+  }
+
+  const device: Device = {
+    storage: platform.storage,
+    network: createFakeNetwork(store, platform.createSocket),
+    linking: {
+      getInitialUrl: async () => launchUrl,
+      subscribe: deepLinks.subscribe,
+      openUrl: async (url) => {
+        const { supportedUrlSchemes } = store.getState();
+        const isSupported = supportedUrlSchemes.some((scheme) => url.startsWith(`${scheme}:`));
+        if (isSupported) recordCall('openedUrls', url);
+        return isSupported;
+      },
+      openSettings: async () => recordCall('openedUrls', SYSTEM_SETTINGS_URL),
+    },
+    location: {
+      ...createFakePermission(store, 'locationPermission'),
+      getCoordinate: async () => {
+        const { locationPermission, coordinate } = store.getState();
+        if (locationPermission !== 'granted') {
+          throw new Error(`locationPermission is "${locationPermission}".`);
+        }
+        if (!coordinate) throw new Error('The position is unavailable: coordinate is null.');
+        return coordinate;
+      },
+    },
+    camera: createFakeCamera(store, getPhoto),
+    photos: {
+      pickFromGallery: async () => (store.getState().isGalleryCancelled ? null : getPhoto()),
+      resizePhoto: platform.resizePhoto,
+      createFormData: platform.createFormData,
+    },
+    map: createFakeMap(store),
+    share: { shareText: async (text) => recordCall('sharedTexts', text) },
+    notifications,
+    crashReporter: { reportError: (error) => recordCall('reportedErrors', String(error)) },
+  };
+  return { device, controls: { ...store, openDeepLink: deepLinks.emit, pressNotification } };
+}

@@ -1,0 +1,72 @@
+import type {
+  Coordinate,
+  LocalNotification,
+  LocalPhoto,
+  NotificationData,
+  PermissionStatus,
+} from '../../src/device/types';
+
+/** Inputs that the fake adapters read, followed by the calls that they record. */
+export interface FakeDeviceState {
+  isOnline: boolean;
+  locationPermission: PermissionStatus;
+  cameraPermission: PermissionStatus;
+  notificationPermission: PermissionStatus;
+  /** The result of requesting an `undetermined` permission. Other statuses do not change. */
+  permissionPromptResult: Exclude<PermissionStatus, 'undetermined'>;
+  /** Null makes the location lookup fail. */
+  coordinate: Coordinate | null;
+  isCameraAvailable: boolean;
+  /** The text of the QR code in front of the camera. */
+  qrText: string | null;
+  /** Returned by the camera and the gallery. Null selects the sample photo. */
+  chosenPhoto: LocalPhoto | null;
+  isGalleryCancelled: boolean;
+  isMapAvailable: boolean;
+  /** `openUrl` resolves to false for any other scheme, as it does without the matching app. */
+  supportedUrlSchemes: string[];
+  /** The deep link that starts the next launch. */
+  launchUrl: string | null;
+  /** The data of the notification press that starts the next launch. */
+  launchNotificationData: NotificationData | null;
+  /** Whether the preview draws notifications, opened URLs and shared texts over the app. */
+  areBannersVisible: boolean;
+
+  notifications: LocalNotification[];
+  openedUrls: string[];
+  sharedTexts: string[];
+  reportedErrors: string[];
+  isBackgroundFetchEnabled: boolean;
+}
+
+/** The value recorded in `openedUrls` by `openSettings`. */
+export const SYSTEM_SETTINGS_URL = 'app-settings:';
+
+export const SAMPLE_COORDINATES = {
+  shibuya: { lat: 35.658, lng: 139.7016 },
+  shanghai: { lat: 31.2236, lng: 121.4552 },
+  brooklyn: { lat: 40.7081, lng: -73.9571 },
+} satisfies Record<string, Coordinate>;
+
+export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
+  isOnline: true,
+  locationPermission: 'granted',
+  cameraPermission: 'undetermined',
+  notificationPermission: 'granted',
+  permissionPromptResult: 'granted',
+  coordinate: SAMPLE_COORDINATES.shibuya,
+  isCameraAvailable: true,
+  qrText: null,
+  chosenPhoto: null,
+  isGalleryCancelled: false,
+  isMapAvailable: true,
+  supportedUrlSchemes: ['http', 'https', 'mailto'],
+  launchUrl: null,
+  launchNotificationData: null,
+  areBannersVisible: true,
+  notifications: [],
+  openedUrls: [],
+  sharedTexts: [],
+  reportedErrors: [],
+  isBackgroundFetchEnabled: false,
+};
