@@ -1,0 +1,35 @@
+import account from './account.json';
+import addRestaurant from './addRestaurant.json';
+import chat from './chat.json';
+import cities from './cities.json';
+import common from './common.json';
+import errors from './errors.json';
+import groups from './groups.json';
+import members from './members.json';
+import notifications from './notifications.json';
+import pick from './pick.json';
+import poll from './poll.json';
+import restaurantDetail from './restaurantDetail.json';
+import restaurants from './restaurants.json';
+import saved from './saved.json';
+import settings from './settings.json';
+import tags from './tags.json';
+
+export const en = {
+  account,
+  addRestaurant,
+  chat,
+  cities,
+  common,
+  errors,
+  groups,
+  members,
+  notifications,
+  pick,
+  poll,
+  restaurantDetail,
+  restaurants,
+  saved,
+  settings,
+  tags,
+};

@@ -1,0 +1,76 @@
+import moment, { type Moment } from 'moment';
+
+import { i18n } from '../i18n/i18n';
+import { type Language, MOMENT_LOCALES } from '../i18n/language';
+
+/** An ISO 8601 string, epoch milliseconds or a Date. It is shown in the device's time zone. */
+export type Timestamp = string | number | Date;
+
+export interface DateFormatter {
+  /** "6:42 PM" */
+  formatTime(timestamp: Timestamp): string;
+  /** "Oct 3", with the year if it is not the current one. */
+  formatShortDate(timestamp: Timestamp): string;
+  /** "Today", "Yesterday" or "Tue, Oct 3" */
+  formatDayLabel(timestamp: Timestamp): string;
+  /** The time today, then "Yesterday", the weekday within a week, then the short date. */
+  formatListTimestamp(timestamp: Timestamp): string;
+  /** "5 minutes ago". For past events: a future `timestamp` is clock skew and reads "just now". */
+  formatRelativeTime(timestamp: Timestamp): string;
+}
+
+const PATTERNS: Record<Language, Record<'date' | 'day' | 'dayWithYear' | 'weekday', string>> = {
+  en: { date: 'MMM D', day: 'ddd, MMM D', dayWithYear: 'ddd, ll', weekday: 'ddd' },
+  zh: { date: 'M月D日', day: 'M月D日 ddd', dayWithYear: 'll ddd', weekday: 'ddd' },
+  ja: { date: 'M月D日', day: 'M月D日(ddd)', dayWithYear: 'll(ddd)', weekday: 'dddd' },
+};
+
+const DAYS_PER_WEEK = 7;
+
+function countDaysSince(timestamp: Timestamp): number {
+  return moment().startOf('day').diff(moment(timestamp).startOf('day'), 'days');
+}
+
+function isInCurrentYear(timestamp: Timestamp): boolean {
+  return moment().isSame(timestamp, 'year');
+}
+
+export function createDateFormatter(language: Language): DateFormatter {
+  const t = i18n.getFixedT(language, 'common');
+  const patterns = PATTERNS[language];
+
+  function localizeTimestamp(timestamp: Timestamp): Moment {
+    return moment(timestamp).locale(MOMENT_LOCALES[language]);
+  }
+
+  function formatTime(timestamp: Timestamp): string {
+    return localizeTimestamp(timestamp).format('LT');
+  }
+
+  function formatShortDate(timestamp: Timestamp): string {
+    return localizeTimestamp(timestamp).format(isInCurrentYear(timestamp) ? patterns.date : 'll');
+  }
+
+  function formatDayLabel(timestamp: Timestamp): string {
+    const dayCount = countDaysSince(timestamp);
+    if (dayCount === 0) return t('today');
+    if (dayCount === 1) return t('yesterday');
+    const pattern = isInCurrentYear(timestamp) ? patterns.day : patterns.dayWithYear;
+    return localizeTimestamp(timestamp).format(pattern);
+  }
+
+  function formatListTimestamp(timestamp: Timestamp): string {
+    const dayCount = countDaysSince(timestamp);
+    if (dayCount <= 0) return formatTime(timestamp);
+    if (dayCount === 1) return t('yesterday');
+    if (dayCount < DAYS_PER_WEEK) return localizeTimestamp(timestamp).format(patterns.weekday);
+    return formatShortDate(timestamp);
+  }
+
+  function formatRelativeTime(timestamp: Timestamp): string {
+    const isRecent = moment().diff(timestamp, 'minutes') < 1;
+    return isRecent ? t('justNow') : localizeTimestamp(timestamp).fromNow();
+  }
+
+  return { formatTime, formatShortDate, formatDayLabel, formatListTimestamp, formatRelativeTime };
+}

@@ -1,0 +1,30 @@
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+/** Counts code points after trimming, as the server does. `length` counts an emoji twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
+/**
+ * Folds width, case, Latin accents and whitespace, and maps katakana to hiragana.
+ * Kana voicing marks are kept, because they distinguish words.
+ */
+export function normalizeForSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENTS, '')
+    .replace(KATAKANA, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
+    )
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Joins the non-empty parts of a subtitle, as in "Ebisu · Ramen". */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
