@@ -1,0 +1,80 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
+from forkroll.core.i18n import Language, match_language
+
+
+class LanguageSetting(StrEnum):
+    SYSTEM = auto()
+    EN = auto()
+    ZH = auto()
+    JA = auto()
+
+    def resolve_language(self, device_locale: str) -> Language:
+        return match_language(device_locale if self is LanguageSetting.SYSTEM else self)
+
+
+class MailKind(StrEnum):
+    VERIFY_EMAIL = auto()
+    RESET_PASSWORD = auto()
+    ALREADY_REGISTERED = auto()
+
+
+class TokenPurpose(StrEnum):
+    VERIFY_EMAIL = auto()
+    RESET_PASSWORD = auto()
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    is_verified: Mapped[bool] = mapped_column(default=False)
+    display_name: Mapped[str]
+    language: Mapped[LanguageSetting] = mapped_column(default=LanguageSetting.SYSTEM)
+    notify_activity: Mapped[bool] = mapped_column(default=True)
+    notify_requests: Mapped[bool] = mapped_column(default=True)
+    notify_messages: Mapped[bool] = mapped_column(default=True)
+    auto_city: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[CreationTime]
+
+
+class UserSession(Base):
+    """One sign-in. Deleting the row revokes its access token."""
+
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class MailToken(Base):
+    __tablename__ = "mail_tokens"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    purpose: Mapped[TokenPurpose]
+    is_used: Mapped[bool] = mapped_column(default=False)
+    expires_at: Mapped[datetime]
+
+
+class QueuedMail(Base):
+    """A mail that the worker has yet to deliver."""
+
+    __tablename__ = "queued_mails"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    kind: Mapped[MailKind]
+    language: Mapped[Language]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
+    created_at: Mapped[CreationTime]

@@ -1,0 +1,77 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from forkroll.accounts.models import User
+from forkroll.core.database import Base, UuidPrimaryKey
+from forkroll.groups.models import Group
+
+
+class MessageKind(StrEnum):
+    TEXT = auto()
+    PHOTO = auto()
+    PICK = auto()
+    POLL = auto()
+    SYSTEM = auto()
+
+
+class SystemMessageType(StrEnum):
+    MEMBER_JOINED = auto()
+    MEMBER_LEFT = auto()
+    MEMBER_REMOVED = auto()
+    OWNER_CHANGED = auto()
+    GROUP_RENAMED = auto()
+    RESTAURANT_SAVED = auto()
+    POLL_CANCELLED = auto()
+
+
+class PickDecision(StrEnum):
+    """How a pick was decided. Every value except `DICE` is the result of a poll."""
+
+    DICE = auto()
+    MOST_VOTES = auto()
+    TIE_BREAK = auto()
+    NO_VOTES = auto()
+    LAST_OPTION = auto()
+
+
+class Message(Base):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("group_id", "sequence_number"),
+        UniqueConstraint("sender_id", "group_id", "client_message_id"),
+        Index(None, "group_id", "created_at"),
+        Index(
+            "ix_messages_picks",
+            "group_id",
+            "sequence_number",
+            postgresql_where=text("kind = 'pick'"),
+        ),
+        Index(None, "subject_id", postgresql_where=text("subject_id IS NOT NULL")),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id, ondelete="CASCADE"))
+    # Within a group, `sequence_number` has no gaps and `created_at` strictly increases with it.
+    sequence_number: Mapped[int]
+    created_at: Mapped[datetime]
+    # Null after account deletion, and for the result of a poll that reached its deadline.
+    sender_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+    client_message_id: Mapped[UUID | None]
+    kind: Mapped[MessageKind]
+    system_type: Mapped[SystemMessageType | None]
+    # The member whom a system message is about.
+    subject_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
+    text: Mapped[str | None]
+    has_map_link: Mapped[bool] = mapped_column(default=False)
+    # `MessagePhoto` and `MessageRestaurant` as they were when the message was posted.
+    photo: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    restaurant: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    poll_id: Mapped[UUID | None]
+    pick_decision: Mapped[PickDecision | None]
+    is_deleted: Mapped[bool] = mapped_column(default=False)

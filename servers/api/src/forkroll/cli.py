@@ -1,0 +1,55 @@
+"""The `forkroll` command. Each command imports what it needs, to keep the others small."""
+
+import json
+from pathlib import Path
+
+import typer
+
+from forkroll.config import DatabaseSettings, Settings
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database at DATABASE_URL to the newest schema."""
+    from forkroll.migrations import upgrade_database
+
+    upgrade_database(DatabaseSettings().database_url)
+
+
+@app.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Run one API process."""
+    from forkroll.app import create_app, serve_app
+    from forkroll.dependencies import create_dependencies
+
+    settings = Settings()
+    serve_app(create_app(settings, create_dependencies(settings)), host, port)
+
+
+@app.command("worker")
+def run_worker(concurrency: int = 2) -> None:
+    """Run a Celery worker, which delivers mail and notifications and closes polls."""
+    from forkroll.dependencies import create_dependencies
+    from forkroll.worker import create_worker
+
+    settings = Settings()
+    worker = create_worker(settings, create_dependencies(settings))
+    worker.start(["worker", f"--concurrency={concurrency}"])
+
+
+@app.command("scheduler")
+def run_scheduler() -> None:
+    """Run the Celery scheduler, which requests the periodic jobs."""
+    from forkroll.worker import create_scheduler
+
+    create_scheduler(Settings()).start(["beat"])
+
+
+@app.command("export-openapi")
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI document to OUTPUT_PATH."""
+    from forkroll.app import create_api
+
+    output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n", encoding="utf-8")

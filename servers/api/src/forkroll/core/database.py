@@ -1,0 +1,58 @@
+"""The declarative base, shared column types and the engine."""
+
+import enum
+import uuid
+from datetime import datetime
+from typing import Annotated, Any, ClassVar
+
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from forkroll.config import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 5
+
+UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
+CreationTime = Annotated[datetime, mapped_column(server_default=func.now())]
+
+
+def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        enum.StrEnum: Enum(
+            enum.StrEnum, native_enum=False, length=32, values_callable=list_enum_values
+        ),
+    }
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Selects psycopg, which serves both synchronous and asynchronous engines."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        # Parameters hold notes and message text, which must not reach exception messages.
+        hide_parameters=True,
+    )

@@ -1,0 +1,34 @@
+"""Translations of the text that the server writes: mail, pages and notifications."""
+
+import re
+import tomllib
+from enum import StrEnum, auto
+from functools import cache
+from importlib import resources
+
+
+class Language(StrEnum):
+    EN = auto()
+    ZH = auto()
+    JA = auto()
+
+
+def match_language(locales: str) -> Language:
+    """Returns the first supported language of a locale or an `Accept-Language` list."""
+    for locale in locales.lower().split(","):
+        subtag = re.split(r"[-_;]", locale.strip())[0]
+        if subtag in list(Language):
+            return Language(subtag)
+    return Language.EN
+
+
+@cache
+def load_translations(language: Language) -> dict[str, dict[str, str]]:
+    path = resources.files("forkroll") / "locales" / f"{language}.toml"
+    return tomllib.loads(path.read_text(encoding="utf-8"))
+
+
+def translate_text(language: Language, key: str, **parameters: object) -> str:
+    """`key` has the form `section.name`."""
+    section, name = key.split(".")
+    return load_translations(language)[section][name].format(**parameters)

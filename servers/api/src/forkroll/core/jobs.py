@@ -1,0 +1,75 @@
+"""Asks the Celery worker to run a job.
+
+A job takes no arguments: it processes whichever rows are due. The scheduler also runs every job
+periodically, so a request that is lost with the broker only delays those rows.
+"""
+
+import asyncio
+import logging
+from enum import StrEnum, auto
+
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from forkroll.config import Settings
+
+logger = logging.getLogger(__name__)
+
+BROKER_TIMEOUT_SECONDS = 2
+MIN_DISPATCH_INTERVAL_SECONDS = 0.25
+# Queued requests older than this are dropped; a newer periodic run covers the same rows.
+JOB_EXPIRY_SECONDS = 60
+
+
+class Job(StrEnum):
+    DELIVER_MAIL = auto()
+    DELIVER_NOTIFICATIONS = auto()
+    CLOSE_DUE_POLLS = auto()
+    DELETE_EXPIRED_PHOTOS = auto()
+    DELETE_EXPIRED_RECORDS = auto()
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("forkroll", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+        },
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+        worker_enable_remote_control=False,
+        worker_prefetch_multiplier=1,
+    )
+    return celery
+
+
+def send_job(celery: Celery, job: Job) -> None:
+    try:
+        celery.send_task(job.value, expires=JOB_EXPIRY_SECONDS)
+    except OperationalError:
+        logger.warning("The broker is unreachable; job %s waits for its periodic run", job)
+
+
+class JobDispatcher:
+    """Sends jobs off the request path, and merges the requests of a burst into one."""
+
+    def __init__(self, celery: Celery) -> None:
+        self._celery = celery
+        self._requested_jobs: set[Job] = set()
+        self._has_requests = asyncio.Event()
+
+    def request_job(self, job: Job) -> None:
+        self._requested_jobs.add(job)
+        self._has_requests.set()
+
+    async def dispatch_forever(self) -> None:
+        while True:
+            await self._has_requests.wait()
+            self._has_requests.clear()
+            jobs, self._requested_jobs = self._requested_jobs, set()
+            for job in jobs:
+                await asyncio.to_thread(send_job, self._celery, job)
+            await asyncio.sleep(MIN_DISPATCH_INTERVAL_SECONDS)

@@ -1,0 +1,43 @@
+"""The base class of every JSON body, and input types that several resources share."""
+
+from typing import Annotated
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+from forkroll.core.text import collapse_whitespace
+
+MAX_QUERY_LENGTH = 100
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def collapse_input_whitespace(value: object) -> object:
+    return collapse_whitespace(value) if isinstance(value, str) else value
+
+
+# PostgreSQL cannot store NUL, and a constrained string also rejects lone surrogates.
+# Lengths count code points after trimming, as the app does.
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
+
+# Put this last in `Annotated`, so that it runs before the length constraints.
+SINGLE_LINE = BeforeValidator(collapse_input_whitespace)
+
+SearchQuery = Annotated[Text, Field(max_length=MAX_QUERY_LENGTH)]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+
+
+class Coordinate(Schema):
+    """WGS-84 degrees."""
+
+    lat: Latitude
+    lng: Longitude

@@ -1,0 +1,117 @@
+"""The membership check that guards every group resource.
+
+A write locks the group row first and reads the members after that. This one rule serializes
+ownership transfer, leaving, duplicate saves, picks, polls and message order.
+"""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Path
+from pydantic import BaseModel
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from forkroll.accounts.authentication import AuthenticatedUser, CurrentUser
+from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
+from forkroll.core.injection import Work
+from forkroll.core.unit_of_work import UnitOfWork
+from forkroll.groups.models import Group, Membership
+
+GroupId = Annotated[UUID, Path(alias="groupId")]
+
+LOCK_GROUP = (
+    select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
+)
+SELECT_GROUP_MEMBERS = (
+    select(Group.owner_id, Group.city_id, func.array_agg(Membership.user_id).label("member_ids"))
+    .join(Membership)
+    .where(Group.id == bindparam("group_id"))
+    .group_by(Group.id)
+)
+
+
+@dataclass
+class GroupContext:
+    """A group and its members, as read in the current transaction."""
+
+    work: UnitOfWork
+    group_id: UUID
+    owner_id: UUID
+    city_id: UUID
+    member_ids: list[UUID]
+
+    @property
+    def session(self) -> AsyncSession:
+        return self.work.session
+
+    def broadcast_event(self, event: BaseModel) -> None:
+        self.work.add_event(self.member_ids, event)
+
+
+@dataclass
+class GroupAccess(GroupContext):
+    """A `GroupContext` in which `user` is a member."""
+
+    user: AuthenticatedUser
+
+    def can_manage(self, author_id: UUID | None) -> bool:
+        """An item is managed by its author, or by the owner once the author has left."""
+        manager_id = author_id if author_id in self.member_ids else self.owner_id
+        return self.user.id == manager_id
+
+
+def build_group_not_found_error(group_id: UUID) -> NotFoundError:
+    return NotFoundError(ErrorCode.GROUP_NOT_FOUND, f"Group {group_id} was not found")
+
+
+async def load_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
+    row = (await work.session.execute(SELECT_GROUP_MEMBERS, {"group_id": group_id})).first()
+    if row is None:
+        raise build_group_not_found_error(group_id)
+    return GroupContext(work, group_id, row.owner_id, row.city_id, row.member_ids)
+
+
+async def lock_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
+    # A statement that waited for the lock still sees the members from before the wait, so
+    # they are read by a second statement.
+    await work.session.execute(LOCK_GROUP, {"group_id": group_id})
+    return await load_group(work, group_id)
+
+
+def require_membership(group: GroupContext, user: AuthenticatedUser) -> GroupAccess:
+    """A non-member gets the same 404 as for a group that does not exist."""
+    if user.id not in group.member_ids:
+        raise build_group_not_found_error(group.group_id)
+    return GroupAccess(**vars(group), user=user)
+
+
+def require_ownership(access: GroupAccess) -> GroupAccess:
+    if access.user.id != access.owner_id:
+        raise ForbiddenError(ErrorCode.OWNER_REQUIRED, "The caller is not the group's owner")
+    return access
+
+
+async def authorize_member(group_id: GroupId, work: Work, user: CurrentUser) -> GroupAccess:
+    return require_membership(await load_group(work, group_id), user)
+
+
+async def authorize_member_write(group_id: GroupId, work: Work, user: CurrentUser) -> GroupAccess:
+    return require_membership(await lock_group(work, group_id), user)
+
+
+MemberAccess = Annotated[GroupAccess, Depends(authorize_member)]
+MemberWriteAccess = Annotated[GroupAccess, Depends(authorize_member_write)]
+
+
+async def authorize_owner(access: MemberAccess) -> GroupAccess:
+    return require_ownership(access)
+
+
+async def authorize_owner_write(access: MemberWriteAccess) -> GroupAccess:
+    return require_ownership(access)
+
+
+OwnerAccess = Annotated[GroupAccess, Depends(authorize_owner)]
+OwnerWriteAccess = Annotated[GroupAccess, Depends(authorize_owner_write)]

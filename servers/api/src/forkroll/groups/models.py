@@ -1,0 +1,68 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from forkroll.accounts.models import User
+from forkroll.cities.models import City
+from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
+
+
+class JoinRequestStatus(StrEnum):
+    PENDING = auto()
+    APPROVED = auto()
+    REJECTED = auto()
+    CANCELLED = auto()
+
+
+class JoinRequestSource(StrEnum):
+    INVITE = auto()
+    SEARCH = auto()
+
+
+class Group(Base):
+    __tablename__ = "groups"
+    __table_args__ = (Index(None, "city_id", "search_name"),)
+
+    id: Mapped[UuidPrimaryKey]
+    name: Mapped[str]
+    search_name: Mapped[str]
+    city_id: Mapped[UUID] = mapped_column(ForeignKey(City.id))
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    invite_code: Mapped[str] = mapped_column(unique=True)
+    is_searchable: Mapped[bool] = mapped_column(default=True)
+    created_at: Mapped[CreationTime]
+
+
+class Membership(Base):
+    """A member's role is not stored here: it follows from `Group.owner_id`."""
+
+    __tablename__ = "memberships"
+
+    group_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Group.id, ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    last_read_at: Mapped[CreationTime]
+    joined_at: Mapped[CreationTime]
+
+
+class JoinRequest(Base):
+    __tablename__ = "join_requests"
+    __table_args__ = (
+        Index(
+            None, "group_id", "user_id", unique=True, postgresql_where=text("status = 'pending'")
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id, ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    status: Mapped[JoinRequestStatus] = mapped_column(default=JoinRequestStatus.PENDING)
+    source: Mapped[JoinRequestSource]
+    created_at: Mapped[CreationTime]
+    decided_at: Mapped[datetime | None]

@@ -1,0 +1,15 @@
+"""Imports every model, so that `Base.metadata` describes the whole database."""
+
+import forkroll.accounts.models
+import forkroll.chat.models
+import forkroll.cities.models
+import forkroll.groups.models
+import forkroll.notifications.models
+import forkroll.photos.models
+import forkroll.polls.models
+import forkroll.restaurants.models
+import forkroll.reviews.models
+import forkroll.visits.models  # noqa: F401
+from forkroll.core.database import Base
+
+METADATA = Base.metadata

@@ -1,0 +1,37 @@
+"""Cuisine keys, and the words for them in English, Chinese and Japanese (`cuisines.csv`)."""
+
+import csv
+import re
+from collections.abc import Iterable
+from importlib.resources import files
+
+from forkroll.core.text import compact_search_text
+
+_TABLE = files("forkroll.places").joinpath("cuisines.csv").read_text(encoding="utf-8")
+_ROWS = list(csv.DictReader(_TABLE.splitlines()))
+_BROAD_KEYS = {row["key"] for row in _ROWS if row["is_specific"] == "no"}
+_SEPARATOR = re.compile(r"[;,/、，；]")
+_VENUE_SUFFIX = re.compile(r"_(restaurant|shop|food|cuisine)$")
+_KEY = re.compile(r"[a-z][a-z_]{1,39}")
+
+KEYS_BY_LABEL = {
+    compact_search_text(label): row["key"]
+    for row in _ROWS
+    for label in [row["key"], *row["labels"].split(";")]
+}
+
+
+def parse_cuisine(value: str) -> str | None:
+    """Return the key for one source value, or None for free text that has no key."""
+    key = _VENUE_SUFFIX.sub("", "_".join(value.lower().replace("_", " ").split()))
+    return (
+        KEYS_BY_LABEL.get(compact_search_text(value))
+        or KEYS_BY_LABEL.get(compact_search_text(key))
+        or (key if _KEY.fullmatch(key) else None)
+    )
+
+
+def parse_cuisines(values: Iterable[str]) -> tuple[str, ...]:
+    """Return distinct keys, specific ones first: `japanese;ramen` is shown as ramen."""
+    keys = (parse_cuisine(part) for value in values for part in _SEPARATOR.split(value))
+    return tuple(sorted(dict.fromkeys(filter(None, keys)), key=lambda key: key in _BROAD_KEYS))

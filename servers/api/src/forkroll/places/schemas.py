@@ -1,0 +1,42 @@
+from typing import Annotated
+
+from pydantic import Field
+
+from forkroll.core.schemas import Schema, Text
+
+MAX_NAME_LENGTH = 200
+MAX_ADDRESS_LENGTH = 300
+MAX_LINK_TEXT_LENGTH = 4000
+MAX_IDENTIFIER_LENGTH = 300
+
+
+class PlaceResponse(Schema):
+    """A search result or a resolved link. The app sends it back to save a restaurant."""
+
+    place_id: str | None
+    """Null if the place is not in the catalog."""
+    name: str | None
+    """Null if the link has no name; the app then asks for one."""
+    name_en: str | None = None
+    name_zh: str | None = None
+    name_ja: str | None = None
+    branch: str | None = None
+    address: str | None = None
+    area: str | None = None
+    cuisine: str | None = None
+    lat: float | None = None
+    lng: float | None = None
+    source_url: str | None = None
+    link_id: str | None = None
+    """The link's own identifier, as `service:identifier`."""
+
+
+class PlaceSearchResponse(Schema):
+    places: list[PlaceResponse]
+    has_catalog: bool
+    """False if no place has been imported for the city."""
+    attributions: list[str]
+
+
+class ResolveLinkRequest(Schema):
+    text: Annotated[Text, Field(min_length=1, max_length=MAX_LINK_TEXT_LENGTH)]

@@ -1,0 +1,56 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from forkroll.accounts.models import User
+from forkroll.cities.models import City
+from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
+from forkroll.groups.models import Group
+
+
+class Restaurant(Base):
+    """A place saved in one group."""
+
+    __tablename__ = "restaurants"
+    __table_args__ = (
+        UniqueConstraint("group_id", "place_id"),
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="whole_coordinate"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id, ondelete="CASCADE"))
+    city_id: Mapped[UUID] = mapped_column(ForeignKey(City.id))
+    place_id: Mapped[str]
+    link_id: Mapped[str | None]
+    name: Mapped[str]
+    search_name: Mapped[str]
+    name_en: Mapped[str | None]
+    name_zh: Mapped[str | None]
+    name_ja: Mapped[str | None]
+    branch: Mapped[str | None]
+    address: Mapped[str | None]
+    area: Mapped[str | None]
+    cuisine: Mapped[str | None]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    source_url: Mapped[str | None]
+    tags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    added_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(User.id, ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[CreationTime]
+    # Removal keeps the row, because other members' notes and reviews depend on it.
+    removed_at: Mapped[datetime | None]
+
+
+class PersonalNote(Base):
+    __tablename__ = "personal_notes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    restaurant_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Restaurant.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    text: Mapped[str]
+    updated_at: Mapped[CreationTime]
