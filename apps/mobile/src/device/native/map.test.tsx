@@ -1,0 +1,105 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
+import NativeMapView from 'react-native-maps';
+
+import { convertToMapDatum } from '../../utils/datum';
+import { createMapAdapter } from './map';
+
+jest.mock('react-native-maps', () => {
+  const { Component } = jest.requireActual('react');
+  class MapView extends Component {
+    render() {
+      return this.props.children;
+    }
+  }
+  MapView.prototype.animateToRegion = jest.fn();
+  return { __esModule: true, default: MapView, Marker: jest.requireActual('react-native').View };
+});
+
+const { MapView } = createMapAdapter('key');
+const { animateToRegion } = NativeMapView.prototype;
+const BEIJING = { lat: 39.915, lng: 116.404 };
+const BEIJING_GCJ02 = convertToMapDatum(BEIJING, 'CN');
+const NATIVE_COORDINATE = { latitude: BEIJING_GCJ02.lat, longitude: BEIJING_GCJ02.lng };
+
+function createMap(pinIds, props) {
+  const pins = pinIds.map((id) => ({
+    id,
+    coordinate: BEIJING,
+    accessibilityLabel: id,
+    marker: <View />,
+  }));
+  return (
+    <MapView
+      pins={pins}
+      defaultCenter={BEIJING}
+      countryCode="CN"
+      colorScheme="light"
+      isInteractive
+      {...props}
+    />
+  );
+}
+
+function fireMapEvent(eventName, nativeEvent) {
+  fireEvent(screen.UNSAFE_getByType(NativeMapView), eventName, { nativeEvent });
+}
+
+function renderReadyMap(pinIds) {
+  render(createMap(pinIds));
+  fireMapEvent('mapReady');
+  animateToRegion.mockClear();
+}
+
+test('without a Google Maps key the map is available only on iOS', () => {
+  expect(createMapAdapter('').isAvailable).toBe(Platform.OS === 'ios');
+});
+
+test('with a Google Maps key the map is available', () => {
+  expect(createMapAdapter('key').isAvailable).toBe(true);
+});
+
+test('draws a pin in mainland China at its GCJ-02 coordinate', () => {
+  render(createMap(['a']));
+
+  expect(screen.getByLabelText('a')).toHaveProp('coordinate', NATIVE_COORDINATE);
+});
+
+test('reports a press in mainland China in WGS-84', () => {
+  const onMapPress = jest.fn();
+  render(createMap([], { onMapPress }));
+
+  fireMapEvent('press', { coordinate: NATIVE_COORDINATE });
+
+  expect(onMapPress).toHaveBeenCalledWith({
+    lat: expect.closeTo(BEIJING.lat, 5),
+    lng: expect.closeTo(BEIJING.lng, 5),
+  });
+});
+
+test('a press on a pin is not a press on the map', () => {
+  const handlers = { onPinPress: jest.fn(), onMapPress: jest.fn() };
+  render(createMap(['a'], handlers));
+
+  fireEvent.press(screen.getByLabelText('a'));
+  fireMapEvent('press', { action: 'marker-press', coordinate: NATIVE_COORDINATE });
+
+  expect(handlers.onPinPress).toHaveBeenCalledWith('a');
+  expect(handlers.onMapPress).not.toHaveBeenCalled();
+});
+
+test('frames the pins again when their ids change', () => {
+  renderReadyMap(['a']);
+
+  screen.rerender(createMap(['a', 'b']));
+
+  expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining(NATIVE_COORDINATE));
+});
+
+test('keeps the viewport when the pins are only reordered', () => {
+  renderReadyMap(['a', 'b']);
+
+  screen.rerender(createMap(['b', 'a']));
+
+  expect(animateToRegion).not.toHaveBeenCalled();
+});

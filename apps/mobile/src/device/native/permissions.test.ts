@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+
+import { createPermissionAdapter } from './permissions';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const checkStatus = jest.fn();
+const requestStatus = jest.fn();
+const createAdapter = () => createPermissionAdapter({ name: 'camera', checkStatus, requestStatus });
+
+beforeEach(() => AsyncStorage.clear());
+
+test.each([
+  ['denied', 'undetermined'],
+  ['granted', 'granted'],
+  ['limited', 'granted'],
+  ['blocked', 'blocked'],
+  ['unavailable', 'blocked'],
+])('reports the system status %s as %s before any request', async (systemStatus, expected) => {
+  checkStatus.mockResolvedValue(systemStatus);
+
+  expect(await createAdapter().getPermission()).toBe(expected);
+});
+
+test.each(['denied', 'blocked'])(
+  'only Android restores a %s result after a restart',
+  async (status) => {
+    requestStatus.mockResolvedValue(status);
+    checkStatus.mockResolvedValue('denied');
+    await createAdapter().requestPermission();
+
+    expect(await createAdapter().getPermission()).toBe(
+      Platform.OS === 'android' ? status : 'undetermined',
+    );
+  },
+);
+
+test('a grant in the system settings clears an earlier refusal', async () => {
+  const adapter = createAdapter();
+  requestStatus.mockResolvedValue('blocked');
+  await adapter.requestPermission();
+  checkStatus.mockResolvedValueOnce('granted').mockResolvedValueOnce('denied');
+
+  expect(await adapter.getPermission()).toBe('granted');
+  expect(await adapter.getPermission()).toBe('undetermined');
+});
+
+test('an expired one-time grant can be requested again', async () => {
+  const adapter = createAdapter();
+  requestStatus.mockResolvedValue('granted');
+  await adapter.requestPermission();
+  checkStatus.mockResolvedValue('denied');
+
+  expect(await adapter.getPermission()).toBe('undetermined');
+});
