@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Text } from './Text';
+
+const MAX_SHOWN_COUNT = 99;
+
+interface CountBadgeProps {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The label of the enclosing control must state what is counted. */
+export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+  const styles = useStyles();
+  if (count <= 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.badge, style]}>
+      <Text variant="micro" color="onFill" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  badge: {
+    minWidth: 22,
+    minHeight: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    backgroundColor: colors.badge,
+    borderRadius: radii.pill,
+  },
+  count: { fontWeight: '700' },
+}));

@@ -1,0 +1,70 @@
+import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import type { Hue } from '../theme/colors';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { useTheme } from '../theme/useTheme';
+import { BrandIllustration } from './BrandIllustration';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  /** Replaces the brand illustration. */
+  icon?: IconDefinition;
+  hue?: Hue;
+  style?: StyleProp<ViewStyle>;
+  /** The buttons for the next action. */
+  children?: ReactNode;
+}
+
+/** Grows and centers its content. It does not scroll. */
+export function EmptyState({
+  title,
+  message,
+  icon,
+  hue = 'blue',
+  style,
+  children,
+}: EmptyStateProps): ReactElement {
+  const { avatarColors } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.container, style]}>
+      {icon ? (
+        <View style={[styles.halo, { backgroundColor: avatarColors[hue].background }]}>
+          <IconTile icon={icon} hue={hue} size={64} />
+        </View>
+      ) : (
+        <BrandIllustration />
+      )}
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="bodySmall" color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xxl,
+  },
+  halo: { padding: spacing.xxl, borderRadius: radii.pill },
+  texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
+  actions: { width: '100%', maxWidth: 320, gap: 10 },
+}));

@@ -1,0 +1,47 @@
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ErrorStateProps {
+  title?: string;
+  /** The cause, in the user's words. */
+  message: string;
+  onRetry(): void;
+  isRetrying?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ErrorState({
+  title,
+  message,
+  onRetry,
+  isRetrying,
+  style,
+}: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(message);
+
+  return (
+    <EmptyState
+      icon={faTriangleExclamation}
+      hue="red"
+      title={title ?? t('errorTitle')}
+      message={message}
+      style={style}
+    >
+      <Button
+        label={t('retry')}
+        icon={faRotateRight}
+        variant="tinted"
+        isLoading={isRetrying}
+        onPress={onRetry}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,60 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { type TextAction, TextActionButton } from './TextActionButton';
+import { useAnnouncement } from './useAnnouncement';
+
+const TONES = {
+  error: { icon: faCircleExclamation, fill: 'errorTint', content: 'error' },
+  info: { icon: faCircleInfo, fill: 'primaryTint', content: 'primary' },
+  success: { icon: faCircleCheck, fill: 'successTint', content: 'successText' },
+  warning: { icon: faTriangleExclamation, fill: 'noteBackground', content: 'noteText' },
+} as const;
+
+interface InlineAlertProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: TextAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function InlineAlert({
+  message,
+  tone = 'error',
+  action,
+  style,
+}: InlineAlertProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { icon, fill, content } = TONES[tone];
+  useAnnouncement(message);
+
+  return (
+    <View style={[styles.alert, { backgroundColor: colors[fill] }, style]}>
+      <Icon icon={icon} size={18} color={content} />
+      <Text role="alert" variant="label" color={content} style={styles.message}>
+        {message}
+      </Text>
+      {action && <TextActionButton {...action} color={content} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii }) => ({
+  alert: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1, paddingVertical: 11 },
+}));

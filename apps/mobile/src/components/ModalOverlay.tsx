@@ -1,0 +1,93 @@
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { useBackHandler } from '../hooks/useBackHandler';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { ElevatedThemeProvider } from '../theme/ElevatedThemeProvider';
+import type { OverlayEntry } from './overlayContexts';
+import { Portal } from './Portal';
+
+export interface ModalProps {
+  isVisible: boolean;
+  /** A request to close. The overlay stays until `isVisible` turns false. */
+  onClose(): void;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+interface ModalOverlayProps extends Pick<ModalProps, 'isVisible' | 'onClose'> {
+  children: OverlayEntry['renderContent'];
+}
+
+/** The backdrop, dismissal and keyboard handling that sheets and dialogs share. */
+export function ModalOverlay({ isVisible, onClose, children }: ModalOverlayProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(onClose);
+  useBackHandler(isVisible, onClose);
+
+  // A layout effect runs before the content mounts, so a field with `autoFocus` keeps its focus.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  // A deep link or a notification can open another screen, which the overlay must not cover.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => handleBlur()) : undefined),
+    [isVisible, navigation],
+  );
+
+  return (
+    <Portal isVisible={isVisible} isModal>
+      {(progress) => (
+        <ElevatedThemeProvider>
+          <Backdrop progress={progress} onPress={onClose} />
+          <KeyboardAvoidingView behavior="padding" style={styles.content}>
+            {children(progress)}
+          </KeyboardAvoidingView>
+        </ElevatedThemeProvider>
+      )}
+    </Portal>
+  );
+}
+
+interface BackdropProps {
+  progress: SharedValue<number>;
+  onPress(): void;
+}
+
+function Backdrop({ progress, onPress }: BackdropProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label={t('dismiss')}
+        onPress={() => onPress()}
+        style={styles.backdrop}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  content: { flex: 1, pointerEvents: 'box-none' },
+}));

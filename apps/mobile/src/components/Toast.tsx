@@ -1,0 +1,97 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import type { ReactElement } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Icon } from './Icon';
+import type { ToastOptions } from './overlayContexts';
+import { Text } from './Text';
+import { TextActionButton } from './TextActionButton';
+import { useAnnouncement } from './useAnnouncement';
+
+/** Clears the tab bar, a form's footer and the chat composer. */
+const BOTTOM_CLEARANCE = 76;
+const SLIDE_DISTANCE = 16;
+
+const TONES = {
+  success: { icon: faCircleCheck, color: 'success' },
+  error: { icon: faCircleExclamation, color: 'rating' },
+  info: { icon: faCircleInfo, color: 'inverseAccent' },
+} as const;
+
+interface ToastProps extends ToastOptions {
+  progress: SharedValue<number>;
+  onDismiss(): void;
+}
+
+export function Toast({
+  message,
+  tone = 'success',
+  action,
+  progress,
+  onDismiss,
+}: ToastProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const transitionStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+  useAnnouncement(message);
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+    >
+      <Animated.View style={[styles.toast, action ? styles.wide : styles.inert, transitionStyle]}>
+        <Icon {...TONES[tone]} size={18} />
+        <Text
+          role={tone === 'error' ? 'alert' : 'status'}
+          variant="label"
+          color="onFill"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && (
+          <TextActionButton
+            label={action.label}
+            color="inverseAccent"
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.inverseSurface,
+    borderRadius: radii.tile,
+    boxShadow: shadows.floating,
+  },
+  wide: { width: '100%' },
+  inert: { pointerEvents: 'none' },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
+}));

@@ -1,0 +1,79 @@
+import { useCallback } from 'react';
+
+import { resources } from '../i18n/i18n';
+import { type Language, LANGUAGES } from '../i18n/language';
+import { useLanguage } from '../i18n/useLanguage';
+import { HUES } from '../theme/colors';
+import { selectByHash } from './hash';
+import { TAG_APPEARANCES, type TagKey, type TileAppearance } from './tagAppearances';
+import { normalizeForSearch } from './text';
+
+export interface TaggedRestaurant {
+  /** One lower-case OpenStreetMap value, or free text. */
+  cuisine?: string | null;
+  tags?: readonly string[];
+}
+
+export const SUGGESTED_TAGS: readonly TagKey[] = [
+  'late_night',
+  'cheap',
+  'date',
+  'big_groups',
+  'lunch',
+  'drinks',
+  'vegetarian',
+  'brunch',
+  'spicy',
+  'takeout',
+];
+
+function isTagKey(tag: string): tag is TagKey {
+  return Object.hasOwn(TAG_APPEARANCES, tag);
+}
+
+function getTagLabel(tag: string, language: Language): string {
+  return isTagKey(tag) ? resources[language].tags[tag] : tag;
+}
+
+/** Returns the label of `tag` in every language, so that a search matches any of them. */
+export function getTagLabels(tag: string): string[] {
+  return [...new Set(LANGUAGES.map((language) => getTagLabel(tag, language)))];
+}
+
+/** Returns a function that translates a known tag key and returns any other tag unchanged. */
+export function useTagLabel(): (tag: string) => string {
+  const language = useLanguage();
+  return useCallback((tag) => getTagLabel(tag, language), [language]);
+}
+
+function normalizeTag(text: string): string {
+  return normalizeForSearch(text).replace(/[\s_-]/g, '');
+}
+
+const TAG_KEYS_BY_SPELLING = new Map(
+  Object.keys(TAG_APPEARANCES).flatMap((key) =>
+    [key, ...getTagLabels(key)].map((spelling) => [normalizeTag(spelling), key] as const),
+  ),
+);
+
+/** Maps a label in any language, case or width to its key. Other text is only trimmed. */
+export function resolveTag(typedText: string): string {
+  return TAG_KEYS_BY_SPELLING.get(normalizeTag(typedText)) ?? typedText.trim();
+}
+
+/** Returns the cuisine followed by the tags, without duplicates. */
+export function getRestaurantTags({ cuisine, tags = [] }: TaggedRestaurant): string[] {
+  return [...new Set(cuisine ? [cuisine, ...tags] : tags)];
+}
+
+export function getRestaurantAppearance(restaurant: TaggedRestaurant): TileAppearance {
+  // The amenity `restaurant` stands for an unknown cuisine, so any other tag is more specific.
+  const tags = getRestaurantTags(restaurant).filter((tag) => tag !== 'restaurant');
+  const knownTag = tags.find(isTagKey);
+  if (knownTag !== undefined) {
+    return TAG_APPEARANCES[knownTag];
+  }
+  const [firstTag] = tags;
+  const { icon, hue } = TAG_APPEARANCES.restaurant;
+  return { icon, hue: firstTag === undefined ? hue : selectByHash(HUES, firstTag) };
+}
