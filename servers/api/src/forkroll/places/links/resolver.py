@@ -1,13 +1,86 @@
 """Reads the place that pasted text refers to."""
 
+import asyncio
+from dataclasses import replace
+
 import httpx
 
-from forkroll.places.links.model import ParsedLink
+from forkroll.core.geo import compute_distance_meters
+from forkroll.places.links.extraction import FoundUrl, find_urls
+from forkroll.places.links.fields import clean_address, clean_name
+from forkroll.places.links.hosts import is_short_link, parse_place_url
+from forkroll.places.links.model import LinkUnavailableError, ParsedLink, UnreadableLinkError
+from forkroll.places.links.redirects import expand_short_link
+from forkroll.places.links.share_text import parse_share_text
+
+MAX_TEXT_LENGTH = 4096
+MAX_LINK_COUNT = 3
+TIMEOUT_SECONDS = 8.0
+
+_SAME_PLACE_METERS = 50
 
 
 async def resolve_link(text: str, client: httpx.AsyncClient) -> ParsedLink:
-    raise NotImplementedError
+    """Return the one place that the links in `text` identify.
+
+    Raise UnreadableLinkError if they identify none or several, and LinkUnavailableError if a
+    short link's server fails or the requests together exceed TIMEOUT_SECONDS.
+    """
+    if len(text) > MAX_TEXT_LENGTH:
+        raise UnreadableLinkError(
+            f"text has {len(text)} characters; the limit is {MAX_TEXT_LENGTH}"
+        )
+    candidates = _find_map_links(text)
+    if len(candidates) > MAX_LINK_COUNT:
+        raise UnreadableLinkError(
+            f"text has {len(candidates)} links; the limit is {MAX_LINK_COUNT}"
+        )
+    try:
+        async with asyncio.timeout(TIMEOUT_SECONDS):
+            links = [link for found in candidates if (link := await _read_link(found, client))]
+    except TimeoutError as error:
+        raise LinkUnavailableError(f"redirects exceeded {TIMEOUT_SECONDS} seconds") from error
+
+    if not links:
+        raise UnreadableLinkError("text has no link to a place")
+    if not all(_is_same_place(links[0], other) for other in links[1:]):
+        raise UnreadableLinkError("text has links to different places")
+    return max(links, key=lambda link: (link.name is not None, link.lat is not None))
 
 
 def contains_map_link(text: str) -> bool:
-    return False
+    """Whether `text` has a place link or an allow-listed short link. Makes no request."""
+    return len(text) <= MAX_TEXT_LENGTH and bool(_find_map_links(text))
+
+
+def _find_map_links(text: str) -> list[FoundUrl]:
+    found_by_url: dict[str, FoundUrl] = {}
+    for found in find_urls(text):
+        if is_short_link(found.url) or parse_place_url(found.url):
+            found_by_url.setdefault(found.url.text, found)
+    return list(found_by_url.values())
+
+
+async def _read_link(found: FoundUrl, client: httpx.AsyncClient) -> ParsedLink | None:
+    target = await expand_short_link(found.url, client)
+    link = parse_place_url(target) if target else None
+    if link is None:
+        return None
+    name, address = parse_share_text(found.text_before, link.service, link.name)
+    return replace(
+        link,
+        url=found.url.text,
+        name=link.name or clean_name(name),
+        address=link.address or clean_address(address),
+    )
+
+
+def _is_same_place(first: ParsedLink, second: ParsedLink) -> bool:
+    if first.service == second.service and first.external_id and second.external_id:
+        return first.external_id == second.external_id
+    if (first.name or "").casefold() != (second.name or "").casefold():
+        return False
+    if first.lat is None or first.lng is None or second.lat is None or second.lng is None:
+        return bool(first.name and first.address) and first.address == second.address
+    distance_meters = compute_distance_meters(first.lat, first.lng, second.lat, second.lng)
+    return distance_meters <= _SAME_PLACE_METERS

@@ -1,0 +1,20 @@
+"""The `q` parameter that Google Maps and geo URIs share."""
+
+import re
+
+from forkroll.places.links.fields import PlaceFields
+from forkroll.places.links.positions import NUMBER_PATTERN, Datum, parse_position
+
+_PAIR = rf"(?P<pair>{NUMBER_PATTERN}[, ] {{0,3}}{NUMBER_PATTERN})"
+_FORMS = (
+    re.compile(rf"(?:loc: ?)?{_PAIR} ?(?:\((?P<name>.*)\))?"),
+    re.compile(rf"(?P<name>.*)@ ?{_PAIR}"),
+)
+
+
+def parse_labelled_pin(query: str, datum: Datum) -> PlaceFields | None:
+    """Parse "lat,lng", "lat,lng(NAME)" or "NAME@lat,lng"."""
+    for form in _FORMS:
+        if match := form.fullmatch(query.strip()):
+            return PlaceFields(match["name"] or "", position=parse_position(match["pair"], datum))
+    return None
