@@ -49,6 +49,7 @@ async def test_identifier_is_read(resolve_text, text, expected):
         (f"{GOOGLE}/search/?api=1&query=35.66%2C139.7", None),
         (f"{GOOGLE}?q=35.66,139.7ここです", None),
         (f"{GOOGLE}?q=loc:35.66,139.7+(Moss)", "Moss"),
+        (f"{GOOGLE}?q=35.66,139.7+(月見野)", "月見野"),
         (f"{GOOGLE}?q=月見野@35.66,139.7に集合", "月見野"),
         (f"{GOOGLE}/place/Eat,+Drink/@1,2,99m/data=!3d35.66!4d139.7", "Eat, Drink"),
         (f"{GOOGLE}/place/おい！麺/@1,2,17z/data=!2s渋谷!8m2!3d35.66!4d139.7です", "おい！麺"),

@@ -30,7 +30,8 @@ _ADDRESS_START = re.compile(
 )
 _STREET_ONLY = re.compile(_ENGLISH_STREET)
 _EAST_ASIAN_STREET = re.compile(
-    rf"{_CHINESE_STREET}|\d(?:丁目|番地)|[市区町村]\S{{0,12}}\d[-−－‐ー]\d|[가-힣\d][로길동가리] ?\d"
+    rf"{_CHINESE_STREET}|\d(?:丁目|番地)|[市区町村]\S{{0,12}}\d[-−－‐ー]\d"
+    r"|[가-힣\d][로길동가리] ?\d"
 )
 # One comma-separated part: "57 Drummond St", "Lindengracht 88", or the "12" of "Via Roma, 12".
 _NUMBERED_PART = re.compile(

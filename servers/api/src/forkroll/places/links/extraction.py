@@ -29,7 +29,7 @@ _FINAL_TEXT = r"(?:（[^\s（）]{0,50}）|[^\s<>\"&。，、！？；（）「�
 _LONG_URL = re.compile(
     rf"""(?:
         # A coordinate with an optional label in parentheses.
-        [?&]q={_DECIMAL_PAIR}(?:\((?:[^()\n]|\([^()\n]{{0,50}}\)){{0,200}}+\))?(?![,%\d])
+        [?&]q={_DECIMAL_PAIR}(?:\+?\((?:[^()\n]|\([^()\n]{{0,50}}\)){{0,200}}+\))?(?![,%\d])
         # A parameter, name segment or data field that more of the URL follows.
       | [?&]\w{{1,30}}=[^\s<>"&]{{0,1000}}+(?=&\w)
       | (?:/maps)?/(?:place|search|poi)/[^\s<>/?]{{0,1000}}+(?=/(?:@|data=|place/)|\?\w)
