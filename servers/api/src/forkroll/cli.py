@@ -2,6 +2,7 @@
 
 import json
 from pathlib import Path
+from typing import Annotated
 
 import typer
 
@@ -16,6 +17,17 @@ def migrate_database() -> None:
     from forkroll.migrations import upgrade_database
 
     upgrade_database(DatabaseSettings().database_url)
+
+
+@app.command("import-places")
+def import_places(
+    files: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
+    replace: Annotated[bool, typer.Option(help="Also delete every place not in FILES.")] = False,
+) -> None:
+    """Add the restaurants in OpenStreetMap or Overture FILES to the catalog."""
+    from forkroll.places.importing.command import run_import
+
+    run_import(DatabaseSettings().database_url, files, replace=replace)
 
 
 @app.command("serve")

@@ -6,6 +6,7 @@ import forkroll.cities.models
 import forkroll.groups.models
 import forkroll.notifications.models
 import forkroll.photos.models
+import forkroll.places.models
 import forkroll.polls.models
 import forkroll.restaurants.models
 import forkroll.reviews.models

@@ -1,0 +1,95 @@
+"""Fetches places by term prefix. The limits bound the work, whatever the size of the catalog."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+MAX_SCANNED_PER_PREFIX = 200
+MAX_MATCHES_PER_PREFIX = 20
+MAX_CANDIDATE_COUNT = 60
+
+
+class Candidate(NamedTuple):
+    """Columns of `Place`."""
+
+    place_id: str
+    city_id: UUID
+    name: str
+    name_en: str | None
+    name_zh: str | None
+    name_ja: str | None
+    branch: str | None
+    address: str | None
+    area: str | None
+    cuisine: str | None
+    lat: float
+    lng: float
+    search_names: list[str]
+    search_text: str
+
+
+# Each LIMIT also stops the planner from reordering the loops, so cities and prefixes are tried in
+# the given order. The scalar subqueries hide the array lengths, so one cached plan serves every
+# query. chr(1114111) is the last code point.
+SELECT_CANDIDATES = text(f"""
+    SELECT city_matches.*
+    FROM unnest((SELECT CAST(:city_ids AS uuid[]))) AS city (id)
+    CROSS JOIN LATERAL (
+        SELECT prefix_matches.*
+        FROM unnest((SELECT string_to_array(:prefixes, ' '))) AS probe (prefix)
+        CROSS JOIN LATERAL (
+            SELECT {", ".join(Candidate._fields)}
+            FROM (
+                SELECT place_row_id FROM place_terms
+                WHERE city_id = city.id AND term >= prefix AND term < prefix || chr(1114111)
+                ORDER BY term LIMIT {MAX_SCANNED_PER_PREFIX}
+            ) AS terms
+            CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
+            WHERE search_text LIKE ALL ((SELECT string_to_array(:all_patterns, ' '))::text[])
+                AND search_text LIKE ANY ((SELECT string_to_array(:any_patterns, ' '))::text[])
+            LIMIT {MAX_MATCHES_PER_PREFIX}
+        ) AS prefix_matches
+        LIMIT {MAX_CANDIDATE_COUNT}
+    ) AS city_matches
+    LIMIT {MAX_CANDIDATE_COUNT}
+""")
+
+SELECT_HAS_PLACES = text("""
+    SELECT count(*) > 0
+    FROM unnest(CAST(:city_ids AS uuid[])) AS city (id)
+    CROSS JOIN LATERAL (
+        SELECT FROM place_terms WHERE city_id = city.id ORDER BY term LIMIT 1
+    ) AS first_term
+""")
+
+
+def _format_patterns(substrings: Sequence[str]) -> str:
+    return " ".join(f"%{substring}%" for substring in substrings) or "%"
+
+
+async def fetch_candidates(
+    session: AsyncSession,
+    city_ids: Sequence[UUID],
+    prefixes: Sequence[str],
+    *,
+    containing_all: Sequence[str] = (),
+    containing_any: Sequence[str] = (),
+) -> list[Candidate]:
+    """Returns distinct places. Every string must be normalized, so that it has no space or `%`."""
+    rows = await session.execute(
+        SELECT_CANDIDATES,
+        {
+            "city_ids": list(city_ids),
+            "prefixes": " ".join(prefixes),
+            "all_patterns": _format_patterns(containing_all),
+            "any_patterns": _format_patterns(containing_any),
+        },
+    )
+    return list({row.place_id: Candidate(*row) for row in rows}.values())
+
+
+async def has_places(session: AsyncSession, city_ids: Sequence[UUID]) -> bool:
+    return bool(await session.scalar(SELECT_HAS_PLACES, {"city_ids": list(city_ids)}))

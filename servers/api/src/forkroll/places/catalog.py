@@ -1,0 +1,49 @@
+"""The production `PlaceProvider`: the imported catalog and the link parser."""
+
+import httpx
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from forkroll.cities.models import City
+from forkroll.places.areas import parse_area
+from forkroll.places.candidates import has_places
+from forkroll.places.links.resolver import resolve_link
+from forkroll.places.matching import match_link
+from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
+from forkroll.places.search import list_searched_city_ids, search_catalog
+
+ATTRIBUTIONS_BY_SOURCE = {
+    "osm": ["© OpenStreetMap contributors"],
+    "overture": ["Overture Maps Foundation", "Foursquare"],
+}
+
+
+class CatalogPlaceProvider:
+    def __init__(self, transport: httpx.AsyncBaseTransport | None = None) -> None:
+        """`transport` carries the requests that follow short links."""
+        self._client = httpx.AsyncClient(transport=transport)
+
+    async def search_places(
+        self, session: AsyncSession, query: str, city: City
+    ) -> PlaceSearchResponse:
+        places = await search_catalog(session, query, city)
+        sources = sorted({place.place_id.partition(":")[0] for place in places})
+        return PlaceSearchResponse(
+            places=[PlaceResponse.model_validate(place._asdict()) for place in places],
+            has_catalog=bool(places) or await has_places(session, list_searched_city_ids(city)),
+            attributions=[
+                text for source in sources for text in ATTRIBUTIONS_BY_SOURCE.get(source, [])
+            ],
+        )
+
+    async def resolve_link(self, session: AsyncSession, text: str, city: City) -> PlaceResponse:
+        link = await resolve_link(text, self._client)
+        if place := await match_link(session, link, city):
+            response = PlaceResponse.model_validate(place)
+        else:
+            response = PlaceResponse(place_id=None, name=link.name, lat=link.lat, lng=link.lng)
+        # A map service's address is more complete than most in the catalog.
+        response.address = link.address or response.address
+        response.area = response.area or parse_area(link.address or "")
+        response.source_url = link.url
+        response.link_id = link.external_id and f"{link.service}:{link.external_id}"
+        return response

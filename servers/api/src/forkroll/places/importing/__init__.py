@@ -1,0 +1,1 @@
+"""Loads data files into the catalog. Only commands import this: its libraries are large."""

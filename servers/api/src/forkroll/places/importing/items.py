@@ -1,0 +1,55 @@
+"""What a file reader yields."""
+
+import re
+from dataclasses import dataclass
+from enum import Enum, StrEnum
+
+from forkroll.places.records import PlaceRecord
+
+MAX_TEXT_LENGTH = 200
+_CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f\ud800-\udfff]")
+
+
+class PlaceFileError(Exception):
+    """A data file is unreadable, incomplete or in an unsupported format."""
+
+
+class SkipReason(StrEnum):
+    UNNAMED = "no name"
+    NO_LOCATION = "no location"
+    CLOSED = "closed"
+    DUPLICATE = "duplicate"
+
+
+class LandmarkKind(Enum):
+    ADDRESSED_AREA = "the area in a neighbor's address"
+    NEIGHBORHOOD = "a place=neighbourhood or quarter node"
+    SUBURB = "a place=suburb, village or town node"
+    STREET = "the street in a neighbor's address"
+    BUILDING = "a station, mall, hotel or similar"
+
+
+@dataclass(frozen=True, slots=True)
+class Landmark:
+    """A named point that describes the places around it."""
+
+    kind: LandmarkKind
+    name: str
+    lat: float
+    lng: float
+
+
+SourceItem = PlaceRecord | Landmark | SkipReason
+
+
+def clean_text(value: object) -> str | None:
+    """Return one line of bounded length, or None if `value` is missing or blank."""
+    text = "" if value is None else _CONTROL_CHARACTER.sub(" ", str(value))
+    return " ".join(text.split())[:MAX_TEXT_LENGTH] or None
+
+
+def check_coordinate(source_id: str, lat: float, lng: float) -> None:
+    if not (-90 <= lat <= 90 and -180 <= lng <= 180):
+        raise PlaceFileError(
+            f"{source_id} has latitude {lat} and longitude {lng}, which are not WGS-84 degrees"
+        )

@@ -1,0 +1,115 @@
+"""Turns one tagged OpenStreetMap element into a place and landmarks."""
+
+import re
+from collections.abc import Iterator, Mapping
+
+from forkroll.cities.table import locate_city
+from forkroll.core.text import contains_cjk
+from forkroll.places.cuisines import parse_cuisines
+from forkroll.places.importing.items import (
+    Landmark,
+    LandmarkKind,
+    SkipReason,
+    SourceItem,
+    check_coordinate,
+    clean_text,
+)
+from forkroll.places.importing.osm_address import (
+    Tags,
+    format_address,
+    get_address_area,
+    strip_chome,
+)
+from forkroll.places.links.model import Coordinate
+from forkroll.places.records import PlaceRecord
+
+FOOD_AMENITIES = (
+    "restaurant",
+    "cafe",
+    "fast_food",
+    "bar",
+    "pub",
+    "food_court",
+    "ice_cream",
+    "biergarten",
+)
+_LANDMARK_KINDS = {
+    ("place", "neighbourhood"): LandmarkKind.NEIGHBORHOOD,
+    ("place", "quarter"): LandmarkKind.NEIGHBORHOOD,
+    ("place", "suburb"): LandmarkKind.SUBURB,
+    ("place", "village"): LandmarkKind.SUBURB,
+    ("place", "town"): LandmarkKind.SUBURB,
+    ("railway", "station"): LandmarkKind.BUILDING,
+    ("shop", "mall"): LandmarkKind.BUILDING,
+    ("shop", "department_store"): LandmarkKind.BUILDING,
+    ("tourism", "hotel"): LandmarkKind.BUILDING,
+    ("tourism", "museum"): LandmarkKind.BUILDING,
+    ("tourism", "attraction"): LandmarkKind.BUILDING,
+    ("amenity", "hospital"): LandmarkKind.BUILDING,
+    ("amenity", "university"): LandmarkKind.BUILDING,
+    ("leisure", "park"): LandmarkKind.BUILDING,
+}
+RELEVANT_TAGS = [*(("amenity", amenity) for amenity in FOOD_AMENITIES), *_LANDMARK_KINDS]
+
+_ALIAS_KEY = re.compile(
+    r"(name|alt_name|short_name|official_name|int_name|brand)(:(en|zh|ja|ko|yue)([-_].+)?)?"
+)
+
+
+def is_relevant(tags: Mapping[str, object]) -> bool:
+    return any(tags.get(key) == value for key, value in RELEVANT_TAGS)
+
+
+def _get_first(tags: Tags, *keys: str) -> str | None:
+    return next((tags[key] for key in keys if key in tags), None)
+
+
+def _build_record(osm_id: str, tags: Tags, location: Coordinate) -> PlaceRecord:
+    aliases = (
+        alias.strip()
+        for key in sorted(filter(_ALIAS_KEY.fullmatch, tags))
+        for alias in tags[key].split(";")
+    )
+    return PlaceRecord(
+        place_id=f"osm:{osm_id}",
+        name=tags["name"],
+        lat=location.lat,
+        lng=location.lng,
+        name_en=_get_first(tags, "name:en", "brand:en", "name:ja-Latn", "name:ja_rm"),
+        name_zh=_get_first(tags, "name:zh-Hans", "name:zh", "name:zh-Hant", "brand:zh"),
+        name_ja=_get_first(tags, "name:ja", "brand:ja"),
+        aliases=tuple(aliases),
+        branch=tags.get("branch"),
+        address=format_address(tags, locate_city(*location).country_code),
+        area=get_address_area(tags),
+        cuisines=parse_cuisines([tags.get("cuisine", ""), tags["amenity"]]),
+    )
+
+
+def _list_landmarks(tags: Tags, location: Coordinate) -> Iterator[Landmark]:
+    names = {
+        LandmarkKind.ADDRESSED_AREA: get_address_area(tags),
+        LandmarkKind.STREET: tags.get("addr:street"),
+    }
+    for (key, value), kind in _LANDMARK_KINDS.items():
+        if tags.get(key) == value and (name := tags.get("name")):
+            names[kind] = strip_chome(name) if key == "place" and contains_cjk(name) else name
+    return (Landmark(kind, name, *location) for kind, name in names.items() if name)
+
+
+def convert_element(
+    osm_id: str, raw_tags: Mapping[str, object], location: Coordinate | None
+) -> Iterator[SourceItem]:
+    """`osm_id` has the form `node/1`."""
+    tags = {key: text for key, value in raw_tags.items() if (text := clean_text(value))}
+    if location:
+        check_coordinate(osm_id, *location)
+        yield from _list_landmarks(tags, location)
+    if tags.get("amenity") not in FOOD_AMENITIES:
+        return
+    if "name" not in tags:
+        yield SkipReason.UNNAMED
+    elif location is None:
+        yield SkipReason.NO_LOCATION
+    else:
+        yield _build_record(osm_id, tags, location)

@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from forkroll.cities.models import City
+from forkroll.core.database import Base
+
+
+class Place(Base):
+    """An imported place. What users type or paste never enters this table."""
+
+    __tablename__ = "places"
+    __table_args__ = (Index(None, "lat", "lng"),)
+
+    row_id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    place_id: Mapped[str] = mapped_column(unique=True)
+    city_id: Mapped[UUID] = mapped_column(ForeignKey(City.id))
+    name: Mapped[str]
+    name_en: Mapped[str | None]
+    name_zh: Mapped[str | None]
+    name_ja: Mapped[str | None]
+    branch: Mapped[str | None]
+    address: Mapped[str | None]
+    area: Mapped[str | None]
+    cuisine: Mapped[str | None]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    # Every name and alias, as normalized words between single spaces.
+    search_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # Everything that a word of a query can match; see `terms.py`.
+    search_text: Mapped[str]
+
+
+class PlaceTerm(Base):
+    """A suffix of a place's name. The primary key answers a substring search with a range scan."""
+
+    __tablename__ = "place_terms"
+
+    city_id: Mapped[UUID] = mapped_column(primary_key=True)
+    term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    place_row_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey(Place.row_id, ondelete="CASCADE"), primary_key=True, index=True
+    )

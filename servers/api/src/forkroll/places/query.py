@@ -1,0 +1,100 @@
+"""Turns typed text into the term prefixes to look up."""
+
+from dataclasses import dataclass
+from string import ascii_lowercase
+
+from forkroll.core.text import contains_cjk, split_search_words
+from forkroll.places.cuisines import KEYS_BY_LABEL
+from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START, format_cuisine_term
+
+# Shorter text is one edit away from too many names.
+MIN_TYPO_LENGTH = 4
+MIN_CJK_TYPO_LENGTH = 3
+
+
+@dataclass(frozen=True)
+class PlaceQuery:
+    phrase: str
+    """The whole normalized text, without spaces."""
+    words: tuple[str, ...]
+    """Each must occur in a place's `search_text`, itself or as the cuisine that it names."""
+
+
+def get_cuisine_term(word: str) -> str | None:
+    return format_cuisine_term(KEYS_BY_LABEL[word]) if word in KEYS_BY_LABEL else None
+
+
+def allows_typo(text: str) -> bool:
+    return len(text) >= (MIN_CJK_TYPO_LENGTH if contains_cjk(text) else MIN_TYPO_LENGTH)
+
+
+def _split_trailing_cuisine(word: str) -> list[str]:
+    """Chinese and Japanese put no space before the cuisine, as in 渋谷ラーメン."""
+    if contains_cjk(word) and word not in KEYS_BY_LABEL:
+        for index in range(2, len(word) - 1):
+            if word[index:] in KEYS_BY_LABEL:
+                return [word[:index], word[index:]]
+    return [word]
+
+
+def parse_query(text: str) -> PlaceQuery:
+    typed_words = split_search_words(text)
+    words: list[str] = []
+    for word in typed_words:
+        if words and words[-1] + word in KEYS_BY_LABEL:
+            words[-1] += word
+        else:
+            words += _split_trailing_cuisine(word)
+    # Names spell "and" as "&", which is punctuation.
+    required_words = [word for word in words if word != "and"] or words
+    return PlaceQuery("".join(typed_words), tuple(required_words))
+
+
+def _select_key_words(query: PlaceQuery) -> list[str]:
+    """Returns the two words that are likely to be rare: the first, then the longest."""
+    by_length = sorted(query.words[1:], key=len, reverse=True)
+    return sorted([query.words[0], *by_length], key=KEYS_BY_LABEL.__contains__)[:2]
+
+
+def _truncate_prefixes(prefixes: list[str]) -> list[str]:
+    return list(dict.fromkeys(prefix[:MAX_TERM_LENGTH] for prefix in prefixes))
+
+
+def list_prefixes(query: PlaceQuery) -> list[str]:
+    """Returns the prefixes for a correctly spelled query, the best matches first."""
+    rotations = [
+        "".join(query.words[index:] + query.words[:index]) for index in range(len(query.words))
+    ]
+    key_words = _select_key_words(query)
+    return [
+        NAME_START + query.phrase[:MAX_TERM_LENGTH],
+        *_truncate_prefixes([query.phrase, *rotations, "".join(query.words[::-1]), *key_words]),
+        *filter(None, map(get_cuisine_term, key_words)),
+    ]
+
+
+def _list_edits(phrase: str) -> list[str]:
+    edits = []
+    for index in range(min(len(phrase), MAX_TERM_LENGTH)):
+        head, character, tail = phrase[:index], phrase[index], phrase[index + 1 :]
+        edits += [head + tail, head + tail[:1] + character + tail[1:]]
+        # An edit of the last character needs no alphabet: `head` is a prefix of each result.
+        if tail and character.isascii():
+            edits += [head + letter + tail for letter in ascii_lowercase]
+            edits += [head + letter + character + tail for letter in ascii_lowercase]
+    return edits
+
+
+def list_typo_prefixes(query: PlaceQuery) -> list[str]:
+    """Returns every Latin spelling one edit away, then the parts that a typo can leave intact.
+
+    The parts cover scripts whose characters are too many to try, and words in another order.
+    """
+    phrase = query.phrase
+    parts = [*query.words, phrase[:MAX_TERM_LENGTH]]
+    if not phrase.isascii():
+        parts += [
+            part for index in range(1, len(phrase)) for part in (phrase[:index], phrase[index:])
+        ]
+    parts.sort(key=lambda part: len(part.encode()), reverse=True)
+    return _truncate_prefixes(_list_edits(phrase) + parts)

@@ -1,0 +1,90 @@
+"""Writes place records and their search terms."""
+
+from collections import Counter
+from collections.abc import Iterable
+from enum import StrEnum, auto
+from itertools import islice
+
+from sqlalchemy import Connection, delete, insert, select, text
+from sqlalchemy.orm import Session
+
+from forkroll.cities.table import locate_city
+from forkroll.places.models import Place
+from forkroll.places.records import PlaceRecord
+from forkroll.places.schemas import MAX_ADDRESS_LENGTH
+from forkroll.places.terms import build_search_names, build_search_text, build_terms
+
+BATCH_SIZE = 2_000
+
+INSERT_TERMS = text("""
+    INSERT INTO place_terms (place_row_id, city_id, term)
+    SELECT places.row_id, places.city_id, unnest(string_to_array(batch.terms, ' '))
+    FROM unnest(CAST(:place_ids AS text[]), CAST(:terms AS text[])) AS batch (place_id, terms)
+    JOIN places USING (place_id)
+""")
+
+
+class StoreOutcome(StrEnum):
+    ADDED = auto()
+    UPDATED = auto()
+    UNCHANGED = auto()
+
+
+def _build_row(record: PlaceRecord, search_names: list[str]) -> dict[str, object]:
+    return {
+        "place_id": record.place_id,
+        "city_id": locate_city(record.lat, record.lng).id,
+        "name": record.name,
+        "name_en": record.name_en,
+        "name_zh": record.name_zh,
+        "name_ja": record.name_ja,
+        "branch": record.branch,
+        "address": record.address and record.address[:MAX_ADDRESS_LENGTH],
+        "area": record.area,
+        "cuisine": next(iter(record.cuisines), None),
+        "lat": record.lat,
+        "lng": record.lng,
+        "search_names": search_names,
+        "search_text": build_search_text(record, search_names),
+    }
+
+
+def _store_batch(database: Connection | Session, batch: list[PlaceRecord]) -> list[StoreOutcome]:
+    stored = select(Place.__table__).where(Place.place_id.in_(item.place_id for item in batch))
+    stored_rows = {row["place_id"]: row for row in database.execute(stored).mappings()}
+    outcomes = []
+    rows = []
+    terms_by_place_id = {}
+    for record in batch:
+        search_names = build_search_names(record)
+        row = _build_row(record, search_names)
+        stored_row = stored_rows.get(record.place_id)
+        if stored_row and all(stored_row[column] == value for column, value in row.items()):
+            outcomes.append(StoreOutcome.UNCHANGED)
+            continue
+        outcomes.append(StoreOutcome.UPDATED if stored_row else StoreOutcome.ADDED)
+        rows.append(row)
+        terms_by_place_id[record.place_id] = " ".join(build_terms(record, search_names))
+    if rows:
+        place_ids = list(terms_by_place_id)
+        # Deleting a changed place also deletes its terms. Restaurants refer only to `place_id`.
+        database.execute(delete(Place).where(Place.place_id.in_(stored_rows.keys() & place_ids)))
+        database.execute(insert(Place), rows)
+        database.execute(
+            INSERT_TERMS, {"place_ids": place_ids, "terms": list(terms_by_place_id.values())}
+        )
+    return outcomes
+
+
+def store_places(
+    database: Connection | Session, records: Iterable[PlaceRecord]
+) -> Counter[StoreOutcome]:
+    """Adds or updates `records`, whose ids must be distinct, in the caller's transaction.
+
+    From asynchronous code: `await session.run_sync(store_places, records)`.
+    """
+    counts: Counter[StoreOutcome] = Counter()
+    remaining_records = iter(records)
+    while batch := list(islice(remaining_records, BATCH_SIZE)):
+        counts.update(_store_batch(database, batch))
+    return counts
