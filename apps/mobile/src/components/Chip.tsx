@@ -11,12 +11,12 @@ import { Text } from './Text';
 
 const TONES = {
   default: {
-    selected: { fill: 'primaryFill', border: 'primaryFill', content: 'onFill' },
-    unselected: { fill: 'surface', border: 'border', content: 'text' },
+    selected: { fill: 'primaryFill', content: 'onFill' },
+    unselected: { fill: 'surface', content: 'text' },
   },
   onGradient: {
-    selected: { fill: 'onFill', border: 'onFill', content: 'onGradientAccent' },
-    unselected: { fill: 'onGradientFill', border: 'onGradientFill', content: 'onFill' },
+    selected: { fill: 'onFill', content: 'onGradientAccent' },
+    unselected: { fill: 'onGradientFill', content: 'onFill' },
   },
 } as const;
 
@@ -46,11 +46,17 @@ export function Chip({
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { fill, border, content } = TONES[tone][isSelected ? 'selected' : 'unselected'];
+  const { fill, content } = TONES[tone][isSelected ? 'selected' : 'unselected'];
   const text = count === undefined ? label : `${label} ${count}`;
 
   const body = (
-    <View style={[styles.body, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
+    <View
+      style={[
+        styles.body,
+        { backgroundColor: colors[fill] },
+        fill === 'surface' && styles.outlined,
+      ]}
+    >
       {icon && <Icon icon={icon} size={13} color={content} />}
       <Text variant="captionStrong" color={content} numberOfLines={1} style={styles.label}>
         {text}
@@ -76,7 +82,7 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(({ radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   body: {
     flexDirection: 'row',
@@ -89,7 +95,9 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     paddingHorizontal: 13,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
+    borderColor: 'transparent',
     borderWidth: 1,
   },
+  outlined: { borderColor: colors.border },
   label: { flexShrink: 1 },
 }));

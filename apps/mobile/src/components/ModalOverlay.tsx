@@ -55,8 +55,8 @@ export function ModalOverlay({ isVisible, onClose, children }: ModalOverlayProps
     <Portal isVisible={isVisible} isModal>
       {(progress) => (
         <ElevatedThemeProvider>
-          <Backdrop progress={progress} onPress={onClose} />
           <KeyboardAvoidingView behavior="padding" style={styles.content}>
+            <Backdrop progress={progress} onPress={onClose} />
             {children(progress)}
           </KeyboardAvoidingView>
         </ElevatedThemeProvider>
@@ -89,5 +89,5 @@ function Backdrop({ progress, onPress }: BackdropProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,40 +45,42 @@ export function Toast({
   useAnnouncement(message);
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
-    >
-      <Animated.View style={[styles.toast, action ? styles.wide : styles.inert, transitionStyle]}>
-        <Icon {...TONES[tone]} size={18} />
-        <Text
-          role={tone === 'error' ? 'alert' : 'status'}
-          variant="label"
-          color="onFill"
-          style={styles.message}
-        >
-          {message}
-        </Text>
-        {action && (
-          <TextActionButton
-            label={action.label}
-            color="inverseAccent"
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          />
-        )}
-      </Animated.View>
-    </KeyboardStickyView>
+    <View style={[styles.container, { paddingBottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={action ? styles.wide : styles.inert}
+      >
+        <Animated.View style={[styles.toast, transitionStyle]}>
+          <Icon {...TONES[tone]} size={18} />
+          <Text
+            role={tone === 'error' ? 'alert' : 'status'}
+            variant="label"
+            color="onFill"
+            style={styles.message}
+          >
+            {message}
+          </Text>
+          {action && (
+            <TextActionButton
+              label={action.label}
+              color="inverseAccent"
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </Animated.View>
+      </KeyboardStickyView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   container: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.screen,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -85,13 +88,12 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.inverseSurface,
     borderRadius: radii.tile,
     boxShadow: shadows.floating,
   },
   wide: { width: '100%' },
-  inert: { pointerEvents: 'none' },
+  inert: { maxWidth: '100%', pointerEvents: 'none' },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
 }));
