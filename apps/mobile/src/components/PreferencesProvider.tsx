@@ -1,0 +1,33 @@
+import { useLocales } from 'expo-localization';
+import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+
+import { applyLanguage, i18n } from '../i18n/i18n';
+import { resolveLanguage } from '../i18n/language';
+import { useAppSelector } from '../store/hooks';
+import { selectAppearance, selectLanguageSetting } from '../store/preferencesSlice';
+import { ThemeProvider } from '../theme/ThemeProvider';
+import { useTheme } from '../theme/useTheme';
+
+function ThemedStatusBar(): ReactElement {
+  const { colorScheme } = useTheme();
+  return <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />;
+}
+
+/** Applies the user's appearance and language. */
+export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
+  const appearance = useAppSelector(selectAppearance);
+  const language = resolveLanguage(useAppSelector(selectLanguageSetting), useLocales());
+
+  useLayoutEffect(() => applyLanguage(language), [language]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider appearance={appearance}>
+        <ThemedStatusBar />
+        {children}
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,54 @@
+import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+
+interface MailSentNoticeProps {
+  messageKey: 'verify.message' | 'forgotPassword.sentMessage';
+  email: string;
+}
+
+export function MailSentNotice({ messageKey, email }: MailSentNoticeProps): ReactElement {
+  const { t } = useTranslation('account');
+  const styles = useStyles();
+
+  return (
+    <View style={styles.notice}>
+      <View style={styles.halo}>
+        <IconTile icon={faEnvelopeOpenText} hue="blue" size={76} />
+      </View>
+      <Text role="heading" variant="pageTitle" align="center">
+        {t('verify.title')}
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.message}>
+        {/* The address is a child, because `Trans` would parse an interpolated value as markup. */}
+        <Trans
+          t={t}
+          i18nKey={messageKey}
+          components={{
+            email: (
+              <Text variant="rowTitle" color="text">
+                {email}
+              </Text>
+            ),
+          }}
+        />
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  notice: { alignItems: 'center', gap: spacing.md, marginTop: '10%', marginBottom: spacing.sm },
+  halo: {
+    marginBottom: spacing.md,
+    padding: 28,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  message: { width: '100%', maxWidth: 320 },
+}));

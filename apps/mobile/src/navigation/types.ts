@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type GroupTab = 'restaurants' | 'chat' | 'members';
+
+export type TabParamList = {
+  Groups: undefined;
+  Saved: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignUp: undefined;
+  Verify: undefined;
+  ForgotPassword: { email: string };
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CreateGroup: undefined;
+  JoinGroup: { inviteCode?: string } | undefined;
+  ScanInvite: undefined;
+  Group: { groupId: string; tab?: GroupTab };
+  GroupSettings: { groupId: string };
+  AddRestaurant: { groupId: string; linkText?: string };
+  RestaurantDetail: { groupId: string; restaurantId: string; isRating?: boolean };
+  EditRestaurant: { groupId: string; restaurantId: string };
+  Pick: { groupId: string };
+  CreatePoll: { groupId: string };
+  DeleteAccount: undefined;
+  Attributions: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It types useNavigation().
+    interface RootParamList extends RootStackParamList {}
+  }
+}

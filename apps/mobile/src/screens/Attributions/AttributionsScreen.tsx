@@ -1,0 +1,58 @@
+import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { FormScreen } from '../../components/FormScreen';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/ToastProvider';
+import { useDevice } from '../../device/DeviceContext';
+import type { RootScreenProps } from '../../navigation/types';
+
+const SOURCES = [
+  { key: 'openStreetMap', name: 'OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { key: 'overture', name: 'Overture Maps', url: 'https://docs.overturemaps.org/attribution/' },
+  { key: 'foursquare', name: 'Foursquare', url: 'https://opensource.foursquare.com/os-places/' },
+  { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org/about.html' },
+] as const;
+
+export function AttributionsScreen({ navigation }: RootScreenProps<'Attributions'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const { linking } = useDevice();
+  const showToast = useToast();
+
+  async function openSource(url: string): Promise<void> {
+    const isOpened = await linking.openUrl(url);
+    if (!isOpened) showToast({ message: t('attributions.openFailed'), tone: 'error' });
+  }
+
+  return (
+    <FormScreen
+      background="grouped"
+      header={<ScreenHeader title={t('attributions.title')} onBack={navigation.goBack} />}
+    >
+      <Text variant="bodySmall" color="textSecondary">
+        {t('attributions.message')}
+      </Text>
+      <Card isPadded={false}>
+        {SOURCES.map(({ key, name, url }, index) => (
+          <ListRow
+            key={key}
+            title={name}
+            label={`${name}, ${t(`attributions.${key}`)}`}
+            trailing={<Icon icon={faArrowUpRightFromSquare} size={14} color="textSecondary" />}
+            hasSeparator={index < SOURCES.length - 1}
+            onPress={() => openSource(url)}
+          >
+            <Text variant="caption" color="textSecondary">
+              {t(`attributions.${key}`)}
+            </Text>
+          </ListRow>
+        ))}
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CurrentPasswordField } from '../../components/account/CurrentPasswordField';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { useConfirm } from '../../components/DialogProvider';
+import { FormError } from '../../components/FormError';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDeleteAccountMutation } from '../../services/api/accountApi';
+import { useAppDispatch } from '../../store/hooks';
+import { signedOut } from '../../store/sessionSlice';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+export function DeleteAccountForm(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
+  const form = useForm({ defaultValues: { password: '' } });
+
+  async function confirmDeletion(values: { password: string }): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('deleteAccount.confirmTitle'),
+      message: t('deleteAccount.confirmMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+      icon: faTrashCan,
+      hue: 'red',
+    });
+    if (!isConfirmed) return;
+    await deleteAccount({ deleteAccountRequest: values }).unwrap();
+    dispatch(signedOut('accountDeleted'));
+  }
+
+  const submit = useFormSubmit(form, confirmDeletion, { wrong_password: 'password' });
+
+  return (
+    <Card style={styles.card}>
+      <CurrentPasswordField
+        control={form.control}
+        description={t('deleteAccount.passwordDescription')}
+        onSubmitEditing={submit}
+      />
+      <FormError control={form.control} />
+      <Button
+        variant="destructive"
+        label={t('deleteAccount.title')}
+        isLoading={isLoading}
+        onPress={submit}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({ card: { gap: spacing.lg } }));

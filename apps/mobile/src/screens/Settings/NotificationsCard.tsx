@@ -1,0 +1,40 @@
+import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useDevice } from '../../device/DeviceContext';
+import type { AccountResponse } from '../../services/api/generatedApi';
+import { PermissionAlert } from './PermissionAlert';
+import { useUpdateSettings } from './useUpdateSettings';
+
+const TOGGLES = [
+  { field: 'notifyActivity', labelKey: 'notifications.activity', icon: faUtensils, hue: 'orange' },
+  { field: 'notifyRequests', labelKey: 'notifications.requests', icon: faUserPlus, hue: 'teal' },
+  { field: 'notifyMessages', labelKey: 'notifications.messages', icon: faComment, hue: 'pink' },
+] as const;
+
+export function NotificationsCard({ user }: { user: AccountResponse }): ReactElement {
+  const { t } = useTranslation('settings');
+  const { notifications } = useDevice();
+  const updateSettings = useUpdateSettings();
+
+  return (
+    <Card isPadded={false}>
+      <PermissionAlert adapter={notifications} message={t('notifications.denied')} />
+      {TOGGLES.map(({ field, labelKey, icon, hue }) => (
+        <SettingsRow
+          key={field}
+          label={t(labelKey)}
+          icon={icon}
+          hue={hue}
+          isOn={user[field]}
+          onToggle={(isOn) => updateSettings({ [field]: isOn })}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FormError } from '../../components/FormError';
+import { FormTextField } from '../../components/FormTextField';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../components/ToastProvider';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTextRules } from '../../hooks/useTextRules';
+import { useUpdateAccountMutation } from '../../services/api/accountApi';
+import type { AccountResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
+
+const NAME_LIMITS = LIMITS.UpdateAccountRequest.displayName;
+
+export function ProfileCard({ user }: { user: AccountResponse }): ReactElement {
+  const { t } = useTranslation(['settings', 'account', 'common']);
+  const showToast = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const createRules = useTextRules();
+  const [updateAccount] = useUpdateAccountMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const form = useForm({ defaultValues: { displayName: user.displayName } });
+  const { isDirty, isSubmitting } = form.formState;
+
+  const submit = useFormSubmit(form, async (updateAccountRequest) => {
+    await updateAccount({ updateAccountRequest }).unwrap();
+    setIsSheetVisible(false);
+    showToast({ message: t('profile.saved') });
+  });
+
+  function openSheet(): void {
+    form.reset({ displayName: user.displayName });
+    setIsSheetVisible(true);
+  }
+
+  async function closeSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) setIsSheetVisible(false);
+  }
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        title={user.displayName}
+        subtitle={user.email}
+        label={t('profile.label', { name: user.displayName, email: user.email })}
+        leading={<Avatar id={user.id} name={user.displayName} size={48} />}
+        hasChevron
+        onPress={openSheet}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        onClose={closeSheet}
+        title={t('profile.title')}
+        footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
+      >
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label={t('account:displayName')}
+          description={t('account:displayNameDescription')}
+          rules={createRules(NAME_LIMITS)}
+          characterLimit={NAME_LIMITS.maxLength}
+          autoFocus
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+        <FormError control={form.control} />
+      </Sheet>
+    </Card>
+  );
+}

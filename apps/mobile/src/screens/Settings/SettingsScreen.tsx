@@ -1,0 +1,70 @@
+import { faDatabase } from '@fortawesome/free-solid-svg-icons/faDatabase';
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PageTitle } from '../../components/PageTitle';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SettingsRow } from '../../components/SettingsRow';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import type { TabScreenProps } from '../../navigation/types';
+import { useGetAccountQuery } from '../../services/api/accountApi';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import { AccountCard } from './AccountCard';
+import { NotificationsCard } from './NotificationsCard';
+import { PreferencesCard } from './PreferencesCard';
+import { ProfileCard } from './ProfileCard';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const styles = useStyles();
+  const tabBarHeight = useBottomTabBarHeight();
+  const userQuery = useGetAccountQuery();
+
+  return (
+    <Screen background="grouped" edges={['top']}>
+      <PageTitle title={t('title')} />
+      <OfflineBanner />
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + spacing.lg }]}
+      >
+        <QueryState
+          query={userQuery}
+          skeleton={
+            <Card isPadded={false}>
+              <SkeletonRows rowCount={7} tileSize={30} />
+            </Card>
+          }
+        >
+          {(user) => (
+            <>
+              <ProfileCard user={user} />
+              <PreferencesCard user={user} />
+              <SectionTitle title={t('notifications.title')} />
+              <NotificationsCard user={user} />
+            </>
+          )}
+        </QueryState>
+        <Card isPadded={false}>
+          <SettingsRow
+            label={t('attributions.title')}
+            icon={faDatabase}
+            hue="brown"
+            onPress={() => navigation.navigate('Attributions')}
+          />
+        </Card>
+        <AccountCard />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CurrentPasswordField } from '../../components/account/CurrentPasswordField';
+import { EmailField } from '../../components/account/EmailField';
+import { BrandIllustration } from '../../components/BrandIllustration';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { FormScreen } from '../../components/FormScreen';
+import { Gradient } from '../../components/Gradient';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Text } from '../../components/Text';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { RootScreenProps } from '../../navigation/types';
+import { useLogInMutation } from '../../services/api/accountApi';
+import { toApiError } from '../../services/api/apiError';
+import { useAppDispatch } from '../../store/hooks';
+import { verificationStarted } from '../../store/pendingLoginSlice';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { normalizeEmail } from '../../utils/email';
+import { SignOutNotice } from './SignOutNotice';
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const { avatarColors, colors } = useTheme();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const [logIn] = useLogInMutation();
+  const form = useForm({ defaultValues: { email: '', password: '' } });
+
+  const submit = useFormSubmit(form, async ({ email, password }) => {
+    const credentials = { email: normalizeEmail(email), password };
+    const { error } = await logIn({ loginRequest: credentials });
+    if (!error) return;
+    if (toApiError(error).code !== 'email_not_verified') throw error;
+    dispatch(verificationStarted({ ...credentials, isMailSent: false }));
+    navigation.navigate('Verify');
+  });
+
+  return (
+    <FormScreen
+      header={<OfflineBanner />}
+      backdrop={
+        <View style={styles.backdrop}>
+          <Gradient
+            colors={[avatarColors.blue.background, colors.background]}
+            direction="vertical"
+          />
+        </View>
+      }
+      contentStyle={styles.content}
+    >
+      <View style={styles.brand}>
+        <BrandIllustration />
+        <Text role="heading" variant="display" style={styles.appName}>
+          {t('common:appName')}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('tagline')}
+        </Text>
+      </View>
+      <SignOutNotice />
+      <EmailField
+        control={form.control}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <CurrentPasswordField control={form.control} onSubmitEditing={submit} />
+      <Button
+        variant="text"
+        size="small"
+        label={t('signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        style={styles.forgotPassword}
+      />
+      <FormError control={form.control} />
+      <Button label={t('signIn.submit')} isLoading={form.formState.isSubmitting} onPress={submit} />
+      <View style={styles.signUp}>
+        <Text variant="label" color="textSecondary">
+          {t('signIn.newHere')}
+        </Text>
+        <Button
+          variant="text"
+          size="small"
+          label={t('signIn.createAccount')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      </View>
+    </FormScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  backdrop: { height: '45%' },
+  content: { paddingHorizontal: spacing.xxl },
+  brand: { alignItems: 'center', gap: spacing.xs, marginTop: '10%', marginBottom: spacing.md },
+  appName: { marginTop: spacing.sm },
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  signUp: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

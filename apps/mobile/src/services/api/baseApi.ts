@@ -1,0 +1,46 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+
+import { selectIsOnline, type ConnectivityState } from '../../store/connectivitySlice';
+import type { StoreDependencies } from '../../store/createStore';
+import { selectAccessToken, signedOut, type SessionState } from '../../store/sessionSlice';
+import type { ApiError } from './apiError';
+import { sendRequest, type ApiRequest } from './sendRequest';
+
+/** The part of `RootState` that requests read. `RootState` itself is inferred from this module. */
+interface RequestState {
+  connectivity: ConnectivityState;
+  session: SessionState;
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
+  const getState = api.getState as () => RequestState;
+  if (!selectIsOnline(getState())) return { error: { code: 'offline', status: null } };
+
+  const { apiUrl } = api.extra as StoreDependencies;
+  const accessToken = selectAccessToken(getState());
+  const result = await sendRequest(request, { apiUrl, accessToken, signal: api.signal });
+
+  // A late response to an earlier session must not end the current one.
+  const isCurrentSession = accessToken !== null && accessToken === selectAccessToken(getState());
+  if (result.error?.status === 401 && isCurrentSession) api.dispatch(signedOut('expired'));
+  return result;
+};
+
+export const baseApi = createApi({
+  baseQuery,
+  // Cached data shows at once, and may be as old as the last launch.
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  tagTypes: [
+    'GroupList',
+    'Invite',
+    'Members',
+    'JoinRequests',
+    'RestaurantList',
+    'Reviews',
+    'Visits',
+    'Poll',
+  ],
+  endpoints: () => ({}),
+});

@@ -1,0 +1,1147 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages`,
+        params: {
+          before: queryArg.before,
+        },
+      }),
+    }),
+    sendText: build.mutation<SendTextApiResponse, SendTextApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages`,
+        method: 'POST',
+        body: queryArg.sendTextRequest,
+      }),
+    }),
+    listNewerMessages: build.query<ListNewerMessagesApiResponse, ListNewerMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages/newer`,
+        params: {
+          after: queryArg.after,
+        },
+      }),
+    }),
+    sendPhoto: build.mutation<SendPhotoApiResponse, SendPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages/photo`,
+        method: 'POST',
+        body: queryArg.sendPhotoRequest,
+      }),
+    }),
+    deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listRestaurants: build.query<ListRestaurantsApiResponse, ListRestaurantsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants`,
+      }),
+    }),
+    saveRestaurant: build.mutation<SaveRestaurantApiResponse, SaveRestaurantApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants`,
+        method: 'POST',
+        body: queryArg.saveRestaurantRequest,
+      }),
+    }),
+    updateRestaurant: build.mutation<UpdateRestaurantApiResponse, UpdateRestaurantApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}`,
+        method: 'PATCH',
+        body: queryArg.updateRestaurantRequest,
+      }),
+    }),
+    removeRestaurant: build.mutation<RemoveRestaurantApiResponse, RemoveRestaurantApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    restoreRestaurant: build.mutation<RestoreRestaurantApiResponse, RestoreRestaurantApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/restore`,
+        method: 'POST',
+      }),
+    }),
+    setNote: build.mutation<SetNoteApiResponse, SetNoteApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/note`,
+        method: 'PUT',
+        body: queryArg.setNoteRequest,
+      }),
+    }),
+    listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+      query: () => ({ url: `/groups` }),
+    }),
+    createGroup: build.mutation<CreateGroupApiResponse, CreateGroupApiArg>({
+      query: (queryArg) => ({ url: `/groups`, method: 'POST', body: queryArg.createGroupRequest }),
+    }),
+    updateGroup: build.mutation<UpdateGroupApiResponse, UpdateGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        method: 'PATCH',
+        body: queryArg.updateGroupRequest,
+      }),
+    }),
+    deleteGroup: build.mutation<DeleteGroupApiResponse, DeleteGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    transferOwnership: build.mutation<TransferOwnershipApiResponse, TransferOwnershipApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/owner`,
+        method: 'PUT',
+        body: queryArg.transferOwnershipRequest,
+      }),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members`,
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/membership`,
+        method: 'DELETE',
+      }),
+    }),
+    searchGroups: build.query<SearchGroupsApiResponse, SearchGroupsApiArg>({
+      query: (queryArg) => ({
+        url: `/group-search`,
+        params: {
+          cityId: queryArg.cityId,
+          query: queryArg.query,
+        },
+      }),
+    }),
+    getInvitedGroup: build.query<GetInvitedGroupApiResponse, GetInvitedGroupApiArg>({
+      query: (queryArg) => ({ url: `/invites/${encodeURIComponent(String(queryArg.code))}` }),
+    }),
+    getInvite: build.query<GetInviteApiResponse, GetInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/invite`,
+      }),
+    }),
+    regenerateInvite: build.mutation<RegenerateInviteApiResponse, RegenerateInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/invite`,
+        method: 'POST',
+      }),
+    }),
+    createJoinRequest: build.mutation<CreateJoinRequestApiResponse, CreateJoinRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-request`,
+        method: 'POST',
+        body: queryArg.createJoinRequestRequest,
+      }),
+    }),
+    cancelJoinRequest: build.mutation<CancelJoinRequestApiResponse, CancelJoinRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-request`,
+        method: 'DELETE',
+      }),
+    }),
+    listJoinRequests: build.query<ListJoinRequestsApiResponse, ListJoinRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests`,
+      }),
+    }),
+    approveJoinRequest: build.mutation<ApproveJoinRequestApiResponse, ApproveJoinRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests/${encodeURIComponent(String(queryArg.requestId))}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectJoinRequest: build.mutation<RejectJoinRequestApiResponse, RejectJoinRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests/${encodeURIComponent(String(queryArg.requestId))}/reject`,
+        method: 'POST',
+      }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/places`,
+        params: {
+          query: queryArg.query,
+        },
+      }),
+    }),
+    resolveLink: build.mutation<ResolveLinkApiResponse, ResolveLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/places/resolve-link`,
+        method: 'POST',
+        body: queryArg.resolveLinkRequest,
+      }),
+    }),
+    listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/reviews`,
+      }),
+    }),
+    setReview: build.mutation<SetReviewApiResponse, SetReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/review`,
+        method: 'PUT',
+        body: queryArg.setReviewRequest,
+      }),
+    }),
+    deleteReview: build.mutation<DeleteReviewApiResponse, DeleteReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/review`,
+        method: 'DELETE',
+      }),
+    }),
+    listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits`,
+      }),
+    }),
+    recordVisit: build.mutation<RecordVisitApiResponse, RecordVisitApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits/${encodeURIComponent(String(queryArg.visitedOn))}`,
+        method: 'PUT',
+      }),
+    }),
+    deleteVisit: build.mutation<DeleteVisitApiResponse, DeleteVisitApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits/${encodeURIComponent(String(queryArg.visitedOn))}`,
+        method: 'DELETE',
+      }),
+    }),
+    pickRestaurant: build.mutation<PickRestaurantApiResponse, PickRestaurantApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/picks`,
+        method: 'POST',
+        body: queryArg.pickRequest,
+      }),
+    }),
+    createPoll: build.mutation<CreatePollApiResponse, CreatePollApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/polls`,
+        method: 'POST',
+        body: queryArg.createPollRequest,
+      }),
+    }),
+    getPoll: build.query<GetPollApiResponse, GetPollApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/polls/${encodeURIComponent(String(queryArg.pollId))}`,
+      }),
+    }),
+    setVotes: build.mutation<SetVotesApiResponse, SetVotesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/polls/${encodeURIComponent(String(queryArg.pollId))}/votes`,
+        method: 'PUT',
+        body: queryArg.setVotesRequest,
+      }),
+    }),
+    setVeto: build.mutation<SetVetoApiResponse, SetVetoApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/polls/${encodeURIComponent(String(queryArg.pollId))}/veto`,
+        method: 'PUT',
+        body: queryArg.setVetoRequest,
+      }),
+    }),
+    closePoll: build.mutation<ClosePollApiResponse, ClosePollApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/polls/${encodeURIComponent(String(queryArg.pollId))}/close`,
+        method: 'POST',
+      }),
+    }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photos`,
+        method: 'POST',
+        body: queryArg.bodyUploadPhoto,
+      }),
+    }),
+    getPhotoAccess: build.query<GetPhotoAccessApiResponse, GetPhotoAccessApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photo-access`,
+      }),
+    }),
+    downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.photoKey))}`,
+        params: {
+          signature: queryArg.signature,
+        },
+      }),
+    }),
+    registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+      query: (queryArg) => ({
+        url: `/device`,
+        method: 'PUT',
+        body: queryArg.registerDeviceRequest,
+      }),
+    }),
+    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      query: () => ({ url: `/notifications` }),
+    }),
+    acknowledgeNotifications: build.mutation<
+      AcknowledgeNotificationsApiResponse,
+      AcknowledgeNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/acknowledgements`,
+        method: 'POST',
+        body: queryArg.acknowledgeNotificationsRequest,
+      }),
+    }),
+    openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+      query: () => ({ url: `/socket` }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpRequest }),
+    }),
+    resendVerification: build.mutation<ResendVerificationApiResponse, ResendVerificationApiArg>({
+      query: (queryArg) => ({ url: `/auth/resend`, method: 'POST', body: queryArg.mailRequest }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/forgot-password`,
+        method: 'POST',
+        body: queryArg.mailRequest,
+      }),
+    }),
+    logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+      query: (queryArg) => ({ url: `/auth/login`, method: 'POST', body: queryArg.loginRequest }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/account` }),
+    }),
+    updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/account`,
+        method: 'PATCH',
+        body: queryArg.updateAccountRequest,
+      }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: (queryArg) => ({
+        url: `/account/deletion`,
+        method: 'POST',
+        body: queryArg.deleteAccountRequest,
+      }),
+    }),
+    searchCities: build.query<SearchCitiesApiResponse, SearchCitiesApiArg>({
+      query: (queryArg) => ({
+        url: `/cities`,
+        params: {
+          query: queryArg.query,
+        },
+      }),
+    }),
+    findNearestCity: build.mutation<FindNearestCityApiResponse, FindNearestCityApiArg>({
+      query: (queryArg) => ({ url: `/cities/nearest`, method: 'POST', body: queryArg.coordinate }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type ListMessagesApiResponse = /** status 200 Successful Response */ MessageWindowResponse;
+export type ListMessagesApiArg = {
+  groupId: string;
+  before?: string | null;
+};
+export type SendTextApiResponse = /** status 200 Successful Response */ MessageResponse;
+export type SendTextApiArg = {
+  groupId: string;
+  sendTextRequest: SendTextRequest;
+};
+export type ListNewerMessagesApiResponse =
+  /** status 200 Successful Response */ NewerMessagesResponse;
+export type ListNewerMessagesApiArg = {
+  groupId: string;
+  after: number;
+};
+export type SendPhotoApiResponse = /** status 200 Successful Response */ MessageResponse;
+export type SendPhotoApiArg = {
+  groupId: string;
+  sendPhotoRequest: SendPhotoRequest;
+};
+export type DeleteMessageApiResponse = unknown;
+export type DeleteMessageApiArg = {
+  messageId: string;
+  groupId: string;
+};
+export type ListRestaurantsApiResponse = /** status 200 Successful Response */ RestaurantResponse[];
+export type ListRestaurantsApiArg = {
+  groupId: string;
+};
+export type SaveRestaurantApiResponse = /** status 201 Successful Response */ RestaurantResponse;
+export type SaveRestaurantApiArg = {
+  groupId: string;
+  saveRestaurantRequest: SaveRestaurantRequest;
+};
+export type UpdateRestaurantApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type UpdateRestaurantApiArg = {
+  restaurantId: string;
+  groupId: string;
+  updateRestaurantRequest: UpdateRestaurantRequest;
+};
+export type RemoveRestaurantApiResponse = unknown;
+export type RemoveRestaurantApiArg = {
+  restaurantId: string;
+  groupId: string;
+};
+export type RestoreRestaurantApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type RestoreRestaurantApiArg = {
+  restaurantId: string;
+  groupId: string;
+};
+export type SetNoteApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type SetNoteApiArg = {
+  restaurantId: string;
+  groupId: string;
+  setNoteRequest: SetNoteRequest;
+};
+export type ListGroupsApiResponse = /** status 200 Successful Response */ GroupListResponse;
+export type ListGroupsApiArg = void;
+export type CreateGroupApiResponse = /** status 201 Successful Response */ GroupResponse;
+export type CreateGroupApiArg = {
+  createGroupRequest: CreateGroupRequest;
+};
+export type UpdateGroupApiResponse = /** status 200 Successful Response */ GroupResponse;
+export type UpdateGroupApiArg = {
+  groupId: string;
+  updateGroupRequest: UpdateGroupRequest;
+};
+export type DeleteGroupApiResponse = unknown;
+export type DeleteGroupApiArg = {
+  groupId: string;
+};
+export type TransferOwnershipApiResponse = unknown;
+export type TransferOwnershipApiArg = {
+  groupId: string;
+  transferOwnershipRequest: TransferOwnershipRequest;
+};
+export type ListMembersApiResponse = /** status 200 Successful Response */ MemberResponse[];
+export type ListMembersApiArg = {
+  groupId: string;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  userId: string;
+  groupId: string;
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  groupId: string;
+};
+export type SearchGroupsApiResponse = /** status 200 Successful Response */ GroupPreviewResponse[];
+export type SearchGroupsApiArg = {
+  cityId: string;
+  query?: string;
+};
+export type GetInvitedGroupApiResponse = /** status 200 Successful Response */ GroupPreviewResponse;
+export type GetInvitedGroupApiArg = {
+  code: string;
+};
+export type GetInviteApiResponse = /** status 200 Successful Response */ InviteResponse;
+export type GetInviteApiArg = {
+  groupId: string;
+};
+export type RegenerateInviteApiResponse = /** status 200 Successful Response */ InviteResponse;
+export type RegenerateInviteApiArg = {
+  groupId: string;
+};
+export type CreateJoinRequestApiResponse = unknown;
+export type CreateJoinRequestApiArg = {
+  groupId: string;
+  createJoinRequestRequest: CreateJoinRequestRequest;
+};
+export type CancelJoinRequestApiResponse = unknown;
+export type CancelJoinRequestApiArg = {
+  groupId: string;
+};
+export type ListJoinRequestsApiResponse =
+  /** status 200 Successful Response */ JoinRequestResponse[];
+export type ListJoinRequestsApiArg = {
+  groupId: string;
+};
+export type ApproveJoinRequestApiResponse = unknown;
+export type ApproveJoinRequestApiArg = {
+  requestId: string;
+  groupId: string;
+};
+export type RejectJoinRequestApiResponse = unknown;
+export type RejectJoinRequestApiArg = {
+  requestId: string;
+  groupId: string;
+};
+export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceSearchResponse;
+export type SearchPlacesApiArg = {
+  groupId: string;
+  query: string;
+};
+export type ResolveLinkApiResponse = /** status 200 Successful Response */ PlaceResponse;
+export type ResolveLinkApiArg = {
+  groupId: string;
+  resolveLinkRequest: ResolveLinkRequest;
+};
+export type ListReviewsApiResponse = /** status 200 Successful Response */ ReviewListResponse;
+export type ListReviewsApiArg = {
+  restaurantId: string;
+  groupId: string;
+};
+export type SetReviewApiResponse = unknown;
+export type SetReviewApiArg = {
+  restaurantId: string;
+  groupId: string;
+  setReviewRequest: SetReviewRequest;
+};
+export type DeleteReviewApiResponse = unknown;
+export type DeleteReviewApiArg = {
+  restaurantId: string;
+  groupId: string;
+};
+export type ListVisitsApiResponse = /** status 200 Successful Response */ string[];
+export type ListVisitsApiArg = {
+  restaurantId: string;
+  groupId: string;
+};
+export type RecordVisitApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type RecordVisitApiArg = {
+  restaurantId: string;
+  visitedOn: string;
+  groupId: string;
+};
+export type DeleteVisitApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type DeleteVisitApiArg = {
+  restaurantId: string;
+  visitedOn: string;
+  groupId: string;
+};
+export type PickRestaurantApiResponse = /** status 200 Successful Response */ MessageResponse;
+export type PickRestaurantApiArg = {
+  groupId: string;
+  pickRequest: PickRequest;
+};
+export type CreatePollApiResponse = /** status 200 Successful Response */ MessageResponse;
+export type CreatePollApiArg = {
+  groupId: string;
+  createPollRequest: CreatePollRequest;
+};
+export type GetPollApiResponse = /** status 200 Successful Response */ PollResponse;
+export type GetPollApiArg = {
+  pollId: string;
+  groupId: string;
+};
+export type SetVotesApiResponse = /** status 200 Successful Response */ PollResponse;
+export type SetVotesApiArg = {
+  pollId: string;
+  groupId: string;
+  setVotesRequest: SetVotesRequest;
+};
+export type SetVetoApiResponse = /** status 200 Successful Response */ PollResponse;
+export type SetVetoApiArg = {
+  pollId: string;
+  groupId: string;
+  setVetoRequest: SetVetoRequest;
+};
+export type ClosePollApiResponse = /** status 200 Successful Response */ PollResponse;
+export type ClosePollApiArg = {
+  pollId: string;
+  groupId: string;
+};
+export type UploadPhotoApiResponse = /** status 201 Successful Response */ MessagePhoto;
+export type UploadPhotoApiArg = {
+  groupId: string;
+  bodyUploadPhoto: BodyUploadPhoto;
+};
+export type GetPhotoAccessApiResponse = /** status 200 Successful Response */ PhotoAccessResponse;
+export type GetPhotoAccessApiArg = {
+  groupId: string;
+};
+export type DownloadPhotoApiResponse = /** status 200 Successful Response */ Blob;
+export type DownloadPhotoApiArg = {
+  photoKey: string;
+  signature: string;
+};
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  registerDeviceRequest: RegisterDeviceRequest;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationResponse[];
+export type ListNotificationsApiArg = void;
+export type AcknowledgeNotificationsApiResponse = unknown;
+export type AcknowledgeNotificationsApiArg = {
+  acknowledgeNotificationsRequest: AcknowledgeNotificationsRequest;
+};
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = void;
+export type SignUpApiResponse = unknown;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type ResendVerificationApiResponse = unknown;
+export type ResendVerificationApiArg = {
+  mailRequest: MailRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  mailRequest: MailRequest;
+};
+export type LogInApiResponse = /** status 200 Successful Response */ LoginResponse;
+export type LogInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = void;
+export type GetAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
+export type UpdateAccountApiArg = {
+  updateAccountRequest: UpdateAccountRequest;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  deleteAccountRequest: DeleteAccountRequest;
+};
+export type SearchCitiesApiResponse = /** status 200 Successful Response */ CityResponse[];
+export type SearchCitiesApiArg = {
+  query?: string;
+};
+export type FindNearestCityApiResponse = /** status 200 Successful Response */ CityResponse;
+export type FindNearestCityApiArg = {
+  coordinate: Coordinate;
+};
+export type MessageKind = 'text' | 'photo' | 'pick' | 'poll' | 'system';
+export type SystemMessageType =
+  | 'member_joined'
+  | 'member_left'
+  | 'member_removed'
+  | 'owner_changed'
+  | 'group_renamed'
+  | 'restaurant_saved'
+  | 'poll_cancelled';
+export type MessagePhoto = {
+  photoKey: string;
+  width: number;
+  height: number;
+};
+export type MessageRestaurant = {
+  id: string;
+  name: string;
+  area: string | null;
+  cuisine: string | null;
+  tags: string[];
+};
+export type PickDecision = 'dice' | 'most_votes' | 'tie_break' | 'no_votes' | 'last_option';
+export type MessageResponse = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  kind: MessageKind;
+  systemType: SystemMessageType | null;
+  subjectId: string | null;
+  subjectName: string | null;
+  /** The message text, a poll's title, or the new name of a renamed group. */
+  text: string | null;
+  hasMapLink: boolean;
+  photo: MessagePhoto | null;
+  restaurant: MessageRestaurant | null;
+  pollId: string | null;
+  pickDecision: PickDecision | null;
+  isDeleted: boolean;
+};
+export type MessageWindowResponse = {
+  /** Oldest first. */
+  messages: MessageResponse[];
+  hasMore: boolean;
+  /** The `before` value of the next window that has a message. */
+  nextBefore: string | null;
+  /** The newest message that is older than this window, or 0. */
+  previousSequenceNumber: number;
+};
+export type ErrorCode =
+  | 'invalid_request'
+  | 'not_found'
+  | 'conflict'
+  | 'body_too_large'
+  | 'rate_limited'
+  | 'service_unavailable'
+  | 'internal_error'
+  | 'session_expired'
+  | 'invalid_credentials'
+  | 'email_not_verified'
+  | 'wrong_password'
+  | 'owns_groups'
+  | 'city_not_found'
+  | 'group_not_found'
+  | 'owner_required'
+  | 'owner_cannot_leave'
+  | 'member_not_found'
+  | 'group_limit_reached'
+  | 'member_limit_reached'
+  | 'invite_not_found'
+  | 'already_member'
+  | 'request_already_pending'
+  | 'request_not_pending'
+  | 'request_limit_reached'
+  | 'link_unreadable'
+  | 'link_unavailable'
+  | 'restaurant_not_found'
+  | 'restaurant_already_saved'
+  | 'restaurant_limit_reached'
+  | 'saver_required'
+  | 'message_not_found'
+  | 'sender_required'
+  | 'photo_not_found'
+  | 'photo_too_large'
+  | 'photo_not_jpeg'
+  | 'photo_dimensions_invalid'
+  | 'no_candidates'
+  | 'poll_not_found'
+  | 'poll_closed'
+  | 'poll_creator_required'
+  | 'poll_option_not_found'
+  | 'last_option_veto';
+export type FieldError = {
+  /** The dotted path of the value, such as `place.name`. */
+  field: string;
+  /** The Pydantic error type, such as `string_too_long`. */
+  code: string;
+};
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  fields: FieldError[] | null;
+  retryAfterSeconds: number | null;
+  restaurantId: string | null;
+};
+export type SendTextRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  text: string;
+};
+export type NewerMessagesResponse = {
+  /** Oldest first. */
+  messages: MessageResponse[];
+  hasMore: boolean;
+};
+export type SendPhotoRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  photoKey: string;
+};
+export type RestaurantResponse = {
+  id: string;
+  placeId: string;
+  name: string;
+  nameEn: string | null;
+  nameZh: string | null;
+  nameJa: string | null;
+  branch: string | null;
+  address: string | null;
+  /** If null, the app shows the name of the group's city in the user's language. */
+  area: string | null;
+  cuisine: string | null;
+  lat: number | null;
+  lng: number | null;
+  sourceUrl: string | null;
+  tags: string[];
+  addedById: string | null;
+  addedByName: string | null;
+  createdAt: string;
+  /** Whether the caller can correct and remove the restaurant. */
+  canManage: boolean;
+  averageRating: number | null;
+  ratingCount: number;
+  lastVisitedOn: string | null;
+  /** The caller's own note. */
+  note: string | null;
+};
+export type PlaceInput = {
+  placeId?: string | null;
+  name: string;
+  nameEn?: string | null;
+  nameZh?: string | null;
+  nameJa?: string | null;
+  branch?: string | null;
+  address?: string | null;
+  area?: string | null;
+  cuisine?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  sourceUrl?: string | null;
+  linkId?: string | null;
+};
+export type SaveRestaurantRequest = {
+  place: PlaceInput;
+  tags?: string[];
+  note?: string;
+};
+export type Coordinate = {
+  lat: number;
+  lng: number;
+};
+export type UpdateRestaurantRequest = {
+  name?: string | null;
+  address?: string | null;
+  coordinate?: Coordinate | null;
+  tags?: string[] | null;
+};
+export type SetNoteRequest = {
+  /** Empty text deletes the note. */
+  text: string;
+};
+export type CityResponse = {
+  id: string;
+  nameEn: string;
+  nameZh: string;
+  nameJa: string;
+  countryCode: string;
+  region: string;
+  lat: number;
+  lng: number;
+};
+export type GroupResponse = {
+  id: string;
+  name: string;
+  city: CityResponse;
+  ownerId: string;
+  isSearchable: boolean;
+  createdAt: string;
+  memberCount: number;
+  restaurantCount: number;
+  /** At most 100. */
+  unreadCount: number;
+  /** Always 0 for a member who is not the owner. */
+  pendingRequestCount: number;
+  latestMessage: MessageResponse | null;
+};
+export type GroupRelation = 'none' | 'pending' | 'member';
+export type GroupPreviewResponse = {
+  id: string;
+  name: string;
+  city: CityResponse;
+  memberCount: number;
+  relation: GroupRelation;
+};
+export type GroupListResponse = {
+  groups: GroupResponse[];
+  /** The groups in which the caller has a pending join request. */
+  pendingGroups: GroupPreviewResponse[];
+};
+export type CreateGroupRequest = {
+  name: string;
+  cityId: string;
+};
+export type UpdateGroupRequest = {
+  name?: string | null;
+  isSearchable?: boolean | null;
+};
+export type TransferOwnershipRequest = {
+  userId: string;
+};
+export type MemberResponse = {
+  userId: string;
+  displayName: string;
+  isOwner: boolean;
+  joinedAt: string;
+};
+export type InviteResponse = {
+  code: string;
+  /** For the QR code. */
+  deepLink: string;
+  /** For shared text, because messengers do not link custom schemes. */
+  url: string;
+};
+export type CreateJoinRequestRequest = {
+  inviteCode?: string | null;
+};
+export type JoinRequestSource = 'invite' | 'search';
+export type JoinRequestResponse = {
+  id: string;
+  userId: string;
+  displayName: string;
+  source: JoinRequestSource;
+  createdAt: string;
+};
+export type PlaceResponse = {
+  /** Null if the place is not in the catalog. */
+  placeId: string | null;
+  /** Null if the link has no name; the app then asks for one. */
+  name: string | null;
+  nameEn: string | null;
+  nameZh: string | null;
+  nameJa: string | null;
+  branch: string | null;
+  address: string | null;
+  area: string | null;
+  cuisine: string | null;
+  lat: number | null;
+  lng: number | null;
+  sourceUrl: string | null;
+  /** The link's own identifier, as `service:identifier`. */
+  linkId: string | null;
+};
+export type PlaceSearchResponse = {
+  places: PlaceResponse[];
+  /** False if no place has been imported for the city. */
+  hasCatalog: boolean;
+  attributions: string[];
+};
+export type ResolveLinkRequest = {
+  text: string;
+};
+export type ReviewResponse = {
+  rating: number;
+  comment: string | null;
+  writtenOn: string;
+};
+export type ReviewListResponse = {
+  ownReview: ReviewResponse | null;
+  /** Newest day first. */
+  otherReviews: ReviewResponse[];
+};
+export type SetReviewRequest = {
+  rating: number;
+  comment?: string;
+};
+export type PickRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  /** The restaurants that pass the app's filters. If null, all of the group's restaurants. */
+  candidateIds?: string[] | null;
+};
+export type CreatePollRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  restaurantIds: string[];
+  title?: string;
+  durationMinutes?: number;
+};
+export type PollOptionResponse = {
+  restaurant: MessageRestaurant;
+  voteCount: number;
+  isVetoed: boolean;
+  isRemoved: boolean;
+  hasOwnVote: boolean;
+  hasOwnVeto: boolean;
+};
+export type PollResponse = {
+  id: string;
+  title: string | null;
+  closesAt: string;
+  isClosed: boolean;
+  /** Null while the poll is open, and if it closed with no option left. */
+  winnerId: string | null;
+  options: PollOptionResponse[];
+  /** The members with at least one vote. A veto is not counted, to keep it anonymous. */
+  voterCount: number;
+  canClose: boolean;
+};
+export type SetVotesRequest = {
+  /** Every option that the caller accepts. It replaces their earlier votes. */
+  restaurantIds: string[];
+};
+export type SetVetoRequest = {
+  /** It replaces the caller's earlier veto. Null withdraws that veto. */
+  restaurantId: string | null;
+};
+export type BodyUploadPhoto = {
+  file: Blob;
+};
+export type PhotoAccessResponse = {
+  signature: string;
+  expiresAt: string;
+};
+export type DevicePlatform = 'ios' | 'android';
+export type RegisterDeviceRequest = {
+  token: string;
+  platform: DevicePlatform;
+  /** The device's locales, separated by commas, most preferred first. */
+  locale: string;
+};
+export type NotificationChannel = 'activity' | 'requests' | 'messages';
+export type NotificationTarget = 'groups' | 'restaurants' | 'chat' | 'members';
+export type NotificationResponse = {
+  id: string;
+  groupId: string;
+  channel: NotificationChannel;
+  target: NotificationTarget;
+  title: string;
+  body: string;
+};
+export type AcknowledgeNotificationsRequest = {
+  notificationIds: string[];
+};
+export type MessageNewEvent = {
+  type: 'message:new';
+  message: MessageResponse;
+};
+export type MessageDeletedEvent = {
+  groupId: string;
+  type: 'message:deleted';
+  messageId: string;
+};
+export type UnreadChangedEvent = {
+  groupId: string;
+  type: 'unread:changed';
+  unreadCount: number;
+  lastSequenceNumber: number;
+};
+export type RequestNewEvent = {
+  groupId: string;
+  type: 'request:new';
+};
+export type JoinRequestStatus = 'pending' | 'approved' | 'rejected' | 'cancelled';
+export type RequestDecidedEvent = {
+  groupId: string;
+  type: 'request:decided';
+  userId: string;
+  status: JoinRequestStatus;
+};
+export type MemberRemovedEvent = {
+  groupId: string;
+  type: 'member:removed';
+  userId: string;
+  isVoluntary: boolean;
+};
+export type GroupChangedEvent = {
+  groupId: string;
+  type: 'group:changed';
+};
+export type GroupDeletedEvent = {
+  groupId: string;
+  type: 'group:deleted';
+};
+export type RestaurantChangedEvent = {
+  groupId: string;
+  type: 'restaurant:changed';
+  restaurantId: string;
+};
+export type PollChangedEvent = {
+  groupId: string;
+  type: 'poll:changed';
+  pollId: string;
+};
+export type UserChangedEvent = {
+  type: 'user:changed';
+  userId: string;
+  displayName: string | null;
+};
+export type AccountChangedEvent = {
+  type: 'account:changed';
+};
+export type NotificationNewEvent = {
+  type: 'notification:new';
+  notification: NotificationResponse;
+};
+export type SessionRevokedEvent = {
+  type: 'session:revoked';
+};
+export type ChatPosition = {
+  groupId: string;
+  lastSequenceNumber: number;
+};
+export type HeartbeatEvent = {
+  type: 'heartbeat';
+  chats: ChatPosition[];
+};
+export type ServerEvent =
+  | MessageNewEvent
+  | MessageDeletedEvent
+  | UnreadChangedEvent
+  | RequestNewEvent
+  | RequestDecidedEvent
+  | MemberRemovedEvent
+  | GroupChangedEvent
+  | GroupDeletedEvent
+  | RestaurantChangedEvent
+  | PollChangedEvent
+  | UserChangedEvent
+  | AccountChangedEvent
+  | NotificationNewEvent
+  | SessionRevokedEvent
+  | HeartbeatEvent;
+export type PingEvent = {
+  type: 'ping';
+};
+export type ChatOpenEvent = {
+  groupId: string;
+  type: 'chat:open';
+};
+export type ChatReadEvent = {
+  groupId: string;
+  type: 'chat:read';
+  sequenceNumber: number;
+};
+export type ChatCloseEvent = {
+  type: 'chat:close';
+};
+export type ClientEvent = PingEvent | ChatOpenEvent | ChatReadEvent | ChatCloseEvent;
+export type SocketFrames = {
+  serverEvent: ServerEvent;
+  clientEvent: ClientEvent;
+};
+export type Language = 'en' | 'zh' | 'ja';
+export type SignUpRequest = {
+  email: string;
+  /** The app's current language, used unless the account has a language setting. */
+  language: Language;
+  password: string;
+  displayName: string;
+};
+export type MailRequest = {
+  email: string;
+  /** The app's current language, used unless the account has a language setting. */
+  language: Language;
+};
+export type LanguageSetting = 'system' | 'en' | 'zh' | 'ja';
+export type AccountResponse = {
+  id: string;
+  email: string;
+  displayName: string;
+  language: LanguageSetting;
+  notifyActivity: boolean;
+  notifyRequests: boolean;
+  notifyMessages: boolean;
+  autoCity: boolean;
+  createdAt: string;
+};
+export type LoginResponse = {
+  accessToken: string;
+  user: AccountResponse;
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type UpdateAccountRequest = {
+  displayName?: string | null;
+  language?: LanguageSetting | null;
+  notifyActivity?: boolean | null;
+  notifyRequests?: boolean | null;
+  notifyMessages?: boolean | null;
+  autoCity?: boolean | null;
+};
+export type DeleteAccountRequest = {
+  password: string;
+};

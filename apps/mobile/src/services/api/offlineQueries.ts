@@ -1,0 +1,16 @@
+export interface OfflineQueryRule {
+  /** Returns the part of the cached data to store. Required when the data can grow without bound. */
+  trimData?: (data: never) => unknown;
+}
+
+/** The query endpoints whose results are stored on the device and stay readable offline. */
+export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
+  getAccount: {},
+  getPhotoAccess: {},
+  getPoll: {},
+  listGroups: {},
+  listMembers: {},
+  listRestaurants: {},
+  listReviews: {},
+  listVisits: {},
+};

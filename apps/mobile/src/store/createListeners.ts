@@ -1,0 +1,61 @@
+import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
+
+import { generatedApi } from '../services/api/generatedApi';
+import { connectivityChanged } from './connectivitySlice';
+import type { AppDispatch, RootState, StoreDependencies } from './createStore';
+import { clearGroupCache, evictGroupQueries } from './queryCache/retention';
+import { revokeTokens } from './revokeTokens';
+import { signedIn, signedOut } from './sessionSlice';
+
+export function createListeners(dependencies: StoreDependencies): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreDependencies
+  >({
+    extra: dependencies,
+    onError: (error) => dependencies.device.crashReporter.reportError(error),
+  });
+
+  startListening({
+    matcher: generatedApi.endpoints.logIn.matchFulfilled,
+    effect: ({ payload: { accessToken, user } }, { dispatch }) => {
+      dispatch(
+        generatedApi.util.upsertQueryEntries([
+          { endpointName: 'getAccount', arg: undefined, value: user },
+        ]),
+      );
+      dispatch(signedIn({ accessToken, userId: user.id }));
+    },
+  });
+
+  startListening({
+    actionCreator: signedOut,
+    effect: (_action, { dispatch }) => {
+      dispatch(generatedApi.util.resetApiState());
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(signedIn, signedOut, connectivityChanged),
+    effect: (_action, { dispatch }) => dispatch(revokeTokens()),
+  });
+
+  startListening({
+    actionCreator: clearGroupCache,
+    effect: ({ payload: groupId }, { dispatch }) => dispatch(evictGroupQueries(groupId)),
+  });
+
+  // Covers a membership that ended while the app was closed.
+  const { listGroups } = generatedApi.endpoints;
+  startListening({
+    matcher: listGroups.matchFulfilled,
+    effect: ({ payload: { groups } }, { dispatch, getOriginalState }) => {
+      for (const { id } of listGroups.select()(getOriginalState()).data?.groups ?? []) {
+        if (!groups.some((group) => group.id === id)) dispatch(clearGroupCache(id));
+      }
+    },
+  });
+
+  return middleware;
+}

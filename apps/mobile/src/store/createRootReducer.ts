@@ -1,0 +1,37 @@
+import { combineReducers, type Reducer, type Slice } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import type { StorageAdapter } from '../device/types';
+import { baseApi } from '../services/api/baseApi';
+import { connectivitySlice } from './connectivitySlice';
+import { pendingLoginSlice } from './pendingLoginSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice, signedOut } from './sessionSlice';
+
+interface SliceOptions {
+  /** Sign-out resets a slice that the account owns. */
+  owner: 'account' | 'device';
+  isPersisted: boolean;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
+export function createRootReducer(storage: StorageAdapter) {
+  function addSlice<State>(
+    slice: Pick<Slice<State>, 'name' | 'reducer'>,
+    { owner, isPersisted }: SliceOptions,
+  ): Reducer<State> {
+    const reducer: Reducer<State> = (state, action) =>
+      slice.reducer(owner === 'account' && signedOut.match(action) ? undefined : state, action);
+    // After its timeout, redux-persist would overwrite the stored state with the initial state.
+    const config = { key: slice.name, storage, timeout: 0 };
+    return isPersisted ? (persistReducer(config, reducer) as unknown as Reducer<State>) : reducer;
+  }
+
+  return combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
+    pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
+    preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
+    session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),
+  });
+}

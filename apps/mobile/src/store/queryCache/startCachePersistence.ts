@@ -1,0 +1,48 @@
+import type { Device, Unsubscribe } from '../../device/types';
+import { baseApi } from '../../services/api/baseApi';
+import type { AppStore } from '../createStore';
+import { selectUserId } from '../sessionSlice';
+import { QueryStorage } from './QueryStorage';
+
+/** A burst of changes within this interval causes one write. */
+export const SAVE_DELAY_MS = 200;
+
+/** Restores the signed-in account's stored queries, then saves the cache after each change. */
+export async function startCachePersistence(
+  store: AppStore,
+  { storage, crashReporter }: Device,
+): Promise<Unsubscribe> {
+  const queryStorage = new QueryStorage(storage);
+  try {
+    const queries = await queryStorage.load(selectUserId(store.getState()));
+    // `baseApi` has every endpoint at run time, but none in its type.
+    store.dispatch(baseApi.util.upsertQueryEntries(queries as never[]));
+  } catch (error) {
+    crashReporter.reportError(error);
+  }
+
+  let savedQueries: unknown;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  let pendingSave = Promise.resolve();
+
+  function saveCache(): Promise<void> {
+    const state = store.getState();
+    savedQueries = state.api.queries;
+    return queryStorage.save(state.api.queries, selectUserId(state));
+  }
+
+  function scheduleSave(): void {
+    if (saveTimer !== undefined || store.getState().api.queries === savedQueries) return;
+    saveTimer = setTimeout(() => {
+      saveTimer = undefined;
+      pendingSave = pendingSave.then(saveCache).catch(crashReporter.reportError);
+    }, SAVE_DELAY_MS);
+  }
+
+  scheduleSave();
+  const unsubscribe = store.subscribe(scheduleSave);
+  return () => {
+    unsubscribe();
+    clearTimeout(saveTimer);
+  };
+}

@@ -1,0 +1,57 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type SignOutReason = 'requested' | 'expired' | 'accountDeleted';
+
+export interface Credentials {
+  accessToken: string;
+  userId: string;
+}
+
+export interface SessionState {
+  accessToken: string | null;
+  userId: string | null;
+  /** Why the last session ended. Sign in explains it. */
+  signOutReason: SignOutReason | null;
+  /** Tokens of sessions that ended on this device and are still valid on the server. */
+  unrevokedTokens: string[];
+}
+
+const initialState: SessionState = {
+  accessToken: null,
+  userId: null,
+  signOutReason: null,
+  unrevokedTokens: [],
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    signedIn(state, { payload }: PayloadAction<Credentials>) {
+      state.accessToken = payload.accessToken;
+      state.userId = payload.userId;
+      state.signOutReason = null;
+    },
+    signedOut(state, { payload: reason }: PayloadAction<SignOutReason>) {
+      if (reason === 'requested' && state.accessToken) {
+        state.unrevokedTokens.push(state.accessToken);
+      }
+      state.accessToken = null;
+      state.userId = null;
+      state.signOutReason = reason;
+    },
+    tokenRevoked(state, { payload: revokedToken }: PayloadAction<string>) {
+      state.unrevokedTokens = state.unrevokedTokens.filter((token) => token !== revokedToken);
+    },
+  },
+  selectors: {
+    selectAccessToken: (state) => state.accessToken,
+    selectUserId: (state) => state.userId,
+    selectIsSignedIn: (state) => state.accessToken !== null,
+    selectSignOutReason: (state) => state.signOutReason,
+  },
+});
+
+export const { signedIn, signedOut, tokenRevoked } = sessionSlice.actions;
+export const { selectAccessToken, selectUserId, selectIsSignedIn, selectSignOutReason } =
+  sessionSlice.selectors;

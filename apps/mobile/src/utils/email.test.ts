@@ -1,0 +1,19 @@
+import { isEmailAddress, normalizeEmail } from './email';
+
+test.each([' Mei@Example.com ', 'ｍｅｉ＠ｅｘａｍｐｌｅ．ｃｏｍ', '\u3000mei@example。com\n'])(
+  'normalizes %j to the clean address',
+  (text) => {
+    expect(normalizeEmail(text)).toBe('mei@example.com');
+  },
+);
+
+test.each([
+  '',
+  'mei',
+  'mei@example',
+  'mei@@example.com',
+  'mei lin@example.com',
+  'mei@example..com',
+])('rejects %j', (text) => {
+  expect(isEmailAddress(text)).toBe(false);
+});
