@@ -1,0 +1,44 @@
+"""The single-use tokens in mail links. Only their hashes are stored."""
+
+import hashlib
+import secrets
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from forkroll.accounts.models import MailToken, TokenPurpose
+
+TOKEN_LIFETIMES = {
+    TokenPurpose.VERIFY_EMAIL: timedelta(hours=24),
+    TokenPurpose.RESET_PASSWORD: timedelta(hours=1),
+}
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def issue_token(session: AsyncSession, user_id: UUID, purpose: TokenPurpose) -> str:
+    token = secrets.token_urlsafe()
+    expires_at = datetime.now(UTC) + TOKEN_LIFETIMES[purpose]
+    session.add(
+        MailToken(
+            token_hash=hash_token(token), user_id=user_id, purpose=purpose, expires_at=expires_at
+        )
+    )
+    return token
+
+
+async def find_token(session: AsyncSession, token: str, purpose: TokenPurpose) -> MailToken | None:
+    """Returns the unexpired token, used or not, and locks it so that it is used only once."""
+    return await session.scalar(
+        select(MailToken)
+        .where(
+            MailToken.token_hash == hash_token(token),
+            MailToken.purpose == purpose,
+            MailToken.expires_at > func.now(),
+        )
+        .with_for_update()
+    )

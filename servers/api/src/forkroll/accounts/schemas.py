@@ -1,0 +1,82 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from forkroll.accounts.models import LanguageSetting
+from forkroll.core.i18n import Language
+from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.core.text import normalize_width
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 128
+
+
+def normalize_email(email: str) -> str:
+    try:
+        address = validate_email(
+            normalize_width(email), check_deliverability=False, allow_smtputf8=False
+        )
+    except EmailNotValidError as error:
+        raise PydanticCustomError("invalid_email", "Not an email address") from error
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+Email = Annotated[Text, Field(min_length=1, max_length=254), AfterValidator(normalize_email)]
+DisplayName = Annotated[Text, Field(min_length=1, max_length=30), SINGLE_LINE]
+# Unlike `Text`, a password keeps its surrounding spaces.
+Password = Annotated[
+    str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, pattern=r"^[^\x00]*$")
+]
+NewPassword = Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
+
+
+class MailRequest(Schema):
+    email: Email
+    language: Language
+    """The app's current language, used unless the account has a language setting."""
+
+
+class SignUpRequest(MailRequest):
+    password: NewPassword
+    display_name: DisplayName
+
+
+class LoginRequest(Schema):
+    email: Email
+    password: Password
+
+
+class AccountResponse(Schema):
+    id: UUID
+    email: str
+    display_name: str
+    language: LanguageSetting
+    notify_activity: bool
+    notify_requests: bool
+    notify_messages: bool
+    auto_city: bool
+    created_at: datetime
+
+
+class LoginResponse(Schema):
+    access_token: str
+    user: AccountResponse
+
+
+class UpdateAccountRequest(Schema):
+    """A field that is absent or null keeps its value."""
+
+    display_name: DisplayName | None = None
+    language: LanguageSetting | None = None
+    notify_activity: bool | None = None
+    notify_requests: bool | None = None
+    notify_messages: bool | None = None
+    auto_city: bool | None = None
+
+
+class DeleteAccountRequest(Schema):
+    password: Password

@@ -1,0 +1,129 @@
+"""Assembles and serves the API."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from forkroll.accounts.pages import router as account_pages_router
+from forkroll.accounts.router import router as accounts_router
+from forkroll.chat.router import router as chat_router
+from forkroll.cities.router import router as cities_router
+from forkroll.config import Settings
+from forkroll.core.error_handlers import register_error_handlers
+from forkroll.core.errors import ErrorResponse
+from forkroll.core.jobs import JobDispatcher, create_celery
+from forkroll.core.rate_limits import RateLimiter
+from forkroll.core.unit_of_work import UnitOfWorkFactory
+from forkroll.dependencies import Dependencies
+from forkroll.groups.joining_router import router as joining_router
+from forkroll.groups.router import router as groups_router
+from forkroll.health import router as health_router
+from forkroll.notifications.router import router as notifications_router
+from forkroll.photos.router import router as photos_router
+from forkroll.picks.router import router as picks_router
+from forkroll.places.router import router as places_router
+from forkroll.polls.router import router as polls_router
+from forkroll.realtime.hub import SocketHub
+from forkroll.realtime.router import router as realtime_router
+from forkroll.restaurants.router import router as restaurants_router
+from forkroll.reviews.router import router as reviews_router
+from forkroll.visits.router import router as visits_router
+
+MAX_BODY_BYTES = 128 * 1024
+MAX_SOCKET_FRAME_BYTES = 4 * 1024
+SHUTDOWN_TIMEOUT_SECONDS = 15
+ROUTERS = (
+    chat_router,
+    restaurants_router,
+    groups_router,
+    joining_router,
+    places_router,
+    reviews_router,
+    visits_router,
+    picks_router,
+    polls_router,
+    photos_router,
+    notifications_router,
+    realtime_router,
+    accounts_router,
+    account_pages_router,
+    cities_router,
+    health_router,
+)
+
+
+def build_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    tasks = [
+        asyncio.create_task(app.state.socket_hub.forward_events_forever()),
+        asyncio.create_task(app.state.job_dispatcher.dispatch_forever()),
+    ]
+    yield
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
+    await app.state.dependencies.engine.dispose()
+    await app.state.dependencies.redis.client.aclose()
+
+
+def create_api() -> FastAPI:
+    """Returns the routes without their dependencies, which is enough for the OpenAPI document."""
+    error_response = {"model": ErrorResponse, "description": "Error"}
+    api = FastAPI(
+        title="Forkroll",
+        version=version("forkroll"),
+        docs=None,
+        lifespan=run_background_tasks,
+        generate_unique_id_function=build_operation_id,
+        responses={"4XX": error_response, "5XX": error_response},
+        max_body_size=MAX_BODY_BYTES,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
+    app = create_api()
+    job_dispatcher = JobDispatcher(create_celery(settings))
+    app.state.settings = settings
+    app.state.dependencies = dependencies
+    app.state.job_dispatcher = job_dispatcher
+    app.state.socket_hub = SocketHub(dependencies.redis)
+    app.state.rate_limiter = RateLimiter(dependencies.redis, settings.rate_limit_multiplier)
+    app.state.work_factory = UnitOfWorkFactory(
+        dependencies.engine, dependencies.redis, job_dispatcher.request_job
+    )
+    return app
+
+
+def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
+    config = uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        # Uvicorn's access log holds query strings, and with them mail tokens and signatures.
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_SOCKET_FRAME_BYTES,
+        # Compression more than doubles the memory of an idle socket.
+        ws_per_message_deflate=False,
+    )
+    return uvicorn.Server(config)
+
+
+def serve_app(app: FastAPI, host: str, port: int) -> None:
+    create_server(app, host, port).run()

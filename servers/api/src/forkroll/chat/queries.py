@@ -1,0 +1,59 @@
+"""SQL that reads messages, shared by chat, groups and notifications."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from forkroll.accounts.models import User
+from forkroll.chat.models import Message
+from forkroll.chat.schemas import MessageResponse
+from forkroll.groups.models import Membership
+
+# Badges show "99+" from here on, so counting further is wasted work.
+MAX_UNREAD_COUNT = 100
+
+
+def select_display_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
+    named_user = aliased(User)
+    return select(named_user.display_name).where(named_user.id == user_id).scalar_subquery()
+
+
+SELECT_MESSAGES = select(
+    Message.__table__,
+    select_display_name(Message.sender_id).label("sender_name"),
+    select_display_name(Message.subject_id).label("subject_name"),
+)
+
+
+def select_last_sequence_number(group_id: SQLColumnExpression[UUID]) -> ScalarSelect[int]:
+    newest = aliased(Message)
+    return (
+        select(func.coalesce(func.max(newest.sequence_number), 0))
+        .where(newest.group_id == group_id)
+        .scalar_subquery()
+    )
+
+
+def select_unread_count() -> ScalarSelect[int]:
+    """Counts the unread messages of the enclosing statement's `Membership` row."""
+    unread_messages = (
+        select(Message.id)
+        .where(
+            Message.group_id == Membership.group_id,
+            Message.created_at > Membership.last_read_at,
+            Message.sender_id.is_distinct_from(Membership.user_id),
+        )
+        .limit(MAX_UNREAD_COUNT)
+        .correlate(Membership)
+        .subquery()
+    )
+    return select(func.count()).select_from(unread_messages).scalar_subquery()
+
+
+async def find_messages(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[MessageResponse]:
+    rows = await session.execute(SELECT_MESSAGES.where(*conditions))
+    return [MessageResponse.model_validate(row) for row in rows]

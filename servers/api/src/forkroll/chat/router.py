@@ -1,0 +1,55 @@
+from datetime import UTC, datetime
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Path
+from pydantic import AwareDatetime, Field
+
+from forkroll.chat import history, service
+from forkroll.chat.schemas import (
+    MessageResponse,
+    MessageWindowResponse,
+    NewerMessagesResponse,
+    SendPhotoRequest,
+    SendTextRequest,
+    SequenceNumber,
+)
+from forkroll.groups.access import MemberAccess, MemberWriteAccess
+
+router = APIRouter(prefix="/groups/{groupId}/messages", tags=["chat"])
+
+# The bounds keep the window arithmetic inside the range of `datetime`.
+WindowEnd = Annotated[
+    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), le=datetime(3000, 1, 1, tzinfo=UTC))
+]
+
+
+@router.get("")
+async def list_messages(
+    access: MemberAccess, before: WindowEnd | None = None
+) -> MessageWindowResponse:
+    """Returns the 3 days that end at `before` (by default, now), up to 100 messages."""
+    return await history.list_message_window(access, before)
+
+
+@router.get("/newer")
+async def list_newer_messages(access: MemberAccess, after: SequenceNumber) -> NewerMessagesResponse:
+    """Returns up to 100 messages that follow the sequence number `after`."""
+    return await history.list_newer_messages(access, after)
+
+
+@router.post("")
+async def send_text(access: MemberWriteAccess, body: SendTextRequest) -> MessageResponse:
+    return await service.send_text(access, body)
+
+
+@router.post("/photo")
+async def send_photo(access: MemberWriteAccess, body: SendPhotoRequest) -> MessageResponse:
+    return await service.send_photo(access, body)
+
+
+@router.delete("/{messageId}", status_code=204)
+async def delete_message(
+    access: MemberWriteAccess, message_id: Annotated[UUID, Path(alias="messageId")]
+) -> None:
+    await service.delete_message(access, message_id)

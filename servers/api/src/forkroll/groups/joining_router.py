@@ -1,0 +1,106 @@
+"""Group search, invites and join requests."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Header, Path, Query
+from fastapi.responses import HTMLResponse
+
+from forkroll.accounts.authentication import CurrentUser
+from forkroll.core.i18n import match_language
+from forkroll.core.injection import AppSettings, Limiter, Work
+from forkroll.core.rate_limits import INVITE_LOOKUPS_PER_USER, JOIN_REQUESTS_PER_USER
+from forkroll.core.schemas import SearchQuery
+from forkroll.core.templates import render_page
+from forkroll.groups import join_requests, listing, service
+from forkroll.groups.access import GroupId, OwnerAccess, OwnerWriteAccess
+from forkroll.groups.invite_codes import build_deep_link, is_well_formed, normalize_invite_code
+from forkroll.groups.schemas import (
+    CreateJoinRequestRequest,
+    GroupPreviewResponse,
+    InviteResponse,
+    JoinRequestResponse,
+    TypedInviteCode,
+)
+
+router = APIRouter(tags=["joining"])
+
+RequestId = Annotated[UUID, Path(alias="requestId")]
+
+
+@router.get("/group-search")
+async def search_groups(
+    work: Work,
+    user: CurrentUser,
+    city_id: Annotated[UUID, Query(alias="cityId")],
+    query: SearchQuery = "",
+) -> list[GroupPreviewResponse]:
+    return await listing.search_groups(work.session, user.id, city_id, query)
+
+
+@router.get("/invites/{code}")
+async def get_invited_group(
+    work: Work, user: CurrentUser, limiter: Limiter, code: TypedInviteCode
+) -> GroupPreviewResponse:
+    await limiter.enforce_limit(INVITE_LOOKUPS_PER_USER, user.id)
+    return await listing.get_invited_group(work.session, user.id, code)
+
+
+@router.get("/join/{code}", include_in_schema=False)
+async def show_invite_page(
+    settings: AppSettings, code: str, accept_language: Annotated[str, Header()] = ""
+) -> HTMLResponse:
+    """The page needs no sign-in, so it does not reveal whether a group has this code."""
+    code = normalize_invite_code(code)
+    is_valid = is_well_formed(code)
+    return render_page(
+        "invite.html",
+        match_language(accept_language),
+        status_code=200 if is_valid else 404,
+        code=code if is_valid else None,
+        deep_link=build_deep_link(code),
+        ios_install_url=settings.ios_install_url,
+        android_install_url=settings.android_install_url,
+    )
+
+
+@router.get("/groups/{groupId}/invite")
+async def get_invite(access: OwnerAccess, settings: AppSettings) -> InviteResponse:
+    return await service.get_invite(access, settings)
+
+
+@router.post("/groups/{groupId}/invite")
+async def regenerate_invite(access: OwnerWriteAccess, settings: AppSettings) -> InviteResponse:
+    return await service.regenerate_invite(access, settings)
+
+
+@router.post("/groups/{groupId}/join-request", status_code=204)
+async def create_join_request(
+    work: Work,
+    user: CurrentUser,
+    limiter: Limiter,
+    group_id: GroupId,
+    body: CreateJoinRequestRequest,
+) -> None:
+    await limiter.enforce_limit(JOIN_REQUESTS_PER_USER, user.id)
+    await join_requests.create_join_request(work, user.id, group_id, body.invite_code)
+
+
+@router.delete("/groups/{groupId}/join-request", status_code=204)
+async def cancel_join_request(work: Work, user: CurrentUser, group_id: GroupId) -> None:
+    await join_requests.cancel_join_request(work, user.id, group_id)
+
+
+@router.get("/groups/{groupId}/join-requests")
+async def list_join_requests(access: OwnerAccess) -> list[JoinRequestResponse]:
+    return await join_requests.list_join_requests(access)
+
+
+@router.post("/groups/{groupId}/join-requests/{requestId}/approve", status_code=204)
+async def approve_join_request(access: OwnerWriteAccess, request_id: RequestId) -> None:
+    await join_requests.approve_join_request(access, request_id)
+
+
+@router.post("/groups/{groupId}/join-requests/{requestId}/reject", status_code=204)
+async def reject_join_request(access: OwnerWriteAccess, request_id: RequestId) -> None:
+    await join_requests.reject_join_request(access, request_id)

@@ -1,0 +1,95 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from forkroll.chat.schemas import MessageResponse
+from forkroll.cities.schemas import CityResponse
+from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.groups.models import JoinRequestSource
+
+GroupName = Annotated[Text, Field(min_length=2, max_length=40), SINGLE_LINE]
+TypedInviteCode = Annotated[Text, Field(min_length=1, max_length=40)]
+
+
+class GroupRelation(StrEnum):
+    NONE = auto()
+    PENDING = auto()
+    MEMBER = auto()
+
+
+class GroupPreviewResponse(Schema):
+    """All that a non-member learns about a group."""
+
+    id: UUID
+    name: str
+    city: CityResponse
+    member_count: int
+    relation: GroupRelation
+
+
+class GroupResponse(Schema):
+    id: UUID
+    name: str
+    city: CityResponse
+    owner_id: UUID
+    is_searchable: bool
+    created_at: datetime
+    member_count: int
+    restaurant_count: int
+    unread_count: int
+    """At most 100."""
+    pending_request_count: int
+    """Always 0 for a member who is not the owner."""
+    latest_message: MessageResponse | None
+
+
+class GroupListResponse(Schema):
+    groups: list[GroupResponse]
+    pending_groups: list[GroupPreviewResponse]
+    """The groups in which the caller has a pending join request."""
+
+
+class CreateGroupRequest(Schema):
+    name: GroupName
+    city_id: UUID
+
+
+class UpdateGroupRequest(Schema):
+    """A field that is absent or null keeps its value."""
+
+    name: GroupName | None = None
+    is_searchable: bool | None = None
+
+
+class TransferOwnershipRequest(Schema):
+    user_id: UUID
+
+
+class MemberResponse(Schema):
+    user_id: UUID
+    display_name: str
+    is_owner: bool
+    joined_at: datetime
+
+
+class InviteResponse(Schema):
+    code: str
+    deep_link: str
+    """For the QR code."""
+    url: str
+    """For shared text, because messengers do not link custom schemes."""
+
+
+class CreateJoinRequestRequest(Schema):
+    invite_code: TypedInviteCode | None = None
+
+
+class JoinRequestResponse(Schema):
+    id: UUID
+    user_id: UUID
+    display_name: str
+    source: JoinRequestSource
+    created_at: datetime

@@ -1,0 +1,87 @@
+"""Creating, changing and deleting a group."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from forkroll.chat.models import SystemMessageType
+from forkroll.chat.posting import post_system_message
+from forkroll.cities.models import City
+from forkroll.config import Settings
+from forkroll.core.errors import ErrorCode, NotFoundError
+from forkroll.core.text import normalize_search_text
+from forkroll.core.unit_of_work import UnitOfWork
+from forkroll.groups.access import GroupAccess
+from forkroll.groups.invite_codes import build_deep_link, generate_invite_code
+from forkroll.groups.limits import enforce_group_limit
+from forkroll.groups.listing import IS_PENDING, get_group
+from forkroll.groups.models import Group, JoinRequest, Membership
+from forkroll.groups.schemas import (
+    CreateGroupRequest,
+    GroupResponse,
+    InviteResponse,
+    UpdateGroupRequest,
+)
+from forkroll.photos.models import Photo
+from forkroll.photos.service import discard_photos
+from forkroll.realtime.events import GroupChangedEvent, GroupDeletedEvent
+
+
+async def create_group(
+    work: UnitOfWork, user_id: UUID, request: CreateGroupRequest
+) -> GroupResponse:
+    if await work.session.get(City, request.city_id) is None:
+        raise NotFoundError(ErrorCode.CITY_NOT_FOUND, f"City {request.city_id} was not found")
+    await enforce_group_limit(work.session, user_id)
+    group = Group(
+        name=request.name,
+        search_name=normalize_search_text(request.name),
+        city_id=request.city_id,
+        owner_id=user_id,
+        invite_code=generate_invite_code(),
+    )
+    work.session.add(group)
+    await work.session.flush()
+    work.session.add(Membership(group_id=group.id, user_id=user_id))
+    await work.session.flush()
+    work.add_event([user_id], GroupChangedEvent(group_id=group.id))
+    return await get_group(work.session, user_id, group.id)
+
+
+async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> GroupResponse:
+    group = await access.session.get_one(Group, access.group_id)
+    if request.is_searchable is not None:
+        group.is_searchable = request.is_searchable
+    if request.name is not None and request.name != group.name:
+        group.name = request.name
+        group.search_name = normalize_search_text(request.name)
+        await post_system_message(access, SystemMessageType.GROUP_RENAMED, text=request.name)
+    await access.session.flush()
+    access.broadcast_event(GroupChangedEvent(group_id=group.id))
+    return await get_group(access.session, access.user.id, group.id)
+
+
+async def delete_group(access: GroupAccess) -> None:
+    """Foreign keys delete the group's rows, and the worker deletes its photo files."""
+    requester_ids = await access.session.scalars(
+        select(JoinRequest.user_id).where(JoinRequest.group_id == access.group_id, IS_PENDING)
+    )
+    await discard_photos(access.work, Photo.group_id == access.group_id)
+    await access.session.execute(delete(Group).where(Group.id == access.group_id))
+    access.work.add_event(
+        [*access.member_ids, *requester_ids], GroupDeletedEvent(group_id=access.group_id)
+    )
+
+
+async def get_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
+    code = (await access.session.get_one(Group, access.group_id)).invite_code
+    return InviteResponse(
+        code=code, deep_link=build_deep_link(code), url=f"{settings.public_url}/join/{code}"
+    )
+
+
+async def regenerate_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
+    group = await access.session.get_one(Group, access.group_id)
+    group.invite_code = generate_invite_code()
+    access.work.add_event([access.owner_id], GroupChangedEvent(group_id=group.id))
+    return await get_invite(access, settings)

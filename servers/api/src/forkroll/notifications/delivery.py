@@ -1,0 +1,107 @@
+"""The worker job that expands queued notifications to devices and sends them."""
+
+from sqlalchemy import delete, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from forkroll.accounts.models import User
+from forkroll.chat.models import Message
+from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
+from forkroll.groups.models import Group, Membership
+from forkroll.notifications.gateway import PushGateway
+from forkroll.notifications.inbox import TOGGLES, find_pushes
+from forkroll.notifications.models import DeviceNotification, DeviceToken, QueuedNotification
+from forkroll.realtime.presence import list_present_user_ids
+
+BATCH_SIZE = 500
+# One worker at a time delivers, so that a newer notification always replaces an older one.
+DELIVERY_LOCK_ID = 1
+COPIED_COLUMN_NAMES = ("group_id", "channel", "type", "message_id", "join_request_id")
+
+
+async def lock_delivery(work: UnitOfWork) -> None:
+    await work.session.execute(select(func.pg_advisory_xact_lock(DELIVERY_LOCK_ID)))
+
+
+async def write_device_notifications(work: UnitOfWork, queued: QueuedNotification) -> None:
+    if queued.recipient_id is not None:
+        is_recipient = User.id == queued.recipient_id
+    else:
+        is_recipient = User.id.in_(
+            select(Membership.user_id)
+            .join(Message, Message.id == queued.message_id)
+            .where(
+                Membership.group_id == queued.group_id,
+                Membership.last_read_at < Message.created_at,
+                Membership.user_id.is_distinct_from(queued.actor_id),
+                Membership.user_id.not_in(await list_present_user_ids(work.redis, queued.group_id)),
+            )
+        )
+    columns = DeviceNotification.__table__.columns
+    values = [literal(getattr(queued, name), columns[name].type) for name in COPIED_COLUMN_NAMES]
+    select_rows = (
+        select(func.gen_random_uuid(), DeviceToken.token, *values)
+        .join(User, User.id == DeviceToken.user_id)
+        .join(Group, Group.id == queued.group_id)
+        .where(is_recipient, TOGGLES[queued.channel])
+        # The key lock skips a device or group that is being deleted, instead of failing on it.
+        .with_for_update(read=True, key_share=True, of=[DeviceToken, Group])
+    )
+    statement = insert(DeviceNotification).from_select(
+        ["id", "device_token", *COPIED_COLUMN_NAMES], select_rows
+    )
+    # The replacement has a new id, so a late acknowledgement of the old one does not delete it.
+    await work.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["device_token", "group_id", "channel"], set_=dict(statement.excluded)
+        )
+    )
+
+
+async def expand_queued_batch(work: UnitOfWork) -> int:
+    """Returns the number of queued notifications that it consumed."""
+    await lock_delivery(work)
+    batch_ids = select(QueuedNotification.id).order_by(QueuedNotification.id).limit(BATCH_SIZE)
+    result = await work.session.scalars(
+        delete(QueuedNotification)
+        .where(QueuedNotification.id.in_(batch_ids))
+        .returning(QueuedNotification)
+    )
+    batch = sorted(result, key=lambda queued: queued.id)
+    # A notification replaces the earlier ones that have the same audience, so they are skipped.
+    newest_by_audience = {
+        (queued.group_id, queued.channel, queued.actor_id, queued.recipient_id): queued
+        for queued in batch
+    }
+    for queued in sorted(newest_by_audience.values(), key=lambda queued: queued.id):
+        await write_device_notifications(work, queued)
+    return len(batch)
+
+
+async def send_unsent_batch(work: UnitOfWork, gateway: PushGateway) -> int:
+    """Returns the number of device notifications that it handled."""
+    await lock_delivery(work)
+    result = await work.session.scalars(
+        select(DeviceNotification.id)
+        .where(~DeviceNotification.is_sent)
+        .order_by(DeviceNotification.created_at)
+        .limit(BATCH_SIZE)
+    )
+    notification_ids = result.all()
+    if not notification_ids:
+        return 0
+    is_in_batch = DeviceNotification.id.in_(notification_ids)
+    for user_id, payload in await find_pushes(work.session, is_in_batch):
+        await gateway.send(user_id, payload)
+    await work.session.execute(update(DeviceNotification).where(is_in_batch).values(is_sent=True))
+    return len(notification_ids)
+
+
+async def deliver_notifications(work_factory: UnitOfWorkFactory, gateway: PushGateway) -> None:
+    has_backlog = True
+    while has_backlog:
+        # Rows are committed before they are sent, so that an acknowledgement finds them.
+        async with work_factory.begin() as work:
+            expanded_count = await expand_queued_batch(work)
+        async with work_factory.begin() as work:
+            sent_count = await send_unsent_batch(work, gateway)
+        has_backlog = BATCH_SIZE in (expanded_count, sent_count)

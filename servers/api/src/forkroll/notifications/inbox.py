@@ -1,0 +1,125 @@
+"""The notifications that a device has yet to acknowledge.
+
+Toggles, membership and read state are checked each time that a notification is read from here, so
+one that has become irrelevant since it was written is never shown.
+"""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, delete, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from forkroll.accounts.models import User
+from forkroll.chat.models import Message
+from forkroll.chat.queries import find_messages, select_display_name
+from forkroll.core.i18n import translate_text
+from forkroll.groups.models import Group, JoinRequest, JoinRequestStatus, Membership
+from forkroll.notifications.gateway import PushPayload
+from forkroll.notifications.models import (
+    DeviceNotification,
+    DeviceToken,
+    NotificationChannel,
+    NotificationType,
+)
+from forkroll.notifications.schemas import NotificationResponse, NotificationTarget
+from forkroll.notifications.text import describe_message
+
+NOTIFICATION_LIFETIME = timedelta(days=3)
+
+TOGGLES = {
+    NotificationChannel.ACTIVITY: User.notify_activity,
+    NotificationChannel.REQUESTS: User.notify_requests,
+    NotificationChannel.MESSAGES: User.notify_messages,
+}
+TARGETS = {
+    NotificationType.MESSAGE: NotificationTarget.CHAT,
+    NotificationType.REQUEST_NEW: NotificationTarget.MEMBERS,
+    NotificationType.REQUEST_APPROVED: NotificationTarget.RESTAURANTS,
+    NotificationType.REQUEST_REJECTED: NotificationTarget.GROUPS,
+}
+IS_RELEVANT = or_(
+    and_(Message.created_at > Membership.last_read_at, ~Message.is_deleted),
+    and_(
+        DeviceNotification.type == NotificationType.REQUEST_NEW,
+        JoinRequest.status == JoinRequestStatus.PENDING,
+        Group.owner_id == User.id,
+    ),
+    and_(
+        DeviceNotification.type == NotificationType.REQUEST_APPROVED,
+        Membership.user_id.is_not(None),
+    ),
+    DeviceNotification.type == NotificationType.REQUEST_REJECTED,
+)
+SELECT_NOTIFICATIONS = (
+    select(
+        DeviceNotification.__table__,
+        DeviceToken.user_id,
+        DeviceToken.session_id,
+        DeviceToken.locale,
+        User.language,
+        Group.name.label("group_name"),
+        select_display_name(JoinRequest.user_id).label("requester_name"),
+    )
+    .select_from(DeviceNotification)
+    .join(DeviceToken)
+    .join(User, User.id == DeviceToken.user_id)
+    .join(Group, Group.id == DeviceNotification.group_id)
+    .outerjoin(Membership, (Membership.group_id == Group.id) & (Membership.user_id == User.id))
+    .outerjoin(Message, Message.id == DeviceNotification.message_id)
+    .outerjoin(JoinRequest, JoinRequest.id == DeviceNotification.join_request_id)
+    .where(
+        case(TOGGLES, value=DeviceNotification.channel),
+        DeviceNotification.created_at > func.now() - NOTIFICATION_LIFETIME,
+        IS_RELEVANT,
+    )
+    .order_by(DeviceNotification.created_at)
+)
+
+
+async def find_pushes(
+    session: AsyncSession, condition: ColumnElement[bool]
+) -> list[tuple[UUID, PushPayload]]:
+    """Returns each relevant notification with its recipient's user id, oldest first."""
+    rows = (await session.execute(SELECT_NOTIFICATIONS.where(condition))).all()
+    messages = await find_messages(session, Message.id.in_({row.message_id for row in rows}))
+    messages_by_id = {message.id: message for message in messages}
+    pushes = []
+    for row in rows:
+        language = row.language.resolve_language(row.locale)
+        if row.type is not NotificationType.MESSAGE:
+            body = translate_text(
+                language, f"notification.{row.type}", requester=row.requester_name
+            )
+        elif message := messages_by_id.get(row.message_id):
+            body = describe_message(message, language)
+        else:
+            # The group was deleted between the two queries.
+            continue
+        notification = NotificationResponse(
+            id=row.id,
+            group_id=row.group_id,
+            channel=row.channel,
+            target=TARGETS[row.type],
+            title=row.group_name,
+            body=body,
+        )
+        pushes.append((row.user_id, PushPayload(row.device_token, row.session_id, notification)))
+    return pushes
+
+
+async def list_notifications(session: AsyncSession, session_id: UUID) -> list[NotificationResponse]:
+    pushes = await find_pushes(session, DeviceToken.session_id == session_id)
+    return [payload.notification for _, payload in pushes]
+
+
+async def acknowledge_notifications(
+    session: AsyncSession, session_id: UUID, notification_ids: list[UUID]
+) -> None:
+    own_token = select(DeviceToken.token).where(DeviceToken.session_id == session_id)
+    await session.execute(
+        delete(DeviceNotification).where(
+            DeviceNotification.id.in_(notification_ids),
+            DeviceNotification.device_token.in_(own_token),
+        )
+    )

@@ -1,0 +1,42 @@
+from typing import Annotated, cast
+
+from fastapi import APIRouter, Depends, Request
+
+from forkroll.accounts.authentication import CurrentUser
+from forkroll.core.injection import Work
+from forkroll.notifications import devices, inbox
+from forkroll.notifications.gateway import PushGateway
+from forkroll.notifications.schemas import (
+    AcknowledgeNotificationsRequest,
+    NotificationResponse,
+    RegisterDeviceRequest,
+)
+
+router = APIRouter(tags=["notifications"])
+
+
+async def get_push_gateway(request: Request) -> PushGateway:
+    return cast(PushGateway, request.app.state.dependencies.push_gateway)
+
+
+@router.put("/device", status_code=204)
+async def register_device(
+    work: Work,
+    user: CurrentUser,
+    gateway: Annotated[PushGateway, Depends(get_push_gateway)],
+    body: RegisterDeviceRequest,
+) -> None:
+    await devices.register_device(work, gateway, user, body)
+
+
+@router.get("/notifications")
+async def list_notifications(work: Work, user: CurrentUser) -> list[NotificationResponse]:
+    """Returns the notifications that this session's device has not acknowledged."""
+    return await inbox.list_notifications(work.session, user.session_id)
+
+
+@router.post("/notifications/acknowledgements", status_code=204)
+async def acknowledge_notifications(
+    work: Work, user: CurrentUser, body: AcknowledgeNotificationsRequest
+) -> None:
+    await inbox.acknowledge_notifications(work.session, user.session_id, body.notification_ids)

@@ -1,0 +1,39 @@
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from forkroll.core.schemas import Schema, Text
+from forkroll.notifications.models import DevicePlatform, NotificationChannel
+
+
+class RegisterDeviceRequest(Schema):
+    token: Annotated[Text, Field(min_length=16, max_length=512)]
+    platform: DevicePlatform
+    locale: Annotated[Text, Field(max_length=200)]
+    """The device's locales, separated by commas, most preferred first."""
+
+
+class NotificationTarget(StrEnum):
+    """The screen that a tap opens."""
+
+    GROUPS = auto()
+    RESTAURANTS = auto()
+    CHAT = auto()
+    MEMBERS = auto()
+
+
+class NotificationResponse(Schema):
+    """It replaces a displayed notification with the same `groupId` and `channel`."""
+
+    id: UUID
+    group_id: UUID
+    channel: NotificationChannel
+    target: NotificationTarget
+    title: str
+    body: str
+
+
+class AcknowledgeNotificationsRequest(Schema):
+    notification_ids: Annotated[list[UUID], Field(max_length=500)]

@@ -1,0 +1,59 @@
+from typing import Annotated, cast
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Path, Request, Response, UploadFile
+from obstore.store import ObjectStore
+
+from forkroll.chat.schemas import MessagePhoto
+from forkroll.core.injection import AppSettings, Limiter, Work
+from forkroll.core.rate_limits import UPLOADS_PER_USER
+from forkroll.groups.access import MemberAccess
+from forkroll.photos import downloads, service
+from forkroll.photos.schemas import PhotoAccessResponse
+
+router = APIRouter(tags=["photos"])
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+DOWNLOAD_HEADERS = {
+    "Cache-Control": f"private, max-age={downloads.SIGNATURE_LIFETIME_SECONDS}",
+    "X-Content-Type-Options": "nosniff",
+}
+
+
+async def get_file_storage(request: Request) -> ObjectStore:
+    return cast(ObjectStore, request.app.state.dependencies.file_storage)
+
+
+FileStorage = Annotated[ObjectStore, Depends(get_file_storage)]
+
+
+@router.post(
+    "/groups/{groupId}/photos",
+    status_code=201,
+    max_body_size=service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
+)
+async def upload_photo(
+    access: MemberAccess, storage: FileStorage, limiter: Limiter, file: UploadFile
+) -> MessagePhoto:
+    """Stores a JPEG of up to 5 MB. It is deleted after a day unless a message is sent with it."""
+    await limiter.enforce_limit(UPLOADS_PER_USER, access.user.id)
+    return await service.upload_photo(access, storage, file)
+
+
+@router.get("/groups/{groupId}/photo-access")
+async def get_photo_access(access: MemberAccess, settings: AppSettings) -> PhotoAccessResponse:
+    return downloads.sign_photo_access(settings, access)
+
+
+@router.get(
+    "/photos/{photoKey}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}}
+)
+async def download_photo(
+    work: Work,
+    settings: AppSettings,
+    storage: FileStorage,
+    photo_key: Annotated[UUID, Path(alias="photoKey")],
+    signature: str,
+) -> Response:
+    data = await downloads.download_photo(work, settings, storage, photo_key, signature)
+    return Response(data, media_type="image/jpeg", headers=DOWNLOAD_HEADERS)

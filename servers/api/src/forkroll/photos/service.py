@@ -1,0 +1,88 @@
+"""The life of a stored photo: uploaded, attached to a message, discarded and deleted."""
+
+from asyncio import to_thread
+from contextlib import suppress
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from fastapi import UploadFile
+from obstore.store import ObjectStore
+from sqlalchemy import ColumnElement, delete, func, select, update
+
+from forkroll.chat.schemas import MessagePhoto
+from forkroll.core.errors import ErrorCode, NotFoundError, TooLargeError
+from forkroll.core.jobs import Job
+from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
+from forkroll.groups.access import GroupAccess
+from forkroll.photos.images import reencode_jpeg
+from forkroll.photos.models import Photo
+
+MAX_UPLOAD_BYTES = 5 * 1024 * 1024
+UNATTACHED_PHOTO_LIFETIME = timedelta(days=1)
+DELETION_BATCH_SIZE = 100
+
+
+def build_storage_path(photo_key: UUID) -> str:
+    return f"photos/{photo_key}.jpg"
+
+
+def build_photo_not_found_error(photo_key: UUID) -> NotFoundError:
+    return NotFoundError(ErrorCode.PHOTO_NOT_FOUND, f"Photo {photo_key} was not found")
+
+
+async def upload_photo(access: GroupAccess, storage: ObjectStore, file: UploadFile) -> MessagePhoto:
+    if (file.size or 0) > MAX_UPLOAD_BYTES:
+        raise TooLargeError(ErrorCode.PHOTO_TOO_LARGE, f"The file exceeds {MAX_UPLOAD_BYTES} bytes")
+    await access.work.commit()
+    image = await to_thread(reencode_jpeg, file.file)
+
+    # The row is committed before the file exists, so the cleanup job knows every file.
+    photo = Photo(
+        key=uuid4(),
+        group_id=access.group_id,
+        uploader_id=access.user.id,
+        width=image.width,
+        height=image.height,
+        expires_at=datetime.now(UTC) + UNATTACHED_PHOTO_LIFETIME,
+    )
+    access.session.add(photo)
+    await access.work.commit()
+    await storage.put_async(build_storage_path(photo.key), image.data)
+    return MessagePhoto(photo_key=photo.key, width=photo.width, height=photo.height)
+
+
+async def attach_photo(access: GroupAccess, photo_key: UUID) -> Photo:
+    """Accepts only the caller's own upload to this group, and only once."""
+    photo = await access.session.scalar(
+        update(Photo)
+        .where(
+            Photo.key == photo_key,
+            Photo.group_id == access.group_id,
+            Photo.uploader_id == access.user.id,
+            Photo.expires_at > func.clock_timestamp(),
+        )
+        .values(expires_at=None)
+        .returning(Photo)
+    )
+    if photo is None:
+        raise build_photo_not_found_error(photo_key)
+    return photo
+
+
+async def discard_photos(work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    await work.session.execute(update(Photo).where(condition).values(expires_at=func.now()))
+    work.add_job(Job.DELETE_EXPIRED_PHOTOS)
+
+
+async def delete_expired_photos(work_factory: UnitOfWorkFactory, storage: ObjectStore) -> None:
+    select_batch = select(Photo.key).where(Photo.expires_at <= func.now())
+    while True:
+        async with work_factory.begin() as work:
+            photo_keys = (await work.session.scalars(select_batch.limit(DELETION_BATCH_SIZE))).all()
+        if not photo_keys:
+            return
+        for photo_key in photo_keys:
+            with suppress(FileNotFoundError):
+                await storage.delete_async(build_storage_path(photo_key))
+        async with work_factory.begin() as work:
+            await work.session.execute(delete(Photo).where(Photo.key.in_(photo_keys)))

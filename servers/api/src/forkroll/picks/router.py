@@ -1,0 +1,14 @@
+from fastapi import APIRouter
+
+from forkroll.chat.schemas import MessageResponse
+from forkroll.groups.access import MemberWriteAccess
+from forkroll.picks import service
+from forkroll.picks.schemas import PickRequest
+
+router = APIRouter(tags=["picks"])
+
+
+@router.post("/groups/{groupId}/picks")
+async def pick_restaurant(access: MemberWriteAccess, body: PickRequest) -> MessageResponse:
+    """Draws a restaurant, and returns the pick message that it posted to the chat."""
+    return await service.pick_restaurant(access, body)

@@ -1,0 +1,50 @@
+"""Closing a poll, by its creator or at its deadline."""
+
+from contextlib import suppress
+from datetime import UTC, datetime
+from random import SystemRandom
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from forkroll.chat.models import MessageKind, SystemMessageType
+from forkroll.chat.posting import MessageContent, post_message
+from forkroll.core.errors import NotFoundError
+from forkroll.core.unit_of_work import UnitOfWorkFactory
+from forkroll.groups.access import GroupContext, lock_group
+from forkroll.polls.models import Poll
+from forkroll.polls.tally import choose_winner, tally_poll
+from forkroll.realtime.events import PollChangedEvent
+
+
+async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | None) -> None:
+    """Does nothing if the poll is closed. `poll` must have been read under the group's lock."""
+    if poll.closed_at is not None:
+        return
+    options, _ = await tally_poll(group.session, poll, viewer_id=None)
+    content = MessageContent(kind=MessageKind.PICK, poll_id=poll.id, text=poll.title)
+    if winner := choose_winner(options, SystemRandom()):
+        content.restaurant, content.pick_decision = winner
+        poll.winner_id = content.restaurant.id
+    else:
+        content.kind = MessageKind.SYSTEM
+        content.system_type = SystemMessageType.POLL_CANCELLED
+    poll.closed_at = datetime.now(UTC)
+    group.broadcast_event(PollChangedEvent(group_id=group.group_id, poll_id=poll.id))
+    await post_message(group, closer_id, content)
+
+
+async def close_due_polls(work_factory: UnitOfWorkFactory) -> None:
+    async with work_factory.begin() as work:
+        due_polls = await work.session.execute(
+            select(Poll.id, Poll.group_id).where(
+                Poll.closed_at.is_(None), Poll.closes_at <= func.now()
+            )
+        )
+    for poll_id, group_id in due_polls:
+        # The group can have been deleted since the first query.
+        with suppress(NotFoundError):
+            async with work_factory.begin() as work:
+                group = await lock_group(work, group_id)
+                poll = await work.session.get_one(Poll, poll_id)
+                await post_poll_result(group, poll, closer_id=None)

@@ -1,0 +1,81 @@
+"""Handles the events that one client sends. Each borrows a database connection only briefly."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, select
+
+from forkroll.accounts.authentication import load_session_user
+from forkroll.chat.queries import select_last_sequence_number
+from forkroll.chat.read_state import mark_chat_read
+from forkroll.core.unit_of_work import UnitOfWorkFactory
+from forkroll.groups.models import Membership
+from forkroll.realtime.events import (
+    ChatCloseEvent,
+    ChatOpenEvent,
+    ChatPosition,
+    ChatReadEvent,
+    ClientEvent,
+    HeartbeatEvent,
+    PingEvent,
+)
+from forkroll.realtime.hub import Outbox
+from forkroll.realtime.presence import add_presence, remove_presence
+
+SELECT_CHAT_POSITIONS = select(
+    Membership.group_id,
+    select_last_sequence_number(Membership.group_id).label("last_sequence_number"),
+).where(Membership.user_id == bindparam("user_id"))
+
+
+class ClientEventHandler:
+    def __init__(self, work_factory: UnitOfWorkFactory, outbox: Outbox) -> None:
+        self._work_factory = work_factory
+        self._outbox = outbox
+        self._socket_id = uuid4()
+        self._open_group_id: UUID | None = None
+
+    async def handle_event(self, event: ClientEvent) -> None:
+        match event:
+            case PingEvent():
+                await self._renew_presence()
+                await self.send_heartbeat()
+            case ChatOpenEvent():
+                await self.close_chat()
+                await self._open_chat(event.group_id)
+            case ChatReadEvent():
+                await self._mark_read(event.group_id, event.sequence_number)
+            case ChatCloseEvent():
+                await self.close_chat()
+
+    async def send_heartbeat(self) -> None:
+        """Raises `UnauthorizedError` if the session has ended."""
+        async with self._work_factory.begin() as work:
+            user = await load_session_user(work.session, self._outbox.session_id)
+            rows = await work.session.execute(SELECT_CHAT_POSITIONS, {"user_id": user.id})
+        heartbeat = HeartbeatEvent(chats=[ChatPosition.model_validate(row) for row in rows])
+        self._outbox.add_frame(heartbeat.model_dump_json())
+
+    async def close_chat(self) -> None:
+        group_id, self._open_group_id = self._open_group_id, None
+        if group_id is not None:
+            await remove_presence(
+                self._work_factory.redis, group_id, self._outbox.user_id, self._socket_id
+            )
+
+    async def _open_chat(self, group_id: UUID) -> None:
+        # Presence comes first, so that no message is both unread and unsilenced in between.
+        self._open_group_id = group_id
+        await self._renew_presence()
+        is_member = await self._mark_read(group_id, sequence_number=None)
+        if not is_member:
+            await self.close_chat()
+
+    async def _mark_read(self, group_id: UUID, sequence_number: int | None) -> bool:
+        async with self._work_factory.begin() as work:
+            return await mark_chat_read(work, self._outbox.user_id, group_id, sequence_number)
+
+    async def _renew_presence(self) -> None:
+        if self._open_group_id is not None:
+            await add_presence(
+                self._work_factory.redis, self._open_group_id, self._outbox.user_id, self._socket_id
+            )

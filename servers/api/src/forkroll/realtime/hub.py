@@ -1,0 +1,127 @@
+"""Routes events from Redis to the sockets of this process."""
+
+import asyncio
+import logging
+from collections import deque
+from enum import IntEnum
+from uuid import UUID
+
+from redis import RedisError
+
+from forkroll.core.events import Envelope, build_event_channel
+from forkroll.core.redis import RedisNamespace
+
+logger = logging.getLogger(__name__)
+
+MAX_PENDING_EVENT_COUNT = 1000
+MAX_SOCKETS_PER_USER = 10
+RESUBSCRIBE_DELAY_SECONDS = 1
+SUBSCRIPTION_PING_INTERVAL_SECONDS = 10
+
+
+class CloseCode(IntEnum):
+    TRY_AGAIN_LATER = 1013
+    MALFORMED_FRAME = 4400
+    SESSION_EXPIRED = 4401
+    IDLE_TIMEOUT = 4408
+    LIMIT_EXCEEDED = 4429
+
+
+class Outbox:
+    """The frames that wait for one socket, so that a slow client delays nobody else."""
+
+    def __init__(self, user_id: UUID, session_id: UUID) -> None:
+        self.user_id = user_id
+        self.session_id = session_id
+        self._frames: deque[str] = deque()
+        self._close_code: CloseCode | None = None
+        self._has_update = asyncio.Event()
+
+    def add_frame(self, frame: str) -> None:
+        if self._close_code is not None:
+            return
+        if len(self._frames) >= MAX_PENDING_EVENT_COUNT:
+            # The client fetches what it missed when it reconnects.
+            self._frames.clear()
+            self.close(CloseCode.TRY_AGAIN_LATER)
+        else:
+            self._frames.append(frame)
+            self._has_update.set()
+
+    def close(self, code: CloseCode) -> None:
+        self._close_code = self._close_code or code
+        self._has_update.set()
+
+    async def take_next(self) -> str | CloseCode:
+        """Returns the next frame or, after the last one, the close code."""
+        while not self._frames:
+            if self._close_code is not None:
+                return self._close_code
+            self._has_update.clear()
+            await self._has_update.wait()
+        return self._frames.popleft()
+
+
+class SocketHub:
+    def __init__(self, redis: RedisNamespace) -> None:
+        self._redis = redis
+        self._outboxes_by_user_id: dict[UUID, list[Outbox]] = {}
+        self.is_subscribed = False
+
+    def add_outbox(self, outbox: Outbox) -> None:
+        outboxes = self._outboxes_by_user_id.setdefault(outbox.user_id, [])
+        outboxes.append(outbox)
+        if not self.is_subscribed:
+            outbox.close(CloseCode.TRY_AGAIN_LATER)
+        # The oldest sockets are the most likely to belong to connections that already died.
+        for old_outbox in outboxes[:-MAX_SOCKETS_PER_USER]:
+            old_outbox.close(CloseCode.LIMIT_EXCEEDED)
+
+    def remove_outbox(self, outbox: Outbox) -> None:
+        outboxes = self._outboxes_by_user_id[outbox.user_id]
+        outboxes.remove(outbox)
+        if not outboxes:
+            del self._outboxes_by_user_id[outbox.user_id]
+
+    def route_envelope(self, envelope: Envelope) -> None:
+        for user_id in envelope.user_ids:
+            for outbox in self._outboxes_by_user_id.get(user_id, ()):
+                if envelope.session_id in (None, outbox.session_id):
+                    outbox.add_frame(envelope.event_json)
+                    if envelope.is_final:
+                        outbox.close(CloseCode.SESSION_EXPIRED)
+
+    async def forward_events_forever(self) -> None:
+        while True:
+            try:
+                await self._forward_events()
+            except RedisError as error:
+                logger.warning("The event subscription failed: %s", type(error).__name__)
+            self._close_sockets()
+            await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
+
+    def _close_sockets(self) -> None:
+        """Makes clients reconnect and refetch, because they may have missed events."""
+        self.is_subscribed = False
+        for outboxes in self._outboxes_by_user_id.values():
+            for outbox in outboxes:
+                outbox.close(CloseCode.TRY_AGAIN_LATER)
+
+    async def _forward_events(self) -> None:
+        """Returns if Redis does not answer a ping."""
+        async with self._redis.client.pubsub() as subscription:
+            await subscription.subscribe(build_event_channel(self._redis))
+            is_ping_pending = False
+            while True:
+                message = await subscription.get_message(timeout=SUBSCRIPTION_PING_INTERVAL_SECONDS)
+                if message is None:
+                    if is_ping_pending:
+                        return
+                    await subscription.ping()
+                elif message["type"] == "message":
+                    self.route_envelope(Envelope.model_validate_json(message["data"]))
+                elif message["type"] == "subscribe":
+                    # redis-py also subscribes again by itself, after it has lost the connection.
+                    self._close_sockets()
+                    self.is_subscribed = True
+                is_ping_pending = message is None

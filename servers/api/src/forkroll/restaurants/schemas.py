@@ -1,0 +1,104 @@
+from datetime import date, datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, model_validator
+
+from forkroll.core.schemas import SINGLE_LINE, Coordinate, Latitude, Longitude, Schema, Text
+from forkroll.places.links.resolver import contains_map_link
+from forkroll.places.schemas import (
+    MAX_ADDRESS_LENGTH,
+    MAX_IDENTIFIER_LENGTH,
+    MAX_LINK_TEXT_LENGTH,
+    MAX_NAME_LENGTH,
+)
+
+
+def require_map_link(url: str) -> str:
+    """Other members open this URL, so it cannot be an arbitrary one."""
+    if not url.lower().startswith(("https://", "http://", "geo:")) or not contains_map_link(url):
+        raise ValueError("sourceUrl is not a map link")
+    return url
+
+
+Name = Annotated[Text, Field(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]
+Address = Annotated[Text, Field(max_length=MAX_ADDRESS_LENGTH), SINGLE_LINE]
+Identifier = Annotated[Text, Field(min_length=1, max_length=MAX_IDENTIFIER_LENGTH)]
+SourceUrl = Annotated[
+    Text, Field(max_length=MAX_LINK_TEXT_LENGTH), AfterValidator(require_map_link)
+]
+NoteText = Annotated[Text, Field(max_length=300)]
+Tag = Annotated[Text, Field(min_length=1, max_length=24), SINGLE_LINE]
+Tags = Annotated[list[Tag], Field(max_length=10)]
+
+
+class PlaceInput(Schema):
+    """A `PlaceResponse`, or a place that the user typed. It never enters the catalog."""
+
+    place_id: Identifier | None = None
+    name: Name
+    name_en: Name | None = None
+    name_zh: Name | None = None
+    name_ja: Name | None = None
+    branch: Name | None = None
+    address: Address | None = None
+    area: Name | None = None
+    cuisine: Name | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    source_url: SourceUrl | None = None
+    link_id: Identifier | None = None
+
+    @model_validator(mode="after")
+    def require_whole_coordinate(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self
+
+
+class SaveRestaurantRequest(Schema):
+    place: PlaceInput
+    tags: Tags = Field(default_factory=list)
+    note: NoteText = ""
+
+
+class UpdateRestaurantRequest(Schema):
+    """A field that is absent or null keeps its value. An empty address clears it."""
+
+    name: Name | None = None
+    address: Address | None = None
+    coordinate: Coordinate | None = None
+    tags: Tags | None = None
+
+
+class SetNoteRequest(Schema):
+    text: NoteText
+    """Empty text deletes the note."""
+
+
+class RestaurantResponse(Schema):
+    id: UUID
+    place_id: str
+    name: str
+    name_en: str | None
+    name_zh: str | None
+    name_ja: str | None
+    branch: str | None
+    address: str | None
+    area: str | None
+    """If null, the app shows the name of the group's city in the user's language."""
+    cuisine: str | None
+    lat: float | None
+    lng: float | None
+    source_url: str | None
+    tags: list[str]
+    added_by_id: UUID | None
+    added_by_name: str | None
+    created_at: datetime
+    can_manage: bool
+    """Whether the caller can correct and remove the restaurant."""
+    average_rating: float | None
+    rating_count: int
+    last_visited_on: date | None
+    note: str | None
+    """The caller's own note."""

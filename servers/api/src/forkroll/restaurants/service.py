@@ -1,0 +1,164 @@
+"""Saving, editing and removing restaurants, and private notes."""
+
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from forkroll.chat.models import SystemMessageType
+from forkroll.chat.posting import post_system_message
+from forkroll.chat.schemas import MessageRestaurant
+from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
+from forkroll.groups.access import GroupAccess
+from forkroll.realtime.events import RestaurantChangedEvent
+from forkroll.restaurants.duplicates import (
+    build_comparison_key,
+    derive_place_id,
+    find_existing_restaurant,
+)
+from forkroll.restaurants.models import PersonalNote, Restaurant
+from forkroll.restaurants.queries import IS_SAVED, describe_restaurant, require_restaurant
+from forkroll.restaurants.schemas import (
+    RestaurantResponse,
+    SaveRestaurantRequest,
+    UpdateRestaurantRequest,
+)
+from forkroll.restaurants.tags import unify_group_tags
+
+MAX_RESTAURANTS_PER_GROUP = 2000
+
+
+def announce_restaurant_change(access: GroupAccess, restaurant_id: UUID) -> None:
+    access.broadcast_event(
+        RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id)
+    )
+
+
+def require_manager(access: GroupAccess, restaurant: Restaurant) -> None:
+    if not access.can_manage(restaurant.added_by_id):
+        raise ForbiddenError(
+            ErrorCode.SAVER_REQUIRED, f"The caller did not save restaurant {restaurant.id}"
+        )
+
+
+async def enforce_restaurant_limit(access: GroupAccess) -> None:
+    result = await access.session.execute(
+        select(func.count()).where(Restaurant.group_id == access.group_id, IS_SAVED)
+    )
+    if result.scalar_one() >= MAX_RESTAURANTS_PER_GROUP:
+        raise ConflictError(
+            ErrorCode.RESTAURANT_LIMIT_REACHED,
+            f"A group has at most {MAX_RESTAURANTS_PER_GROUP} restaurants",
+        )
+
+
+async def save_restaurant(
+    access: GroupAccess, request: SaveRestaurantRequest
+) -> RestaurantResponse:
+    """Saving a removed place restores its entry, with everyone's notes and reviews."""
+    place = request.place
+    restaurant = await find_existing_restaurant(access, place)
+    if restaurant is not None and restaurant.removed_at is None:
+        raise ConflictError(
+            ErrorCode.RESTAURANT_ALREADY_SAVED,
+            "Already saved in this group",
+            restaurant_id=restaurant.id,
+        )
+    await enforce_restaurant_limit(access)
+    tags = await unify_group_tags(access, request.tags or (restaurant.tags if restaurant else []))
+
+    if restaurant is None:
+        restaurant = Restaurant(
+            group_id=access.group_id, city_id=access.city_id, place_id=derive_place_id(place)
+        )
+        access.session.add(restaurant)
+    for name, value in place.model_dump(exclude={"place_id"}, by_alias=False).items():
+        if value not in (None, ""):
+            setattr(restaurant, name, value)
+    restaurant.search_name = build_comparison_key(place.name)
+    restaurant.tags = tags
+    restaurant.added_by_id = access.user.id
+    restaurant.created_at = datetime.now(UTC)
+    restaurant.removed_at = None
+    await access.session.flush()
+
+    if request.note:
+        await write_note(access, restaurant.id, request.note)
+    response = await describe_restaurant(access, restaurant.id)
+    announce_restaurant_change(access, restaurant.id)
+    await post_system_message(
+        access,
+        SystemMessageType.RESTAURANT_SAVED,
+        restaurant=MessageRestaurant.model_validate(response),
+    )
+    return response
+
+
+async def update_restaurant(
+    access: GroupAccess, restaurant_id: UUID, request: UpdateRestaurantRequest
+) -> RestaurantResponse:
+    """Any member can edit tags and set a missing pin. Other changes are the saver's."""
+    restaurant = await require_restaurant(access, restaurant_id)
+    if request.name is not None:
+        require_manager(access, restaurant)
+        restaurant.name = request.name
+        restaurant.search_name = build_comparison_key(request.name)
+    if request.address is not None:
+        require_manager(access, restaurant)
+        restaurant.address = request.address or None
+    if request.coordinate is not None:
+        if restaurant.lat is not None:
+            require_manager(access, restaurant)
+        restaurant.lat = request.coordinate.lat
+        restaurant.lng = request.coordinate.lng
+    if request.tags is not None:
+        restaurant.tags = await unify_group_tags(access, request.tags)
+    announce_restaurant_change(access, restaurant_id)
+    return await describe_restaurant(access, restaurant_id)
+
+
+async def remove_restaurant(access: GroupAccess, restaurant_id: UUID) -> None:
+    restaurant = await require_restaurant(access, restaurant_id)
+    require_manager(access, restaurant)
+    restaurant.removed_at = datetime.now(UTC)
+    announce_restaurant_change(access, restaurant_id)
+
+
+async def restore_restaurant(access: GroupAccess, restaurant_id: UUID) -> RestaurantResponse:
+    restaurant = await require_restaurant(access, restaurant_id, include_removed=True)
+    if restaurant.removed_at is not None:
+        require_manager(access, restaurant)
+        await enforce_restaurant_limit(access)
+        restaurant.removed_at = None
+        announce_restaurant_change(access, restaurant_id)
+    return await describe_restaurant(access, restaurant_id)
+
+
+async def write_note(access: GroupAccess, restaurant_id: UUID, text: str) -> None:
+    await access.session.execute(
+        insert(PersonalNote)
+        .values(user_id=access.user.id, restaurant_id=restaurant_id, text=text)
+        .on_conflict_do_update(
+            index_elements=[PersonalNote.user_id, PersonalNote.restaurant_id],
+            set_={"text": text, "updated_at": func.now()},
+        )
+    )
+
+
+async def set_note(access: GroupAccess, restaurant_id: UUID, text: str) -> RestaurantResponse:
+    await require_restaurant(access, restaurant_id)
+    if text:
+        await write_note(access, restaurant_id, text)
+    else:
+        await access.session.execute(
+            delete(PersonalNote).where(
+                PersonalNote.user_id == access.user.id, PersonalNote.restaurant_id == restaurant_id
+            )
+        )
+    # Only the writer's other devices learn that anything changed.
+    access.work.add_event(
+        [access.user.id],
+        RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id),
+    )
+    return await describe_restaurant(access, restaurant_id)

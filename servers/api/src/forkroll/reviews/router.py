@@ -1,0 +1,25 @@
+from fastapi import APIRouter
+
+from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.restaurants.queries import RestaurantId
+from forkroll.reviews import service
+from forkroll.reviews.schemas import ReviewListResponse, SetReviewRequest
+
+router = APIRouter(prefix="/groups/{groupId}/restaurants/{restaurantId}", tags=["reviews"])
+
+
+@router.get("/reviews")
+async def list_reviews(access: MemberAccess, restaurant_id: RestaurantId) -> ReviewListResponse:
+    return await service.list_reviews(access, restaurant_id)
+
+
+@router.put("/review", status_code=204)
+async def set_review(
+    access: MemberWriteAccess, restaurant_id: RestaurantId, body: SetReviewRequest
+) -> None:
+    await service.set_review(access, restaurant_id, body)
+
+
+@router.delete("/review", status_code=204)
+async def delete_review(access: MemberWriteAccess, restaurant_id: RestaurantId) -> None:
+    await service.delete_review(access, restaurant_id)

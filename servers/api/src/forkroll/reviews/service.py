@@ -1,0 +1,47 @@
+"""Anonymous reviews. They cause no message, event or notification, which would time them."""
+
+from uuid import UUID
+
+from sqlalchemy import Date, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from forkroll.groups.access import GroupAccess
+from forkroll.restaurants.queries import require_restaurant
+from forkroll.reviews.models import Review
+from forkroll.reviews.schemas import ReviewListResponse, ReviewResponse, SetReviewRequest
+
+
+async def list_reviews(access: GroupAccess, restaurant_id: UUID) -> ReviewListResponse:
+    await require_restaurant(access, restaurant_id)
+    written_on = Review.updated_at.cast(Date).label("written_on")
+    result = await access.session.execute(
+        select(Review.rating, Review.comment, written_on, Review.author_id)
+        .where(Review.restaurant_id == restaurant_id)
+        # Ids are random, so the order within a day reveals nothing.
+        .order_by(written_on.desc(), Review.id)
+    )
+    reviews = {row.author_id: ReviewResponse.model_validate(row) for row in result}
+    own_review = reviews.pop(access.user.id, None)
+    return ReviewListResponse(own_review=own_review, other_reviews=list(reviews.values()))
+
+
+async def set_review(access: GroupAccess, restaurant_id: UUID, request: SetReviewRequest) -> None:
+    await require_restaurant(access, restaurant_id)
+    values = {"rating": request.rating, "comment": request.comment or None}
+    await access.session.execute(
+        insert(Review)
+        .values(restaurant_id=restaurant_id, author_id=access.user.id, **values)
+        .on_conflict_do_update(
+            index_elements=[Review.restaurant_id, Review.author_id],
+            set_={**values, "updated_at": func.now()},
+        )
+    )
+
+
+async def delete_review(access: GroupAccess, restaurant_id: UUID) -> None:
+    await require_restaurant(access, restaurant_id)
+    await access.session.execute(
+        delete(Review).where(
+            Review.restaurant_id == restaurant_id, Review.author_id == access.user.id
+        )
+    )

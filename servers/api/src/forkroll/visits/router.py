@@ -1,0 +1,44 @@
+from datetime import date, datetime, timedelta, timezone
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+from pydantic import AfterValidator
+
+from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.restaurants.queries import RestaurantId
+from forkroll.restaurants.schemas import RestaurantResponse
+from forkroll.visits import service
+
+router = APIRouter(prefix="/groups/{groupId}/restaurants/{restaurantId}/visits", tags=["visits"])
+
+EASTERNMOST_TIME_ZONE = timezone(timedelta(hours=14))
+
+
+def reject_future_date(visited_on: date) -> date:
+    """`visited_on` is the user's local date, in a time zone that the server does not know."""
+    if visited_on > datetime.now(EASTERNMOST_TIME_ZONE).date():
+        raise ValueError("visitedOn is in the future")
+    return visited_on
+
+
+VisitedOn = Annotated[date, Path(alias="visitedOn"), AfterValidator(reject_future_date)]
+
+
+@router.get("")
+async def list_visits(access: MemberAccess, restaurant_id: RestaurantId) -> list[date]:
+    """Returns the dates of the latest 100 visits, newest first."""
+    return await service.list_visits(access, restaurant_id)
+
+
+@router.put("/{visitedOn}")
+async def record_visit(
+    access: MemberWriteAccess, restaurant_id: RestaurantId, visited_on: VisitedOn
+) -> RestaurantResponse:
+    return await service.record_visit(access, restaurant_id, visited_on)
+
+
+@router.delete("/{visitedOn}")
+async def delete_visit(
+    access: MemberWriteAccess, restaurant_id: RestaurantId, visited_on: VisitedOn
+) -> RestaurantResponse:
+    return await service.delete_visit(access, restaurant_id, visited_on)

@@ -1,0 +1,73 @@
+"""Assembles the Celery worker and scheduler."""
+
+import asyncio
+from functools import cache, partial
+
+from celery import Celery
+
+from forkroll.accounts.mail_delivery import deliver_mail
+from forkroll.cleanup import delete_expired_records
+from forkroll.config import Settings
+from forkroll.core.jobs import Job, create_celery, send_job
+from forkroll.core.unit_of_work import UnitOfWorkFactory
+from forkroll.dependencies import Dependencies
+from forkroll.notifications.delivery import deliver_notifications
+from forkroll.photos.service import delete_expired_photos
+from forkroll.polls.closing import close_due_polls
+
+JOB_INTERVAL_SECONDS = {
+    Job.DELIVER_MAIL: 10,
+    Job.DELIVER_NOTIFICATIONS: 10,
+    Job.CLOSE_DUE_POLLS: 5,
+    Job.DELETE_EXPIRED_PHOTOS: 600,
+    Job.DELETE_EXPIRED_RECORDS: 3600,
+}
+
+
+async def run_job(
+    job: Job, settings: Settings, dependencies: Dependencies, work_factory: UnitOfWorkFactory
+) -> None:
+    match job:
+        case Job.DELIVER_MAIL:
+            await deliver_mail(work_factory, settings, dependencies.mailer)
+        case Job.DELIVER_NOTIFICATIONS:
+            await deliver_notifications(work_factory, dependencies.push_gateway)
+        case Job.CLOSE_DUE_POLLS:
+            await close_due_polls(work_factory)
+        case Job.DELETE_EXPIRED_PHOTOS:
+            await delete_expired_photos(work_factory, dependencies.file_storage)
+        case Job.DELETE_EXPIRED_RECORDS:
+            await delete_expired_records(work_factory)
+
+
+@cache
+def get_process_runner() -> asyncio.Runner:
+    """Pooled connections belong to one event loop, so a worker process keeps its loop."""
+    return asyncio.Runner()
+
+
+def create_worker(settings: Settings, dependencies: Dependencies) -> Celery:
+    celery = create_celery(settings)
+    work_factory = UnitOfWorkFactory(
+        dependencies.engine, dependencies.redis, partial(send_job, celery)
+    )
+
+    def register_task(job: Job) -> None:
+        @celery.task(name=job.value, shared=False)
+        def run_task() -> None:
+            get_process_runner().run(run_job(job, settings, dependencies, work_factory))
+
+    for job in Job:
+        register_task(job)
+    return celery
+
+
+def create_scheduler(settings: Settings) -> Celery:
+    celery = create_celery(settings)
+    # The schedule is fixed, so the scheduler needs no state file.
+    celery.conf.beat_scheduler = "celery.beat:Scheduler"
+    celery.conf.beat_schedule = {
+        job.value: {"task": job.value, "schedule": seconds, "options": {"expires": seconds}}
+        for job, seconds in JOB_INTERVAL_SECONDS.items()
+    }
+    return celery
