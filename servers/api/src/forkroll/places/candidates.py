@@ -4,12 +4,16 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import BigInteger, bindparam, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-MAX_SCANNED_PER_PREFIX = 200
+from forkroll.places.terms import compute_signature
+
+MAX_SCANNED_PER_PREFIX = 500
 MAX_MATCHES_PER_PREFIX = 20
 MAX_CANDIDATE_COUNT = 60
+# Swapping two characters changes three character pairs; other edits change fewer.
+MAX_PAIRS_PER_TYPO = 3
 
 
 class Candidate(NamedTuple):
@@ -43,19 +47,25 @@ SELECT_CANDIDATES = text(f"""
         CROSS JOIN LATERAL (
             SELECT {", ".join(Candidate._fields)}
             FROM (
-                SELECT place_row_id FROM place_terms
+                SELECT place_row_id, signature FROM place_terms
                 WHERE city_id = city.id AND term >= prefix AND term < prefix || chr(1114111)
                 ORDER BY term LIMIT {MAX_SCANNED_PER_PREFIX}
             ) AS terms
             CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
-            WHERE search_text LIKE ALL ((SELECT string_to_array(:all_patterns, ' '))::text[])
+            WHERE (
+                    bit_count((:signature & ~signature)::bit(64)) <= :max_missing_bits
+                    OR :other_signature & ~signature = 0
+                )
+                AND search_text LIKE ALL ((SELECT string_to_array(:all_patterns, ' '))::text[])
                 AND search_text LIKE ANY ((SELECT string_to_array(:any_patterns, ' '))::text[])
             LIMIT {MAX_MATCHES_PER_PREFIX}
         ) AS prefix_matches
         LIMIT {MAX_CANDIDATE_COUNT}
     ) AS city_matches
     LIMIT {MAX_CANDIDATE_COUNT}
-""")
+""").bindparams(
+    bindparam("signature", type_=BigInteger), bindparam("other_signature", type_=BigInteger)
+)
 
 SELECT_HAS_PLACES = text("""
     SELECT count(*) > 0
@@ -66,17 +76,20 @@ SELECT_HAS_PLACES = text("""
 """)
 
 
+class TextFilter(NamedTuple):
+    """What a candidate's `search_text` must contain. It can admit places that do not match."""
+
+    words: Sequence[str] = ()
+    alternatives: tuple[str, str] = ("", "")
+    allows_typo: bool = False
+
+
 def _format_patterns(substrings: Sequence[str]) -> str:
     return " ".join(f"%{substring}%" for substring in substrings) or "%"
 
 
 async def fetch_candidates(
-    session: AsyncSession,
-    city_ids: Sequence[UUID],
-    prefixes: Sequence[str],
-    *,
-    containing_all: Sequence[str] = (),
-    containing_any: Sequence[str] = (),
+    session: AsyncSession, city_ids: Sequence[UUID], prefixes: Sequence[str], required: TextFilter
 ) -> list[Candidate]:
     """Returns distinct places. Every string must be normalized, so that it has no space or `%`."""
     rows = await session.execute(
@@ -84,8 +97,11 @@ async def fetch_candidates(
         {
             "city_ids": list(city_ids),
             "prefixes": " ".join(prefixes),
-            "all_patterns": _format_patterns(containing_all),
-            "any_patterns": _format_patterns(containing_any),
+            "signature": compute_signature(*required.words, required.alternatives[0]),
+            "other_signature": compute_signature(*required.words, required.alternatives[1]),
+            "max_missing_bits": MAX_PAIRS_PER_TYPO if required.allows_typo else 0,
+            "all_patterns": _format_patterns(() if required.allows_typo else required.words),
+            "any_patterns": _format_patterns(required.alternatives),
         },
     )
     return list({row.place_id: Candidate(*row) for row in rows}.values())

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, PrimaryKeyConstraint, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.cities.models import City
@@ -36,9 +36,14 @@ class PlaceTerm(Base):
     """A suffix of a place's name. The primary key answers a substring search with a range scan."""
 
     __tablename__ = "place_terms"
-
-    city_id: Mapped[UUID] = mapped_column(primary_key=True)
-    term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
-    place_row_id: Mapped[int] = mapped_column(
-        BigInteger, ForeignKey(Place.row_id, ondelete="CASCADE"), primary_key=True, index=True
+    __table_args__ = (
+        PrimaryKeyConstraint("city_id", "term", "place_row_id", postgresql_include=["signature"]),
     )
+
+    city_id: Mapped[UUID]
+    term: Mapped[str] = mapped_column(Text(collation="C"))
+    place_row_id: Mapped[int] = mapped_column(
+        BigInteger, ForeignKey(Place.row_id, ondelete="CASCADE"), index=True
+    )
+    # Of the place's `search_text`. It rules out most places without reading their rows.
+    signature: Mapped[int] = mapped_column(BigInteger)

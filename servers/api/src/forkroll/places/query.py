@@ -10,6 +10,9 @@ from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START, format_cuisine_te
 # Shorter text is one edit away from too many names.
 MIN_TYPO_LENGTH = 4
 MIN_CJK_TYPO_LENGTH = 3
+# Before a later typo, the correct text is long enough to be a selective prefix by itself.
+EDITED_POSITION_COUNT = 5
+MAX_PROBED_WORD_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -19,9 +22,15 @@ class PlaceQuery:
     words: tuple[str, ...]
     """Each must occur in a place's `search_text`, itself or as the cuisine that it names."""
 
+    @property
+    def plain_words(self) -> list[str]:
+        """The words that name no cuisine."""
+        return [word for word in self.words if word not in KEYS_BY_LABEL]
 
-def get_cuisine_term(word: str) -> str | None:
-    return format_cuisine_term(KEYS_BY_LABEL[word]) if word in KEYS_BY_LABEL else None
+
+def get_cuisine_term(word: str) -> str:
+    """A word that is no known label can still be a rare cuisine's own key."""
+    return format_cuisine_term(KEYS_BY_LABEL.get(word, word))
 
 
 def allows_typo(text: str) -> bool:
@@ -62,20 +71,19 @@ def _truncate_prefixes(prefixes: list[str]) -> list[str]:
 
 def list_prefixes(query: PlaceQuery) -> list[str]:
     """Returns the prefixes for a correctly spelled query, the best matches first."""
-    rotations = [
-        "".join(query.words[index:] + query.words[:index]) for index in range(len(query.words))
-    ]
+    words = query.words[:MAX_PROBED_WORD_COUNT]
+    rotations = ["".join(words[index:] + words[:index]) for index in range(len(words))]
     key_words = _select_key_words(query)
     return [
         NAME_START + query.phrase[:MAX_TERM_LENGTH],
-        *_truncate_prefixes([query.phrase, *rotations, "".join(query.words[::-1]), *key_words]),
-        *filter(None, map(get_cuisine_term, key_words)),
+        *_truncate_prefixes([query.phrase, *rotations, "".join(words[::-1]), *key_words]),
+        *map(get_cuisine_term, dict.fromkeys([query.phrase, *key_words])),
     ]
 
 
 def _list_edits(phrase: str) -> list[str]:
     edits = []
-    for index in range(min(len(phrase), MAX_TERM_LENGTH)):
+    for index in range(min(len(phrase), EDITED_POSITION_COUNT)):
         head, character, tail = phrase[:index], phrase[index], phrase[index + 1 :]
         edits += [head + tail, head + tail[:1] + character + tail[1:]]
         # An edit of the last character needs no alphabet: `head` is a prefix of each result.
@@ -86,13 +94,16 @@ def _list_edits(phrase: str) -> list[str]:
 
 
 def list_typo_prefixes(query: PlaceQuery) -> list[str]:
-    """Returns every Latin spelling one edit away, then the parts that a typo can leave intact.
+    """Returns the spellings with an early typo corrected, then parts that a typo leaves intact.
 
-    The parts cover scripts whose characters are too many to try, and words in another order.
+    The parts also cover scripts whose characters are too many to try, and words in another order.
     """
-    phrase = query.phrase
-    parts = [*query.words, phrase[:MAX_TERM_LENGTH]]
-    if not phrase.isascii():
+    phrase = query.phrase[: 2 * MAX_TERM_LENGTH]
+    words = query.plain_words[:MAX_PROBED_WORD_COUNT]
+    parts = [*words, *(word[: len(word) // 2 + 1] for word in words)]
+    if phrase.isascii():
+        parts += [phrase[:end] for end in range(EDITED_POSITION_COUNT, len(phrase), 2)]
+    else:
         parts += [
             part for index in range(1, len(phrase)) for part in (phrase[:index], phrase[index:])
         ]

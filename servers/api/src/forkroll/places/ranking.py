@@ -27,7 +27,10 @@ def _is_one_edit_away(typed: str, text: str) -> bool:
 
 
 def _starts_with_typo(text: str, typed: str) -> bool:
-    return any(_is_one_edit_away(typed, text[: len(typed) + extra]) for extra in (-1, 0, 1))
+    # A cheap test first: one edit cannot remove both of the first two characters.
+    return (typed[0] in text[:2] or typed[1] in text[:2]) and any(
+        _is_one_edit_away(typed, text[: len(typed) + extra]) for extra in (-1, 0, 1)
+    )
 
 
 def _contains_with_typo(names: Sequence[str], typed: str) -> bool:
@@ -37,11 +40,8 @@ def _contains_with_typo(names: Sequence[str], typed: str) -> bool:
 
 
 def _matches_word(word: str, search_text: str) -> bool:
-    cuisine_term = get_cuisine_term(word)
     # Cuisine terms end the text, and a part of one ("tea" in #steak_house#) is no match.
-    return word in search_text.partition("#")[0] or (
-        cuisine_term is not None and cuisine_term in search_text
-    )
+    return word in search_text.partition("#")[0] or get_cuisine_term(word) in search_text
 
 
 def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> MatchRank | None:
@@ -57,8 +57,10 @@ def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> Mat
     if all(any(word in name for name in compact_names) for word in query.words):
         return MatchRank.NAME_WORDS
     missing_words = [word for word in query.words if not _matches_word(word, search_text)]
+    if not missing_words or get_cuisine_term(phrase) in search_text:
+        return MatchRank.DETAILS
     # A name and its branch are adjacent in a query and apart in `search_text`.
-    if not missing_words or any(
+    if any(
         phrase.startswith(name) and f" {phrase[len(name) :]}" in search_text
         for name in compact_names
     ):

@@ -8,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.cities.models import City
 from forkroll.cities.table import list_neighbors
 from forkroll.core.geo import compute_distance_meters
-from forkroll.places.candidates import Candidate, fetch_candidates
+from forkroll.places.candidates import Candidate, TextFilter, fetch_candidates
+from forkroll.places.cuisines import KEYS_BY_LABEL
 from forkroll.places.query import (
     PlaceQuery,
     allows_typo,
@@ -17,7 +18,7 @@ from forkroll.places.query import (
     list_typo_prefixes,
     parse_query,
 )
-from forkroll.places.ranking import rank_match
+from forkroll.places.ranking import MatchRank, rank_match
 
 MAX_RESULT_COUNT = 20
 
@@ -29,27 +30,23 @@ def list_searched_city_ids(city: City) -> list[UUID]:
 def _sort_matches(
     query: PlaceQuery, city: City, candidates: Iterable[Candidate]
 ) -> list[Candidate]:
-    """Drops candidates that do not match. Distance from the center breaks ties."""
+    """Drops candidates that do not match. Shorter names, then central places, win ties."""
     matches = {}
     for place in candidates:
         if rank := rank_match(query, place.search_names, place.search_text):
             meters = compute_distance_meters(city.lat, city.lng, place.lat, place.lng)
-            matches[place.city_id != city.id, rank, meters, place.place_id] = place
+            name_length = 0 if rank is MatchRank.DETAILS else len(place.search_names[0])
+            matches[place.city_id != city.id, rank, name_length, meters, place.place_id] = place
     return [matches[key] for key in sorted(matches)]
 
 
-async def _fetch_correct_spellings(
-    session: AsyncSession, query: PlaceQuery, city: City
-) -> list[Candidate]:
-    cuisine_terms = {word: term for word in query.words if (term := get_cuisine_term(word))}
-    # A single word needs no filter, and one that joins a name and its branch would fail it.
-    filter_words = query.words if len(query.words) > 1 else ()
-    return await fetch_candidates(
-        session,
-        list_searched_city_ids(city),
-        list_prefixes(query),
-        containing_all=[word for word in filter_words if word not in cuisine_terms],
-        containing_any=[*cuisine_terms, *cuisine_terms.values()],
+def _build_filter(query: PlaceQuery) -> TextFilter:
+    # The prefixes already match a single word, and a name joined to its branch would fail.
+    if len(query.words) == 1:
+        return TextFilter()
+    labels = [word for word in query.words if word in KEYS_BY_LABEL]
+    return TextFilter(
+        query.plain_words, (labels[-1], get_cuisine_term(labels[-1])) if labels else ("", "")
     )
 
 
@@ -58,8 +55,14 @@ async def search_catalog(session: AsyncSession, text: str, city: City) -> list[C
     query = parse_query(text)
     if not query.phrase:
         return []
-    matches = _sort_matches(query, city, await _fetch_correct_spellings(session, query, city))
+    candidates = await fetch_candidates(
+        session, list_searched_city_ids(city), list_prefixes(query), _build_filter(query)
+    )
+    matches = _sort_matches(query, city, candidates)
     if allows_typo(query.phrase) and not any(place.city_id == city.id for place in matches):
-        candidates = await fetch_candidates(session, [city.id], list_typo_prefixes(query))
+        typo_filter = TextFilter(query.plain_words, allows_typo=True)
+        candidates = await fetch_candidates(
+            session, [city.id], list_typo_prefixes(query), typo_filter
+        )
         matches += _sort_matches(query, city, candidates)
     return matches[:MAX_RESULT_COUNT]

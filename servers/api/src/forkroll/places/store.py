@@ -12,14 +12,20 @@ from forkroll.cities.table import locate_city
 from forkroll.places.models import Place
 from forkroll.places.records import PlaceRecord
 from forkroll.places.schemas import MAX_ADDRESS_LENGTH
-from forkroll.places.terms import build_search_names, build_search_text, build_terms
+from forkroll.places.terms import (
+    build_search_names,
+    build_search_text,
+    build_terms,
+    compute_signature,
+)
 
 BATCH_SIZE = 2_000
 
 INSERT_TERMS = text("""
-    INSERT INTO place_terms (place_row_id, city_id, term)
-    SELECT places.row_id, places.city_id, unnest(string_to_array(batch.terms, ' '))
-    FROM unnest(CAST(:place_ids AS text[]), CAST(:terms AS text[])) AS batch (place_id, terms)
+    INSERT INTO place_terms (place_row_id, city_id, signature, term)
+    SELECT row_id, city_id, signature, unnest(string_to_array(terms, ' '))
+    FROM unnest(CAST(:place_ids AS text[]), CAST(:terms AS text[]), CAST(:signatures AS bigint[]))
+        AS batch (place_id, terms, signature)
     JOIN places USING (place_id)
 """)
 
@@ -54,7 +60,7 @@ def _store_batch(database: Connection | Session, batch: list[PlaceRecord]) -> li
     stored_rows = {row["place_id"]: row for row in database.execute(stored).mappings()}
     outcomes = []
     rows = []
-    terms_by_place_id = {}
+    terms = []
     for record in batch:
         search_names = build_search_names(record)
         row = _build_row(record, search_names)
@@ -64,14 +70,15 @@ def _store_batch(database: Connection | Session, batch: list[PlaceRecord]) -> li
             continue
         outcomes.append(StoreOutcome.UPDATED if stored_row else StoreOutcome.ADDED)
         rows.append(row)
-        terms_by_place_id[record.place_id] = " ".join(build_terms(record, search_names))
+        terms.append(" ".join(build_terms(record, search_names)))
     if rows:
-        place_ids = list(terms_by_place_id)
+        place_ids = [row["place_id"] for row in rows]
+        signatures = [compute_signature(*str(row["search_text"]).split()) for row in rows]
         # Deleting a changed place also deletes its terms. Restaurants refer only to `place_id`.
         database.execute(delete(Place).where(Place.place_id.in_(stored_rows.keys() & place_ids)))
         database.execute(insert(Place), rows)
         database.execute(
-            INSERT_TERMS, {"place_ids": place_ids, "terms": list(terms_by_place_id.values())}
+            INSERT_TERMS, {"place_ids": place_ids, "terms": terms, "signatures": signatures}
         )
     return outcomes
 

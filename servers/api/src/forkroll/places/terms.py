@@ -6,24 +6,37 @@ word, and every character of a script that is written without spaces. "Blue Door
 """
 
 import re
+from itertools import pairwise
+from zlib import crc32
 
 from forkroll.core.text import compact_search_text, split_search_words
 from forkroll.places.records import PlaceRecord
 
 MAX_TERM_LENGTH = 16
 NAME_START = "^"
+# The positive range of a bigint.
+SIGNATURE_BIT_COUNT = 63
 
 # A Latin, Greek or Cyrillic word, a number, or one character of any other script.
 _TOKEN = re.compile(r"[a-z\u00c0-\u052f]+|\d+|\S")
 
 
 def format_cuisine_term(cuisine: str) -> str:
-    return f"#{cuisine}#"
+    return f"#{cuisine.replace('_', '')}#"
 
 
 def list_suffixes(normalized_name: str) -> list[str]:
     tokens = _TOKEN.findall(normalized_name)
     return ["".join(tokens[index:]) for index in range(len(tokens))]
+
+
+def compute_signature(*texts: str) -> int:
+    """Returns a Bloom filter of the character pairs; a substring's bits are among its text's."""
+    signature = 0
+    for text in texts:
+        for first, second in pairwise(text):
+            signature |= 1 << crc32((first + second).encode()) % SIGNATURE_BIT_COUNT
+    return signature
 
 
 def build_search_names(record: PlaceRecord) -> list[str]:

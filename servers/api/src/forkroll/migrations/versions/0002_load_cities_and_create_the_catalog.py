@@ -41,13 +41,20 @@ def upgrade() -> None:
         sa.Column("city_id", sa.Uuid(), nullable=False),
         sa.Column("term", sa.Text(collation="C"), nullable=False),
         sa.Column("place_row_id", sa.BigInteger(), nullable=False),
+        sa.Column("signature", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(
             ["place_row_id"],
             ["places.row_id"],
             name=op.f("fk_place_terms_place_row_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("city_id", "term", "place_row_id", name=op.f("pk_place_terms")),
+        sa.PrimaryKeyConstraint(
+            "city_id",
+            "term",
+            "place_row_id",
+            name=op.f("pk_place_terms"),
+            postgresql_include=["signature"],
+        ),
     )
     op.create_index(op.f("ix_place_terms_place_row_id"), "place_terms", ["place_row_id"])
 

@@ -2,6 +2,7 @@
 
 import bz2
 import gzip
+import re
 from collections.abc import Callable, Iterator
 from pathlib import Path
 from typing import IO, cast
@@ -10,13 +11,14 @@ import ijson
 from pydantic import ValidationError
 from shapely.errors import ShapelyError
 
-from forkroll.places.importing.items import PlaceFileError, SourceItem
-from forkroll.places.importing.json_files import read_json_file
+from forkroll.places.importing.items import PlaceFileError, SourceItem, check_overpass_remark
+from forkroll.places.importing.json_files import StreamOpener, read_json_file
 from forkroll.places.importing.osm_elements import read_osm_file
 from forkroll.places.importing.osmium_file import OsmiumFile
 from forkroll.places.importing.overture_file import read_overture_file
 
 _HEAD_SIZE = 1024
+_XML_REMARK = re.compile(rb"<remark>(.*)</remark>")
 _UTF8_BOM = b"\xef\xbb\xbf"
 _COMPRESSIONS: dict[bytes, tuple[str, Callable[[Path, str], object]]] = {
     b"\x1f\x8b": (".gz", gzip.open),
@@ -24,6 +26,14 @@ _COMPRESSIONS: dict[bytes, tuple[str, Callable[[Path, str], object]]] = {
 }
 # osmium raises RuntimeError; pyarrow's errors derive from ValueError and OSError.
 _READ_ERRORS = (OSError, EOFError, RuntimeError, ValueError, ijson.JSONError, ShapelyError)
+
+
+def _check_xml_remarks(open_stream: StreamOpener) -> None:
+    """osmium ignores the element, which Overpass writes on a line of its own."""
+    with open_stream() as stream:
+        for line in stream:
+            if remark := _XML_REMARK.search(line):
+                check_overpass_remark(remark[1].decode())
 
 
 def _read_items(path: Path) -> Iterator[SourceItem]:
@@ -43,6 +53,8 @@ def _read_items(path: Path) -> Iterator[SourceItem]:
     if b"OSMHeader" in head[:16]:
         return read_osm_file(OsmiumFile(path, "pbf"))
     if head.startswith(b"<"):
+        if b"Overpass API" in head:
+            _check_xml_remarks(open_stream)
         return read_osm_file(OsmiumFile(path, f"osm{extension}"))
     if head.startswith(b"{"):
         return read_json_file(open_stream)

@@ -48,6 +48,12 @@ def clean_text(value: object) -> str | None:
     return " ".join(text.split())[:MAX_TEXT_LENGTH] or None
 
 
+def check_overpass_remark(remark: str) -> None:
+    """Overpass answers a timeout with status 200, partial data and a remark."""
+    if "error" in remark:
+        raise PlaceFileError(f"the Overpass response is incomplete: {remark.strip()}")
+
+
 def check_coordinate(source_id: str, lat: float, lng: float) -> None:
     if not (-90 <= lat <= 90 and -180 <= lng <= 180):
         raise PlaceFileError(

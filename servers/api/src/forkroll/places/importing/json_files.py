@@ -6,9 +6,10 @@ from typing import IO, Literal
 
 import ijson
 from pydantic import BaseModel
+from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
-from forkroll.places.importing.items import PlaceFileError, SourceItem
+from forkroll.places.importing.items import PlaceFileError, SourceItem, check_overpass_remark
 from forkroll.places.importing.osm_elements import OsmElement, compute_center, read_osm_file
 from forkroll.places.importing.osm_tags import convert_element, is_relevant
 from forkroll.places.links.model import Coordinate
@@ -67,10 +68,8 @@ class _OverpassFile:
         return map(_Element.model_validate, _read_values(self._open_stream, "elements.item"))
 
     def read_relevant_elements(self) -> Iterator[OsmElement]:
-        # Overpass answers a timeout with status 200, partial data and a remark.
         for remark in _read_values(self._open_stream, "remark"):
-            if "error" in str(remark):
-                raise PlaceFileError(f"the Overpass response is incomplete: {remark}")
+            check_overpass_remark(str(remark))
         for element in self._read_elements():
             if is_relevant(element.tags):
                 members = element.members
@@ -98,8 +97,12 @@ class _OverpassFile:
         }
 
 
-def _locate_feature(feature: _Feature) -> Coordinate | None:
-    if feature.geometry is None or (geometry := shape(feature.geometry)).is_empty:
+def _locate_feature(osm_id: str, feature: _Feature) -> Coordinate | None:
+    try:
+        geometry = shape(feature.geometry) if feature.geometry else None
+    except (ShapelyError, AttributeError, LookupError, TypeError, ValueError) as error:
+        raise PlaceFileError(f"{osm_id} has an invalid geometry: {error}") from error
+    if geometry is None or geometry.is_empty:
         return None
     west, south, east, north = geometry.bounds
     return compute_center([Coordinate(south, west), Coordinate(north, east)])
@@ -117,7 +120,7 @@ def _read_features(open_stream: StreamOpener) -> Iterator[SourceItem]:
                 f"features[{index}] has the id {osm_id!r}; expected an OpenStreetMap id such as "
                 "'node/1' in `id` or `properties.@id`, as overpass-turbo exports it"
             )
-        yield from convert_element(osm_id, tags, _locate_feature(feature))
+        yield from convert_element(osm_id, tags, _locate_feature(osm_id, feature))
 
 
 def read_json_file(open_stream: StreamOpener) -> Iterator[SourceItem]:

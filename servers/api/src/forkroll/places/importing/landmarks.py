@@ -1,6 +1,7 @@
 """Describes places that have no address by what is around them."""
 
 import math
+import re
 from collections import defaultdict
 from dataclasses import replace
 
@@ -17,6 +18,7 @@ _RADIUS_METERS = {
     LandmarkKind.BUILDING: 500,
 }
 _METERS_PER_DEGREE = 111_000
+_ADDRESS_PUNCTUATION = re.compile(r"[,，〒#]|\d[-−]\d")
 _NEAR_TEMPLATES = {"JP": "{}付近", "CN": "{}附近", "TW": "{}附近"}
 
 _Cell = tuple[LandmarkKind, int, int]
@@ -34,7 +36,9 @@ class LandmarkIndex:
         self._cells: dict[_Cell, list[Landmark]] = defaultdict(list)
 
     def add_landmark(self, landmark: Landmark) -> None:
-        self._cells[_get_cell(landmark.kind, landmark.lat, landmark.lng)].append(landmark)
+        # A street tag that holds a whole address would spread that address to its neighbors.
+        if not _ADDRESS_PUNCTUATION.search(landmark.name):
+            self._cells[_get_cell(landmark.kind, landmark.lat, landmark.lng)].append(landmark)
 
     def complete_record(self, record: PlaceRecord) -> PlaceRecord:
         """Fill a missing area and address, so that branches of a chain differ."""
@@ -44,6 +48,7 @@ class LandmarkIndex:
                 record, LandmarkKind.ADDRESSED_AREA, LandmarkKind.NEIGHBORHOOD
             )
             or self._find_nearest_name(record, LandmarkKind.SUBURB)
+            or self._find_nearest_name(record, LandmarkKind.STREET)
         )
         address = record.address
         if address is None and (

@@ -9,6 +9,8 @@ from forkroll.places.areas import parse_area
 Tags = Mapping[str, str]
 
 _CHOME_SUFFIX = re.compile(r" ?[\d一二三四五六七八九十]+ ?丁目.*$")
+# Area tags sometimes hold a whole address or the city.
+_AREA_NAME = re.compile(r"[^\d,]{2,40}(?<!市)")
 _AREA_KEYS = ("quarter", "neighbourhood", "suburb", "district", "subdistrict")
 _JAPANESE_KEYS = ("province", "city", "suburb", "quarter", "neighbourhood", "street")
 _CHINESE_KEYS = ("province", "city", "district", "subdistrict", "place", "street")
@@ -66,6 +68,6 @@ def strip_chome(name: str) -> str:
 
 def get_address_area(tags: Tags) -> str | None:
     names = map(strip_chome, _list_parts(tags, *_AREA_KEYS))
-    return next(filter(None, names), None) or parse_area(
+    return next(filter(_AREA_NAME.fullmatch, names), None) or parse_area(
         tags.get("addr:full") or "".join(_list_parts(tags, "city", "street"))
     )

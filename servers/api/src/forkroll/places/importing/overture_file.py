@@ -1,5 +1,6 @@
 """Reads the `place` type of Overture Maps GeoParquet."""
 
+import re
 from collections.abc import Iterator
 from pathlib import Path
 
@@ -19,6 +20,8 @@ from forkroll.places.importing.items import (
 from forkroll.places.records import PlaceRecord
 
 _BATCH_SIZE = 5_000
+# "Pearl St" in "926 Pearl St Ste 100, Boulder".
+_STREET = re.compile(r"\d\S* (.+?)(?: (?:Ste|Suite|Unit|Apt)\b| #|,|$)")
 _REQUIRED_COLUMNS = ["id", "geometry", "names", "taxonomy", "addresses"]
 
 
@@ -69,6 +72,7 @@ def _convert_row(row: _Row) -> SourceItem:
     check_coordinate(row.id, point.y, point.x)
     translations = {language[:2]: clean_text(text) for language, text in names.common or []}
     address = _format_address(row.addresses[0]) if row.addresses else None
+    street = _STREET.match(address or "")
     return PlaceRecord(
         place_id=f"overture:{row.id}",
         name=name,
@@ -78,7 +82,7 @@ def _convert_row(row: _Row) -> SourceItem:
         name_zh=translations.get("zh"),
         name_ja=translations.get("ja"),
         address=address,
-        area=parse_area(address or ""),
+        area=parse_area(address or "") or (street[1] if street else None),
         # The hierarchy runs from food_and_drink to the most specific category.
         cuisines=parse_cuisines(row.taxonomy.hierarchy[:0:-1][:2]),
     )
