@@ -35,7 +35,7 @@ const SCREEN_DIRECTORIES = {
   message: 'Only src/navigation/ imports from src/screens/.',
 };
 const SCREEN_MODULES = {
-  regex: '^\\.\\./.*/[A-Z]\\w+Screen$',
+  regex: '/(\\w+)/\\1Screen$',
   message: 'Only src/navigation/ imports a screen.',
 };
 
