@@ -8,7 +8,7 @@ jest.useFakeTimers();
 const { getAccount, updateAccount } = accountApi.endpoints;
 
 async function createStoreWithUser(updateRoute) {
-  mockApi({ 'GET /account': { data: createTestUser() }, 'PATCH /me': updateRoute });
+  mockApi({ 'GET /account': { data: createTestUser() }, 'PATCH /account': updateRoute });
   const { store } = createTestStore();
   await store.dispatch(getAccount.initiate());
   return {

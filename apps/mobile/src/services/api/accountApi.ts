@@ -1,22 +1,21 @@
 import { generatedApi, type AccountResponse } from './generatedApi';
 
+function patchAccount(changes: object): ReturnType<typeof generatedApi.util.updateQueryData> {
+  return generatedApi.util.updateQueryData('getAccount', undefined, (account) => {
+    Object.assign(account, changes);
+  });
+}
+
 export const accountApi = generatedApi.enhanceEndpoints({
   endpoints: {
     updateAccount: {
       async onQueryStarted({ updateAccountRequest }, { dispatch, queryFulfilled }) {
-        const updateUser = (changes: object) =>
-          dispatch(
-            generatedApi.util.updateQueryData('getAccount', undefined, (user) => {
-              Object.assign(user, changes);
-            }),
-          );
-
-        const optimisticUpdate = updateUser(updateAccountRequest);
+        const optimisticUpdate = dispatch(patchAccount(updateAccountRequest));
         try {
           const { data } = await queryFulfilled;
           // Copies only this request's fields, because another update may still be running.
           const fields = Object.keys(updateAccountRequest) as (keyof AccountResponse)[];
-          updateUser(Object.fromEntries(fields.map((field) => [field, data[field]])));
+          dispatch(patchAccount(Object.fromEntries(fields.map((field) => [field, data[field]]))));
         } catch {
           optimisticUpdate.undo();
         }
