@@ -1,0 +1,1 @@
+"""Development tooling. The release does not contain or import it."""

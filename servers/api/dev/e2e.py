@@ -1,0 +1,43 @@
+"""Runs the whole server for the end-to-end tests, on a new database named after DEV_PORT."""
+
+import shutil
+from multiprocessing import Process
+
+from sqlalchemy import make_url
+
+from dev.database import delete_data, prepare_database
+from dev.e2e_router import router
+from dev.inbox import serve_inbox
+from dev.processes import run_scheduler, run_worker, serve_api
+from dev.settings import ADDRESSES, OUTPUT_DIRECTORY, DevelopmentSettings
+
+# Every test connects from the same address, and so shares the limits that count by address.
+RATE_LIMIT_MULTIPLIER = 1000
+
+
+def main() -> None:
+    port = ADDRESSES.dev_port
+    storage_directory = OUTPUT_DIRECTORY / f"e2e-{port}" / "storage"
+    # DATABASE_URL selects only the server: the database that it names is never dropped.
+    database_url = make_url(DevelopmentSettings().database_url).set(database=f"forkroll_e2e_{port}")
+    settings = DevelopmentSettings(
+        database_url=database_url.render_as_string(hide_password=False),
+        redis_key_prefix=f"forkroll-e2e-{port}",
+        public_url=ADDRESSES.api_url,
+        smtp_url=ADDRESSES.smtp_url,
+        storage_url=storage_directory.as_uri(),
+        rate_limit_multiplier=RATE_LIMIT_MULTIPLIER,
+    )
+    shutil.rmtree(storage_directory, ignore_errors=True)
+    delete_data(settings)
+    prepare_database(settings)
+
+    # Playwright stops the whole process group.
+    Process(target=serve_inbox, daemon=True).start()
+    Process(target=run_worker, args=[settings], daemon=True).start()
+    Process(target=run_scheduler, args=[settings], daemon=True).start()
+    serve_api(settings, router)
+
+
+if __name__ == "__main__":
+    main()

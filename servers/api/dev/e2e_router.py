@@ -1,0 +1,113 @@
+"""Set-up routes for the end-to-end tests. Only `dev.e2e` serves them."""
+
+from datetime import timedelta
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import APIRouter, Body, Request
+from sqlalchemy import func, update
+
+from dev.seed.content import load_group_contents
+from dev.seed.loading import seed_users_and_groups
+from dev.seed.users import PASSWORD, build_user
+from forkroll.accounts.models import User
+from forkroll.accounts.sessions import start_session
+from forkroll.chat.models import Message
+from forkroll.config import Settings
+from forkroll.core.injection import AppSettings, Work
+from forkroll.core.jobs import Job
+from forkroll.core.schemas import Schema
+from forkroll.core.unit_of_work import UnitOfWork
+from forkroll.groups.invite_codes import generate_invite_code
+from forkroll.groups.models import Membership
+from forkroll.polls.models import Poll
+
+router = APIRouter(prefix="/e2e")
+
+
+class CreateUserRequest(Schema):
+    email: str
+    display_name: str
+
+
+class SignedInUser(Schema):
+    id: UUID
+    email: str
+    password: str
+    display_name: str
+    access_token: str
+
+
+class SampleGroup(Schema):
+    id: UUID
+    name: str
+
+
+class SampleData(Schema):
+    users: dict[str, SignedInUser]
+    groups: dict[str, SampleGroup]
+
+
+async def sign_in(work: UnitOfWork, settings: Settings, user: User) -> SignedInUser:
+    login = await start_session(work, settings, user)
+    return SignedInUser(**dict(login.user), password=PASSWORD, access_token=login.access_token)
+
+
+@router.post("/users")
+async def create_user(
+    request: CreateUserRequest, work: Work, settings: AppSettings
+) -> SignedInUser:
+    user = build_user(request.email, request.display_name)
+    work.session.add(user)
+    await work.session.flush()
+    return await sign_in(work, settings, user)
+
+
+@router.post("/sample-data")
+async def create_sample_data(request: Request, work: Work, settings: AppSettings) -> SampleData:
+    """Creates a copy of the seed's users and groups, which group search does not list."""
+    contents = [
+        content.model_copy(update={"id": uuid4(), "invite_code": generate_invite_code()})
+        for content in load_group_contents()
+    ]
+    storage = request.app.state.dependencies.file_storage
+    email_tag = f".{uuid4().hex[:6]}"
+    users, groups = await seed_users_and_groups(work.session, storage, contents, email_tag)
+    for group in groups:
+        group.is_searchable = False
+    return SampleData(
+        users={key: await sign_in(work, settings, user) for key, user in users.items()},
+        groups={group.name: SampleGroup.model_validate(group) for group in groups},
+    )
+
+
+@router.post("/groups/{group_id}/backdate", status_code=204)
+async def backdate_messages(
+    group_id: UUID, days: Annotated[float, Body(embed=True)], work: Work
+) -> None:
+    """Read positions move with the messages, so unread counts do not change."""
+    offset = timedelta(days=days)
+    await work.session.execute(
+        update(Message)
+        .where(Message.group_id == group_id)
+        .values(created_at=Message.created_at - offset)
+    )
+    await work.session.execute(
+        update(Membership)
+        .where(Membership.group_id == group_id)
+        .values(
+            last_read_at=Membership.last_read_at - offset, joined_at=Membership.joined_at - offset
+        )
+    )
+
+
+@router.put("/polls/{poll_id}/deadline", status_code=204)
+async def set_poll_deadline(
+    poll_id: UUID, seconds: Annotated[float, Body(embed=True)], work: Work
+) -> None:
+    await work.session.execute(
+        update(Poll)
+        .where(Poll.id == poll_id)
+        .values(closes_at=func.now() + timedelta(seconds=seconds))
+    )
+    work.add_job(Job.CLOSE_DUE_POLLS)

@@ -1,0 +1,1 @@
+"""Fictional users, places and groups for the development database."""

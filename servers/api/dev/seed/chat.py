@@ -1,0 +1,138 @@
+from dataclasses import dataclass, field
+from datetime import UTC, datetime, timedelta
+from random import Random
+from uuid import UUID, uuid4
+
+from obstore.store import ObjectStore
+from sqlalchemy import update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.seed.content import GroupContent, MessageContent, PollContent
+from dev.seed.photo import PHOTO_HEIGHT, PHOTO_WIDTH, draw_noodle_bowl
+from forkroll.accounts.models import User
+from forkroll.chat.models import Message, MessageKind, PickDecision, SystemMessageType
+from forkroll.chat.schemas import MessagePhoto, MessageRestaurant
+from forkroll.groups.models import Membership
+from forkroll.photos.models import Photo
+from forkroll.photos.service import build_storage_path
+from forkroll.places.links.resolver import contains_map_link
+from forkroll.polls.models import Poll, PollVeto, PollVote
+from forkroll.restaurants.models import Restaurant
+
+OLDEST_FILLER_HOURS = 240
+NEWEST_FILLER_HOURS = 8
+
+
+@dataclass
+class ChatBuilder:
+    session: AsyncSession
+    storage: ObjectStore
+    group_id: UUID
+    users: dict[str, User]
+    restaurants: dict[str, Restaurant]
+    messages: list[Message] = field(default_factory=list)
+
+    async def add_content(self, content: MessageContent) -> None:
+        sent_at = datetime.now(UTC) - timedelta(hours=content.hours_ago)
+        message = self.add_message(sent_at, self.users[content.sender].id)
+        if content.text:
+            message.kind, message.text = MessageKind.TEXT, content.text
+            message.has_map_link = contains_map_link(content.text)
+        elif content.pick:
+            self.attach_pick(message, content.pick, PickDecision.DICE)
+        elif content.saved:
+            message.kind = MessageKind.SYSTEM
+            message.system_type = SystemMessageType.RESTAURANT_SAVED
+            self.attach_restaurant(message, content.saved)
+        elif content.poll:
+            await self.attach_poll(message, content.poll)
+        else:
+            await self.attach_photo(message)
+
+    def add_message(self, sent_at: datetime, sender_id: UUID | None) -> Message:
+        message = Message(
+            group_id=self.group_id,
+            sequence_number=len(self.messages) + 1,
+            created_at=sent_at,
+            sender_id=sender_id,
+        )
+        self.messages.append(message)
+        return message
+
+    def attach_restaurant(self, message: Message, name: str) -> None:
+        snapshot = MessageRestaurant.model_validate(self.restaurants[name])
+        message.restaurant = snapshot.model_dump(mode="json")
+
+    def attach_pick(self, message: Message, name: str, decision: PickDecision) -> None:
+        message.kind, message.pick_decision = MessageKind.PICK, decision
+        self.attach_restaurant(message, name)
+
+    async def attach_photo(self, message: Message) -> None:
+        key, size = uuid4(), {"width": PHOTO_WIDTH, "height": PHOTO_HEIGHT}
+        await self.storage.put_async(build_storage_path(key), draw_noodle_bowl())
+        self.session.add(
+            Photo(key=key, group_id=self.group_id, uploader_id=message.sender_id, **size)
+        )
+        message.kind = MessageKind.PHOTO
+        message.photo = MessagePhoto(photo_key=key, **size).model_dump(mode="json")
+
+    async def attach_poll(self, message: Message, content: PollContent) -> None:
+        poll = Poll(
+            group_id=self.group_id,
+            creator_id=message.sender_id,
+            title=content.title,
+            restaurant_ids=[self.restaurants[name].id for name in content.votes],
+            closes_at=message.created_at + timedelta(hours=content.duration_hours),
+        )
+        self.session.add(poll)
+        await self.session.flush()
+        message.kind, message.text, message.poll_id = MessageKind.POLL, poll.title, poll.id
+
+        def get_ballot_ids(key: str, name: str) -> dict[str, UUID]:
+            user_id, restaurant_id = self.users[key].id, self.restaurants[name].id
+            return {"poll_id": poll.id, "user_id": user_id, "restaurant_id": restaurant_id}
+
+        for name, keys in content.votes.items():
+            self.session.add_all(PollVote(**get_ballot_ids(key, name)) for key in keys)
+        for key, name in content.vetoes.items():
+            self.session.add(PollVeto(**get_ballot_ids(key, name)))
+
+        if poll.closes_at < datetime.now(UTC):
+            poll.closed_at, poll.winner_id = poll.closes_at, poll.restaurant_ids[0]
+            result = self.add_message(poll.closes_at, sender_id=None)
+            result.text, result.poll_id = poll.title, poll.id
+            self.attach_pick(result, next(iter(content.votes)), PickDecision.MOST_VOTES)
+
+
+def list_filler_messages(content: GroupContent) -> list[MessageContent]:
+    random = Random(content.name)
+    count = content.filler_message_count
+    return [
+        MessageContent(
+            hours_ago=OLDEST_FILLER_HOURS
+            - (OLDEST_FILLER_HOURS - NEWEST_FILLER_HOURS) * index / count,
+            sender=random.choice(content.members),
+            text=content.filler_texts[index % len(content.filler_texts)],
+        )
+        for index in range(count)
+    ]
+
+
+async def seed_chat(
+    session: AsyncSession,
+    storage: ObjectStore,
+    content: GroupContent,
+    users: dict[str, User],
+    restaurants: dict[str, Restaurant],
+) -> None:
+    builder = ChatBuilder(session, storage, content.id, users, restaurants)
+    for message_content in [*list_filler_messages(content), *content.messages]:
+        await builder.add_content(message_content)
+    session.add_all(builder.messages)
+    if content.unread_message_count:
+        last_read_message = builder.messages[-content.unread_message_count - 1]
+        await session.execute(
+            update(Membership)
+            .where(Membership.group_id == content.id)
+            .values(last_read_at=last_read_message.created_at)
+        )

@@ -1,0 +1,89 @@
+from collections.abc import Iterator
+from datetime import UTC, datetime, timedelta
+from itertools import zip_longest
+from random import Random
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.seed.catalog import load_places_by_city
+from dev.seed.content import GroupContent, RestaurantContent
+from forkroll.accounts.models import User
+from forkroll.core.database import Base
+from forkroll.groups.models import Group
+from forkroll.restaurants.duplicates import build_comparison_key
+from forkroll.restaurants.models import PersonalNote, Restaurant
+from forkroll.reviews.models import Review
+from forkroll.visits.models import Visit
+
+NEWEST_SAVE_AGE = timedelta(days=62)
+SAVE_INTERVAL = timedelta(hours=4)
+REVIEW_INTERVAL = timedelta(days=4)
+
+
+def list_restaurant_contents(content: GroupContent) -> list[RestaurantContent]:
+    random = Random(content.name)
+    names = {place.name for place in load_places_by_city()[content.city]}
+    other_names = sorted(names - {restaurant.name for restaurant in content.restaurants})
+    return content.restaurants + [
+        RestaurantContent(
+            name=name,
+            saver=random.choice(content.members),
+            ratings=random.choices([3, 4, 4, 5], k=random.randrange(4)),
+        )
+        for name in random.sample(other_names, content.restaurant_count - len(content.restaurants))
+    ]
+
+
+def build_dependent_rows(
+    content: RestaurantContent, restaurant: Restaurant, members: dict[str, User]
+) -> Iterator[Base]:
+    now = datetime.now(UTC)
+    for key, text in content.notes.items():
+        yield PersonalNote(user_id=members[key].id, restaurant_id=restaurant.id, text=text)
+    for days_ago in content.visit_days_ago:
+        yield Visit(restaurant_id=restaurant.id, visited_on=(now - timedelta(days_ago)).date())
+    reviews = zip(members.values(), zip_longest(content.ratings, content.comments), strict=False)
+    for index, (author, (rating, comment)) in enumerate(reviews, start=1):
+        written_at = max(now - index * REVIEW_INTERVAL, restaurant.created_at)
+        yield Review(
+            restaurant_id=restaurant.id,
+            author_id=author.id,
+            rating=rating,
+            comment=comment or None,
+            created_at=written_at,
+            updated_at=written_at,
+        )
+
+
+async def seed_restaurants(
+    session: AsyncSession, content: GroupContent, group: Group, users: dict[str, User]
+) -> dict[str, Restaurant]:
+    """Returns the group's restaurants by name."""
+    places = {place.name: place for place in load_places_by_city()[content.city]}
+    restaurant_contents = list_restaurant_contents(content)
+    restaurants = {}
+    for index, restaurant_content in enumerate(restaurant_contents):
+        place = places[restaurant_content.name]
+        restaurants[place.name] = Restaurant(
+            group_id=group.id,
+            city_id=group.city_id,
+            place_id=place.place_id,
+            name=place.name,
+            search_name=build_comparison_key(place.name),
+            name_en=place.name_en,
+            address=place.address,
+            area=place.area,
+            cuisine=place.cuisines[0],
+            lat=place.lat,
+            lng=place.lng,
+            tags=restaurant_content.tags,
+            added_by_id=users[restaurant_content.saver].id,
+            created_at=datetime.now(UTC) - NEWEST_SAVE_AGE - index * SAVE_INTERVAL,
+        )
+    session.add_all(restaurants.values())
+    await session.flush()
+    members = {key: users[key] for key in content.members}
+    for restaurant_content in restaurant_contents:
+        restaurant = restaurants[restaurant_content.name]
+        session.add_all(build_dependent_rows(restaurant_content, restaurant, members))
+    return restaurants
