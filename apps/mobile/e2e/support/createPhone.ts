@@ -1,0 +1,44 @@
+import type { Browser } from '@playwright/test';
+
+import { DEVICE_STATE_KEY, SESSION_KEY, serializeSession } from '../../dev/browser/storageEntries';
+import type { FakeDeviceState } from '../../dev/fakes/fakeDeviceState';
+import type { TestUser } from './api';
+import { Phone } from './Phone';
+import { getContextOptions, type Variant } from './variant';
+
+export interface PhoneOptions extends Variant {
+  device?: Partial<FakeDeviceState>;
+}
+
+/** Returns a phone in its own browser context, signed in as `user` and not yet launched. */
+export async function createPhone(
+  browser: Browser,
+  user: TestUser | null,
+  options: PhoneOptions,
+): Promise<Phone> {
+  const context = await browser.newContext(getContextOptions(options));
+
+  // A banner would repeat text of the screen and cover its header.
+  const deviceState = { areBannersVisible: false, ...options.device };
+  const storageEntries = {
+    [DEVICE_STATE_KEY]: JSON.stringify(deviceState),
+    ...(user && {
+      [SESSION_KEY]: serializeSession({ accessToken: user.accessToken, userId: user.id }),
+    }),
+  };
+  await context.addInitScript((entries) => {
+    const isFirstLaunch = location.protocol === 'http:' && sessionStorage.length === 0;
+    if (isFirstLaunch) Object.assign(sessionStorage, entries);
+  }, storageEntries);
+
+  await context.addInitScript((fontScale) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(`html, body { text-size-adjust: ${fontScale * 100}% !important }`);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, options.fontScale);
+
+  // Without Metro's sockets, saving a source file does not reload the app during a test.
+  await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
+
+  return new Phone(await context.newPage());
+}
