@@ -16,6 +16,7 @@ class MatchRank(IntEnum):
     NAME_PREFIX = auto()
     NAME_SUBSTRING = auto()
     NAME_WORDS = auto()
+    NAME_AND_DETAILS = auto()
     DETAILS = auto()
     MISSPELLED_NAME = auto()
     MISSPELLED_PREFIX = auto()
@@ -57,14 +58,15 @@ def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> Mat
     if all(any(word in name for name in compact_names) for word in query.words):
         return MatchRank.NAME_WORDS
     missing_words = [word for word in query.words if not _matches_word(word, search_text)]
-    if not missing_words or get_cuisine_term(phrase) in search_text:
-        return MatchRank.DETAILS
     # A name and its branch are adjacent in a query and apart in `search_text`.
     if any(
         phrase.startswith(name) and f" {phrase[len(name) :]}" in search_text
         for name in compact_names
     ):
-        return MatchRank.DETAILS
+        return MatchRank.NAME_AND_DETAILS
+    if not missing_words or get_cuisine_term(phrase) in search_text:
+        has_name_word = any(word in name.split() for word in query.words for name in names)
+        return MatchRank.NAME_AND_DETAILS if has_name_word else MatchRank.DETAILS
     if not allows_typo(phrase):
         return None
     if any(_is_one_edit_away(phrase, name) for name in compact_names):

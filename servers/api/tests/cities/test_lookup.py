@@ -1,0 +1,73 @@
+import pytest
+from hypothesis import given, seed, settings
+from hypothesis import strategies as st
+
+from forkroll.cities.service import SUGGESTED_GEONAME_IDS, search_cities
+from forkroll.cities.table import list_neighbors, load_cities, locate_city
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("tok", "Tokyo"),
+        ("東京", "Tokyo"),
+        ("东京", "Tokyo"),
+        ("とうきょう", "Tokyo"),
+        ("にゅーよーく", "New York"),
+        ("紐約", "New York"),
+        ("new york city", "New York"),
+        ("臺北", "Taipei"),
+        ("上海市", "Shanghai"),
+        ("São Paulo", "Sao Paulo"),
+        ("zurich", "Zürich"),
+        ("xian", "Xi'an"),
+        ("ＯＳＡＫＡ", "Osaka"),
+        ("Vancouver, BC", "Vancouver"),
+    ],
+)
+def test_search_finds_a_city_however_it_is_typed(query, expected_name):
+    assert search_cities(query)[0].name_en == expected_name
+
+
+def test_prefix_match_precedes_a_larger_city():
+    names = [city.name_en for city in search_cities("york")]
+    assert names.index("York") < names.index("New York")
+
+
+def test_namesakes_are_ordered_by_population_and_differ_in_region():
+    regions = [city.region for city in search_cities("Vancouver") if city.name_en == "Vancouver"]
+    assert regions == ["British Columbia", "Washington"]
+
+
+def test_empty_query_gives_the_suggested_cities():
+    assert [city.name_en for city in search_cities(" ")] == list(SUGGESTED_GEONAME_IDS)
+
+
+def test_punctuation_matches_no_city():
+    assert search_cities("%") == []
+
+
+@pytest.mark.parametrize(
+    ("lat", "lng", "expected_name"),
+    [
+        pytest.param(35.6580, 139.7016, "Tokyo", id="Shibuya"),
+        pytest.param(40.6782, -73.9442, "New York", id="Brooklyn"),
+        pytest.param(35.4658, 139.6223, "Yokohama", id="Yokohama Station"),
+        pytest.param(22.3193, 114.1694, "Hong Kong", id="Kowloon"),
+    ],
+)
+def test_point_belongs_to_its_metropolis(lat, lng, expected_name):
+    assert locate_city(lat, lng).name_en == expected_name
+
+
+@seed(1)
+@settings(max_examples=25, deadline=None)
+@given(st.floats(-90, 90), st.floats(-180, 180))
+def test_cell_cache_agrees_with_a_full_scan(lat, lng):
+    expected = min(load_cities(), key=lambda city: city.compute_remoteness(lat, lng))
+    assert locate_city(lat, lng) == expected
+
+
+def test_kawasaki_is_a_neighbor_of_tokyo():
+    tokyo = search_cities("Tokyo")[0]
+    assert "Kawasaki" in [city.name_en for city in list_neighbors(tokyo.id, tokyo.lat, tokyo.lng)]

@@ -1,0 +1,77 @@
+import pytest
+
+from forkroll.places.importing.items import Landmark, LandmarkKind
+from forkroll.places.importing.landmarks import LandmarkIndex
+from forkroll.places.importing.osm_address import format_address, get_address_area
+from forkroll.places.records import PlaceRecord
+
+LAT, LNG = 35.66, 139.70
+JAPANESE_PARTS = {
+    "province": "東京都",
+    "city": "港区",
+    "quarter": "赤坂",
+    "neighbourhood": "2",
+    "block_number": "11",
+    "housenumber": "7",
+}
+
+
+def build_tags(parts):
+    return {f"addr:{key}": value for key, value in parts.items()}
+
+
+def complete_record(*landmarks, **fields):
+    index = LandmarkIndex()
+    for kind, name, meters_north in landmarks:
+        index.add_landmark(Landmark(kind, name, LAT + meters_north / 111_000, LNG))
+    record = PlaceRecord(place_id="test:1", name="Lantern", lat=LAT, lng=LNG, **fields)
+    return index.complete_record(record)
+
+
+@pytest.mark.parametrize(
+    ("country_code", "parts", "expected_address"),
+    [
+        ("JP", JAPANESE_PARTS, "東京都港区赤坂2丁目11-7"),
+        ("JP", {"full": "東京都港区芝1-2", "housename": "灯ビル"}, "東京都港区芝1-2 灯ビル"),
+        ("CN", {"district": "静安区", "street": "灯笼路", "housenumber": "8"}, "静安区灯笼路8号"),
+        ("TW", {"street": "燈籠街", "housenumber": "8"}, "燈籠街8號"),
+        ("US", {"street": "Elm St", "housenumber": "9", "city": "Boulder"}, "9 Elm St, Boulder"),
+        ("FI", {"street": "Lyhtykatu", "housenumber": "9"}, "Lyhtykatu 9"),
+        ("US", {"housenumber": "9", "city": "Boulder"}, None),
+    ],
+)
+def test_address_follows_the_order_of_its_country(country_code, parts, expected_address):
+    assert format_address(build_tags(parts), country_code) == expected_address
+
+
+@pytest.mark.parametrize(
+    ("parts", "expected_area"),
+    [
+        (JAPANESE_PARTS, "赤坂"),
+        ({"neighbourhood": "道玄坂二丁目"}, "道玄坂"),
+        ({"full": "東京都港区芝1-2"}, "芝"),
+        ({"quarter": "B1F, 1-17-9 Dogenzaka"}, None),
+    ],
+)
+def test_area_comes_from_the_address(parts, expected_area):
+    assert get_address_area(build_tags(parts)) == expected_area
+
+
+def test_missing_area_is_the_nearest_neighborhood():
+    landmarks = [
+        (LandmarkKind.NEIGHBORHOOD, "遠町", 600),
+        (LandmarkKind.NEIGHBORHOOD, "近町", -400),
+    ]
+    assert complete_record(*landmarks).area == "近町"
+
+
+def test_distant_neighborhood_is_ignored():
+    assert complete_record((LandmarkKind.NEIGHBORHOOD, "遠町", 800)).area is None
+
+
+def test_missing_address_names_a_nearby_building():
+    assert complete_record((LandmarkKind.BUILDING, "灯駅", 100)).address == "灯駅付近"
+
+
+def test_own_address_is_kept():
+    assert complete_record((LandmarkKind.BUILDING, "灯駅", 100), address="芝1-2").address == "芝1-2"
