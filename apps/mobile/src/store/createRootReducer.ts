@@ -3,7 +3,10 @@ import { persistReducer } from 'redux-persist';
 
 import type { StorageAdapter } from '../device/types';
 import { baseApi } from '../services/api/baseApi';
+import { chatActivitySlice } from './chatActivitySlice';
 import { connectivitySlice } from './connectivitySlice';
+import { draftsSlice } from './draftsSlice';
+import { outboxSlice } from './outboxSlice';
 import { pendingLoginSlice } from './pendingLoginSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
@@ -29,7 +32,10 @@ export function createRootReducer(storage: StorageAdapter) {
 
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
+    chatActivity: addSlice(chatActivitySlice, { owner: 'account', isPersisted: false }),
     connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
+    drafts: addSlice(draftsSlice, { owner: 'account', isPersisted: true }),
+    outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
     session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),

@@ -1,0 +1,120 @@
+import type { MessageResponse, MessageWindowResponse } from '../api/generatedApi';
+
+/**
+ * A contiguous run of a group's messages: `messages[index].sequenceNumber` is always
+ * `previousSequenceNumber + index + 1`. Every function here keeps that invariant, keeps the
+ * identity of unchanged messages, and can be applied twice with the same result.
+ */
+export interface ChatHistory {
+  messages: MessageResponse[];
+  /** The message that precedes the run, or 0 at the beginning of the chat. */
+  previousSequenceNumber: number;
+  /** The `before` parameter that requests the preceding messages. */
+  nextBefore: string | null;
+}
+
+/** The messages of a closed chat that stay in memory and on the device. */
+const RETAINED_MESSAGE_COUNT = 200;
+
+export function createHistory(page: MessageWindowResponse): ChatHistory {
+  const { messages, previousSequenceNumber, nextBefore } = page;
+  return { messages, previousSequenceNumber, nextBefore };
+}
+
+export function getNewestSequenceNumber(history: ChatHistory): number {
+  return history.previousSequenceNumber + history.messages.length;
+}
+
+export function findMessage(
+  history: ChatHistory,
+  sequenceNumber: number,
+): MessageResponse | undefined {
+  return history.messages[sequenceNumber - history.previousSequenceNumber - 1];
+}
+
+/** Only a deletion and the two names change after posting, and a deletion is final. */
+function isOutdated(cached: MessageResponse, fetched: MessageResponse): boolean {
+  if (cached.isDeleted !== fetched.isDeleted) return fetched.isDeleted;
+  return cached.senderName !== fetched.senderName || cached.subjectName !== fetched.subjectName;
+}
+
+/** Returns the union of two runs or, if a gap separates them, the newer run. */
+export function mergeHistories(cached: ChatHistory, fetched: ChatHistory): ChatHistory {
+  const cachedEnd = getNewestSequenceNumber(cached);
+  const fetchedEnd = getNewestSequenceNumber(fetched);
+  if (fetched.previousSequenceNumber > cachedEnd) return fetched;
+  if (cached.previousSequenceNumber > fetchedEnd) return cached;
+
+  const older = fetched.previousSequenceNumber < cached.previousSequenceNumber ? fetched : cached;
+  const newer = fetchedEnd > cachedEnd ? fetched : cached;
+  const messages = [
+    ...older.messages,
+    ...newer.messages.slice(getNewestSequenceNumber(older) - newer.previousSequenceNumber),
+  ].map((message) => {
+    const cachedMessage = findMessage(cached, message.sequenceNumber) ?? message;
+    const fetchedMessage = findMessage(fetched, message.sequenceNumber) ?? message;
+    return isOutdated(cachedMessage, fetchedMessage) ? fetchedMessage : cachedMessage;
+  });
+  return replaceMessages(older, messages);
+}
+
+/** Merges the consecutive `messages`, unless a gap would precede them. */
+export function insertMessages(history: ChatHistory, messages: MessageResponse[]): ChatHistory {
+  const [first] = messages;
+  if (!first || first.sequenceNumber > getNewestSequenceNumber(history) + 1) return history;
+  return mergeHistories(history, createRun(first, messages));
+}
+
+export function markMessageDeleted(history: ChatHistory, messageId: string): ChatHistory {
+  return mapMessages(history, (message) =>
+    message.id === messageId ? eraseMessageContent(message) : message,
+  );
+}
+
+export function eraseMessageContent(message: MessageResponse): MessageResponse {
+  if (message.isDeleted) return message;
+  return { ...message, isDeleted: true, text: null, hasMapLink: false, photo: null };
+}
+
+/** A null `displayName` means that the account was deleted. */
+export function renameMessageUser(
+  message: MessageResponse,
+  userId: string,
+  displayName: string | null,
+): MessageResponse {
+  if (message.senderId !== userId && message.subjectId !== userId) return message;
+  const id = displayName === null ? null : userId;
+  return {
+    ...message,
+    ...(message.senderId === userId && { senderId: id, senderName: displayName }),
+    ...(message.subjectId === userId && { subjectId: id, subjectName: displayName }),
+  };
+}
+
+export function mapMessages(
+  history: ChatHistory,
+  mapMessage: (message: MessageResponse) => MessageResponse,
+): ChatHistory {
+  return replaceMessages(history, history.messages.map(mapMessage));
+}
+
+export function trimHistory(history: ChatHistory): ChatHistory {
+  const messages = history.messages.slice(-RETAINED_MESSAGE_COUNT);
+  const [first] = messages;
+  return first && first !== history.messages[0] ? createRun(first, messages) : history;
+}
+
+function createRun(first: MessageResponse, messages: MessageResponse[]): ChatHistory {
+  return {
+    messages,
+    previousSequenceNumber: first.sequenceNumber - 1,
+    nextBefore: first.sequenceNumber > 1 ? first.createdAt : null,
+  };
+}
+
+function replaceMessages(history: ChatHistory, messages: MessageResponse[]): ChatHistory {
+  const isUnchanged =
+    messages.length === history.messages.length &&
+    messages.every((message, index) => message === history.messages[index]);
+  return isUnchanged ? history : { ...history, messages };
+}
