@@ -9,6 +9,7 @@ import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './outboxSlice';
 import { pendingLoginSlice } from './pendingLoginSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { restaurantFilterSlice } from './restaurantFilterSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
 interface SliceOptions {
@@ -38,6 +39,7 @@ export function createRootReducer(storage: StorageAdapter) {
     outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
+    restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
     session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),
   });
 }

@@ -1,0 +1,86 @@
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
+import {
+  countTags,
+  EMPTY_FILTER,
+  RECENT_VISIT_DAY_COUNT,
+  type RestaurantFilter,
+} from '../../utils/restaurantFilter';
+import { useTagLabel } from '../../utils/tags';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { useLocateUser } from './useLocateUser';
+
+interface FilterChipsProps {
+  groupId: string;
+  tone?: 'default' | 'onGradient';
+  /** Shows on each chip how many restaurants match while it is selected. */
+  hasCounts?: boolean;
+  isDisabled?: boolean;
+}
+
+export const FilterChips = memo(function FilterChips({
+  groupId,
+  hasCounts = false,
+  ...chipProps
+}: FilterChipsProps): ReactElement {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const getTagLabel = useTagLabel();
+  const { locateUser, isLocating } = useLocateUser();
+  const { filter, isActive, previewMatches, updateFilter, clearFilter } =
+    useRestaurantFilter(groupId);
+
+  // Taken from the unfiltered list, so that chips keep their order when the filter changes.
+  const tags = [...countTags(previewMatches(EMPTY_FILTER)).keys()];
+  const tagCounts = hasCounts ? countTags(previewMatches({ tag: null })) : null;
+  const countMatches = (changes: Partial<RestaurantFilter>): number | undefined =>
+    hasCounts ? previewMatches(changes).length : undefined;
+
+  async function toggleNearby(): Promise<void> {
+    updateFilter({ isNearby: !filter.isNearby && (await locateUser()) });
+  }
+
+  return (
+    <ChipRow>
+      <Chip
+        {...chipProps}
+        label={t('common:all')}
+        count={countMatches(EMPTY_FILTER)}
+        isSelected={!isActive}
+        onPress={clearFilter}
+      />
+      <Chip
+        {...chipProps}
+        icon={faLocationArrow}
+        label={t(isLocating ? 'filter.locating' : 'filter.nearby')}
+        count={filter.isNearby ? countMatches({}) : undefined}
+        isSelected={filter.isNearby}
+        isDisabled={chipProps.isDisabled || isLocating}
+        onPress={toggleNearby}
+      />
+      {(['never', 'notRecent'] as const).map((visit) => (
+        <Chip
+          {...chipProps}
+          key={visit}
+          label={t(`filter.${visit}`, { dayCount: RECENT_VISIT_DAY_COUNT })}
+          count={countMatches({ visit })}
+          isSelected={filter.visit === visit}
+          onPress={() => updateFilter({ visit: filter.visit === visit ? null : visit })}
+        />
+      ))}
+      {tags.map((tag) => (
+        <Chip
+          {...chipProps}
+          key={tag}
+          label={getTagLabel(tag)}
+          count={tagCounts ? (tagCounts.get(tag) ?? 0) : undefined}
+          isSelected={filter.tag === tag}
+          onPress={() => updateFilter({ tag: filter.tag === tag ? null : tag })}
+        />
+      ))}
+    </ChipRow>
+  );
+});

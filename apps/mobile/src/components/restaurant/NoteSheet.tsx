@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTextRules } from '../../hooks/useTextRules';
+import type { RestaurantResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { useSetNoteMutation } from '../../services/api/restaurantsApi';
+import { Button } from '../Button';
+import { FormError } from '../FormError';
+import { FormTextField } from '../FormTextField';
+import { Sheet } from '../Sheet';
+import { useToast } from '../ToastProvider';
+
+interface NoteSheetProps {
+  groupId: string;
+  /** The sheet is closed while this is null. */
+  restaurant: RestaurantResponse | null;
+  onClose(): void;
+}
+
+export function NoteSheet({ groupId, restaurant, onClose }: NoteSheetProps): ReactElement {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const showToast = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const createRules = useTextRules();
+  const [setNote] = useSetNoteMutation();
+  const form = useForm({ defaultValues: { text: '' } });
+  const { isDirty, isSubmitting } = form.formState;
+
+  // Runs only on opening, so that a refetch of the restaurant does not replace typed text.
+  const loadNote = useEffectEvent(() => form.reset({ text: restaurant?.note ?? '' }));
+  const restaurantId = restaurant?.id;
+  useEffect(() => {
+    if (restaurantId) loadNote();
+  }, [restaurantId]);
+
+  const submitNote = useFormSubmit(form, async (setNoteRequest) => {
+    if (!restaurantId) return;
+    if (isDirty) {
+      const { note } = await setNote({ groupId, restaurantId, setNoteRequest }).unwrap();
+      showToast({ message: t(note === null ? 'note.deleted' : 'note.saved') });
+    }
+    onClose();
+  });
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible={restaurant !== null}
+      onClose={requestClose}
+      title={restaurant?.name ?? ''}
+      footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submitNote} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        rules={createRules(LIMITS.SetNoteRequest.text)}
+        label={t('common:privateNote')}
+        hint={t('common:onlyYouSeeIt')}
+        placeholder={t('note.placeholder')}
+        characterLimit={LIMITS.SetNoteRequest.text.maxLength}
+        isPrivate
+        multiline
+        autoFocus
+      />
+      <FormError control={form.control} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import moment from 'moment';
+import { useMemo } from 'react';
+
+import type { RestaurantResponse } from '../services/api/generatedApi';
+import { restaurantsApi } from '../services/api/restaurantsApi';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { filterChanged, selectFilter, selectUserCoordinate } from '../store/restaurantFilterSlice';
+import {
+  EMPTY_FILTER,
+  filterRestaurants,
+  isFilterActive,
+  resolveFilter,
+  type RestaurantFilter,
+} from '../utils/restaurantFilter';
+
+export interface RestaurantFilterControls {
+  filter: RestaurantFilter;
+  isActive: boolean;
+  matches: RestaurantResponse[];
+  /** Returns the restaurants that would match after `changes`. */
+  previewMatches(changes: Partial<RestaurantFilter>): RestaurantResponse[];
+  updateFilter(changes: Partial<RestaurantFilter>): void;
+  clearFilter(): void;
+}
+
+/** The filter that a group's list and its dice share. It reads the cached list without a request. */
+export function useRestaurantFilter(groupId: string): RestaurantFilterControls {
+  const dispatch = useAppDispatch();
+  const storedFilter = useAppSelector((state) => selectFilter(state, groupId));
+  const userCoordinate = useAppSelector(selectUserCoordinate);
+  const { currentData } = restaurantsApi.endpoints.listRestaurants.useQueryState(
+    { groupId },
+    { selectFromResult: ({ currentData }) => ({ currentData }) },
+  );
+  const today = moment().format(moment.HTML5_FMT.DATE);
+
+  return useMemo(() => {
+    const restaurants = currentData ?? [];
+    const context = { today, userCoordinate };
+    const filter = resolveFilter(storedFilter, restaurants, context);
+    const updateFilter = (changes: Partial<RestaurantFilter>): void => {
+      dispatch(filterChanged({ groupId, changes }));
+    };
+    return {
+      filter,
+      isActive: isFilterActive(filter),
+      matches: filterRestaurants(restaurants, filter, context),
+      previewMatches: (changes) =>
+        filterRestaurants(restaurants, { ...filter, ...changes }, context),
+      updateFilter,
+      clearFilter: () => updateFilter(EMPTY_FILTER),
+    };
+  }, [currentData, dispatch, groupId, storedFilter, today, userCoordinate]);
+}
