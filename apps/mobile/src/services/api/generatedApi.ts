@@ -179,7 +179,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    resolveLink: build.mutation<ResolveLinkApiResponse, ResolveLinkApiArg>({
+    resolveLink: build.query<ResolveLinkApiResponse, ResolveLinkApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/places/resolve-link`,
         method: 'POST',

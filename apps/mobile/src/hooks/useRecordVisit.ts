@@ -1,0 +1,55 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/ToastProvider';
+import { useDeleteVisitMutation, useRecordVisitMutation } from '../services/api/restaurantsApi';
+import { useErrorToast } from './useErrorToast';
+import { useRestaurant } from './useRestaurant';
+
+export interface VisitRecorder {
+  /** Records a visit, by default on today's local date, and offers Undo. */
+  recordVisit: (visitedOn?: string) => void;
+  /** Deletes a visit and offers Undo. */
+  deleteVisit: (visitedOn: string) => void;
+  isRecording: boolean;
+  /** Whoever recorded the visit. While true, the caller invites a rating in place of the button. */
+  isVisitedToday: boolean;
+}
+
+/** Returns the device's calendar date `daysAgo` days ago, as `YYYY-MM-DD`. */
+export function getLocalDate(daysAgo = 0): string {
+  return moment().subtract(daysAgo, 'days').format(moment.HTML5_FMT.DATE);
+}
+
+export function useRecordVisit(groupId: string, restaurantId: string): VisitRecorder {
+  const { t } = useTranslation(['restaurantDetail', 'common']);
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const lastVisitedOn = useRestaurant(groupId, restaurantId)?.lastVisitedOn;
+  const [sendRecord, { isLoading: isRecording }] = useRecordVisitMutation();
+  const [sendDelete] = useDeleteVisitMutation();
+
+  function changeVisit(
+    visitedOn: string,
+    apply: typeof sendRecord | typeof sendDelete,
+    revert: typeof sendRecord | typeof sendDelete,
+    message: string,
+  ): void {
+    const visit = { groupId, restaurantId, visitedOn };
+    const action = {
+      label: t('common:undo'),
+      onPress: () => void revert(visit).unwrap().catch(showErrorToast),
+    };
+    apply(visit)
+      .unwrap()
+      .then(() => showToast({ message, action }), showErrorToast);
+  }
+
+  return {
+    recordVisit: (visitedOn = getLocalDate()) =>
+      changeVisit(visitedOn, sendRecord, sendDelete, t('visits.recorded')),
+    deleteVisit: (visitedOn) => changeVisit(visitedOn, sendDelete, sendRecord, t('visits.removed')),
+    isRecording,
+    isVisitedToday: lastVisitedOn === getLocalDate(),
+  };
+}
