@@ -1,6 +1,8 @@
 """The commands that `npm run dev` runs."""
 
-from collections.abc import Callable
+import shlex
+import signal
+import sys
 from pathlib import Path
 
 import typer
@@ -9,23 +11,11 @@ from watchfiles import PythonFilter, run_process
 from dev.database import delete_data, prepare_database
 from dev.inbox import serve_inbox
 from dev.processes import run_scheduler, run_worker, serve_api
-from dev.seed.users import PASSWORD, TEST_LOGINS, build_email
-from dev.settings import ADDRESSES, DevelopmentSettings
-from forkroll.config import Settings
+from dev.settings import DevelopmentSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-
-
-def run_with_reload(target: Callable[[Settings], None]) -> None:
-    run_process(
-        SERVER_DIRECTORY / "src",
-        SERVER_DIRECTORY / "dev",
-        target=target,
-        args=(DevelopmentSettings(),),
-        watch_filter=PythonFilter(),
-    )
 
 
 @app.command("prepare")
@@ -35,23 +25,28 @@ def prepare_environment(reset: bool = False) -> None:
     if reset:
         delete_data(settings)
     prepare_database(settings)
-    print(f"\nApp preview  {ADDRESSES.preview_url}")
-    print(f"API          {ADDRESSES.api_url}")
-    print(f"Mail inbox   {ADDRESSES.inbox_url}")
-    print(f"\nTest logins, with the password {PASSWORD}")
-    for key, description in TEST_LOGINS.items():
-        print(f"  {build_email(key):<19}{description}")
-    print()
+
+
+@app.command("watch")
+def run_with_reload(command: str) -> None:
+    """Run another of these commands, and restart it when a Python file changes."""
+    run_process(
+        SERVER_DIRECTORY / "src",
+        SERVER_DIRECTORY / "dev",
+        target=shlex.join([sys.executable, "-m", "dev", command]),
+        target_type="command",
+        watch_filter=PythonFilter(),
+    )
 
 
 @app.command("api")
 def start_api() -> None:
-    run_with_reload(serve_api)
+    serve_api(DevelopmentSettings())
 
 
 @app.command("worker")
 def start_worker() -> None:
-    run_with_reload(run_worker)
+    run_worker(DevelopmentSettings())
 
 
 @app.command("scheduler")
@@ -65,4 +60,7 @@ def start_inbox() -> None:
 
 
 if __name__ == "__main__":
+    # Ctrl-C arrives from both the terminal and the parent. Python's own handler would print a
+    # traceback for the second one.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
     app()

@@ -1,8 +1,10 @@
 """The API, worker and scheduler, with the additions that development needs."""
 
 import re
+import warnings
 from dataclasses import replace
 
+from celery.exceptions import SecurityWarning
 from fastapi import APIRouter
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -39,6 +41,8 @@ def serve_api(settings: Settings, *extra_routers: APIRouter) -> None:
 
 def run_worker(settings: Settings) -> None:
     worker = create_worker(settings, create_development_dependencies(settings))
+    # Containers and CI run as root.
+    warnings.simplefilter("ignore", SecurityWarning)
     worker.conf.worker_redirect_stdouts = False
     # The default pool forks, which is unreliable on macOS.
     worker.start(["--quiet", "worker", "--pool=solo"])

@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, BrowserContext } from '@playwright/test';
 
 import { DEVICE_STATE_KEY, SESSION_KEY, serializeSession } from '../../dev/browser/storageEntries';
 import type { FakeDeviceState } from '../../dev/fakes/fakeDeviceState';
@@ -37,8 +37,11 @@ export async function createPhone(
     document.adoptedStyleSheets.push(styleSheet);
   }, options.fontScale);
 
-  // Without Metro's sockets, saving a source file does not reload the app during a test.
-  await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
-
+  await disableLiveReload(context);
   return new Phone(await context.newPage());
+}
+
+/** Mocks Metro's sockets, so that saving a source file does not reload the app during a test. */
+export async function disableLiveReload(context: BrowserContext): Promise<void> {
+  await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
 }
