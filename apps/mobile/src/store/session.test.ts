@@ -6,7 +6,7 @@ import { mockApi } from '../../dev/testing/mockApi';
 import { accountApi } from '../services/api/accountApi';
 import { selectPendingLogin, verificationStarted } from './pendingLoginSlice';
 import { appearanceChanged, selectAppearance, selectLanguageSetting } from './preferencesSlice';
-import { selectAccessToken, signedOut } from './sessionSlice';
+import { selectAccessToken, selectSignOutReason, signedOut } from './sessionSlice';
 
 jest.useFakeTimers();
 
@@ -85,6 +85,13 @@ test('a failed revocation is repeated at the next launch', async () => {
 test('an expired session needs no revocation', async () => {
   await signOut((await launchSignedIn()).store, 'expired');
   expect(getRevokedTokens()).toEqual([]);
+});
+
+test('a later expiry keeps the reason of a deleted account', async () => {
+  const { store } = await launchSignedIn();
+  await signOut(store, 'accountDeleted');
+  await signOut(store, 'expired');
+  expect(selectSignOutReason(store.getState())).toBe('accountDeleted');
 });
 
 test('the appearance survives sign-out and a restart', async () => {

@@ -33,6 +33,8 @@ export const sessionSlice = createSlice({
       state.signOutReason = null;
     },
     signedOut(state, { payload: reason }: PayloadAction<SignOutReason>) {
+      // The server also reports the end of a session that the user ended.
+      if (reason === 'expired' && state.accessToken === null) return;
       if (reason === 'requested' && state.accessToken) {
         state.unrevokedTokens.push(state.accessToken);
       }

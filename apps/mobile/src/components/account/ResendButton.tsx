@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useCountdown } from '../../hooks/useCountdown';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { Button } from '../Button';
+import { Text } from '../Text';
 import { useToast } from '../ToastProvider';
 
 const COOLDOWN_SECONDS = 60;
@@ -20,7 +22,6 @@ export function ResendButton({ isMailSent, onResend }: ResendButtonProps): React
   const showErrorToast = useErrorToast();
   const [isSending, setIsSending] = useState(false);
   const { remainingSeconds, startCountdown } = useCountdown(isMailSent ? COOLDOWN_SECONDS : 0);
-  const isCoolingDown = remainingSeconds > 0;
 
   async function resendMail(): Promise<void> {
     setIsSending(true);
@@ -34,15 +35,27 @@ export function ResendButton({ isMailSent, onResend }: ResendButtonProps): React
     setIsSending(false);
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <View style={styles.cooldown}>
+        <Text role="timer" color="textSecondary" align="center" style={styles.digits}>
+          {t('resend.cooldown', { seconds: remainingSeconds })}
+        </Text>
+      </View>
+    );
+  }
   return (
     <Button
       variant="tinted"
-      label={
-        isCoolingDown ? t('resend.cooldown', { seconds: remainingSeconds }) : t('resend.submit')
-      }
-      isDisabled={isCoolingDown}
+      label={t('resend.submit')}
       isLoading={isSending}
       onPress={resendMail}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of the button, so that the footer does not move.
+  cooldown: { minHeight: 48, justifyContent: 'center' },
+  digits: { fontVariant: ['tabular-nums'] },
+});

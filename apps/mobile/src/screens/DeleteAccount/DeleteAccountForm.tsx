@@ -9,17 +9,15 @@ import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/DialogProvider';
 import { FormError } from '../../components/FormError';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useDeleteAccountMutation } from '../../services/api/accountApi';
 import { useAppDispatch } from '../../store/hooks';
-import { signedOut } from '../../store/sessionSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { deleteAccount } from './deleteAccount';
 
 export function DeleteAccountForm(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
   const form = useForm({ defaultValues: { password: '' } });
 
   async function confirmDeletion(values: { password: string }): Promise<void> {
@@ -31,9 +29,7 @@ export function DeleteAccountForm(): ReactElement {
       icon: faTrashCan,
       hue: 'red',
     });
-    if (!isConfirmed) return;
-    await deleteAccount({ deleteAccountRequest: values }).unwrap();
-    dispatch(signedOut('accountDeleted'));
+    if (isConfirmed) await dispatch(deleteAccount(values));
   }
 
   const submit = useFormSubmit(form, confirmDeletion, { wrong_password: 'password' });
@@ -49,7 +45,7 @@ export function DeleteAccountForm(): ReactElement {
       <Button
         variant="destructive"
         label={t('deleteAccount.title')}
-        isLoading={isLoading}
+        isLoading={form.formState.isSubmitting}
         onPress={submit}
       />
     </Card>

@@ -25,7 +25,6 @@ export const accountApi = generatedApi.enhanceEndpoints({
 });
 
 export const {
-  useDeleteAccountMutation,
   useGetAccountQuery,
   useLogInMutation,
   useRequestPasswordResetMutation,

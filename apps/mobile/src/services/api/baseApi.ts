@@ -1,10 +1,11 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { Dispatch } from '@reduxjs/toolkit';
+import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import { selectIsOnline, type ConnectivityState } from '../../store/connectivitySlice';
 import type { StoreDependencies } from '../../store/createStore';
 import { selectAccessToken, signedOut, type SessionState } from '../../store/sessionSlice';
 import type { ApiError } from './apiError';
-import { sendRequest, type ApiRequest } from './sendRequest';
+import { sendRequest, type ApiRequest, type ApiResult } from './sendRequest';
 
 /** The part of `RootState` that requests read. `RootState` itself is inferred from this module. */
 interface RequestState {
@@ -12,7 +13,13 @@ interface RequestState {
   session: SessionState;
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {
+type RequestApi = Pick<BaseQueryApi, 'getState' | 'extra'> & {
+  dispatch: Dispatch;
+  signal?: AbortSignal;
+};
+
+/** Sends `request` as the current session, and ends that session if the server refuses it. */
+export async function baseQuery(request: ApiRequest, api: RequestApi): Promise<ApiResult> {
   const getState = api.getState as () => RequestState;
   if (!selectIsOnline(getState())) return { error: { code: 'offline', status: null } };
 
@@ -24,10 +31,10 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, ap
   const isCurrentSession = accessToken !== null && accessToken === selectAccessToken(getState());
   if (result.error?.status === 401 && isCurrentSession) api.dispatch(signedOut('expired'));
   return result;
-};
+}
 
 export const baseApi = createApi({
-  baseQuery,
+  baseQuery: baseQuery as BaseQueryFn<ApiRequest, unknown, ApiError>,
   // Cached data shows at once, and may be as old as the last launch.
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
