@@ -1,0 +1,98 @@
+"""Each pytest process has its own database and Redis prefix, and each test its own users."""
+
+import os
+from dataclasses import replace
+
+import pytest
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import make_url
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.database import create_missing_database, delete_data
+from dev.settings import DevelopmentSettings
+from forkroll.accounts.passwords import PASSWORD_CONTEXT
+from forkroll.dependencies import create_dependencies
+from forkroll.migrations import upgrade_database
+from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
+from tests.support.server import start_server
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    name = f"forkroll_test_{os.getpid()}"
+    database_url = make_url(DevelopmentSettings().database_url).set(database=name)
+    settings = DevelopmentSettings(
+        database_url=database_url.render_as_string(hide_password=False),
+        redis_key_prefix=name,
+        public_url="https://forkroll.example",
+        storage_url=tmp_path_factory.mktemp("storage").as_uri(),
+        rate_limit_multiplier=1000,
+    )
+    create_missing_database(settings)
+    upgrade_database(settings.database_url)
+    yield settings
+    delete_data(settings)
+
+
+@pytest.fixture(scope="session")
+async def dependencies(settings):
+    dependencies = create_dependencies(settings)
+    yield replace(
+        dependencies,
+        mailer=FakeMailer(),
+        push_gateway=RecordingPushGateway(dependencies.push_gateway),
+        place_provider=FakePlaceProvider(),
+    )
+    await dependencies.engine.dispose()
+
+
+@pytest.fixture
+async def session(dependencies):
+    """A database session that is rolled back after the test."""
+    async with AsyncSession(dependencies.engine, expire_on_commit=False) as session:
+        yield session
+
+
+@pytest.fixture(scope="session")
+async def running_server(settings, dependencies):
+    async with start_server(settings, dependencies) as server:
+        yield server
+
+
+@pytest.fixture
+async def server(running_server):
+    yield running_server
+    await running_server.close_sockets()
+
+
+@pytest.fixture
+async def owner(server):
+    return await server.create_user("Mei")
+
+
+@pytest.fixture
+async def member(server):
+    return await server.create_user("Kenji")
+
+
+@pytest.fixture
+async def stranger(server):
+    return await server.create_user("Sora")
+
+
+@pytest.fixture
+async def group(owner, member):
+    """A group in Tokyo with `owner` and `member`. Its one message says that `member` joined."""
+    group = await owner.create_group()
+    await group.add_member(member)
+    return group
+
+
+@pytest.fixture
+async def restaurant(group, member):
+    """A restaurant that `member` saved."""
+    return await group.save_restaurant(member, "Forno Piccolo")

@@ -1,0 +1,159 @@
+"""Shorthands for calling the API as a user. Set-up calls fail the test on an error response."""
+
+from io import BytesIO
+from uuid import uuid4
+
+from PIL import Image
+
+from forkroll.accounts.authentication import decode_session_id
+from forkroll.cities.table import compute_city_id
+
+PASSWORD = "correct horse battery"
+TOKYO_ID = str(compute_city_id(1850147))
+SHANGHAI_ID = str(compute_city_id(1796236))
+
+
+def create_id():
+    return str(uuid4())
+
+
+def read_json(response):
+    assert response.is_success, response.text
+    return response.json() if response.content else None
+
+
+def read_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def encode_image(size=(40, 30), image_format="JPEG", **options):
+    output = BytesIO()
+    Image.new("RGB", size, "orange").save(output, image_format, **options)
+    return output.getvalue()
+
+
+class UserClient:
+    def __init__(self, server, login):
+        self.server = server
+        self.id = login["user"]["id"]
+        self.email = login["user"]["email"]
+        self.access_token = login["accessToken"]
+        self.session_id = decode_session_id(server.settings, self.access_token)
+        self.headers = {"Authorization": f"Bearer {self.access_token}"}
+
+    async def request(self, method, path, **options):
+        return await self.server.http.request(method, path, headers=self.headers, **options)
+
+    async def get(self, path, **params):
+        return await self.request("GET", path, params=params)
+
+    async def post(self, path, **body):
+        return await self.request("POST", path, json=body)
+
+    async def put(self, path, **body):
+        return await self.request("PUT", path, json=body)
+
+    async def patch(self, path, **body):
+        return await self.request("PATCH", path, json=body)
+
+    async def delete(self, path):
+        return await self.request("DELETE", path)
+
+    async def fetch(self, path, **params):
+        return read_json(await self.get(path, **params))
+
+    async def create_group(self, name="Friday Ramen Club", city_id=TOKYO_ID):
+        group = read_json(await self.post("/groups", name=name, cityId=city_id))
+        return GroupClient(group["id"], self)
+
+    async def register_device(self, token=None, locale="en-US"):
+        token = token or create_id()
+        read_json(await self.put("/device", token=token, platform="ios", locale=locale))
+        return token
+
+
+class GroupClient:
+    def __init__(self, group_id, owner):
+        self.id = group_id
+        self.owner = owner
+        self.path = f"/groups/{group_id}"
+
+    async def find_card(self, user):
+        groups = (await user.fetch("/groups"))["groups"]
+        return next((group for group in groups if group["id"] == self.id), None)
+
+    async def request_to_join(self, user):
+        """Returns the path of the pending request."""
+        read_json(await user.post(f"{self.path}/join-request"))
+        requests = await self.owner.fetch(f"{self.path}/join-requests")
+        [request_id] = [request["id"] for request in requests if request["userId"] == user.id]
+        return f"{self.path}/join-requests/{request_id}"
+
+    async def add_member(self, user):
+        read_json(await self.owner.post(f"{await self.request_to_join(user)}/approve"))
+
+    async def remove_member(self, user):
+        read_json(await self.owner.delete(f"{self.path}/members/{user.id}"))
+
+    async def list_member_ids(self):
+        return [member["userId"] for member in await self.owner.fetch(f"{self.path}/members")]
+
+    async def post_restaurant(self, user, name, *, tags=(), note="", **place):
+        return await user.post(
+            f"{self.path}/restaurants", place={"name": name, **place}, tags=tags, note=note
+        )
+
+    async def save_restaurant(self, user, name, **options):
+        return read_json(await self.post_restaurant(user, name, **options))
+
+    async def save_restaurants(self, user, count):
+        return [
+            (await self.save_restaurant(user, f"Diner {index}"))["id"] for index in range(count)
+        ]
+
+    async def list_restaurants(self, user):
+        return await user.fetch(f"{self.path}/restaurants")
+
+    def build_restaurant_path(self, restaurant):
+        return f"{self.path}/restaurants/{restaurant['id']}"
+
+    async def post_text(self, user, text="Ramen tonight?", client_message_id=None):
+        return await user.post(
+            f"{self.path}/messages", text=text, clientMessageId=client_message_id or create_id()
+        )
+
+    async def send_text(self, user, text="Ramen tonight?", client_message_id=None):
+        return read_json(await self.post_text(user, text, client_message_id))
+
+    async def list_messages(self, user):
+        return (await user.fetch(f"{self.path}/messages"))["messages"]
+
+    async def post_photo(self, user, data=None):
+        files = {"file": ("photo.jpg", encode_image() if data is None else data, "image/jpeg")}
+        return await user.request("POST", f"{self.path}/photos", files=files)
+
+    async def attach_photo(self, user, photo_key, client_message_id=None):
+        return await user.post(
+            f"{self.path}/messages/photo",
+            photoKey=photo_key,
+            clientMessageId=client_message_id or create_id(),
+        )
+
+    async def send_photo(self, user, data=None):
+        photo = read_json(await self.post_photo(user, data))
+        return read_json(await self.attach_photo(user, photo["photoKey"]))
+
+    async def post_pick(self, user, **body):
+        return await user.post(f"{self.path}/picks", **{"clientMessageId": create_id(), **body})
+
+    async def pick_restaurant(self, user, **body):
+        return read_json(await self.post_pick(user, **body))
+
+    async def post_poll(self, user, restaurant_ids, **body):
+        body = {"clientMessageId": create_id(), "restaurantIds": restaurant_ids, **body}
+        return await user.post(f"{self.path}/polls", **body)
+
+    async def create_poll(self, user, restaurant_ids):
+        """Returns the path of the poll."""
+        message = read_json(await self.post_poll(user, restaurant_ids))
+        return f"{self.path}/polls/{message['pollId']}"

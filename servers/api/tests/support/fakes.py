@@ -1,0 +1,54 @@
+from forkroll.core.mail import MailUnavailableError
+from forkroll.places.links.model import LinkUnavailableError, UnreadableLinkError
+from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
+
+KNOWN_LINK = "https://maps.app.goo.gl/Koharu"
+UNAVAILABLE_LINK = "https://maps.app.goo.gl/Timeout"
+KNOWN_PLACE = PlaceResponse(
+    place_id="fake:koharu",
+    name="麺屋 こはる",
+    area="Ebisu",
+    cuisine="ramen",
+    lat=35.647,
+    lng=139.71,
+)
+
+
+class FakeMailer:
+    def __init__(self):
+        self.messages = []
+        self.errors_by_recipient = {}
+
+    def fail_next_mail(self, recipient, error=None):
+        self.errors_by_recipient[recipient] = error or MailUnavailableError("SMTP reply 451")
+
+    async def send_mail(self, message):
+        if error := self.errors_by_recipient.pop(message["To"], None):
+            raise error
+        self.messages.append(message)
+
+
+class RecordingPushGateway:
+    """Records each push and passes it to the real gateway."""
+
+    def __init__(self, gateway):
+        self.gateway = gateway
+        self.pushes = []
+
+    async def register(self, token):
+        await self.gateway.register(token)
+
+    async def send(self, user_id, payload):
+        await self.gateway.send(user_id, payload)
+        self.pushes.append((str(user_id), payload))
+
+
+class FakePlaceProvider:
+    async def search_places(self, session, query, city):
+        places = [KNOWN_PLACE] if query in KNOWN_PLACE.name else []
+        return PlaceSearchResponse(places=places, has_catalog=True, attributions=[])
+
+    async def resolve_link(self, session, text, city):
+        if text == KNOWN_LINK:
+            return KNOWN_PLACE.model_copy(update={"source_url": text})
+        raise LinkUnavailableError(text) if text == UNAVAILABLE_LINK else UnreadableLinkError(text)

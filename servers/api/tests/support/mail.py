@@ -1,0 +1,28 @@
+import re
+
+import httpx
+
+from tests.support.clients import PASSWORD
+
+
+def read_link(mail):
+    return httpx.URL(re.search(r"https://\S+", mail.get_body("plain").get_content())[0])
+
+
+async def open_link(server, mail, method="GET"):
+    link = read_link(mail)
+    return await server.http.request(method, link.path, params=link.params)
+
+
+async def submit_link_form(server, mail, **fields):
+    link = read_link(mail)
+    return await server.http.post(link.path, data={**link.params, **fields})
+
+
+async def sign_up(server, email, **overrides):
+    body = {"email": email, "password": PASSWORD, "displayName": "Mei", "language": "en"}
+    return await server.http.post("/auth/signup", json={**body, **overrides})
+
+
+async def request_mail(server, path, email):
+    return await server.http.post(path, json={"email": email, "language": "en"})
