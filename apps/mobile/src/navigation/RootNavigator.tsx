@@ -2,11 +2,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AttributionsScreen } from '../screens/Attributions/AttributionsScreen';
+import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
+import { GroupScreen } from '../screens/Group/GroupScreen';
+import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
+import { JoinGroupScreen } from '../screens/JoinGroup/JoinGroupScreen';
+import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
+import { useInviteLinks } from '../services/groups/useInviteLinks';
 import { SignedInServices } from '../services/SignedInServices';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
@@ -20,6 +26,7 @@ const SLIDE_UP_ROUTES = new Set<keyof RootStackParamList>(['AddRestaurant', 'Pic
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  useInviteLinks();
 
   return (
     <>
@@ -32,6 +39,11 @@ export function RootNavigator(): ReactElement {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+            <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+            <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
+            <Stack.Screen name="Group" component={GroupScreen} />
+            <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
           </>

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { GroupsScreen } from '../screens/Groups/GroupsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TabBarBackground } from './TabBarBackground';
 import type { TabParamList } from './types';
@@ -57,6 +58,7 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       })}
     >
+      <Tab.Screen name="Groups" component={GroupsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,6 +1,7 @@
 import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
 
 import { generatedApi } from '../services/api/generatedApi';
+import { membershipEnded } from '../services/api/groupsApi';
 import { connectivityChanged } from './connectivitySlice';
 import type { AppDispatch, RootState, StoreDependencies } from './createStore';
 import { clearGroupCache, evictGroupQueries } from './queryCache/retention';
@@ -51,8 +52,10 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
   startListening({
     matcher: listGroups.matchFulfilled,
     effect: ({ payload: { groups } }, { dispatch, getOriginalState }) => {
-      for (const { id } of listGroups.select()(getOriginalState()).data?.groups ?? []) {
-        if (!groups.some((group) => group.id === id)) dispatch(clearGroupCache(id));
+      for (const group of listGroups.select()(getOriginalState()).data?.groups ?? []) {
+        if (groups.some(({ id }) => id === group.id)) continue;
+        dispatch(membershipEnded({ group, reason: 'unknown' }));
+        dispatch(clearGroupCache(group.id));
       }
     },
   });

@@ -4,9 +4,11 @@ import { persistReducer } from 'redux-persist';
 import type { StorageAdapter } from '../device/types';
 import { baseApi } from '../services/api/baseApi';
 import { chatActivitySlice } from './chatActivitySlice';
+import { citySlice } from './citySlice';
 import { connectivitySlice } from './connectivitySlice';
 import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './outboxSlice';
+import { pendingInviteSlice } from './pendingInviteSlice';
 import { pendingLoginSlice } from './pendingLoginSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { restaurantFilterSlice } from './restaurantFilterSlice';
@@ -34,9 +36,11 @@ export function createRootReducer(storage: StorageAdapter) {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
     chatActivity: addSlice(chatActivitySlice, { owner: 'account', isPersisted: false }),
+    city: addSlice(citySlice, { owner: 'account', isPersisted: true }),
     connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
     drafts: addSlice(draftsSlice, { owner: 'account', isPersisted: true }),
     outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
+    pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
     restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),

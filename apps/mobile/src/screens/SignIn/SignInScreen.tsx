@@ -21,6 +21,7 @@ import { verificationStarted } from '../../store/pendingLoginSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { normalizeEmail } from '../../utils/email';
+import { InviteNotice } from './InviteNotice';
 import { SignOutNotice } from './SignOutNotice';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
@@ -63,6 +64,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         </Text>
       </View>
       <SignOutNotice />
+      <InviteNotice />
       <EmailField
         control={form.control}
         returnKeyType="next"

@@ -1,0 +1,53 @@
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useDevice } from '../device/DeviceContext';
+import { usePermission } from '../hooks/usePermission';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+interface CameraPermissionGateProps {
+  /** Says what the camera is needed for. */
+  message: string;
+  onClose?(): void;
+  /** Buttons for the alternatives to the camera. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/** Requests the camera permission, then renders `children` or a full-screen explanation. */
+export function CameraPermissionGate({
+  message,
+  onClose,
+  fallback,
+  children,
+}: CameraPermissionGateProps): ReactNode {
+  const { t } = useTranslation(['groups', 'common']);
+  const { camera, linking } = useDevice();
+  const { status, requestPermission } = usePermission(camera);
+
+  useEffect(() => {
+    if (status === 'undetermined') void requestPermission();
+  }, [status, requestPermission]);
+
+  if (status === 'granted') return children;
+  return (
+    <Screen>
+      {onClose && <ScreenHeader onClose={onClose} />}
+      {(status === 'denied' || status === 'blocked') && (
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState icon={faCamera} hue="purple" title={t('camera.denied')} message={message}>
+            <Button label={t('common:openSettings')} onPress={() => linking.openSettings()} />
+            {fallback}
+          </EmptyState>
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

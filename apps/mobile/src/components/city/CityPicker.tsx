@@ -1,0 +1,125 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useCityName } from '../../hooks/useCityName';
+import { useSearchText } from '../../hooks/useSearchText';
+import { useSearchCitiesQuery } from '../../services/api/citiesApi';
+import type { CityResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { selectLocatedCity } from '../../store/citySlice';
+import { useAppSelector } from '../../store/hooks';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { joinDetails } from '../../utils/text';
+import { EmptyState } from '../EmptyState';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { QueryState } from '../QueryState';
+import { SearchField } from '../SearchField';
+import { Sheet } from '../Sheet';
+import { SkeletonRows } from '../SkeletonRows';
+
+interface CityListProps {
+  selectedCity: CityResponse | null;
+  onSelect(city: CityResponse): void;
+}
+
+interface CityPickerProps extends CityListProps {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function CityPicker({
+  isVisible,
+  onClose,
+  selectedCity,
+  onSelect,
+}: CityPickerProps): ReactElement {
+  const { t } = useTranslation('cities');
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('picker.title')} isScrollable={false}>
+      <CityList
+        selectedCity={selectedCity}
+        onSelect={(city) => {
+          onClose();
+          onSelect(city);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+function CityList({ selectedCity, onSelect }: CityListProps): ReactElement {
+  const { t } = useTranslation('cities');
+  const styles = useStyles();
+  const getCityName = useCityName();
+  const { text, setText, query } = useSearchText(LIMITS.searchCities.query);
+  const citiesQuery = useSearchCitiesQuery({ query });
+  const locatedCity = useAppSelector(selectLocatedCity);
+
+  function renderCity(city: CityResponse): ReactElement {
+    const name = getCityName(city);
+    const isLocated = city.id === locatedCity?.id;
+    const isSelected = city.id === selectedCity?.id;
+    // The region and the country distinguish cities that share a name.
+    const subtitle = joinDetails([
+      isLocated && t('picker.located'),
+      name !== city.nameEn && city.nameEn,
+      city.region !== city.nameEn && city.region,
+      city.countryCode,
+    ]);
+    return (
+      <ListRow
+        key={city.id}
+        title={name}
+        subtitle={subtitle}
+        label={[name, subtitle, ...(isSelected ? [t('picker.selected')] : [])].join(', ')}
+        trailing={
+          (isSelected || isLocated) && (
+            <Icon icon={isSelected ? faCheck : faLocationArrow} color="primary" />
+          )
+        }
+        hasSeparator
+        onPress={() => onSelect(city)}
+      />
+    );
+  }
+
+  function renderCities(cities: CityResponse[]): ReactElement {
+    const pinnedCity = query === '' ? locatedCity : null;
+    return (
+      <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        {pinnedCity && renderCity(pinnedCity)}
+        {cities.filter(({ id }) => id !== pinnedCity?.id).map(renderCity)}
+        {cities.length === 0 && (
+          <EmptyState
+            icon={faMagnifyingGlass}
+            title={t('picker.noResults')}
+            message={t('picker.noResultsMessage')}
+          />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        value={text}
+        onChangeText={setText}
+        placeholder={t('picker.search')}
+        style={styles.search}
+      />
+      <QueryState query={citiesQuery} skeleton={<SkeletonRows tileSize={36} />}>
+        {renderCities}
+      </QueryState>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+}));

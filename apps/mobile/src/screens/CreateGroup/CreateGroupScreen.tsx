@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { FormScreen } from '../../components/FormScreen';
+import { GroupNameField } from '../../components/group/GroupNameField';
+import { InlineAlert } from '../../components/InlineAlert';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useToast } from '../../components/ToastProvider';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { RootScreenProps } from '../../navigation/types';
+import type { CityResponse } from '../../services/api/generatedApi';
+import { useCreateGroupMutation } from '../../services/api/groupsApi';
+import { selectCurrentCity } from '../../store/citySlice';
+import { useAppSelector } from '../../store/hooks';
+import { CityField } from './CityField';
+
+export function CreateGroupScreen({ navigation }: RootScreenProps<'CreateGroup'>): ReactElement {
+  const { t } = useTranslation('groups');
+  const showToast = useToast();
+  const [createGroup] = useCreateGroupMutation();
+  const form = useForm({ defaultValues: { name: '' } });
+  const { isDirty, isSubmitted, isSubmitting } = form.formState;
+  const disableGuard = useDiscardGuard(isDirty);
+  // The current city can arrive after the screen has opened, so it is not a form default.
+  const currentCity = useAppSelector(selectCurrentCity);
+  const [selectedCity, setSelectedCity] = useState<CityResponse | null>(null);
+  const city = selectedCity ?? currentCity;
+
+  const submit = useFormSubmit(form, async ({ name }) => {
+    if (city === null) return;
+    const group = await createGroup({ createGroupRequest: { name, cityId: city.id } }).unwrap();
+    disableGuard();
+    navigation.replace('Group', { groupId: group.id });
+    showToast({ message: t('create.created') });
+  });
+
+  return (
+    <FormScreen
+      header={
+        <>
+          <ScreenHeader title={t('create.title')} onBack={navigation.goBack} />
+          <OfflineBanner />
+        </>
+      }
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={t('create.submit')} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <GroupNameField control={form.control} name="name" onSubmitEditing={submit} />
+      <CityField
+        city={city}
+        error={isSubmitted && city === null ? t('create.cityRequired') : undefined}
+        onChange={setSelectedCity}
+      />
+      <InlineAlert tone="info" message={t('create.privacy')} />
+    </FormScreen>
+  );
+}

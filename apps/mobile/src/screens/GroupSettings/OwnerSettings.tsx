@@ -1,0 +1,95 @@
+import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
+import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../components/ActionSheet';
+import { Card } from '../../components/Card';
+import { Separator } from '../../components/Separator';
+import { SettingsRow } from '../../components/SettingsRow';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useTransferOwnership } from '../../hooks/useTransferOwnership';
+import type { GroupResponse } from '../../services/api/generatedApi';
+import { useUpdateGroupMutation } from '../../services/api/groupsApi';
+import { NewOwnerSheet } from './NewOwnerSheet';
+import { RenameRow } from './RenameRow';
+import { useGroupExit } from './useGroupExit';
+
+export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement {
+  const { t } = useTranslation(['groups', 'errors']);
+  const showErrorToast = useErrorToast();
+  const [updateGroup] = useUpdateGroupMutation();
+  const { transferOwnership, isTransferring } = useTransferOwnership(group.id);
+  const { exitGroup: deleteGroup, isExiting: isDeleting } = useGroupExit(group, 'delete');
+  const [isLeaveSheetVisible, setIsLeaveSheetVisible] = useState(false);
+  const [isOwnerSheetVisible, setIsOwnerSheetVisible] = useState(false);
+  const hasOtherMembers = group.memberCount > 1;
+
+  const transferAction = {
+    label: t('settings.transfer'),
+    icon: faCrown,
+    onPress: () => setIsOwnerSheetVisible(true),
+  };
+  const deleteAction = {
+    label: t('delete.action'),
+    icon: faTrash,
+    isDestructive: true,
+    onPress: deleteGroup,
+  };
+
+  function setHidden(isHidden: boolean): void {
+    updateGroup({ groupId: group.id, updateGroupRequest: { isSearchable: !isHidden } })
+      .unwrap()
+      .catch(showErrorToast);
+  }
+
+  return (
+    <>
+      <Card isPadded={false}>
+        <RenameRow group={group} />
+        <SettingsRow
+          label={t('settings.hide')}
+          description={t('settings.hideDescription')}
+          icon={faEyeSlash}
+          hue="purple"
+          isOn={!group.isSearchable}
+          onToggle={setHidden}
+        />
+        {hasOtherMembers && (
+          <SettingsRow {...transferAction} hue="orange" isLoading={isTransferring} />
+        )}
+      </Card>
+      <Card isPadded={false}>
+        <SettingsRow
+          label={t('leave.action')}
+          tone="destructive"
+          onPress={() => setIsLeaveSheetVisible(true)}
+        />
+        <Separator isInset />
+        <SettingsRow
+          label={t('delete.action')}
+          tone="destructive"
+          isLoading={isDeleting}
+          onPress={deleteGroup}
+        />
+      </Card>
+      <ActionSheet
+        isVisible={isLeaveSheetVisible}
+        onClose={() => setIsLeaveSheetVisible(false)}
+        title={t('leave.ownerTitle')}
+        message={t(hasOtherMembers ? 'errors:codes.owner_cannot_leave' : 'leave.soleOwnerMessage')}
+        actions={hasOtherMembers ? [transferAction, deleteAction] : [deleteAction]}
+      />
+      <NewOwnerSheet
+        groupId={group.id}
+        isVisible={isOwnerSheetVisible}
+        onClose={() => setIsOwnerSheetVisible(false)}
+        onSelect={(member) => {
+          setIsOwnerSheetVisible(false);
+          void transferOwnership(member);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { CountBadge } from '../../components/CountBadge';
+import { Icon } from '../../components/Icon';
+import { Separator } from '../../components/Separator';
+import { Text } from '../../components/Text';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useGroupSubtitle } from '../../hooks/useGroupSubtitle';
+import { useMessageSummary } from '../../hooks/useMessageSummary';
+import type { GroupResponse } from '../../services/api/generatedApi';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { joinDetails } from '../../utils/text';
+import { GroupSummary } from './GroupSummary';
+
+export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
+  const { t } = useTranslation(['groups', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const summarizeMessage = useMessageSummary();
+  const { formatListTimestamp } = useDateFormatter();
+  const { latestMessage, unreadCount, pendingRequestCount } = group;
+
+  const subtitle = joinDetails([
+    useGroupSubtitle(group),
+    t('common:placeCount', { count: group.restaurantCount }),
+  ]);
+  const summary = latestMessage ? summarizeMessage(latestMessage) : t('noMessages');
+  const unreadLabel = unreadCount > 0 && t('common:unreadCount', { count: unreadCount });
+  const requestLabel = pendingRequestCount > 0 && t('requestCount', { count: pendingRequestCount });
+
+  return (
+    <Card
+      label={[group.name, subtitle, unreadLabel, requestLabel, summary].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Group', { groupId: group.id })}
+      style={styles.card}
+    >
+      <GroupSummary
+        group={group}
+        subtitle={subtitle}
+        trailing={<CountBadge count={unreadCount} />}
+      />
+      <Separator />
+      <View style={styles.line}>
+        {latestMessage?.kind === 'pick' && <Icon icon={faDice} size={14} color="primary" />}
+        <Text
+          variant="label"
+          color={unreadCount > 0 ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={styles.summary}
+        >
+          {summary}
+        </Text>
+        {latestMessage && (
+          <Text variant="caption" color="textSecondary">
+            {formatListTimestamp(latestMessage.createdAt)}
+          </Text>
+        )}
+      </View>
+      {requestLabel && (
+        <View style={styles.line}>
+          <Icon icon={faUserPlus} size={14} color="primary" />
+          <Text variant="labelStrong" color="primary" style={styles.request}>
+            {requestLabel}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1, fontWeight: '400' },
+  request: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+import { generatedApi } from './generatedApi';
+
+export const { useSearchCitiesQuery } = generatedApi;

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { cityLocated, cityLookupFailed } from '../../store/citySlice';
+import { selectIsOnline } from '../../store/connectivitySlice';
+import type { AppThunk } from '../../store/createStore';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { generatedApi } from '../api/generatedApi';
+
+function lookUpCity(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device: { location } }) => {
+    try {
+      let permission = await location.getPermission();
+      if (permission === 'undetermined') permission = await location.requestPermission();
+      if (permission !== 'granted') {
+        dispatch(cityLookupFailed('off'));
+        return;
+      }
+      const coordinate = await location.getCoordinate();
+      // An untracked mutation leaves nothing about the request in the store.
+      const request = generatedApi.endpoints.findNearestCity.initiate(
+        { coordinate },
+        { track: false },
+      );
+      dispatch(cityLocated(await dispatch(request).unwrap()));
+    } catch {
+      dispatch(cityLookupFailed('failed'));
+    }
+  };
+}
+
+/** Looks up the device's city at launch, on return to the foreground and on reconnection. */
+export function useAutomaticCity(): void {
+  const dispatch = useAppDispatch();
+  const isEnabled = useCurrentUser()?.autoCity;
+  const isOnline = useAppSelector(selectIsOnline);
+  const isForeground = useAppSelector((state) => state.api.config.focused);
+
+  useEffect(() => {
+    // `isEnabled` is undefined until the account is loaded.
+    if (isEnabled === false) dispatch(cityLookupFailed('off'));
+    else if (isEnabled && isOnline && isForeground) void dispatch(lookUpCity());
+  }, [dispatch, isEnabled, isOnline, isForeground]);
+}
