@@ -1,6 +1,6 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type AccessibilityProps, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
@@ -9,7 +9,12 @@ import { PressableArea } from './PressableArea';
 import { Separator } from './Separator';
 import { Text } from './Text';
 
-interface ListRowProps {
+export type AccessibilityActionProps = Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
+interface ListRowProps extends AccessibilityActionProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -44,6 +49,7 @@ export function ListRow({
   isInset = true,
   style,
   children,
+  ...accessibilityActionProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const mainStyle = [
@@ -76,6 +82,7 @@ export function ListRow({
       <View style={styles.row}>
         {onPress ? (
           <PressableArea
+            {...accessibilityActionProps}
             label={label}
             feedback="highlight"
             onPress={() => onPress()}

@@ -3,16 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
-import {
-  countTags,
-  EMPTY_FILTER,
-  RECENT_VISIT_DAY_COUNT,
-  type RestaurantFilter,
-} from '../../utils/restaurantFilter';
+import { countTags, EMPTY_FILTER, type RestaurantFilter } from '../../utils/restaurantFilter';
 import { useTagLabel } from '../../utils/tags';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { useLocateUser } from './useLocateUser';
+import { VisitChip } from './VisitChip';
 
 interface FilterChipsProps {
   groupId: string;
@@ -61,16 +57,12 @@ export const FilterChips = memo(function FilterChips({
         isDisabled={chipProps.isDisabled || isLocating}
         onPress={toggleNearby}
       />
-      {(['never', 'notRecent'] as const).map((visit) => (
-        <Chip
-          {...chipProps}
-          key={visit}
-          label={t(`filter.${visit}`, { dayCount: RECENT_VISIT_DAY_COUNT })}
-          count={countMatches({ visit })}
-          isSelected={filter.visit === visit}
-          onPress={() => updateFilter({ visit: filter.visit === visit ? null : visit })}
-        />
-      ))}
+      <VisitChip
+        {...chipProps}
+        value={filter.visit}
+        countMatches={(visit) => countMatches({ visit })}
+        onChange={(visit) => updateFilter({ visit })}
+      />
       {tags.map((tag) => (
         <Chip
           {...chipProps}

@@ -44,7 +44,11 @@ const eraseRestaurant = createListUpdater(
 const changesRestaurantCount = { invalidatesTags: ['GroupList' as const] };
 
 const changesReviews = {
-  invalidatesTags: (_data: unknown, _error: unknown, arg: { groupId: string; restaurantId: string }) =>
+  invalidatesTags: (
+    _data: unknown,
+    _error: unknown,
+    arg: { groupId: string; restaurantId: string },
+  ) =>
     [
       { type: 'Reviews', id: arg.restaurantId },
       { type: 'RestaurantList', id: arg.groupId },

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { RestaurantResponse } from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { computeDistanceMeters, formatDistance } from '../../utils/distance';
+import { type AccessibilityActionProps, ListRow } from '../ListRow';
+import { NoteChip } from '../NoteChip';
+import { RatingSummary } from '../RatingSummary';
+import { RestaurantTile } from '../RestaurantTile';
+import { Text } from '../Text';
+
+/** A greater distance means that the user is in another city, where it is of no use. */
+const MAX_SHOWN_DISTANCE_METERS = 100_000;
+
+interface RestaurantRowProps extends AccessibilityActionProps {
+  restaurant: RestaurantResponse;
+  subtitle: string;
+  onPress(): void;
+}
+
+export function RestaurantRow({
+  restaurant,
+  subtitle,
+  ...rowProps
+}: RestaurantRowProps): ReactElement {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const styles = useStyles();
+  const { formatShortDate } = useDateFormatter();
+  const distanceMeters = computeDistanceMeters(useAppSelector(selectUserCoordinate), restaurant);
+
+  const { name, branch, averageRating, lastVisitedOn, note } = restaurant;
+  const title = branch && !name.includes(branch) ? `${name} ${branch}` : name;
+  const distance =
+    distanceMeters !== null && distanceMeters <= MAX_SHOWN_DISTANCE_METERS
+      ? formatDistance(distanceMeters)
+      : null;
+  const lastVisit = lastVisitedOn && t('lastVisit', { date: formatShortDate(lastVisitedOn) });
+  const rating =
+    averageRating === null
+      ? t('common:noRatings')
+      : t('common:ratingLabel', { rating: averageRating.toFixed(1) });
+
+  return (
+    <ListRow
+      {...rowProps}
+      isTopAligned
+      title={title}
+      subtitle={subtitle}
+      label={[title, subtitle, rating, distance, lastVisit, note].filter(Boolean).join(', ')}
+      leading={<RestaurantTile restaurant={restaurant} />}
+      trailing={
+        <View style={styles.trailing}>
+          <RatingSummary average={averageRating} />
+          {distance && (
+            <Text variant="caption" color="textSecondary">
+              {distance}
+            </Text>
+          )}
+        </View>
+      }
+    >
+      {lastVisit && (
+        <Text variant="caption" color="textSecondary">
+          {lastVisit}
+        </Text>
+      )}
+      {note && <NoteChip text={note} style={styles.note} />}
+    </ListRow>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  trailing: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 1 },
+  note: { marginTop: spacing.xs },
+}));

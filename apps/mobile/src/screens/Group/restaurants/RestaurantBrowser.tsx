@@ -1,0 +1,150 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../../components/Button';
+import { FilterChips } from '../../../components/restaurant/FilterChips';
+import { NoteSheet } from '../../../components/restaurant/NoteSheet';
+import { RestaurantMap } from '../../../components/restaurant/RestaurantMap';
+import { RestaurantRow } from '../../../components/restaurant/RestaurantRow';
+import type { PullToRefreshProps } from '../../../hooks/usePullToRefresh';
+import { useRemoveRestaurant } from '../../../hooks/useRemoveRestaurant';
+import { useRestaurantFilter } from '../../../hooks/useRestaurantFilter';
+import { useRestaurantSubtitle } from '../../../hooks/useRestaurantSubtitle';
+import { useLanguage } from '../../../i18n/useLanguage';
+import type { GroupResponse, RestaurantResponse } from '../../../services/api/generatedApi';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { type SortOrder, sortRestaurants } from '../../../utils/sortRestaurants';
+import { ListToolbar } from './ListToolbar';
+import { NoMatches } from './NoMatches';
+import { RestaurantList } from './RestaurantList';
+import { searchRestaurants } from './searchRestaurants';
+
+const MAX_ROW_TAG_COUNT = 3;
+
+interface RestaurantBrowserProps extends PullToRefreshProps {
+  group: GroupResponse;
+  onAdd(): void;
+}
+
+/** The search, the filters and their results, as a list or on the map. */
+export function RestaurantBrowser({
+  group: { id: groupId, city },
+  onAdd,
+  ...refreshProps
+}: RestaurantBrowserProps): ReactElement {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const formatSubtitle = useRestaurantSubtitle(groupId);
+  const { filter, matches, clearFilter } = useRestaurantFilter(groupId);
+  const { removeRestaurant, removingId } = useRemoveRestaurant(groupId);
+
+  const [query, setQuery] = useState('');
+  const [sortOrder, setSortOrder] = useState<SortOrder>('newest');
+  const [isMapVisible, setIsMapVisible] = useState(false);
+  const [noteRestaurant, setNoteRestaurant] = useState<RestaurantResponse | null>(null);
+
+  const deferredQuery = useDeferredValue(query);
+  const sortedMatches = useMemo(
+    () => sortRestaurants(matches, sortOrder, language),
+    [language, matches, sortOrder],
+  );
+  const results = useMemo(
+    () => searchRestaurants(sortedMatches, deferredQuery),
+    [deferredQuery, sortedMatches],
+  );
+
+  const getSubtitle = (restaurant: RestaurantResponse): string =>
+    formatSubtitle(restaurant, MAX_ROW_TAG_COUNT);
+  const openRestaurant = useCallback(
+    ({ id }: RestaurantResponse) =>
+      navigation.navigate('RestaurantDetail', { groupId, restaurantId: id }),
+    [groupId, navigation],
+  );
+
+  function resetCriteria(): void {
+    setQuery('');
+    clearFilter();
+  }
+
+  function renderResults(): ReactElement {
+    if (results.length === 0) {
+      const filterCause = filter.isNearby ? 'nearby' : 'filter';
+      return (
+        <NoMatches cause={matches.length > 0 ? 'search' : filterCause} onReset={resetCriteria} />
+      );
+    }
+    if (isMapVisible) {
+      return (
+        <RestaurantMap
+          restaurants={results}
+          city={city}
+          bottomInset={insets.bottom}
+          renderCard={(restaurant) => (
+            <RestaurantRow
+              restaurant={restaurant}
+              subtitle={getSubtitle(restaurant)}
+              onPress={() => openRestaurant(restaurant)}
+            />
+          )}
+        />
+      );
+    }
+    return (
+      <>
+        <RestaurantList
+          {...refreshProps}
+          restaurants={results}
+          criteriaKey={JSON.stringify([filter, sortOrder, deferredQuery])}
+          removingId={removingId}
+          getSubtitle={getSubtitle}
+          onOpen={openRestaurant}
+          onEditNote={setNoteRestaurant}
+          onRemove={removeRestaurant}
+        />
+        <Button
+          icon={faPlus}
+          label={t('common:add')}
+          accessibilityLabel={t('addRestaurant')}
+          size="medium"
+          isFloating
+          onPress={onAdd}
+          style={[styles.addButton, { bottom: insets.bottom }]}
+        />
+      </>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <ListToolbar
+        restaurantCount={matches.length}
+        query={query}
+        onQueryChange={setQuery}
+        sortOrder={sortOrder}
+        onSortOrderChange={setSortOrder}
+        isMapVisible={isMapVisible}
+        onMapToggle={() => setIsMapVisible(!isMapVisible)}
+      />
+      <FilterChips groupId={groupId} />
+      <View style={styles.results}>{renderResults()}</View>
+      <NoteSheet
+        groupId={groupId}
+        restaurant={noteRestaurant}
+        onClose={() => setNoteRestaurant(null)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  container: { flex: 1 },
+  results: { flex: 1, marginTop: spacing.xs },
+  addButton: { position: 'absolute', right: 0, margin: spacing.screen },
+}));

@@ -1,0 +1,38 @@
+import type { RestaurantResponse } from '../../../services/api/generatedApi';
+import { getRestaurantTags, getTagLabels } from '../../../utils/tags';
+import { normalizeForSearch } from '../../../utils/text';
+
+const PUNCTUATION = /\p{P}/gu;
+
+/** Cached rows are immutable, so a key stays valid for as long as its object exists. */
+const searchKeys = new WeakMap<RestaurantResponse, string>();
+
+function splitWords(text: string): string[] {
+  return normalizeForSearch(text).replace(PUNCTUATION, '').split(' ').filter(Boolean);
+}
+
+/** Omits spaces, so that "hotpot" finds "Hot Pot". Line breaks stop a match across two fields. */
+function createSearchKey(restaurant: RestaurantResponse): string {
+  const { name, nameEn, nameZh, nameJa, branch, area, address, note } = restaurant;
+  const tagLabels = getRestaurantTags(restaurant).flatMap(getTagLabels);
+  return [name, nameEn, nameZh, nameJa, branch, area, address, note, ...tagLabels]
+    .map((field) => (field ? splitWords(field).join('') : ''))
+    .join('\n');
+}
+
+function getSearchKey(restaurant: RestaurantResponse): string {
+  const searchKey = searchKeys.get(restaurant) ?? createSearchKey(restaurant);
+  searchKeys.set(restaurant, searchKey);
+  return searchKey;
+}
+
+/** Returns the restaurants that contain every word of `query`, in their original order. */
+export function searchRestaurants(
+  restaurants: readonly RestaurantResponse[],
+  query: string,
+): RestaurantResponse[] {
+  const words = splitWords(query);
+  return restaurants.filter((restaurant) =>
+    words.every((word) => getSearchKey(restaurant).includes(word)),
+  );
+}

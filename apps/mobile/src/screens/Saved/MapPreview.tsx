@@ -1,0 +1,55 @@
+import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
+import { RestaurantMap } from '../../components/restaurant/RestaurantMap';
+import { useDevice } from '../../device/DeviceContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import type { SavedCity } from './savedPlaces';
+
+const WINDOW_HEIGHT_RATIO = 0.25;
+
+interface MapPreviewProps extends SavedCity {
+  onExpand(): void;
+}
+
+export function MapPreview({ city, places, onExpand }: MapPreviewProps): ReactElement | null {
+  const { t } = useTranslation('saved');
+  const styles = useStyles();
+  const { map } = useDevice();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  if (!map.isAvailable || places.every(({ lat }) => lat === null)) return null;
+
+  return (
+    <PressableArea label={t('expandMap')} onPress={onExpand} style={[styles.frame, { height }]}>
+      <View aria-hidden style={styles.map}>
+        <RestaurantMap restaurants={places} city={city} />
+      </View>
+      <View style={styles.badge}>
+        <Icon icon={faExpand} size={14} />
+      </View>
+    </PressableArea>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  frame: {
+    marginHorizontal: spacing.screen,
+    marginVertical: spacing.xs,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  map: { flex: 1 },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+}));

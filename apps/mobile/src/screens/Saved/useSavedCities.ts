@@ -1,0 +1,90 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import type { QueryResult } from '../../components/QueryState';
+import { groupsApi, useListGroupsQuery } from '../../services/api/groupsApi';
+import { restaurantsApi } from '../../services/api/restaurantsApi';
+import type { RootState } from '../../store/createStore';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type GroupRestaurants, groupPlacesByCity, type SavedCity } from './savedPlaces';
+
+export interface SavedCitiesQuery extends QueryResult<SavedCity[]> {
+  /** Whether the list of some group failed to load and is not cached. */
+  isIncomplete: boolean;
+  refetch(): { unwrap(): Promise<unknown> };
+}
+
+const { listRestaurants } = restaurantsApi.endpoints;
+const selectGroupsQuery = groupsApi.endpoints.listGroups.select();
+
+/** Keeps its result when a message changes a group's unread count, latest message or position. */
+const selectGroups = createSelector(
+  (state: RootState) => selectGroupsQuery(state).data?.groups,
+  (groups = []): GroupRestaurants['group'][] =>
+    groups
+      .map(({ id, name, city }) => ({ id, name, city }))
+      .sort((first, second) => (first.id < second.id ? -1 : 1)),
+  {
+    memoizeOptions: {
+      resultEqualityCheck: (first, second) => JSON.stringify(first) === JSON.stringify(second),
+    },
+  },
+);
+
+/** Combines the cached lists of all groups, so the result is live and available offline. */
+export function useSavedCities(): SavedCitiesQuery {
+  const dispatch = useAppDispatch();
+  const groupsQuery = useListGroupsQuery();
+  const groups = useAppSelector(selectGroups);
+
+  useEffect(() => {
+    const subscriptions = groups.map(({ id }) =>
+      dispatch(listRestaurants.initiate({ groupId: id }, { forceRefetch: true })),
+    );
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [dispatch, groups]);
+
+  const listSelectors = useMemo(
+    () => groups.map(({ id }) => listRestaurants.select({ groupId: id })),
+    [groups],
+  );
+  const lists = useAppSelector(
+    (state) => listSelectors.map((selectList) => selectList(state).data),
+    shallowEqual,
+  );
+  const uncachedQueries = useAppSelector(
+    (state) => listSelectors.map((selectList) => selectList(state)).filter(({ data }) => !data),
+    shallowEqual,
+  );
+  const cities = useMemo(
+    () =>
+      groupPlacesByCity(groups.map((group, index) => ({ group, restaurants: lists[index] ?? [] }))),
+    [groups, lists],
+  );
+
+  const listError = uncachedQueries.find(({ error }) => error)?.error;
+  const isSettled = groupsQuery.data !== undefined && uncachedQueries.every(({ error }) => error);
+  const data = isSettled && (cities.length > 0 || !listError) ? cities : undefined;
+
+  function refetch(): { unwrap(): Promise<unknown> } {
+    const requests = [
+      groupsQuery.refetch(),
+      ...groups.map(({ id }) =>
+        dispatch(
+          listRestaurants.initiate({ groupId: id }, { forceRefetch: true, subscribe: false }),
+        ),
+      ),
+    ];
+    return { unwrap: () => Promise.all(requests.map((request) => request.unwrap())) };
+  }
+
+  return {
+    data,
+    currentData: data,
+    error: groupsQuery.data ? isSettled && listError : groupsQuery.error,
+    isFetching: groupsQuery.isFetching || uncachedQueries.some(({ isLoading }) => isLoading),
+    isIncomplete: listError !== undefined,
+    refetch,
+  };
+}
