@@ -11,7 +11,7 @@ from forkroll.places.terms import compute_signature
 
 MAX_SCANNED_PER_PREFIX = 500
 MAX_MATCHES_PER_PREFIX = 20
-MAX_CANDIDATE_COUNT = 60
+MAX_CANDIDATE_COUNT = 45
 # Swapping two characters changes three character pairs; other edits change fewer.
 MAX_PAIRS_PER_TYPO = 3
 
@@ -37,42 +37,49 @@ class Candidate(NamedTuple):
 
 # Each LIMIT also stops the planner from reordering the loops, so cities and prefixes are tried in
 # the given order. The scalar subqueries hide the array lengths, so one cached plan serves every
-# query. chr(1114111) is the last code point.
+# query. Lists are passed as text, which the driver encodes several times faster.
+# chr(1114111) is the last code point.
 SELECT_CANDIDATES = text(f"""
-    SELECT city_matches.*
-    FROM unnest((SELECT CAST(:city_ids AS uuid[]))) AS city (id)
-    CROSS JOIN LATERAL (
-        SELECT prefix_matches.*
-        FROM unnest((SELECT string_to_array(:prefixes, ' '))) AS probe (prefix)
+    SELECT DISTINCT ON (row_id) {", ".join(Candidate._fields)}
+    FROM (
+        SELECT city_matches.*
+        FROM unnest((SELECT string_to_array(:city_ids, ' ')::uuid[])) AS city (id)
         CROSS JOIN LATERAL (
-            SELECT {", ".join(Candidate._fields)}
-            FROM (
-                SELECT place_row_id, signature FROM place_terms
-                WHERE city_id = city.id AND term >= prefix AND term < prefix || chr(1114111)
-                ORDER BY term LIMIT {MAX_SCANNED_PER_PREFIX}
-            ) AS terms
-            CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
-            WHERE (
-                    bit_count((:signature & ~signature)::bit(64)) <= :max_missing_bits
-                    OR :other_signature & ~signature = 0
-                )
-                AND search_text LIKE ALL ((SELECT string_to_array(:all_patterns, ' '))::text[])
-                AND search_text LIKE ANY ((SELECT string_to_array(:any_patterns, ' '))::text[])
-            LIMIT {MAX_MATCHES_PER_PREFIX}
-        ) AS prefix_matches
+            SELECT prefix_matches.*
+            FROM unnest((SELECT string_to_array(:prefixes, ' '))) AS probe (prefix)
+            CROSS JOIN LATERAL (
+                SELECT place.*
+                FROM (
+                    SELECT place_row_id, signature FROM place_terms
+                    WHERE city_id = city.id AND term >= prefix AND term < prefix || chr(1114111)
+                    ORDER BY term LIMIT {MAX_SCANNED_PER_PREFIX}
+                ) AS terms
+                CROSS JOIN LATERAL (
+                    SELECT * FROM places WHERE row_id = place_row_id LIMIT 1
+                ) AS place
+                WHERE (
+                        bit_count((:signature & ~signature)::bit(64)) <= :max_missing_bits
+                        OR :other_signature & ~signature = 0
+                    )
+                    AND search_text LIKE ALL ((SELECT string_to_array(:all_patterns, ' '))::text[])
+                    AND search_text LIKE ANY ((SELECT string_to_array(:any_patterns, ' '))::text[])
+                LIMIT {MAX_MATCHES_PER_PREFIX}
+            ) AS prefix_matches
+            LIMIT {MAX_CANDIDATE_COUNT}
+        ) AS city_matches
         LIMIT {MAX_CANDIDATE_COUNT}
-    ) AS city_matches
-    LIMIT {MAX_CANDIDATE_COUNT}
+    ) AS matches
 """).bindparams(
     bindparam("signature", type_=BigInteger), bindparam("other_signature", type_=BigInteger)
 )
 
 SELECT_HAS_PLACES = text("""
-    SELECT count(*) > 0
-    FROM unnest(CAST(:city_ids AS uuid[])) AS city (id)
-    CROSS JOIN LATERAL (
-        SELECT FROM place_terms WHERE city_id = city.id ORDER BY term LIMIT 1
-    ) AS first_term
+    SELECT EXISTS (
+        SELECT FROM unnest(string_to_array(:city_ids, ' ')::uuid[]) AS city (id)
+        CROSS JOIN LATERAL (
+            SELECT FROM place_terms WHERE city_id = city.id ORDER BY term LIMIT 1
+        ) AS first_term
+    )
 """)
 
 
@@ -95,7 +102,7 @@ async def fetch_candidates(
     rows = await session.execute(
         SELECT_CANDIDATES,
         {
-            "city_ids": list(city_ids),
+            "city_ids": " ".join(map(str, city_ids)),
             "prefixes": " ".join(prefixes),
             "signature": compute_signature(*required.words, required.alternatives[0]),
             "other_signature": compute_signature(*required.words, required.alternatives[1]),
@@ -104,8 +111,8 @@ async def fetch_candidates(
             "any_patterns": _format_patterns(required.alternatives),
         },
     )
-    return list({row.place_id: Candidate(*row) for row in rows}.values())
+    return list(map(Candidate._make, rows.all()))
 
 
 async def has_places(session: AsyncSession, city_ids: Sequence[UUID]) -> bool:
-    return bool(await session.scalar(SELECT_HAS_PLACES, {"city_ids": list(city_ids)}))
+    return bool(await session.scalar(SELECT_HAS_PLACES, {"city_ids": " ".join(map(str, city_ids))}))

@@ -5,11 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
 from forkroll.places.areas import parse_area
-from forkroll.places.candidates import has_places
 from forkroll.places.links.resolver import resolve_link
 from forkroll.places.matching import match_link
 from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
-from forkroll.places.search import list_searched_city_ids, search_catalog
+from forkroll.places.search import search_catalog
 
 ATTRIBUTIONS_BY_SOURCE = {
     "osm": ["© OpenStreetMap contributors"],
@@ -25,11 +24,11 @@ class CatalogPlaceProvider:
     async def search_places(
         self, session: AsyncSession, query: str, city: City
     ) -> PlaceSearchResponse:
-        places = await search_catalog(session, query, city)
+        places, has_catalog = await search_catalog(session, query, city)
         sources = sorted({place.place_id.partition(":")[0] for place in places})
         return PlaceSearchResponse(
             places=[PlaceResponse.model_validate(place._asdict()) for place in places],
-            has_catalog=bool(places) or await has_places(session, list_searched_city_ids(city)),
+            has_catalog=has_catalog,
             attributions=[
                 text for source in sources for text in ATTRIBUTIONS_BY_SOURCE.get(source, [])
             ],

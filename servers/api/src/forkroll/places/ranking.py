@@ -35,8 +35,13 @@ def _starts_with_typo(text: str, typed: str) -> bool:
 
 
 def _contains_with_typo(names: Sequence[str], typed: str) -> bool:
-    return allows_typo(typed) and any(
-        _starts_with_typo(suffix, typed) for name in names for suffix in list_suffixes(name)
+    # One edit leaves the text before or after the middle character intact.
+    head, tail = typed[: len(typed) // 2], typed[len(typed) // 2 + 1 :]
+    return any(
+        _starts_with_typo(suffix, typed)
+        for name in names
+        if head in (compact_name := name.replace(" ", "")) or tail in compact_name
+        for suffix in list_suffixes(name)
     )
 
 
@@ -73,11 +78,11 @@ def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> Mat
         return MatchRank.MISSPELLED_NAME
     if any(_starts_with_typo(name, phrase) for name in compact_names):
         return MatchRank.MISSPELLED_PREFIX
-    # One edit leaves the text before or after the middle character intact.
-    middle = len(phrase) // 2
-    has_intact_half = phrase[:middle] in search_text or phrase[middle + 1 :] in search_text
-    if (has_intact_half and _contains_with_typo(names, phrase)) or (
-        len(missing_words) == 1 < len(query.words) and _contains_with_typo(names, missing_words[0])
+    has_one_wrong_word = len(missing_words) == 1 < len(query.words) and allows_typo(
+        missing_words[0]
+    )
+    if _contains_with_typo(names, phrase) or (
+        has_one_wrong_word and _contains_with_typo(names, missing_words[0])
     ):
         return MatchRank.MISSPELLED_WORD
     return None

@@ -1,6 +1,7 @@
 """Searches the catalog around one city."""
 
 from collections.abc import Iterable
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.cities.models import City
 from forkroll.cities.table import list_neighbors
 from forkroll.core.geo import compute_distance_meters
-from forkroll.places.candidates import Candidate, TextFilter, fetch_candidates
+from forkroll.places.candidates import Candidate, TextFilter, fetch_candidates, has_places
 from forkroll.places.cuisines import KEYS_BY_LABEL
 from forkroll.places.query import (
     PlaceQuery,
@@ -21,6 +22,11 @@ from forkroll.places.query import (
 from forkroll.places.ranking import MatchRank, rank_match
 
 MAX_RESULT_COUNT = 20
+
+
+class CatalogMatches(NamedTuple):
+    places: list[Candidate]
+    has_catalog: bool
 
 
 def list_searched_city_ids(city: City) -> list[UUID]:
@@ -50,14 +56,15 @@ def _build_filter(query: PlaceQuery) -> TextFilter:
     )
 
 
-async def search_catalog(session: AsyncSession, text: str, city: City) -> list[Candidate]:
-    """Runs one statement, and a second one for typos if the city itself has no match."""
+async def search_catalog(session: AsyncSession, text: str, city: City) -> CatalogMatches:
+    """Runs at most three statements: the query, its typos, and the test for an empty catalog."""
     query = parse_query(text)
-    if not query.phrase:
-        return []
-    candidates = await fetch_candidates(
-        session, list_searched_city_ids(city), list_prefixes(query), _build_filter(query)
-    )
+    city_ids = list_searched_city_ids(city)
+    candidates = []
+    if query.phrase:
+        candidates = await fetch_candidates(
+            session, city_ids, list_prefixes(query), _build_filter(query)
+        )
     matches = _sort_matches(query, city, candidates)
     if allows_typo(query.phrase) and not any(place.city_id == city.id for place in matches):
         typo_filter = TextFilter(query.plain_words, allows_typo=True)
@@ -65,4 +72,5 @@ async def search_catalog(session: AsyncSession, text: str, city: City) -> list[C
             session, [city.id], list_typo_prefixes(query), typo_filter
         )
         matches += _sort_matches(query, city, candidates)
-    return matches[:MAX_RESULT_COUNT]
+    has_catalog = bool(matches or candidates) or await has_places(session, city_ids)
+    return CatalogMatches(matches[:MAX_RESULT_COUNT], has_catalog)

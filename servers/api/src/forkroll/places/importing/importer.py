@@ -51,7 +51,9 @@ class _RecordSpool:
 
     def add_file(self, path: Path, progress: Progress) -> FileReport:
         report = FileReport(path)
+        has_usable_item = False
         for item in progress.track(read_place_file(path), description=f"Reading {path.name}"):
+            has_usable_item |= not isinstance(item, SkipReason)
             if isinstance(item, Landmark):
                 self._landmarks.add_landmark(item)
             elif isinstance(item, SkipReason):
@@ -62,7 +64,7 @@ class _RecordSpool:
                 self.place_ids.add(item.place_id)
                 pickle.dump(item, self._file)
                 report.place_count += 1
-        if report.place_count == 0 and SkipReason.DUPLICATE not in report.skip_counts:
+        if not has_usable_item:
             raise PlaceFileError(
                 f"{report.format_counts()}; expected named restaurants, cafes or bars with "
                 "coordinates (from Overpass, request JSON with `out center`)"
@@ -83,6 +85,8 @@ def import_places(
     with engine.connect() as connection, TemporaryFile() as spool_file:
         spool = _RecordSpool(spool_file)
         file_reports = [spool.add_file(path, progress) for path in paths]
+        if not spool.place_ids:
+            raise PlaceFileError("The files have landmarks but no restaurant, cafe or bar")
         with connection.begin():
             # Excludes another import, and no reader.
             connection.execute(text("LOCK TABLE places IN SHARE ROW EXCLUSIVE MODE"))

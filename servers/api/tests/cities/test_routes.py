@@ -1,0 +1,28 @@
+import pytest
+
+from tests.support.clients import TOKYO_ID, read_json
+
+
+async def test_search_gives_the_city_in_three_languages(owner):
+    city = (await owner.fetch("/cities", query="東京"))[0]
+    assert (city["id"], city["nameEn"], city["nameZh"], city["nameJa"]) == (
+        TOKYO_ID,
+        "Tokyo",
+        "东京",
+        "東京",
+    )
+
+
+async def test_nearest_city_can_hold_a_group(owner):
+    city = read_json(await owner.post("/cities/nearest", lat=40.6782, lng=-73.9442))
+    group = read_json(await owner.post("/groups", name="Slice Club", cityId=city["id"]))
+    assert group["city"]["nameEn"] == "New York"
+
+
+async def test_latitude_out_of_range_is_refused(owner):
+    assert (await owner.post("/cities/nearest", lat=139.7, lng=35.6)).status_code == 422
+
+
+@pytest.mark.parametrize(("method", "path"), [("GET", "/cities"), ("POST", "/cities/nearest")])
+async def test_routes_require_sign_in(server, method, path):
+    assert (await server.http.request(method, path)).status_code == 401
