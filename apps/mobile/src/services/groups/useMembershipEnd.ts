@@ -9,8 +9,8 @@ import { useAppDispatch } from '../../store/hooks';
 import { membershipEnded } from '../api/groupsApi';
 
 function closeGroupScreens(groupId: string): void {
-  if (!navigationRef.isReady()) return;
   const state = navigationRef.getRootState();
+  if (!state) return;
   const routes = state.routes.filter(
     ({ params }) => !(params && 'groupId' in params && params.groupId === groupId),
   );
