@@ -1,14 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AddRestaurantScreen } from '../screens/AddRestaurant/AddRestaurantScreen';
 import { AttributionsScreen } from '../screens/Attributions/AttributionsScreen';
 import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
 import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
 import { JoinGroupScreen } from '../screens/JoinGroup/JoinGroupScreen';
 import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
+import { RestaurantDetailScreen } from '../screens/RestaurantDetail/RestaurantDetailScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
@@ -44,6 +47,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
             <Stack.Screen name="Group" component={GroupScreen} />
             <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
+            <Stack.Screen name="AddRestaurant" component={AddRestaurantScreen} />
+            <Stack.Screen name="RestaurantDetail" component={RestaurantDetailScreen} />
+            <Stack.Screen name="EditRestaurant" component={EditRestaurantScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
           </>

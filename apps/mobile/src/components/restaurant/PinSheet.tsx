@@ -1,0 +1,100 @@
+import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDevice } from '../../device/DeviceContext';
+import type { Coordinate } from '../../device/types';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { CityResponse } from '../../services/api/generatedApi';
+import { useAppStore } from '../../store/hooks';
+import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getCoordinate, type OptionalCoordinate } from '../../utils/distance';
+import type { TaggedRestaurant } from '../../utils/tags';
+import { Button } from '../Button';
+import { FormError } from '../FormError';
+import { Sheet } from '../Sheet';
+import { PlaceMap } from './PlaceMap';
+import { useLocateUser } from './useLocateUser';
+
+export interface PinPickerProps {
+  place: TaggedRestaurant & OptionalCoordinate & { name: string };
+  city: CityResponse;
+  /** If it rejects, the sheet stays open and shows the error. */
+  onConfirm(coordinate: Coordinate): Promise<void> | void;
+  onClose(): void;
+}
+
+export function PinSheet({
+  isVisible,
+  ...pickerProps
+}: PinPickerProps & { isVisible: boolean }): ReactElement {
+  const { t } = useTranslation('restaurantDetail');
+  const { map } = useDevice();
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={pickerProps.onClose}
+      title={t('pin.title')}
+      message={t(map.isAvailable ? 'pin.hint' : 'pin.hintWithoutMap')}
+      isScrollable={false}
+    >
+      <PinPicker {...pickerProps} />
+    </Sheet>
+  );
+}
+
+function PinPicker({ place, city, onConfirm, onClose }: PinPickerProps): ReactElement {
+  const { t } = useTranslation('restaurantDetail');
+  const styles = useStyles();
+  const store = useAppStore();
+  const { locateUser, isLocating } = useLocateUser();
+  // Keys the map, which must frame the pin again after a lookup but not after a press.
+  const [lookupCount, setLookupCount] = useState(0);
+  const form = useForm({ defaultValues: { coordinate: getCoordinate(place) } });
+  const coordinate = useWatch({ control: form.control, name: 'coordinate' });
+
+  const submit = useFormSubmit(form, async () => {
+    if (coordinate) await onConfirm(coordinate);
+    onClose();
+  });
+
+  async function moveToUser(): Promise<void> {
+    if (!(await locateUser())) return;
+    form.setValue('coordinate', selectUserCoordinate(store.getState()));
+    setLookupCount(lookupCount + 1);
+  }
+
+  return (
+    <View style={styles.content}>
+      <PlaceMap
+        key={lookupCount}
+        place={{ ...place, ...coordinate }}
+        city={city}
+        onMapPress={(pressedCoordinate) => form.setValue('coordinate', pressedCoordinate)}
+        style={styles.map}
+      />
+      <FormError control={form.control} />
+      <Button
+        label={t('pin.useLocation')}
+        icon={faLocationCrosshairs}
+        variant="tinted"
+        isLoading={isLocating}
+        onPress={moveToUser}
+      />
+      <Button
+        label={t('pin.confirm')}
+        isDisabled={!coordinate}
+        isLoading={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  content: { flex: 1, gap: 10, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  map: { flex: 1, borderRadius: radii.card },
+}));

@@ -1,0 +1,98 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useGroup } from '../../hooks/useGroup';
+import { useRestaurant } from '../../hooks/useRestaurant';
+import type { GroupResponse, RestaurantResponse } from '../../services/api/generatedApi';
+import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { OfflineBanner } from '../OfflineBanner';
+import { QueryState } from '../QueryState';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
+import { Skeleton } from '../Skeleton';
+
+export interface GroupRestaurantProps {
+  group: GroupResponse;
+  restaurant: RestaurantResponse;
+}
+
+interface RestaurantLoaderProps {
+  groupId: string;
+  restaurantId: string;
+  /** Rendered if the list lacks the restaurant, in place of the removed state. */
+  fallbackRestaurant?: RestaurantResponse;
+  children(props: GroupRestaurantProps): ReactNode;
+}
+
+/** Renders a restaurant from the group's cached list, or a loading, error or removed screen. */
+export function RestaurantLoader({
+  groupId,
+  restaurantId,
+  fallbackRestaurant,
+  children,
+}: RestaurantLoaderProps): ReactNode {
+  const { t } = useTranslation('restaurantDetail');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { data, error, isFetching, refetch } = useListRestaurantsQuery({ groupId });
+  const group = useGroup(groupId);
+  const restaurant = useRestaurant(groupId, restaurantId) ?? fallbackRestaurant;
+  if (group && restaurant) return children({ group, restaurant });
+
+  // The cached list may predate the save, so only a fresh list proves a removal.
+  const freshList = isFetching || restaurant ? undefined : data;
+  return (
+    <Screen>
+      <ScreenHeader onBack={navigation.goBack} />
+      <OfflineBanner />
+      <QueryState
+        query={{ data: freshList, error, isFetching, refetch }}
+        skeleton={<RestaurantSkeleton />}
+      >
+        {() => (
+          <ScrollView contentContainerStyle={styles.removed}>
+            <EmptyState
+              icon={faTrash}
+              hue="brown"
+              title={t('removed.title')}
+              message={t('removed.message')}
+            >
+              <Button label={t('removed.back')} variant="tinted" onPress={navigation.goBack} />
+            </EmptyState>
+          </ScrollView>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+/** The shape of a map above a name and an address. */
+export function RestaurantSkeleton({ isInset = true }: { isInset?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.skeleton, isInset && styles.inset]}
+    >
+      <Skeleton height={140} radius={20} />
+      <Skeleton width="60%" height={24} />
+      <Skeleton width="85%" height={14} />
+      <Skeleton height={48} radius={12} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  removed: { flexGrow: 1 },
+  skeleton: { gap: spacing.md },
+  inset: { padding: spacing.screen },
+}));

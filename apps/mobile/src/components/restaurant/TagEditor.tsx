@@ -1,0 +1,90 @@
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LIMITS } from '../../services/api/generatedLimits';
+import { restaurantsApi } from '../../services/api/restaurantsApi';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTagLabel } from '../../utils/tags';
+import { Chip } from '../Chip';
+import { Text } from '../Text';
+import { NewTagDialog } from './NewTagDialog';
+import { listTagOptions, matchTagOption } from './tagOptions';
+
+const MAX_TAG_COUNT = LIMITS.SaveRestaurantRequest.tags.maxItems;
+const COLLAPSED_OPTION_COUNT = 6;
+
+interface TagEditorProps {
+  groupId: string;
+  value: string[];
+  onChange(tags: string[]): void;
+}
+
+export function TagEditor({ groupId, value, onChange }: TagEditorProps): ReactElement {
+  const { t } = useTranslation('restaurantDetail');
+  const styles = useStyles();
+  const getTagLabel = useTagLabel();
+  const { data: restaurants = [] } = restaurantsApi.endpoints.listRestaurants.useQueryState({
+    groupId,
+  });
+  // The initial and typed tags stay listed after they are deselected.
+  const [pinnedTags, setPinnedTags] = useState(value);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isAdding, setIsAdding] = useState(false);
+
+  const options = listTagOptions(restaurants);
+  const listedOptions = isExpanded ? options : options.slice(0, COLLAPSED_OPTION_COUNT);
+  const listedTags = [...new Set([...listedOptions, ...pinnedTags, ...value])];
+  const isFull = value.length >= MAX_TAG_COUNT;
+
+  function toggleTag(tag: string): void {
+    onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
+  }
+
+  function addTag(typedTag: string): void {
+    const tag = matchTagOption(typedTag, [...options, ...pinnedTags]);
+    setPinnedTags([...pinnedTags, tag]);
+    if (!value.includes(tag)) toggleTag(tag);
+  }
+
+  return (
+    <View>
+      <View style={styles.chips}>
+        {listedTags.map((tag) => (
+          <Chip
+            key={tag}
+            label={getTagLabel(tag)}
+            isSelected={value.includes(tag)}
+            isDisabled={isFull && !value.includes(tag)}
+            onPress={() => toggleTag(tag)}
+          />
+        ))}
+        {!isExpanded && (
+          <Chip
+            label={t('tags.showAll')}
+            trailingIcon={faChevronDown}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        <Chip
+          label={t('tags.new')}
+          icon={faPlus}
+          isDisabled={isFull}
+          onPress={() => setIsAdding(true)}
+        />
+      </View>
+      {isFull && (
+        <Text variant="caption" color="textSecondary">
+          {t('tags.limit', { max: MAX_TAG_COUNT })}
+        </Text>
+      )}
+      <NewTagDialog isVisible={isAdding} onAdd={addTag} onClose={() => setIsAdding(false)} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

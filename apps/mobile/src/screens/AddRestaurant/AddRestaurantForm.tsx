@@ -1,0 +1,174 @@
+import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { FormScreen } from '../../components/FormScreen';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
+import type { RootScreenProps } from '../../navigation/types';
+import type { GroupResponse } from '../../services/api/generatedApi';
+import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { containsUrl } from './containsUrl';
+import { DraftFields } from './DraftFields';
+import { LinkField } from './LinkField';
+import { LinkStatus } from './LinkStatus';
+import { createDraft, type DraftPlace } from './restaurantDraft';
+import { SearchResults } from './SearchResults';
+import { useDuplicateAlert } from './useDuplicateAlert';
+import { useResolvedLink } from './useResolvedLink';
+import { useRestaurantDraft } from './useRestaurantDraft';
+
+type Mode = 'link' | 'search';
+
+interface AddRestaurantFormProps {
+  group: GroupResponse;
+  initialLinkText: string;
+}
+
+export function AddRestaurantForm({
+  group,
+  initialLinkText,
+}: AddRestaurantFormProps): ReactElement {
+  const { t } = useTranslation('addRestaurant');
+  const styles = useStyles();
+  const navigation = useNavigation<RootScreenProps<'AddRestaurant'>['navigation']>();
+  const isFocused = useIsFocused();
+  const confirmDiscard = useConfirmDiscard();
+  const showDuplicateAlert = useDuplicateAlert();
+  const { data: savedRestaurants = [], refetch } = useListRestaurantsQuery({ groupId: group.id });
+  const [mode, setMode] = useState<Mode>('link');
+  const [linkText, setLinkText] = useState(initialLinkText);
+  const [query, setQuery] = useState('');
+  // A search result or manual entry, shown as a second step. A link's preview is under its field.
+  const [selectedPlace, setSelectedPlace] = useState<DraftPlace>();
+
+  const link = useResolvedLink(group.id, linkText);
+  const linkedPlace = mode === 'link' && link.status === 'resolved' ? link.place : undefined;
+  const place = selectedPlace ?? linkedPlace;
+  const { form, submit, hasInput } = useRestaurantDraft(group.id, place, offerSavedRestaurant);
+  useBackHandler(selectedPlace !== undefined && isFocused, deselectPlace);
+
+  async function offerSavedRestaurant(restaurantId: string): Promise<void> {
+    // Another member may have saved it since the list was fetched.
+    const restaurant =
+      savedRestaurants.find(({ id }) => id === restaurantId) ??
+      (await refetch()).data?.find(({ id }) => id === restaurantId);
+    if (!(await showDuplicateAlert(restaurant))) return;
+    const params = { groupId: group.id, restaurantId };
+    // Keeps this screen underneath while it holds typed text or search results.
+    if (hasInput || mode === 'search') navigation.navigate('RestaurantDetail', params);
+    else navigation.replace('RestaurantDetail', params);
+  }
+
+  function selectPlace(nextPlace: DraftPlace): void {
+    Keyboard.dismiss();
+    setSelectedPlace(nextPlace);
+  }
+
+  async function deselectPlace(): Promise<void> {
+    if (hasInput && !(await confirmDiscard())) return;
+    form.reset(createDraft(), { keepDirtyValues: false });
+    setSelectedPlace(undefined);
+  }
+
+  function changeQuery(text: string): void {
+    if (!containsUrl(text)) return setQuery(text);
+    setLinkText(text);
+    setMode('link');
+  }
+
+  const header = (
+    <>
+      <ScreenHeader
+        title={t('title')}
+        {...(selectedPlace ? { onBack: deselectPlace } : { onClose: navigation.goBack })}
+      />
+      <OfflineBanner />
+      {!selectedPlace && (
+        <View style={styles.controls}>
+          <SegmentedControl<Mode>
+            options={[
+              { value: 'link', label: t('modes.link'), icon: faLink },
+              { value: 'search', label: t('modes.search'), icon: faMagnifyingGlass },
+            ]}
+            value={mode}
+            onChange={setMode}
+          />
+          {mode === 'search' && (
+            <SearchField
+              value={query}
+              onChangeText={changeQuery}
+              placeholder={t('search.placeholder')}
+              autoFocus={query === ''}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+  const footer = place && (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('saveTo', { group: group.name })}
+        isLoading={form.formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    // The key resets the scroll offset between the steps.
+    <FormScreen key={selectedPlace ? 'draft' : 'source'} header={header} footer={footer}>
+      {!selectedPlace && mode === 'link' && (
+        <LinkField value={linkText} onChangeText={setLinkText} link={link} />
+      )}
+      {place && (
+        <FormProvider {...form}>
+          <DraftFields group={group} place={place} />
+        </FormProvider>
+      )}
+      {!place && mode === 'link' && (
+        <LinkStatus
+          link={link}
+          onSearch={() => setMode('search')}
+          onAddManually={() => selectPlace({})}
+        />
+      )}
+      {!place && mode === 'search' && (
+        <SearchResults
+          group={group}
+          query={query.trim()}
+          savedRestaurants={savedRestaurants}
+          onSelect={selectPlace}
+          onSelectSaved={({ id }) => void offerSavedRestaurant(id)}
+          onPasteLink={() => setMode('link')}
+          onAddManually={() => {
+            selectPlace({});
+            form.setValue('name', query.trim());
+          }}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  controls: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+}));

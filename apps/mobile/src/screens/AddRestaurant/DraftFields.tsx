@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { FormTextField } from '../../components/FormTextField';
+import { InlineAlert } from '../../components/InlineAlert';
+import { PlaceFields } from '../../components/restaurant/PlaceFields';
+import { PlaceHeading } from '../../components/restaurant/PlaceHeading';
+import { PlaceMap } from '../../components/restaurant/PlaceMap';
+import { TagEditor } from '../../components/restaurant/TagEditor';
+import { Text } from '../../components/Text';
+import { useCityName } from '../../hooks/useCityName';
+import { useTextRules } from '../../hooks/useTextRules';
+import type { GroupResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { computeDistanceMeters, formatDistance } from '../../utils/distance';
+import { useTagLabel } from '../../utils/tags';
+import { joinDetails } from '../../utils/text';
+import type { DraftPlace, RestaurantDraft } from './restaurantDraft';
+
+const NOTE_LIMITS = LIMITS.SaveRestaurantRequest.note;
+/** From the city's center. It exceeds the radius of the largest metropolitan areas. */
+const FAR_DISTANCE_METERS = 60_000;
+
+interface DraftFieldsProps {
+  group: GroupResponse;
+  place: DraftPlace;
+}
+
+/** The preview of `place`, or its fields if it has no name, followed by the note and the tags. */
+export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
+  const { t } = useTranslation(['addRestaurant', 'restaurantDetail', 'common']);
+  const styles = useStyles();
+  const getCityName = useCityName();
+  const getTagLabel = useTagLabel();
+  const createRules = useTextRules();
+  const { control } = useFormContext<RestaurantDraft>();
+  const { field: tagsField } = useController({ control, name: 'tags' });
+  const { city } = group;
+  const { name, cuisine } = place;
+  const distanceMeters = computeDistanceMeters(city, place) ?? 0;
+  const taggedPlace = { ...place, tags: tagsField.value };
+
+  return (
+    <>
+      {distanceMeters > FAR_DISTANCE_METERS && (
+        <InlineAlert
+          tone="warning"
+          message={t('farFromCity', {
+            distance: formatDistance(distanceMeters),
+            city: getCityName(city),
+          })}
+        />
+      )}
+      {!name && place.sourceUrl && <InlineAlert tone="info" message={t('link.nameMissing')} />}
+      {name ? (
+        <Card isPadded={false}>
+          <PlaceMap place={{ ...taggedPlace, name }} city={city} style={styles.map} />
+          <View style={styles.heading}>
+            <PlaceHeading
+              place={place}
+              variant="cardTitle"
+              details={joinDetails([cuisine && getTagLabel(cuisine), place.address ?? place.area])}
+            />
+          </View>
+        </Card>
+      ) : (
+        <PlaceFields city={city} restaurant={taggedPlace} />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('common:privateNote')}
+        hint={t('common:onlyYouSeeIt')}
+        placeholder={t('notePlaceholder')}
+        rules={createRules(NOTE_LIMITS)}
+        characterLimit={NOTE_LIMITS.maxLength}
+        isPrivate
+        multiline
+        inputStyle={styles.note}
+      />
+      <View>
+        <Text role="heading" variant="label">
+          {t('restaurantDetail:tags.title')}
+        </Text>
+        <TagEditor groupId={group.id} value={tagsField.value} onChange={tagsField.onChange} />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  map: { height: 140 },
+  heading: { padding: spacing.lg },
+  note: { minHeight: 68 },
+}));

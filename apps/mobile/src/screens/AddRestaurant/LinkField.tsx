@@ -1,0 +1,83 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleXmark } from '@fortawesome/free-solid-svg-icons/faCircleXmark';
+import { getStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { TextField } from '../../components/TextField';
+import { useToast } from '../../components/ToastProvider';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { type LinkState, MAX_LINK_TEXT_LENGTH } from './useResolvedLink';
+
+interface LinkFieldProps {
+  value: string;
+  onChangeText(text: string): void;
+  link: LinkState;
+}
+
+export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactElement {
+  const { t } = useTranslation(['addRestaurant', 'common']);
+  const styles = useStyles();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  async function pasteClipboard(): Promise<void> {
+    const text = await getStringAsync().catch(() => '');
+    if (text.trim()) onChangeText(text);
+    else showToast({ message: t('link.clipboardEmpty'), tone: 'info' });
+  }
+
+  function getError(): string | null {
+    if (link.status === 'tooLong') return t('common:tooLong', { max: MAX_LINK_TEXT_LENGTH });
+    return link.status === 'failed' ? getErrorMessage(link.error) : null;
+  }
+
+  return (
+    <TextField
+      label={t('link.label')}
+      isLabelHidden
+      placeholder={t('link.placeholder')}
+      value={value}
+      onChangeText={onChangeText}
+      error={getError()}
+      // A single-line input drops the line breaks that separate a share text's name and address.
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+      autoCapitalize="none"
+      autoCorrect={false}
+      inputStyle={styles.input}
+      right={
+        <View style={styles.controls}>
+          {link.status === 'resolved' && <Icon icon={faCircleCheck} size={18} color="success" />}
+          {value === '' ? (
+            <Button
+              label={t('link.paste')}
+              size="small"
+              onPress={pasteClipboard}
+              style={styles.paste}
+            />
+          ) : (
+            <IconButton
+              icon={faCircleXmark}
+              label={t('common:clear')}
+              variant="plain"
+              onPress={() => onChangeText('')}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  input: { minHeight: 46, maxHeight: 90, paddingBottom: spacing.md },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  paste: { marginRight: spacing.sm },
+}));

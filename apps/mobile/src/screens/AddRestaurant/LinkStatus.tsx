@@ -1,0 +1,59 @@
+import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { RestaurantSkeleton } from '../../components/restaurant/RestaurantLoader';
+import { Text } from '../../components/Text';
+import { toApiError } from '../../services/api/apiError';
+import type { LinkState } from './useResolvedLink';
+
+interface LinkStatusProps {
+  link: LinkState;
+  onSearch(): void;
+  onAddManually(): void;
+}
+
+/** Fills the space of the preview until the link resolves. */
+export function LinkStatus({ link, onSearch, onAddManually }: LinkStatusProps): ReactElement {
+  const { t } = useTranslation(['addRestaurant', 'common']);
+  if (link.status === 'pending') return <RestaurantSkeleton isInset={false} />;
+
+  const manualButton = (
+    <Button label={t('addManually')} icon={faPen} variant="tinted" onPress={onAddManually} />
+  );
+  if (link.status === 'empty') {
+    return (
+      <EmptyState icon={faLink} title={t('link.hintTitle')} message={t('link.hintMessage')}>
+        {manualButton}
+      </EmptyState>
+    );
+  }
+
+  const canRetry = link.status === 'failed' && toApiError(link.error).status !== 422;
+  return (
+    <View style={styles.actions}>
+      {canRetry ? (
+        <Button label={t('common:retry')} icon={faRotateRight} onPress={link.retry} />
+      ) : (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('link.unreadableHint')}
+        </Text>
+      )}
+      <Button
+        label={t('link.searchInstead')}
+        icon={faMagnifyingGlass}
+        variant={canRetry ? 'tinted' : 'primary'}
+        onPress={onSearch}
+      />
+      {manualButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: 10 } });

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { FormScreen } from '../../components/FormScreen';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { PlaceFields, type PlaceValues } from '../../components/restaurant/PlaceFields';
+import {
+  type GroupRestaurantProps,
+  RestaurantLoader,
+} from '../../components/restaurant/RestaurantLoader';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useToast } from '../../components/ToastProvider';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { RootScreenProps } from '../../navigation/types';
+import { useUpdateRestaurantMutation } from '../../services/api/restaurantsApi';
+import { getCoordinate } from '../../utils/distance';
+import { findChanges } from './findChanges';
+
+export function EditRestaurantScreen({ route }: RootScreenProps<'EditRestaurant'>): ReactElement {
+  return (
+    <RestaurantLoader {...route.params}>
+      {(props) => <EditRestaurantForm {...props} />}
+    </RestaurantLoader>
+  );
+}
+
+function EditRestaurantForm({ group, restaurant }: GroupRestaurantProps): ReactElement {
+  const { t } = useTranslation(['restaurantDetail', 'common']);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [updateRestaurant] = useUpdateRestaurantMutation();
+  const [initialValues] = useState<PlaceValues>({
+    name: restaurant.name,
+    address: restaurant.address ?? '',
+    coordinate: getCoordinate(restaurant),
+  });
+  const form = useForm({ defaultValues: initialValues });
+  const { isDirty, isSubmitting } = form.formState;
+  const disableGuard = useDiscardGuard(isDirty);
+
+  const submit = useFormSubmit(form, async (values) => {
+    const updateRestaurantRequest = findChanges(initialValues, values);
+    if (Object.keys(updateRestaurantRequest).length > 0) {
+      const target = { groupId: group.id, restaurantId: restaurant.id };
+      await updateRestaurant({ ...target, updateRestaurantRequest }).unwrap();
+      showToast({ message: t('edit.saved') });
+    }
+    disableGuard();
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen
+      header={
+        <>
+          <ScreenHeader title={t('edit.title')} onBack={navigation.goBack} />
+          <OfflineBanner />
+        </>
+      }
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <PlaceFields city={group.city} restaurant={restaurant} />
+      </FormProvider>
+    </FormScreen>
+  );
+}

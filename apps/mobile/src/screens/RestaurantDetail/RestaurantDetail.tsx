@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PlaceHeading } from '../../components/restaurant/PlaceHeading';
+import { PlaceMap } from '../../components/restaurant/PlaceMap';
+import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
+import { Screen } from '../../components/Screen';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/sessionSlice';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { joinDetails } from '../../utils/text';
+import { DetailHeader, type DetailMenuProps } from './DetailHeader';
+import { MapActions } from './maps/MapActions';
+import { MissingPinButton } from './maps/MissingPinButton';
+import { NoteCard } from './NoteCard';
+import type { ReviewDraft } from './reviews/ReviewSheet';
+import { ReviewsSection } from './reviews/ReviewsSection';
+import { TagsSection } from './TagsSection';
+import { VisitsSection } from './VisitsSection';
+
+/** Below the status bar. */
+const MAP_HEIGHT = 170;
+/** The header gets its background before the content reaches its buttons. */
+const HEADER_COLLAPSE_OFFSET = 100;
+
+type RestaurantDetailProps = GroupRestaurantProps &
+  DetailMenuProps & { isRatingInitially: boolean };
+
+export function RestaurantDetail({
+  group,
+  restaurant,
+  isRatingInitially,
+  ...menuProps
+}: RestaurantDetailProps): ReactElement {
+  const { t } = useTranslation(['restaurantDetail', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const userId = useAppSelector(selectUserId);
+  const target = { groupId: group.id, restaurantId: restaurant.id };
+  const reviewsQuery = useListReviewsQuery(target);
+  const visitsQuery = useListVisitsQuery(target);
+  const refreshProps = usePullToRefresh(reviewsQuery, visitsQuery);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [reviewDraft, setReviewDraft] = useState<ReviewDraft | null>(isRatingInitially ? {} : null);
+
+  const sectionProps = { group, restaurant };
+  const savedBy =
+    restaurant.addedById === userId
+      ? t('savedByYou')
+      : restaurant.addedByName && t('savedBy', { name: restaurant.addedByName });
+
+  return (
+    <Screen edges={[]}>
+      <DetailHeader {...sectionProps} {...menuProps} isOpaque={isScrolled} />
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} progressViewOffset={insets.top} />}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > HEADER_COLLAPSE_OFFSET)
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <PlaceMap
+          place={restaurant}
+          city={group.city}
+          style={[styles.map, { height: MAP_HEIGHT + insets.top, paddingTop: insets.top }]}
+        />
+        <View style={styles.content}>
+          <PlaceHeading
+            place={restaurant}
+            variant="title"
+            details={joinDetails([restaurant.address ?? restaurant.area, savedBy])}
+          />
+          <MapActions {...sectionProps} />
+          {restaurant.lat === null && <MissingPinButton {...sectionProps} />}
+          <NoteCard {...sectionProps} />
+          <TagsSection {...sectionProps} />
+          <VisitsSection
+            {...sectionProps}
+            visitDates={visitsQuery.data}
+            onRate={reviewsQuery.data?.ownReview === null ? () => setReviewDraft({}) : undefined}
+          />
+          <ReviewsSection
+            {...sectionProps}
+            query={reviewsQuery}
+            draft={reviewDraft}
+            onDraftChange={setReviewDraft}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  map: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  content: { gap: spacing.md, padding: spacing.screen },
+}));

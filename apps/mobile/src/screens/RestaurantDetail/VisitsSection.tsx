@@ -1,0 +1,120 @@
+import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionSheet } from '../../components/ActionSheet';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { InlineAlert } from '../../components/InlineAlert';
+import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
+import { Text } from '../../components/Text';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { getLocalDate, useRecordVisit } from '../../hooks/useRecordVisit';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+const COLLAPSED_VISIT_COUNT = 4;
+const EARLIER_DAY_COUNT = 7;
+
+interface VisitsSectionProps extends GroupRestaurantProps {
+  /** Until it loads, the section shows the last visit from the cached list. */
+  visitDates: string[] | undefined;
+  /** Undefined if the user has rated the restaurant. */
+  onRate: (() => void) | undefined;
+}
+
+export function VisitsSection({
+  group,
+  restaurant,
+  visitDates = restaurant.lastVisitedOn ? [restaurant.lastVisitedOn] : [],
+  onRate,
+}: VisitsSectionProps): ReactElement {
+  const { t } = useTranslation('restaurantDetail');
+  const styles = useStyles();
+  const { formatDayLabel } = useDateFormatter();
+  const { recordVisit, deleteVisit, isRecording, isVisitedToday } = useRecordVisit(
+    group.id,
+    restaurant.id,
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
+
+  const listedDates = isExpanded ? visitDates : visitDates.slice(0, COLLAPSED_VISIT_COUNT);
+  const earlierDates = Array.from({ length: EARLIER_DAY_COUNT }, (_, index) =>
+    getLocalDate(index + 1),
+  ).filter((date) => !visitDates.includes(date));
+
+  return (
+    <Card variant="outlined" style={styles.card}>
+      <Text role="heading" variant="rowTitle">
+        {t('visits.title')}
+      </Text>
+      <View style={styles.row}>
+        {visitDates.length === 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t('visits.none')}
+          </Text>
+        )}
+        {listedDates.map((date) => (
+          <Chip
+            key={date}
+            label={formatDayLabel(date)}
+            accessibilityLabel={t('visits.remove', { date: formatDayLabel(date) })}
+            trailingIcon={faXmark}
+            onPress={() => deleteVisit(date)}
+          />
+        ))}
+        {listedDates.length < visitDates.length && (
+          <Chip
+            label={t('visits.showAll', { total: visitDates.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+      {onRate && visitDates.length > 0 && (
+        <InlineAlert
+          tone="info"
+          message={t('visits.invitation')}
+          action={{ label: t('visits.rate'), onPress: onRate }}
+        />
+      )}
+      <View style={styles.row}>
+        {!isVisitedToday && (
+          <Button
+            label={t('visits.record')}
+            icon={faCalendarCheck}
+            variant="tinted"
+            size="small"
+            isLoading={isRecording}
+            onPress={recordVisit}
+          />
+        )}
+        {earlierDates.length > 0 && (
+          <Button
+            label={t('visits.recordEarlier')}
+            variant="text"
+            size="small"
+            isDisabled={isRecording}
+            onPress={() => setIsChoosingDay(true)}
+          />
+        )}
+      </View>
+      <ActionSheet
+        isVisible={isChoosingDay}
+        onClose={() => setIsChoosingDay(false)}
+        title={t('visits.chooseDay')}
+        actions={earlierDates.map((date) => ({
+          label: formatDayLabel(date),
+          onPress: () => recordVisit(date),
+        }))}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { gap: spacing.xxs, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+}));

@@ -1,0 +1,146 @@
+import type { Coordinate } from '../../../device/types';
+import { convertToMapDatum } from '../../../utils/datum';
+
+export type MapApp = 'apple' | 'google' | 'amap' | 'baidu';
+
+export interface Destination {
+  name: string;
+  address: string | null;
+  /** If null, the URLs search for `name`. */
+  coordinate: Coordinate | null;
+  cityName: string;
+  countryCode: string;
+}
+
+export interface MapUrls {
+  /** Null if `webUrl` itself opens the installed app. */
+  appUrl: string | null;
+  webUrl: string;
+}
+
+const SOURCE_APPLICATION = 'forkroll';
+const MAINLAND_CHINA = 'CN';
+/** Unlike Apple and Google, Amap uses GCJ-02 in Hong Kong, Macau and Taiwan too. */
+const AMAP_GCJ02_COUNTRY_CODES = [MAINLAND_CHINA, 'HK', 'MO', 'TW'];
+const COORDINATE_DECIMAL_PLACES = 6;
+
+/** `URLSearchParams` writes a space as `+`, which an app's own scheme may not decode. */
+function buildUrl(base: string, parameters: Record<string, string>): string {
+  const pairs = Object.entries(parameters).map(
+    ([key, value]) => `${key}=${encodeURIComponent(value)}`,
+  );
+  return `${base}?${pairs.join('&')}`;
+}
+
+function formatDegrees(...values: number[]): string {
+  return values.map((value) => value.toFixed(COORDINATE_DECIMAL_PLACES)).join(',');
+}
+
+function formatMapCoordinate(coordinate: Coordinate, countryCode: string): string {
+  const { lat, lng } = convertToMapDatum(coordinate, countryCode);
+  return formatDegrees(lat, lng);
+}
+
+function buildSearchQuery({ name, address, cityName }: Destination): string {
+  return `${name}, ${address ?? cityName}`;
+}
+
+/** https://developer.apple.com/library/archive/featuredarticles/iPhoneURLScheme_Reference/MapLinks/MapLinks.html */
+function buildAppleUrls(destination: Destination): MapUrls {
+  const { name, coordinate, countryCode } = destination;
+  const parameters: Record<string, string> = coordinate
+    ? { ll: formatMapCoordinate(coordinate, countryCode), q: name }
+    : { q: buildSearchQuery(destination) };
+  return { appUrl: null, webUrl: buildUrl('https://maps.apple.com/', parameters) };
+}
+
+/** https://developers.google.com/maps/documentation/urls/get-started */
+function buildGoogleUrls(destination: Destination, isIos: boolean): MapUrls {
+  const { coordinate, countryCode } = destination;
+  const query = coordinate
+    ? formatMapCoordinate(coordinate, countryCode)
+    : buildSearchQuery(destination);
+  return {
+    appUrl: isIos ? buildUrl('comgooglemaps://', { q: query }) : null,
+    webUrl: buildUrl('https://www.google.com/maps/search/', { api: '1', query }),
+  };
+}
+
+/** https://lbs.amap.com/api/amap-mobile/summary and https://lbs.amap.com/api/uri-api/summary */
+function buildAmapUrls(destination: Destination, isIos: boolean): MapUrls {
+  const { name, coordinate, cityName, countryCode } = destination;
+  const scheme = isIos ? 'iosamap' : 'androidamap';
+  // `dev=0` states that a coordinate is already in Amap's datum.
+  const appParameters = { sourceApplication: SOURCE_APPLICATION, dev: '0' };
+  const src = SOURCE_APPLICATION;
+
+  if (!coordinate) {
+    const keywordKey = isIos ? 'name' : 'keywords';
+    return {
+      appUrl: buildUrl(`${scheme}://poi`, { ...appParameters, [keywordKey]: name }),
+      webUrl: buildUrl('https://uri.amap.com/search', { keyword: name, city: cityName, src }),
+    };
+  }
+  const { lat, lng } = AMAP_GCJ02_COUNTRY_CODES.includes(countryCode)
+    ? convertToMapDatum(coordinate, MAINLAND_CHINA)
+    : coordinate;
+  const marker = { poiname: name, lat: formatDegrees(lat), lon: formatDegrees(lng) };
+  const position = formatDegrees(lng, lat);
+  return {
+    appUrl: buildUrl(`${scheme}://viewMap`, { ...appParameters, ...marker }),
+    webUrl: buildUrl('https://uri.amap.com/marker', { position, name, src }),
+  };
+}
+
+/** https://lbsyun.baidu.com/index.php?title=uri. Baidu converts from the declared `coord_type`. */
+function buildBaiduUrls(destination: Destination, isIos: boolean): MapUrls {
+  const { name, address, coordinate, cityName } = destination;
+  const path = coordinate ? 'marker' : 'place/search';
+  const parameters: Record<string, string> = coordinate
+    ? {
+        location: formatDegrees(coordinate.lat, coordinate.lng),
+        coord_type: 'wgs84',
+        title: name,
+        content: address ?? name,
+      }
+    : { query: name, region: cityName };
+  const source = `${SOURCE_APPLICATION}.app`;
+  return {
+    appUrl: buildUrl(`baidumap://map/${path}`, {
+      ...parameters,
+      src: `${isIos ? 'ios' : 'andr'}.${source}`,
+    }),
+    webUrl: buildUrl(`https://api.map.baidu.com/${path}`, {
+      ...parameters,
+      output: 'html',
+      src: `webapp.${source}`,
+    }),
+  };
+}
+
+const URL_BUILDERS: Record<MapApp, (destination: Destination, isIos: boolean) => MapUrls> = {
+  apple: buildAppleUrls,
+  google: buildGoogleUrls,
+  amap: buildAmapUrls,
+  baidu: buildBaiduUrls,
+};
+
+export function buildMapUrls(app: MapApp, destination: Destination, isIos: boolean): MapUrls {
+  return URL_BUILDERS[app](destination, isIos);
+}
+
+/** Returns the apps to offer, the most useful for `countryCode` first. */
+export function listMapApps(countryCode: string, isIos: boolean): MapApp[] {
+  const apps: MapApp[] =
+    countryCode === MAINLAND_CHINA
+      ? ['amap', 'baidu', 'apple', 'google']
+      : ['apple', 'google', 'amap', 'baidu'];
+  return apps.filter((app) => isIos || app !== 'apple');
+}
+
+/** Returns a share text in the layout that map apps use, so that Paste link reads it back. */
+export function buildShareText(destination: Destination, sourceUrl: string | null): string {
+  const app = destination.countryCode === MAINLAND_CHINA ? 'amap' : 'google';
+  const url = sourceUrl ?? buildMapUrls(app, destination, false).webUrl;
+  return [destination.name, destination.address, url].filter(Boolean).join('\n');
+}

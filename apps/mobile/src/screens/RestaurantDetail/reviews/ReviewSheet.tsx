@@ -1,0 +1,145 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../components/DialogProvider';
+import { FormError } from '../../../components/FormError';
+import { FormTextField } from '../../../components/FormTextField';
+import { InlineAlert } from '../../../components/InlineAlert';
+import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
+import { Sheet } from '../../../components/Sheet';
+import { StarInput } from '../../../components/StarInput';
+import { useToast } from '../../../components/ToastProvider';
+import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useTextRules } from '../../../hooks/useTextRules';
+import type { ReviewResponse } from '../../../services/api/generatedApi';
+import { LIMITS } from '../../../services/api/generatedLimits';
+import {
+  useDeleteReviewMutation,
+  useSetReviewMutation,
+} from '../../../services/api/restaurantsApi';
+
+const FIELD_LIMITS = LIMITS.SetReviewRequest;
+const NO_RATING = 0;
+
+export interface ReviewDraft {
+  /** The star whose press opened the sheet. */
+  rating?: number;
+}
+
+interface ReviewSheetProps extends GroupRestaurantProps {
+  ownReview: ReviewResponse | null;
+  /** The sheet is closed while this is null. */
+  draft: ReviewDraft | null;
+  onClose(): void;
+}
+
+export function ReviewSheet({
+  group,
+  restaurant,
+  ownReview,
+  draft,
+  onClose,
+}: ReviewSheetProps): ReactElement {
+  const { t } = useTranslation(['restaurantDetail', 'common']);
+  const showToast = useToast();
+  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
+  const getErrorMessage = useErrorMessage();
+  const createRules = useTextRules();
+  const [setReview] = useSetReviewMutation();
+  const [deleteReview, { isLoading: isDeleting }] = useDeleteReviewMutation();
+  const form = useForm({ defaultValues: { rating: NO_RATING, comment: '' } });
+  const { dirtyFields, isSubmitting } = form.formState;
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'rating',
+    rules: { min: { value: FIELD_LIMITS.rating.minimum, message: t('reviews.ratingRequired') } },
+  });
+  const target = { groupId: group.id, restaurantId: restaurant.id };
+
+  // Runs only on opening, so that a refetch of `ownReview` does not replace typed text.
+  const loadReview = useEffectEvent(() =>
+    form.reset({
+      rating: draft?.rating ?? ownReview?.rating ?? NO_RATING,
+      comment: ownReview?.comment ?? '',
+    }),
+  );
+  useEffect(() => {
+    if (draft) loadReview();
+  }, [draft]);
+
+  const submit = useFormSubmit(form, async (setReviewRequest) => {
+    await setReview({ ...target, setReviewRequest }).unwrap();
+    showToast({ message: t('reviews.saved') });
+    onClose();
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('reviews.deleteTitle'),
+      message: t('reviews.deleteMessage', { name: restaurant.name }),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+      icon: faTrash,
+      hue: 'red',
+    });
+    if (!isConfirmed) return;
+    const { error } = await deleteReview(target);
+    if (error) return form.setError('root', { message: getErrorMessage(error) });
+    showToast({ message: t('reviews.deleted') });
+    onClose();
+  }
+
+  async function cancelEditing(): Promise<void> {
+    if (!dirtyFields.comment || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible={draft !== null}
+      onClose={cancelEditing}
+      title={restaurant.name}
+      message={t('reviews.anonymous')}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <StarInput
+        label={t('reviews.own')}
+        value={field.value}
+        onChange={field.onChange}
+        style={styles.stars}
+      />
+      {fieldState.error?.message && <InlineAlert message={fieldState.error.message} />}
+      <FormTextField
+        control={form.control}
+        name="comment"
+        label={t('reviews.comment')}
+        hint={t('fields.optional')}
+        placeholder={t('reviews.commentPlaceholder')}
+        rules={createRules(FIELD_LIMITS.comment)}
+        characterLimit={FIELD_LIMITS.comment.maxLength}
+        multiline
+      />
+      {ownReview && (
+        <Button
+          label={t('reviews.delete')}
+          variant="destructiveText"
+          isLoading={isDeleting}
+          onPress={confirmDeletion}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ stars: { alignSelf: 'center' } });
