@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { GroupsScreen } from '../screens/Groups/GroupsScreen';
+import { SavedScreen } from '../screens/Saved/SavedScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TabBarBackground } from './TabBarBackground';
 import type { TabParamList } from './types';
@@ -59,6 +60,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
