@@ -1,0 +1,163 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageOps
+
+from forkroll.core.jobs import Job
+from forkroll.photos import downloads
+from forkroll.photos.images import reencode_jpeg
+from forkroll.photos.service import MAX_UPLOAD_BYTES, build_storage_path
+from tests.support.clients import create_id, encode_image, read_error, read_json
+
+
+@pytest.fixture
+async def message(group, owner):
+    return await group.send_photo(owner)
+
+
+async def sign_url(group, user, message):
+    access = await user.fetch(f"{group.path}/photo-access")
+    return f"/photos/{message['photo']['photoKey']}?signature={access['signature']}"
+
+
+async def is_stored(server, photo):
+    await server.run_job(Job.DELETE_EXPIRED_PHOTOS)
+    paths = [item["path"] for item in await server.dependencies.file_storage.list().collect_async()]
+    return build_storage_path(photo["photoKey"]) in paths
+
+
+async def test_member_downloads_the_photo(server, group, member, message):
+    response = await server.http.get(await sign_url(group, member, message))
+
+    size = Image.open(BytesIO(response.content), formats=["JPEG"]).size
+    assert size == (message["photo"]["width"], message["photo"]["height"]) == (40, 30)
+
+
+async def test_stored_photo_has_no_metadata(server, group, member):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (35.0, 38.0, 48.0)}
+    upload = encode_image(exif=exif, xmp=b"<gps>35.6</gps>", comment="At home")
+    message = await group.send_photo(member, upload)
+
+    response = await server.http.get(await sign_url(group, member, message))
+
+    assert {"exif", "xmp", "comment"} <= set(Image.open(BytesIO(upload)).info)
+    assert {"exif", "xmp", "comment"}.isdisjoint(Image.open(BytesIO(response.content)).info)
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_photo_is_stored_upright(orientation):
+    image = Image.new("RGB", (64, 32), "black")
+    image.paste("white", (0, 0, 16, 16))
+    exif = image.getexif()
+    exif[ExifTags.Base.Orientation] = orientation
+    upload = BytesIO()
+    image.save(upload, "JPEG", exif=exif)
+    expected = ImageOps.exif_transpose(Image.open(upload))
+
+    stored = Image.open(BytesIO(reencode_jpeg(upload).data))
+
+    assert stored.size == expected.size
+    assert stored.convert("1", dither=0).getbbox() == expected.convert("1", dither=0).getbbox()
+
+
+async def test_large_photo_is_scaled_to_1600_pixels(group, member):
+    photo = read_json(await group.post_photo(member, encode_image((3200, 2400))))
+
+    assert (photo["width"], photo["height"]) == (1600, 1200)
+
+
+@pytest.mark.parametrize(
+    ("data", "expected_error"),
+    [
+        (b"", (422, "photo_not_jpeg")),
+        (encode_image(image_format="PNG"), (422, "photo_not_jpeg")),
+        (encode_image((400, 300))[:-800], (422, "photo_not_jpeg")),
+        (encode_image((9000, 8)), (422, "photo_dimensions_invalid")),
+        (encode_image().ljust(MAX_UPLOAD_BYTES + 1), (413, "photo_too_large")),
+    ],
+    ids=["empty", "PNG", "truncated", "too wide", "one byte too large"],
+)
+async def test_invalid_upload_is_refused(group, member, data, expected_error):
+    assert read_error(await group.post_photo(member, data)) == expected_error
+
+
+async def test_upload_of_exactly_5_megabytes_is_accepted(group, member):
+    response = await group.post_photo(member, encode_image().ljust(MAX_UPLOAD_BYTES))
+
+    assert response.status_code == 201
+
+
+async def test_retry_returns_the_original_photo_message(group, owner, message):
+    photo_key = message["photo"]["photoKey"]
+
+    retry = await group.attach_photo(owner, photo_key, message["clientMessageId"])
+
+    assert read_json(retry) == message
+
+
+async def test_photo_belongs_to_one_message(group, owner, message):
+    response = await group.attach_photo(owner, message["photo"]["photoKey"], create_id())
+
+    assert read_error(response) == (404, "photo_not_found")
+
+
+async def test_url_stops_working_for_a_removed_member(server, group, member, message):
+    url = await sign_url(group, member, message)
+
+    await group.remove_member(member)
+
+    assert (await server.http.get(url)).status_code == 404
+
+
+async def test_url_stops_working_after_sign_out(server, group, member, message):
+    url = await sign_url(group, member, message)
+
+    await member.post("/auth/logout")
+
+    assert (await server.http.get(url)).status_code == 404
+
+
+async def test_url_expires(server, group, member, message, monkeypatch):
+    url = await sign_url(group, member, message)
+
+    monkeypatch.setattr(downloads, "SIGNATURE_LIFETIME_SECONDS", -1)
+
+    assert (await server.http.get(url)).status_code == 404
+
+
+async def test_altered_signature_is_refused(server, group, member, message):
+    url = (await sign_url(group, member, message)).replace("signature=", "signature=A")
+
+    assert (await server.http.get(url)).status_code == 404
+
+
+async def test_signature_of_another_group_is_refused(server, stranger, message):
+    url = await sign_url(await stranger.create_group(), stranger, message)
+
+    assert (await server.http.get(url)).status_code == 404
+
+
+async def test_attached_photo_is_kept(server, message):
+    assert await is_stored(server, message["photo"])
+
+
+async def test_deleting_the_message_erases_the_file(server, group, owner, message):
+    await owner.delete(f"{group.path}/messages/{message['id']}")
+
+    assert not await is_stored(server, message["photo"])
+
+
+async def test_deleting_the_group_erases_its_files(server, group, owner, message):
+    await owner.delete(group.path)
+
+    assert not await is_stored(server, message["photo"])
+
+
+async def test_unattached_upload_is_erased_when_it_expires(server, group, member):
+    photo = read_json(await group.post_photo(member))
+    assert await is_stored(server, photo)
+
+    await server.execute_sql("UPDATE photos SET expires_at = expires_at - interval '1 day'")
+
+    assert not await is_stored(server, photo)

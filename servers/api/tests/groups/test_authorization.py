@@ -1,0 +1,139 @@
+"""Calls every route under `/groups/{groupId}` as every kind of caller."""
+
+import pytest
+
+from forkroll.app import create_api
+from tests.support.clients import create_id, encode_image, read_json
+from tests.support.fakes import KNOWN_LINK
+
+PREFIX = "/groups/{groupId}"
+ROLES = ("signed_out", "stranger", "requester", "removed_member", "member", "owner")
+
+
+def allow_members(status):
+    return (401, 404, 404, 404, status, status)
+
+
+def allow_owner(status):
+    return (401, 404, 404, 404, 403, status)
+
+
+# The statuses are in the order of ROLES. The owner created the restaurant, message and poll.
+EXPECTED_STATUSES = {
+    "PATCH ": allow_owner(200),
+    "DELETE ": allow_owner(204),
+    "PUT /owner": allow_owner(204),
+    "GET /members": allow_members(200),
+    "DELETE /members/{userId}": allow_owner(204),
+    "DELETE /membership": (401, 404, 404, 404, 204, 409),
+    "GET /invite": allow_owner(200),
+    "POST /invite": allow_owner(200),
+    "POST /join-request": (401, 204, 409, 204, 409, 409),
+    "DELETE /join-request": (401, 404, 204, 404, 404, 404),
+    "GET /join-requests": allow_owner(200),
+    "POST /join-requests/{requestId}/approve": allow_owner(204),
+    "POST /join-requests/{requestId}/reject": allow_owner(204),
+    "GET /places": allow_members(200),
+    "POST /places/resolve-link": allow_members(200),
+    "GET /restaurants": allow_members(200),
+    "POST /restaurants": allow_members(201),
+    "PATCH /restaurants/{restaurantId}": allow_members(200),
+    "DELETE /restaurants/{restaurantId}": allow_owner(204),
+    "POST /restaurants/{restaurantId}/restore": allow_members(200),
+    "PUT /restaurants/{restaurantId}/note": allow_members(200),
+    "GET /restaurants/{restaurantId}/reviews": allow_members(200),
+    "PUT /restaurants/{restaurantId}/review": allow_members(204),
+    "DELETE /restaurants/{restaurantId}/review": allow_members(204),
+    "GET /restaurants/{restaurantId}/visits": allow_members(200),
+    "PUT /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
+    "DELETE /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
+    "GET /messages": allow_members(200),
+    "GET /messages/newer": allow_members(200),
+    "POST /messages": allow_members(200),
+    "POST /messages/photo": (401, 404, 404, 404, 404, 200),
+    "DELETE /messages/{messageId}": allow_owner(204),
+    "POST /photos": allow_members(201),
+    "GET /photo-access": allow_members(200),
+    "POST /picks": allow_members(200),
+    "POST /polls": allow_members(200),
+    "GET /polls/{pollId}": allow_members(200),
+    "PUT /polls/{pollId}/votes": allow_members(200),
+    "PUT /polls/{pollId}/veto": allow_members(200),
+    "POST /polls/{pollId}/close": allow_owner(200),
+}
+NESTED_ID_NAMES = ("{restaurantId}", "{messageId}", "{pollId}", "{requestId}", "{userId}")
+
+
+@pytest.fixture
+async def callers(server, group, owner, member, stranger):
+    requester, removed_member = await server.create_user(), await server.create_user()
+    await group.add_member(removed_member)
+    await group.remove_member(removed_member)
+    await group.request_to_join(requester)
+    headers = [user.headers for user in (stranger, requester, removed_member, member, owner)]
+    return dict(zip(ROLES, [{}, *headers], strict=True))
+
+
+@pytest.fixture
+async def call_route(server, group, owner, member, callers):
+    restaurant_ids = await group.save_restaurants(owner, 2)
+    [join_request] = await owner.fetch(f"{group.path}/join-requests")
+    path_values = {
+        "userId": member.id,
+        "requestId": join_request["id"],
+        "restaurantId": restaurant_ids[0],
+        "visitedOn": "2024-05-01",
+        "messageId": (await group.send_text(owner))["id"],
+        "pollId": read_json(await group.post_poll(owner, restaurant_ids))["pollId"],
+    }
+    # A route ignores the fields that it does not declare, so one body serves them all.
+    body = {
+        "userId": member.id,
+        "text": KNOWN_LINK,
+        "rating": 4,
+        "photoKey": read_json(await group.post_photo(owner))["photoKey"],
+        "restaurantId": restaurant_ids[0],
+        "restaurantIds": restaurant_ids,
+    }
+
+    async def call_route(route, role, group_path=group.path):
+        method, path = route.split(" ")
+        options = {"json": {**body, "clientMessageId": create_id(), "place": {"name": role}}}
+        if path == "/photos":
+            options = {"files": {"file": encode_image()}}
+        return await server.http.request(
+            method,
+            group_path + path.format(**path_values),
+            params={"query": "ramen", "after": 0},
+            headers=callers[role],
+            **options,
+        )
+
+    return call_route
+
+
+def test_table_lists_every_group_route():
+    routes = {
+        f"{method.upper()} {path.removeprefix(PREFIX)}"
+        for path, operations in create_api().openapi()["paths"].items()
+        for method in operations
+        if path.startswith(PREFIX)
+    }
+
+    assert routes == set(EXPECTED_STATUSES)
+
+
+@pytest.mark.parametrize("route", EXPECTED_STATUSES)
+async def test_each_role_gets_its_status(call_route, route):
+    statuses = {role: (await call_route(route, role)).status_code for role in ROLES}
+
+    assert statuses == dict(zip(ROLES, EXPECTED_STATUSES[route], strict=True))
+
+
+@pytest.mark.parametrize(
+    "route", [route for route in EXPECTED_STATUSES if any(map(route.count, NESTED_ID_NAMES))]
+)
+async def test_id_from_another_group_is_not_found(call_route, owner, route):
+    other_group = await owner.create_group()
+
+    assert (await call_route(route, "owner", other_group.path)).status_code == 404

@@ -1,0 +1,167 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from forkroll.groups.invite_codes import INVITE_CODE_ALPHABET, normalize_invite_code
+from tests.support.clients import SHANGHAI_ID, TOKYO_ID, create_id, read_error
+
+
+@pytest.fixture
+async def invite_code(group, owner):
+    return (await owner.fetch(f"{group.path}/invite"))["code"]
+
+
+async def search_group_ids(user, query, city_id=TOKYO_ID):
+    return [group["id"] for group in await user.fetch("/group-search", cityId=city_id, query=query)]
+
+
+async def test_search_ignores_case_width_and_kana_script(owner, stranger):
+    suffix = create_id()[:8]
+    group = await owner.create_group(f"ラーメン Club {suffix}")
+
+    assert await search_group_ids(stranger, f"ＣＬＵＢ らーめん {suffix}") == [group.id]
+
+
+async def test_search_is_limited_to_the_city(owner, stranger):
+    name = create_id()
+    await owner.create_group(name)
+
+    assert await search_group_ids(stranger, name, SHANGHAI_ID) == []
+
+
+async def test_search_treats_wildcards_as_text(group, stranger):
+    assert await search_group_ids(stranger, "Friday%Club") == []
+
+
+async def test_hidden_group_is_not_found_by_search(owner, stranger):
+    name = create_id()
+    group = await owner.create_group(name)
+
+    await owner.patch(group.path, isSearchable=False)
+
+    assert await search_group_ids(stranger, name) == []
+
+
+async def test_hidden_group_needs_its_invite_code(group, owner, stranger, invite_code):
+    await owner.patch(group.path, isSearchable=False)
+    path = f"{group.path}/join-request"
+
+    assert read_error(await stranger.post(path)) == (404, "group_not_found")
+    assert (await stranger.post(path, inviteCode=invite_code)).status_code == 204
+
+
+async def test_invite_reveals_only_name_city_and_size(stranger, invite_code):
+    preview = await stranger.fetch(f"/invites/{invite_code}")
+
+    assert set(preview) == {"id", "name", "city", "memberCount", "relation"}
+
+
+async def test_invite_preview_tells_the_callers_relation(
+    server, group, member, stranger, invite_code
+):
+    await group.request_to_join(stranger)
+    users = [member, stranger, await server.create_user()]
+
+    relations = [(await user.fetch(f"/invites/{invite_code}"))["relation"] for user in users]
+
+    assert relations == ["member", "pending", "none"]
+
+
+async def test_regenerating_invalidates_the_old_code(group, owner, stranger, invite_code):
+    await owner.post(f"{group.path}/invite")
+
+    lookup = await stranger.get(f"/invites/{invite_code}")
+    request = await stranger.post(f"{group.path}/join-request", inviteCode=invite_code)
+    assert read_error(lookup) == read_error(request) == (404, "invite_not_found")
+
+
+@given(
+    code=st.text(INVITE_CODE_ALPHABET, min_size=8, max_size=8),
+    separator=st.sampled_from(["", " ", "-", "\u3000", "ー"]),
+    width_offset=st.sampled_from([0, 0xFEE0]),
+    change_case=st.sampled_from([str.lower, str.upper]),
+)
+def test_typed_code_normalizes_to_the_code(code, separator, width_offset, change_case):
+    typed = "".join(chr(ord(character) + width_offset) for character in change_case(code))
+
+    assert normalize_invite_code(f" {typed[:4]}{separator}{typed[4:]} ") == code
+
+
+async def test_invite_page_links_to_the_app(server, invite_code):
+    page = await server.http.get(f"/join/{invite_code.lower()}")
+
+    assert f'href="forkroll://join/{invite_code}"' in page.text
+
+
+async def test_invite_page_uses_the_browser_language(server, invite_code):
+    page = await server.http.get(
+        f"/join/{invite_code}", headers={"Accept-Language": "fr,zh-TW;q=0.8"}
+    )
+
+    assert "朋友邀请你加入群组" in page.text
+
+
+async def test_invite_page_explains_an_incomplete_code(server):
+    assert "incomplete" in (await server.http.get("/join/K7PM")).text
+
+
+async def test_owner_sees_how_each_request_came(server, group, owner, stranger, invite_code):
+    await stranger.post(f"{group.path}/join-request", inviteCode=invite_code)
+    await group.request_to_join(await server.create_user())
+
+    requests = await owner.fetch(f"{group.path}/join-requests")
+
+    assert [request["source"] for request in requests] == ["invite", "search"]
+
+
+async def test_only_the_owner_sees_the_pending_count(group, owner, member, stranger):
+    await group.request_to_join(stranger)
+
+    counts = [(await group.find_card(user))["pendingRequestCount"] for user in (owner, member)]
+
+    assert counts == [1, 0]
+
+
+async def test_requester_sees_the_group_as_pending(group, stranger):
+    await group.request_to_join(stranger)
+
+    listing = await stranger.fetch("/groups")
+
+    assert (listing["groups"], [item["id"] for item in listing["pendingGroups"]]) == (
+        [],
+        [group.id],
+    )
+
+
+async def test_approval_posts_a_system_message(group, stranger):
+    await group.add_member(stranger)
+
+    message = (await group.list_messages(stranger))[-1]
+
+    assert (message["systemType"], message["subjectName"]) == ("member_joined", "Sora")
+
+
+async def test_rejection_ends_the_request(group, owner, stranger):
+    await owner.post(f"{await group.request_to_join(stranger)}/reject")
+
+    assert await stranger.fetch("/groups") == {"groups": [], "pendingGroups": []}
+
+
+async def test_cancelled_request_cannot_be_approved(group, owner, stranger):
+    request_path = await group.request_to_join(stranger)
+
+    await stranger.delete(f"{group.path}/join-request")
+
+    assert read_error(await owner.post(f"{request_path}/approve")) == (404, "request_not_pending")
+
+
+async def test_repeated_request_is_refused(group, stranger):
+    await group.request_to_join(stranger)
+
+    response = await stranger.post(f"{group.path}/join-request")
+
+    assert read_error(response) == (409, "request_already_pending")
+
+
+async def test_member_cannot_request_to_join(group, member):
+    assert read_error(await member.post(f"{group.path}/join-request")) == (409, "already_member")

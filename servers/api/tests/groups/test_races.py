@@ -1,0 +1,60 @@
+"""Concurrent requests leave one consistent result, whichever of them runs first."""
+
+import asyncio
+
+import pytest
+
+repeat_race = pytest.mark.parametrize("round_index", range(5))
+
+
+def list_statuses(responses):
+    return sorted(response.status_code for response in responses)
+
+
+async def test_concurrent_requests_create_one(group, owner, stranger):
+    responses = await asyncio.gather(
+        *(stranger.post(f"{group.path}/join-request") for _ in range(8))
+    )
+
+    assert list_statuses(responses) == [204] + [409] * 7
+    assert len(await owner.fetch(f"{group.path}/join-requests")) == 1
+
+
+async def test_double_approval_posts_one_message(group, owner, stranger):
+    request_path = await group.request_to_join(stranger)
+
+    responses = await asyncio.gather(*(owner.post(f"{request_path}/approve") for _ in range(4)))
+
+    assert list_statuses(responses) == [204, 404, 404, 404]
+    subject_ids = [message["subjectId"] for message in await group.list_messages(owner)]
+    assert subject_ids.count(stranger.id) == 1
+
+
+@repeat_race
+async def test_approval_and_cancellation_have_one_winner(group, owner, stranger, round_index):
+    request_path = await group.request_to_join(stranger)
+
+    approval, cancellation = await asyncio.gather(
+        owner.post(f"{request_path}/approve"), stranger.delete(f"{group.path}/join-request")
+    )
+
+    assert list_statuses([approval, cancellation]) == [204, 404]
+    assert (stranger.id in await group.list_member_ids()) == approval.is_success
+
+
+@repeat_race
+async def test_transfer_and_leaving_keep_an_owner(group, owner, member, round_index):
+    transfer, leaving = await asyncio.gather(
+        owner.put(f"{group.path}/owner", userId=member.id),
+        member.delete(f"{group.path}/membership"),
+    )
+
+    assert transfer.is_success != leaving.is_success
+    assert (await group.find_card(owner))["ownerId"] in await group.list_member_ids()
+
+
+@repeat_race
+async def test_no_message_follows_its_senders_removal(group, owner, member, round_index):
+    await asyncio.gather(*(group.post_text(member) for _ in range(4)), group.remove_member(member))
+
+    assert (await group.list_messages(owner))[-1]["systemType"] == "member_removed"

@@ -1,0 +1,121 @@
+from uuid import uuid4
+
+import pytest
+
+from forkroll.realtime import router
+from forkroll.realtime.hub import MAX_PENDING_EVENT_COUNT, MAX_SOCKETS_PER_USER, CloseCode, Outbox
+from tests.support.server import SocketClient
+
+
+async def open_socket(server, **options):
+    return SocketClient(server, None, await server.open_connection(**options))
+
+
+async def test_token_can_be_offered_as_a_subprotocol(server, owner):
+    socket = await open_socket(server, subprotocols=["bearer", owner.access_token])
+
+    assert (await socket.receive_event())["type"] == "heartbeat"
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer not-a-token"}])
+async def test_socket_without_a_valid_token_is_closed(server, headers):
+    socket = await open_socket(server, additional_headers=headers)
+
+    assert await socket.wait_for_close_code() == CloseCode.SESSION_EXPIRED
+
+
+async def test_sign_out_closes_only_its_own_socket(server, owner):
+    phone_socket = await server.connect_socket(owner)
+    tablet_socket = await server.connect_socket(await server.create_second_device(owner))
+
+    await owner.post("/auth/logout")
+
+    assert await phone_socket.wait_for_close_code() == CloseCode.SESSION_EXPIRED
+    assert await tablet_socket.drain_events() == []
+
+
+async def test_ping_rechecks_the_session(server, owner):
+    socket = await server.connect_socket(owner)
+    await server.execute_sql("DELETE FROM user_sessions WHERE user_id = :id", id=owner.id)
+
+    await socket.connection.send('{"type": "ping"}')
+
+    assert await socket.wait_for_close_code() == CloseCode.SESSION_EXPIRED
+
+
+async def test_heartbeat_reports_the_newest_message_of_each_group(server, group, owner):
+    message = await group.send_text(owner)
+    socket = await server.connect_socket(owner)
+
+    [heartbeat] = await socket.send_event("ping")
+
+    assert heartbeat["chats"] == [
+        {"groupId": group.id, "lastSequenceNumber": message["sequenceNumber"]}
+    ]
+
+
+@pytest.mark.parametrize(
+    "frame",
+    [
+        "",
+        "{",
+        "[" * 2000,
+        b"\xff\x00",
+        '{"type": "dance"}',
+        '{"type": "chat:open", "groupId": "\\ud800"}',
+        f'{{"type": "chat:read", "groupId": "{uuid4()}", "sequenceNumber": {2**40}}}',
+    ],
+    ids=["empty", "cut", "nested", "binary", "unknown type", "surrogate", "huge number"],
+)
+async def test_malformed_frame_closes_the_socket(server, owner, frame):
+    socket = await server.connect_socket(owner)
+
+    await socket.connection.send(frame)
+
+    assert await socket.wait_for_close_code() == CloseCode.MALFORMED_FRAME
+
+
+async def test_oversized_frame_closes_the_socket(server, owner):
+    socket = await server.connect_socket(owner)
+
+    await socket.connection.send("x" * 5000)
+
+    assert await socket.wait_for_close_code() == 1009
+
+
+async def test_silent_socket_is_closed(server, owner, monkeypatch):
+    monkeypatch.setattr(router, "IDLE_TIMEOUT_SECONDS", 0)
+
+    socket = await server.connect_socket(owner)
+
+    assert await socket.wait_for_close_code() == CloseCode.IDLE_TIMEOUT
+
+
+async def test_socket_past_the_limit_replaces_the_oldest(server, owner):
+    sockets = [await server.connect_socket(owner) for _ in range(MAX_SOCKETS_PER_USER + 1)]
+
+    assert await sockets[0].wait_for_close_code() == CloseCode.LIMIT_EXCEEDED
+
+
+async def test_rest_responds_with_more_sockets_than_database_connections(server, owner):
+    for _ in range(server.settings.database_pool_size * 2):
+        await server.connect_socket(await server.create_user())
+
+    assert (await owner.get("/groups")).status_code == 200
+
+
+async def test_outbox_of_a_slow_client_closes_instead_of_growing():
+    outbox = Outbox(uuid4(), uuid4())
+
+    for _ in range(MAX_PENDING_EVENT_COUNT + 1):
+        outbox.add_frame("{}")
+
+    assert await outbox.take_next() is CloseCode.TRY_AGAIN_LATER
+
+
+async def test_stranger_learns_nothing_by_opening_a_chat(server, group, stranger):
+    socket = await server.connect_socket(stranger)
+
+    events = await socket.send_event("chat:open", groupId=group.id) + await socket.drain_events()
+
+    assert events == [{"type": "heartbeat", "chats": []}]

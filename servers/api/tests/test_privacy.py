@@ -1,0 +1,118 @@
+"""Searches everything that `owner` can read or receives for what `member` keeps private."""
+
+import json
+
+import pytest
+
+from forkroll.app import create_api
+from tests.support.clients import TOKYO_ID
+
+SECRET_NOTE = "Ask for the secret yuzu menu"
+# These need no session, and return no group data.
+SKIPPED_PATHS = {"/socket", "/photos/{photoKey}"}
+
+
+@pytest.fixture
+async def option_ids(group, owner, restaurant):
+    return [restaurant["id"], *await group.save_restaurants(owner, 2)]
+
+
+@pytest.fixture
+async def poll_path(group, owner, option_ids):
+    return await group.create_poll(owner, option_ids)
+
+
+@pytest.fixture
+async def observe(server, group, owner, restaurant, poll_path):
+    """Returns a function that collects every GET response, and the new events and pushes."""
+    await owner.register_device()
+    socket = await server.connect_socket(owner)
+    path_values = {
+        "groupId": group.id,
+        "restaurantId": restaurant["id"],
+        "pollId": poll_path.rpartition("/")[2],
+        "code": (await owner.fetch(f"{group.path}/invite"))["code"],
+    }
+    query = {"query": "Forno", "after": 0, "cityId": TOKYO_ID}
+    paths = [
+        path
+        for path, operations in create_api().openapi()["paths"].items()
+        if "get" in operations and path not in SKIPPED_PATHS
+    ]
+
+    async def observe():
+        await server.deliver_pushes(owner)
+        responses = {path: await owner.fetch(path.format(**path_values), **query) for path in paths}
+        # The signature changes with the time.
+        responses["/groups/{groupId}/photo-access"] = None
+        return {"responses": responses, "events": await socket.drain_events()}
+
+    await observe()
+    return observe
+
+
+async def test_note_reaches_no_other_member(group, member, restaurant, poll_path, observe):
+    await group.save_restaurant(member, "Koharu", note=SECRET_NOTE)
+    await member.put(f"{group.build_restaurant_path(restaurant)}/note", text=SECRET_NOTE)
+    await group.pick_restaurant(member, candidateIds=[restaurant["id"]])
+
+    assert SECRET_NOTE in json.dumps(await group.list_restaurants(member))
+    assert SECRET_NOTE not in json.dumps(await observe())
+
+
+async def test_writing_a_note_changes_nothing_for_others(group, member, restaurant, observe):
+    observation = await observe()
+
+    await member.put(f"{group.build_restaurant_path(restaurant)}/note", text=SECRET_NOTE)
+
+    assert await observe() == observation
+
+
+async def test_review_looks_the_same_whoever_wrote_it(group, member, stranger, restaurant, observe):
+    await group.add_member(stranger)
+    await observe()
+    review_path = f"{group.build_restaurant_path(restaurant)}/review"
+    observations = []
+
+    for author in (member, stranger):
+        await author.put(review_path, rating=4, comment="Great crust")
+        observations.append(await observe())
+        await author.delete(review_path)
+
+    assert "Great crust" in json.dumps(observations[0])
+    assert observations[0] == observations[1]
+
+
+async def test_review_causes_no_event(group, member, restaurant, observe):
+    await member.put(f"{group.build_restaurant_path(restaurant)}/review", rating=4)
+
+    assert (await observe())["events"] == []
+
+
+async def test_veto_looks_the_same_whoever_cast_it(
+    group, member, stranger, poll_path, option_ids, observe
+):
+    await group.add_member(stranger)
+    observations = []
+
+    for voter in (member, stranger):
+        await observe()
+        await voter.put(f"{poll_path}/veto", restaurantId=option_ids[0])
+        observations.append(await observe())
+        await voter.put(f"{poll_path}/veto", restaurantId=None)
+
+    assert '"isVetoed": true' in json.dumps(observations[0])
+    assert observations[0] == observations[1]
+
+
+async def test_veto_stays_when_its_author_leaves(group, owner, member, poll_path, option_ids):
+    await member.put(f"{poll_path}/veto", restaurantId=option_ids[0])
+    poll = await owner.fetch(poll_path)
+
+    await member.delete(f"{group.path}/membership")
+
+    assert await owner.fetch(poll_path) == poll
+
+
+async def test_email_address_reaches_no_other_member(member, observe):
+    assert member.email not in json.dumps(await observe())
