@@ -1,13 +1,20 @@
+import type { ReactElement } from 'react';
+
 import { useGetAccountQuery } from './api/accountApi';
 import { useAutomaticCity } from './groups/useAutomaticCity';
 import { useMembershipEnd } from './groups/useMembershipEnd';
 import { usePendingInvite } from './groups/usePendingInvite';
+import { useNotifications } from './notifications/useNotifications';
+import { OfflinePrefetch } from './offline/OfflinePrefetch';
+import { useRealtime } from './realtime/useRealtime';
 
 /** Runs the hooks that live as long as a session, whichever screen is open. */
-export function SignedInServices(): null {
+export function SignedInServices(): ReactElement {
   useGetAccountQuery();
   useAutomaticCity();
   useMembershipEnd();
   usePendingInvite();
-  return null;
+  useRealtime();
+  useNotifications();
+  return <OfflinePrefetch />;
 }

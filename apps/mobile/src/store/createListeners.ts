@@ -1,12 +1,22 @@
-import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
+  type TypedStartListening,
+} from '@reduxjs/toolkit';
+import { Image } from 'expo-image';
 
 import { generatedApi } from '../services/api/generatedApi';
 import { membershipEnded } from '../services/api/groupsApi';
+import { addNotificationListeners } from '../services/notifications/addNotificationListeners';
+import { addRefetchListener } from '../services/realtime/refetch';
 import { connectivityChanged } from './connectivitySlice';
 import type { AppDispatch, RootState, StoreDependencies } from './createStore';
 import { clearGroupCache, evictGroupQueries } from './queryCache/retention';
 import { revokeTokens } from './revokeTokens';
 import { signedIn, signedOut } from './sessionSlice';
+
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
 
 export function createListeners(dependencies: StoreDependencies): Middleware {
   const { middleware, startListening } = createListenerMiddleware<
@@ -37,6 +47,14 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
     },
   });
 
+  // The image cache holds only chat photos, which the next account must not be able to read.
+  startListening({
+    actionCreator: signedOut,
+    effect: async () => {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+  });
+
   startListening({
     matcher: isAnyOf(signedIn, signedOut, connectivityChanged),
     effect: (_action, { dispatch }) => dispatch(revokeTokens()),
@@ -59,6 +77,9 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
       }
     },
   });
+
+  addRefetchListener(startListening);
+  addNotificationListeners(startListening);
 
   return middleware;
 }

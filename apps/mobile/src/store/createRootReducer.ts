@@ -11,6 +11,7 @@ import { outboxSlice } from './outboxSlice';
 import { pendingInviteSlice } from './pendingInviteSlice';
 import { pendingLoginSlice } from './pendingLoginSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { realtimeSlice } from './realtimeSlice';
 import { restaurantFilterSlice } from './restaurantFilterSlice';
 import { sessionSlice, signedOut } from './sessionSlice';
 
@@ -43,6 +44,7 @@ export function createRootReducer(storage: StorageAdapter) {
     pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
+    realtime: addSlice(realtimeSlice, { owner: 'account', isPersisted: false }),
     restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
     session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),
   });

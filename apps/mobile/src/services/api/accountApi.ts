@@ -8,6 +8,7 @@ function patchAccount(changes: object): ReturnType<typeof generatedApi.util.upda
 
 export const accountApi = generatedApi.enhanceEndpoints({
   endpoints: {
+    getAccount: { providesTags: ['Account'] },
     updateAccount: {
       async onQueryStarted({ updateAccountRequest }, { dispatch, queryFulfilled }) {
         const optimisticUpdate = dispatch(patchAccount(updateAccountRequest));

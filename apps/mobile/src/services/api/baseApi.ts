@@ -40,6 +40,7 @@ export const baseApi = createApi({
   refetchOnFocus: true,
   refetchOnReconnect: true,
   tagTypes: [
+    'Account',
     'GroupList',
     'Invite',
     'Members',

@@ -13,8 +13,12 @@ export const membershipEnded = createAction<{ group: GroupResponse; reason: Memb
 
 const selectGroupList = generatedApi.endpoints.listGroups.select();
 
+export function selectGroups(state: RootState): GroupResponse[] | undefined {
+  return selectGroupList(state).data?.groups;
+}
+
 export function selectGroup(state: RootState, groupId: string): GroupResponse | undefined {
-  return selectGroupList(state).data?.groups.find((group) => group.id === groupId);
+  return selectGroups(state)?.find((group) => group.id === groupId);
 }
 
 export function updateGroupList(recipe: (groupList: GroupListResponse) => void): AppThunk {

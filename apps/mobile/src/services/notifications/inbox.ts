@@ -1,0 +1,91 @@
+import type { Device, NotificationChannelId } from '../../device/types';
+import type { AcknowledgeNotificationsRequest, NotificationResponse } from '../api/generatedApi';
+import { sendRequest, type RequestContext } from '../api/sendRequest';
+
+/** Holds the id of the last notification under each display id. */
+const DISPLAYED_IDS_KEY = 'notifications:displayedIds';
+
+/** This module uses no store, because the background task runs without one. */
+export interface InboxContext extends RequestContext {
+  device: Device;
+}
+
+let lastTask: Promise<unknown> = Promise.resolve();
+
+/** Runs tasks in call order, so that a slow fetch cannot undo a later display or cancellation. */
+function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+  const result = lastTask.then(task);
+  lastTask = result.catch(() => undefined);
+  return result;
+}
+
+/** A newer notification replaces the displayed one of the same group and channel. */
+function getDisplayId(groupId: string, channel: NotificationChannelId): string {
+  return `${groupId}:${channel}`;
+}
+
+/** The server repeats a notification until its acknowledgement arrives, also after a restart. */
+async function displayOnce(device: Device, notification: NotificationResponse): Promise<void> {
+  const { id, groupId, channel, target, title, body } = notification;
+  const displayId = getDisplayId(groupId, channel);
+  const storedText = await device.storage.getItem(DISPLAYED_IDS_KEY);
+  const displayedIds = JSON.parse(storedText ?? '{}') as Record<string, string>;
+  if (displayedIds[displayId] === id) return;
+
+  await device.notifications.displayNotification({
+    id: displayId,
+    channelId: channel,
+    title,
+    body,
+    data: { groupId, target },
+  });
+  const updatedIds = { ...displayedIds, [displayId]: id };
+  await device.storage.setItem(DISPLAYED_IDS_KEY, JSON.stringify(updatedIds));
+}
+
+/** If the request fails, the next fetch returns the notifications and acknowledges them again. */
+export async function acknowledgeNotifications(
+  context: RequestContext,
+  notifications: NotificationResponse[],
+): Promise<void> {
+  if (notifications.length === 0) return;
+  const body: AcknowledgeNotificationsRequest = {
+    notificationIds: notifications.map(({ id }) => id),
+  };
+  await sendRequest({ url: '/notifications/acknowledgements', method: 'POST', body }, context);
+}
+
+export async function displayNotification(
+  context: InboxContext,
+  notification: NotificationResponse,
+): Promise<void> {
+  await enqueueTask(() => displayOnce(context.device, notification));
+  await acknowledgeNotifications(context, [notification]);
+}
+
+/** Displays the unacknowledged notifications. After a failed request they stay on the server. */
+export async function fetchNotifications(context: InboxContext): Promise<void> {
+  const displayed = await enqueueTask(async () => {
+    const result = await sendRequest({ url: '/notifications' }, context);
+    const notifications = result.error ? [] : (result.data as NotificationResponse[]);
+    for (const notification of notifications) await displayOnce(context.device, notification);
+    return notifications;
+  });
+  await acknowledgeNotifications(context, displayed);
+}
+
+export function cancelNotifications(
+  device: Device,
+  groupId: string,
+  channels: NotificationChannelId[],
+): Promise<void> {
+  const displayIds = channels.map((channel) => getDisplayId(groupId, channel));
+  return enqueueTask(() => device.notifications.cancelNotifications(displayIds));
+}
+
+export function clearNotifications(device: Device): Promise<void> {
+  return enqueueTask(async () => {
+    await device.notifications.cancelAllNotifications();
+    await device.storage.removeItem(DISPLAYED_IDS_KEY);
+  });
+}

@@ -1,0 +1,89 @@
+import type { AppThunk } from '../../store/createStore';
+import { selectUserId, signedOut } from '../../store/sessionSlice';
+import type { ServerEvent } from '../api/generatedApi';
+import { endMembership } from '../api/groupsApi';
+import { eraseMessageContent, renameMessageUser } from '../chat/chatHistory';
+import { eraseMessage, receiveMessage, renameSender } from '../chat/chatSync';
+import { cancelChatNotifications, receiveNotification } from '../notifications/notificationThunks';
+import { addLatestMessage, applyUnreadCount, updateLatestMessages } from './groupListUpdates';
+import { recoverLostEvents } from './recovery';
+import { getGroupTags, refetchRequested, type CacheTags } from './refetch';
+
+/** Events can arrive twice, out of order, or during a fetch of the data that they change. */
+export function applyServerEvent(event: ServerEvent): AppThunk {
+  return (dispatch, getState) => {
+    const refetchTags = (...tags: CacheTags): void => void dispatch(refetchRequested(tags));
+
+    switch (event.type) {
+      case 'message:new':
+        dispatch(addLatestMessage(event.message));
+        void dispatch(receiveMessage(event.message));
+        break;
+      case 'message:deleted':
+        dispatch(
+          updateLatestMessages((message) =>
+            message.id === event.messageId ? eraseMessageContent(message) : message,
+          ),
+        );
+        void dispatch(eraseMessage(event));
+        break;
+      case 'unread:changed':
+        dispatch(applyUnreadCount(event));
+        if (event.unreadCount === 0) dispatch(cancelChatNotifications(event.groupId));
+        break;
+      case 'request:new':
+      case 'request:decided':
+        refetchTags('GroupList', { type: 'JoinRequests', id: event.groupId });
+        break;
+      case 'member:removed':
+        if (event.userId === selectUserId(getState())) {
+          dispatch(endMembership(event.groupId, event.isVoluntary ? 'left' : 'removed'));
+        }
+        refetchTags(...getGroupTags(event.groupId));
+        break;
+      case 'group:changed':
+        refetchTags(...getGroupTags(event.groupId));
+        break;
+      case 'group:deleted':
+        dispatch(endMembership(event.groupId, 'deleted'));
+        refetchTags('GroupList');
+        break;
+      case 'restaurant:changed':
+        refetchTags(
+          'GroupList',
+          'Poll',
+          { type: 'RestaurantList', id: event.groupId },
+          { type: 'Visits', id: event.restaurantId },
+        );
+        break;
+      case 'poll:changed':
+        refetchTags({ type: 'Poll', id: event.pollId });
+        break;
+      case 'user:changed':
+        dispatch(
+          updateLatestMessages((message) =>
+            renameMessageUser(message, event.userId, event.displayName),
+          ),
+        );
+        void dispatch(renameSender(event));
+        // Deleting an account also deletes its reviews.
+        refetchTags('JoinRequests', 'Members', 'RestaurantList', 'Reviews');
+        break;
+      case 'account:changed':
+        refetchTags('Account');
+        break;
+      case 'notification:new':
+        dispatch(receiveNotification(event.notification));
+        break;
+      case 'session:revoked':
+        dispatch(signedOut('expired'));
+        break;
+      case 'heartbeat':
+        dispatch(recoverLostEvents(event.chats));
+        break;
+      default:
+        // An event type that a newer server adds is ignored.
+        event satisfies never;
+    }
+  };
+}
