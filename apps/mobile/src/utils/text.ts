@@ -1,6 +1,12 @@
+import hanVariants from './hanVariants.json';
+
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+const HAN_CHARACTERS = /[\u4e00-\u9fff]/g;
+const SIMPLIFIED_FORMS = new Map(
+  Array.from(hanVariants.variants, (variant, index) => [variant, hanVariants.simplified[index]]),
+);
 
 /** Counts code points after trimming, as the server does. `length` counts an emoji twice. */
 export function countCharacters(text: string): number {
@@ -8,8 +14,8 @@ export function countCharacters(text: string): number {
 }
 
 /**
- * Folds width, case, Latin accents and whitespace, and maps katakana to hiragana.
- * Kana voicing marks are kept, because they distinguish words.
+ * Folds width, case, Latin accents and whitespace, and maps katakana to hiragana and traditional or
+ * Japanese Han forms to simplified ones. Kana voicing marks are kept: they distinguish words.
  */
 export function normalizeForSearch(text: string): string {
   return text
@@ -19,6 +25,7 @@ export function normalizeForSearch(text: string): string {
     .replace(KATAKANA, (kana) =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET),
     )
+    .replace(HAN_CHARACTERS, (character) => SIMPLIFIED_FORMS.get(character) ?? character)
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .trim();
