@@ -1,0 +1,117 @@
+import { callApi, recordVisit } from './support/api';
+import {
+  createGroupWithRestaurants,
+  FORNO,
+  getRow,
+  getRowNames,
+  KOHARU,
+  openGroupList,
+  SHIOSAI,
+} from './support/restaurantList';
+import { expect, test } from './support/test';
+
+test('a tag chip shows only the restaurants with that tag', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await page.getByRole('button', { name: 'Cheap', exact: true }).click();
+
+  await expect.poll(() => getRowNames(page)).toEqual([FORNO, KOHARU]);
+});
+
+test('the filter ends when the last restaurant with its tag is removed', async ({ openApp }) => {
+  const { mei, group, shiosai } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+  await page.getByRole('button', { name: 'Sushi', exact: true }).click();
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI]);
+
+  await callApi(mei, 'DELETE', `/groups/${group.id}/restaurants/${shiosai.id}`);
+
+  await expect.poll(() => getRowNames(page)).toEqual([FORNO, KOHARU]);
+  await expect(page.getByRole('button', { name: 'All', pressed: true })).toBeVisible();
+});
+
+test('a visit changes what the visit filters show', async ({ openApp }) => {
+  const { mei, kenji, group, koharu, forno } = await createGroupWithRestaurants();
+  await recordVisit(kenji, forno, 45);
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+  await page.getByRole('button', { name: 'Last visit', exact: true }).click();
+  await page.getByRole('radio', { name: 'Not tried yet' }).click();
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, KOHARU]);
+
+  await recordVisit(kenji, koharu, 0);
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI]);
+
+  await page.getByRole('button', { name: 'Not tried yet' }).click();
+  await page.getByRole('radio', { name: 'Not in the last 30 days' }).click();
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO]);
+});
+
+test('Near me asks for the permission, then shows nearby places with distances', async ({
+  openApp,
+}) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await expect(page.getByRole('button', { name: group.name })).toBeVisible();
+  await phone.setDeviceState({ locationPermission: 'undetermined' });
+  await openGroupList(page, group);
+  await expect(getRow(page, KOHARU)).not.toContainText('km');
+
+  await page.getByRole('button', { name: 'Near me' }).click();
+
+  await expect.poll(() => getRowNames(page)).toEqual([FORNO, KOHARU]);
+  await expect(getRow(page, KOHARU)).toContainText('1.4 km');
+});
+
+test('Near me explains a denied permission and leaves the list unfiltered', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openGroupList(page, group);
+  await phone.setDeviceState({ locationPermission: 'blocked' });
+
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await page
+    .getByRole('dialog', { name: 'Location is off' })
+    .getByRole('button', { name: 'Cancel' })
+    .click();
+
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO, KOHARU]);
+});
+
+test('Near me neither sends nor stores the position', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openGroupList(page, group);
+  await expect(getRow(page, KOHARU)).toContainText('1.4 km');
+  const sentTexts: string[] = [];
+  page.on('request', (request) => sentTexts.push(request.url() + request.postData()));
+  await phone.setDeviceState({ coordinate: { lat: 35.667123, lng: 139.772123 } });
+
+  await page.getByRole('button', { name: 'Near me' }).click();
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI]);
+
+  const storedText = await page.evaluate(() =>
+    JSON.stringify(Object.entries(sessionStorage).filter(([key]) => key.includes('persist:'))),
+  );
+  expect(storedText).toContain(mei.id);
+  expect(storedText + sentTexts.join()).not.toContain('35.667123');
+});
+
+test('the map follows the filter', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+  await page.getByRole('button', { name: 'Show map' }).click();
+  const pins = page.getByTestId('fake-map').getByRole('button');
+  await expect(pins).toHaveCount(3);
+
+  await page.getByRole('button', { name: 'Cheap', exact: true }).click();
+
+  await expect(pins).toHaveCount(2);
+});

@@ -1,0 +1,143 @@
+import { callApi, saveRestaurant } from './support/api';
+import {
+  createGroupWithRestaurants,
+  FORNO,
+  getRow,
+  getRowNames,
+  KOHARU,
+  openGroupList,
+  savePlace,
+  SHIOSAI,
+  swipeRow,
+} from './support/restaurantList';
+import { expect, test } from './support/test';
+
+test('search finds a restaurant by the private note, in any width and case', async ({
+  openApp,
+}) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await page.getByRole('textbox', { name: 'Search restaurants' }).fill('ＹＵＺＵ');
+
+  await expect.poll(() => getRowNames(page)).toEqual([KOHARU]);
+});
+
+test('a search without a match offers the whole list again', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await page.getByRole('textbox', { name: 'Search restaurants' }).fill('haggis');
+  await page.getByRole('button', { name: 'Show all places' }).click();
+
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO, KOHARU]);
+});
+
+test('the list sorts by rating, by name and by newest', async ({ openApp }) => {
+  const { mei, group, koharu, forno } = await createGroupWithRestaurants();
+  await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${koharu.id}/review`, { rating: 5 });
+  await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${forno.id}/review`, { rating: 3 });
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  for (const [sortOrder, expectedNames] of [
+    ['Rating', [KOHARU, FORNO, SHIOSAI]],
+    ['Name', [FORNO, SHIOSAI, KOHARU]],
+    ['Newest', [SHIOSAI, FORNO, KOHARU]],
+  ] as const) {
+    await page.getByRole('button', { name: 'Sort by' }).click();
+    await page.getByRole('radio', { name: sortOrder }).click();
+    await expect.poll(() => getRowNames(page)).toEqual(expectedNames);
+  }
+});
+
+test('a note written after a swipe shows on the row', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await swipeRow(page, FORNO);
+  await page.getByRole('button', { name: 'Note', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill('Ask for the terrace');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(getRow(page, FORNO)).toContainText('Ask for the terrace');
+});
+
+test('a note that cannot be saved keeps its text', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openGroupList(page, group);
+  await swipeRow(page, FORNO);
+  await page.getByRole('button', { name: 'Note', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill('Ask for the terrace');
+
+  await phone.goOffline();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('offline');
+  await expect(page.getByRole('textbox', { name: 'Your note' })).toHaveValue('Ask for the terrace');
+});
+
+test('Undo restores a removed restaurant to its position, with its note', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await swipeRow(page, KOHARU);
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO]);
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO, KOHARU]);
+  await expect(getRow(page, KOHARU)).toContainText('The yuzu one');
+});
+
+test('another member’s save and removal appear live', async ({ openApp }) => {
+  const { mei, kenji, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+  await expect(getRow(page, SHIOSAI)).toBeVisible();
+
+  const { id } = await saveRestaurant(kenji, group, 'Green Table');
+  await expect(getRow(page, 'Green Table')).toBeInViewport();
+
+  await callApi(kenji, 'DELETE', `/groups/${group.id}/restaurants/${id}`);
+  await expect(getRow(page, 'Green Table')).toBeHidden();
+});
+
+test('a pin on the map opens a card that leads to the restaurant', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await page.getByRole('button', { name: 'Show map' }).click();
+  await page.getByRole('button', { name: SHIOSAI, exact: true }).click();
+  await getRow(page, SHIOSAI).click();
+
+  await expect(page.getByRole('heading', { name: SHIOSAI })).toBeVisible();
+});
+
+test('the map says how many places have no pin', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  await savePlace(mei, group, { name: 'Pop-up Tacos' });
+  const { page } = await openApp(mei);
+  await openGroupList(page, group);
+
+  await page.getByRole('button', { name: 'Show map' }).click();
+
+  await expect(page.getByText('1 place has no pin')).toBeVisible();
+});
+
+test('a device without a map has no map button', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei, { device: { isMapAvailable: false } });
+  await openGroupList(page, group);
+
+  await expect(getRow(page, SHIOSAI)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Show map' })).toBeHidden();
+});

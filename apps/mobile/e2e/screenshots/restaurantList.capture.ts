@@ -1,0 +1,99 @@
+import { createGroup, createSampleData, createUser } from '../support/api';
+import { captureScreen } from '../support/capture';
+import {
+  createGroupWithRestaurants,
+  FORNO,
+  getRow,
+  KOHARU,
+  openGroupList,
+  savePlace,
+  SHIOSAI,
+  swipeRow,
+} from '../support/restaurantList';
+import { expect, test } from '../support/test';
+
+test('list, filters and map', async ({ openApp, t }) => {
+  const { users, groups } = await createSampleData();
+  const phone = await openApp(users.mei);
+  const { page } = phone;
+  const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
+  const releaseRequests = await phone.holdRequests('GET /groups/*/restaurants');
+  await openGroupList(page, groups['Friday Ramen Club']);
+  await captureScreen(page, 'loading');
+  await releaseRequests();
+  await expect(getRow(page, KOHARU)).toBeVisible();
+  await captureScreen(page, 'filled');
+
+  await getButton('restaurants:sort.title').click();
+  await captureScreen(page, 'sort');
+  await page.getByRole('radio', { name: t('restaurants:sort.rating') }).click();
+
+  await getButton('restaurants:filter.visit').click();
+  await captureScreen(page, 'visit-filter');
+  await page.getByRole('radio', { name: t('restaurants:filter.never') }).click();
+  await getButton('restaurants:filter.nearby').click();
+  await captureScreen(page, 'filtered');
+
+  await page.getByRole('textbox', { name: t('restaurants:search.label') }).fill('haggis');
+  await captureScreen(page, 'no-match');
+  await getButton('restaurants:noMatch.reset').click();
+
+  await savePlace(users.mei, groups['Friday Ramen Club'], { name: 'Pop-up Tacos' });
+  await getButton('restaurants:map.show').click();
+  await page.getByRole('button', { name: '蜀香楼', exact: true }).dispatchEvent('click');
+  await captureScreen(page, 'map');
+
+  await phone.setDeviceState({ locationPermission: 'blocked' });
+  await getButton('restaurants:filter.nearby').click();
+  await captureScreen(page, 'location-denied');
+});
+
+test('row actions', async ({ openApp, t }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  await savePlace(mei, group, {
+    name: 'The Extraordinarily Long-Named Oyster Bar and Grill',
+    area: 'Kita-Aoyama',
+  });
+  const phone = await openApp(mei);
+  const { page } = phone;
+  const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
+  await openGroupList(page, group);
+
+  await swipeRow(page, SHIOSAI);
+  await captureScreen(page, 'swiped');
+  await getButton('restaurants:note.action').click();
+  await captureScreen(page, 'note');
+  await getButton('common:save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await swipeRow(page, FORNO);
+  await getButton('common:remove').click();
+  await captureScreen(page, 'remove');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common:remove') })
+    .click();
+  await expect(getButton('common:undo')).toBeVisible();
+  await captureScreen(page, 'removed');
+
+  await phone.goOffline();
+  await captureScreen(page, 'offline');
+});
+
+test('error and empty list', async ({ openApp, t }) => {
+  const mei = await createUser();
+  const group = await createGroup(mei);
+  const phone = await openApp(mei);
+  const { page } = phone;
+  phone.allowNetworkErrors();
+  const restoreRequests = await phone.failRequests('GET /groups/*/restaurants');
+  await openGroupList(page, group);
+  const retryButton = page.getByRole('button', { name: t('common:retry') });
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, 'error');
+
+  await restoreRequests();
+  await retryButton.click();
+  await expect(page.getByText(t('restaurants:empty.title'))).toBeVisible();
+  await captureScreen(page, 'empty');
+});

@@ -1,0 +1,46 @@
+import { createSampleData, createUser } from '../support/api';
+import { captureScreen } from '../support/capture';
+import { getRow, SHIOSAI } from '../support/restaurantList';
+import { expect, test } from '../support/test';
+
+test('saved places', async ({ openApp, t }) => {
+  const { users, groups } = await createSampleData();
+  const phone = await openApp(users.mei);
+  const { page } = phone;
+  const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
+  phone.allowNetworkErrors();
+  const releaseRequests = await phone.holdRequests('GET /groups/*/restaurants');
+  const restoreRequests = await phone.failRequests(
+    `GET /groups/${groups['Hotpot Reunion'].id}/restaurants`,
+  );
+  await page.getByRole('tab', { name: t('common:tabs.Saved') }).click();
+  await captureScreen(page, 'loading');
+
+  await releaseRequests();
+  await expect(page.getByText(t('saved:incomplete'))).toBeVisible();
+  await captureScreen(page, 'incomplete');
+
+  await restoreRequests();
+  await getButton('common:retry').click();
+  await expect(page.getByText(t('saved:incomplete'))).toBeHidden();
+  await captureScreen(page, 'filled');
+
+  await getButton('saved:expandMap').click();
+  await page.getByRole('button', { name: SHIOSAI, exact: true }).dispatchEvent('click');
+  await captureScreen(page, 'map');
+
+  await getRow(page, SHIOSAI).click();
+  await captureScreen(page, 'choose-group');
+  await getButton('common:cancel').click();
+
+  await getButton('saved:collapseMap').click();
+  await phone.goOffline();
+  await captureScreen(page, 'offline');
+});
+
+test('nothing saved', async ({ openApp, t }) => {
+  const { page } = await openApp(await createUser());
+  await page.getByRole('tab', { name: t('common:tabs.Saved') }).click();
+  await expect(page.getByText(t('saved:empty.title'))).toBeVisible();
+  await captureScreen(page, 'empty');
+});
