@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
@@ -15,10 +16,11 @@ interface MailSentNoticeProps {
 export function MailSentNotice({ messageKey, email }: MailSentNoticeProps): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={styles.notice}>
-      <View style={styles.halo}>
+      <View style={!isShortScreen && styles.halo}>
         <IconTile icon={faEnvelopeOpenText} hue="blue" size={76} />
       </View>
       <Text role="heading" variant="pageTitle" align="center">
@@ -43,8 +45,9 @@ export function MailSentNotice({ messageKey, email }: MailSentNoticeProps): Reac
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  notice: { alignItems: 'center', gap: spacing.md, marginTop: '10%', marginBottom: spacing.sm },
+  notice: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
   halo: {
+    marginTop: '10%',
     marginBottom: spacing.md,
     padding: 28,
     borderRadius: radii.pill,

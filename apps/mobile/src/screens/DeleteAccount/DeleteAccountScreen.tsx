@@ -7,7 +7,7 @@ import { QueryState } from '../../components/QueryState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import type { RootScreenProps } from '../../navigation/types';
-import { generatedApi } from '../../services/api/generatedApi';
+import { useListGroupsQuery } from '../../services/api/groupsApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { DeleteAccountForm } from './DeleteAccountForm';
@@ -19,7 +19,7 @@ export function DeleteAccountScreen({
 }: RootScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation('settings');
   const userId = useAppSelector(selectUserId);
-  const groupsQuery = generatedApi.useListGroupsQuery();
+  const groupsQuery = useListGroupsQuery();
 
   return (
     <FormScreen

@@ -9,6 +9,7 @@ import { FormError } from '../../components/FormError';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -48,12 +49,15 @@ export function ProfileCard({ user }: { user: AccountResponse }): ReactElement {
     <Card isPadded={false}>
       <ListRow
         title={user.displayName}
-        subtitle={user.email}
         label={t('profile.label', { name: user.displayName, email: user.email })}
         leading={<Avatar id={user.id} name={user.displayName} size={48} />}
         hasChevron
         onPress={openSheet}
-      />
+      >
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {user.email}
+        </Text>
+      </ListRow>
       <Sheet
         isVisible={isSheetVisible}
         onClose={closeSheet}

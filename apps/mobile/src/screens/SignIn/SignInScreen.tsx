@@ -13,6 +13,7 @@ import { Gradient } from '../../components/Gradient';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/accountApi';
 import { toApiError } from '../../services/api/apiError';
@@ -28,6 +29,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const { t } = useTranslation(['account', 'common']);
   const { avatarColors, colors } = useTheme();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const dispatch = useAppDispatch();
   const [logIn] = useLogInMutation();
   const form = useForm({ defaultValues: { email: '', password: '' } });
@@ -54,8 +56,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       }
       contentStyle={styles.content}
     >
-      <View style={styles.brand}>
-        <BrandIllustration />
+      <View style={[styles.brand, !isShortScreen && styles.spacious]}>
+        <BrandIllustration scale={isShortScreen ? 0.55 : 1} />
         <Text role="heading" variant="display" style={styles.appName}>
           {t('common:appName')}
         </Text>
@@ -99,7 +101,8 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 const useStyles = createThemedStyles(({ spacing }) => ({
   backdrop: { height: '45%' },
   content: { paddingHorizontal: spacing.xxl },
-  brand: { alignItems: 'center', gap: spacing.xs, marginTop: '10%', marginBottom: spacing.md },
+  brand: { alignItems: 'center', gap: spacing.xs },
+  spacious: { marginTop: '10%', marginBottom: spacing.md },
   appName: { marginTop: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
   signUp: {
