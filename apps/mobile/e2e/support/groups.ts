@@ -1,10 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './account';
 import type { TestGroup } from './api';
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export function getToast(page: Page, text: string): Locator {
   return page.getByRole('status').filter({ hasText: text });
@@ -31,5 +28,8 @@ export async function openJoin(page: Page): Promise<void> {
 }
 
 export function pressDialogButton(page: Page, title: string, label: string): Promise<void> {
-  return getButton(page.getByRole('dialog', { name: title, exact: true }), label).click();
+  return page
+    .getByRole('dialog', { name: title, exact: true })
+    .getByRole('button', { name: label, exact: true })
+    .click();
 }

@@ -13,7 +13,10 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const isDisabled = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    // A reset closes the screens of a group that the user has lost, where nothing can be saved.
+    const isForced = data.action.type === 'RESET';
+    if (isForced || isDisabled.current || (await confirmDiscard()))
+      navigation.dispatch(data.action);
   });
 
   return useCallback(() => {

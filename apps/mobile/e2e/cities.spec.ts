@@ -1,0 +1,95 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { SAMPLE_COORDINATES } from '../dev/fakes/fakeDeviceState';
+import { getButton } from './support/account';
+import { callApi, createGroup, createUser } from './support/api';
+import { getGroupCard } from './support/groups';
+import { expect, test } from './support/test';
+
+function getCityChip(page: Page, cityName: string): Locator {
+  return getButton(page, `City: ${cityName}. Change city`);
+}
+
+async function selectCity(page: Page, query: string, rowName: RegExp): Promise<void> {
+  const picker = page.getByRole('dialog', { name: 'Choose a city' });
+  await picker.getByLabel('Search cities').fill(query);
+  await picker.getByRole('button', { name: rowName }).click();
+}
+
+test('acceptance check 12: with location denied, the app asks for a city', async ({ openApp }) => {
+  const { page } = await openApp(await createUser(), {
+    device: { locationPermission: 'undetermined', permissionPromptResult: 'denied' },
+  });
+  await page.getByRole('button', { name: 'Choose your city, Location is off' }).click();
+  await selectCity(page, 'さっぽろ', /^Sapporo/);
+
+  await expect(getCityChip(page, 'Sapporo')).toBeVisible();
+});
+
+test('Shibuya gives Tokyo', async ({ openApp }) => {
+  const { page } = await openApp(await createUser(), {
+    device: { coordinate: SAMPLE_COORDINATES.shibuya },
+  });
+  await expect(getCityChip(page, 'Tokyo')).toBeVisible();
+});
+
+test('Brooklyn gives New York', async ({ openApp }) => {
+  const { page } = await openApp(await createUser(), {
+    device: { coordinate: SAMPLE_COORDINATES.brooklyn },
+  });
+  await expect(getCityChip(page, 'New York')).toBeVisible();
+});
+
+test('a failed first lookup asks for a city', async ({ openApp }) => {
+  const { page } = await openApp(await createUser(), { device: { coordinate: null } });
+  await expect(page.getByText("Couldn't find your location")).toBeVisible();
+});
+
+test('the location is not requested while the setting is off', async ({ openApp }) => {
+  const user = await createUser();
+  await callApi(user, 'PATCH', '/account', { autoCity: false });
+  const phone = await openApp(user, { device: { locationPermission: 'undetermined' } });
+
+  await expect(phone.page.getByText('Choose your city')).toBeVisible();
+  expect((await phone.getDeviceState()).locationPermission).toBe('undetermined');
+});
+
+test('a manual city stays until the device is in another city', async ({ openApp }) => {
+  const phone = await openApp(await createUser());
+  const { page } = phone;
+  await getCityChip(page, 'Tokyo').click();
+  await selectCity(page, '上海', /^Shanghai/);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
+    .toContain('Shanghai');
+
+  await Promise.all([page.waitForResponse('**/cities/nearest'), phone.restart()]);
+  await expect(getCityChip(page, 'Shanghai')).toBeVisible();
+
+  await phone.setAppState('background');
+  await phone.setDeviceState({ coordinate: SAMPLE_COORDINATES.brooklyn });
+  await phone.setAppState('active');
+  await expect(getCityChip(page, 'New York')).toBeVisible();
+});
+
+test('the picker distinguishes cities that share a name', async ({ openApp }) => {
+  const { page } = await openApp(await createUser());
+  await getCityChip(page, 'Tokyo').click();
+  await page.getByLabel('Search cities').fill('portland');
+
+  await expect(page.getByRole('button', { name: /^Portland, .*Oregon/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Portland, .*Maine/ })).toBeVisible();
+});
+
+test('the city orders the groups and hides none', async ({ openApp }) => {
+  const mei = await createUser();
+  const shanghaiGroup = await createGroup(mei, { city: 'Shanghai' });
+  const tokyoGroup = await createGroup(mei, { city: 'Tokyo' });
+  const { page } = await openApp(mei);
+  const cards = getGroupCard(page, tokyoGroup).or(getGroupCard(page, shanghaiGroup));
+  await expect(cards).toContainText([tokyoGroup.name, shanghaiGroup.name]);
+
+  await getCityChip(page, 'Tokyo').click();
+  await selectCity(page, 'Shanghai', /^Shanghai/);
+  await expect(cards).toContainText([shanghaiGroup.name, tokyoGroup.name]);
+});
