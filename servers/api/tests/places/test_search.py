@@ -124,3 +124,8 @@ async def test_unmatched_search_runs_three_statements(session, search_places):
     event.listen(session.sync_session, "do_orm_execute", statements.append)
     await search_places("nothing like it")
     assert len(statements) == 3
+
+
+async def test_typo_is_corrected_in_a_name_that_spells_out_and(add_places, search_names):
+    await add_places({"name": "Ramyun and Soju"})
+    assert await search_names("Ramuyn and So") == ["Ramyun and Soju"]

@@ -1,7 +1,7 @@
 """Turns typed text into the term prefixes to look up."""
 
 from dataclasses import dataclass
-from itertools import dropwhile
+from itertools import takewhile
 from string import ascii_lowercase
 
 from forkroll.core.text import contains_cjk, split_search_words
@@ -110,7 +110,7 @@ def list_typo_prefixes(query: PlaceQuery) -> list[str]:
         ]
     parts.sort(key=lambda part: len(part.encode()), reverse=True)
     # Leading words that name a cuisine are spelled correctly.
-    edited_text = "".join(dropwhile(KEYS_BY_LABEL.__contains__, query.words))
+    edited_text = phrase.removeprefix("".join(takewhile(KEYS_BY_LABEL.__contains__, query.words)))
     return _truncate_prefixes(
         _list_edits(edited_text if allows_typo(edited_text) else phrase) + parts
     )
