@@ -1,4 +1,4 @@
-"""The commands that `npm run dev` runs."""
+"""The commands that `npm run dev` runs. Each imports what it needs, so that it starts quickly."""
 
 import shlex
 import signal
@@ -8,9 +8,6 @@ from pathlib import Path
 import typer
 from watchfiles import PythonFilter, run_process
 
-from dev.database import delete_data, prepare_database
-from dev.inbox import serve_inbox
-from dev.processes import run_scheduler, run_worker, serve_api
 from dev.settings import DevelopmentSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -21,6 +18,8 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @app.command("prepare")
 def prepare_environment(reset: bool = False) -> None:
     """Create, migrate and seed the database. With --reset, drop it first."""
+    from dev.database import delete_data, prepare_database
+
     settings = DevelopmentSettings()
     if reset:
         delete_data(settings)
@@ -41,21 +40,29 @@ def run_with_reload(command: str) -> None:
 
 @app.command("api")
 def start_api() -> None:
+    from dev.processes import serve_api
+
     serve_api(DevelopmentSettings())
 
 
 @app.command("worker")
 def start_worker() -> None:
+    from dev.processes import run_worker
+
     run_worker(DevelopmentSettings())
 
 
 @app.command("scheduler")
 def start_scheduler() -> None:
+    from dev.processes import run_scheduler
+
     run_scheduler(DevelopmentSettings())
 
 
 @app.command("inbox")
 def start_inbox() -> None:
+    from dev.inbox import serve_inbox
+
     serve_inbox()
 
 

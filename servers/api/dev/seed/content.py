@@ -55,6 +55,7 @@ class GroupContent(Content):
     # Newest first. Random catalog places follow, up to `restaurant_count`.
     restaurants: list[RestaurantContent] = []
     restaurant_count: int
+    newest_save_days_ago: int = 70
     # Random `filler_texts` precede `messages`, which are oldest first.
     filler_texts: list[str] = []
     filler_message_count: int = 0

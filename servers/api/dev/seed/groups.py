@@ -9,7 +9,7 @@ from forkroll.cities.table import locate_city
 from forkroll.core.text import normalize_search_text
 from forkroll.groups.models import Group, JoinRequest, JoinRequestSource, Membership
 
-GROUP_AGE = timedelta(days=100)
+GROUP_AGE = timedelta(days=110)
 JOIN_INTERVAL = timedelta(days=2)
 REQUEST_AGE = timedelta(minutes=5)
 

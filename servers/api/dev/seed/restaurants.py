@@ -15,7 +15,6 @@ from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.reviews.models import Review
 from forkroll.visits.models import Visit
 
-NEWEST_SAVE_AGE = timedelta(days=62)
 SAVE_INTERVAL = timedelta(hours=4)
 REVIEW_INTERVAL = timedelta(days=4)
 
@@ -61,6 +60,7 @@ async def seed_restaurants(
     """Returns the group's restaurants by name."""
     places = {place.name: place for place in load_places_by_city()[content.city]}
     restaurant_contents = list_restaurant_contents(content)
+    newest_saved_at = datetime.now(UTC) - timedelta(days=content.newest_save_days_ago)
     restaurants = {}
     for index, restaurant_content in enumerate(restaurant_contents):
         place = places[restaurant_content.name]
@@ -78,7 +78,7 @@ async def seed_restaurants(
             lng=place.lng,
             tags=restaurant_content.tags,
             added_by_id=users[restaurant_content.saver].id,
-            created_at=datetime.now(UTC) - NEWEST_SAVE_AGE - index * SAVE_INTERVAL,
+            created_at=newest_saved_at - index * SAVE_INTERVAL,
         )
     session.add_all(restaurants.values())
     await session.flush()
