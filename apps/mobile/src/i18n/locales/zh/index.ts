@@ -6,7 +6,6 @@ import common from './common.json';
 import errors from './errors.json';
 import groups from './groups.json';
 import members from './members.json';
-import notifications from './notifications.json';
 import pick from './pick.json';
 import poll from './poll.json';
 import restaurantDetail from './restaurantDetail.json';
@@ -24,7 +23,6 @@ export const zh = {
   errors,
   groups,
   members,
-  notifications,
   pick,
   poll,
   restaurantDetail,
