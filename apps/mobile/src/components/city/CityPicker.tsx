@@ -21,6 +21,7 @@ import { QueryState } from '../QueryState';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { SkeletonRows } from '../SkeletonRows';
+import { describeCityArea } from './describeCityArea';
 
 interface CityListProps {
   selectedCity: CityResponse | null;
@@ -64,12 +65,10 @@ function CityList({ selectedCity, onSelect }: CityListProps): ReactElement {
     const name = getCityName(city);
     const isLocated = city.id === locatedCity?.id;
     const isSelected = city.id === selectedCity?.id;
-    // The region and the country distinguish cities that share a name.
     const subtitle = joinDetails([
       isLocated && t('picker.located'),
       name !== city.nameEn && city.nameEn,
-      city.region !== city.nameEn && city.region,
-      city.countryCode,
+      describeCityArea(city, citiesQuery.data ?? []),
     ]);
     return (
       <ListRow

@@ -49,5 +49,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     paddingTop: spacing.xs,
   },
-  cancel: { flexShrink: 1, marginRight: -spacing.md },
+  cancel: { flexShrink: 1, marginRight: -spacing.xs },
 }));

@@ -1,5 +1,6 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { InviteCodeSheet } from '../../components/group/InviteCodeSheet';
 import { IconTile } from '../../components/IconTile';
@@ -64,8 +66,16 @@ export function JoinGroupScreen({ navigation, route }: RootScreenProps<'JoinGrou
             />
           </View>
         </View>
-        {/* A request from a search result would not tell the owner that it came by invite. */}
-        {!inviteCode && <GroupSearch />}
+        {inviteCode ? (
+          <Button
+            variant="text"
+            icon={faMagnifyingGlass}
+            label={t('join.searchLabel')}
+            onPress={() => navigation.setParams({ inviteCode: undefined })}
+          />
+        ) : (
+          <GroupSearch />
+        )}
       </KeyboardAwareScrollView>
       <InviteCodeSheet
         isVisible={isCodeSheetVisible}

@@ -7,31 +7,37 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { ListRow } from '../../../components/ListRow';
+import type { QueryResult } from '../../../components/QueryState';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useToast } from '../../../components/ToastProvider';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import type { JoinRequestResponse } from '../../../services/api/generatedApi';
+import type { GroupResponse, JoinRequestResponse } from '../../../services/api/generatedApi';
 import {
   useApproveJoinRequestMutation,
-  useListJoinRequestsQuery,
   useRejectJoinRequestMutation,
 } from '../../../services/api/joiningApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { joinDetails } from '../../../utils/text';
 
-export function JoinRequests({ groupId }: { groupId: string }): ReactElement | null {
+interface JoinRequestsProps {
+  group: GroupResponse;
+  query: QueryResult<JoinRequestResponse[]>;
+}
+
+export function JoinRequests({ group, query }: JoinRequestsProps): ReactElement | null {
   const { t } = useTranslation(['members', 'common']);
   const getErrorMessage = useErrorMessage();
-  const { data: requests, error, refetch } = useListJoinRequestsQuery({ groupId });
+  const { data: requests, error, refetch } = query;
+  if ((requests?.length ?? group.pendingRequestCount) === 0) return null;
 
   return (
     <>
       <SectionTitle title={t('requests.title')} />
       {requests?.map((request) => (
-        <JoinRequestCard key={request.id} groupId={groupId} request={request} />
+        <JoinRequestCard key={request.id} groupId={group.id} request={request} />
       ))}
       {!requests &&
         (error ? (

@@ -19,7 +19,8 @@ import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useIsOwner } from '../../../hooks/useIsOwner';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import type { GroupResponse, MemberResponse } from '../../../services/api/generatedApi';
-import { useListGroupsQuery, useListMembersQuery } from '../../../services/api/groupsApi';
+import { useListMembersQuery } from '../../../services/api/groupsApi';
+import { useListJoinRequestsQuery } from '../../../services/api/joiningApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -36,8 +37,8 @@ export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
   const userId = useAppSelector(selectUserId);
   const isOwner = useIsOwner(group);
   const membersQuery = useListMembersQuery({ groupId: group.id });
-  // The group list holds the count of pending requests.
-  const pullToRefresh = usePullToRefresh(membersQuery, useListGroupsQuery());
+  const requestsQuery = useListJoinRequestsQuery({ groupId: group.id }, { skip: !isOwner });
+  const pullToRefresh = usePullToRefresh(membersQuery, ...(isOwner ? [requestsQuery] : []));
 
   function renderHeader(members: MemberResponse[]): ReactElement {
     const owner = members.find((member) => member.userId === group.ownerId);
@@ -47,7 +48,7 @@ export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
         {!isOwner && owner && (
           <InlineAlert tone="info" message={t('askOwner', { name: owner.displayName })} />
         )}
-        {isOwner && group.pendingRequestCount > 0 && <JoinRequests groupId={group.id} />}
+        {isOwner && <JoinRequests group={group} query={requestsQuery} />}
         <SectionTitle title={t('common:memberCount', { count: members.length })} />
       </View>
     );
