@@ -56,3 +56,16 @@ test('an expired one-time grant can be requested again', async () => {
 
   expect(await adapter.getPermission()).toBe('undetermined');
 });
+
+test('starts a request only after the previous prompt has closed', async () => {
+  let closePrompt = (_status: string) => {};
+  requestStatus.mockReset().mockResolvedValue('granted');
+  requestStatus.mockReturnValueOnce(new Promise((resolve) => (closePrompt = resolve)));
+
+  const requests = [createAdapter().requestPermission(), createAdapter().requestPermission()];
+  await AsyncStorage.getAllKeys();
+  expect(requestStatus).toHaveBeenCalledTimes(1);
+
+  closePrompt('denied');
+  expect(await Promise.all(requests)).toEqual(['denied', 'granted']);
+});

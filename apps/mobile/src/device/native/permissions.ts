@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import type { PermissionStatus as SystemStatus } from 'react-native-permissions';
 
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { PermissionAdapter, PermissionStatus } from '../types';
 
 interface SystemPermission {
@@ -17,6 +18,9 @@ const STATUS_BY_SYSTEM_STATUS: Record<SystemStatus, PermissionStatus> = {
   blocked: 'blocked',
   unavailable: 'blocked',
 };
+
+/** Android cancels a request made during another prompt, and a sign-in can cause two at once. */
+const enqueuePrompt = createTaskQueue();
 
 /**
  * A check reports `denied` for a permission that was never requested. On Android it also reports
@@ -37,7 +41,7 @@ export function createPermissionAdapter(permission: SystemPermission): Permissio
     },
 
     async requestPermission() {
-      const status = STATUS_BY_SYSTEM_STATUS[await permission.requestStatus()];
+      const status = STATUS_BY_SYSTEM_STATUS[await enqueuePrompt(permission.requestStatus)];
       if (Platform.OS === 'android') {
         await AsyncStorage.setItem(storageKey, status);
       }

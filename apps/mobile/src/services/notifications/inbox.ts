@@ -1,4 +1,5 @@
 import type { Device, NotificationChannelId } from '../../device/types';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { AcknowledgeNotificationsRequest, NotificationResponse } from '../api/generatedApi';
 import { sendRequest, type RequestContext } from '../api/sendRequest';
 
@@ -10,14 +11,8 @@ export interface InboxContext extends RequestContext {
   device: Device;
 }
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
-/** Runs tasks in call order, so that a slow fetch cannot undo a later display or cancellation. */
-function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task);
-  lastTask = result.catch(() => undefined);
-  return result;
-}
+/** Keeps a slow fetch from undoing a later display or cancellation. */
+const enqueueTask = createTaskQueue();
 
 /** A newer notification replaces the displayed one of the same group and channel. */
 function getDisplayId(groupId: string, channel: NotificationChannelId): string {

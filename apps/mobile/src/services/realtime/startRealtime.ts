@@ -40,7 +40,7 @@ export function startRealtime(store: AppStore, accessToken: string): Unsubscribe
     },
   });
 
-  const stopPresenceReports = startPresenceReports(store, (event) => client.sendEvent(event));
+  const stopPresenceReports = startPresenceReports(dispatch, (event) => client.sendEvent(event));
   const unsubscribeFromNetwork = device.network.subscribe((isOnline) =>
     isOnline ? client.connect() : client.disconnect(),
   );

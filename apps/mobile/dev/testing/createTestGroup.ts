@@ -1,0 +1,19 @@
+import type { GroupResponse } from '../../src/services/api/generatedApi';
+import { createCity } from './createCity';
+
+export function createTestGroup(overrides: Partial<GroupResponse> = {}): GroupResponse {
+  return {
+    id: 'group-1',
+    name: 'Ramen Club',
+    city: createCity('Tokyo'),
+    ownerId: 'user-1',
+    isSearchable: true,
+    createdAt: '2026-01-01T00:00:00Z',
+    memberCount: 2,
+    restaurantCount: 0,
+    unreadCount: 0,
+    pendingRequestCount: 0,
+    latestMessage: null,
+    ...overrides,
+  };
+}
