@@ -1,11 +1,11 @@
 import { callApi, recordVisit } from './support/api';
+import { openGroup } from './support/groups';
 import {
   createGroupWithRestaurants,
   FORNO,
   getRow,
   getRowNames,
   KOHARU,
-  openGroupList,
   SHIOSAI,
 } from './support/restaurantList';
 import { expect, test } from './support/test';
@@ -13,7 +13,7 @@ import { expect, test } from './support/test';
 test('a tag chip shows only the restaurants with that tag', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await page.getByRole('button', { name: 'Cheap', exact: true }).click();
 
@@ -23,7 +23,7 @@ test('a tag chip shows only the restaurants with that tag', async ({ openApp }) 
 test('the filter ends when the last restaurant with its tag is removed', async ({ openApp }) => {
   const { mei, group, shiosai } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await page.getByRole('button', { name: 'Sushi', exact: true }).click();
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI]);
 
@@ -37,7 +37,7 @@ test('a visit changes what the visit filters show', async ({ openApp }) => {
   const { mei, kenji, group, koharu, forno } = await createGroupWithRestaurants();
   await recordVisit(kenji, forno, 45);
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await page.getByRole('button', { name: 'Last visit', exact: true }).click();
   await page.getByRole('radio', { name: 'Not tried yet' }).click();
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, KOHARU]);
@@ -58,7 +58,7 @@ test('Near me asks for the permission, then shows nearby places with distances',
   const { page } = phone;
   await expect(page.getByRole('button', { name: group.name })).toBeVisible();
   await phone.setDeviceState({ locationPermission: 'undetermined' });
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await expect(getRow(page, KOHARU)).not.toContainText('km');
 
   await page.getByRole('button', { name: 'Near me' }).click();
@@ -71,7 +71,7 @@ test('Near me explains a denied permission and leaves the list unfiltered', asyn
   const { mei, group } = await createGroupWithRestaurants();
   const phone = await openApp(mei);
   const { page } = phone;
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await phone.setDeviceState({ locationPermission: 'blocked' });
 
   await page.getByRole('button', { name: 'Near me' }).click();
@@ -87,7 +87,7 @@ test('Near me neither sends nor stores the position', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const phone = await openApp(mei);
   const { page } = phone;
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await expect(getRow(page, KOHARU)).toContainText('1.4 km');
   const sentTexts: string[] = [];
   page.on('request', (request) => sentTexts.push(request.url() + request.postData()));
@@ -106,7 +106,7 @@ test('Near me neither sends nor stores the position', async ({ openApp }) => {
 test('the map follows the filter', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await page.getByRole('button', { name: 'Show map' }).click();
   const pins = page.getByTestId('fake-map').getByRole('button');
   await expect(pins).toHaveCount(3);

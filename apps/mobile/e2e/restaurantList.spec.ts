@@ -1,11 +1,11 @@
 import { callApi, saveRestaurant } from './support/api';
+import { openGroup } from './support/groups';
 import {
   createGroupWithRestaurants,
   FORNO,
   getRow,
   getRowNames,
   KOHARU,
-  openGroupList,
   savePlace,
   SHIOSAI,
   swipeRow,
@@ -17,7 +17,7 @@ test('search finds a restaurant by the private note, in any width and case', asy
 }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await page.getByRole('textbox', { name: 'Search restaurants' }).fill('ＹＵＺＵ');
 
@@ -27,7 +27,7 @@ test('search finds a restaurant by the private note, in any width and case', asy
 test('a search without a match offers the whole list again', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await page.getByRole('textbox', { name: 'Search restaurants' }).fill('haggis');
   await page.getByRole('button', { name: 'Show all places' }).click();
@@ -40,7 +40,7 @@ test('the list sorts by rating, by name and by newest', async ({ openApp }) => {
   await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${koharu.id}/review`, { rating: 5 });
   await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${forno.id}/review`, { rating: 3 });
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   for (const [sortOrder, expectedNames] of [
     ['Rating', [KOHARU, FORNO, SHIOSAI]],
@@ -56,7 +56,7 @@ test('the list sorts by rating, by name and by newest', async ({ openApp }) => {
 test('a note written after a swipe shows on the row', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await swipeRow(page, FORNO);
   await page.getByRole('button', { name: 'Note', exact: true }).click();
@@ -70,7 +70,7 @@ test('a note that cannot be saved keeps its text', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const phone = await openApp(mei);
   const { page } = phone;
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await swipeRow(page, FORNO);
   await page.getByRole('button', { name: 'Note', exact: true }).click();
   await page.getByRole('textbox', { name: 'Your note' }).fill('Ask for the terrace');
@@ -85,7 +85,7 @@ test('a note that cannot be saved keeps its text', async ({ openApp }) => {
 test('Undo restores a removed restaurant to its position, with its note', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await swipeRow(page, KOHARU);
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
@@ -100,7 +100,7 @@ test('Undo restores a removed restaurant to its position, with its note', async 
 test('another member’s save and removal appear live', async ({ openApp }) => {
   const { mei, kenji, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
   await expect(getRow(page, SHIOSAI)).toBeVisible();
 
   const { id } = await saveRestaurant(kenji, group, 'Green Table');
@@ -113,7 +113,7 @@ test('another member’s save and removal appear live', async ({ openApp }) => {
 test('a pin on the map opens a card that leads to the restaurant', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await page.getByRole('button', { name: 'Show map' }).click();
   await page.getByRole('button', { name: SHIOSAI, exact: true }).click();
@@ -126,7 +126,7 @@ test('the map says how many places have no pin', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   await savePlace(mei, group, { name: 'Pop-up Tacos' });
   const { page } = await openApp(mei);
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await page.getByRole('button', { name: 'Show map' }).click();
 
@@ -136,8 +136,18 @@ test('the map says how many places have no pin', async ({ openApp }) => {
 test('a device without a map has no map button', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei, { device: { isMapAvailable: false } });
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await expect(getRow(page, SHIOSAI)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Show map' })).toBeHidden();
+});
+
+test('a long list mounts only the rows near the screen', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  for (let index = 0; index < 60; index++) await savePlace(mei, group, { name: `Stall ${index}` });
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  await expect(getRow(page, 'Stall 59')).toBeVisible();
+  expect((await getRowNames(page)).length).toBeLessThan(30);
 });

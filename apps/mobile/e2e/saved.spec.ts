@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createGroup, saveRestaurant } from './support/api';
+import { waitForConnection } from './support/realtime';
 import {
   createGroupWithRestaurants,
   FORNO,
@@ -77,12 +78,17 @@ test('another member’s save appears live in Saved', async ({ openApp }) => {
 
 test('Saved reports a list that failed and loads it on Retry', async ({ openApp }) => {
   const { mei, shanghaiGroup } = await createGroupsInTwoCities();
-  const phone = await openApp(mei);
+  let restoreRequests;
+  const phone = await openApp(mei, {
+    beforeLaunch: async (phone) => {
+      restoreRequests = await phone.failRequests(`GET /groups/${shanghaiGroup.id}/restaurants`);
+    },
+  });
   const { page } = phone;
   phone.allowNetworkErrors();
-  const restoreRequests = await phone.failRequests(`GET /groups/${shanghaiGroup.id}/restaurants`);
+  await waitForConnection(phone);
   await openSavedTab(page);
-  await expect(page.getByRole('alert')).toContainText('couldn’t be loaded');
+  await expect(page.getByRole('alert')).toContainText("couldn't be loaded");
 
   await restoreRequests();
   await page.getByRole('button', { name: 'Retry' }).click();

@@ -1,24 +1,29 @@
 import { createGroup, createSampleData, createUser } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { openGroup } from '../support/groups';
+import { waitForConnection } from '../support/realtime';
 import {
   createGroupWithRestaurants,
   FORNO,
   getRow,
   KOHARU,
-  openGroupList,
   savePlace,
   SHIOSAI,
   swipeRow,
 } from '../support/restaurantList';
 import { expect, test } from '../support/test';
 
+const LIST_REQUESTS = 'GET /groups/*/restaurants';
+
 test('list, filters and map', async ({ openApp, t }) => {
   const { users, groups } = await createSampleData();
-  const phone = await openApp(users.mei);
+  let releaseRequests;
+  const phone = await openApp(users.mei, {
+    beforeLaunch: async (phone) => (releaseRequests = await phone.holdRequests(LIST_REQUESTS)),
+  });
   const { page } = phone;
   const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
-  const releaseRequests = await phone.holdRequests('GET /groups/*/restaurants');
-  await openGroupList(page, groups['Friday Ramen Club']);
+  await openGroup(page, groups['Friday Ramen Club']);
   await captureScreen(page, 'loading');
   await releaseRequests();
   await expect(getRow(page, KOHARU)).toBeVisible();
@@ -57,7 +62,7 @@ test('row actions', async ({ openApp, t }) => {
   const phone = await openApp(mei);
   const { page } = phone;
   const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
-  await openGroupList(page, group);
+  await openGroup(page, group);
 
   await swipeRow(page, SHIOSAI);
   await captureScreen(page, 'swiped');
@@ -83,11 +88,14 @@ test('row actions', async ({ openApp, t }) => {
 test('error and empty list', async ({ openApp, t }) => {
   const mei = await createUser();
   const group = await createGroup(mei);
-  const phone = await openApp(mei);
+  let restoreRequests;
+  const phone = await openApp(mei, {
+    beforeLaunch: async (phone) => (restoreRequests = await phone.failRequests(LIST_REQUESTS)),
+  });
   const { page } = phone;
   phone.allowNetworkErrors();
-  const restoreRequests = await phone.failRequests('GET /groups/*/restaurants');
-  await openGroupList(page, group);
+  await waitForConnection(phone);
+  await openGroup(page, group);
   const retryButton = page.getByRole('button', { name: t('common:retry') });
   await expect(retryButton).toBeVisible();
   await captureScreen(page, 'error');

@@ -1,18 +1,26 @@
 import { createSampleData, createUser } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { waitForConnection } from '../support/realtime';
 import { getRow, SHIOSAI } from '../support/restaurantList';
 import { expect, test } from '../support/test';
 
 test('saved places', async ({ openApp, t }) => {
   const { users, groups } = await createSampleData();
-  const phone = await openApp(users.mei);
+  let releaseRequests, restoreRequests;
+  const phone = await openApp(users.mei, {
+    beforeLaunch: async (phone) => {
+      releaseRequests = await phone.holdRequests(
+        `GET /groups/${groups['Office Lunch'].id}/restaurants`,
+      );
+      restoreRequests = await phone.failRequests(
+        `GET /groups/${groups['Hotpot Reunion'].id}/restaurants`,
+      );
+    },
+  });
   const { page } = phone;
   const getButton = (key: string) => page.getByRole('button', { name: t(key), exact: true });
   phone.allowNetworkErrors();
-  const releaseRequests = await phone.holdRequests('GET /groups/*/restaurants');
-  const restoreRequests = await phone.failRequests(
-    `GET /groups/${groups['Hotpot Reunion'].id}/restaurants`,
-  );
+  await waitForConnection(phone);
   await page.getByRole('tab', { name: t('common:tabs.Saved') }).click();
   await captureScreen(page, 'loading');
 

@@ -1,17 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 interface ChipRowProps {
+  ref?: Ref<ScrollView>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ChipRow({ style, children }: ChipRowProps): ReactElement {
+export function ChipRow({ ref, style, children }: ChipRowProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

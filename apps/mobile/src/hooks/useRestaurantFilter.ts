@@ -1,5 +1,6 @@
 import moment from 'moment';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { RestaurantResponse } from '../services/api/generatedApi';
 import { restaurantsApi } from '../services/api/restaurantsApi';
@@ -34,7 +35,7 @@ export function useRestaurantFilter(groupId: string): RestaurantFilterControls {
   );
   const today = moment().format(moment.HTML5_FMT.DATE);
 
-  return useMemo(() => {
+  const controls = useMemo((): RestaurantFilterControls => {
     const restaurants = currentData ?? [];
     const context = { today, userCoordinate };
     const filter = resolveFilter(storedFilter, restaurants, context);
@@ -51,4 +52,13 @@ export function useRestaurantFilter(groupId: string): RestaurantFilterControls {
       clearFilter: () => updateFilter(EMPTY_FILTER),
     };
   }, [currentData, dispatch, groupId, storedFilter, today, userCoordinate]);
+
+  // A dropped condition is also forgotten. It would otherwise return with the next such tag.
+  const hasStaleCondition =
+    currentData !== undefined && !shallowEqual(storedFilter, controls.filter);
+  useEffect(() => {
+    if (hasStaleCondition) controls.updateFilter(controls.filter);
+  }, [controls, hasStaleCondition]);
+
+  return controls;
 }

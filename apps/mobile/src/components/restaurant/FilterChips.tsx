@@ -1,12 +1,14 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
 import { countTags, EMPTY_FILTER, type RestaurantFilter } from '../../utils/restaurantFilter';
 import { useTagLabel } from '../../utils/tags';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
+import { useChipScroll } from './useChipScroll';
 import { useLocateUser } from './useLocateUser';
 import { VisitChip } from './VisitChip';
 
@@ -28,6 +30,7 @@ export const FilterChips = memo(function FilterChips({
   const { locateUser, isLocating } = useLocateUser();
   const { filter, isActive, previewMatches, updateFilter, clearFilter } =
     useRestaurantFilter(groupId);
+  const { rowRef, recordOffset } = useChipScroll(filter.tag);
 
   // Taken from the unfiltered list, so that chips keep their order when the filter changes.
   const tags = [...countTags(previewMatches(EMPTY_FILTER)).keys()];
@@ -40,7 +43,7 @@ export const FilterChips = memo(function FilterChips({
   }
 
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       <Chip
         {...chipProps}
         label={t('common:all')}
@@ -64,14 +67,15 @@ export const FilterChips = memo(function FilterChips({
         onChange={(visit) => updateFilter({ visit })}
       />
       {tags.map((tag) => (
-        <Chip
-          {...chipProps}
-          key={tag}
-          label={getTagLabel(tag)}
-          count={tagCounts ? (tagCounts.get(tag) ?? 0) : undefined}
-          isSelected={filter.tag === tag}
-          onPress={() => updateFilter({ tag: filter.tag === tag ? null : tag })}
-        />
+        <View key={tag} onLayout={({ nativeEvent }) => recordOffset(tag, nativeEvent.layout.x)}>
+          <Chip
+            {...chipProps}
+            label={getTagLabel(tag)}
+            count={tagCounts ? (tagCounts.get(tag) ?? 0) : undefined}
+            isSelected={filter.tag === tag}
+            onPress={() => updateFilter({ tag: filter.tag === tag ? null : tag })}
+          />
+        </View>
       ))}
     </ChipRow>
   );
