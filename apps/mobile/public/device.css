@@ -43,6 +43,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A desktop browser reports zero for env(safe-area-inset-*), which the app measures as padding. */
 [style*='env(safe-area-inset-top)'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;

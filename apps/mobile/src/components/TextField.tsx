@@ -15,7 +15,7 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 /** The counter appears at this fraction of `characterLimit`. */
-const COUNTER_THRESHOLD = 0.8;
+export const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps extends Omit<BaseTextInputProps, 'style'> {
   isLabelHidden?: boolean;

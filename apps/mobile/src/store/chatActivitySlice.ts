@@ -13,9 +13,11 @@ interface ChatActivityState {
   openGroupIds: Record<string, true>;
   /** By `clientMessageId`. */
   sendAttempts: Record<string, SendAttempt>;
+  /** By `photoKey`. The local file stands in for an uploaded photo until that has downloaded. */
+  localPhotoUris: Record<string, string>;
 }
 
-const initialState: ChatActivityState = { openGroupIds: {}, sendAttempts: {} };
+const initialState: ChatActivityState = { openGroupIds: {}, sendAttempts: {}, localPhotoUris: {} };
 
 export const chatActivitySlice = createSlice({
   name: 'chatActivity',
@@ -33,6 +35,9 @@ export const chatActivitySlice = createSlice({
     ) {
       state.sendAttempts[payload.clientMessageId] = payload.attempt;
     },
+    photoUploaded(state, { payload }: PayloadAction<{ photoKey: string; uri: string }>) {
+      state.localPhotoUris[payload.photoKey] = payload.uri;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(outgoingMessageRemoved, (state, { payload: clientMessageId }) => {
@@ -42,8 +47,12 @@ export const chatActivitySlice = createSlice({
     selectIsChatOpen: (state, groupId: string) => groupId in state.openGroupIds,
     selectSendAttempt: (state, clientMessageId: string): SendAttempt | undefined =>
       state.sendAttempts[clientMessageId],
+    selectLocalPhotoUri: (state, photoKey: string): string | undefined =>
+      state.localPhotoUris[photoKey],
   },
 });
 
-export const { chatOpened, chatClosed, sendAttemptChanged } = chatActivitySlice.actions;
-export const { selectIsChatOpen, selectSendAttempt } = chatActivitySlice.selectors;
+export const { chatOpened, chatClosed, sendAttemptChanged, photoUploaded } =
+  chatActivitySlice.actions;
+export const { selectIsChatOpen, selectSendAttempt, selectLocalPhotoUri } =
+  chatActivitySlice.selectors;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { TopTabs } from '../../components/TopTabs';
 import type { GroupTab, RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
+import { ChatTab } from './chat/ChatTab';
 import { GroupHeader } from './header/GroupHeader';
 import { MembersTab } from './members/MembersTab';
 import { RestaurantsTab } from './restaurants/RestaurantsTab';
@@ -16,6 +18,7 @@ import { RestaurantsTab } from './restaurants/RestaurantsTab';
 export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const { groupId, tab = 'restaurants' } = route.params;
+  const isFocused = useIsFocused();
 
   function selectTab(nextTab: GroupTab): void {
     Keyboard.dismiss();
@@ -49,6 +52,9 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
         <ScreenContainer hasTwoStates style={styles.panels}>
           <TabPanel isActive={tab === 'restaurants'}>
             <RestaurantsTab group={group} />
+          </TabPanel>
+          <TabPanel isActive={tab === 'chat'}>
+            <ChatTab group={group} isVisible={isFocused && tab === 'chat'} />
           </TabPanel>
           <TabPanel isActive={tab === 'members'}>
             <MembersTab group={group} />

@@ -71,13 +71,17 @@ export const messagesApi = generatedApi.injectEndpoints({
       // It compares arrays by index, so it would copy every message after a prepend.
       structuralSharing: false,
     }),
-    loadOlderMessages: build.mutation<void, ChatArg>({
+    loadOlderMessages: build.mutation<null, ChatArg>({
       queryFn: (arg, api, _options, sendRequest) =>
-        runHistoryTask(arg, api, sendRequest, prependOlderMessages),
+        runHistoryTask(arg, api, sendRequest, (context) =>
+          prependOlderMessages(context).then(() => null),
+        ),
     }),
-    loadNewerMessages: build.mutation<void, ChatArg>({
+    loadNewerMessages: build.mutation<null, ChatArg>({
       queryFn: (arg, api, _options, sendRequest) =>
-        runHistoryTask(arg, api, sendRequest, appendNewerMessages),
+        runHistoryTask(arg, api, sendRequest, (context) =>
+          appendNewerMessages(context).then(() => null),
+        ),
     }),
     uploadPhotoFile: build.mutation<MessagePhoto, UploadArg>({
       query: ({ groupId, formData, onProgress }) => ({
@@ -91,12 +95,8 @@ export const messagesApi = generatedApi.injectEndpoints({
   }),
 });
 
-export const {
-  useDeleteMessageMutation,
-  useGetChatQuery,
-  useGetPhotoAccessQuery,
-  useLoadOlderMessagesMutation,
-} = messagesApi;
+export const { useDeleteMessageMutation, useGetChatQuery, useLoadOlderMessagesMutation } =
+  messagesApi;
 
 export function selectChatHistory(state: RootState, groupId: string): ChatHistory | undefined {
   return messagesApi.endpoints.getChat.select({ groupId })(state).data;

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { getButton } from './support/account';
+import { callApi, saveRestaurant, sendMessage } from './support/api';
+import { createTwoMemberGroup, getMessageList } from './support/chat';
+import { getToast, openGroup } from './support/groups';
+import { expect, test } from './support/test';
+
+async function createPick() {
+  const members = await createTwoMemberGroup();
+  const { mei, kenji, group } = members;
+  const restaurant = await saveRestaurant(mei, group, 'Forno Piccolo', { note: 'Ask for Luca' });
+  await callApi(kenji, 'POST', `/groups/${group.id}/picks`, { clientMessageId: randomUUID() });
+  return { ...members, restaurantPath: `/groups/${group.id}/restaurants/${restaurant.id}` };
+}
+
+test("a pick card shows only the viewer's own note", async ({ openApp }) => {
+  const { mei, kenji, group } = await createPick();
+  const { page: meiPage } = await openApp(mei);
+  await openGroup(meiPage, group, 'Chat');
+  await expect(getMessageList(meiPage).getByText('Ask for Luca')).toBeVisible();
+
+  const { page: kenjiPage } = await openApp(kenji);
+  await openGroup(kenjiPage, group, 'Chat');
+  await expect(getButton(kenjiPage, 'We went here')).toBeVisible();
+  await expect(kenjiPage.getByText('Ask for Luca')).toHaveCount(0);
+});
+
+test('a pick card shows a rating that was given after the pick', async ({ openApp }) => {
+  const { mei, kenji, group, restaurantPath } = await createPick();
+  await callApi(kenji, 'PUT', `${restaurantPath}/review`, { rating: 4 });
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+
+  await expect(getMessageList(page).getByText('4.0')).toBeVisible();
+});
+
+test('"We went here" on a pick card records a visit and invites a rating', async ({ openApp }) => {
+  const { mei, group } = await createPick();
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+
+  await getButton(page, 'We went here').click();
+  await expect(getToast(page, 'Visit recorded')).toBeVisible();
+  await expect(getButton(page, 'Rate it')).toBeVisible();
+});
+
+test('cards keep the name of a removed restaurant', async ({ openApp }) => {
+  const { mei, group, restaurantPath } = await createPick();
+  await callApi(mei, 'DELETE', restaurantPath);
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+
+  await expect(getMessageList(page).getByRole('button', { name: 'Forno Piccolo' })).toHaveCount(2);
+});
+
+test('a map link in chat is saved to the group through the preview', async ({ openApp }) => {
+  const { mei, kenji, group } = await createTwoMemberGroup();
+  await sendMessage(kenji, group, 'No map here: https://example.com');
+  const link = 'https://maps.apple.com/?q=Canal+Bakery&ll=35.6412,139.6981';
+  await sendMessage(kenji, group, `How about this? ${link}`);
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+
+  await getButton(page, 'Save to group').click();
+  await page
+    .getByRole('button', { name: /^Save to / })
+    .filter({ hasText: group.name })
+    .click();
+  await expect(getMessageList(page).getByRole('button', { name: 'Canal Bakery' })).toBeVisible();
+});

@@ -1,0 +1,160 @@
+import { getButton } from '../support/account';
+import {
+  backdateMessages,
+  callApi,
+  createGroup,
+  createSampleData,
+  createUser,
+  sendMessage,
+} from '../support/api';
+import { captureScreen } from '../support/capture';
+import {
+  blockSocket,
+  createTwoMemberGroup,
+  getBubble,
+  getSettledTop,
+  pressAndHold,
+  scrollMessages,
+} from '../support/chat';
+import { pressDialogButton } from '../support/groups';
+import { expect, test } from '../support/test';
+
+async function openChat(page, t, group) {
+  await page.getByRole('button', { name: group.name }).click();
+  await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
+}
+
+test('conversation', async ({ openApp, t }) => {
+  const { users, groups } = await createSampleData();
+  const group = groups['Friday Ramen Club'];
+  let releaseRequests;
+  const phone = await openApp(users.mei, {
+    async beforeLaunch(launching) {
+      releaseRequests = await launching.holdRequests('GET /groups/*/messages');
+    },
+  });
+  const { page } = phone;
+  await openChat(page, t, group);
+  await captureScreen(page, 'loading');
+  await releaseRequests();
+  await expect(page.getByRole('article').first()).toBeAttached();
+  await captureScreen(page, 'filled');
+
+  await scrollMessages(page, -300);
+  await expect(getButton(page, t('chat:history.scrollToLatest'))).toBeVisible();
+  await captureScreen(page, 'scrolled');
+  await sendMessage(users.kenji, group, 'Or this? https://maps.apple.com/?q=Canal&ll=35.64,139.69');
+  const newMessagesButton = getButton(page, t('chat:history.newMessages', { count: 1 }));
+  await expect(newMessagesButton).toBeVisible();
+  await captureScreen(page, 'new-messages');
+  await newMessagesButton.click();
+  await getSettledTop(getButton(page, t('chat:message.saveToGroup')).last());
+  await phone.goOffline();
+  await captureScreen(page, 'offline');
+});
+
+test('sending and deleting', async ({ openApp, t }) => {
+  const mei = await createUser('Mei');
+  const member = await createUser('Maximiliane Featherstonehaugh');
+  const group = await createGroup(mei, { members: [member] });
+  await sendMessage(member, group, 'Are we still on for tonight?');
+  await sendMessage(member, group, 'I can book');
+  await sendMessage(mei, group, 'Wrong chat');
+  await callApi(mei, 'PATCH', `/groups/${group.id}`, { name: `${group.name} 2` });
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openChat(page, t, group);
+
+  await pressAndHold(getBubble(page, 'Wrong chat'));
+  await captureScreen(page, 'actions');
+  await pressDialogButton(page, t('chat:message.actions'), t('common:delete'));
+  await captureScreen(page, 'delete');
+  await pressDialogButton(page, t('chat:message.deleteTitle'), t('common:delete'));
+
+  const composer = page.getByRole('textbox');
+  const restoreRequests = await phone.failRequests('POST /groups/*/messages');
+  await composer.fill('Yes, 7:30 at the station');
+  await getButton(page, t('chat:composer.send')).click();
+  await expect(page.getByText(t('chat:outgoing.failed'))).toBeVisible();
+  await restoreRequests();
+  await phone.holdRequests('POST /groups/*/messages');
+  await composer.fill('West exit');
+  await getButton(page, t('chat:composer.send')).click();
+  await captureScreen(page, 'outgoing');
+  await composer.fill('A very long story. '.repeat(106));
+  await captureScreen(page, 'too-long');
+});
+
+test('photos', async ({ openApp, t }) => {
+  const { mei, group } = await createTwoMemberGroup();
+  const phone = await openApp(mei, { device: { cameraPermission: 'blocked' } });
+  const { page } = phone;
+  const pressOverlayButton = (key) => pressDialogButton(page, t('chat:photo.send'), t(key));
+  async function openCamera() {
+    await getButton(page, t('chat:composer.attach')).click();
+    await captureScreen(page, 'attachments');
+    await pressDialogButton(page, t('chat:composer.attach'), t('chat:composer.takePhoto'));
+  }
+  await openChat(page, t, group);
+  await openCamera();
+  await captureScreen(page, 'camera-denied');
+  await pressOverlayButton('common:close');
+
+  await phone.setDeviceState({ cameraPermission: 'granted', isCameraAvailable: false });
+  await openCamera();
+  await captureScreen(page, 'camera-unavailable');
+  await phone.setDeviceState({ isCameraAvailable: true });
+  await pressOverlayButton('common:retry');
+  await captureScreen(page, 'camera');
+  await pressOverlayButton('chat:camera.shutter');
+  await captureScreen(page, 'photo-preview');
+
+  const restoreUploads = await phone.failRequests('POST /groups/*/photos');
+  await pressOverlayButton('chat:composer.send');
+  await expect(getButton(page, t('chat:outgoing.retryPhoto'))).toBeVisible();
+  await captureScreen(page, 'photo-failed');
+  await restoreUploads();
+  const releaseUploads = await phone.holdRequests('POST /groups/*/photos');
+  await getButton(page, t('chat:outgoing.retryPhoto')).click();
+  await captureScreen(page, 'photo-uploading');
+
+  const restoreDownloads = await phone.failRequests('GET /photos/*');
+  await releaseUploads();
+  await expect(getButton(page, t('chat:photo.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'photo-unavailable');
+  await restoreDownloads();
+  await getButton(page, t('chat:photo.loadFailed')).click();
+  await getButton(page, t('chat:photo.label')).click();
+  await captureScreen(page, 'photo-viewer');
+});
+
+test('empty, quiet and failed', async ({ openApp, t }) => {
+  const { mei, group: quietGroup } = await createTwoMemberGroup();
+  await backdateMessages(quietGroup, 60);
+  const emptyGroup = await createGroup(mei);
+  let restoreRequests;
+  const phone = await openApp(mei, {
+    async beforeLaunch(launching) {
+      await blockSocket(launching);
+      restoreRequests = await launching.failRequests(`GET /groups/${emptyGroup.id}/messages`);
+    },
+  });
+  const { page } = phone;
+  await openChat(page, t, quietGroup);
+  await expect(page.getByText(t('chat:history.quietTitle'))).toBeVisible();
+  await captureScreen(page, 'quiet');
+  await getButton(page, t('common:back')).click();
+
+  await phone.failRequests(`GET /groups/${quietGroup.id}/messages`);
+  await openChat(page, t, quietGroup);
+  await expect(page.getByText(t('chat:history.refreshFailed'))).toBeVisible();
+  await captureScreen(page, 'refresh-failed');
+  await getButton(page, t('common:back')).click();
+  await openChat(page, t, emptyGroup);
+  await expect(getButton(page, t('common:retry'))).toBeVisible();
+  await captureScreen(page, 'error');
+  await restoreRequests();
+  await getButton(page, t('common:retry')).click();
+  await expect(page.getByRole('heading', { name: t('chat:history.emptyTitle') })).toBeVisible();
+  await captureScreen(page, 'empty');
+});

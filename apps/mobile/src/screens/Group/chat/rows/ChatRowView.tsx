@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChatRow } from '../list/chatRows';
+import { DAY_SEPARATOR_HEIGHT, DaySeparator } from './DaySeparator';
+import { MessageRow, type RowHandlers } from './MessageRow';
+import { OutgoingRow } from './OutgoingRow';
+
+interface ChatRowViewProps {
+  row: ChatRow;
+  isFirst: boolean;
+  handlers: RowHandlers;
+}
+
+/** `row` is rebuilt on every change, so the memoized rows receive only its stable fields. */
+export function ChatRowView({ row, isFirst, handlers }: ChatRowViewProps): ReactElement {
+  if (row.type === 'day') return <DaySeparator timestamp={row.timestamp} />;
+
+  const { createdAt } = row.type === 'message' ? row.message : row.outgoing;
+  return (
+    <View>
+      {isFirst && <DaySeparator timestamp={createdAt} style={styles.firstDay} />}
+      {row.type === 'message' ? (
+        <MessageRow
+          message={row.message}
+          startsCluster={row.startsCluster}
+          endsCluster={row.endsCluster}
+          handlers={handlers}
+        />
+      ) : (
+        <OutgoingRow outgoing={row.outgoing} handlers={handlers} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Outside the row's layout, which therefore stays the same after a prepend.
+  firstDay: { position: 'absolute', top: -DAY_SEPARATOR_HEIGHT, left: 0, right: 0 },
+});

@@ -1,0 +1,143 @@
+import { Image } from 'expo-image';
+
+import { createTestStore } from '../../../dev/testing/createTestStore';
+import { MESSAGES_PATH, mockChatApi } from '../../../dev/testing/mockChatApi';
+import { selectSendAttempt } from '../../store/chatActivitySlice';
+import { connectivityChanged } from '../../store/connectivitySlice';
+import { selectOutgoingMessages } from '../../store/outboxSlice';
+import { signedOut } from '../../store/sessionSlice';
+import { messagesApi, selectChatHistory } from '../api/messagesApi';
+import { receiveMessage, syncMessages } from './chatSync';
+import { attemptSend, sendPhoto, sendText } from './sendMessage';
+
+jest.useFakeTimers();
+
+const groupId = 'group-1';
+const TEXT_ROUTE = `POST ${MESSAGES_PATH}`;
+const PHOTO_ROUTE = `POST ${MESSAGES_PATH}/photo`;
+const UPLOAD_PATH = '/groups/group-1/photos';
+const PHOTO = { uri: 'file:///photo.jpg', width: 4000, height: 3000 };
+
+const flushRequests = () => jest.advanceTimersByTimeAsync(0);
+
+async function setUpChat() {
+  const server = mockChatApi();
+  server.routes[`POST ${UPLOAD_PATH}`] = { data: { photoKey: 'key-1', width: 4, height: 3 } };
+  const { store, device } = createTestStore();
+  await store.dispatch(messagesApi.endpoints.getChat.initiate({ groupId }));
+
+  /** Returns a function that restores `route`. */
+  function failRoute(route, { status = 503, code = 'service_unavailable', isStored = false } = {}) {
+    const handler = server.routes[route];
+    server.routes[route] = (request) => {
+      if (isStored) handler(request);
+      return { status, data: { code } };
+    };
+    return () => (server.routes[route] = handler);
+  }
+
+  const getOutbox = () => selectOutgoingMessages(store.getState(), groupId);
+  return {
+    server,
+    device,
+    dispatch: store.dispatch,
+    failRoute,
+    getOutbox,
+    retrySend: () => store.dispatch(attemptSend(getOutbox()[0].clientMessageId)),
+    getStatus: () => selectSendAttempt(store.getState(), getOutbox()[0].clientMessageId)?.status,
+    getTexts: () => selectChatHistory(store.getState(), groupId).messages.map(({ text }) => text),
+    countRequests: (path) =>
+      server.requests.filter(({ method, url }) => method === 'post' && url === path).length,
+  };
+}
+
+test('a text is in the outbox as sending before the server answers', async () => {
+  const { dispatch, getStatus } = await setUpChat();
+  dispatch(sendText(groupId, 'Hello'));
+
+  expect(getStatus()).toBe('sending');
+  await flushRequests();
+});
+
+test('a second text waits for the first, so that they keep their order', async () => {
+  const { server, dispatch, getTexts } = await setUpChat();
+  const postMessage = server.routes[TEXT_ROUTE];
+  const delaysMs = [500, 0];
+  server.routes[TEXT_ROUTE] = (request) =>
+    new Promise((resolve) => setTimeout(() => resolve(postMessage(request)), delaysMs.shift()));
+  dispatch(sendText(groupId, 'First'));
+  dispatch(sendText(groupId, 'Second'));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getTexts()).toEqual(['First', 'Second']);
+});
+
+test('a failed text is not sent again after a reconnection', async () => {
+  const { dispatch, failRoute, getStatus, countRequests } = await setUpChat();
+  const restoreRoute = failRoute(TEXT_ROUTE);
+  dispatch(sendText(groupId, 'Hello'));
+  await flushRequests();
+  restoreRoute();
+  dispatch(connectivityChanged(true));
+  await dispatch(syncMessages(groupId));
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(getStatus()).toBe('failed');
+  expect(countRequests(MESSAGES_PATH)).toBe(1);
+});
+
+test('an event resolves a send whose response was lost', async () => {
+  const { server, dispatch, failRoute, getOutbox } = await setUpChat();
+  failRoute(TEXT_ROUTE, { isStored: true });
+  dispatch(sendText(groupId, 'Hello'));
+  await flushRequests();
+  await dispatch(receiveMessage(server.messages[0]));
+
+  expect(getOutbox()).toEqual([]);
+});
+
+test('an accepted text stays in the outbox while the gap before it is missing', async () => {
+  const { server, dispatch, failRoute, getOutbox } = await setUpChat();
+  server.addMessages(2);
+  failRoute(`GET ${MESSAGES_PATH}/newer`);
+  dispatch(sendText(groupId, 'Hello'));
+  await flushRequests();
+  expect(getOutbox()).toMatchObject([{ sequenceNumber: 3 }]);
+
+  await dispatch(syncMessages(groupId));
+  expect(getOutbox()).toEqual([]);
+});
+
+test('a photo is resized to 1600 pixels at JPEG quality 0.7', async () => {
+  const { device, dispatch } = await setUpChat();
+  const resizePhoto = jest.spyOn(device.photos, 'resizePhoto');
+  await dispatch(sendPhoto(groupId, PHOTO));
+  await flushRequests();
+
+  expect(resizePhoto).toHaveBeenCalledWith(PHOTO, { maxSidePixels: 1600, jpegQuality: 0.7 });
+});
+
+test.each([
+  ['reuses the uploaded file', {}, 1],
+  ['uploads again after the file has expired', { status: 404, code: 'photo_not_found' }, 2],
+])('a photo retry %s', async (_name, failure, expectedUploadCount) => {
+  const { dispatch, failRoute, retrySend, getOutbox, countRequests } = await setUpChat();
+  const restoreRoute = failRoute(PHOTO_ROUTE, failure);
+  await dispatch(sendPhoto(groupId, PHOTO));
+  await flushRequests();
+  restoreRoute();
+  await retrySend();
+
+  expect(getOutbox()).toEqual([]);
+  expect(countRequests(UPLOAD_PATH)).toBe(expectedUploadCount);
+});
+
+test('sign-out clears the cached photos', async () => {
+  const { dispatch } = await setUpChat();
+  const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  dispatch(signedOut('expired'));
+
+  expect(clearMemoryCache).toHaveBeenCalled();
+  expect(clearDiskCache).toHaveBeenCalled();
+});

@@ -1,0 +1,154 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { LocalPhoto, ResizeOptions } from '../../device/types';
+import {
+  photoUploaded,
+  selectSendAttempt,
+  sendAttemptChanged,
+} from '../../store/chatActivitySlice';
+import type { AppThunk } from '../../store/createStore';
+import {
+  outgoingMessageAdded,
+  outgoingMessageUpdated,
+  selectOutgoingMessage,
+  type OutgoingContent,
+  type OutgoingMessage,
+} from '../../store/outboxSlice';
+import { toApiError, type ApiError } from '../api/apiError';
+import type { MessageResponse } from '../api/generatedApi';
+import { messagesApi } from '../api/messagesApi';
+import { receiveMessage } from './chatSync';
+
+const PHOTO_FORMAT: ResizeOptions = { maxSidePixels: 1600, jpegQuality: 0.7 };
+const UNTRACKED = { track: false };
+
+const { endpoints } = messagesApi;
+
+/** Each group's last text request. The next text waits for it, so that texts keep their order. */
+const textRequests = new Map<string, Promise<unknown>>();
+
+export function sendText(groupId: string, text: string): AppThunk {
+  return addOutgoingMessage(groupId, { kind: 'text', text: text.trim() });
+}
+
+/** Resolves once the photo is in the outbox. Rejects if the device cannot read the file. */
+export function sendPhoto(groupId: string, original: LocalPhoto): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    const photo = await device.photos.resizePhoto(original, PHOTO_FORMAT);
+    dispatch(addOutgoingMessage(groupId, { kind: 'photo', photo, photoKey: null }));
+  };
+}
+
+function addOutgoingMessage(groupId: string, content: OutgoingContent): AppThunk {
+  return (dispatch) => {
+    const clientMessageId = createUuid();
+    const createdAt = new Date().toISOString();
+    dispatch(
+      outgoingMessageAdded({ clientMessageId, groupId, createdAt, content, sequenceNumber: null }),
+    );
+    void dispatch(attemptSend(clientMessageId));
+  };
+}
+
+/** Makes one attempt. Only the user starts another, with the same `clientMessageId`. */
+export function attemptSend(clientMessageId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const outgoing = selectOutgoingMessage(getState(), clientMessageId);
+    if (!outgoing || selectSendAttempt(getState(), clientMessageId)?.status === 'sending') return;
+    dispatch(reportProgress(clientMessageId, 0));
+
+    const { content } = outgoing;
+    try {
+      const message = await dispatch(
+        content.kind === 'text' ? postText(outgoing, content.text) : postPhoto(outgoing, content),
+      );
+      await dispatch(confirmMessage(clientMessageId, message));
+    } catch (error) {
+      dispatch(reportFailure(clientMessageId, toApiError(error)));
+    }
+  };
+}
+
+function postText(
+  { groupId, clientMessageId }: OutgoingMessage,
+  text: string,
+): AppThunk<Promise<MessageResponse>> {
+  return async (dispatch) => {
+    const arg = { groupId, sendTextRequest: { clientMessageId, text } };
+    // A failure also fails the texts that wait behind it.
+    const request = Promise.resolve(textRequests.get(groupId)).then(() =>
+      dispatch(endpoints.sendText.initiate(arg, UNTRACKED)).unwrap(),
+    );
+    textRequests.set(groupId, request);
+    try {
+      return await request;
+    } finally {
+      if (textRequests.get(groupId) === request) textRequests.delete(groupId);
+    }
+  };
+}
+
+function postPhoto(
+  outgoing: OutgoingMessage,
+  content: Extract<OutgoingContent, { kind: 'photo' }>,
+): AppThunk<Promise<MessageResponse>> {
+  return async (dispatch) => {
+    const { groupId, clientMessageId } = outgoing;
+    const storePhotoKey = (photoKey: string | null): unknown =>
+      dispatch(outgoingMessageUpdated({ clientMessageId, content: { ...content, photoKey } }));
+
+    const photoKey = content.photoKey ?? (await dispatch(uploadPhoto(outgoing, content.photo)));
+    storePhotoKey(photoKey);
+    const arg = { groupId, sendPhotoRequest: { clientMessageId, photoKey } };
+    try {
+      return await dispatch(endpoints.sendPhoto.initiate(arg, UNTRACKED)).unwrap();
+    } catch (error) {
+      // The server deletes an unused upload after a day, so the next attempt uploads again.
+      if (toApiError(error).code === 'photo_not_found') storePhotoKey(null);
+      throw error;
+    }
+  };
+}
+
+function uploadPhoto(
+  { groupId, clientMessageId }: OutgoingMessage,
+  photo: LocalPhoto,
+): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { device }) => {
+    const formData = await device.photos.createFormData('file', photo);
+    const onProgress = (progress: number): void =>
+      dispatch(reportProgress(clientMessageId, progress));
+    const { photoKey } = await dispatch(
+      endpoints.uploadPhotoFile.initiate({ groupId, formData, onProgress }, UNTRACKED),
+    ).unwrap();
+    dispatch(photoUploaded({ photoKey, uri: photo.uri }));
+    return photoKey;
+  };
+}
+
+/** The outgoing row stays until the cached chat reaches `message`, also across a gap. */
+function confirmMessage(
+  clientMessageId: string,
+  message: MessageResponse,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(outgoingMessageUpdated({ clientMessageId, sequenceNumber: message.sequenceNumber }));
+    await dispatch(receiveMessage(message));
+  };
+}
+
+function reportProgress(clientMessageId: string, uploadProgress: number): AppThunk {
+  return (dispatch) => {
+    dispatch(
+      sendAttemptChanged({ clientMessageId, attempt: { status: 'sending', uploadProgress } }),
+    );
+  };
+}
+
+function reportFailure(clientMessageId: string, error: ApiError): AppThunk {
+  return (dispatch, getState) => {
+    // The socket may have delivered the message before its request failed.
+    if (!selectOutgoingMessage(getState(), clientMessageId)) return;
+    dispatch(sendAttemptChanged({ clientMessageId, attempt: { status: 'failed', error } }));
+  };
+}
