@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { i18n } from '../i18n/i18n';
 import { LANGUAGES } from '../i18n/language';

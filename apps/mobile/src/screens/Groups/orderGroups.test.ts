@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createCity } from '../../../dev/testing/createCity';
 import type { GroupResponse, MessageResponse } from '../../services/api/generatedApi';
