@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
+from typing import Any
 
 import uvicorn
 from fastapi import FastAPI
@@ -19,6 +20,7 @@ from forkroll.core.error_handlers import register_error_handlers
 from forkroll.core.errors import ErrorResponse
 from forkroll.core.jobs import JobDispatcher, create_celery
 from forkroll.core.rate_limits import RateLimiter
+from forkroll.core.request_log import RequestLogMiddleware
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.dependencies import Dependencies
 from forkroll.groups.joining_router import router as joining_router
@@ -78,18 +80,21 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
 
 def create_api() -> FastAPI:
     """Returns the routes without their dependencies, which is enough for the OpenAPI document."""
-    error_response = {"model": ErrorResponse, "description": "Error"}
+    error_response: dict[str, Any] = {"model": ErrorResponse, "description": "Error"}
+    # Starlette refuses an oversized Content-Length in plain text.
+    too_large_response = {**error_response, "content": {"text/plain": {}}}
     api = FastAPI(
         title="Forkroll",
         version=version("forkroll"),
         docs=None,
         lifespan=run_background_tasks,
         generate_unique_id_function=build_operation_id,
-        responses={"4XX": error_response, "5XX": error_response},
+        responses={413: too_large_response, "4XX": error_response, "5XX": error_response},
         max_body_size=MAX_BODY_BYTES,
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(api)
+    api.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         api.include_router(router)
     return api
@@ -116,6 +121,7 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         port=port,
         # Uvicorn's access log holds query strings, and with them mail tokens and signatures.
         access_log=False,
+        log_config=None,
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,

@@ -1,14 +1,36 @@
 """The `forkroll` command. Each command imports what it needs, to keep the others small."""
 
 import json
+import sys
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 import typer
+from pydantic import ValidationError
 
 from forkroll.config import DatabaseSettings, Settings
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Exits with the name of each environment variable that is missing or invalid."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("\n".join(["Invalid environment variables:", *lines]))
+
+
+def prepare_server_process() -> Settings:
+    from forkroll.core.logs import configure_crash_reports, configure_logging
+
+    settings = load_settings(Settings)
+    configure_logging()
+    configure_crash_reports(settings.sentry_dsn)
+    return settings
 
 
 @app.command("migrate")
@@ -16,7 +38,7 @@ def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the newest schema."""
     from forkroll.migrations import upgrade_database
 
-    upgrade_database(DatabaseSettings().database_url)
+    upgrade_database(load_settings(DatabaseSettings).database_url)
 
 
 @app.command("import-places")
@@ -27,7 +49,7 @@ def import_places(
     """Add the restaurants in OpenStreetMap or Overture FILES to the catalog."""
     from forkroll.places.importing.command import run_import
 
-    run_import(DatabaseSettings().database_url, files, replace=replace)
+    run_import(load_settings(DatabaseSettings).database_url, files, replace=replace)
 
 
 @app.command("serve")
@@ -36,7 +58,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     from forkroll.app import create_app, serve_app
     from forkroll.dependencies import create_dependencies
 
-    settings = Settings()
+    settings = prepare_server_process()
     serve_app(create_app(settings, create_dependencies(settings)), host, port)
 
 
@@ -46,9 +68,9 @@ def run_worker(concurrency: int = 2) -> None:
     from forkroll.dependencies import create_dependencies
     from forkroll.worker import create_worker
 
-    settings = Settings()
+    settings = prepare_server_process()
     worker = create_worker(settings, create_dependencies(settings))
-    worker.start(["worker", f"--concurrency={concurrency}"])
+    worker.start(["--quiet", "worker", f"--concurrency={concurrency}"])
 
 
 @app.command("scheduler")
@@ -56,7 +78,7 @@ def run_scheduler() -> None:
     """Run the Celery scheduler, which requests the periodic jobs."""
     from forkroll.worker import create_scheduler
 
-    create_scheduler(Settings()).start(["beat"])
+    create_scheduler(prepare_server_process()).start(["--quiet", "beat"])
 
 
 @app.command("export-openapi")

@@ -1,6 +1,7 @@
 """Assembles the Celery worker and scheduler."""
 
 import asyncio
+import logging
 from functools import cache, partial
 
 from celery import Celery
@@ -8,12 +9,15 @@ from celery import Celery
 from forkroll.accounts.mail_delivery import deliver_mail
 from forkroll.cleanup import delete_expired_records
 from forkroll.config import Settings
+from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.jobs import Job, create_celery, send_job
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.dependencies import Dependencies
 from forkroll.notifications.delivery import deliver_notifications
 from forkroll.photos.service import delete_expired_photos
 from forkroll.polls.closing import close_due_polls
+
+logger = logging.getLogger(__name__)
 
 JOB_INTERVAL_SECONDS = {
     Job.DELIVER_MAIL: 10,
@@ -55,7 +59,13 @@ def create_worker(settings: Settings, dependencies: Dependencies) -> Celery:
     def register_task(job: Job) -> None:
         @celery.task(name=job.value, shared=False)
         def run_task() -> None:
-            get_process_runner().run(run_job(job, settings, dependencies, work_factory))
+            # The periodic run is the retry. Celery's own failure log would quote the exception.
+            try:
+                get_process_runner().run(run_job(job, settings, dependencies, work_factory))
+            except OUTAGE_ERRORS as error:
+                logger.warning("Job %s met an outage: %s", job, type(error).__name__)
+            except Exception:
+                logger.exception("Job %s failed", job)
 
     for job in Job:
         register_task(job)

@@ -96,8 +96,8 @@ class RunningServer:
     async def create_second_device(self, user):
         return UserClient(self, (await self.log_in(user.email)).json())
 
-    async def open_connection(self, **options):
-        url = self.http.base_url.copy_with(scheme="ws", path="/socket")
+    async def open_connection(self, url=None, **options):
+        url = url or self.http.base_url.copy_with(scheme="ws", path="/socket")
         connection = await connect(str(url), proxy=None, max_queue=None, **options)
         self.connections.append(connection)
         return connection

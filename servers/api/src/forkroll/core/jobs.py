@@ -41,6 +41,7 @@ def create_celery(settings: Settings) -> Celery:
         task_ignore_result=True,
         task_publish_retry=False,
         worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
     return celery

@@ -1,0 +1,105 @@
+"""Runs the production commands as separate processes, for tests, benchmarks and fault runs."""
+
+import asyncio
+import os
+import signal
+import socket
+import subprocess
+import sys
+from collections.abc import Mapping, Sequence
+from contextlib import suppress
+from pathlib import Path
+from typing import Self
+
+import httpx
+
+from forkroll.config import Settings
+
+LOOPBACK_HOST = "127.0.0.1"
+START_TIMEOUT_SECONDS = 120
+STOP_TIMEOUT_SECONDS = 30
+FORKROLL_PATH = str(Path(sys.executable).with_name("forkroll"))
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        return listener.getsockname()[1]
+
+
+class ManagedProcess:
+    """A child process that can be killed and started again. `with` starts and stops it."""
+
+    def __init__(
+        self,
+        command: Sequence[str],
+        log_path: Path,
+        environment: Mapping[str, str] | None = None,
+        user: str | None = None,
+    ) -> None:
+        self.log_path = log_path
+        self._command = command
+        self._environment = {**os.environ, **(environment or {})}
+        self._user = user
+
+    def start(self) -> None:
+        with self.log_path.open("a") as log:
+            self.process = subprocess.Popen(
+                self._command,
+                env=self._environment,
+                user=self._user,
+                stdout=log,
+                stderr=log,
+                start_new_session=True,
+            )
+
+    def kill(self) -> None:
+        with suppress(ProcessLookupError):
+            os.killpg(self.process.pid, signal.SIGKILL)
+        self.process.wait()
+
+    def __enter__(self) -> Self:
+        self.start()
+        return self
+
+    def __exit__(self, *exc_info: object) -> None:
+        self.process.terminate()
+        with suppress(subprocess.TimeoutExpired):
+            self.process.wait(STOP_TIMEOUT_SECONDS)
+        self.kill()
+
+
+def build_environment(settings: Settings) -> dict[str, str]:
+    values = {
+        **settings.model_dump(exclude_none=True),
+        "secret_key": settings.secret_key.get_secret_value(),
+    }
+    return {name.upper(): str(value) for name, value in values.items()}
+
+
+def create_command_process(settings: Settings, log_directory: Path, command: str) -> ManagedProcess:
+    log_path = log_directory / f"{command}.log"
+    return ManagedProcess([FORKROLL_PATH, command], log_path, build_environment(settings))
+
+
+class ApiProcess(ManagedProcess):
+    def __init__(self, settings: Settings, log_directory: Path) -> None:
+        self.port = find_free_port()
+        self.url = f"http://{LOOPBACK_HOST}:{self.port}"
+        self.socket_url = f"ws://{LOOPBACK_HOST}:{self.port}/socket"
+        super().__init__(
+            [FORKROLL_PATH, "serve", f"--port={self.port}"],
+            log_directory / f"api-{self.port}.log",
+            build_environment(settings),
+        )
+
+    async def wait_until_ready(self) -> None:
+        await wait_for_url(f"{self.url}/health/ready")
+
+
+async def wait_for_url(url: str) -> None:
+    async with asyncio.timeout(START_TIMEOUT_SECONDS), httpx.AsyncClient(trust_env=False) as http:
+        while True:
+            with suppress(httpx.TransportError):
+                if (await http.get(url)).is_success:
+                    return
+            await asyncio.sleep(0.2)

@@ -1,0 +1,24 @@
+"""Calls any GET route of the OpenAPI document, so that a new route is covered automatically."""
+
+from forkroll.app import create_api
+from tests.support.clients import TOKYO_ID
+
+# They are not JSON resources of a signed-in user.
+SKIPPED_PATHS = {"/socket", "/photos/{photoKey}"}
+
+
+def list_read_paths():
+    paths = create_api().openapi()["paths"]
+    return [path for path in paths if "get" in paths[path] and path not in SKIPPED_PATHS]
+
+
+async def read_route(path, group, restaurant_id, poll_path):
+    """Reads as the group's owner."""
+    values = {
+        "groupId": group.id,
+        "restaurantId": restaurant_id,
+        "pollId": poll_path.rpartition("/")[2],
+    }
+    if "{code}" in path:
+        values["code"] = (await group.owner.fetch(f"{group.path}/invite"))["code"]
+    return await group.owner.get(path.format(**values), query="Ramen", after=0, cityId=TOKYO_ID)
