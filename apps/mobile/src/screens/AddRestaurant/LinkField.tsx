@@ -12,7 +12,11 @@ import { TextField } from '../../components/TextField';
 import { useToast } from '../../components/ToastProvider';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/useTheme';
 import { type LinkState, MAX_LINK_TEXT_LENGTH } from './useResolvedLink';
+
+const LINE_HEIGHT = 22;
+const MAX_LINE_COUNT = 3;
 
 interface LinkFieldProps {
   value: string;
@@ -23,6 +27,7 @@ interface LinkFieldProps {
 export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactElement {
   const { t } = useTranslation(['addRestaurant', 'common']);
   const styles = useStyles();
+  const { spacing } = useTheme();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
 
@@ -51,6 +56,7 @@ export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactE
       returnKeyType="done"
       autoCapitalize="none"
       autoCorrect={false}
+      hitSlop={{ top: spacing.md, bottom: spacing.md }}
       inputStyle={styles.input}
       right={
         <View style={styles.controls}>
@@ -77,7 +83,15 @@ export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactE
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  input: { minHeight: 46, maxHeight: 90, paddingBottom: spacing.md },
+  // A margin, unlike padding, clips scrolled text at a line boundary.
+  input: {
+    lineHeight: LINE_HEIGHT,
+    minHeight: LINE_HEIGHT,
+    maxHeight: LINE_HEIGHT * MAX_LINE_COUNT,
+    marginVertical: spacing.md,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   controls: { flexDirection: 'row', alignItems: 'center' },
   paste: { marginRight: spacing.sm },
 }));

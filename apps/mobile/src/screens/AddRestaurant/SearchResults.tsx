@@ -62,7 +62,13 @@ export function SearchResults({
 
   function renderNoPlaces(title: string, message: string): ReactElement {
     return (
-      <EmptyState icon={faMagnifyingGlass} hue="orange" title={title} message={message}>
+      <EmptyState
+        icon={faMagnifyingGlass}
+        hue="orange"
+        title={title}
+        message={message}
+        style={styles.empty}
+      >
         <Button label={t('search.pasteInstead')} icon={faLink} onPress={onPasteLink} />
         <Button label={t('addManually')} icon={faPen} variant="tinted" onPress={onAddManually} />
       </EmptyState>
@@ -74,7 +80,14 @@ export function SearchResults({
   }
   if (query === '') {
     const title = t('search.hintTitle', { city });
-    return <EmptyState icon={faMagnifyingGlass} title={title} message={t('search.hintMessage')} />;
+    return (
+      <EmptyState
+        icon={faMagnifyingGlass}
+        title={title}
+        message={t('search.hintMessage')}
+        style={styles.empty}
+      />
+    );
   }
   if (countCharacters(query) > MAX_QUERY_LENGTH) {
     return <InlineAlert message={t('common:tooLong', { max: MAX_QUERY_LENGTH })} />;
@@ -120,5 +133,7 @@ export function SearchResults({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  // Not centered, because the keyboard covers the lower half.
+  empty: { flexGrow: 0, paddingVertical: spacing.sm },
   fullWidth: { marginHorizontal: -spacing.screen },
 }));

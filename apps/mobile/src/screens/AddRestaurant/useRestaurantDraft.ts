@@ -25,7 +25,7 @@ interface DraftForm {
 export function useRestaurantDraft(
   groupId: string,
   place: DraftPlace | undefined,
-  onDuplicate: (restaurantId: string) => void,
+  onDuplicate: (restaurantId: string) => Promise<void>,
 ): DraftForm {
   const { t } = useTranslation('addRestaurant');
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function useRestaurantDraft(
     const { data: restaurant, error } = await saveRestaurant({ groupId, saveRestaurantRequest });
     if (!restaurant) {
       const { restaurantId } = toApiError(error);
-      if (restaurantId) return onDuplicate(restaurantId);
+      if (restaurantId) return void onDuplicate(restaurantId);
       throw error;
     }
     disableGuard();

@@ -9,7 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -55,7 +54,6 @@ export function DetailHeader({
           )
         }
       />
-      <OfflineBanner />
       <ActionSheet
         isVisible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { PlaceHeading } from '../../components/restaurant/PlaceHeading';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
@@ -69,6 +70,7 @@ export function RestaurantDetail({
           city={group.city}
           style={[styles.map, { height: MAP_HEIGHT + insets.top, paddingTop: insets.top }]}
         />
+        <OfflineBanner />
         <View style={styles.content}>
           <PlaceHeading
             place={restaurant}
@@ -97,6 +99,10 @@ export function RestaurantDetail({
 }
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  map: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  content: { gap: spacing.md, padding: spacing.screen },
+  map: {
+    marginBottom: spacing.xs,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  content: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.md },
 }));

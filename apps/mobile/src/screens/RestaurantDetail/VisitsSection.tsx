@@ -16,7 +16,8 @@ import { getLocalDate, useRecordVisit } from '../../hooks/useRecordVisit';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 const COLLAPSED_VISIT_COUNT = 4;
-const EARLIER_DAY_COUNT = 7;
+/** A visit within these days can be added afterward, and invites a rating. */
+const RECENT_DAY_COUNT = 7;
 
 interface VisitsSectionProps extends GroupRestaurantProps {
   /** Until it loads, the section shows the last visit from the cached list. */
@@ -42,7 +43,8 @@ export function VisitsSection({
   const [isChoosingDay, setIsChoosingDay] = useState(false);
 
   const listedDates = isExpanded ? visitDates : visitDates.slice(0, COLLAPSED_VISIT_COUNT);
-  const earlierDates = Array.from({ length: EARLIER_DAY_COUNT }, (_, index) =>
+  const hasRecentVisit = visitDates.some((date) => date >= getLocalDate(RECENT_DAY_COUNT));
+  const earlierDates = Array.from({ length: RECENT_DAY_COUNT }, (_, index) =>
     getLocalDate(index + 1),
   ).filter((date) => !visitDates.includes(date));
 
@@ -73,7 +75,7 @@ export function VisitsSection({
           />
         )}
       </View>
-      {onRate && visitDates.length > 0 && (
+      {onRate && hasRecentVisit && (
         <InlineAlert
           tone="info"
           message={t('visits.invitation')}

@@ -12,6 +12,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { StarInput } from '../../../components/StarInput';
 import { Text } from '../../../components/Text';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { toApiError } from '../../../services/api/apiError';
 import type { ReviewListResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RatingDistribution } from './RatingDistribution';
@@ -39,10 +40,14 @@ export function ReviewsSection({
     return query.error && !query.isFetching ? (
       <>
         <RatingSummary average={restaurant.averageRating} variant="title" />
-        <InlineAlert
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
-        />
+        {toApiError(query.error).code === 'offline' ? (
+          <InlineAlert tone="info" message={t('reviews.offline')} />
+        ) : (
+          <InlineAlert
+            message={getErrorMessage(query.error)}
+            action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
+          />
+        )}
       </>
     ) : (
       <View accessible role="progressbar" aria-label={t('common:loading')}>

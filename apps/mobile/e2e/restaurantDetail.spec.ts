@@ -1,0 +1,259 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from './support/account';
+import {
+  callApi,
+  createGroup,
+  createUser,
+  recordVisit,
+  saveRestaurant,
+  type TestUser,
+} from './support/api';
+import {
+  getPlaceRow,
+  getVisibleText,
+  LINKS,
+  listRestaurants,
+  saveLink,
+  setReview,
+} from './support/detail';
+import { getToast, openGroup, pressDialogButton } from './support/groups';
+import { expect, test as base } from './support/test';
+
+const NAME = 'Forno Piccolo';
+const NOTE = 'The one by the canal';
+
+const test = base.extend({
+  /** Mei has saved one restaurant in a group that she shares with Kenji. */
+  scenario: async ({ openApp }, provide) => {
+    const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
+    const group = await createGroup(mei, { members: [kenji] });
+    const restaurant = await saveRestaurant(mei, group, NAME);
+
+    async function openDetail(user: TestUser, name = NAME) {
+      const phone = await openApp(user);
+      await openGroup(phone.page, group);
+      await getPlaceRow(phone.page, name).click();
+      await expect(getButton(phone.page, 'Open in Maps')).toBeVisible();
+      return phone;
+    }
+    await provide({ mei, kenji, group, restaurant, openDetail });
+  },
+});
+
+async function chooseMenuAction(page: Page, label: string) {
+  await getButton(page, 'More').click();
+  await pressDialogButton(page, NAME, label);
+}
+
+async function chooseMapAction(page: Page, label: string) {
+  await getButton(page, 'Open in Maps').click();
+  await pressDialogButton(page, 'Open in Maps', label);
+}
+
+function waitForPatchBody(page: Page) {
+  return page
+    .waitForRequest((request) => request.method() === 'PATCH')
+    .then((request) => request.postDataJSON());
+}
+
+test('acceptance check 6: only its writer sees a note', async ({ scenario }) => {
+  const { mei, kenji, openDetail } = scenario;
+  const { page } = await openDetail(mei);
+  await page.getByRole('button', { name: 'Add a note' }).click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill(NOTE);
+  await pressDialogButton(page, NAME, 'Save');
+  await expect(getButton(page, `Edit your note: ${NOTE}`)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getPlaceRow(page, NAME)).toContainText(NOTE);
+  await getButton(page, 'Pick').click();
+  await expect(getButton(page, 'Re-roll')).toBeEnabled();
+  await expect(getVisibleText(page, NOTE)).toBeVisible();
+
+  const { page: otherPage } = await openDetail(kenji);
+  await expect(otherPage.getByRole('button', { name: 'Add a note' })).toBeVisible();
+  await getButton(otherPage, 'Back').click();
+  await otherPage.getByRole('tab', { name: 'Chat' }).click();
+  await expect(getButton(otherPage, 'We went here')).toBeVisible();
+  await expect(otherPage.getByText(NOTE)).toHaveCount(0);
+});
+
+test('acceptance check 10: a review shows no name', async ({ scenario }) => {
+  const { mei, kenji, openDetail } = scenario;
+  const { page } = await openDetail(kenji);
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Great crust');
+  await pressDialogButton(page, NAME, 'Save');
+  await expect(getToast(page, 'Rating saved')).toBeVisible();
+
+  const { page: otherPage } = await openDetail(mei);
+  const review = otherPage.getByRole('listitem');
+  await expect(review).toHaveText(/^\w{3} \d+Great crust$/);
+  await expect(review.getByRole('img', { name: 'Rated 4 out of 5' })).toBeVisible();
+  await expect(getVisibleText(otherPage, 'Kenji')).toHaveCount(0);
+});
+
+test('editing a review changes the average', async ({ scenario }) => {
+  const { mei, kenji, restaurant, openDetail } = scenario;
+  await setReview(kenji, restaurant, 5);
+  await setReview(mei, restaurant, 4, 'Great crust');
+  const { page } = await openDetail(mei);
+  await getButton(page, 'Edit your rating').click();
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Great crust');
+  await page.getByRole('dialog').getByRole('radio', { name: '2 stars' }).click();
+  await pressDialogButton(page, NAME, 'Save');
+  await expect(page.getByRole('img', { name: 'Rated 3.5 out of 5, 2 ratings' })).toBeVisible();
+});
+
+test('deleting the only review leaves no ratings', async ({ scenario }) => {
+  await setReview(scenario.mei, scenario.restaurant, 4, 'Great crust');
+  const { page } = await scenario.openDetail(scenario.mei);
+  await getButton(page, 'Edit your rating').click();
+  await getButton(page, 'Delete your rating').click();
+  await pressDialogButton(page, 'Delete your rating?', 'Delete');
+  await expect(getVisibleText(page, 'Be the first to rate it')).toBeVisible();
+  await expect(getVisibleText(page, 'Great crust')).toBeHidden();
+});
+
+test('a comment survives a failed save', async ({ scenario: { mei, openDetail } }) => {
+  const phone = await openDetail(mei);
+  const { page } = phone;
+  phone.allowNetworkErrors();
+  await phone.failRequests('PUT /groups/*/restaurants/*/review');
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Great crust');
+  await pressDialogButton(page, NAME, 'Save');
+  await expect(page.getByRole('alert')).toContainText("Couldn't reach Forkroll");
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Great crust');
+});
+
+test('a visit can be undone', async ({ scenario: { mei, group, openDetail } }) => {
+  const { page } = await openDetail(mei);
+  await getButton(page, 'We went here').click();
+  await expect(getButton(page, 'Remove visit: Today')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(getVisibleText(page, "Your group hasn't been here yet.")).toBeVisible();
+  expect(await listRestaurants(mei, group)).toMatchObject([{ lastVisitedOn: null }]);
+});
+
+test('a visit can be recorded for an earlier day', async ({ scenario: { mei, openDetail } }) => {
+  const { page } = await openDetail(mei);
+  await getButton(page, 'Another day').click();
+  await pressDialogButton(page, 'When did you go?', 'Yesterday');
+  await expect(getButton(page, 'Remove visit: Yesterday')).toBeVisible();
+});
+
+test('a visit invites a member who has not rated', async ({ scenario }) => {
+  await recordVisit(scenario.mei, scenario.restaurant, 1);
+  const { page } = await scenario.openDetail(scenario.kenji);
+  await getButton(page, 'Rate it').click();
+  await expect(page.getByRole('dialog', { name: NAME })).toContainText("Your name isn't shown");
+});
+
+test('a pick card opens the detail screen at the rating', async ({ scenario, openApp }) => {
+  const { mei, group } = scenario;
+  await callApi(mei, 'POST', `/groups/${group.id}/picks`, { clientMessageId: crypto.randomUUID() });
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+  await getButton(page, 'We went here').click();
+  await getButton(page, 'Rate it').click();
+  await expect(page.getByRole('dialog', { name: NAME }).getByRole('radiogroup')).toBeVisible();
+});
+
+test('editing sends only the changed field', async ({ scenario: { mei, openDetail } }) => {
+  const { page } = await openDetail(mei);
+  await chooseMenuAction(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Forno Grande');
+  const [body] = await Promise.all([waitForPatchBody(page), getButton(page, 'Save').click()]);
+  expect(body).toEqual({ name: 'Forno Grande' });
+  await expect(page.getByRole('heading', { name: 'Forno Grande' })).toBeVisible();
+});
+
+test('a member who did not save a restaurant has no menu', async ({ scenario }) => {
+  const { page } = await scenario.openDetail(scenario.kenji);
+  await expect(getButton(page, 'More')).toBeHidden();
+});
+
+test('any member edits the tags', async ({ scenario: { kenji, openDetail } }) => {
+  const { page } = await openDetail(kenji);
+  await getButton(page, 'Add tags').click();
+  await pressDialogButton(page, 'Tags', 'New tag');
+  await page.getByRole('textbox', { name: 'New tag' }).fill('LATE NIGHT');
+  await pressDialogButton(page, 'New tag', 'Add');
+  const saved = pressDialogButton(page, 'Tags', 'Save');
+  const [body] = await Promise.all([waitForPatchBody(page), saved]);
+  expect(body).toEqual({ tags: ['late_night'] });
+  await expect(getButton(page, 'Edit tags')).toBeVisible();
+});
+
+test('any member sets a missing pin', async ({ scenario: { mei, kenji, group, openDetail } }) => {
+  await saveLink(mei, group, LINKS.withoutCoordinates);
+  const { page } = await openDetail(kenji, 'Cantina Lucciola');
+  await getButton(page, 'Set the pin').click();
+  await page.getByRole('dialog').getByTestId('fake-map-background').click();
+  await getButton(page, 'Use this spot').click();
+  await expect(getToast(page, 'Pin saved')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Cantina Lucciola' })).toBeVisible();
+});
+
+test('a removal can be undone', async ({ scenario: { mei, openDetail } }) => {
+  const { page } = await openDetail(mei);
+  await chooseMenuAction(page, 'Remove');
+  await pressDialogButton(page, `Remove ${NAME}?`, 'Remove');
+  await expect(getVisibleText(page, 'No restaurants yet')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(getPlaceRow(page, NAME)).toBeVisible();
+});
+
+test('a removal by another member shows the removed state', async ({ scenario }) => {
+  const { mei, kenji, group, restaurant, openDetail } = scenario;
+  const phone = await openDetail(kenji);
+  phone.allowNetworkErrors();
+  await callApi(mei, 'DELETE', `/groups/${group.id}/restaurants/${restaurant.id}`);
+  await expect(getVisibleText(phone.page, 'This restaurant was removed')).toBeVisible();
+});
+
+test('the detail screen opens offline from the cached list', async ({ scenario, openApp }) => {
+  const phone = await openApp(scenario.kenji);
+  const { page } = phone;
+  await openGroup(page, scenario.group);
+  await expect(getPlaceRow(page, NAME)).toBeVisible();
+  await phone.goOffline();
+  await getPlaceRow(page, NAME).click();
+  await expect(getVisibleText(page, '2-17-9 Nakameguro, Meguro · Saved by Mei')).toBeVisible();
+});
+
+test('Open in Maps prefers an installed app', async ({ scenario: { mei, openDetail } }) => {
+  const phone = await openDetail(mei);
+  await phone.setDeviceState({ supportedUrlSchemes: ['https', 'baidumap'] });
+  await chooseMapAction(phone.page, 'Baidu Maps');
+  await expect
+    .poll(async () => (await phone.getDeviceState()).openedUrls)
+    .toEqual([expect.stringMatching(/^baidumap:\/\/map\/marker\?location=35\.646240/)]);
+});
+
+test('Open in Maps falls back to the web', async ({ scenario: { mei, openDetail } }) => {
+  const phone = await openDetail(mei);
+  await chooseMapAction(phone.page, 'Amap');
+  await expect
+    .poll(async () => (await phone.getDeviceState()).openedUrls)
+    .toEqual([expect.stringMatching(/^https:\/\/uri\.amap\.com\/marker\?position=139\.701410/)]);
+});
+
+test('Copy address writes it to the clipboard', async ({ scenario: { mei, openDetail } }) => {
+  const { page } = await openDetail(mei);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await chooseMapAction(page, 'Copy address');
+  await expect(getToast(page, 'Address copied')).toBeVisible();
+  const text = await page.evaluate(() => navigator.clipboard.readText());
+  expect(text).toBe('2-17-9 Nakameguro, Meguro');
+});
+
+test('a shared text resolves to the same place', async ({ scenario }) => {
+  const { mei, group, restaurant, openDetail } = scenario;
+  const phone = await openDetail(mei);
+  await getButton(phone.page, 'Share').click();
+  const [text] = (await phone.getDeviceState()).sharedTexts;
+  const place = await callApi(mei, 'POST', `/groups/${group.id}/places/resolve-link`, { text });
+  expect(place).toMatchObject({ placeId: restaurant.placeId });
+});
