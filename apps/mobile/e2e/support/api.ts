@@ -8,6 +8,7 @@ import type {
   GroupResponse,
   InviteResponse,
   JoinRequestResponse,
+  LoginResponse,
   MessageResponse,
   PlaceSearchResponse,
   RestaurantResponse,
@@ -71,6 +72,13 @@ export function createEmailAddress(): string {
 /** Returns a verified user with a session. */
 export function createUser(displayName = 'Mei'): Promise<TestUser> {
   return callApi(null, 'POST', '/e2e/users', { email: createEmailAddress(), displayName });
+}
+
+/** Returns `user` with a second session, as on another device. */
+export async function signInAgain(user: TestUser): Promise<TestUser> {
+  const { email, password } = user;
+  const login = await callApi<LoginResponse>(null, 'POST', '/auth/login', { email, password });
+  return { ...user, accessToken: login.accessToken };
 }
 
 /** Returns a private copy of the development seed. */

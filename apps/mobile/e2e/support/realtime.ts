@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
 import type { ServerEvent } from '../../src/services/api/generatedApi';
+import { createGroup, createUser, type TestGroup, type TestUser } from './api';
 import type { Phone } from './Phone';
+import type { OpenApp } from './test';
 
 export interface SocketProxy {
   /** The events that the app has received. */
@@ -12,6 +14,12 @@ export interface SocketProxy {
   startOutage(): Promise<() => void>;
 }
 
+/** Returns Kenji's group, in which Mei is a member with no unread message. */
+export async function createPair(): Promise<{ mei: TestUser; kenji: TestUser; group: TestGroup }> {
+  const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
+  return { mei, kenji, group: await createGroup(kenji, { members: [mei] }) };
+}
+
 /** Resolves once the first launch has connected its socket and registered for notifications. */
 export async function waitForConnection(phone: Phone): Promise<void> {
   await expect
@@ -19,8 +27,7 @@ export async function waitForConnection(phone: Phone): Promise<void> {
     .toBe(true);
 }
 
-/** Relays the app's socket to the server. Call it before the launch. */
-export async function proxySocket({ page }: Phone): Promise<SocketProxy> {
+async function proxySocket({ page }: Phone): Promise<SocketProxy> {
   let isRefusing = false;
   let closeSocket = async (): Promise<void> => undefined;
   const proxy: SocketProxy = {
@@ -45,4 +52,28 @@ export async function proxySocket({ page }: Phone): Promise<SocketProxy> {
     });
   });
   return proxy;
+}
+
+/**
+ * Launches the app with its socket relayed through the test and a clock that can be advanced.
+ * Resolves after the refetch that follows the connection, so that later changes need an event.
+ */
+export async function launchWithProxy(
+  openApp: OpenApp,
+  user: TestUser,
+): Promise<{ phone: Phone; proxy: SocketProxy }> {
+  let proxy!: SocketProxy;
+  let accountResponseCount = 0;
+  const phone = await openApp(user, {
+    beforeLaunch: async (newPhone) => {
+      proxy = await proxySocket(newPhone);
+      await newPhone.page.clock.install();
+      newPhone.page.on('response', (response) => {
+        if (response.url().endsWith('/account')) accountResponseCount += 1;
+      });
+    },
+  });
+  await waitForConnection(phone);
+  await expect.poll(() => accountResponseCount).toBeGreaterThan(1);
+  return { phone, proxy };
 }

@@ -19,6 +19,8 @@ interface Fixtures {
   openApp(user: TestUser | null, options?: LaunchOptions): Promise<Phone>;
 }
 
+export type OpenApp = Fixtures['openApp'];
+
 export const test = base.extend<Fixtures>({
   variantOverrides: [{}, { option: true }],
   variant: ({ variantOverrides }, provide) => provide({ ...DEFAULT_VARIANT, ...variantOverrides }),

@@ -1,0 +1,210 @@
+import type { JoinRequestResponse } from '../src/services/api/generatedApi';
+import { confirmDialog, getButton, getField, getSettingsTab } from './support/account';
+import {
+  callApi,
+  createGroup,
+  createUser,
+  requestToJoin,
+  saveRestaurant,
+  sendMessage,
+  type TestGroup,
+  type TestUser,
+} from './support/api';
+import { openGroup } from './support/groups';
+import type { Phone } from './support/Phone';
+import { createPair, launchWithProxy, waitForConnection } from './support/realtime';
+import { expect, test, type OpenApp } from './support/test';
+
+interface ConnectedPair {
+  mei: TestUser;
+  kenji: TestUser;
+  group: TestGroup;
+  phone: Phone;
+}
+
+/** Opens Mei's phone. */
+async function connectPair(openApp: OpenApp): Promise<ConnectedPair> {
+  const pair = await createPair();
+  const phone = await openApp(pair.mei);
+  await waitForConnection(phone);
+  return { ...pair, phone };
+}
+
+async function getBodies(phone: Phone): Promise<string[]> {
+  return (await phone.getDeviceState()).notifications.map(({ body }) => body);
+}
+
+/** The worker delivers in order, so every earlier notification precedes this one. */
+async function waitForLaterNotification(phone: Phone, user: TestUser): Promise<void> {
+  await requestToJoin(await createUser('Sora'), await createGroup(user));
+  await phone.waitForNotification('Sora');
+}
+
+test('a message shows a notification, which the app acknowledges', async ({ openApp }) => {
+  const { mei, kenji, group, phone } = await connectPair(openApp);
+
+  await sendMessage(kenji, group, 'Lunch?');
+
+  await phone.waitForNotification('Lunch?');
+  expect((await phone.getDeviceState()).notifications).toMatchObject([
+    { channelId: 'messages', title: group.name, body: 'Kenji: Lunch?' },
+  ]);
+  await expect.poll(() => callApi(mei, 'GET', '/notifications')).toEqual([]);
+});
+
+test('a newer notification replaces only that of its own channel', async ({ openApp }) => {
+  const { kenji, group, phone } = await connectPair(openApp);
+  await sendMessage(kenji, group, 'Lunch?');
+  await saveRestaurant(kenji, group, 'Forno Piccolo');
+  await phone.waitForNotification('Forno Piccolo');
+
+  await sendMessage(kenji, group, 'Pizza?');
+
+  await expect
+    .poll(() => getBodies(phone))
+    .toEqual([expect.stringContaining('Forno Piccolo'), 'Kenji: Pizza?']);
+});
+
+test("a notification is in the device's language", async ({ openApp }) => {
+  const { mei, kenji, group } = await createPair();
+  const phone = await openApp(mei, { language: 'ja' });
+  await waitForConnection(phone);
+
+  await saveRestaurant(kenji, group, 'Forno Piccolo');
+
+  await expect.poll(() => getBodies(phone)).toEqual([expect.stringContaining('保存しました')]);
+});
+
+test('the Messages toggle silences messages', async ({ openApp }) => {
+  const { mei, kenji, group, phone } = await connectPair(openApp);
+  await getSettingsTab(phone.page).click();
+  await phone.page.getByRole('switch', { name: 'Messages' }).click();
+  await expect.poll(() => callApi(mei, 'GET', '/account')).toMatchObject({ notifyMessages: false });
+
+  await sendMessage(kenji, group, 'Lunch?');
+
+  await waitForLaterNotification(phone, mei);
+  expect(await getBodies(phone)).toHaveLength(1);
+});
+
+test('the server sends no notification for a visible chat', async ({ openApp }) => {
+  const { mei, kenji, group } = await createPair();
+  const { phone, proxy } = await launchWithProxy(openApp, mei);
+  await openGroup(phone.page, group, 'Chat');
+  await expect.poll(() => proxy.events.map(({ type }) => type)).toContain('unread:changed');
+
+  await sendMessage(kenji, group, 'Lunch?');
+
+  await waitForLaterNotification(phone, mei);
+  expect(proxy.events.filter(({ type }) => type === 'notification:new')).toHaveLength(1);
+});
+
+test('an open chat notifies again while the app is in the background', async ({ openApp }) => {
+  const { kenji, group, phone } = await connectPair(openApp);
+  await openGroup(phone.page, group, 'Chat');
+  await expect(getField(phone.page, 'Message')).toBeVisible();
+
+  await phone.setAppState('background');
+  await sendMessage(kenji, group, 'Lunch?');
+  await phone.waitForNotification('Lunch?');
+
+  await phone.setAppState('active');
+  await expect.poll(() => getBodies(phone)).toEqual([]);
+});
+
+test('a notification sent without a connection shows after the next one', async ({ openApp }) => {
+  const { mei, kenji, group, phone } = await connectPair(openApp);
+  await phone.goOffline();
+  await sendMessage(kenji, group, 'Lunch?');
+  await expect.poll(() => callApi(mei, 'GET', '/notifications')).toHaveLength(1);
+
+  await phone.goOnline();
+
+  await expect.poll(() => getBodies(phone)).toEqual(['Kenji: Lunch?']);
+});
+
+test('a tap on a join request opens Members', async ({ openApp }) => {
+  const mei = await createUser('Mei');
+  const group = await createGroup(mei);
+  const phone = await openApp(mei);
+  await waitForConnection(phone);
+  await requestToJoin(await createUser('Sora'), group);
+
+  await phone.pressNotification('Sora');
+
+  await expect(phone.page.getByRole('tab', { name: 'Members', selected: true })).toBeVisible();
+});
+
+test('a tap on a rejection returns to Groups', async ({ openApp }) => {
+  const { mei, kenji, group, phone } = await connectPair(openApp);
+  const otherGroup = await createGroup(kenji);
+  await requestToJoin(mei, otherGroup);
+  await openGroup(phone.page, group);
+  const path = `/groups/${otherGroup.id}/join-requests`;
+  const [request] = await callApi<JoinRequestResponse[]>(kenji, 'GET', path);
+  await callApi(kenji, 'POST', `${path}/${request?.id}/reject`);
+
+  await phone.pressNotification(otherGroup.name);
+
+  await expect(phone.page.getByRole('heading', { name: 'Groups', exact: true })).toBeVisible();
+});
+
+test('a tap opens the chat from a cold start', async ({ openApp }) => {
+  const { kenji, group, phone } = await connectPair(openApp);
+  await sendMessage(kenji, group, 'Lunch?');
+  await phone.waitForNotification('Lunch?');
+  const [notification] = (await phone.getDeviceState()).notifications;
+
+  await phone.restart({ launchNotificationData: notification?.data });
+
+  await expect(phone.page.getByText('Lunch?', { exact: true })).toBeVisible();
+});
+
+test('a tap for a group that is gone explains it', async ({ openApp }) => {
+  const { mei, kenji, group } = await createPair();
+  await callApi(kenji, 'DELETE', `/groups/${group.id}`);
+
+  const { page } = await openApp(mei, {
+    device: { launchNotificationData: { groupId: group.id, target: 'chat' } },
+  });
+
+  await expect(page.getByText('Group unavailable')).toBeVisible();
+});
+
+test("removal cancels the group's notifications", async ({ openApp }) => {
+  const { mei, kenji, group, phone } = await connectPair(openApp);
+  await sendMessage(kenji, group, 'Lunch?');
+  await phone.waitForNotification('Lunch?');
+
+  await callApi(kenji, 'DELETE', `/groups/${group.id}/members/${mei.id}`);
+
+  await expect.poll(() => getBodies(phone)).toEqual([]);
+});
+
+test('sign-out cancels the notifications and the background task', async ({ openApp }) => {
+  const { kenji, group, phone } = await connectPair(openApp);
+  await sendMessage(kenji, group, 'Lunch?');
+  await phone.waitForNotification('Lunch?');
+
+  await getSettingsTab(phone.page).click();
+  await getButton(phone.page, 'Sign out').click();
+  await confirmDialog(phone.page, 'Sign out');
+
+  await expect
+    .poll(() => phone.getDeviceState())
+    .toMatchObject({ notifications: [], isBackgroundFetchEnabled: false });
+});
+
+test('the permission prompt waits for the first group', async ({ openApp }) => {
+  const mei = await createUser('Mei');
+  const phone = await openApp(mei, { device: { notificationPermission: 'undetermined' } });
+  await waitForConnection(phone);
+  await expect(phone.page.getByText('No groups yet')).toBeVisible();
+  expect(await phone.getDeviceState()).toMatchObject({ notificationPermission: 'undetermined' });
+
+  await createGroup(mei);
+
+  await expect
+    .poll(() => phone.getDeviceState())
+    .toMatchObject({ notificationPermission: 'granted' });
+});
