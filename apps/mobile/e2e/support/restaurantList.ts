@@ -37,10 +37,6 @@ export function savePlace(
   return callApi(user, 'POST', `/groups/${group.id}/restaurants`, { place });
 }
 
-export async function openGroupList(page: Page, group: TestGroup): Promise<void> {
-  await page.getByRole('button', { name: group.name }).click();
-}
-
 /** A row's label continues after the name, unlike that of a pin. */
 export function getRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name: `${name}, ` });

@@ -27,6 +27,7 @@ interface ListRowProps extends AccessibilityActionProps {
   label?: string;
   hasChevron?: boolean;
   hasSeparator?: boolean;
+  /** Also lets `children` extend under `trailing`. */
   isTopAligned?: boolean;
   /** Pads both sides by the screen margin. */
   isInset?: boolean;
@@ -62,17 +63,22 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View style={styles.heading}>
+          <View style={styles.texts}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {isTopAligned && trailing}
+        </View>
         {children}
       </View>
-      {trailing}
+      {!isTopAligned && trailing}
       {hasChevron && <Icon icon={faChevronRight} size={13} color="textSecondary" />}
     </>
   );
@@ -113,6 +119,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   topAligned: { alignItems: 'flex-start' },
   inset: { paddingHorizontal: spacing.screen },
   beforeAction: { paddingRight: spacing.sm },
+  heading: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   actionInset: { paddingRight: spacing.screen },
 }));

@@ -16,7 +16,6 @@ import { Text } from '../Text';
 
 /** Every marker is a mounted native view, so their number is bounded like that of list rows. */
 const MAX_PIN_COUNT = 200;
-const MAX_PREVIEW_PIN_COUNT = 8;
 
 interface RestaurantMapProps<Restaurant> {
   /** If there are too many pins, the first ones show. */
@@ -51,7 +50,7 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
     const marker = <MapMarker restaurant={restaurant} isSelected={id === selectedId} />;
     return coordinate ? [{ id, coordinate, accessibilityLabel: name, marker }] : [];
   });
-  const pins = allPins.slice(0, isInteractive ? MAX_PIN_COUNT : MAX_PREVIEW_PIN_COUNT);
+  const pins = allPins.slice(0, MAX_PIN_COUNT);
   const unpinnedCount = restaurants.length - allPins.length;
   const notice = joinDetails([
     pins.length < allPins.length &&
@@ -72,7 +71,7 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
         onMapPress={() => setSelectedId(null)}
         style={StyleSheet.absoluteFill}
       />
-      {isInteractive && notice !== '' && (
+      {notice !== '' && (
         <View style={styles.notice}>
           <Text variant="captionStrong" color="onFill" align="center">
             {notice}

@@ -1,5 +1,5 @@
 import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { RestaurantMap } from '../../components/restaurant/RestaurantMap';
 import { useDevice } from '../../device/DeviceContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { SavedCity } from './savedPlaces';
+import { selectSpacedPlaces } from './selectSpacedPlaces';
 
 const WINDOW_HEIGHT_RATIO = 0.25;
 
@@ -21,12 +22,13 @@ export function MapPreview({ city, places, onExpand }: MapPreviewProps): ReactEl
   const styles = useStyles();
   const { map } = useDevice();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
-  if (!map.isAvailable || places.every(({ lat }) => lat === null)) return null;
+  const previewPlaces = useMemo(() => selectSpacedPlaces(places), [places]);
+  if (!map.isAvailable || previewPlaces.length === 0) return null;
 
   return (
     <PressableArea label={t('expandMap')} onPress={onExpand} style={[styles.frame, { height }]}>
       <View aria-hidden style={styles.map}>
-        <RestaurantMap restaurants={places} city={city} />
+        <RestaurantMap restaurants={previewPlaces} city={city} />
       </View>
       <View style={styles.badge}>
         <Icon icon={faExpand} size={14} />
