@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
 import { FormScreen } from '../../components/FormScreen';
 import { GroupNameField } from '../../components/group/GroupNameField';
-import { InlineAlert } from '../../components/InlineAlert';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -60,7 +60,9 @@ export function CreateGroupScreen({ navigation }: RootScreenProps<'CreateGroup'>
         error={isSubmitted && city === null ? t('create.cityRequired') : undefined}
         onChange={setSelectedCity}
       />
-      <InlineAlert tone="info" message={t('create.privacy')} />
+      <Text variant="bodySmall" color="textSecondary">
+        {t('create.privacy')}
+      </Text>
     </FormScreen>
   );
 }
