@@ -44,7 +44,7 @@ export function SchematicMap(props: SchematicMapProps): ReactElement {
         </Marker>
       )}
       {pins.map((pin) => (
-        <Marker key={pin.id} point={projection.toPoint(pin.coordinate)}>
+        <Marker key={pin.id} point={projection.toPoint(pin.coordinate)} zIndex={pin.zIndex}>
           {isInteractive && onPinPress ? (
             <Pressable
               role="button"
@@ -73,8 +73,14 @@ function useFramedCoordinates({ pins, defaultCenter }: MapViewProps): Coordinate
   return framing.coordinates.length > 0 ? framing.coordinates : [defaultCenter];
 }
 
-function Marker({ point, children }: { point: Point; children: ReactNode }): ReactElement {
-  return <View style={[styles.marker, { left: point.x, top: point.y }]}>{children}</View>;
+interface MarkerProps {
+  point: Point;
+  zIndex?: number;
+  children: ReactNode;
+}
+
+function Marker({ point, zIndex, children }: MarkerProps): ReactElement {
+  return <View style={[styles.marker, { left: point.x, top: point.y, zIndex }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -99,6 +99,8 @@ export interface MapPin {
   accessibilityLabel: string;
   /** Drawn centered on `coordinate`. */
   marker: ReactElement;
+  /** A pin with a greater value covers the others. */
+  zIndex?: number;
 }
 
 export interface MapViewProps {

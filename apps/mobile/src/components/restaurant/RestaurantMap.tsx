@@ -47,8 +47,10 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
   const allPins = restaurants.flatMap((restaurant) => {
     const { id, name } = restaurant;
     const coordinate = getCoordinate(restaurant);
-    const marker = <MapMarker restaurant={restaurant} isSelected={id === selectedId} />;
-    return coordinate ? [{ id, coordinate, accessibilityLabel: name, marker }] : [];
+    const isSelected = id === selectedId;
+    const marker = <MapMarker restaurant={restaurant} isSelected={isSelected} />;
+    const zIndex = isSelected ? 1 : 0;
+    return coordinate ? [{ id, coordinate, accessibilityLabel: name, marker, zIndex }] : [];
   });
   const pins = allPins.slice(0, MAX_PIN_COUNT);
   const unpinnedCount = restaurants.length - allPins.length;
@@ -79,7 +81,7 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
         </View>
       )}
       {selectedRestaurant && (
-        <Card isPadded={false} style={[styles.card, { bottom: bottomInset }]}>
+        <Card variant="outlined" isPadded={false} style={[styles.card, { bottom: bottomInset }]}>
           {renderCard?.(selectedRestaurant)}
         </Card>
       )}

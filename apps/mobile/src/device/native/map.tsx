@@ -71,10 +71,11 @@ function MapView({
         onMapReady={() => setIsReady(true)}
         onPress={handlePress}
       >
-        {mapPins.map(({ id, coordinate, accessibilityLabel, marker }) => (
+        {mapPins.map(({ id, coordinate, accessibilityLabel, marker, zIndex }) => (
           <Marker
             key={id}
             coordinate={{ latitude: coordinate.lat, longitude: coordinate.lng }}
+            zIndex={zIndex}
             anchor={CENTER_ANCHOR}
             accessibilityRole="button"
             accessibilityLabel={accessibilityLabel}

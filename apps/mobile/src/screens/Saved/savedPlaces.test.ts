@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRestaurant } from '../../../dev/testing/createRestaurant';
 import { restaurantListArbitrary, SEEDED_RUNS } from '../../../dev/testing/restaurantArbitraries';
