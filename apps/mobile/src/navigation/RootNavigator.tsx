@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { AddRestaurantScreen } from '../screens/AddRestaurant/AddRestaurantScreen';
 import { AttributionsScreen } from '../screens/Attributions/AttributionsScreen';
 import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
+import { CreatePollScreen } from '../screens/CreatePoll/CreatePollScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
 import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
 import { JoinGroupScreen } from '../screens/JoinGroup/JoinGroupScreen';
+import { PickScreen } from '../screens/Pick/PickScreen';
 import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
 import { RestaurantDetailScreen } from '../screens/RestaurantDetail/RestaurantDetailScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -50,6 +52,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AddRestaurant" component={AddRestaurantScreen} />
             <Stack.Screen name="RestaurantDetail" component={RestaurantDetailScreen} />
             <Stack.Screen name="EditRestaurant" component={EditRestaurantScreen} />
+            <Stack.Screen name="Pick" component={PickScreen} />
+            <Stack.Screen name="CreatePoll" component={CreatePollScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
           </>

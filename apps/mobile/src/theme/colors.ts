@@ -32,6 +32,7 @@ export const lightColors = {
   /** Darkens the gradient: a lighter fill would put `onFill` text below 4.5:1. */
   onGradientFill: '#0B0B4538',
   onGradientAccent: '#3D3AC4',
+  voteBar: '#DDEBFF',
   tabBar: '#FFFFFFD9',
   qrForeground: '#1B1A4B',
   qrBackground: '#FFFFFF',
@@ -66,6 +67,7 @@ export const darkColors: Colors = {
   backdrop: '#000000A6',
   pressedOverlay: '#FFFFFF1A',
   selectedSegment: '#48484A',
+  voteBar: '#1B3556',
   tabBar: '#000000CC',
 };
 
@@ -93,6 +95,17 @@ export const gradients: Record<Hue | 'brand' | 'pick', GradientColors> = {
   blue: ['#5AB0FF', '#0A6CF0'],
   brown: ['#D2A373', '#9A6638'],
 };
+
+/** The die and its confetti lie on the `pick` gradient in both color schemes. */
+export const dieColors = {
+  lit: '#FFFFFF',
+  shaded: '#B4BAF0',
+  pip: '#3D3AC4',
+  singlePip: '#F0383B',
+  shadow: '#14105C',
+};
+
+export const confettiColors = ['#FFD34D', '#FF8FB5', '#7FF0DF', '#FFFFFF', '#FFA552'];
 
 export type AvatarColors = Record<Hue, { background: string; text: string }>;
 

@@ -9,8 +9,11 @@ import { selectUserId } from '../../../../store/sessionSlice';
 import { joinDetails } from '../../../../utils/text';
 import { PickCard } from '../cards/PickCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
+import { PollCard } from '../poll/PollCard';
 import { MessageBubble } from './MessageBubble';
 import { OwnLayout, ReceivedLayout, WideLayout } from './MessageLayouts';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface ActionTarget {
   text: string | null;
@@ -55,7 +58,7 @@ export const MessageRow = memo(function MessageRow({
   if (kind === 'poll' && pollId) {
     return (
       <WideLayout message={message} action="startedVote">
-        <Text>{message.text}</Text>
+        <PollCard key={pollId} groupId={groupId} pollId={pollId} title={message.text} />
       </WideLayout>
     );
   }
@@ -70,7 +73,7 @@ export const MessageRow = memo(function MessageRow({
     return (
       <WideLayout message={message}>
         <Text variant="caption" color="textSecondary" align="center">
-          {joinDetails([summarizeMessage(message), time])}
+          {joinDetails([summarizeMessage(message), time.replace(' ', NO_BREAK_SPACE)])}
         </Text>
       </WideLayout>
     );

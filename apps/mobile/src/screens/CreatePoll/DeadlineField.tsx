@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { SectionTitle } from '../../components/SectionTitle';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { spacing } from '../../theme/tokens';
+
+const MINUTES_PER_HOUR = 60;
+const { minimum, maximum } = LIMITS.CreatePollRequest.durationMinutes;
+const DURATIONS_MINUTES = [minimum, 30, 60, 180, 360, maximum];
+
+interface DeadlineFieldProps {
+  durationMinutes: number;
+  onChange(durationMinutes: number): void;
+}
+
+export function DeadlineField({ durationMinutes, onChange }: DeadlineFieldProps): ReactElement {
+  const { t } = useTranslation('poll');
+  return (
+    <View>
+      <SectionTitle title={t('create.deadline')} />
+      <View style={styles.chips}>
+        {DURATIONS_MINUTES.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={
+              minutes < MINUTES_PER_HOUR
+                ? t('create.minutes', { minutes })
+                : t('create.hours', { count: minutes / MINUTES_PER_HOUR })
+            }
+            isSelected={minutes === durationMinutes}
+            onPress={() => onChange(minutes)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

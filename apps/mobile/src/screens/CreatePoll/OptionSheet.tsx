@@ -1,0 +1,127 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { CheckMark } from '../../components/CheckMark';
+import { ListRow } from '../../components/ListRow';
+import { PressableArea } from '../../components/PressableArea';
+import { RestaurantTile } from '../../components/RestaurantTile';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
+import type { RestaurantResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/text';
+import { toggleItem } from '../../utils/toggleItem';
+import { searchRestaurants } from '../Group/restaurants/searchRestaurants';
+
+const { minItems: min, maxItems: max } = LIMITS.CreatePollRequest.restaurantIds;
+
+export interface OptionSelection {
+  groupId: string;
+  restaurants: RestaurantResponse[];
+  selectedIds: string[];
+  onChange(selectedIds: string[]): void;
+}
+
+interface OptionSheetProps extends OptionSelection {
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function OptionSheet({ isVisible, onClose, ...selection }: OptionSheetProps): ReactElement {
+  const { t } = useTranslation(['poll', 'common']);
+  const selectedCount = selection.selectedIds.length;
+  const hint = t(selectedCount < max ? 'create.optionRange' : 'create.full', { min, max });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t('create.chooseTitle')}
+      message={hint}
+      isScrollable={false}
+      footer={
+        <Button
+          label={joinDetails([t('common:done'), t('create.selectedCount', { selectedCount, max })])}
+          accessibilityLabel={t('common:done')}
+          onPress={onClose}
+        />
+      }
+    >
+      <OptionList {...selection} />
+    </Sheet>
+  );
+}
+
+function OptionList({
+  groupId,
+  restaurants,
+  selectedIds,
+  onChange,
+}: OptionSelection): ReactElement {
+  const { t } = useTranslation('restaurants');
+  const formatSubtitle = useRestaurantSubtitle(groupId);
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text);
+  const matches = useMemo(() => searchRestaurants(restaurants, query), [query, restaurants]);
+
+  function renderRow({ item: restaurant }: { item: RestaurantResponse }): ReactElement {
+    const subtitle = formatSubtitle(restaurant);
+    const isSelected = selectedIds.includes(restaurant.id);
+    const isDisabled = !isSelected && selectedIds.length >= max;
+    return (
+      <PressableArea
+        role="checkbox"
+        aria-checked={isSelected}
+        label={joinDetails([restaurant.name, subtitle])}
+        isDisabled={isDisabled}
+        onPress={() => onChange(toggleItem(selectedIds, restaurant.id))}
+        style={isDisabled && styles.disabled}
+      >
+        <ListRow
+          title={restaurant.name}
+          subtitle={subtitle}
+          leading={<RestaurantTile restaurant={restaurant} size={40} />}
+          trailing={<CheckMark isChecked={isSelected} />}
+          hasSeparator
+        />
+      </PressableArea>
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        value={text}
+        onChangeText={setText}
+        label={t('search.label')}
+        placeholder={t('search.placeholder', { count: restaurants.length })}
+        style={styles.search}
+      />
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <Text color="textSecondary" align="center" style={styles.empty}>
+            {t('noMatch.search')}
+          </Text>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  disabled: { opacity: 0.45 },
+  empty: { padding: spacing.xxl },
+});

@@ -1,0 +1,174 @@
+import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '../../components/Button';
+import { FilterChips } from '../../components/restaurant/FilterChips';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
+import type { RootScreenProps } from '../../navigation/types';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
+import { selectIsOnline } from '../../store/connectivitySlice';
+import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme/tokens';
+import { DieStage } from './DieStage';
+import { NameReel } from './NameReel';
+import { Notice, type NoticeProps } from './Notice';
+import { ResultCard } from './ResultCard';
+import { Reveal } from './Reveal';
+import { useRoll } from './useRoll';
+
+/** What shows under the die, and the buttons under that. The last button is the main one. */
+interface Panel {
+  content: ReactElement;
+  buttons: ButtonProps[];
+  isCard?: boolean;
+}
+
+function createNoticePanel(notice: NoticeProps, ...buttons: ButtonProps[]): Panel {
+  return { content: <Notice {...notice} />, buttons };
+}
+
+export function Picker({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation(['pick', 'common', 'errors', 'poll', 'restaurants']);
+  const navigation = useNavigation<RootScreenProps<'Pick'>['navigation']>();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useAppSelector(selectIsOnline);
+  const listQuery = useListRestaurantsQuery({ groupId });
+  const filter = useRestaurantFilter(groupId);
+  const { roll, pose, startRoll } = useRoll(groupId, filter);
+
+  const restaurantCount = listQuery.currentData?.length ?? 0;
+  const candidateCount = filter.matches.length;
+  const isRolling = roll.status === 'rolling';
+  const canRoll = isOnline && candidateCount > 0 && !isRolling;
+  const canVote = restaurantCount >= LIMITS.CreatePollRequest.restaurantIds.minItems;
+
+  // Only opening the screen rolls by itself. A later change of the filter or the network does not.
+  const isOpening = useRef(true);
+  useEffect(() => {
+    if (!isOpening.current || (candidateCount === 0 && listQuery.isFetching)) return;
+    isOpening.current = false;
+    if (canRoll) void startRoll();
+  });
+
+  function selectPanel(): Panel {
+    const rollButton = { icon: faRotateRight, isDisabled: !canRoll, onPress: startRoll };
+    const offlineNotice = { title: t('offline.title'), message: t('offline.message') };
+
+    if (roll.status === 'rolling') {
+      const content = <NameReel pose={pose} names={roll.names} pickedName={roll.pickedName} />;
+      return { content, buttons: [] };
+    }
+    if (listQuery.currentData === undefined) {
+      if (!isOnline) return createNoticePanel(offlineNotice);
+      if (!listQuery.error || listQuery.isFetching) {
+        return createNoticePanel({ title: t('common:loading'), message: '' });
+      }
+      return createNoticePanel(
+        { title: t('common:errorTitle'), message: getErrorMessage(listQuery.error) },
+        { label: t('common:retry'), icon: faRotateRight, onPress: listQuery.refetch },
+      );
+    }
+    if (restaurantCount === 0) {
+      return createNoticePanel(
+        { title: t('errors:codes.no_candidates'), message: t('noRestaurants') },
+        {
+          label: t('restaurants:addRestaurant'),
+          icon: faPlus,
+          onPress: () => navigation.replace('AddRestaurant', { groupId }),
+        },
+      );
+    }
+    if (candidateCount === 0) {
+      return createNoticePanel(
+        { title: t('noMatch'), message: t('noMatchHint') },
+        { label: t('clearFilter'), onPress: filter.clearFilter },
+      );
+    }
+    if (roll.status === 'landed') {
+      const params = { groupId, restaurantId: roll.restaurant.id };
+      return {
+        content: <ResultCard groupId={groupId} restaurant={roll.restaurant} />,
+        isCard: true,
+        buttons: [
+          { ...rollButton, label: t('reroll') },
+          {
+            label: t('common:open'),
+            onPress: () => navigation.navigate('RestaurantDetail', params),
+          },
+        ],
+      };
+    }
+    if (roll.status === 'failed') {
+      return createNoticePanel(
+        { title: t('failed'), message: getErrorMessage(roll.error) },
+        { ...rollButton, label: t('common:retry') },
+      );
+    }
+    const message = t('ready.message', { count: candidateCount });
+    return createNoticePanel(isOnline ? { title: t('ready.title'), message } : offlineNotice, {
+      ...rollButton,
+      icon: faDice,
+      label: t('roll'),
+    });
+  }
+
+  const { content, buttons, isCard = false } = selectPanel();
+
+  return (
+    <>
+      {restaurantCount > 0 && <FilterChips groupId={groupId} tone="onGradient" hasCounts />}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <DieStage
+          pose={pose}
+          isCompact={isCard}
+          hasConfetti={roll.status === 'landed'}
+          isDisabled={!canRoll}
+          onRoll={startRoll}
+        />
+        <Reveal key={roll.status}>{content}</Reveal>
+      </ScrollView>
+      {!isRolling && (
+        <Reveal>
+          <View style={styles.footer}>
+            <View style={styles.buttons}>
+              {buttons.map((button, index) => (
+                <Button
+                  {...button}
+                  key={button.label}
+                  variant={index === buttons.length - 1 ? 'onGradient' : 'onGradientSecondary'}
+                  style={styles.button}
+                />
+              ))}
+            </View>
+            {canVote && (
+              <Button
+                variant="onGradientSecondary"
+                size="small"
+                icon={faSquarePollHorizontal}
+                label={t('poll:start')}
+                onPress={() => navigation.navigate('CreatePoll', { groupId })}
+                style={styles.voteButton}
+              />
+            )}
+          </View>
+        </Reveal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  buttons: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
+  voteButton: { alignSelf: 'center' },
+});
