@@ -48,6 +48,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone keeps the layout of a covered screen or tab, and with it a list's scroll position. */
+div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A desktop browser reports zero for env(safe-area-inset-*), which the app measures as padding. */
 [style*='env(safe-area-inset-top)'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;

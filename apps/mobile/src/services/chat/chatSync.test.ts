@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { MESSAGES_PATH, mockChatApi } from '../../../dev/testing/mockChatApi';

@@ -39,7 +39,9 @@ async function renderLongChat() {
   const { store } = renderWithProviders(<ChatTab group={group} isVisible />);
   await flushUpdates();
   act(() =>
-    store.dispatch(updateChatHistory(group.id, (chat) => insertMessages(chat, server.messages))),
+    store.dispatch(
+      updateChatHistory(group.id, (chat) => insertMessages(chat, [...server.messages])),
+    ),
   );
   await flushUpdates();
   await scrollToRow(MESSAGE_COUNT - 9);

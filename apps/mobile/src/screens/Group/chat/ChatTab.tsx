@@ -72,7 +72,13 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
       <View style={styles.fill}>
         <QueryState query={chatQuery} skeleton={<ChatSkeleton />}>
           {(data) => (
-            <MessageList group={group} history={data} handlers={handlers} listRef={listRef} />
+            <MessageList
+              group={group}
+              history={data}
+              isVisible={isVisible}
+              handlers={handlers}
+              listRef={listRef}
+            />
           )}
         </QueryState>
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Skeleton } from '../../../../components/Skeleton';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
@@ -18,14 +19,21 @@ const BUBBLES = [
 export function ChatSkeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.list, { marginBottom: bottom }]}
+    >
       {BUBBLES.map(({ isOwn, width, height }, index) => (
         <View key={index} style={[styles.row, isOwn && styles.ownRow]}>
           {!isOwn && <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={AVATAR_SIZE} />}
           <Skeleton width={width} height={height} radius={BUBBLE_RADIUS} />
         </View>
       ))}
+      <Skeleton height={44} radius={BUBBLE_RADIUS} />
     </View>
   );
 }

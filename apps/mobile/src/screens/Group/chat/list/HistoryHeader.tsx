@@ -8,7 +8,7 @@ import { Text } from '../../../../components/Text';
 import { DAY_SEPARATOR_HEIGHT } from '../rows/DaySeparator';
 import type { VisibleMessages } from './useVisibleMessages';
 
-const CONTROL_HEIGHT = 52;
+const CONTROL_HEIGHT = 60;
 
 export function EarlierMessagesButton({ visible }: { visible: VisibleMessages }): ReactElement {
   const { t } = useTranslation('chat');

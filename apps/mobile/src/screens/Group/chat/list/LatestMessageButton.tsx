@@ -24,6 +24,7 @@ export function LatestMessageButton({
         <Button
           label={t('history.newMessages', { count: newMessageCount })}
           icon={faArrowDown}
+          variant="onGradient"
           size="small"
           isFloating
           onPress={onPress}

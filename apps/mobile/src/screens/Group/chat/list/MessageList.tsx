@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { GroupResponse } from '../../../../services/api/generatedApi';
 import { getNewestSequenceNumber, type ChatHistory } from '../../../../services/chat/chatHistory';
@@ -13,17 +13,15 @@ import { buildChatRows, type ChatRow } from './chatRows';
 import { EmptyChat } from './EmptyChat';
 import { HistoryHeader } from './HistoryHeader';
 import { LatestMessageButton } from './LatestMessageButton';
-import { FOLLOW_THRESHOLD, useChatScroll } from './useChatScroll';
+import { useChatScroll } from './useChatScroll';
 import { useVisibleMessages } from './useVisibleMessages';
 
-const CONTENT_POSITION = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-};
+const CONTENT_POSITION = { startRenderingFromBottom: true };
 
 interface MessageListProps {
   group: GroupResponse;
   history: ChatHistory;
+  isVisible: boolean;
   /** A new object re-renders every row. */
   handlers: RowHandlers;
   listRef: RefObject<FlashListRef<ChatRow> | null>;
@@ -37,7 +35,13 @@ function getRowType(row: ChatRow): string {
   return row.type === 'message' ? row.message.kind : row.type;
 }
 
-export function MessageList({ group, history, handlers, listRef }: MessageListProps): ReactElement {
+export function MessageList({
+  group,
+  history,
+  isVisible,
+  handlers,
+  listRef,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
   const visible = useVisibleMessages(group.id, history);
   const { messages, pageStartIds } = visible;
@@ -61,20 +65,20 @@ export function MessageList({ group, history, handlers, listRef }: MessageListPr
     [handlers],
   );
 
+  function followEnd(animated: boolean): void {
+    if (seenSequenceNumber !== null) return;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
+  }
+
   if (rows.length === 0) return <EmptyChat group={group} visible={visible} />;
 
-  // Content shorter than the screen bounces on iOS, but does not scroll on Android.
-  const refreshControl =
-    Platform.OS === 'android' ? (
-      <RefreshControl
-        enabled={visible.hasEarlier}
-        refreshing={visible.isLoadingEarlier}
-        onRefresh={visible.showEarlier}
-      />
-    ) : undefined;
-
   return (
-    <View role="region" aria-label={t('history.label')} style={styles.container}>
+    <View
+      role="region"
+      aria-label={t('history.label')}
+      onLayout={() => followEnd(false)}
+      style={styles.container}
+    >
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -85,12 +89,12 @@ export function MessageList({ group, history, handlers, listRef }: MessageListPr
         ListHeaderComponent={<HistoryHeader visible={visible} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        refreshControl={refreshControl}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
-        // The list opens on the top of the last row, which can be taller than the screen.
-        onLoad={() => listRef.current?.scrollToEnd({ animated: false })}
+        onLoad={() => followEnd(false)}
+        // A detached list runs no animation.
+        onContentSizeChange={() => followEnd(isVisible)}
       />
       {seenSequenceNumber !== null && (
         <LatestMessageButton
@@ -104,5 +108,6 @@ export function MessageList({ group, history, handlers, listRef }: MessageListPr
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // FlashList fills the screen without this padding, so even a short chat can be scrolled up.
   content: { paddingBottom: 12 },
 });

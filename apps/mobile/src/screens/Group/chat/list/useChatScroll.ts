@@ -1,11 +1,10 @@
 import { useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-/** Within this fraction of the list's height from its end, the list follows new messages. */
-export const FOLLOW_THRESHOLD = 0.2;
 const TOP_THRESHOLD_POINTS = 60;
-/** Absorbs the rounding of an offset that was clamped to the end. */
-const END_TOLERANCE_POINTS = 2;
+const END_THRESHOLD_POINTS = 32;
+/** Absorbs the rounding of offsets. */
+const MIN_SCROLL_POINTS = 1;
 
 interface ChatScrollOptions {
   newestSequenceNumber: number;
@@ -13,32 +12,38 @@ interface ChatScrollOptions {
 }
 
 export interface ChatScroll {
-  /** The newest message when the reader scrolled away from the end, or null at the end. */
+  /** The newest message when the reader scrolled away from the end, or null while following it. */
   seenSequenceNumber: number | null;
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 }
 
-/** FlashList's `onStartReached` also fires on mount, and older windows need a user action. */
+/**
+ * Reacts only to the reader's upward scroll. FlashList's `onStartReached` also fires on mount, and
+ * its `autoscrollToBottomThreshold` stops following when a burst of messages outruns the animation.
+ */
 export function useChatScroll({
   newestSequenceNumber,
   onScrolledToTop,
 }: ChatScrollOptions): ChatScroll {
   const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
-  const previousOffset = useRef(0);
+  const previous = useRef({ offset: 0, distanceToEnd: 0 });
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    const offset = contentOffset.y;
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - offset;
+    // A layout change also lowers the offset, but does not move the reader away from the end.
     const isScrollingUp =
-      contentOffset.y < previousOffset.current && distanceToEnd > END_TOLERANCE_POINTS;
-    previousOffset.current = contentOffset.y;
+      offset < previous.current.offset &&
+      distanceToEnd >= Math.max(previous.current.distanceToEnd, 0) + MIN_SCROLL_POINTS;
+    previous.current = { offset, distanceToEnd };
 
-    if (distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD) {
+    if (distanceToEnd <= END_THRESHOLD_POINTS) {
       setSeenSequenceNumber(null);
     } else if (isScrollingUp) {
       setSeenSequenceNumber(seenSequenceNumber ?? newestSequenceNumber);
     }
-    if (isScrollingUp && contentOffset.y < TOP_THRESHOLD_POINTS) onScrolledToTop();
+    if (isScrollingUp && offset < TOP_THRESHOLD_POINTS) onScrolledToTop();
   }
 
   return { seenSequenceNumber, onScroll };

@@ -47,6 +47,7 @@ function ProgressRing({ progress }: { progress: number }): ReactElement {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();
   const center = RING_SIZE / 2;
+  const ring = { cx: center, cy: center, r: RING_RADIUS, fill: 'none', strokeWidth: 3 };
   return (
     <View
       accessible
@@ -59,13 +60,10 @@ function ProgressRing({ progress }: { progress: number }): ReactElement {
     >
       <Svg width={RING_SIZE} height={RING_SIZE}>
         <Circle cx={center} cy={center} r={center} fill={colors.mediaOverlay} />
+        <Circle {...ring} stroke={colors.onGradientFill} />
         <Circle
-          cx={center}
-          cy={center}
-          r={RING_RADIUS}
-          fill="none"
+          {...ring}
           stroke={colors.onFill}
-          strokeWidth={3}
           strokeLinecap="round"
           strokeDasharray={[RING_LENGTH * Math.max(progress, MIN_VISIBLE_PROGRESS), RING_LENGTH]}
         />
