@@ -110,6 +110,6 @@ test('reviews that did not load', async ({ openApp, t }) => {
   phone.allowNetworkErrors();
   await phone.failRequests('GET /groups/*/restaurants/*/reviews');
   await phone.goOnline();
-  await getButton(phone.page, t('common:retry')).scrollIntoViewIfNeeded();
+  await getButton(phone.page, t('common:retry')).hover();
   await captureScreen(phone.page, 'reviews-error');
 });
