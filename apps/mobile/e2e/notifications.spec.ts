@@ -12,10 +12,10 @@ import {
 } from './support/api';
 import { openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
-import { createPair, launchWithProxy, waitForConnection } from './support/realtime';
+import { createJoinedGroup, launchWithProxy, waitForConnection } from './support/realtime';
 import { expect, test, type OpenApp } from './support/test';
 
-interface ConnectedPair {
+interface ConnectedMember {
   mei: TestUser;
   kenji: TestUser;
   group: TestGroup;
@@ -23,11 +23,11 @@ interface ConnectedPair {
 }
 
 /** Opens Mei's phone. */
-async function connectPair(openApp: OpenApp): Promise<ConnectedPair> {
-  const pair = await createPair();
-  const phone = await openApp(pair.mei);
+async function connectMember(openApp: OpenApp): Promise<ConnectedMember> {
+  const joinedGroup = await createJoinedGroup();
+  const phone = await openApp(joinedGroup.mei);
   await waitForConnection(phone);
-  return { ...pair, phone };
+  return { ...joinedGroup, phone };
 }
 
 async function getBodies(phone: Phone): Promise<string[]> {
@@ -41,7 +41,7 @@ async function waitForLaterNotification(phone: Phone, user: TestUser): Promise<v
 }
 
 test('a message shows a notification, which the app acknowledges', async ({ openApp }) => {
-  const { mei, kenji, group, phone } = await connectPair(openApp);
+  const { mei, kenji, group, phone } = await connectMember(openApp);
 
   await sendMessage(kenji, group, 'Lunch?');
 
@@ -53,7 +53,7 @@ test('a message shows a notification, which the app acknowledges', async ({ open
 });
 
 test('a newer notification replaces only that of its own channel', async ({ openApp }) => {
-  const { kenji, group, phone } = await connectPair(openApp);
+  const { kenji, group, phone } = await connectMember(openApp);
   await sendMessage(kenji, group, 'Lunch?');
   await saveRestaurant(kenji, group, 'Forno Piccolo');
   await phone.waitForNotification('Forno Piccolo');
@@ -66,7 +66,7 @@ test('a newer notification replaces only that of its own channel', async ({ open
 });
 
 test("a notification is in the device's language", async ({ openApp }) => {
-  const { mei, kenji, group } = await createPair();
+  const { mei, kenji, group } = await createJoinedGroup();
   const phone = await openApp(mei, { language: 'ja' });
   await waitForConnection(phone);
 
@@ -76,7 +76,7 @@ test("a notification is in the device's language", async ({ openApp }) => {
 });
 
 test('the Messages toggle silences messages', async ({ openApp }) => {
-  const { mei, kenji, group, phone } = await connectPair(openApp);
+  const { mei, kenji, group, phone } = await connectMember(openApp);
   await getSettingsTab(phone.page).click();
   await phone.page.getByRole('switch', { name: 'Messages' }).click();
   await expect.poll(() => callApi(mei, 'GET', '/account')).toMatchObject({ notifyMessages: false });
@@ -88,7 +88,7 @@ test('the Messages toggle silences messages', async ({ openApp }) => {
 });
 
 test('the server sends no notification for a visible chat', async ({ openApp }) => {
-  const { mei, kenji, group } = await createPair();
+  const { mei, kenji, group } = await createJoinedGroup();
   const { phone, proxy } = await launchWithProxy(openApp, mei);
   await openGroup(phone.page, group, 'Chat');
   await expect.poll(() => proxy.events.map(({ type }) => type)).toContain('unread:changed');
@@ -100,7 +100,7 @@ test('the server sends no notification for a visible chat', async ({ openApp }) 
 });
 
 test('an open chat notifies again while the app is in the background', async ({ openApp }) => {
-  const { kenji, group, phone } = await connectPair(openApp);
+  const { kenji, group, phone } = await connectMember(openApp);
   await openGroup(phone.page, group, 'Chat');
   await expect(getField(phone.page, 'Message')).toBeVisible();
 
@@ -113,7 +113,7 @@ test('an open chat notifies again while the app is in the background', async ({ 
 });
 
 test('a notification sent without a connection shows after the next one', async ({ openApp }) => {
-  const { mei, kenji, group, phone } = await connectPair(openApp);
+  const { mei, kenji, group, phone } = await connectMember(openApp);
   await phone.goOffline();
   await sendMessage(kenji, group, 'Lunch?');
   await expect.poll(() => callApi(mei, 'GET', '/notifications')).toHaveLength(1);
@@ -136,7 +136,7 @@ test('a tap on a join request opens Members', async ({ openApp }) => {
 });
 
 test('a tap on a rejection returns to Groups', async ({ openApp }) => {
-  const { mei, kenji, group, phone } = await connectPair(openApp);
+  const { mei, kenji, group, phone } = await connectMember(openApp);
   const otherGroup = await createGroup(kenji);
   await requestToJoin(mei, otherGroup);
   await openGroup(phone.page, group);
@@ -150,7 +150,7 @@ test('a tap on a rejection returns to Groups', async ({ openApp }) => {
 });
 
 test('a tap opens the chat from a cold start', async ({ openApp }) => {
-  const { kenji, group, phone } = await connectPair(openApp);
+  const { kenji, group, phone } = await connectMember(openApp);
   await sendMessage(kenji, group, 'Lunch?');
   await phone.waitForNotification('Lunch?');
   const [notification] = (await phone.getDeviceState()).notifications;
@@ -161,7 +161,7 @@ test('a tap opens the chat from a cold start', async ({ openApp }) => {
 });
 
 test('a tap for a group that is gone explains it', async ({ openApp }) => {
-  const { mei, kenji, group } = await createPair();
+  const { mei, kenji, group } = await createJoinedGroup();
   await callApi(kenji, 'DELETE', `/groups/${group.id}`);
 
   const { page } = await openApp(mei, {
@@ -172,7 +172,7 @@ test('a tap for a group that is gone explains it', async ({ openApp }) => {
 });
 
 test("removal cancels the group's notifications", async ({ openApp }) => {
-  const { mei, kenji, group, phone } = await connectPair(openApp);
+  const { mei, kenji, group, phone } = await connectMember(openApp);
   await sendMessage(kenji, group, 'Lunch?');
   await phone.waitForNotification('Lunch?');
 
@@ -182,7 +182,7 @@ test("removal cancels the group's notifications", async ({ openApp }) => {
 });
 
 test('sign-out cancels the notifications and the background task', async ({ openApp }) => {
-  const { kenji, group, phone } = await connectPair(openApp);
+  const { kenji, group, phone } = await connectMember(openApp);
   await sendMessage(kenji, group, 'Lunch?');
   await phone.waitForNotification('Lunch?');
 

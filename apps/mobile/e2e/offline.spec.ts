@@ -3,7 +3,7 @@ import { callApi, saveRestaurant, sendMessage, type TestGroup, type TestUser } f
 import { getGroupCard, openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
 import { readQueryCache } from './support/queryCache';
-import { createPair } from './support/realtime';
+import { createJoinedGroup } from './support/realtime';
 import { expect, test, type OpenApp } from './support/test';
 
 interface CachedGroup {
@@ -15,7 +15,7 @@ interface CachedGroup {
 
 /** Launches Mei's phone and waits for the prefetch. She never opens the group. */
 async function cacheGroup(openApp: OpenApp): Promise<CachedGroup> {
-  const { mei, kenji, group } = await createPair();
+  const { mei, kenji, group } = await createJoinedGroup();
   await saveRestaurant(kenji, group, 'Forno Piccolo');
   await sendMessage(kenji, group, 'Pizza tonight?');
   const phone = await openApp(mei);

@@ -1,4 +1,5 @@
-import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import type {
   GroupResponse,
@@ -18,6 +19,8 @@ import {
   type TestRestaurant,
   type TestUser,
 } from './support/api';
+import { createPoll, setVotes, type TestPoll } from './support/deciding';
+import { REPOSITORY_DIRECTORY } from './support/environment';
 import { openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
 import { fetchResponses, readQueryCache, type Responses } from './support/queryCache';
@@ -31,7 +34,7 @@ interface Scenario {
   group: GroupResponse;
   groupPath: string;
   restaurant: TestRestaurant;
-  pollPath: string;
+  poll: TestPoll;
   latestMessage: MessageResponse;
   phone: Phone;
   proxy: SocketProxy;
@@ -43,11 +46,10 @@ interface EventCase {
   performAction(scenario: Scenario): Promise<unknown>;
 }
 
-/** These two change no query. notifications.spec.ts and the last test here cover them. */
-type CacheEventType = Exclude<ServerEvent['type'], 'notification:new' | 'session:revoked'>;
+/** These change no query. notifications.spec.ts and the last test here cover them. */
+const OTHER_EVENT_TYPES = ['notification:new', 'session:revoked'];
 
-/** The type check fails when the server gains an event type that has no case. */
-const CASES: Record<CacheEventType, Record<string, EventCase>> = {
+const CASES: Partial<Record<ServerEvent['type'], Record<string, EventCase>>> = {
   'message:new': {
     'a text': { performAction: ({ kenji, group }) => sendMessage(kenji, group, 'Lunch?') },
   },
@@ -111,8 +113,7 @@ const CASES: Record<CacheEventType, Record<string, EventCase>> = {
   'poll:changed': {
     'a withdrawn vote': {
       screen: 'chat',
-      performAction: ({ kenji, pollPath }) =>
-        callApi(kenji, 'PUT', `${pollPath}/votes`, { restaurantIds: [] }),
+      performAction: ({ kenji, poll }) => setVotes(kenji, poll, []),
     },
   },
   'user:changed': {
@@ -149,23 +150,19 @@ async function createServerData(): Promise<Omit<Scenario, 'phone' | 'proxy'>> {
   const restaurant = await saveRestaurant(kenji, group, 'Forno Piccolo');
   await callApi(kenji, 'PUT', `${groupPath}/restaurants/${restaurant.id}/review`, { rating: 4 });
   const otherRestaurant = await saveRestaurant(mei, group, 'Green Table');
-  const { pollId } = await callApi<MessageResponse>(kenji, 'POST', `${groupPath}/polls`, {
-    clientMessageId: randomUUID(),
-    restaurantIds: [restaurant.id, otherRestaurant.id],
-  });
-  const pollPath = `${groupPath}/polls/${pollId}`;
-  await callApi(kenji, 'PUT', `${pollPath}/votes`, { restaurantIds: [restaurant.id] });
+  const poll = await createPoll(kenji, group, [restaurant, otherRestaurant]);
+  await setVotes(kenji, poll, [restaurant]);
   const latestMessage = await sendMessage(kenji, group, 'Hello');
-  return { mei, kenji, group, groupPath, restaurant, pollPath, latestMessage };
+  return { mei, kenji, group, groupPath, restaurant, poll, latestMessage };
 }
 
 /** Opens `screen`, and returns the paths that the cache must then hold. */
 async function openScreen(scenario: Scenario, screen: EventCase['screen']): Promise<string[]> {
-  const { phone, group, groupPath, restaurant, pollPath } = scenario;
+  const { phone, group, groupPath, restaurant, poll } = scenario;
   const paths = ['members', 'messages', 'restaurants'].map((name) => `${groupPath}/${name}`);
   if (screen === 'chat') {
     await openGroup(phone.page, group, 'Chat');
-    paths.push(pollPath);
+    paths.push(poll.path);
   } else if (screen === 'restaurant') {
     await openGroup(phone.page, group);
     await phone.page.getByRole('button', { name: restaurant.name }).first().click();
@@ -184,6 +181,16 @@ async function waitForFreshCache({ mei, phone }: Scenario, paths: string[]): Pro
   }).toPass({ timeout: 15_000 });
   return cache;
 }
+
+test('each event type of the API has a case', () => {
+  const openApiText = readFileSync(join(REPOSITORY_DIRECTORY, 'servers/api/openapi.json'), 'utf8');
+  const { schemas } = JSON.parse(openApiText).components;
+  const eventTypes: string[] = schemas.ServerEvent.anyOf.map(
+    ({ $ref }: { $ref: string }) => schemas[basename($ref)].properties.type.const,
+  );
+
+  expect([...Object.keys(CASES), ...OTHER_EVENT_TYPES].sort()).toEqual(eventTypes.sort());
+});
 
 for (const [eventType, cases] of Object.entries(CASES)) {
   for (const [name, { screen, performAction }] of Object.entries(cases)) {

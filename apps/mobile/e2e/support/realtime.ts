@@ -15,7 +15,11 @@ export interface SocketProxy {
 }
 
 /** Returns Kenji's group, in which Mei is a member with no unread message. */
-export async function createPair(): Promise<{ mei: TestUser; kenji: TestUser; group: TestGroup }> {
+export async function createJoinedGroup(): Promise<{
+  mei: TestUser;
+  kenji: TestUser;
+  group: TestGroup;
+}> {
   const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
   return { mei, kenji, group: await createGroup(kenji, { members: [mei] }) };
 }

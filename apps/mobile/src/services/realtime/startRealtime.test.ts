@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestGroup } from '../../../dev/testing/createTestGroup';
