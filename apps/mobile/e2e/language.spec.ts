@@ -98,6 +98,13 @@ async function checkRestaurantScreens(page: Page) {
   await getButton(page, t('back')).click();
 }
 
+async function checkDecisionScreens(page: Page) {
+  await getButton(page, t('groups:pick')).click();
+  await expectJapanese(page, t('pick:title'));
+  await visitScreen(page, t('poll:start'), t('poll:create.deadline'), t('close'));
+  await getButton(page, t('close')).click();
+}
+
 async function checkGroupScreens(page: Page) {
   await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
   await expectJapanese(page, t('today'));
@@ -141,6 +148,7 @@ test('acceptance check 11: after selecting Japanese, every screen shows Japanese
   await checkTabScreens(page);
   await openGroup(page, group);
   await checkRestaurantScreens(page);
+  await checkDecisionScreens(page);
   await checkGroupScreens(page);
   await getSettingsTab(page, t).click();
   await getButton(page, t('settings:signOut.label')).click();
