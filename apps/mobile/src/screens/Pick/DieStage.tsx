@@ -13,6 +13,7 @@ import Animated, {
 import { PressableArea } from '../../components/PressableArea';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { dieColors } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
 import { Confetti } from './Confetti';
 import { Die } from './die/Die';
 import type { DiePose } from './die/motion';
@@ -25,8 +26,9 @@ const DIE_SIZE_PER_WINDOW_HEIGHT = 0.25;
 const STAGE_HEIGHT_RATIO = 1.6;
 const COMPACT_SCALE = 0.46;
 const SHORT_SCREEN_COMPACT_SCALE = 0.36;
-/** In points per second. */
+/** A flick is fast, in points per second, or long, in points. */
 const MIN_FLICK_SPEED = 300;
+const MIN_FLICK_DISTANCE = 80;
 
 interface DieStageProps {
   pose: DerivedValue<DiePose>;
@@ -46,7 +48,8 @@ export function DieStage({
 }: DieStageProps): ReactElement {
   const { t } = useTranslation('pick');
   const size = Math.min(MAX_DIE_SIZE, useWindowDimensions().height * DIE_SIZE_PER_WINDOW_HEIGHT);
-  const compactScale = useIsShortScreen() ? SHORT_SCREEN_COMPACT_SCALE : COMPACT_SCALE;
+  const isShortScreen = useIsShortScreen();
+  const compactScale = isShortScreen ? SHORT_SCREEN_COMPACT_SCALE : COMPACT_SCALE;
   const compactness = useDerivedValue(() => withSpring(isCompact ? 1 : 0, REVEAL_SPRING));
   const scale = useDerivedValue(() => interpolate(compactness.get(), [0, 1], [1, compactScale]));
   const stageStyle = useAnimatedStyle(() => ({ height: STAGE_HEIGHT_RATIO * size * scale.get() }));
@@ -55,13 +58,15 @@ export function DieStage({
   const flick = Gesture.Pan()
     .enabled(!isDisabled)
     .runOnJS(true)
-    .onEnd(({ velocityX, velocityY }, isCompleted) => {
-      if (isCompleted && Math.hypot(velocityX, velocityY) >= MIN_FLICK_SPEED) onRoll();
+    .onEnd(({ velocityX, velocityY, translationX, translationY }, isCompleted) => {
+      const isFast = Math.hypot(velocityX, velocityY) >= MIN_FLICK_SPEED;
+      const isLong = Math.hypot(translationX, translationY) >= MIN_FLICK_DISTANCE;
+      if (isCompleted && (isFast || isLong)) onRoll();
     });
 
   return (
     <GestureDetector gesture={flick}>
-      <Animated.View collapsable={false} style={stageStyle}>
+      <Animated.View collapsable={false} style={[!isShortScreen && styles.spacious, stageStyle]}>
         {hasConfetti && <Confetti />}
         <PressableArea
           label={t('die')}
@@ -82,6 +87,7 @@ export function DieStage({
 }
 
 const styles = StyleSheet.create({
+  spacious: { marginTop: spacing.xxxl },
   target: { height: '100%', alignItems: 'center', justifyContent: 'center' },
   die: { pointerEvents: 'none' },
   glow: { position: 'absolute', top: '-30%', bottom: '-30%', left: '-30%', right: '-30%' },

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
+  FadeOut,
   interpolate,
+  ReduceMotion,
   useAnimatedStyle,
   useReducedMotion,
   type DerivedValue,
@@ -11,11 +13,14 @@ import Animated, {
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import type { DiePose } from './die/motion';
+import { FADE_DURATION_MS } from './Reveal';
 
 export const REEL_ROW_COUNT = 6;
 const ROW_HEIGHT = 42;
 /** The largest scale at which a name fits in `ROW_HEIGHT`. */
 const MAX_FONT_SCALE = 1.5;
+/** Cross-fades with the result, also under reduced motion. */
+const EXIT_ANIMATION = FadeOut.duration(FADE_DURATION_MS).reduceMotion(ReduceMotion.Never);
 
 interface NameReelProps {
   pose: DerivedValue<DiePose>;
@@ -33,11 +38,17 @@ export function NameReel({ pose, names, pickedName }: NameReelProps): ReactEleme
   );
 
   return (
-    <View accessible role="progressbar" aria-label={t('rolling')} style={styles.reel}>
+    <Animated.View
+      exiting={EXIT_ANIMATION}
+      accessible
+      role="progressbar"
+      aria-label={t('rolling')}
+      style={styles.reel}
+    >
       {(isMotionReduced ? [t('rolling')] : rowNames).map((name, index) => (
         <ReelRow key={index} pose={pose} index={index} name={name} />
       ))}
-    </View>
+    </Animated.View>
   );
 }
 

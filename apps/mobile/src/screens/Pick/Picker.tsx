@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { FilterChips } from '../../components/restaurant/FilterChips';
@@ -28,7 +29,7 @@ import { useRoll } from './useRoll';
 interface Panel {
   content: ReactElement;
   buttons: ButtonProps[];
-  isCard?: boolean;
+  isDieCompact?: boolean;
 }
 
 function createNoticePanel(notice: NoticeProps, ...buttons: ButtonProps[]): Panel {
@@ -39,6 +40,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation(['pick', 'common', 'errors', 'poll', 'restaurants']);
   const navigation = useNavigation<RootScreenProps<'Pick'>['navigation']>();
   const getErrorMessage = useErrorMessage();
+  const isMotionReduced = useReducedMotion();
   const isOnline = useAppSelector(selectIsOnline);
   const listQuery = useListRestaurantsQuery({ groupId });
   const filter = useRestaurantFilter(groupId);
@@ -64,7 +66,8 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
 
     if (roll.status === 'rolling') {
       const content = <NameReel pose={pose} names={roll.names} pickedName={roll.pickedName} />;
-      return { content, buttons: [] };
+      // With reduced motion the die has the result's size already, so nothing moves on landing.
+      return { content, buttons: [], isDieCompact: isMotionReduced };
     }
     if (listQuery.currentData === undefined) {
       if (!isOnline) return createNoticePanel(offlineNotice);
@@ -96,7 +99,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       const params = { groupId, restaurantId: roll.restaurant.id };
       return {
         content: <ResultCard groupId={groupId} restaurant={roll.restaurant} />,
-        isCard: true,
+        isDieCompact: true,
         buttons: [
           { ...rollButton, label: t('reroll') },
           {
@@ -120,7 +123,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
     });
   }
 
-  const { content, buttons, isCard = false } = selectPanel();
+  const { content, buttons, isDieCompact = false } = selectPanel();
 
   return (
     <>
@@ -128,7 +131,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <DieStage
           pose={pose}
-          isCompact={isCard}
+          isCompact={isDieCompact}
           hasConfetti={roll.status === 'landed'}
           isDisabled={!canRoll}
           onRoll={startRoll}

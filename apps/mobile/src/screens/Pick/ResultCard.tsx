@@ -15,6 +15,7 @@ import { useRestaurant } from '../../hooks/useRestaurant';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { joinDetails } from '../../utils/text';
 
 interface ResultCardProps {
   groupId: string;
@@ -23,12 +24,13 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): ReactElement {
-  const { t } = useTranslation('pick');
+  const { t } = useTranslation(['pick', 'common']);
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
   const formatSubtitle = useRestaurantSubtitle(groupId);
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
+  const rating = saved?.averageRating ?? null;
   useAnnouncement(t('announcement', { name: snapshot.name }));
 
   return (
@@ -44,9 +46,9 @@ export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): 
         {restaurant.name}
       </Text>
       <View style={styles.details}>
-        {saved && <RatingSummary average={saved.averageRating} variant="rowTitle" />}
+        {rating !== null && <RatingSummary average={rating} variant="rowTitle" />}
         <Text variant="bodySmall" color="textSecondary" align="center" style={styles.shrink}>
-          {formatSubtitle(restaurant)}
+          {joinDetails([rating === null && t('common:noRatings'), formatSubtitle(restaurant)])}
         </Text>
       </View>
       {saved?.note ? <NoteChip text={saved.note} numberOfLines={4} style={styles.note} /> : null}

@@ -8,7 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 export const REVEAL_SPRING = { duration: 500, dampingRatio: 0.68 };
-const FADE = { duration: 220, reduceMotion: ReduceMotion.Never };
+export const FADE_DURATION_MS = 220;
+const FADE = { duration: FADE_DURATION_MS, reduceMotion: ReduceMotion.Never };
 
 /** Springs `children` in on mount. Reanimated skips the spring under reduced motion, not the fade. */
 export function Reveal({ children }: PropsWithChildren): ReactElement {

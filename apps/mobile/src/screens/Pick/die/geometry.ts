@@ -104,6 +104,15 @@ function computeDotProduct(a: Vector, b: Vector): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
 
+function interpolateNormal(from: Vector, to: Vector, fraction: number): Vector {
+  'worklet';
+  const x = from[0] + fraction * (to[0] - from[0]);
+  const y = from[1] + fraction * (to[1] - from[1]);
+  const z = from[2] + fraction * (to[2] - from[2]);
+  const length = Math.hypot(x, y, z);
+  return [x / length, y / length, z / length];
+}
+
 /** Returns the outline through the surface points that have `normals`, a closed loop. */
 export function projectOutline(axes: Orientation, normals: readonly Vector[]): Polygon {
   'worklet';
@@ -132,8 +141,9 @@ export function projectOutline(axes: Orientation, normals: readonly Vector[]): P
     if (crossings.length > 1) crossings.sort((a, b) => a.fraction - b.fraction);
 
     for (const { axis, fraction } of crossings) {
-      const x = EDGE_RADIUS * (from[0] + fraction * (to[0] - from[0]));
-      const y = EDGE_RADIUS * (from[1] + fraction * (to[1] - from[1]));
+      const normal = interpolateNormal(from, to, fraction);
+      const x = EDGE_RADIUS * normal[0];
+      const y = EDGE_RADIUS * normal[1];
       outline.push([cornerX + x, cornerY + y]);
       cornerX += 2 * getOffset(to, axis) * axis[0];
       cornerY += 2 * getOffset(to, axis) * axis[1];

@@ -17,7 +17,6 @@ import type { PollResponse } from '../../../../services/api/generatedApi';
 import { useGetPollQuery } from '../../../../services/api/pollsApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { radii } from '../../../../theme/tokens';
-import { joinDetails } from '../../../../utils/text';
 import { OPTION_HEIGHT, PollOptionRow } from './PollOptionRow';
 import { usePollActions } from './usePollActions';
 import { useRemainingMinutes } from './useRemainingMinutes';
@@ -106,7 +105,7 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
         <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
           {isClosed
             ? t('finalTurnout', { count: voterCount })
-            : joinDetails([t('turnout', { voterCount, memberCount }), t('tieRule')])}
+            : `${t('turnout', { voterCount, memberCount })}\n${t('tieRule')}`}
         </Text>
         {poll.canClose && (
           <Button
@@ -163,7 +162,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   stack: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   // Below this basis, the item beside the text wraps to its own line.
-  flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 }));

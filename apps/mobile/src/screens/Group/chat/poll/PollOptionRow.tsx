@@ -79,7 +79,7 @@ export function PollOptionRow({
               {name}
             </Text>
             {status && (
-              <Text variant="micro" color={isWinner ? 'primary' : 'textSecondary'}>
+              <Text variant="micro" color={isWinner ? 'text' : 'textSecondary'}>
                 {status}
               </Text>
             )}
