@@ -1,0 +1,67 @@
+"""What must hold once every service is back."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from mailbox import Maildir
+from pathlib import Path
+
+from faults.workload import Workload
+from harness.chat_client import ChatClient
+
+CONVERGENCE_TIMEOUT_SECONDS = 90
+MAX_RESPONSE_SECONDS = 6
+EXPECTED_STATUSES = {200, 201, 204, 409, 503}
+
+
+async def wait_until(predicate: Callable[[], Awaitable[bool]]) -> bool:
+    for _ in range(CONVERGENCE_TIMEOUT_SECONDS):
+        if await predicate():
+            return True
+        await asyncio.sleep(1)
+    return False
+
+
+async def run_checks(workload: Workload, chats: list[ChatClient], maildir: Path) -> dict[str, bool]:
+    client = workload.client
+    message_count = len(workload.client_message_ids) + len(workload.restaurant_names)
+
+    async def has_every_message() -> bool:
+        return all(len(chat.messages) >= message_count for chat in chats)
+
+    async def has_every_mail() -> bool:
+        addresses = {message["To"] for message in Maildir(maildir)}
+        return all(recipient.account.email in addresses for recipient in workload.recipients)
+
+    async def has_every_notification() -> bool:
+        for recipient in workload.recipients:
+            response = await client.send_request(recipient.account, "GET", "/notifications")
+            if len(response.json()) != 1:
+                return False
+        return True
+
+    has_converged = await wait_until(has_every_message)
+    messages = chats[0].messages
+    posted_ids = [message["clientMessageId"] for message in messages if message["kind"] != "system"]
+    saved = await client.send_request(chats[0].account, "GET", f"{workload.group_path}/restaurants")
+    saved_names = [restaurant["name"] for restaurant in saved.json()]
+    statuses = {response.status_code for response in client.responses}
+    slowest_seconds = max(response.elapsed.total_seconds() for response in client.responses)
+    return {
+        "every client converged without a restart": (
+            has_converged and all(chat.messages == messages for chat in chats)
+        ),
+        f"{len(workload.client_message_ids)} messages and picks exist once": (
+            sorted(posted_ids) == sorted(workload.client_message_ids)
+        ),
+        f"{len(workload.restaurant_names)} restaurants and their cards exist once": (
+            sorted(saved_names) == sorted(workload.restaurant_names)
+            and len(messages) == message_count
+        ),
+        f"{len(workload.recipients)} mails arrived": await wait_until(has_every_mail),
+        f"{len(workload.recipients)} notifications arrived": await wait_until(
+            has_every_notification
+        ),
+        f"the statuses were {sorted(statuses)}": statuses <= EXPECTED_STATUSES,
+        f"the slowest response took {slowest_seconds:.1f} s": slowest_seconds
+        <= MAX_RESPONSE_SECONDS,
+    }
