@@ -73,13 +73,13 @@ export const messagesApi = generatedApi.injectEndpoints({
     }),
     loadOlderMessages: build.mutation<null, ChatArg>({
       queryFn: (arg, api, _options, sendRequest) =>
-        runHistoryTask(arg, api, sendRequest, (context) =>
+        runHistoryTask<null>(arg, api, sendRequest, (context) =>
           prependOlderMessages(context).then(() => null),
         ),
     }),
     loadNewerMessages: build.mutation<null, ChatArg>({
       queryFn: (arg, api, _options, sendRequest) =>
-        runHistoryTask(arg, api, sendRequest, (context) =>
+        runHistoryTask<null>(arg, api, sendRequest, (context) =>
           appendNewerMessages(context).then(() => null),
         ),
     }),
