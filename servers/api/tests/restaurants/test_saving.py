@@ -133,3 +133,12 @@ async def test_restaurants_are_limited(group, member, restaurant, monkeypatch):
     response = await group.post_restaurant(member, "Koharu")
 
     assert read_error(response) == (409, "restaurant_limit_reached")
+
+
+async def test_list_holds_what_saving_returned_newest_first(group, member):
+    saved = [
+        await group.save_restaurant(member, 'The "Q" \\ 麺', tags=["a,b"], note="1\n2", **EBISU),
+        await group.save_restaurant(member, "Daikoku"),
+    ]
+
+    assert await group.list_restaurants(member) == saved[::-1]

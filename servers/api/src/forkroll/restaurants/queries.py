@@ -1,10 +1,12 @@
 """Reading a group's restaurants, as one member sees them."""
 
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import ColumnElement, Float, bindparam, func, select, true
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ARRAY, Float, Text, Uuid, any_, bindparam, case, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from forkroll.accounts.models import User
 from forkroll.core.errors import ErrorCode, NotFoundError
@@ -19,54 +21,81 @@ RestaurantId = Annotated[UUID, Path(alias="restaurantId")]
 IS_SAVED = Restaurant.removed_at.is_(None)
 
 RATINGS = (
-    select(
-        func.avg(Review.rating).cast(Float).label("average_rating"),
-        func.count().label("rating_count"),
-    )
+    select(func.avg(Review.rating.cast(Float)).label("average"), func.count().label("review_count"))
     .where(Review.restaurant_id == Restaurant.id)
     .lateral()
 )
-SELECT_RESTAURANTS = (
-    select(
-        Restaurant.__table__,
-        User.display_name.label("added_by_name"),
-        RATINGS,
-        select(func.max(Visit.visited_on))
-        .where(Visit.restaurant_id == Restaurant.id)
-        .label("last_visited_on"),
-        PersonalNote.text.label("note"),
-    )
+# The SQL form of `GroupAccess.can_manage`.
+MANAGER_ID = case(
+    (
+        Restaurant.added_by_id == any_(bindparam("member_ids", type_=ARRAY(Uuid))),
+        Restaurant.added_by_id,
+    ),
+    else_=bindparam("owner_id", type_=Uuid),
+)
+COLUMNS: dict[str, Any] = {
+    **Restaurant.__table__.columns,
+    # Pydantic's format, which the other routes return.
+    "created_at": func.to_char(Restaurant.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'),
+    "added_by_name": User.display_name,
+    "can_manage": bindparam("viewer_id", type_=Uuid) == MANAGER_ID,
+    "average_rating": RATINGS.c.average,
+    "rating_count": RATINGS.c.review_count,
+    "last_visited_on": select(func.max(Visit.visited_on)).where(
+        Visit.restaurant_id == Restaurant.id
+    ),
+    "note": PersonalNote.text,
+}
+# One column for each field of `RestaurantResponse`, under its JSON name.
+RESTAURANT_ROWS = (
+    select(*(COLUMNS[name].label(to_camel(name)) for name in RestaurantResponse.model_fields))
     .select_from(Restaurant)
     .join(RATINGS, true())
     .outerjoin(User, User.id == Restaurant.added_by_id)
     .outerjoin(
         PersonalNote,
         (PersonalNote.restaurant_id == Restaurant.id)
-        & (PersonalNote.user_id == bindparam("viewer_id")),
+        & (PersonalNote.user_id == bindparam("viewer_id", type_=Uuid)),
     )
     .where(Restaurant.group_id == bindparam("group_id"), IS_SAVED)
-    .order_by(Restaurant.created_at.desc(), Restaurant.id)
+    .subquery("restaurant")
+)
+SELECT_RESTAURANT = select(RESTAURANT_ROWS).where(
+    RESTAURANT_ROWS.c.id == bindparam("restaurant_id")
+)
+SELECT_RESTAURANTS_JSON = select(
+    func.json_agg(
+        aggregate_order_by(
+            RESTAURANT_ROWS.table_valued(), RESTAURANT_ROWS.c.createdAt.collate("C").desc()
+        )
+    ).cast(Text)
 )
 
 
-async def list_restaurants(
-    access: GroupAccess, *conditions: ColumnElement[bool]
-) -> list[RestaurantResponse]:
-    rows = await access.session.execute(
-        SELECT_RESTAURANTS.where(*conditions),
-        {"group_id": access.group_id, "viewer_id": access.user.id},
-    )
-    return [
-        RestaurantResponse(**row._asdict(), can_manage=access.can_manage(row.added_by_id))
-        for row in rows
-    ]
+def build_viewer_parameters(access: GroupAccess) -> dict[str, object]:
+    return {
+        "group_id": access.group_id,
+        "viewer_id": access.user.id,
+        "owner_id": access.owner_id,
+        "member_ids": access.member_ids,
+    }
+
+
+async def render_restaurant_list(access: GroupAccess) -> str:
+    """Returns a JSON array of `RestaurantResponse`, newest first.
+
+    PostgreSQL writes the JSON, which is several times faster than a Python object for each row.
+    """
+    parameters = build_viewer_parameters(access)
+    return await access.session.scalar(SELECT_RESTAURANTS_JSON, parameters) or "[]"
 
 
 async def describe_restaurant(access: GroupAccess, restaurant_id: UUID) -> RestaurantResponse:
     """Returns a restaurant that the current transaction has just written."""
     await access.session.flush()
-    [restaurant] = await list_restaurants(access, Restaurant.id == restaurant_id)
-    return restaurant
+    parameters = {**build_viewer_parameters(access), "restaurant_id": restaurant_id}
+    result = await access.session.execute(SELECT_RESTAURANT, parameters)
+    return RestaurantResponse.model_validate(result.one())
 
 
 async def require_restaurant(

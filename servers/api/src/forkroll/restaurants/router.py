@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from forkroll.groups.access import MemberAccess, MemberWriteAccess
 from forkroll.restaurants import queries, service
@@ -13,10 +13,10 @@ from forkroll.restaurants.schemas import (
 router = APIRouter(prefix="/groups/{groupId}/restaurants", tags=["restaurants"])
 
 
-@router.get("")
-async def list_restaurants(access: MemberAccess) -> list[RestaurantResponse]:
+@router.get("", response_model=list[RestaurantResponse])
+async def list_restaurants(access: MemberAccess) -> Response:
     """Returns the whole list, newest first, so that the app can filter it and show it offline."""
-    return await queries.list_restaurants(access)
+    return Response(await queries.render_restaurant_list(access), media_type="application/json")
 
 
 @router.post("", status_code=201)
