@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getField } from './support/account';
-import { createGroup, createUser, saveRestaurant, setPollDeadline } from './support/api';
-import { listStoredMessages } from './support/chat';
+import {
+  createGroup,
+  createUser,
+  saveRestaurant,
+  setPollDeadline,
+  type TestGroup,
+} from './support/api';
+import { getSettledTop, listStoredMessages } from './support/chat';
 import { createPoll, getOption, setVotes } from './support/deciding';
 import { openGroup, pressDialogButton } from './support/groups';
 import { readQueryCache } from './support/queryCache';
@@ -23,6 +29,12 @@ async function createScenario() {
   return { mei, kenji, wei, group, restaurants };
 }
 
+/** A press is cancelled if the list scrolls under it, as it does while the card loads. */
+async function openPollCard(page: Page, group: TestGroup) {
+  await openGroup(page, group, 'Chat');
+  await getSettledTop(getOption(page, PIZZA));
+}
+
 async function openCreatePoll(page: Page) {
   await getButton(page, 'Add to chat').click();
   await pressDialogButton(page, 'Add to chat', 'Start a vote');
@@ -35,7 +47,7 @@ test('the dice breaks a tie among three members after a veto', async ({ openApp 
   const pages: Page[] = [];
   for (const user of [mei, kenji, wei]) {
     const { page } = await openApp(user);
-    await openGroup(page, group, 'Chat');
+    await openPollCard(page, group);
     pages.push(page);
   }
   const [meiPage, kenjiPage, weiPage] = pages as [Page, Page, Page];
@@ -73,7 +85,7 @@ test('a veto can be undone', async ({ openApp }) => {
   const { mei, kenji, group, restaurants } = await createScenario();
   await createPoll(kenji, group, restaurants);
   const { page } = await openApp(mei);
-  await openGroup(page, group, 'Chat');
+  await openPollCard(page, group);
   await getButton(page, `Veto ${PIZZA}`).click();
   await expect(getOption(page, `${PIZZA} · Your veto`)).toBeDisabled();
 

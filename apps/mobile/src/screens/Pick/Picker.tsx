@@ -5,12 +5,13 @@ import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSqua
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { FilterChips } from '../../components/restaurant/FilterChips';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
 import type { RootScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/generatedLimits';
@@ -18,6 +19,7 @@ import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { DieStage } from './DieStage';
 import { NameReel } from './NameReel';
 import { Notice, type NoticeProps } from './Notice';
@@ -39,7 +41,9 @@ function createNoticePanel(notice: NoticeProps, ...buttons: ButtonProps[]): Pane
 export function Picker({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation(['pick', 'common', 'errors', 'poll', 'restaurants']);
   const navigation = useNavigation<RootScreenProps<'Pick'>['navigation']>();
+  const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
+  const isShortScreen = useIsShortScreen();
   const isMotionReduced = useReducedMotion();
   const isOnline = useAppSelector(selectIsOnline);
   const listQuery = useListRestaurantsQuery({ groupId });
@@ -72,7 +76,10 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
     if (listQuery.currentData === undefined) {
       if (!isOnline) return createNoticePanel(offlineNotice);
       if (!listQuery.error || listQuery.isFetching) {
-        return createNoticePanel({ title: t('common:loading'), message: '' });
+        const content = (
+          <ActivityIndicator size="large" color={colors.onFill} aria-label={t('common:loading')} />
+        );
+        return { content, buttons: [] };
       }
       return createNoticePanel(
         { title: t('common:errorTitle'), message: getErrorMessage(listQuery.error) },
@@ -131,7 +138,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <DieStage
           pose={pose}
-          isCompact={isDieCompact}
+          isCompact={isDieCompact || (isShortScreen && !isOnline)}
           hasConfetti={roll.status === 'landed'}
           isDisabled={!canRoll}
           onRoll={startRoll}
