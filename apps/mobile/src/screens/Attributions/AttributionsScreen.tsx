@@ -17,6 +17,8 @@ const SOURCES = [
   { key: 'overture', name: 'Overture Maps', url: 'https://docs.overturemaps.org/attribution/' },
   { key: 'foursquare', name: 'Foursquare', url: 'https://opensource.foursquare.com/os-places/' },
   { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org/about.html' },
+  { key: 'openCc', name: 'OpenCC', url: 'https://github.com/BYVoid/OpenCC' },
+  { key: 'fontAwesome', name: 'Font Awesome', url: 'https://fontawesome.com/license/free' },
 ] as const;
 
 export function AttributionsScreen({ navigation }: RootScreenProps<'Attributions'>): ReactElement {
