@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.accounts.models import User, UserSession
 from forkroll.config import Settings
+from forkroll.core.database import fetch_row
 from forkroll.core.errors import ErrorCode, UnauthorizedError
 from forkroll.core.injection import Work, get_rate_limiter, get_settings
 from forkroll.core.rate_limits import REQUESTS_PER_USER
@@ -57,7 +58,7 @@ def decode_session_id(settings: Settings, access_token: str) -> UUID:
 
 
 async def load_session_user(session: AsyncSession, session_id: UUID) -> AuthenticatedUser:
-    row = (await session.execute(SELECT_SESSION_USER, {"session_id": session_id})).first()
+    row = await fetch_row(session, SELECT_SESSION_USER, {"session_id": session_id})
     if row is None:
         raise UnauthorizedError(ErrorCode.SESSION_EXPIRED, "The session is revoked or expired")
     return AuthenticatedUser(row.id, row.display_name, session_id)

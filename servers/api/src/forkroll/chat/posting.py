@@ -3,47 +3,23 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, literal_column, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, false, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from forkroll.chat.models import Message, MessageKind, PickDecision, SystemMessageType
 from forkroll.chat.queries import (
-    SELECT_MESSAGES,
     find_messages,
     select_display_name,
     select_last_sequence_number,
 )
 from forkroll.chat.schemas import MessagePhoto, MessageResponse, MessageRestaurant
+from forkroll.core.database import fetch_row
+from forkroll.core.jobs import Job
 from forkroll.core.schemas import Schema
 from forkroll.groups.access import GroupAccess, GroupContext
-from forkroll.notifications.queue import queue_message_notification
+from forkroll.notifications.queue import build_message_notification_insert
 from forkroll.realtime.events import MessageNewEvent
-
-EARLIER_MESSAGE = aliased(Message)
-SELECT_NEXT_CREATED_AT = (
-    select(
-        func.greatest(
-            func.clock_timestamp(), func.max(EARLIER_MESSAGE.created_at) + timedelta(microseconds=1)
-        )
-    )
-    .where(EARLIER_MESSAGE.group_id == bindparam("locked_group_id"))
-    .scalar_subquery()
-)
-INSERT_MESSAGE = (
-    insert(Message)
-    .values(
-        group_id=bindparam("locked_group_id"),
-        sequence_number=select_last_sequence_number(bindparam("locked_group_id")) + 1,
-        created_at=SELECT_NEXT_CREATED_AT,
-    )
-    .on_conflict_do_nothing(index_elements=["sender_id", "group_id", "client_message_id"])
-    .returning(
-        *Message.__table__.columns,
-        select_display_name(literal_column("messages.sender_id")).label("sender_name"),
-        select_display_name(literal_column("messages.subject_id")).label("subject_name"),
-    )
-)
 
 
 class MessageContent(Schema):
@@ -57,6 +33,35 @@ class MessageContent(Schema):
     restaurant: MessageRestaurant | None = None
     poll_id: UUID | None = None
     pick_decision: PickDecision | None = None
+
+
+GROUP_ID = bindparam("locked_group_id", type_=Uuid)
+EARLIER_MESSAGE = aliased(Message)
+NEXT_CREATED_AT = select(
+    func.greatest(
+        func.clock_timestamp(), func.max(EARLIER_MESSAGE.created_at) + timedelta(microseconds=1)
+    )
+).where(EARLIER_MESSAGE.group_id == GROUP_ID)
+NEW_MESSAGE = (
+    insert(Message)
+    .values(
+        id=func.gen_random_uuid(),
+        group_id=GROUP_ID,
+        sequence_number=select_last_sequence_number(GROUP_ID) + 1,
+        created_at=NEXT_CREATED_AT.scalar_subquery(),
+        is_deleted=false(),
+        **{name: bindparam(f"new_{name}") for name in ("sender_id", *MessageContent.model_fields)},
+    )
+    .on_conflict_do_nothing(index_elements=["sender_id", "group_id", "client_message_id"])
+    .returning(*Message.__table__.columns)
+    .cte("new_message")
+)
+# One statement writes the message and its notification, to hold the group's lock briefly.
+POST_MESSAGE = select(
+    NEW_MESSAGE,
+    select_display_name(NEW_MESSAGE.c.sender_id).label("sender_name"),
+    select_display_name(NEW_MESSAGE.c.subject_id).label("subject_name"),
+).add_cte(build_message_notification_insert(NEW_MESSAGE).cte("new_notification"))
 
 
 def match_client_message(
@@ -81,22 +86,21 @@ async def post_message(
     group: GroupContext, sender_id: UUID | None, content: MessageContent
 ) -> MessageResponse:
     """Requires the group's lock. A repeated `client_message_id` returns the original."""
-    parameters = {
+    values = {
         **dict(content),
         **content.model_dump(mode="json", include={"photo", "restaurant"}),
-        "locked_group_id": group.group_id,
         "sender_id": sender_id,
     }
-    connection = await group.session.connection()
-    row = (await connection.execute(INSERT_MESSAGE, parameters)).first()
+    parameters = {f"new_{name}": value for name, value in values.items()}
+    row = await fetch_row(group.session, POST_MESSAGE, {GROUP_ID.key: group.group_id, **parameters})
     if row is None:
         condition = match_client_message(group.group_id, sender_id, content.client_message_id)
-        original_row = (await connection.execute(SELECT_MESSAGES.where(condition))).one()
-        return MessageResponse.model_validate(original_row)
+        [original] = await find_messages(group.session, condition)
+        return original
 
     message = MessageResponse.model_validate(row)
     group.broadcast_event(MessageNewEvent(message=message))
-    await queue_message_notification(group.work, message)
+    group.work.add_job(Job.DELIVER_NOTIFICATIONS)
     return message
 
 

@@ -2,11 +2,12 @@
 
 import enum
 import uuid
+from collections.abc import Mapping
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy import URL, DateTime, Enum, Executable, MetaData, Row, Text, func, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from forkroll.config import DatabaseSettings
@@ -56,3 +57,11 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Parameters hold notes and message text, which must not reach exception messages.
         hide_parameters=True,
     )
+
+
+async def fetch_row(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> Row[*tuple[Any, ...]] | None:
+    """Runs a prebuilt statement of a hot path without the ORM's overhead or its autoflush."""
+    connection = await session.connection()
+    return (await connection.execute(statement, parameters)).first()

@@ -14,6 +14,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.accounts.authentication import AuthenticatedUser, CurrentUser
+from forkroll.core.database import fetch_row
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.core.injection import Work
 from forkroll.core.unit_of_work import UnitOfWork
@@ -67,7 +68,7 @@ def build_group_not_found_error(group_id: UUID) -> NotFoundError:
 
 
 async def load_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
-    row = (await work.session.execute(SELECT_GROUP_MEMBERS, {"group_id": group_id})).first()
+    row = await fetch_row(work.session, SELECT_GROUP_MEMBERS, {"group_id": group_id})
     if row is None:
         raise build_group_not_found_error(group_id)
     return GroupContext(work, group_id, row.owner_id, row.city_id, row.member_ids)
@@ -76,7 +77,7 @@ async def load_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
 async def lock_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
     # A statement that waited for the lock still sees the members from before the wait, so
     # they are read by a second statement.
-    await work.session.execute(LOCK_GROUP, {"group_id": group_id})
+    await fetch_row(work.session, LOCK_GROUP, {"group_id": group_id})
     return await load_group(work, group_id)
 
 

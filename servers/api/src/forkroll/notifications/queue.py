@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import CTE, Insert, case, func, insert, literal, select
 
 from forkroll.chat.models import MessageKind, SystemMessageType
-from forkroll.chat.schemas import MessageResponse
 from forkroll.core.jobs import Job
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.models import JoinRequest
@@ -20,35 +19,32 @@ MESSAGE_CHANNELS = {
     SystemMessageType.RESTAURANT_SAVED: NotificationChannel.ACTIVITY,
     SystemMessageType.MEMBER_JOINED: NotificationChannel.ACTIVITY,
 }
-INSERT_QUEUED_NOTIFICATION = insert(QueuedNotification).inline()
 
 
-async def queue_notification(work: UnitOfWork, **values: object) -> None:
-    connection = await work.session.connection()
-    await connection.execute(INSERT_QUEUED_NOTIFICATION, values)
-    work.add_job(Job.DELIVER_NOTIFICATIONS)
-
-
-async def queue_message_notification(work: UnitOfWork, message: MessageResponse) -> None:
-    if channel := MESSAGE_CHANNELS.get(message.system_type or message.kind):
-        await queue_notification(
-            work,
-            group_id=message.group_id,
-            channel=channel,
-            type=NotificationType.MESSAGE,
-            message_id=message.id,
-            actor_id=message.sender_id,
-        )
+def build_message_notification_insert(messages: CTE) -> Insert:
+    """Returns a statement that queues a notification for each of `messages` that is not silent."""
+    channel = case(MESSAGE_CHANNELS, value=func.coalesce(messages.c.system_type, messages.c.kind))
+    values = {
+        "group_id": messages.c.group_id,
+        "channel": channel,
+        "type": literal(NotificationType.MESSAGE),
+        "message_id": messages.c.id,
+        "actor_id": messages.c.sender_id,
+    }
+    select_rows = select(*values.values()).where(channel.is_not(None))
+    return insert(QueuedNotification).from_select(list(values), select_rows)
 
 
 async def queue_request_notification(
     work: UnitOfWork, request: JoinRequest, notification_type: NotificationType, recipient_id: UUID
 ) -> None:
-    await queue_notification(
-        work,
-        group_id=request.group_id,
-        channel=NotificationChannel.REQUESTS,
-        type=notification_type,
-        join_request_id=request.id,
-        recipient_id=recipient_id,
+    await work.session.execute(
+        insert(QueuedNotification).values(
+            group_id=request.group_id,
+            channel=NotificationChannel.REQUESTS,
+            type=notification_type,
+            join_request_id=request.id,
+            recipient_id=recipient_id,
+        )
     )
+    work.add_job(Job.DELIVER_NOTIFICATIONS)
