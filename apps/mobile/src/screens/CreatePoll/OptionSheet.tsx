@@ -15,9 +15,10 @@ import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { spacing } from '../../theme/tokens';
+import { searchRestaurants } from '../../utils/searchRestaurants';
 import { joinDetails } from '../../utils/text';
 import { toggleItem } from '../../utils/toggleItem';
-import { searchRestaurants } from '../Group/restaurants/searchRestaurants';
+import { getFullName } from '../../utils/restaurantName';
 
 const { minItems: min, maxItems: max } = LIMITS.CreatePollRequest.restaurantIds;
 
@@ -78,13 +79,13 @@ function OptionList({
       <PressableArea
         role="checkbox"
         aria-checked={isSelected}
-        label={joinDetails([restaurant.name, subtitle])}
+        label={joinDetails([getFullName(restaurant), subtitle])}
         isDisabled={isDisabled}
         onPress={() => onChange(toggleItem(selectedIds, restaurant.id))}
         style={isDisabled && styles.disabled}
       >
         <ListRow
-          title={restaurant.name}
+          title={getFullName(restaurant)}
           subtitle={subtitle}
           leading={<RestaurantTile restaurant={restaurant} size={40} />}
           trailing={<CheckMark isChecked={isSelected} />}

@@ -21,7 +21,7 @@ import { type SortOrder, sortRestaurants } from '../../../utils/sortRestaurants'
 import { ListToolbar } from './ListToolbar';
 import { NoMatches } from './NoMatches';
 import { RestaurantList } from './RestaurantList';
-import { searchRestaurants } from './searchRestaurants';
+import { searchRestaurants } from '../../../utils/searchRestaurants';
 
 const MAX_ROW_TAG_COUNT = 3;
 

@@ -1,6 +1,6 @@
-import type { RestaurantResponse } from '../../../services/api/generatedApi';
-import { getRestaurantTags, getTagLabels } from '../../../utils/tags';
-import { normalizeForSearch } from '../../../utils/text';
+import type { RestaurantResponse } from '../services/api/generatedApi';
+import { getRestaurantTags, getTagLabels } from './tags';
+import { normalizeForSearch } from './text';
 
 const PUNCTUATION = /\p{P}/gu;
 

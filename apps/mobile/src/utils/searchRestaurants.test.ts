@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { createRestaurant } from '../../../../dev/testing/createRestaurant';
+import { createRestaurant } from '../../dev/testing/createRestaurant';
 import {
   restaurantListArbitrary,
   SEEDED_RUNS,
-} from '../../../../dev/testing/restaurantArbitraries';
+} from '../../dev/testing/restaurantArbitraries';
 import { searchRestaurants } from './searchRestaurants';
 
 const RESTAURANTS = [
