@@ -46,6 +46,15 @@ test('saved places', async ({ openApp, t }) => {
   await captureScreen(page, 'offline');
 });
 
+test('no list loads', async ({ openApp, t }) => {
+  const { page } = await openApp(await createUser(), {
+    beforeLaunch: (phone) => phone.failRequests('GET /groups'),
+  });
+  await page.getByRole('tab', { name: t('common:tabs.Saved') }).click();
+  await expect(page.getByRole('button', { name: t('common:retry') })).toBeVisible();
+  await captureScreen(page, 'error');
+});
+
 test('nothing saved', async ({ openApp, t }) => {
   const { page } = await openApp(await createUser());
   await page.getByRole('tab', { name: t('common:tabs.Saved') }).click();

@@ -11,6 +11,7 @@ import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
 interface CameraPermissionGateProps {
+  title?: string;
   /** Says what the camera is needed for. */
   message: string;
   onClose?(): void;
@@ -21,6 +22,7 @@ interface CameraPermissionGateProps {
 
 /** Requests the camera permission, then renders `children` or a full-screen explanation. */
 export function CameraPermissionGate({
+  title,
   message,
   onClose,
   fallback,
@@ -37,7 +39,7 @@ export function CameraPermissionGate({
   if (status === 'granted') return children;
   return (
     <Screen>
-      {onClose && <ScreenHeader onClose={onClose} />}
+      {onClose && <ScreenHeader title={title} onClose={onClose} />}
       {(status === 'denied' || status === 'blocked') && (
         <ScrollView contentContainerStyle={styles.content}>
           <EmptyState icon={faCamera} hue="purple" title={t('camera.denied')} message={message}>

@@ -2,6 +2,7 @@ import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import type { Hue } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/useTheme';
@@ -31,15 +32,22 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { avatarColors } = useTheme();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={[styles.container, isShortScreen && styles.compactContainer, style]}>
       {icon ? (
-        <View style={[styles.halo, { backgroundColor: avatarColors[hue].background }]}>
-          <IconTile icon={icon} hue={hue} size={64} />
+        <View
+          style={[
+            styles.halo,
+            isShortScreen && styles.compactHalo,
+            { backgroundColor: avatarColors[hue].background },
+          ]}
+        >
+          <IconTile icon={icon} hue={hue} size={isShortScreen ? 48 : 64} />
         </View>
       ) : (
-        <BrandIllustration />
+        <BrandIllustration scale={isShortScreen ? 0.55 : 1} />
       )}
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
@@ -64,6 +72,8 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     gap: spacing.xl,
     padding: spacing.xxl,
   },
+  compactContainer: { gap: spacing.md, paddingVertical: spacing.sm },
+  compactHalo: { padding: spacing.lg },
   halo: { padding: spacing.xxl, borderRadius: radii.pill },
   texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
   actions: { width: '100%', maxWidth: 320, gap: 10 },

@@ -19,6 +19,8 @@ const TONES = {
   warning: { icon: faTriangleExclamation, fill: 'noteBackground', content: 'noteText' },
 } as const;
 
+const VERTICAL_PADDING = 11;
+
 interface InlineAlertProps {
   message: string;
   tone?: keyof typeof TONES;
@@ -40,15 +42,17 @@ export function InlineAlert({
   return (
     <View style={[styles.alert, { backgroundColor: colors[fill] }, style]}>
       <Icon icon={icon} size={18} color={content} />
-      <Text role="alert" variant="label" color={content} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextActionButton {...action} color={content} />}
+      <View style={styles.body}>
+        <Text role="alert" variant="label" color={content} style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextActionButton {...action} color={content} style={styles.action} />}
+      </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ radii }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   alert: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,5 +60,17 @@ const useStyles = createThemedStyles(({ radii }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.control,
   },
-  message: { flex: 1, paddingVertical: 11 },
+  // The action wraps under a message that needs the full width.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingVertical: VERTICAL_PADDING,
+  },
+  message: { flexShrink: 1 },
+  action: { maxWidth: '100%', marginVertical: -VERTICAL_PADDING },
 }));

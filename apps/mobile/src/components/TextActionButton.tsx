@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
@@ -11,14 +11,20 @@ export interface TextAction {
   onPress(): void;
 }
 
+interface TextActionButtonProps extends TextAction {
+  color: ColorName;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** The action at the end of an alert or a toast, in the color of that message. */
 export function TextActionButton({
   label,
   onPress,
   color,
-}: TextAction & { color: ColorName }): ReactElement {
+  style,
+}: TextActionButtonProps): ReactElement {
   return (
-    <PressableArea label={label} onPress={() => onPress()} style={styles.target}>
+    <PressableArea label={label} onPress={() => onPress()} style={[styles.target, style]}>
       <Text variant="labelStrong" color={color} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { CountBadge } from './CountBadge';
@@ -21,6 +21,7 @@ interface TopTabsProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Scrolls horizontally when large text and badges exceed the screen width. */
 export function TopTabs<Value extends string>({
   tabs,
   value,
@@ -29,46 +30,55 @@ export function TopTabs<Value extends string>({
 }: TopTabsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.row, style]}>
-      {tabs.map(({ value: tabValue, label, badgeCount = 0, badgeLabel }) => {
-        const isSelected = tabValue === value;
-        return (
-          <PressableArea
-            key={tabValue}
-            role="tab"
-            label={badgeCount > 0 ? `${label}, ${badgeLabel ?? badgeCount}` : label}
-            aria-selected={isSelected}
-            onPress={() => onChange(tabValue)}
-            style={styles.tab}
-          >
-            <Text
-              variant="rowTitle"
-              color={isSelected ? 'primary' : 'textSecondary'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}
+    <ScrollView
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scrollView, style]}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" style={styles.row}>
+        {tabs.map(({ value: tabValue, label, badgeCount = 0, badgeLabel }) => {
+          const isSelected = tabValue === value;
+          return (
+            <PressableArea
+              key={tabValue}
+              role="tab"
+              label={badgeCount > 0 ? `${label}, ${badgeLabel ?? badgeCount}` : label}
+              aria-selected={isSelected}
+              onPress={() => onChange(tabValue)}
+              style={styles.tab}
             >
-              {label}
-            </Text>
-            <CountBadge count={badgeCount} />
-            {isSelected && <View style={styles.underline} />}
-          </PressableArea>
-        );
-      })}
-    </View>
+              <Text
+                variant="rowTitle"
+                color={isSelected ? 'primary' : 'textSecondary'}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+              <CountBadge count={badgeCount} />
+              {isSelected && <View style={styles.underline} />}
+            </PressableArea>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screen },
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
-    marginHorizontal: spacing.screen,
     borderBottomColor: colors.border,
     borderBottomWidth: 1,
   },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -76,7 +86,7 @@ const useStyles = createThemedStyles(({ colors, spacing, typography }) => ({
     minHeight: 46,
     paddingHorizontal: spacing.xs,
   },
-  label: { flexShrink: 1, fontSize: typography.bodySmall.fontSize },
+  label: { fontSize: typography.bodySmall.fontSize },
   underline: {
     position: 'absolute',
     left: spacing.sm,

@@ -1,3 +1,4 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../components/DialogProvider';
@@ -28,6 +29,7 @@ export function useCancelRequest({ id: groupId, name }: GroupPreviewResponse): C
       title: t('cancelRequest.title'),
       message: t('cancelRequest.message', { name }),
       confirmLabel: t('cancelRequest.confirm'),
+      icon: faClock,
       cancelLabel: t('cancelRequest.keep'),
       isDestructive: true,
     });

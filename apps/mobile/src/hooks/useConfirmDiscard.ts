@@ -1,3 +1,4 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +14,7 @@ export function useConfirmDiscard(): () => Promise<boolean> {
         title: t('discardTitle'),
         message: t('discardMessage'),
         confirmLabel: t('discard'),
+        icon: faTrash,
         cancelLabel: t('keepEditing'),
         isDestructive: true,
       }),

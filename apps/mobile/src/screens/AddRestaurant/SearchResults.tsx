@@ -62,13 +62,7 @@ export function SearchResults({
 
   function renderNoPlaces(title: string, message: string): ReactElement {
     return (
-      <EmptyState
-        icon={faMagnifyingGlass}
-        hue="orange"
-        title={title}
-        message={message}
-        style={styles.empty}
-      >
+      <EmptyState icon={faMagnifyingGlass} title={title} message={message} style={styles.empty}>
         <Button label={t('search.pasteInstead')} icon={faLink} onPress={onPasteLink} />
         <Button label={t('addManually')} icon={faPen} variant="tinted" onPress={onAddManually} />
       </EmptyState>

@@ -34,7 +34,9 @@ export function AttributionsScreen({ navigation }: RootScreenProps<'Attributions
   return (
     <FormScreen
       background="grouped"
-      header={<ScreenHeader title={t('attributions.title')} onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader tone="floating" title={t('attributions.title')} onBack={navigation.goBack} />
+      }
     >
       <Text variant="bodySmall" color="textSecondary">
         {t('attributions.message')}

@@ -1,4 +1,4 @@
-import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function DeleteAccountForm(): ReactElement {
       message: t('deleteAccount.confirmMessage'),
       confirmLabel: t('common:delete'),
       isDestructive: true,
-      icon: faTrashCan,
+      icon: faTrash,
       hue: 'red',
     });
     if (isConfirmed) await dispatch(deleteAccount(values));

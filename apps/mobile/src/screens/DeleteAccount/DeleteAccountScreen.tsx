@@ -26,7 +26,11 @@ export function DeleteAccountScreen({
       background="grouped"
       header={
         <>
-          <ScreenHeader title={t('deleteAccount.title')} onBack={navigation.goBack} />
+          <ScreenHeader
+            tone="floating"
+            title={t('deleteAccount.title')}
+            onBack={navigation.goBack}
+          />
           <OfflineBanner />
         </>
       }

@@ -1,5 +1,5 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
-import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 
 const OUTCOMES = [
-  { key: 'lost', icon: faTrashCan, hue: 'red' },
+  { key: 'lost', icon: faTrash, hue: 'red' },
   { key: 'kept', icon: faComments, hue: 'blue' },
 ] as const;
 

@@ -34,7 +34,7 @@ function GroupSettings({ group }: { group: GroupResponse }): ReactElement {
 
   return (
     <Screen background="grouped">
-      <ScreenHeader title={t('settings.title')} onBack={navigation.goBack} />
+      <ScreenHeader tone="floating" title={t('settings.title')} onBack={navigation.goBack} />
       <OfflineBanner />
       <ScrollView contentContainerStyle={styles.content}>
         <GroupProfile group={group} />

@@ -11,7 +11,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { SavedCity } from './savedPlaces';
 import { selectSpacedPlaces } from './selectSpacedPlaces';
 
-const WINDOW_HEIGHT_RATIO = 0.25;
+export const MAP_PREVIEW_HEIGHT_RATIO = 0.25;
 
 interface MapPreviewProps extends SavedCity {
   onExpand(): void;
@@ -21,7 +21,7 @@ export function MapPreview({ city, places, onExpand }: MapPreviewProps): ReactEl
   const { t } = useTranslation('saved');
   const styles = useStyles();
   const { map } = useDevice();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const height = useWindowDimensions().height * MAP_PREVIEW_HEIGHT_RATIO;
   const previewPlaces = useMemo(() => selectSpacedPlaces(places), [places]);
   if (!map.isAvailable || previewPlaces.length === 0) return null;
 

@@ -21,6 +21,7 @@ import { selectCurrentCity } from '../../store/citySlice';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CityPlaces } from './CityPlaces';
+import { SavedSkeleton } from './SavedSkeleton';
 import type { SavedCity } from './savedPlaces';
 import { useSavedCities } from './useSavedCities';
 
@@ -83,7 +84,9 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>): ReactEleme
     <Screen edges={['top']}>
       <PageTitle title={t('common:tabs.Saved')} />
       <OfflineBanner />
-      <QueryState query={query}>{renderCities}</QueryState>
+      <QueryState query={query} skeleton={<SavedSkeleton />}>
+        {renderCities}
+      </QueryState>
     </Screen>
   );
 }

@@ -32,6 +32,7 @@ export function ScanInviteScreen({ navigation }: RootScreenProps<'ScanInvite'>):
   return (
     <>
       <CameraPermissionGate
+        title={t('join.scan')}
         message={t('scan.denied')}
         onClose={navigation.goBack}
         fallback={codeButton}

@@ -1,3 +1,4 @@
+import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ export function AccountCard(): ReactElement {
       title: t('signOut.title'),
       message: t(isOnline ? 'signOut.message' : 'signOut.offlineMessage'),
       confirmLabel: t('signOut.label'),
+      icon: faRightFromBracket,
     });
     if (isConfirmed) dispatch(signedOut('requested'));
   }

@@ -46,6 +46,7 @@ export function MessageActionSheet({
       title: t('message.deleteTitle'),
       message: t('message.deleteMessage'),
       confirmLabel: t('common:delete'),
+      icon: faTrash,
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -1,3 +1,4 @@
+import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { setStringAsync } from 'expo-clipboard';
@@ -81,6 +82,7 @@ function Invite({ group }: { group: GroupResponse }): ReactElement {
       title: t('invite.regenerateTitle'),
       message: t('invite.regenerateMessage'),
       confirmLabel: t('invite.regenerateConfirm'),
+      icon: faQrcode,
       isDestructive: true,
     });
     if (!isConfirmed) return;

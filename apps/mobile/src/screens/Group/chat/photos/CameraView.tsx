@@ -38,6 +38,7 @@ export function CameraView({ onCapture, fallback }: CameraViewProps): ReactEleme
       <ScrollView contentContainerStyle={styles.failure}>
         <EmptyState
           icon={faCamera}
+          hue="red"
           title={t('camera.failedTitle')}
           message={t('camera.failedMessage')}
         >

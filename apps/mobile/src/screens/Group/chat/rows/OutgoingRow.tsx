@@ -1,3 +1,4 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export const OutgoingRow = memo(function OutgoingRow({
       title: t('outgoing.discardTitle'),
       message: t('outgoing.discardMessage'),
       confirmLabel: t('common:discard'),
+      icon: faTrash,
       isDestructive: true,
     });
     if (isConfirmed) dispatch(outgoingMessageRemoved(clientMessageId));
