@@ -5,11 +5,11 @@ export interface ServerError extends ErrorResponse {
   status: number;
 }
 
-/** The request has no documented answer. `unexpected` also covers a proxy's error page. */
+/** The request has no JSON error response. `unexpected` also covers a proxy's error page. */
 export interface TransportError extends Partial<
   Record<Exclude<keyof ErrorResponse, 'code'>, never>
 > {
-  code: 'offline' | 'timeout' | 'network' | 'unexpected';
+  code: 'offline' | 'timeout' | 'network' | 'body_too_large' | 'unexpected';
   status: number | null;
 }
 

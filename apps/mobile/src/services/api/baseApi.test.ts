@@ -36,6 +36,12 @@ test("reports a proxy's error page as unexpected", async () => {
   expect(error).toEqual({ code: 'unexpected', status: 502 });
 });
 
+test('reports a plain-text 413 response as body_too_large', async () => {
+  mockApi({ 'GET /account': { status: 413, data: 'Content Too Large' } });
+  const { error } = await createTestStore().store.dispatch(getAccount());
+  expect(error).toEqual({ code: 'body_too_large', status: 413 });
+});
+
 test.each([
   [AxiosError.ETIMEDOUT, 'timeout'],
   [AxiosError.ERR_NETWORK, 'network'],

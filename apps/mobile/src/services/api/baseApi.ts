@@ -39,6 +39,8 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // The default waits until no request is running, so a photo upload would delay every live update.
+  invalidationBehavior: 'immediately',
   tagTypes: [
     'Account',
     'GroupList',

@@ -1,4 +1,4 @@
-import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, HttpStatusCode, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import type { ApiError } from './apiError';
 import type { ErrorResponse } from './generatedApi';
@@ -27,7 +27,10 @@ function convertError(error: unknown): ApiError {
     return { code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network', status: null };
   }
   const { data, status } = error.response;
-  return data?.code ? { ...(data as ErrorResponse), status } : { code: 'unexpected', status };
+  if (data?.code) return { ...(data as ErrorResponse), status };
+  // The server's body size limit and a reverse proxy both answer 413 without a JSON body.
+  const code = status === HttpStatusCode.PayloadTooLarge ? 'body_too_large' : 'unexpected';
+  return { code, status };
 }
 
 export async function sendRequest(
