@@ -18,6 +18,11 @@ export class FakeSocket {
     this.isClosed = true;
   }
 
+  emitOpen(): void {
+    this.isClosed = false;
+    this.listeners.get('open')?.({});
+  }
+
   emitEvent(event: ServerEvent): void {
     this.listeners.get('message')?.({ data: JSON.stringify(event) });
   }

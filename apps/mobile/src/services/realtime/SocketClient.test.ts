@@ -165,3 +165,12 @@ test('discards an event that is sent before the connection', () => {
 
   expect(getSocket().sentEvents).toEqual([]);
 });
+
+test('closes a socket that opens after its handshake timeout', () => {
+  const { sockets } = startClient();
+  jest.advanceTimersByTime(REPLY_TIMEOUT_MS);
+
+  sockets[0].emitOpen();
+
+  expect(sockets[0].isClosed).toBe(true);
+});

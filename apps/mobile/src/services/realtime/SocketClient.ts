@@ -51,6 +51,10 @@ export class SocketClient {
   private openSocket(): void {
     const socket = this.options.createSocket();
     this.socket = socket;
+    // Android ignores `close()` during the handshake, so an abandoned socket can still open.
+    socket.addEventListener('open', () => {
+      if (socket !== this.socket) socket.close();
+    });
     socket.addEventListener('message', ({ data }) => {
       if (socket === this.socket) this.handleEvent(JSON.parse(data as string) as ServerEvent);
     });
