@@ -69,3 +69,18 @@ test('starts a request only after the previous prompt has closed', async () => {
   closePrompt('denied');
   expect(await Promise.all(requests)).toEqual(['denied', 'granted']);
 });
+
+test('a read during a prompt returns the result of that prompt', async () => {
+  let closePrompt = (_status: string) => {};
+  requestStatus.mockReturnValueOnce(new Promise((resolve) => (closePrompt = resolve)));
+  checkStatus.mockResolvedValue('denied');
+  const adapter = createAdapter();
+
+  void adapter.requestPermission();
+  const status = adapter.getPermission();
+  await AsyncStorage.getAllKeys();
+  checkStatus.mockResolvedValue('granted');
+  closePrompt('granted');
+
+  expect(await status).toBe('granted');
+});

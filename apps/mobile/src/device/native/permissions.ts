@@ -19,8 +19,11 @@ const STATUS_BY_SYSTEM_STATUS: Record<SystemStatus, PermissionStatus> = {
   unavailable: 'blocked',
 };
 
-/** Android cancels a request made during another prompt, and a sign-in can cause two at once. */
-const enqueuePrompt = createTaskQueue();
+/**
+ * Android cancels a request made during another prompt, and a sign-in can cause two at once. Reads
+ * wait too: a closing prompt foregrounds the app, which must not read the status from before it.
+ */
+const enqueueTask = createTaskQueue();
 
 /**
  * A check reports `denied` for a permission that was never requested. On Android it also reports
@@ -29,23 +32,26 @@ const enqueuePrompt = createTaskQueue();
 export function createPermissionAdapter(permission: SystemPermission): PermissionAdapter {
   const storageKey = `device:permission:${permission.name}`;
 
-  return {
-    async getPermission() {
-      const status = STATUS_BY_SYSTEM_STATUS[await permission.checkStatus()];
-      if (status !== 'denied') {
-        await AsyncStorage.removeItem(storageKey);
-        return status;
-      }
-      const lastStatus = await AsyncStorage.getItem(storageKey);
-      return lastStatus === 'denied' || lastStatus === 'blocked' ? lastStatus : 'undetermined';
-    },
-
-    async requestPermission() {
-      const status = STATUS_BY_SYSTEM_STATUS[await enqueuePrompt(permission.requestStatus)];
-      if (Platform.OS === 'android') {
-        await AsyncStorage.setItem(storageKey, status);
-      }
+  async function readStatus(): Promise<PermissionStatus> {
+    const status = STATUS_BY_SYSTEM_STATUS[await permission.checkStatus()];
+    if (status !== 'denied') {
+      await AsyncStorage.removeItem(storageKey);
       return status;
-    },
+    }
+    const lastStatus = await AsyncStorage.getItem(storageKey);
+    return lastStatus === 'denied' || lastStatus === 'blocked' ? lastStatus : 'undetermined';
+  }
+
+  async function showPrompt(): Promise<PermissionStatus> {
+    const status = STATUS_BY_SYSTEM_STATUS[await permission.requestStatus()];
+    if (Platform.OS === 'android') {
+      await AsyncStorage.setItem(storageKey, status);
+    }
+    return status;
+  }
+
+  return {
+    getPermission: () => enqueueTask(readStatus),
+    requestPermission: () => enqueueTask(showPrompt),
   };
 }
