@@ -3,11 +3,13 @@ import {
   type ReactNode,
   useCallback,
   useContext,
+  useEffect,
   useRef,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { navigationRef } from '../navigation/navigationRef';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { type Confirm, ConfirmContext, type ConfirmOptions } from './overlayContexts';
@@ -31,6 +33,15 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
       }),
     [],
   );
+
+  // A sign-out, a removal or a notification can replace the screen that asked the question.
+  useEffect(() => {
+    if (request === null) return undefined;
+    return navigationRef.addListener('state', () => {
+      request.resolve(false);
+      setRequest((current) => (current === request ? null : current));
+    });
+  }, [request]);
 
   function settleRequest(isConfirmed: boolean): void {
     request?.resolve(isConfirmed);

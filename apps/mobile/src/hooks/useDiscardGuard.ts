@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 
 import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks before a button, gesture or hardware key leaves the screen while `isDirty` is true.
- * Returns `disableGuard`; call it before navigating away after a successful save.
+ * Returns `leaveScreen`, which runs `navigate` without the question after a successful save.
  */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean): (navigate: () => void) => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isDisabled = useRef(false);
@@ -19,7 +19,9 @@ export function useDiscardGuard(isDirty: boolean): () => void {
       navigation.dispatch(data.action);
   });
 
-  return useCallback(() => {
+  return (navigate) => {
     isDisabled.current = true;
-  }, []);
+    // The user can leave during the request, and `navigate` would then close another screen.
+    if (navigation.isFocused()) navigate();
+  };
 }

@@ -34,7 +34,7 @@ export function useRestaurantDraft(
   // Typed values outlive a change of `place`, such as a corrected link.
   const form = useForm({ values: createDraft(place), resetOptions: { keepDirtyValues: true } });
   const hasInput = Object.keys(form.formState.dirtyFields).length > 0;
-  const disableGuard = useDiscardGuard(hasInput);
+  const leaveScreen = useDiscardGuard(hasInput);
 
   const submit = useFormSubmit(form, async (draft) => {
     const saveRestaurantRequest = buildSaveRequest(place ?? {}, draft);
@@ -44,8 +44,7 @@ export function useRestaurantDraft(
       if (restaurantId) return void onDuplicate(restaurantId);
       throw error;
     }
-    disableGuard();
-    if (navigation.isFocused()) navigation.goBack();
+    leaveScreen(navigation.goBack);
     showToast({
       message: t('saved', { name: restaurant.name }),
       action: {

@@ -25,7 +25,7 @@ export function CreateGroupScreen({ navigation }: RootScreenProps<'CreateGroup'>
   const [createGroup] = useCreateGroupMutation();
   const form = useForm({ defaultValues: { name: '' } });
   const { isDirty, isSubmitted, isSubmitting } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const leaveScreen = useDiscardGuard(isDirty);
   // The current city can arrive after the screen has opened, so it is not a form default.
   const currentCity = useAppSelector(selectCurrentCity);
   const [selectedCity, setSelectedCity] = useState<CityResponse | null>(null);
@@ -34,8 +34,7 @@ export function CreateGroupScreen({ navigation }: RootScreenProps<'CreateGroup'>
   const submit = useFormSubmit(form, async ({ name }) => {
     if (city === null) return;
     const group = await createGroup({ createGroupRequest: { name, cityId: city.id } }).unwrap();
-    disableGuard();
-    navigation.replace('Group', { groupId: group.id });
+    leaveScreen(() => navigation.replace('Group', { groupId: group.id }));
     showToast({ message: t('create.created') });
   });
 

@@ -52,15 +52,14 @@ export function CreatePollScreen({
   const restaurantIds = selectedIds.filter((id) => restaurants.some((row) => row.id === id));
   const hasEnoughOptions = restaurantIds.length >= POLL_LIMITS.restaurantIds.minItems;
   const hasEnoughRestaurants = restaurants.length >= POLL_LIMITS.restaurantIds.minItems;
-  const disableGuard = useDiscardGuard(isDirty || restaurantIds.length > 0);
+  const leaveScreen = useDiscardGuard(isDirty || restaurantIds.length > 0);
 
   const submit = useFormSubmit(form, async ({ title }) => {
     if (!hasEnoughOptions) return;
     const createPollRequest = { clientMessageId, restaurantIds, title, durationMinutes };
     const message = await createPoll({ groupId, createPollRequest }).unwrap();
     void dispatch(receiveMessage(message));
-    disableGuard();
-    navigation.popTo('Group', { groupId, tab: 'chat' });
+    leaveScreen(() => navigation.popTo('Group', { groupId, tab: 'chat' }));
     showToast({ message: t('create.started') });
   });
 

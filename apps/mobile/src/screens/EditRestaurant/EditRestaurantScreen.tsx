@@ -41,7 +41,7 @@ function EditRestaurantForm({ group, restaurant }: GroupRestaurantProps): ReactE
   });
   const form = useForm({ defaultValues: initialValues });
   const { isDirty, isSubmitting } = form.formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const leaveScreen = useDiscardGuard(isDirty);
 
   const submit = useFormSubmit(form, async (values) => {
     const updateRestaurantRequest = findChanges(initialValues, values);
@@ -50,8 +50,7 @@ function EditRestaurantForm({ group, restaurant }: GroupRestaurantProps): ReactE
       await updateRestaurant({ ...target, updateRestaurantRequest }).unwrap();
       showToast({ message: t('edit.saved') });
     }
-    disableGuard();
-    navigation.goBack();
+    leaveScreen(navigation.goBack);
   });
 
   return (
