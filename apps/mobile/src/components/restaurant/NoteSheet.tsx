@@ -2,16 +2,13 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useTextRules } from '../../hooks/useTextRules';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useSetNoteMutation } from '../../services/api/restaurantsApi';
-import { Button } from '../Button';
-import { FormError } from '../FormError';
+import { FormSheet } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
-import { Sheet } from '../Sheet';
 import { useToast } from '../ToastProvider';
 
 interface NoteSheetProps {
@@ -24,11 +21,10 @@ interface NoteSheetProps {
 export function NoteSheet({ groupId, restaurant, onClose }: NoteSheetProps): ReactElement {
   const { t } = useTranslation(['restaurants', 'common']);
   const showToast = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const createRules = useTextRules();
   const [setNote] = useSetNoteMutation();
   const form = useForm({ defaultValues: { text: '' } });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
   // Runs only on opening, so that a refetch of the restaurant does not replace typed text.
   const loadNote = useEffectEvent(() => form.reset({ text: restaurant?.note ?? '' }));
@@ -46,16 +42,13 @@ export function NoteSheet({ groupId, restaurant, onClose }: NoteSheetProps): Rea
     onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       isVisible={restaurant !== null}
-      onClose={requestClose}
+      onClose={onClose}
       title={restaurant?.name ?? ''}
-      footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submitNote} />}
+      control={form.control}
+      onSubmit={submitNote}
     >
       <FormTextField
         control={form.control}
@@ -69,7 +62,6 @@ export function NoteSheet({ groupId, restaurant, onClose }: NoteSheetProps): Rea
         multiline
         autoFocus
       />
-      <FormError control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }

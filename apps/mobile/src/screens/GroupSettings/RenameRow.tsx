@@ -3,25 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
+import { FormSheet } from '../../components/FormSheet';
 import { GroupNameField } from '../../components/group/GroupNameField';
 import { SettingsRow } from '../../components/SettingsRow';
-import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/ToastProvider';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useUpdateGroupMutation } from '../../services/api/groupsApi';
 
 export function RenameRow({ group }: { group: GroupResponse }): ReactElement {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation('groups');
   const showToast = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const [updateGroup] = useUpdateGroupMutation();
   const [isVisible, setIsVisible] = useState(false);
   const form = useForm({ defaultValues: { name: group.name } });
-  const { isDirty, isSubmitting } = form.formState;
 
   const submit = useFormSubmit(form, async (updateGroupRequest) => {
     await updateGroup({ groupId: group.id, updateGroupRequest }).unwrap();
@@ -34,22 +29,18 @@ export function RenameRow({ group }: { group: GroupResponse }): ReactElement {
     setIsVisible(true);
   }
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) setIsVisible(false);
-  }
-
   return (
     <>
       <SettingsRow label={t('settings.rename')} icon={faPen} hue="blue" onPress={openSheet} />
-      <Sheet
+      <FormSheet
         isVisible={isVisible}
-        onClose={closeSheet}
+        onClose={() => setIsVisible(false)}
         title={t('settings.rename')}
-        footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
+        control={form.control}
+        onSubmit={submit}
       >
         <GroupNameField control={form.control} name="name" onSubmitEditing={submit} />
-        <FormError control={form.control} />
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -7,37 +7,30 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { FormError } from '../../components/FormError';
+import { FormSheet } from '../../components/FormSheet';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { TagEditor } from '../../components/restaurant/TagEditor';
-import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/ToastProvider';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUpdateRestaurantMutation } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getRestaurantTags, useTagLabel } from '../../utils/tags';
 
 export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactElement {
-  const { t } = useTranslation(['restaurantDetail', 'common']);
+  const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const getTagLabel = useTagLabel();
   const showToast = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const [updateRestaurant] = useUpdateRestaurantMutation();
   const [isEditing, setIsEditing] = useState(false);
   const form = useForm({ defaultValues: { tags: restaurant.tags } });
   const { field } = useController({ control: form.control, name: 'tags' });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const hasTags = restaurant.tags.length > 0;
 
   function openEditor(): void {
     form.reset({ tags: restaurant.tags });
     setIsEditing(true);
-  }
-
-  async function cancelEditing(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) setIsEditing(false);
   }
 
   const submit = useFormSubmit(form, async (updateRestaurantRequest) => {
@@ -63,16 +56,16 @@ export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactE
         size="small"
         onPress={openEditor}
       />
-      <Sheet
+      <FormSheet
         isVisible={isEditing}
-        onClose={cancelEditing}
+        onClose={() => setIsEditing(false)}
         title={t('tags.title')}
         message={t('tags.shared')}
-        footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
+        control={form.control}
+        onSubmit={submit}
       >
         <TagEditor groupId={group.id} value={field.value} onChange={field.onChange} />
-        <FormError control={form.control} />
-      </Sheet>
+      </FormSheet>
     </View>
   );
 }

@@ -3,15 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormError } from '../../components/FormError';
+import { FormSheet } from '../../components/FormSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
-import { useConfirmDiscard } from '../../hooks/useConfirmDiscard';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useTextRules } from '../../hooks/useTextRules';
 import { useUpdateAccountMutation } from '../../services/api/accountApi';
@@ -21,14 +18,12 @@ import { LIMITS } from '../../services/api/generatedLimits';
 const NAME_LIMITS = LIMITS.UpdateAccountRequest.displayName;
 
 export function ProfileCard({ user }: { user: AccountResponse }): ReactElement {
-  const { t } = useTranslation(['settings', 'account', 'common']);
+  const { t } = useTranslation(['settings', 'account']);
   const showToast = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const createRules = useTextRules();
   const [updateAccount] = useUpdateAccountMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const form = useForm({ defaultValues: { displayName: user.displayName } });
-  const { isDirty, isSubmitting } = form.formState;
 
   const submit = useFormSubmit(form, async (updateAccountRequest) => {
     await updateAccount({ updateAccountRequest }).unwrap();
@@ -39,10 +34,6 @@ export function ProfileCard({ user }: { user: AccountResponse }): ReactElement {
   function openSheet(): void {
     form.reset({ displayName: user.displayName });
     setIsSheetVisible(true);
-  }
-
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) setIsSheetVisible(false);
   }
 
   return (
@@ -58,11 +49,12 @@ export function ProfileCard({ user }: { user: AccountResponse }): ReactElement {
           {user.email}
         </Text>
       </ListRow>
-      <Sheet
+      <FormSheet
         isVisible={isSheetVisible}
-        onClose={closeSheet}
+        onClose={() => setIsSheetVisible(false)}
         title={t('profile.title')}
-        footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />}
+        control={form.control}
+        onSubmit={submit}
       >
         <FormTextField
           control={form.control}
@@ -77,8 +69,7 @@ export function ProfileCard({ user }: { user: AccountResponse }): ReactElement {
           returnKeyType="done"
           onSubmitEditing={submit}
         />
-        <FormError control={form.control} />
-      </Sheet>
+      </FormSheet>
     </Card>
   );
 }
