@@ -1,8 +1,8 @@
-import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/ToastProvider';
 import { useDeleteVisitMutation, useRecordVisitMutation } from '../services/api/restaurantsApi';
+import { getLocalDate } from '../utils/dates';
 import { useErrorToast } from './useErrorToast';
 import { useRestaurant } from './useRestaurant';
 
@@ -14,11 +14,6 @@ export interface VisitRecorder {
   isRecording: boolean;
   /** Whoever recorded the visit. While true, the caller invites a rating in place of the button. */
   isVisitedToday: boolean;
-}
-
-/** Returns the device's calendar date `daysAgo` days ago, as `YYYY-MM-DD`. */
-export function getLocalDate(daysAgo = 0): string {
-  return moment().subtract(daysAgo, 'days').format(moment.HTML5_FMT.DATE);
 }
 
 export function useRecordVisit(groupId: string, restaurantId: string): VisitRecorder {

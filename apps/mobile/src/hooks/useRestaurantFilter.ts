@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
@@ -6,6 +5,7 @@ import type { RestaurantResponse } from '../services/api/generatedApi';
 import { restaurantsApi } from '../services/api/restaurantsApi';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { filterChanged, selectFilter, selectUserCoordinate } from '../store/restaurantFilterSlice';
+import { getLocalDate } from '../utils/dates';
 import {
   EMPTY_FILTER,
   filterRestaurants,
@@ -33,7 +33,7 @@ export function useRestaurantFilter(groupId: string): RestaurantFilterControls {
     { groupId },
     { selectFromResult: ({ currentData }) => ({ currentData }) },
   );
-  const today = moment().format(moment.HTML5_FMT.DATE);
+  const today = getLocalDate();
 
   const controls = useMemo((): RestaurantFilterControls => {
     const restaurants = currentData ?? [];

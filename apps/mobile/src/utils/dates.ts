@@ -27,6 +27,11 @@ const PATTERNS: Record<Language, Record<'date' | 'day' | 'dayWithYear' | 'weekda
 
 const DAYS_PER_WEEK = 7;
 
+/** Returns the device's calendar date `daysAgo` days ago, as `YYYY-MM-DD`. */
+export function getLocalDate(daysAgo = 0): string {
+  return moment().subtract(daysAgo, 'days').format(moment.HTML5_FMT.DATE);
+}
+
 function countDaysSince(timestamp: Timestamp): number {
   return moment().startOf('day').diff(moment(timestamp).startOf('day'), 'days');
 }

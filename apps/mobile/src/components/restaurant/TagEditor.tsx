@@ -8,6 +8,7 @@ import { LIMITS } from '../../services/api/generatedLimits';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTagLabel } from '../../utils/tags';
+import { toggleItem } from '../../utils/toggleItem';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 import { NewTagDialog } from './NewTagDialog';
@@ -40,7 +41,7 @@ export function TagEditor({ groupId, value, onChange }: TagEditorProps): ReactEl
   const isFull = value.length >= MAX_TAG_COUNT;
 
   function toggleTag(tag: string): void {
-    onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag]);
+    onChange(toggleItem(value, tag));
   }
 
   function addTag(typedTag: string): void {

@@ -3,15 +3,12 @@ import type {
   GroupPreviewResponse,
   GroupResponse,
 } from '../../services/api/generatedApi';
+import { sortGroupsByActivity } from '../../utils/sortGroups';
 
 export type GroupRow =
   | { type: 'group'; key: string; group: GroupResponse }
   | { type: 'pending'; key: string; group: GroupPreviewResponse }
   | { type: 'otherCities'; key: string };
-
-function getActivityTime(group: GroupResponse): number {
-  return Date.parse(group.latestMessage?.createdAt ?? group.createdAt);
-}
 
 /**
  * Returns a row for every group: those of the city `cityId` first, then a heading and the others.
@@ -22,9 +19,11 @@ export function orderGroups(
   cityId: string | null,
 ): GroupRow[] {
   const rows = [
-    ...[...groups]
-      .sort((first, second) => getActivityTime(second) - getActivityTime(first))
-      .map((group) => ({ type: 'group' as const, key: group.id, group })),
+    ...sortGroupsByActivity(groups).map((group) => ({
+      type: 'group' as const,
+      key: group.id,
+      group,
+    })),
     ...pendingGroups.map((group) => ({
       type: 'pending' as const,
       key: `pending:${group.id}`,

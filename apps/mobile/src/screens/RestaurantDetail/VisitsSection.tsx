@@ -12,8 +12,9 @@ import { InlineAlert } from '../../components/InlineAlert';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { getLocalDate, useRecordVisit } from '../../hooks/useRecordVisit';
+import { useRecordVisit } from '../../hooks/useRecordVisit';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getLocalDate } from '../../utils/dates';
 
 const COLLAPSED_VISIT_COUNT = 4;
 /** A visit within these days can be added afterward, and invites a rating. */

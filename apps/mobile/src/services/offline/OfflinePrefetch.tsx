@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { GroupResponse } from '../api/generatedApi';
+import { sortGroupsByActivity } from '../../utils/sortGroups';
 import { groupsApi, useListGroupsQuery } from '../api/groupsApi';
 import { messagesApi } from '../api/messagesApi';
 import { restaurantsApi } from '../api/restaurantsApi';
@@ -15,10 +15,6 @@ const PREFETCH_OPTIONS = {
   refetchOnReconnect: false,
 };
 
-function getActivityTime(group: GroupResponse): number {
-  return Date.parse(group.latestMessage?.createdAt ?? group.createdAt);
-}
-
 function GroupPrefetch({ groupId }: { groupId: string }): null {
   restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId }, PREFETCH_OPTIONS);
   groupsApi.endpoints.listMembers.useQuerySubscription({ groupId }, PREFETCH_OPTIONS);
@@ -29,8 +25,7 @@ function GroupPrefetch({ groupId }: { groupId: string }): null {
 /** Keeps the most recently active groups cached, so that they are readable offline. */
 export function OfflinePrefetch(): ReactNode {
   const { data } = useListGroupsQuery(undefined, PREFETCH_OPTIONS);
-  return [...(data?.groups ?? [])]
-    .sort((a, b) => getActivityTime(b) - getActivityTime(a))
+  return sortGroupsByActivity(data?.groups ?? [])
     .slice(0, MAX_PREFETCHED_GROUP_COUNT)
     .map(({ id }) => <GroupPrefetch key={id} groupId={id} />);
 }
