@@ -1,6 +1,6 @@
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HUES } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
@@ -13,10 +13,9 @@ interface AvatarProps {
   id: string | null;
   name: string;
   size?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Avatar({ id, name, size = 42, style }: AvatarProps): ReactElement {
+export function Avatar({ id, name, size = 42 }: AvatarProps): ReactElement {
   const { avatarColors, colors } = useTheme();
   const palette = id === null ? null : avatarColors[selectByHash(HUES, id)];
   const [initial] = Array.from(name.trim());
@@ -28,7 +27,7 @@ export function Avatar({ id, name, size = 42, style }: AvatarProps): ReactElemen
   };
 
   return (
-    <View aria-hidden style={[styles.avatar, circleStyle, style]}>
+    <View aria-hidden style={[styles.avatar, circleStyle]}>
       {palette && initial ? (
         <Text
           allowFontScaling={false}

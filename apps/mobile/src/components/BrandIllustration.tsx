@@ -2,7 +2,7 @@ import { faBowlFood } from '@fortawesome/free-solid-svg-icons/faBowlFood';
 import { faFish } from '@fortawesome/free-solid-svg-icons/faFish';
 import { faPizzaSlice } from '@fortawesome/free-solid-svg-icons/faPizzaSlice';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 import { DieFace } from './DieFace';
@@ -13,10 +13,9 @@ const HEIGHT = 140;
 
 interface BrandIllustrationProps {
   scale?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function BrandIllustration({ scale = 1, style }: BrandIllustrationProps): ReactElement {
+export function BrandIllustration({ scale = 1 }: BrandIllustrationProps): ReactElement {
   const theme = useTheme();
 
   function getPositionStyle(left: number, top: number, degrees: number): ViewStyle {
@@ -29,10 +28,7 @@ export function BrandIllustration({ scale = 1, style }: BrandIllustrationProps):
   }
 
   return (
-    <View
-      aria-hidden
-      style={[{ width: WIDTH * scale, height: HEIGHT * scale, alignSelf: 'center' }, style]}
-    >
+    <View aria-hidden style={{ width: WIDTH * scale, height: HEIGHT * scale, alignSelf: 'center' }}>
       <IconTile
         icon={faBowlFood}
         hue="orange"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { Text } from './Text';
@@ -8,17 +8,16 @@ const MAX_SHOWN_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The label of the enclosing control must state what is counted. */
-export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count <= 0) {
     return null;
   }
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <Text variant="micro" color="onFill" maxFontSizeMultiplier={1.3} style={styles.count}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>

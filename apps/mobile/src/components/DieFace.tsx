@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 import { Gradient } from './Gradient';
 
@@ -17,26 +16,21 @@ const RADIUS_RATIO = 0.26;
 
 interface DieFaceProps {
   size: number;
-  /** Defaults to the brand gradient. */
-  color?: ColorName;
-  pipColor?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The five-pip face of the app icon. */
-export function DieFace({ size, color, pipColor = 'onFill', style }: DieFaceProps): ReactElement {
+export function DieFace({ size, style }: DieFaceProps): ReactElement {
   const theme = useTheme();
   const borderRadius = size * RADIUS_RATIO;
-  const backgroundColor = theme.colors[color ?? 'primaryFill'];
+  const backgroundColor = theme.colors.primaryFill;
 
   return (
     <View aria-hidden style={[{ width: size, height: size, borderRadius, backgroundColor }, style]}>
-      {color === undefined && (
-        <Gradient colors={theme.gradients.brand} borderRadius={borderRadius} />
-      )}
+      <Gradient colors={theme.gradients.brand} borderRadius={borderRadius} />
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         {PIP_CENTERS.map(([x, y]) => (
-          <Circle key={`${x},${y}`} cx={x} cy={y} r={8} fill={theme.colors[pipColor]} />
+          <Circle key={`${x},${y}`} cx={x} cy={y} r={8} fill={theme.colors.onFill} />
         ))}
       </Svg>
     </View>

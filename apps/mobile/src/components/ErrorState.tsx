@@ -2,7 +2,6 @@ import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -14,16 +13,9 @@ interface ErrorStateProps {
   message: string;
   onRetry(): void;
   isRetrying?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ErrorState({
-  title,
-  message,
-  onRetry,
-  isRetrying,
-  style,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ title, message, onRetry, isRetrying }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(message);
 
@@ -33,7 +25,6 @@ export function ErrorState({
       hue="red"
       title={title ?? t('errorTitle')}
       message={message}
-      style={style}
     >
       <Button
         label={t('retry')}

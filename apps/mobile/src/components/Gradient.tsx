@@ -1,5 +1,5 @@
 import { type ReactElement, useId } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { GradientColors } from '../theme/colors';
@@ -9,7 +9,6 @@ interface GradientProps {
   colors: GradientColors;
   direction?: 'diagonal' | 'vertical';
   borderRadius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** react-native-svg ignores the alpha channel of `stopColor`, so it is passed separately. */
@@ -22,11 +21,10 @@ export function Gradient({
   colors: [from, to],
   direction = 'diagonal',
   borderRadius,
-  style,
 }: GradientProps): ReactElement {
   const gradientId = useId();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container, { borderRadius }, style]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container, { borderRadius }]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient

@@ -12,7 +12,6 @@ import { faShrimp } from '@fortawesome/free-solid-svg-icons/faShrimp';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { faWineGlass } from '@fortawesome/free-solid-svg-icons/faWineGlass';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { selectByHash } from '../utils/hash';
 import type { TileAppearance } from '../utils/tagAppearances';
@@ -37,10 +36,9 @@ const GROUP_APPEARANCES = [
 interface GroupTileProps {
   groupId: string;
   size?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function GroupTile({ groupId, size = 52, style }: GroupTileProps): ReactElement {
+export function GroupTile({ groupId, size = 52 }: GroupTileProps): ReactElement {
   const appearance = selectByHash<TileAppearance>(GROUP_APPEARANCES, groupId);
-  return <IconTile {...appearance} size={size} style={style} />;
+  return <IconTile {...appearance} size={size} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { Text } from './Text';
@@ -7,13 +7,12 @@ import { Text } from './Text';
 interface PageTitleProps {
   title: string;
   right?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function PageTitle({ title, right, style }: PageTitleProps): ReactElement {
+export function PageTitle({ title, right }: PageTitleProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Text role="heading" variant="pageTitle" style={styles.title}>
         {title}
       </Text>

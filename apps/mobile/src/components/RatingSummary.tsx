@@ -1,7 +1,7 @@
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TextVariant } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -12,20 +12,18 @@ interface RatingSummaryProps {
   /** Null without ratings. */
   average: number | null;
   variant?: TextVariant;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function RatingSummary({
   average,
   variant = 'labelStrong',
-  style,
 }: RatingSummaryProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
 
   if (average === null) {
     return (
-      <View style={[styles.row, style]}>
+      <View style={styles.row}>
         <Text variant="caption" color="textSecondary">
           {t('noRatings')}
         </Text>
@@ -34,12 +32,7 @@ export function RatingSummary({
   }
   const rating = average.toFixed(1);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('ratingLabel', { rating })}
-      style={[styles.row, style]}
-    >
+    <View accessible role="img" aria-label={t('ratingLabel', { rating })} style={styles.row}>
       <Icon icon={faStar} size={theme.typography[variant].fontSize + 1} color="rating" />
       <Text variant={variant}>{rating}</Text>
     </View>

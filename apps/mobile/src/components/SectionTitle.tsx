@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
 interface SectionTitleProps {
   title: string;
   right?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SectionTitle({ title, right, style }: SectionTitleProps): ReactElement {
+export function SectionTitle({ title, right }: SectionTitleProps): ReactElement {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.title}>
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
@@ -14,18 +14,16 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; icon?: IconDefinition }[];
   value: Value;
   onChange(value: Value): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <View role="tablist" style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'text' : 'textSecondary';

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 
 interface SeparatorProps {
   /** Leaves the screen margin free on both sides. */
   isInset?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Separator({ isInset = false, style }: SeparatorProps): ReactElement {
+export function Separator({ isInset = false }: SeparatorProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.line, isInset && styles.inset, style]} />;
+  return <View style={[styles.line, isInset && styles.inset]} />;
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
+import type { DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,10 +16,9 @@ interface SkeletonProps {
   width?: DimensionValue;
   height: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Skeleton({ width = '100%', height, radius, style }: SkeletonProps): ReactElement {
+export function Skeleton({ width = '100%', height, radius }: SkeletonProps): ReactElement {
   const { colors, radii } = useTheme();
   const opacity = useSharedValue(1);
 
@@ -36,5 +35,5 @@ export function Skeleton({ width = '100%', height, radius, style }: SkeletonProp
     borderRadius: radius ?? radii.sm,
     backgroundColor: colors.separator,
   };
-  return <Animated.View aria-hidden style={[shapeStyle, style, pulseStyle]} />;
+  return <Animated.View aria-hidden style={[shapeStyle, pulseStyle]} />;
 }

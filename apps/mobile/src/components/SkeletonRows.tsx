@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { TILE_RADIUS_RATIO } from './IconTile';
@@ -11,21 +11,19 @@ interface SkeletonRowsProps {
   tileSize?: number;
   /** Draws avatars instead of tiles. */
   isRound?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SkeletonRows({
   rowCount = 5,
   tileSize = 56,
   isRound = false,
-  style,
 }: SkeletonRowsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const tileRadius = tileSize * (isRound ? 0.5 : TILE_RADIUS_RATIO);
 
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={[styles.list, style]}>
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={tileSize} height={tileSize} radius={tileRadius} />

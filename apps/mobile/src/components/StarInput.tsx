@@ -12,17 +12,10 @@ interface StarInputProps {
   label: string;
   value: number | null;
   onChange(value: number): void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StarInput({
-  label,
-  value,
-  onChange,
-  isDisabled,
-  style,
-}: StarInputProps): ReactElement {
+export function StarInput({ label, value, onChange, style }: StarInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
@@ -32,7 +25,6 @@ export function StarInput({
           role="radio"
           label={t('starCount', { count: starValue })}
           aria-checked={starValue === value}
-          isDisabled={isDisabled}
           onPress={() => onChange(starValue)}
           style={styles.star}
         >

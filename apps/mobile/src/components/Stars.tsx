@@ -1,7 +1,7 @@
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 
@@ -10,18 +10,12 @@ export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 interface StarsProps {
   rating: number;
   size?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Stars({ rating, size = 15, style }: StarsProps): ReactElement {
+export function Stars({ rating, size = 15 }: StarsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('ratingLabel', { rating })}
-      style={[styles.row, style]}
-    >
+    <View accessible role="img" aria-label={t('ratingLabel', { rating })} style={styles.row}>
       {STAR_VALUES.map((starValue) => (
         <Icon
           key={starValue}

@@ -1,6 +1,6 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/useTheme';
@@ -10,29 +10,21 @@ import { Text } from './Text';
 const TONES = {
   warning: { fill: 'noteBackground', content: 'noteText' },
   success: { fill: 'successTint', content: 'successText' },
-  neutral: { fill: 'surface', content: 'textSecondary' },
-  primary: { fill: 'primaryTint', content: 'primary' },
 } as const;
 
 interface StatusPillProps {
   label: string;
   icon?: IconDefinition;
   tone?: keyof typeof TONES;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function StatusPill({
-  label,
-  icon,
-  tone = 'warning',
-  style,
-}: StatusPillProps): ReactElement {
+export function StatusPill({ label, icon, tone = 'warning' }: StatusPillProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { fill, content } = TONES[tone];
 
   return (
-    <View style={[styles.pill, { backgroundColor: colors[fill] }, style]}>
+    <View style={[styles.pill, { backgroundColor: colors[fill] }]}>
       {icon && <Icon icon={icon} size={14} color={content} />}
       <Text variant="captionStrong" color={content} maxFontSizeMultiplier={1.3}>
         {label}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { CountBadge } from './CountBadge';
@@ -18,7 +18,6 @@ interface TopTabsProps<Value extends string> {
   tabs: readonly TopTab<Value>[];
   value: Value;
   onChange(value: Value): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Scrolls horizontally when large text and badges exceed the screen width. */
@@ -26,7 +25,6 @@ export function TopTabs<Value extends string>({
   tabs,
   value,
   onChange,
-  style,
 }: TopTabsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -35,7 +33,7 @@ export function TopTabs<Value extends string>({
       bounces={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, style]}
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       <View role="tablist" style={styles.row}>

@@ -8,7 +8,7 @@ function subscribeToLanguage(listener: () => void): () => void {
   return () => i18n.off('languageChanged', listener);
 }
 
-export function getLanguage(): Language {
+function getLanguage(): Language {
   return parseLanguageTag(i18n.language) ?? DEFAULT_LANGUAGE;
 }
 

@@ -17,7 +17,6 @@ interface FilterChipsProps {
   tone?: 'default' | 'onGradient';
   /** Shows on each chip how many restaurants match while it is selected. */
   hasCounts?: boolean;
-  isDisabled?: boolean;
 }
 
 export const FilterChips = memo(function FilterChips({
@@ -57,7 +56,7 @@ export const FilterChips = memo(function FilterChips({
         label={t(isLocating ? 'filter.locating' : 'filter.nearby')}
         count={filter.isNearby ? countMatches({}) : undefined}
         isSelected={filter.isNearby}
-        isDisabled={chipProps.isDisabled || isLocating}
+        isDisabled={isLocating}
         onPress={toggleNearby}
       />
       <VisitChip

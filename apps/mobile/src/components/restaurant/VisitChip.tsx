@@ -16,7 +16,6 @@ interface VisitChipProps {
   onChange(value: VisitCondition): void;
   countMatches(value: VisitCondition): number | undefined;
   tone?: 'default' | 'onGradient';
-  isDisabled?: boolean;
 }
 
 /** One chip with a menu. A chip per condition would push the tag chips off the screen. */

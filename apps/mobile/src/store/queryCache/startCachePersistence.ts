@@ -5,7 +5,7 @@ import { selectUserId } from '../sessionSlice';
 import { QueryStorage } from './QueryStorage';
 
 /** A burst of changes within this interval causes one write. */
-export const SAVE_DELAY_MS = 200;
+const SAVE_DELAY_MS = 200;
 
 /** Restores the signed-in account's stored queries, then saves the cache after each change. */
 export async function startCachePersistence(
