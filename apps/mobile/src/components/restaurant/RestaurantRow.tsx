@@ -13,6 +13,7 @@ import { NoteChip } from '../NoteChip';
 import { RatingSummary } from '../RatingSummary';
 import { RestaurantTile } from '../RestaurantTile';
 import { Text } from '../Text';
+import { getFullName } from '../../utils/restaurantName';
 
 /** A greater distance means that the user is in another city, where it is of no use. */
 const MAX_SHOWN_DISTANCE_METERS = 100_000;
@@ -33,8 +34,8 @@ export function RestaurantRow({
   const { formatShortDate } = useDateFormatter();
   const distanceMeters = computeDistanceMeters(useAppSelector(selectUserCoordinate), restaurant);
 
-  const { name, branch, averageRating, lastVisitedOn, note } = restaurant;
-  const title = branch && !name.includes(branch) ? `${name} ${branch}` : name;
+  const { averageRating, lastVisitedOn, note } = restaurant;
+  const title = getFullName(restaurant);
   const distance =
     distanceMeters !== null && distanceMeters <= MAX_SHOWN_DISTANCE_METERS
       ? formatDistance(distanceMeters)

@@ -20,6 +20,7 @@ import { spacing } from '../../theme/tokens';
 import { drawSample } from '../../utils/drawSample';
 import { toggleItem } from '../../utils/toggleItem';
 import { OptionSheet, type OptionSelection } from './OptionSheet';
+import { getFullName } from '../../utils/restaurantName';
 
 const { minItems: min, maxItems: max } = LIMITS.CreatePollRequest.restaurantIds;
 const DEFAULT_DRAW_SIZE = 3;
@@ -80,7 +81,7 @@ export function OptionsField({ isInvalid, ...selection }: OptionsFieldProps): Re
           {options.map((restaurant, index) => (
             <ListRow
               key={restaurant.id}
-              title={restaurant.name}
+              title={getFullName(restaurant)}
               subtitle={formatSubtitle(restaurant)}
               leading={<RestaurantTile restaurant={restaurant} size={40} />}
               hasSeparator={index < options.length - 1}
@@ -88,7 +89,7 @@ export function OptionsField({ isInvalid, ...selection }: OptionsFieldProps): Re
                 <IconButton
                   variant="plain"
                   icon={faXmark}
-                  label={t('create.removeOption', { name: restaurant.name })}
+                  label={t('create.removeOption', { name: getFullName(restaurant) })}
                   onPress={() => onChange(toggleItem(selectedIds, restaurant.id))}
                 />
               }

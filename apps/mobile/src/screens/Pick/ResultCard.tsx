@@ -16,6 +16,7 @@ import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { joinDetails } from '../../utils/text';
+import { getFullName } from '../../utils/restaurantName';
 
 interface ResultCardProps {
   groupId: string;
@@ -31,7 +32,7 @@ export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): 
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
   const rating = saved?.averageRating ?? null;
-  useAnnouncement(t('announcement', { name: snapshot.name }));
+  useAnnouncement(t('announcement', { name: getFullName(snapshot) }));
 
   return (
     <Card style={[styles.card, !isShortScreen && styles.spacious]}>
@@ -43,7 +44,7 @@ export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): 
         align="center"
         style={styles.name}
       >
-        {restaurant.name}
+        {getFullName(restaurant)}
       </Text>
       <View style={styles.details}>
         {rating !== null && <RatingSummary average={rating} variant="rowTitle" />}

@@ -643,6 +643,7 @@ export type MessagePhoto = {
 export type MessageRestaurant = {
   id: string;
   name: string;
+  branch: string | null;
   area: string | null;
   cuisine: string | null;
   tags: string[];

@@ -21,6 +21,7 @@ class MessageRestaurant(Schema):
 
     id: UUID
     name: str
+    branch: str | None = None
     area: str | None
     cuisine: str | None
     tags: list[str]

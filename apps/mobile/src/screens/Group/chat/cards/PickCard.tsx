@@ -20,6 +20,7 @@ import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { useTheme } from '../../../../theme/useTheme';
 import { joinDetails } from '../../../../utils/text';
 import { VisitButton } from './VisitButton';
+import { getFullName } from '../../../../utils/restaurantName';
 
 const FRAME_WIDTH = 3;
 
@@ -48,7 +49,13 @@ export function PickCard({ message, restaurant: snapshot }: PickCardProps): Reac
       <PickHeader message={message} />
       <View style={styles.body}>
         <PressableArea
-          label={joinDetails([restaurant.name, ratingLabel, subtitle, decision, saved?.note])}
+          label={joinDetails([
+            getFullName(restaurant),
+            ratingLabel,
+            subtitle,
+            decision,
+            saved?.note,
+          ])}
           onPress={() =>
             navigation.navigate('RestaurantDetail', { groupId, restaurantId: restaurant.id })
           }
@@ -57,7 +64,7 @@ export function PickCard({ message, restaurant: snapshot }: PickCardProps): Reac
           <RestaurantTile restaurant={restaurant} />
           <View style={styles.texts}>
             <Text variant="cardTitle" numberOfLines={2}>
-              {restaurant.name}
+              {getFullName(restaurant)}
             </Text>
             <View style={styles.details}>
               {rating !== null && <RatingSummary average={rating} variant="captionStrong" />}

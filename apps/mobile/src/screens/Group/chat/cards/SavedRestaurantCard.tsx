@@ -13,6 +13,7 @@ import type { MessageRestaurant } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { joinDetails } from '../../../../utils/text';
 import { useBubbleStyles } from '../rows/bubbleStyles';
+import { getFullName } from '../../../../utils/restaurantName';
 
 interface SavedRestaurantCardProps {
   groupId: string;
@@ -32,7 +33,7 @@ export function SavedRestaurantCard({
 
   return (
     <PressableArea
-      label={joinDetails([restaurant.name, subtitle])}
+      label={joinDetails([getFullName(restaurant), subtitle])}
       onPress={() =>
         navigation.navigate('RestaurantDetail', { groupId, restaurantId: restaurant.id })
       }
@@ -41,7 +42,7 @@ export function SavedRestaurantCard({
       <RestaurantTile restaurant={restaurant} size={42} />
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={2}>
-          {restaurant.name}
+          {getFullName(restaurant)}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {subtitle}

@@ -16,6 +16,7 @@ import type { PollOptionResponse } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../../../theme/tokens';
 import { joinDetails } from '../../../../utils/text';
+import { getFullName } from '../../../../utils/restaurantName';
 
 export const OPTION_HEIGHT = 52;
 
@@ -47,7 +48,7 @@ export function PollOptionRow({
   const { t } = useTranslation('poll');
   const styles = useStyles();
   const { restaurant, voteCount, hasOwnVeto } = option;
-  const { name } = restaurant;
+  const name = getFullName(restaurant);
   // A winner stays the winner after its restaurant is removed.
   const exclusion = isWinner ? null : getExclusion(option);
   const status = isWinner ? t('status.winner') : exclusion && t(`status.${exclusion}`);

@@ -15,6 +15,7 @@ import { useAppDispatch } from '../../../../store/hooks';
 import { createTaskQueue } from '../../../../utils/createTaskQueue';
 import { toggleItem } from '../../../../utils/toggleItem';
 import { applyOwnVotes, getOwnVoteIds } from './ownVotes';
+import { getFullName } from '../../../../utils/restaurantName';
 
 interface PollActions {
   /** Includes the votes that the server has not confirmed yet. */
@@ -75,7 +76,7 @@ export function usePollActions(groupId: string, cachedPoll: PollResponse): PollA
   function toggleVeto({ restaurant, hasOwnVeto }: PollOptionResponse): void {
     if (pendingVetoId !== null) return;
     const isMove = cachedPoll.options.some((option) => option.hasOwnVeto);
-    const message = t(isMove ? 'veto.moved' : 'veto.done', { name: restaurant.name });
+    const message = t(isMove ? 'veto.moved' : 'veto.done', { name: getFullName(restaurant) });
     const setVetoRequest = { restaurantId: hasOwnVeto ? null : restaurant.id };
     setPendingVetoId(restaurant.id);
     void enqueueTask(async () => {
