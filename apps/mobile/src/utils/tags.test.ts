@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+
 import { act, renderHook } from '@testing-library/react-native';
 
 import { applyLanguage } from '../i18n/i18n';
@@ -23,6 +26,14 @@ test('every label resolves to its own key', () => {
   );
 
   expect(ambiguousKeys).toEqual([]);
+});
+
+test("every cuisine of the server's catalog has a label", () => {
+  const path = resolve(__dirname, '../../../../servers/api/src/forkroll/places/cuisines.csv');
+  const [, ...rows] = readFileSync(path, 'utf8').trim().split('\n');
+  const cuisineKeys = rows.map((row) => row.split(',')[0]);
+
+  expect(cuisineKeys.filter((key) => !(key in TAG_APPEARANCES))).toEqual([]);
 });
 
 test('an unknown tag is only trimmed', () => {

@@ -21,3 +21,7 @@ def test_source_values_map_to_keys(value, expected_keys):
 
 def test_specific_cuisine_precedes_a_broad_one():
     assert parse_cuisines(["chinese;Sichuan", "restaurant"]) == ("sichuan", "chinese", "restaurant")
+
+
+def test_unlisted_cuisine_follows_the_amenity():
+    assert parse_cuisines(["fine_dining", "restaurant"]) == ("restaurant", "fine_dining")

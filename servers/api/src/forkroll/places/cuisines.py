@@ -9,7 +9,8 @@ from forkroll.core.text import compact_search_text
 
 _TABLE = files("forkroll.places").joinpath("cuisines.csv").read_text(encoding="utf-8")
 _ROWS = list(csv.DictReader(_TABLE.splitlines()))
-_BROAD_KEYS = {row["key"] for row in _ROWS if row["is_specific"] == "no"}
+_RANKS_BY_KEY = {row["key"]: 0 if row["is_specific"] == "yes" else 1 for row in _ROWS}
+_UNLISTED_RANK = 2
 _SEPARATOR = re.compile(r"[;,/、，；]")
 _VENUE_SUFFIX = re.compile(r"_(restaurant|shop|food|cuisine)$")
 _KEY = re.compile(r"[a-z][a-z_]{1,39}")
@@ -32,6 +33,10 @@ def parse_cuisine(value: str) -> str | None:
 
 
 def parse_cuisines(values: Iterable[str]) -> tuple[str, ...]:
-    """Return distinct keys, specific ones first: `japanese;ramen` is shown as ramen."""
+    """Return distinct keys, specific ones first: `japanese;ramen` is shown as ramen.
+
+    A key that the table lacks comes last, because the app has no label for it.
+    """
     keys = (parse_cuisine(part) for value in values for part in _SEPARATOR.split(value))
-    return tuple(sorted(dict.fromkeys(filter(None, keys)), key=lambda key: key in _BROAD_KEYS))
+    distinct_keys = dict.fromkeys(filter(None, keys))
+    return tuple(sorted(distinct_keys, key=lambda key: _RANKS_BY_KEY.get(key, _UNLISTED_RANK)))

@@ -3,6 +3,8 @@ import pytest
 from forkroll.places.importing.items import Landmark, LandmarkKind
 from forkroll.places.importing.landmarks import LandmarkIndex
 from forkroll.places.importing.osm_address import format_address, get_address_area
+from forkroll.places.importing.osm_tags import convert_element
+from forkroll.places.links.model import Coordinate
 from forkroll.places.records import PlaceRecord
 
 LAT, LNG = 35.66, 139.70
@@ -50,11 +52,20 @@ def test_address_follows_the_order_of_its_country(country_code, parts, expected_
         (JAPANESE_PARTS, "赤坂"),
         ({"neighbourhood": "道玄坂二丁目"}, "道玄坂"),
         ({"full": "東京都港区芝1-2"}, "芝"),
+        ({"city": "港区", "neighbourhood": "芝五丁目"}, "芝"),
         ({"quarter": "B1F, 1-17-9 Dogenzaka"}, None),
     ],
 )
 def test_area_comes_from_the_address(parts, expected_area):
     assert get_address_area(build_tags(parts)) == expected_area
+
+
+@pytest.mark.parametrize(
+    ("area", "expected_names"), [("新橋", ["新橋"]), ("港区", []), ("Shimbashi", [])]
+)
+def test_only_a_town_in_japanese_script_is_a_landmark_in_japan(area, expected_names):
+    landmarks = convert_element("node/1", build_tags({"quarter": area}), Coordinate(LAT, LNG))
+    assert [landmark.name for landmark in landmarks] == expected_names
 
 
 def test_missing_area_is_the_nearest_neighborhood():

@@ -9,8 +9,8 @@ from forkroll.places.areas import parse_area
 Tags = Mapping[str, str]
 
 _CHOME_SUFFIX = re.compile(r" ?[\d一二三四五六七八九十]+ ?丁目.*$")
-# Area tags sometimes hold a whole address or the city.
-_AREA_NAME = re.compile(r"[^\d,]{2,40}(?<!市)")
+# Area tags sometimes hold a whole address or the city. One Han character can be a town: 芝.
+_AREA_NAME = re.compile(r"([^\d,]{2,40}|[一-鿿])(?<!市)")
 _AREA_KEYS = ("quarter", "neighbourhood", "suburb", "district", "subdistrict")
 _JAPANESE_KEYS = ("province", "city", "suburb", "quarter", "neighbourhood", "street")
 _CHINESE_KEYS = ("province", "city", "district", "subdistrict", "place", "street")

@@ -86,9 +86,17 @@ def _build_record(osm_id: str, tags: Tags, location: Coordinate) -> PlaceRecord:
     )
 
 
+def _get_shared_area(tags: Tags, location: Coordinate) -> str | None:
+    """In Japan, a ward or a romanized town would replace the town name of nearby places."""
+    area = get_address_area(tags)
+    if area and (area.endswith("区") or not contains_cjk(area)):
+        return None if locate_city(*location).country_code == "JP" else area
+    return area
+
+
 def _list_landmarks(tags: Tags, location: Coordinate) -> Iterator[Landmark]:
     names = {
-        LandmarkKind.ADDRESSED_AREA: get_address_area(tags),
+        LandmarkKind.ADDRESSED_AREA: _get_shared_area(tags, location),
         LandmarkKind.STREET: tags.get("addr:street"),
     }
     for (key, value), kind in _LANDMARK_KINDS.items():
