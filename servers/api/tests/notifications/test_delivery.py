@@ -1,8 +1,11 @@
+import asyncio
+
 import pytest
 from redis import RedisError
 
 from forkroll.realtime import presence
-from tests.support.server import wait_until
+from tests.support.locks import hold_locks
+from tests.support.server import TIMEOUT_SECONDS, wait_until
 
 
 @pytest.fixture(autouse=True)
@@ -179,6 +182,16 @@ async def test_deleted_group_sends_nothing(server, group, owner, member):
     await owner.delete(group.path)
 
     assert await deliver_bodies(server, owner) == []
+
+
+async def test_sign_out_in_progress_does_not_block_other_pushes(server, group, owner, member):
+    await member.register_device()
+    await group.send_text(owner)
+    await group.send_text(member, "Ramen?")
+    sign_out = "DELETE FROM user_sessions WHERE user_id = :id"
+
+    async with hold_locks(server, sign_out, id=member.id), asyncio.timeout(TIMEOUT_SECONDS):
+        assert await deliver_bodies(server, owner) == ["Kenji: Ramen?"]
 
 
 async def test_sign_out_stops_pushes(server, group, owner, member):

@@ -56,7 +56,7 @@ def build_message(settings: Settings, mail: QueuedMail, recipient: str, token: s
 async def claim_due_mail(
     session: AsyncSession, settings: Settings
 ) -> tuple[UUID, EmailMessage] | None:
-    """Schedules the retry before the attempt, so a worker that dies loses nothing."""
+    """Schedules the retry before the attempt, so a worker crash loses no mail."""
     result = await session.execute(
         select(QueuedMail, User.email)
         .join(User)

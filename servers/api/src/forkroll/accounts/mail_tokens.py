@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.accounts.models import MailToken, TokenPurpose
+from forkroll.accounts.models import MailToken, TokenPurpose, User
 
 TOKEN_LIFETIMES = {
     TokenPurpose.VERIFY_EMAIL: timedelta(hours=24),
@@ -32,13 +32,22 @@ def issue_token(session: AsyncSession, user_id: UUID, purpose: TokenPurpose) -> 
 
 
 async def find_token(session: AsyncSession, token: str, purpose: TokenPurpose) -> MailToken | None:
-    """Returns the unexpired token, used or not, and locks it so that it is used only once."""
+    """Returns the unexpired token, used or not."""
     return await session.scalar(
-        select(MailToken)
-        .where(
+        select(MailToken).where(
             MailToken.token_hash == hash_token(token),
             MailToken.purpose == purpose,
             MailToken.expires_at > func.now(),
         )
-        .with_for_update()
     )
+
+
+async def lock_token(session: AsyncSession, token: str, purpose: TokenPurpose) -> MailToken | None:
+    """Like `find_token`, but first locks the token's user, whose lock guards all their tokens."""
+    await session.execute(
+        select(User.id)
+        .join(MailToken)
+        .where(MailToken.token_hash == hash_token(token))
+        .with_for_update(key_share=True, of=User)
+    )
+    return await find_token(session, token, purpose)

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from forkroll.accounts.mail_tokens import find_token
+from forkroll.accounts.mail_tokens import find_token, lock_token
 from forkroll.accounts.models import MailKind, MailToken, QueuedMail, TokenPurpose, User
 from forkroll.accounts.passwords import hash_password
 from forkroll.accounts.schemas import MailRequest, SignUpRequest
@@ -86,7 +86,7 @@ async def check_token(work: UnitOfWork, token: str, purpose: TokenPurpose) -> To
 
 async def verify_email(work: UnitOfWork, token: str) -> TokenStatus:
     """Returns the status that the token had before this call."""
-    mail_token = await find_token(work.session, token, TokenPurpose.VERIFY_EMAIL)
+    mail_token = await lock_token(work.session, token, TokenPurpose.VERIFY_EMAIL)
     if mail_token is None or mail_token.is_used:
         return get_token_status(mail_token)
     mail_token.is_used = True
@@ -99,7 +99,7 @@ async def verify_email(work: UnitOfWork, token: str) -> TokenStatus:
 async def reset_password(work: UnitOfWork, token: str, password: str) -> TokenStatus:
     """Returns the status that the token had before this call."""
     password_hash = await hash_password(password)
-    mail_token = await find_token(work.session, token, TokenPurpose.RESET_PASSWORD)
+    mail_token = await lock_token(work.session, token, TokenPurpose.RESET_PASSWORD)
     if mail_token is None or mail_token.is_used:
         return get_token_status(mail_token)
     mail_token.is_used = True

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
 
+from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
 from forkroll.chat.models import SystemMessageType
 from forkroll.chat.posting import post_system_message
@@ -17,8 +18,8 @@ from forkroll.groups.access import (
 )
 from forkroll.groups.invite_codes import normalize_invite_code
 from forkroll.groups.limits import enforce_group_limit, enforce_member_limit, enforce_request_limit
-from forkroll.groups.listing import IS_PENDING
 from forkroll.groups.models import (
+    IS_PENDING,
     Group,
     JoinRequest,
     JoinRequestSource,
@@ -54,6 +55,7 @@ def authorize_request_source(group: Group, typed_code: str | None) -> JoinReques
 async def create_join_request(
     work: UnitOfWork, user_id: UUID, group_id: UUID, typed_code: str | None
 ) -> None:
+    await lock_user(work.session, user_id)
     group = await lock_group(work, group_id)
     if user_id in group.member_ids:
         raise ConflictError(ErrorCode.ALREADY_MEMBER, "The caller is already a member")

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.groups.access import GroupContext
-from forkroll.groups.models import JoinRequest, JoinRequestStatus, Membership
+from forkroll.groups.models import IS_PENDING, JoinRequest, Membership
 
 MAX_GROUPS_PER_USER = 100
 MAX_MEMBERS_PER_GROUP = 200
@@ -15,11 +15,9 @@ MAX_PENDING_REQUESTS_PER_GROUP = 200
 
 
 async def enforce_group_limit(session: AsyncSession, user_id: UUID) -> None:
-    """A pending request counts as a group, so that its approval cannot exceed the limit."""
+    """Requires the user's lock. A pending request counts, so approval cannot exceed the limit."""
     membership_count = select(func.count()).where(Membership.user_id == user_id)
-    request_count = select(func.count()).where(
-        JoinRequest.user_id == user_id, JoinRequest.status == JoinRequestStatus.PENDING
-    )
+    request_count = select(func.count()).where(JoinRequest.user_id == user_id, IS_PENDING)
     result = await session.execute(
         select(membership_count.scalar_subquery() + request_count.scalar_subquery())
     )

@@ -12,7 +12,7 @@ from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.core.text import normalize_search_text
 from forkroll.groups.invite_codes import normalize_invite_code
-from forkroll.groups.models import Group, JoinRequest, JoinRequestStatus, Membership
+from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.groups.schemas import (
     GroupListResponse,
     GroupPreviewResponse,
@@ -23,7 +23,6 @@ from forkroll.restaurants.models import Restaurant
 
 MAX_SEARCH_RESULT_COUNT = 30
 
-IS_PENDING = JoinRequest.status == JoinRequestStatus.PENDING
 GROUP_CITY = aliased(City, name="city")
 ANY_MEMBERSHIP = aliased(Membership)
 

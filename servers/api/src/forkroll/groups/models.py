@@ -66,3 +66,6 @@ class JoinRequest(Base):
     source: Mapped[JoinRequestSource]
     created_at: Mapped[CreationTime]
     decided_at: Mapped[datetime | None]
+
+
+IS_PENDING = JoinRequest.status == JoinRequestStatus.PENDING

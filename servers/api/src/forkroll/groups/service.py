@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from forkroll.accounts.locking import lock_user
 from forkroll.chat.models import SystemMessageType
 from forkroll.chat.posting import post_system_message
 from forkroll.cities.models import City
@@ -14,8 +15,8 @@ from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.access import GroupAccess
 from forkroll.groups.invite_codes import build_deep_link, generate_invite_code
 from forkroll.groups.limits import enforce_group_limit
-from forkroll.groups.listing import IS_PENDING, get_group
-from forkroll.groups.models import Group, JoinRequest, Membership
+from forkroll.groups.listing import get_group
+from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.groups.schemas import (
     CreateGroupRequest,
     GroupResponse,
@@ -32,6 +33,7 @@ async def create_group(
 ) -> GroupResponse:
     if await work.session.get(City, request.city_id) is None:
         raise NotFoundError(ErrorCode.CITY_NOT_FOUND, f"City {request.city_id} was not found")
+    await lock_user(work.session, user_id)
     await enforce_group_limit(work.session, user_id)
     group = Group(
         name=request.name,

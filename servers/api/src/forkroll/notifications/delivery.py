@@ -38,13 +38,18 @@ async def write_device_notifications(work: UnitOfWork, queued: QueuedNotificatio
         )
     columns = DeviceNotification.__table__.columns
     values = [literal(getattr(queued, name), columns[name].type) for name in COPIED_COLUMN_NAMES]
+    # The key locks keep the insert from failing on a group or device that is being deleted.
+    # Waiting for a device could deadlock with the revocation of several sessions.
+    locked_group = (
+        select(Group.id)
+        .where(Group.id == queued.group_id)
+        .with_for_update(read=True, key_share=True)
+    )
     select_rows = (
         select(func.gen_random_uuid(), DeviceToken.token, *values)
         .join(User, User.id == DeviceToken.user_id)
-        .join(Group, Group.id == queued.group_id)
-        .where(is_recipient, TOGGLES[queued.channel])
-        # The key lock skips a device or group that is being deleted, instead of failing on it.
-        .with_for_update(read=True, key_share=True, of=[DeviceToken, Group])
+        .where(locked_group.exists(), is_recipient, TOGGLES[queued.channel])
+        .with_for_update(read=True, key_share=True, of=DeviceToken, skip_locked=True)
     )
     statement = insert(DeviceNotification).from_select(
         ["id", "device_token", *COPIED_COLUMN_NAMES], select_rows
@@ -92,7 +97,15 @@ async def send_unsent_batch(work: UnitOfWork, gateway: PushGateway) -> int:
     is_in_batch = DeviceNotification.id.in_(notification_ids)
     for user_id, payload in await find_pushes(work.session, is_in_batch):
         await gateway.send(user_id, payload)
-    await work.session.execute(update(DeviceNotification).where(is_in_batch).values(is_sent=True))
+    # A locked row is being acknowledged or deleted, and waiting for it could deadlock.
+    unlocked_ids = (
+        select(DeviceNotification.id).where(is_in_batch).with_for_update(skip_locked=True)
+    )
+    await work.session.execute(
+        update(DeviceNotification)
+        .where(DeviceNotification.id.in_(unlocked_ids))
+        .values(is_sent=True)
+    )
     return len(notification_ids)
 
 

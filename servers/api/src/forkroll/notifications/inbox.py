@@ -14,7 +14,7 @@ from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.chat.queries import find_messages, select_display_name
 from forkroll.core.i18n import translate_text
-from forkroll.groups.models import Group, JoinRequest, JoinRequestStatus, Membership
+from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.notifications.gateway import PushPayload
 from forkroll.notifications.models import (
     DeviceNotification,
@@ -42,7 +42,7 @@ IS_RELEVANT = or_(
     and_(Message.created_at > Membership.last_read_at, ~Message.is_deleted),
     and_(
         DeviceNotification.type == NotificationType.REQUEST_NEW,
-        JoinRequest.status == JoinRequestStatus.PENDING,
+        IS_PENDING,
         Group.owner_id == User.id,
     ),
     and_(
