@@ -3,6 +3,7 @@
 import os
 from dataclasses import replace
 
+import httpx
 import pytest
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url
@@ -13,6 +14,7 @@ from dev.settings import DevelopmentSettings
 from forkroll.accounts.passwords import PASSWORD_CONTEXT
 from forkroll.dependencies import create_dependencies
 from forkroll.migrations import upgrade_database
+from forkroll.places.catalog import CatalogPlaceProvider
 from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
 from tests.support.server import start_server
 
@@ -67,6 +69,15 @@ async def running_server(settings, dependencies):
 async def server(running_server):
     yield running_server
     await running_server.close_sockets()
+
+
+@pytest.fixture
+def use_real_catalog(server):
+    """Replaces the fake `PlaceProvider`. Every short link gets a 404 from a mock transport."""
+    provider = CatalogPlaceProvider(httpx.MockTransport(lambda request: httpx.Response(404)))
+    server.app.state.dependencies = replace(server.dependencies, place_provider=provider)
+    yield
+    server.app.state.dependencies = server.dependencies
 
 
 @pytest.fixture

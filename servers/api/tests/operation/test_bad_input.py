@@ -2,9 +2,7 @@
 
 import asyncio
 import json
-from dataclasses import replace
 
-import httpx
 import pytest
 import schemathesis
 from hypothesis import HealthCheck, given
@@ -18,7 +16,6 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from forkroll.app import MAX_BODY_BYTES, create_api
-from forkroll.places.catalog import CatalogPlaceProvider
 from tests.support.clients import TOKYO_ID, create_id, read_error, read_json
 
 SCHEMA = schemathesis.openapi.from_dict(create_api().openapi())
@@ -44,14 +41,6 @@ TEXT_FIELDS = [
     ("PUT", "{restaurant}/note", "text"),
     ("PUT", "{restaurant}/review", "comment"),
 ]
-
-
-@pytest.fixture
-def use_real_catalog(server):
-    provider = CatalogPlaceProvider(httpx.MockTransport(lambda request: httpx.Response(404)))
-    server.app.state.dependencies = replace(server.dependencies, place_provider=provider)
-    yield
-    server.app.state.dependencies = server.dependencies
 
 
 @pytest.fixture

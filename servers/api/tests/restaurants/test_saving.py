@@ -121,6 +121,12 @@ async def test_tags_take_the_groups_existing_spelling(group, owner, member):
     assert restaurant["tags"] == ["Rooftop", "ランチ"]
 
 
+async def test_tag_length_is_counted_after_width_normalization(group, member):
+    response = await group.post_restaurant(member, "Koharu", tags=["㍿" * 7])
+
+    assert response.json()["fields"] == [{"field": "tags.0", "code": "string_too_long"}]
+
+
 async def test_more_than_ten_tags_are_refused(group, member):
     response = await group.post_restaurant(member, "Koharu", tags=list("abcdefghijk"))
 

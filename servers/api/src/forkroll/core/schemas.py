@@ -1,11 +1,12 @@
 """The base class of every JSON body, and input types that several resources share."""
 
+from collections.abc import Callable
 from typing import Annotated
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
-from forkroll.core.text import collapse_whitespace
+from forkroll.core.text import clean_line
 
 MAX_QUERY_LENGTH = 100
 
@@ -21,16 +22,16 @@ class Schema(BaseModel):
     )
 
 
-def collapse_input_whitespace(value: object) -> object:
-    return collapse_whitespace(value) if isinstance(value, str) else value
+def build_text_normalizer(normalize: Callable[[str], str]) -> BeforeValidator:
+    """Put the result last in `Annotated`, so that it runs before the length constraints."""
+    return BeforeValidator(lambda value: normalize(value) if isinstance(value, str) else value)
 
 
 # PostgreSQL cannot store NUL, and a constrained string also rejects lone surrogates.
 # Lengths count code points after trimming, as the app does.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
-# Put this last in `Annotated`, so that it runs before the length constraints.
-SINGLE_LINE = BeforeValidator(collapse_input_whitespace)
+SINGLE_LINE = build_text_normalizer(clean_line)
 
 SearchQuery = Annotated[Text, Field(max_length=MAX_QUERY_LENGTH)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]

@@ -15,7 +15,7 @@ _CHINESE_DISTRICT = re.compile(
 )
 _KOREAN_DISTRICT = re.compile(r" ([가-힣]{1,4}구) ")
 # Google's romanized form: "1 Chome-22-7 Jinnan, Shibuya City, Tokyo".
-_ROMANIZED_TOWN = re.compile(r"\d Chome[-−\d]* ([^\W\d]+),")
+_ROMANIZED_TOWN = re.compile(r"\d Chome[-−\d]* ([^\W\d]{1,40}),")
 
 
 def parse_area(address: str) -> str | None:

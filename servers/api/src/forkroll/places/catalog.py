@@ -7,7 +7,7 @@ from forkroll.cities.models import City
 from forkroll.places.areas import parse_area
 from forkroll.places.links.resolver import resolve_link
 from forkroll.places.matching import match_link
-from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
+from forkroll.places.schemas import MAX_LINK_TEXT_LENGTH, PlaceResponse, PlaceSearchResponse
 from forkroll.places.search import search_catalog
 
 ATTRIBUTIONS_BY_SOURCE = {
@@ -43,6 +43,7 @@ class CatalogPlaceProvider:
         # A map service's address is more complete than most in the catalog.
         response.address = link.address or response.address
         response.area = response.area or parse_area(link.address or "")
-        response.source_url = link.url
+        # Percent-encoding can make a URL longer than the text that held it.
+        response.source_url = link.url if len(link.url) <= MAX_LINK_TEXT_LENGTH else None
         response.link_id = link.external_id and f"{link.service}:{link.external_id}"
         return response

@@ -4,8 +4,18 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
-from forkroll.core.schemas import SINGLE_LINE, Coordinate, Latitude, Longitude, Schema, Text
-from forkroll.places.links.resolver import contains_map_link
+from forkroll.core.schemas import (
+    SINGLE_LINE,
+    Coordinate,
+    Latitude,
+    Longitude,
+    Schema,
+    Text,
+    build_text_normalizer,
+)
+from forkroll.core.text import normalize_width
+from forkroll.places.links.hosts import is_map_link
+from forkroll.places.links.urls import parse_url
 from forkroll.places.schemas import (
     MAX_ADDRESS_LENGTH,
     MAX_IDENTIFIER_LENGTH,
@@ -14,11 +24,12 @@ from forkroll.places.schemas import (
 )
 
 
-def require_map_link(url: str) -> str:
+def require_map_link(text: str) -> str:
     """Other members open this URL, so it cannot be an arbitrary one."""
-    if not url.lower().startswith(("https://", "http://", "geo:")) or not contains_map_link(url):
+    url = parse_url(text)
+    if url is None or not is_map_link(url):
         raise ValueError("sourceUrl is not a map link")
-    return url
+    return url.text
 
 
 Name = Annotated[Text, Field(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]
@@ -28,7 +39,9 @@ SourceUrl = Annotated[
     Text, Field(max_length=MAX_LINK_TEXT_LENGTH), AfterValidator(require_map_link)
 ]
 NoteText = Annotated[Text, Field(max_length=300)]
-Tag = Annotated[Text, Field(min_length=1, max_length=24), SINGLE_LINE]
+Tag = Annotated[
+    Text, Field(min_length=1, max_length=24), SINGLE_LINE, build_text_normalizer(normalize_width)
+]
 Tags = Annotated[list[Tag], Field(max_length=10)]
 
 

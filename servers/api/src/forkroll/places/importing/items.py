@@ -4,9 +4,10 @@ import re
 from dataclasses import dataclass
 from enum import Enum, StrEnum
 
+from forkroll.core.text import clean_line
 from forkroll.places.records import PlaceRecord
+from forkroll.places.schemas import MAX_NAME_LENGTH
 
-MAX_TEXT_LENGTH = 200
 _CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f\ud800-\udfff]")
 
 
@@ -45,7 +46,7 @@ SourceItem = PlaceRecord | Landmark | SkipReason
 def clean_text(value: object) -> str | None:
     """Return one line of bounded length, or None if `value` is missing or blank."""
     text = "" if value is None else _CONTROL_CHARACTER.sub(" ", str(value))
-    return " ".join(text.split())[:MAX_TEXT_LENGTH] or None
+    return clean_line(text)[:MAX_NAME_LENGTH] or None
 
 
 def check_overpass_remark(remark: str) -> None:

@@ -2,7 +2,7 @@
 
 import re
 
-from forkroll.places.links.fields import MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
+from forkroll.places.schemas import MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
 
 _MAX_LABEL_LENGTH = MAX_NAME_LENGTH + MAX_ADDRESS_LENGTH
 _HAN = r"[\u4e00-\u9fff]"

@@ -5,7 +5,7 @@ import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from forkroll.places.links.fields import remove_invisible_characters
+from forkroll.places.links.fields import sanitize_text
 from forkroll.places.links.hosts import is_short_link
 from forkroll.places.links.urls import LinkUrl, parse_url
 
@@ -58,7 +58,7 @@ class FoundUrl:
 
 def find_urls(text: str) -> Iterator[FoundUrl]:
     """Yield the first MAX_URL_COUNT URLs in `text`, except those nested in a parameter."""
-    text = remove_invisible_characters(text).replace("&amp;", "&")
+    text = sanitize_text(text).replace("&amp;", "&")
     text = _FULL_WIDTH_URL.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     index = 0
     for _ in range(MAX_URL_COUNT):
@@ -66,13 +66,13 @@ def find_urls(text: str) -> Iterator[FoundUrl]:
         if start is None:
             return
         scheme = "" if start["scheme"] else "https://"
-        url_text = _cut_url(text[start.start() :], scheme)
+        url_text = _extract_url(text[start.start() :], scheme)
         if url := parse_url(scheme + url_text):
             yield FoundUrl(url, text[index : start.start()])
         index = start.start() + max(len(url_text), 1)
 
 
-def _cut_url(text: str, scheme: str) -> str:
+def _extract_url(text: str, scheme: str) -> str:
     """Return the URL at the start of `text`, which needs the prefix `scheme` to be parsed."""
     if next_url := _NEXT_URL.search(text):
         text = text[: next_url.start()]

@@ -3,17 +3,10 @@
 import re
 from dataclasses import dataclass
 
+from forkroll.core.text import is_blank, remove_invisible_characters, remove_unstorable_characters
 from forkroll.places.links.positions import Position, parse_pair
+from forkroll.places.schemas import MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
 
-MAX_NAME_LENGTH = 200
-MAX_ADDRESS_LENGTH = 300
-
-# Control characters other than whitespace, surrogates, and invisible formatting characters.
-# Joiners are kept between non-ASCII characters, where emoji and some scripts need them.
-_INVISIBLE = re.compile(
-    r"[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069"
-    r"\ud800-\udfff\ufeff\ufffc]|(?<![^\x00-\x7f])[\u200c\u200d]+|[\u200c\u200d](?![^\x00-\x7f])"
-)
 _IDENTIFIER = re.compile(r"[\w/][\w:/.=-]{0,254}", re.ASCII)
 _PLACEHOLDER = re.compile(
     r"(?:marked|my|current|shared|pinned) location|dropped pin|unknown location"
@@ -38,8 +31,8 @@ class PlaceFields:
     external_id: str = ""
 
 
-def remove_invisible_characters(text: str) -> str:
-    return _INVISIBLE.sub("", text)
+def sanitize_text(text: str) -> str:
+    return remove_invisible_characters(remove_unstorable_characters(text))
 
 
 def clean_name(text: str) -> str | None:
@@ -58,5 +51,6 @@ def clean_identifier(text: str) -> str | None:
 
 def _clean_text(text: str, max_length: int) -> str:
     # An ideographic space is part of many Japanese names, so it is not collapsed.
-    single_line = re.sub(r"[^\S\u3000]+", " ", remove_invisible_characters(text))
-    return single_line.strip()[:max_length].rstrip()
+    single_line = re.sub(r"[^\S\u3000]+", " ", sanitize_text(text))
+    bounded_line = single_line.strip()[:max_length].rstrip()
+    return "" if is_blank(bounded_line) else bounded_line

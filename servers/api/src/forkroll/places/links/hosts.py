@@ -73,6 +73,10 @@ def parse_place_url(url: LinkUrl) -> ParsedLink | None:
     return None
 
 
+def is_map_link(url: LinkUrl) -> bool:
+    return is_short_link(url) or parse_place_url(url) is not None
+
+
 def _build_link(service: LinkService, url: LinkUrl, fields: PlaceFields) -> ParsedLink | None:
     name, address = clean_name(fields.name), clean_address(fields.address)
     external_id, position = clean_identifier(fields.external_id), fields.position

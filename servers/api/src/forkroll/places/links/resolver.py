@@ -8,7 +8,7 @@ import httpx
 from forkroll.core.geo import compute_distance_meters
 from forkroll.places.links.extraction import FoundUrl, find_urls
 from forkroll.places.links.fields import clean_address, clean_name
-from forkroll.places.links.hosts import is_short_link, parse_place_url
+from forkroll.places.links.hosts import is_map_link, parse_place_url
 from forkroll.places.links.model import LinkUnavailableError, ParsedLink, UnreadableLinkError
 from forkroll.places.links.redirects import expand_short_link
 from forkroll.places.links.share_text import parse_share_text
@@ -56,7 +56,7 @@ def contains_map_link(text: str) -> bool:
 def _find_map_links(text: str) -> list[FoundUrl]:
     found_by_url: dict[str, FoundUrl] = {}
     for found in find_urls(text):
-        if is_short_link(found.url) or parse_place_url(found.url):
+        if is_map_link(found.url):
             found_by_url.setdefault(found.url.text, found)
     return list(found_by_url.values())
 
