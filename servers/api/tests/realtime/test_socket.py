@@ -1,10 +1,14 @@
-from uuid import uuid4
+import asyncio
+from unittest.mock import Mock
+from uuid import UUID, uuid4
 
 import pytest
+from fastapi import WebSocket
 
+from forkroll.core.events import build_event_channel
 from forkroll.realtime import router
 from forkroll.realtime.hub import MAX_PENDING_EVENT_COUNT, MAX_SOCKETS_PER_USER, CloseCode, Outbox
-from tests.support.server import SocketClient
+from tests.support.server import SocketClient, wait_until
 
 
 async def open_socket(server, **options):
@@ -111,6 +115,67 @@ async def test_outbox_of_a_slow_client_closes_instead_of_growing():
         outbox.add_frame("{}")
 
     assert await outbox.take_next() is CloseCode.TRY_AGAIN_LATER
+
+
+async def test_socket_of_a_client_that_stops_reading_is_released(server, owner, monkeypatch):
+    async def block_forever(socket, frame):
+        await asyncio.Event().wait()
+
+    async def is_released():
+        return UUID(owner.id) not in server.app.state.socket_hub._outboxes_by_user_id
+
+    socket = await server.connect_socket(owner)
+    monkeypatch.setattr(router, "CLOSE_TIMEOUT_SECONDS", 0)
+    # A send blocks in this way while the connection's write buffer is full.
+    monkeypatch.setattr(WebSocket, "send_text", block_forever)
+
+    await owner.post("/auth/logout")
+    await socket.connection.send('{"type": "ping"}')
+
+    await wait_until(is_released)
+    assert await socket.wait_for_close_code() is not None
+
+
+async def test_send_after_the_close_frame_is_not_an_error():
+    socket = Mock(WebSocket)
+    socket.send_text.side_effect = RuntimeError("Unexpected ASGI message 'websocket.send'")
+    outbox = Outbox(uuid4(), uuid4())
+    outbox.add_frame("{}")
+
+    await router.send_frames(socket, outbox)
+
+    socket.close.assert_not_called()
+
+
+async def test_session_revoked_before_registration_closes_the_socket(server, owner, monkeypatch):
+    load_session_user = router.load_session_user
+
+    async def load_then_sign_out(session, session_id):
+        user = await load_session_user(session, session_id)
+        await owner.post("/auth/logout")
+        return user
+
+    monkeypatch.setattr(router, "load_session_user", load_then_sign_out)
+
+    socket = await open_socket(server, additional_headers=owner.headers)
+
+    assert await socket.wait_for_close_code() == CloseCode.SESSION_EXPIRED
+
+
+async def test_events_resume_after_an_invalid_envelope(server, group, owner):
+    async def is_subscribed():
+        return server.app.state.socket_hub.is_subscribed
+
+    redis = server.dependencies.redis
+    first_socket = await server.connect_socket(owner)
+
+    await redis.client.publish(build_event_channel(redis), "{}")
+
+    assert await first_socket.wait_for_close_code() == CloseCode.TRY_AGAIN_LATER
+    await wait_until(is_subscribed)
+    second_socket = await server.connect_socket(owner)
+    await group.send_text(owner)
+    assert len(await second_socket.drain_events("message:new")) == 1
 
 
 async def test_stranger_learns_nothing_by_opening_a_chat(server, group, stranger):

@@ -37,8 +37,12 @@ class Outbox:
         self._close_code: CloseCode | None = None
         self._has_update = asyncio.Event()
 
+    @property
+    def is_closed(self) -> bool:
+        return self._close_code is not None
+
     def add_frame(self, frame: str) -> None:
-        if self._close_code is not None:
+        if self.is_closed:
             return
         if len(self._frames) >= MAX_PENDING_EVENT_COUNT:
             # The client fetches what it missed when it reconnects.
@@ -73,7 +77,7 @@ class SocketHub:
         outboxes.append(outbox)
         if not self.is_subscribed:
             outbox.close(CloseCode.TRY_AGAIN_LATER)
-        # The oldest sockets are the most likely to belong to connections that already died.
+        # The oldest sockets are the most likely to belong to connections that have already dropped.
         for old_outbox in outboxes[:-MAX_SOCKETS_PER_USER]:
             old_outbox.close(CloseCode.LIMIT_EXCEEDED)
 
@@ -97,6 +101,9 @@ class SocketHub:
                 await self._forward_events()
             except RedisError as error:
                 logger.warning("The event subscription failed: %s", type(error).__name__)
+            except Exception:
+                # If this task ended, the process would stay ready and deliver no event.
+                logger.exception("Event forwarding failed")
             self._close_sockets()
             await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 

@@ -22,6 +22,7 @@ router = APIRouter(tags=["realtime"])
 
 BEARER_SUBPROTOCOL = "bearer"
 IDLE_TIMEOUT_SECONDS = 70
+CLOSE_TIMEOUT_SECONDS = 5
 CLIENT_EVENT_ADAPTER: TypeAdapter[ClientEvent] = TypeAdapter(ClientEvent)
 
 
@@ -37,7 +38,8 @@ def read_handshake_token(socket: WebSocket) -> tuple[str, str | None]:
 
 
 async def send_frames(socket: WebSocket, outbox: Outbox) -> None:
-    with suppress(WebSocketDisconnect):
+    # Uvicorn raises RuntimeError between its own close frame and the end of the connection.
+    with suppress(WebSocketDisconnect, RuntimeError):
         while isinstance(item := await outbox.take_next(), str):
             await socket.send_text(item)
         await socket.close(item)
@@ -46,7 +48,7 @@ async def send_frames(socket: WebSocket, outbox: Outbox) -> None:
 async def receive_frames(
     socket: WebSocket, outbox: Outbox, handler: ClientEventHandler, limiter: RateLimiter
 ) -> CloseCode | None:
-    """Returns the code with which to close the socket, or None if it has disconnected."""
+    """Returns the code with which to close the socket, or None if the client disconnected."""
     try:
         await handler.send_heartbeat()
         while True:
@@ -54,6 +56,8 @@ async def receive_frames(
                 frame = await socket.receive()
             if frame["type"] == "websocket.disconnect":
                 return None
+            if outbox.is_closed:
+                return CloseCode.TRY_AGAIN_LATER
             await limiter.enforce_limit(SOCKET_FRAMES_PER_SESSION, outbox.session_id)
             await handler.handle_event(CLIENT_EVENT_ADAPTER.validate_json(frame.get("text") or ""))
     except ValidationError:
@@ -95,8 +99,9 @@ async def serve_socket(
             sender = tasks.create_task(send_frames(socket, outbox))
             if close_code := await receive_frames(socket, outbox, handler, limiter):
                 outbox.close(close_code)
-            else:
-                sender.cancel()
+                # A send never returns if the client has stopped reading.
+                await asyncio.wait([sender], timeout=CLOSE_TIMEOUT_SECONDS)
+            sender.cancel()
     finally:
         hub.remove_outbox(outbox)
         with suppress(RedisError):
