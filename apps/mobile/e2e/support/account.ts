@@ -29,11 +29,11 @@ export async function submitSignIn(
 /** Starts on Sign in. */
 export async function submitSignUp(
   page: Page,
-  { email, password }: { email: string; password: string },
+  { email, password, name = 'Mei' }: { email: string; password: string; name?: string },
   t: Translate = ENGLISH,
 ): Promise<void> {
   await getButton(page, t('account:signIn.createAccount')).click();
-  await getField(page, t('account:displayName')).fill('Mei');
+  await getField(page, t('account:displayName')).fill(name);
   await getField(page, t('account:email')).fill(email);
   await getField(page, t('account:password')).fill(password);
   await getButton(page, t('account:signUp.submit')).click();
