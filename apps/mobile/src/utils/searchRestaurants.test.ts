@@ -1,10 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createRestaurant } from '../../dev/testing/createRestaurant';
-import {
-  restaurantListArbitrary,
-  SEEDED_RUNS,
-} from '../../dev/testing/restaurantArbitraries';
+import { restaurantListArbitrary, SEEDED_RUNS } from '../../dev/testing/restaurantArbitraries';
 import { searchRestaurants } from './searchRestaurants';
 
 const RESTAURANTS = [

@@ -33,8 +33,10 @@ interface NameReelProps {
 export function NameReel({ pose, names, pickedName }: NameReelProps): ReactElement {
   const { t } = useTranslation('pick');
   const isMotionReduced = useReducedMotion();
-  const rowNames = Array.from({ length: REEL_ROW_COUNT }, (_, index) =>
-    index === 0 && pickedName ? pickedName : names[index % names.length],
+  const uniqueNames = [...new Set(pickedName ? [pickedName, ...names] : names)];
+  const rowNames = Array.from(
+    { length: REEL_ROW_COUNT },
+    (_, index) => uniqueNames[index % uniqueNames.length],
   );
 
   return (
