@@ -212,6 +212,38 @@ describe('useToast', () => {
     expect(screen.queryByRole('status')).toBeNull();
   });
 
+  function getTopLayerText() {
+    return screen.getAllByText(/^(Saved|Invite)$/).at(-1);
+  }
+
+  test('stays under a sheet that opens later', async () => {
+    renderScreen(
+      <>
+        <ToastButton />
+        <SheetOpener />
+      </>,
+    );
+
+    await pressButtons('Notify', 'Open Invite');
+
+    expect(getTopLayerText()).toHaveTextContent('Invite');
+  });
+
+  test('moves above the sheet when it is replaced', async () => {
+    renderScreen(
+      <>
+        <ToastButton />
+        <SheetOpener>
+          <ToastButton />
+        </SheetOpener>
+      </>,
+    );
+
+    await pressButtons('Notify', 'Open Invite', 'Notify');
+
+    expect(getTopLayerText()).toHaveTextContent('Saved');
+  });
+
   test('offers its action above an open sheet', async () => {
     const onPress = jest.fn();
     renderScreen(

@@ -9,7 +9,7 @@ const EXIT_DURATION_MS = 180;
 
 /**
  * Draws sheets, dialogs and toasts above `children`, in the app's own view tree. Unlike native
- * modals, several can be open at once, and a toast can cover a sheet.
+ * modals, several can be open at once, and whichever opened last is on top.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
@@ -18,8 +18,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
     () => ({
       showEntry(content) {
         const shownEntry = { ...content, isVisible: true };
+        // An open modal keeps its index. A new toast moves to the top.
         setEntries((current) =>
-          current.some(({ id, isVisible }) => id === content.id && isVisible)
+          content.isModal && current.some(({ id, isVisible }) => id === content.id && isVisible)
             ? current.map((entry) => (entry.id === content.id ? shownEntry : entry))
             : [...current.filter(({ id }) => id !== content.id), shownEntry],
         );
@@ -36,8 +37,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
     [],
   );
 
-  const modalEntries = entries.filter(({ isModal }) => isModal);
-  const topModalEntry = modalEntries.filter(({ isVisible }) => isVisible).at(-1);
+  const topModalEntry = entries.filter(({ isModal, isVisible }) => isModal && isVisible).at(-1);
 
   return (
     <OverlayRegistryContext value={registry}>
@@ -45,7 +45,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
         <View aria-hidden={topModalEntry !== undefined} collapsable={false} style={styles.fill}>
           {children}
         </View>
-        {[...modalEntries, ...entries.filter(({ isModal }) => !isModal)].map((entry) => (
+        {entries.map((entry) => (
           <OverlayLayer
             key={entry.id}
             entry={entry}
