@@ -1,3 +1,4 @@
+import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import type { ReactElement } from 'react';
@@ -13,16 +14,24 @@ interface ErrorStateProps {
   message: string;
   onRetry(): void;
   isRetrying?: boolean;
+  /** Shows the offline banner's icon in place of the warning sign. */
+  isOffline?: boolean;
 }
 
-export function ErrorState({ title, message, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  title,
+  message,
+  onRetry,
+  isRetrying,
+  isOffline,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(message);
 
   return (
     <EmptyState
-      icon={faTriangleExclamation}
-      hue="red"
+      icon={isOffline ? faCloud : faTriangleExclamation}
+      hue={isOffline ? 'blue' : 'red'}
       title={title ?? t('errorTitle')}
       message={message}
     >

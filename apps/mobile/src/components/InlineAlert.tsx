@@ -66,11 +66,9 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
-    rowGap: spacing.xs,
     paddingVertical: VERTICAL_PADDING,
   },
   message: { flexShrink: 1 },
-  action: { maxWidth: '100%', marginVertical: -VERTICAL_PADDING },
+  action: { maxWidth: '100%', marginLeft: 'auto', marginVertical: -VERTICAL_PADDING },
 }));

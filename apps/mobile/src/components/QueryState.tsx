@@ -43,6 +43,7 @@ export function QueryState<Data>({
       <ErrorState
         title={isOffline ? getErrorMessage(error) : undefined}
         message={isOffline ? t('notCached') : getErrorMessage(error)}
+        isOffline={isOffline}
         isRetrying={query.isFetching}
         onRetry={() => void query.refetch()}
       />
