@@ -12,6 +12,7 @@
         --background: #f6f7fa;
         --card: #fff;
         --surface: #f2f3f6;
+        --border: #e0e1e6;
         --text: #0b0b0f;
         --secondary: #63666e;
         --primary: #0a66e4;
@@ -22,6 +23,7 @@
           --background: #000;
           --card: #1c1c1e;
           --surface: #2c2c2e;
+          --border: #38383a;
           --text: #fff;
           --secondary: #ababab;
           --primary: #4da3ff;
@@ -38,6 +40,7 @@
         color: var(--text);
         font: 16px/1.45 system-ui, sans-serif;
         text-align: center;
+        text-wrap: balance;
       }
       main {
         max-width: 400px;
@@ -76,6 +79,7 @@
       }
       input {
         margin-top: 6px;
+        border: 1px solid var(--border);
         background: var(--surface);
       }
       .button {
@@ -84,6 +88,9 @@
         font-weight: 600;
         text-decoration: none;
         cursor: pointer;
+      }
+      .button:active {
+        opacity: 0.7;
       }
       .brand {
         font-weight: 700;
