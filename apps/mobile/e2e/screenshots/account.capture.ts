@@ -43,6 +43,8 @@ test('sign up and verification', async ({ openApp, t }) => {
 
   await getButton(page, t('discard')).click();
   await submitSignUp(page, { email: createEmailAddress(), password: 'correct horse' }, t);
+  await expect(getButton(page, t('account:verify.submit'))).toBeVisible();
+  await captureScreen(page, 'verify');
   await getButton(page, t('account:verify.submit')).click();
   await expect(page.getByText(t('errors:codes.email_not_verified'))).toBeVisible();
   await captureScreen(page, 'verify-failed');

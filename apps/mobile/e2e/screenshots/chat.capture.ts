@@ -76,6 +76,9 @@ test('sending and deleting', async ({ openApp, t }) => {
   await composer.fill('Yes, 7:30 at the station');
   await getButton(page, t('chat:composer.send')).click();
   await expect(page.getByText(t('chat:outgoing.failed'))).toBeVisible();
+  await getButton(page, t('common:discard')).click();
+  await captureScreen(page, 'discard');
+  await pressDialogButton(page, t('chat:outgoing.discardTitle'), t('common:cancel'));
   await restoreRequests();
   await phone.holdRequests('POST /groups/*/messages');
   await composer.fill('West exit');

@@ -74,9 +74,17 @@ test('members and settings as the owner', async ({ openApp, t }) => {
   await getButton(page, t('members:invite.share')).click();
   await expect(page.getByRole('img', { name: t('members:invite.qrCode') })).toBeVisible();
   await captureScreen(page, 'invite');
+  await getButton(page, t('members:invite.regenerate')).click();
+  await captureScreen(page, 'invite-regenerate');
+  await pressDialogButton(page, t('members:invite.regenerateTitle'), t('cancel'));
+  await expect(page.getByRole('dialog')).toHaveCount(1);
   await dismiss();
   await getButton(page, t('members:options', { name: 'Kenji' })).click();
   await captureScreen(page, 'member-menu');
+  await getButton(page, t('members:transfer.action')).click();
+  await captureScreen(page, 'make-owner');
+  await pressDialogButton(page, t('members:transfer.title', { name: 'Kenji' }), t('cancel'));
+  await getButton(page, t('members:options', { name: 'Kenji' })).click();
   await getButton(page, t('members:remove.action')).click();
   await captureScreen(page, 'remove');
   await dismiss();
@@ -106,6 +114,7 @@ test('members and settings as a member', async ({ openApp, t }) => {
   await getButton(page, t('groups:settings.title')).click();
   await captureScreen(page, 'settings-member');
   await getButton(page, t('groups:leave.action')).click();
+  await captureScreen(page, 'leave');
   await pressDialogButton(
     page,
     t('groups:leave.title', { name: LONG_NAME }),

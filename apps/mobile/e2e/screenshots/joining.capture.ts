@@ -1,16 +1,20 @@
-import { getButton, getField } from '../support/account';
+import { confirmDialog, getButton, getField } from '../support/account';
 import { createGroup, createUser, getInvite, requestToJoin } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/test';
 
 test('search and invite', async ({ openApp, t }) => {
   const [owner, invitee] = [await createUser('Mei'), await createUser('Sora')];
-  await requestToJoin(invitee, await createGroup(owner, { name: 'Supper Society' }));
+  const pendingGroup = await createGroup(owner, { name: 'Supper Society' });
+  await requestToJoin(invitee, pendingGroup);
   const group = await createGroup(owner, { name: 'Sunday Brunch Crew' });
   const phone = await openApp(invitee);
   const { page } = phone;
   await page.getByText(t('pending'), { exact: true }).waitFor();
   await captureScreen(page, 'pending-card');
+  await getButton(page, t('groups:cancelRequest.label', { name: pendingGroup.name })).click();
+  await captureScreen(page, 'cancel-request');
+  await confirmDialog(page, t('groups:cancelRequest.keep'));
   await getButton(page, t('groups:add')).click();
   await getButton(page, t('groups:join.title')).click();
   await page.getByLabel(t('groups:join.searchLabel')).fill('su');
@@ -36,6 +40,28 @@ test('search and invite', async ({ openApp, t }) => {
   await phone.openDeepLink('forkroll://join/22222222');
   await expect(page.getByText(t('errors:codes.invite_not_found'))).toBeVisible();
   await captureScreen(page, 'invite-invalid');
+});
+
+test('search and invite before their data arrives', async ({ openApp, t }) => {
+  const phone = await openApp(await createUser());
+  const { page } = phone;
+  await phone.failRequests('GET /group-search');
+  const releaseSearch = await phone.holdRequests('GET /group-search');
+  await getButton(page, t('groups:join.title')).click();
+  await captureScreen(page, 'search-loading');
+  await releaseSearch();
+  await expect(getButton(page, t('retry'))).toBeVisible();
+  await captureScreen(page, 'search-error');
+
+  await phone.failRequests('GET /invites/*');
+  const releaseInvite = await phone.holdRequests('GET /invites/*');
+  await phone.openDeepLink('forkroll://join/22222222');
+  await captureScreen(page, 'invite-loading');
+  await releaseInvite();
+  await expect(page.getByRole('alert').filter({ hasText: t('retry') })).toBeVisible();
+  await captureScreen(page, 'invite-error');
+  await phone.goOffline();
+  await captureScreen(page, 'offline');
 });
 
 test('scanner', async ({ openApp, t }) => {
