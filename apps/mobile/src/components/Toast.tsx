@@ -16,6 +16,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 /** Clears the tab bar, a form's footer and the chat composer. */
 const BOTTOM_CLEARANCE = 76;
+const RAISED_BOTTOM_CLEARANCE = 132;
 const SLIDE_DISTANCE = 16;
 
 const TONES = {
@@ -33,11 +34,13 @@ export function Toast({
   message,
   tone = 'success',
   action,
+  isRaised = false,
   progress,
   onDismiss,
 }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const clearance = isRaised ? RAISED_BOTTOM_CLEARANCE : BOTTOM_CLEARANCE;
   const transitionStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
@@ -45,7 +48,7 @@ export function Toast({
   useAnnouncement(message);
 
   return (
-    <View style={[styles.container, { paddingBottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+    <View style={[styles.container, { paddingBottom: insets.bottom + clearance }]}>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         style={action ? styles.wide : styles.inert}

@@ -36,6 +36,8 @@ export interface ToastOptions {
   message: string;
   tone?: 'success' | 'error' | 'info';
   action?: TextAction;
+  /** Also clears the button of a card directly above the chat composer. */
+  isRaised?: boolean;
 }
 
 export type Confirm = (options: ConfirmOptions) => Promise<boolean>;

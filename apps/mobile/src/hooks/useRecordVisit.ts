@@ -37,7 +37,7 @@ export function useRecordVisit(groupId: string, restaurantId: string): VisitReco
     };
     apply(visit)
       .unwrap()
-      .then(() => showToast({ message, action }), showErrorToast);
+      .then(() => showToast({ message, action, isRaised: true }), showErrorToast);
   }
 
   return {
