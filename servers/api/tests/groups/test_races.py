@@ -4,6 +4,10 @@ import asyncio
 
 import pytest
 
+from forkroll.groups import service
+from tests.support.clients import read_error
+from tests.support.locks import hold_locks
+
 repeat_race = pytest.mark.parametrize("round_index", range(5))
 
 
@@ -58,3 +62,25 @@ async def test_no_message_follows_its_senders_removal(group, owner, member, roun
     await asyncio.gather(*(group.post_text(member) for _ in range(4)), group.remove_member(member))
 
     assert (await group.list_messages(owner))[-1]["systemType"] == "member_removed"
+
+
+async def test_poll_of_a_group_deleted_during_the_read_is_not_found(server, group, owner):
+    poll_path = await group.create_poll(owner, await group.save_restaurants(owner, 2))
+
+    async with hold_locks(server, "LOCK TABLE poll_votes") as transaction:
+        read = await transaction.start_blocked_request(owner.get(poll_path))
+        await transaction.execute_sql("DELETE FROM groups WHERE id = :id", id=group.id)
+
+    assert read_error(await read) == (404, "poll_not_found")
+
+
+async def test_invite_of_a_group_deleted_during_the_read_is_not_found(group, owner, monkeypatch):
+    get_invite = service.get_invite
+
+    async def delete_then_get_invite(access, settings):
+        await owner.delete(group.path)
+        return await get_invite(access, settings)
+
+    monkeypatch.setattr(service, "get_invite", delete_then_get_invite)
+
+    assert read_error(await owner.get(f"{group.path}/invite")) == (404, "not_found")

@@ -59,6 +59,14 @@ async def handle_integrity_error(request: Request, error: exc.IntegrityError) ->
     )
 
 
+async def handle_missing_row(request: Request, error: exc.NoResultFound) -> Response:
+    """Reports a read whose group or account was deleted after its access check."""
+    logger.warning("A required row is missing", exc_info=error)
+    return build_error_response(
+        404, ErrorResponse(code=ErrorCode.NOT_FOUND, message="The resource was deleted")
+    )
+
+
 async def handle_outage(request: Request, error: Exception) -> Response:
     logger.warning("Dependency failure: %s.%s", type(error).__module__, type(error).__name__)
     return build_error_response(
@@ -77,6 +85,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(exc.IntegrityError)(handle_integrity_error)
+    app.exception_handler(exc.NoResultFound)(handle_missing_row)
     app.exception_handler(Exception)(handle_unexpected_error)
     for error_class in OUTAGE_ERRORS:
         app.exception_handler(error_class)(handle_outage)

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.chat.models import PickDecision
 from forkroll.chat.schemas import MessageRestaurant
+from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.schemas import PollOptionResponse
 from forkroll.restaurants.models import Restaurant
@@ -41,6 +42,9 @@ async def tally_poll(
             has_own_vote=viewer_id in voter_ids,
             has_own_veto=has_own_veto,
         )
+    if not options:
+        # A read takes no lock, so the group can be deleted after `poll` was loaded.
+        raise NotFoundError(ErrorCode.POLL_NOT_FOUND, f"Poll {poll.id} was deleted")
     return [options[restaurant_id] for restaurant_id in poll.restaurant_ids], len(all_voter_ids)
 
 
