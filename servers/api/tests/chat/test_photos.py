@@ -1,6 +1,8 @@
 from io import BytesIO
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 from PIL import ExifTags, Image, ImageOps
 
 from forkroll.core.jobs import Job
@@ -61,6 +63,29 @@ def test_photo_is_stored_upright(orientation):
     assert stored.convert("1", dither=0).getbbox() == expected.convert("1", dither=0).getbbox()
 
 
+def build_camera_exif():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    exif[ExifTags.Base.XResolution] = 72.0
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (35.0, 38.0, 48.0)}
+    return exif.tobytes()
+
+
+CAMERA_EXIF = build_camera_exif()
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@settings(max_examples=500)
+@given(st.dictionaries(st.integers(6, len(CAMERA_EXIF) - 1), st.integers(0, 255), max_size=3))
+def test_photo_with_corrupt_exif_is_accepted(bytes_by_offset):
+    exif = bytes(bytes_by_offset.get(offset, byte) for offset, byte in enumerate(CAMERA_EXIF))
+
+    stored = reencode_jpeg(BytesIO(encode_image(exif=exif, dpi=(72, 72))))
+
+    assert {stored.width, stored.height} == {40, 30}
+
+
 async def test_large_photo_is_scaled_to_1600_pixels(group, member):
     photo = read_json(await group.post_photo(member, encode_image((3200, 2400))))
 
@@ -114,6 +139,16 @@ async def test_url_stops_working_after_sign_out(server, group, member, message):
     url = await sign_url(group, member, message)
 
     await member.post("/auth/logout")
+
+    assert (await server.http.get(url)).status_code == 404
+
+
+async def test_url_stops_working_when_the_session_expires(server, group, member, message):
+    url = await sign_url(group, member, message)
+
+    await server.execute_sql(
+        "UPDATE user_sessions SET expires_at = now() WHERE user_id = :id", id=member.id
+    )
 
     assert (await server.http.get(url)).status_code == 404
 

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from itsdangerous import BadData, URLSafeTimedSerializer
 from obstore.store import ObjectStore
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from forkroll.accounts.models import UserSession
 from forkroll.config import Settings
@@ -50,6 +50,7 @@ async def download_photo(
             Photo.group_id == group_id,
             Photo.expires_at.is_(None),
             UserSession.id == session_id,
+            UserSession.expires_at > func.now(),
         )
     )
     await work.commit()
