@@ -63,7 +63,7 @@ def create_worker(settings: Settings, dependencies: Dependencies) -> Celery:
             try:
                 get_process_runner().run(run_job(job, settings, dependencies, work_factory))
             except OUTAGE_ERRORS as error:
-                logger.warning("Job %s met an outage: %s", job, type(error).__name__)
+                logger.warning("Job %s failed during an outage: %s", job, type(error).__name__)
             except Exception:
                 logger.exception("Job %s failed", job)
 

@@ -1,4 +1,4 @@
-"""The life of a stored photo: uploaded, attached to a message, discarded and deleted."""
+"""The lifecycle of a stored photo: uploaded, attached to a message, discarded and deleted."""
 
 from asyncio import to_thread
 from contextlib import suppress

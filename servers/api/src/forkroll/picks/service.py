@@ -1,4 +1,4 @@
-"""The dice."""
+"""Drawing a random restaurant."""
 
 from collections.abc import Sequence
 from random import Random, SystemRandom
