@@ -30,7 +30,7 @@ async def test_language_setting_overrides_the_language_of_a_mail_request(server,
     await request_mail(server, "/auth/forgot-password", owner.email)
 
     [mail] = await server.deliver_mail(owner.email)
-    assert mail["Subject"] == "Forkroll のパスワード再設定"
+    assert mail["Subject"] == "Forkrollのパスワード再設定"
 
 
 async def test_deletion_needs_the_password(member):

@@ -102,7 +102,7 @@ async def test_mail_request_does_not_reveal_an_account(server, owner, email, pat
     ("language", "subject", "page_title"),
     [
         ("zh", "验证你的 Forkroll 邮箱", "验证你的邮箱"),
-        ("ja", "Forkroll のメールアドレス確認", "メールアドレスの確認"),
+        ("ja", "Forkrollのメールアドレス確認", "メールアドレスの確認"),
     ],
 )
 async def test_mail_and_page_use_the_app_language(server, email, language, subject, page_title):
