@@ -18,7 +18,8 @@ function NameSheet({ onClose }) {
 }
 
 async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 test('an unchanged form closes without a question', async () => {
