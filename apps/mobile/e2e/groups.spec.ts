@@ -1,5 +1,6 @@
 import { getButton, getField } from './support/account';
-import { callApi, createGroup, createUser, sendMessage } from './support/api';
+import { callApi, createUser, sendMessage } from './support/api';
+import { createTwoMemberGroup } from './support/chat';
 import {
   getGroupCard,
   getToast,
@@ -10,11 +11,6 @@ import {
 } from './support/groups';
 import { expect, test } from './support/test';
 
-async function createGroupWithMember() {
-  const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
-  return { mei, kenji, group: await createGroup(mei, { members: [kenji] }) };
-}
-
 test('acceptance check 2: a user without groups sees Create and Join', async ({ openApp }) => {
   const { page } = await openApp(await createUser());
 
@@ -24,7 +20,7 @@ test('acceptance check 2: a user without groups sees Create and Join', async ({ 
 });
 
 test('a card shows the city, the counts and the latest message', async ({ openApp }) => {
-  const { mei, kenji, group } = await createGroupWithMember();
+  const { mei, kenji, group } = await createTwoMemberGroup();
   await sendMessage(kenji, group, 'Curry again?');
   const { page } = await openApp(mei);
 
@@ -58,7 +54,7 @@ test('creation names a short name and a missing city under their fields', async 
 });
 
 test("a new name reaches a member's open screen", async ({ openApp }) => {
-  const { mei, kenji, group } = await createGroupWithMember();
+  const { mei, kenji, group } = await createTwoMemberGroup();
   const { page: memberPage } = await openApp(kenji);
   await openGroup(memberPage, group);
   const { page } = await openApp(mei);
@@ -72,7 +68,7 @@ test("a new name reaches a member's open screen", async ({ openApp }) => {
 });
 
 test('a hidden group is not found by search', async ({ openApp }) => {
-  const { mei, group } = await createGroupWithMember();
+  const { mei, group } = await createTwoMemberGroup();
   const { page } = await openApp(mei);
   await openGroupSettings(page, group);
   await Promise.all([
@@ -87,7 +83,7 @@ test('a hidden group is not found by search', async ({ openApp }) => {
 });
 
 test('a member is told who can invite', async ({ openApp }) => {
-  const { kenji, group } = await createGroupWithMember();
+  const { kenji, group } = await createTwoMemberGroup();
   const { page } = await openApp(kenji);
   await openGroup(page, group, 'Members');
 
@@ -96,7 +92,7 @@ test('a member is told who can invite', async ({ openApp }) => {
 });
 
 test('a member can leave', async ({ openApp }) => {
-  const { kenji, group } = await createGroupWithMember();
+  const { kenji, group } = await createTwoMemberGroup();
   const { page } = await openApp(kenji);
   await openGroup(page, group, 'Members');
   await getButton(page, 'Group settings').click();
@@ -110,7 +106,7 @@ test('a member can leave', async ({ openApp }) => {
 test('an owner who tries to leave is led to a transfer, and can then leave', async ({
   openApp,
 }) => {
-  const { mei, kenji, group } = await createGroupWithMember();
+  const { mei, kenji, group } = await createTwoMemberGroup();
   const { page } = await openApp(mei);
   await openGroupSettings(page, group);
   await getButton(page, 'Leave group').click();
@@ -128,7 +124,7 @@ test('an owner who tries to leave is led to a transfer, and can then leave', asy
 });
 
 test("a removed member is taken out of the group's screens with a notice", async ({ openApp }) => {
-  const { mei, kenji, group } = await createGroupWithMember();
+  const { mei, kenji, group } = await createTwoMemberGroup();
   const { page: memberPage } = await openApp(kenji);
   await openGroupSettings(memberPage, group);
   const { page } = await openApp(mei);
@@ -145,7 +141,7 @@ test("a removed member is taken out of the group's screens with a notice", async
 test('a member who was removed while offline gets the notice on reconnection', async ({
   openApp,
 }) => {
-  const { mei, kenji, group } = await createGroupWithMember();
+  const { mei, kenji, group } = await createTwoMemberGroup();
   const phone = await openApp(kenji);
   await openGroup(phone.page, group, 'Members');
   await phone.goOffline();
@@ -157,7 +153,7 @@ test('a member who was removed while offline gets the notice on reconnection', a
 });
 
 test('deletion closes the group for the owner and for members', async ({ openApp }) => {
-  const { mei, kenji, group } = await createGroupWithMember();
+  const { mei, kenji, group } = await createTwoMemberGroup();
   const { page: memberPage } = await openApp(kenji);
   await openGroup(memberPage, group);
   const { page } = await openApp(mei);

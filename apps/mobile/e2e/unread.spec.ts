@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { getButton } from './support/account';
 import { sendMessage, signInAgain, type TestGroup } from './support/api';
 import { sendNumberedMessages } from './support/chat';
 import { getGroupCard, openGroup } from './support/groups';
@@ -19,10 +20,6 @@ function readTextsFromTop(rows: Locator): Promise<(string | null)[]> {
   );
 }
 
-function goBack(page: Page): Promise<void> {
-  return page.getByRole('button', { name: 'Back', exact: true }).click();
-}
-
 test('acceptance check 8: two messages show a badge of 2 until Chat opens', async ({ openApp }) => {
   const { mei, kenji, group } = await createJoinedGroup();
   const phone = await openApp(mei);
@@ -35,7 +32,7 @@ test('acceptance check 8: two messages show a badge of 2 until Chat opens', asyn
 
   await openGroup(page, group, 'Chat');
   await expect(page.getByText('Ramen?', { exact: true })).toBeVisible();
-  await goBack(page);
+  await getButton(page, 'Back').click();
   await expect(getGroupCard(page, group)).toBeVisible();
   await expect(getBadge(page, group)).toBeHidden();
 });
