@@ -32,7 +32,6 @@ export function useRemoveRestaurant(groupId: string): RestaurantRemover {
         confirmLabel: t('common:remove'),
         isDestructive: true,
         icon: faTrash,
-        hue: 'red',
       });
       if (!isConfirmed) return false;
 

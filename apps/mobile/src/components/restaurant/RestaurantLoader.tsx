@@ -1,21 +1,20 @@
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useGroup } from '../../hooks/useGroup';
 import { useRestaurant } from '../../hooks/useRestaurant';
 import type { GroupResponse, RestaurantResponse } from '../../services/api/generatedApi';
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryState } from '../QueryState';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
-import { Skeleton } from '../Skeleton';
+import { RestaurantSkeleton } from './RestaurantSkeleton';
 
 export interface GroupRestaurantProps {
   group: GroupResponse;
@@ -38,7 +37,6 @@ export function RestaurantLoader({
   children,
 }: RestaurantLoaderProps): ReactNode {
   const { t } = useTranslation('restaurantDetail');
-  const styles = useStyles();
   const navigation = useNavigation();
   const { data, error, isFetching, refetch } = useListRestaurantsQuery({ groupId });
   const group = useGroup(groupId);
@@ -72,27 +70,4 @@ export function RestaurantLoader({
   );
 }
 
-/** The shape of a map above a name and an address. */
-export function RestaurantSkeleton({ isInset = true }: { isInset?: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[styles.skeleton, isInset && styles.inset]}
-    >
-      <Skeleton height={140} radius={20} />
-      <Skeleton width="60%" height={24} />
-      <Skeleton width="85%" height={14} />
-      <Skeleton height={48} radius={12} />
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  removed: { flexGrow: 1 },
-  skeleton: { gap: spacing.md },
-  inset: { padding: spacing.screen },
-}));
+const styles = StyleSheet.create({ removed: { flexGrow: 1 } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RestaurantSkeleton } from '../../components/restaurant/RestaurantLoader';
+import { RestaurantSkeleton } from '../../components/restaurant/RestaurantSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useGroup } from '../../hooks/useGroup';

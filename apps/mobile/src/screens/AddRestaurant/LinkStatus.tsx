@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { RestaurantSkeleton } from '../../components/restaurant/RestaurantLoader';
+import { RestaurantSkeleton } from '../../components/restaurant/RestaurantSkeleton';
 import { Text } from '../../components/Text';
 import { toApiError } from '../../services/api/apiError';
 import type { LinkState } from './useResolvedLink';

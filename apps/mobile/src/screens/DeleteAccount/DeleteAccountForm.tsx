@@ -27,7 +27,6 @@ export function DeleteAccountForm(): ReactElement {
       confirmLabel: t('common:delete'),
       isDestructive: true,
       icon: faTrash,
-      hue: 'red',
     });
     if (isConfirmed) await dispatch(deleteAccount(values));
   }

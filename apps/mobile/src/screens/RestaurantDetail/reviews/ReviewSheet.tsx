@@ -87,7 +87,6 @@ export function ReviewSheet({
       confirmLabel: t('common:delete'),
       isDestructive: true,
       icon: faTrash,
-      hue: 'red',
     });
     if (!isConfirmed) return;
     const { error } = await deleteReview(target);
