@@ -141,3 +141,12 @@ test('sign-out clears the cached photos', async () => {
   expect(clearMemoryCache).toHaveBeenCalled();
   expect(clearDiskCache).toHaveBeenCalled();
 });
+
+test('a photo that is being resized at sign-out does not enter the outbox', async () => {
+  const { dispatch, getOutbox } = await setUpChat();
+  const resizing = dispatch(sendPhoto(groupId, PHOTO));
+  dispatch(signedOut('expired'));
+  await resizing;
+
+  expect(getOutbox()).toEqual([]);
+});

@@ -14,6 +14,7 @@ import {
   type OutgoingContent,
   type OutgoingMessage,
 } from '../../store/outboxSlice';
+import { selectUserId } from '../../store/sessionSlice';
 import { toApiError, type ApiError } from '../api/apiError';
 import type { MessageResponse } from '../api/generatedApi';
 import { messagesApi } from '../api/messagesApi';
@@ -33,8 +34,11 @@ export function sendText(groupId: string, text: string): AppThunk {
 
 /** Resolves once the photo is in the outbox. Rejects if the device cannot read the file. */
 export function sendPhoto(groupId: string, original: LocalPhoto): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { device }) => {
+  return async (dispatch, getState, { device }) => {
+    const userId = selectUserId(getState());
     const photo = await device.photos.resizePhoto(original, PHOTO_FORMAT);
+    // The outbox is persisted, so after a sign-out the next account would inherit the photo.
+    if (selectUserId(getState()) !== userId) return;
     dispatch(addOutgoingMessage(groupId, { kind: 'photo', photo, photoKey: null }));
   };
 }
