@@ -12,7 +12,7 @@ from redis import RedisError
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.accounts.models import User, UserSession
+from forkroll.accounts.models import UserSession
 from forkroll.config import Settings
 from forkroll.core.database import fetch_row
 from forkroll.core.errors import ErrorCode, UnauthorizedError
@@ -22,17 +22,14 @@ from forkroll.core.rate_limits import REQUESTS_PER_USER
 JWT_ALGORITHM = "HS256"
 JWT_AUDIENCE = "forkroll-api"
 
-SELECT_SESSION_USER = (
-    select(User.id, User.display_name)
-    .join(UserSession)
-    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > func.now())
+SELECT_SESSION_USER = select(UserSession.user_id).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > func.now()
 )
 
 
 @dataclass(frozen=True)
 class AuthenticatedUser:
     id: UUID
-    display_name: str
     session_id: UUID
 
 
@@ -61,7 +58,7 @@ async def load_session_user(session: AsyncSession, session_id: UUID) -> Authenti
     row = await fetch_row(session, SELECT_SESSION_USER, {"session_id": session_id})
     if row is None:
         raise UnauthorizedError(ErrorCode.SESSION_EXPIRED, "The session is revoked or expired")
-    return AuthenticatedUser(row.id, row.display_name, session_id)
+    return AuthenticatedUser(row.user_id, session_id)
 
 
 async def require_user(
