@@ -31,6 +31,7 @@ from forkroll.photos.router import router as photos_router
 from forkroll.picks.router import router as picks_router
 from forkroll.places.router import router as places_router
 from forkroll.polls.router import router as polls_router
+from forkroll.realtime.heartbeats import HeartbeatSender
 from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
 from forkroll.restaurants.router import router as restaurants_router
@@ -68,6 +69,7 @@ def build_operation_id(route: APIRoute) -> str:
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     tasks = [
         asyncio.create_task(app.state.socket_hub.forward_events_forever()),
+        asyncio.create_task(app.state.heartbeat_sender.send_forever()),
         asyncio.create_task(app.state.job_dispatcher.dispatch_forever()),
     ]
     yield
@@ -111,6 +113,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app.state.work_factory = UnitOfWorkFactory(
         dependencies.engine, dependencies.redis, job_dispatcher.request_job
     )
+    app.state.heartbeat_sender = HeartbeatSender(app.state.work_factory)
     return app
 
 

@@ -2,43 +2,45 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
-
-from forkroll.accounts.authentication import load_session_user
-from forkroll.chat.queries import select_last_sequence_number
 from forkroll.chat.read_state import mark_chat_read
+from forkroll.core.rate_limits import SOCKET_FRAMES_PER_SESSION, RateLimiter
 from forkroll.core.unit_of_work import UnitOfWorkFactory
-from forkroll.groups.models import Membership
 from forkroll.realtime.events import (
     ChatCloseEvent,
     ChatOpenEvent,
-    ChatPosition,
     ChatReadEvent,
     ClientEvent,
-    HeartbeatEvent,
     PingEvent,
 )
+from forkroll.realtime.heartbeats import HeartbeatSender
 from forkroll.realtime.hub import Outbox
 from forkroll.realtime.presence import add_presence, remove_presence
 
-SELECT_CHAT_POSITIONS = select(
-    Membership.group_id,
-    select_last_sequence_number(Membership.group_id).label("last_sequence_number"),
-).where(Membership.user_id == bindparam("user_id"))
-
 
 class ClientEventHandler:
-    def __init__(self, work_factory: UnitOfWorkFactory, outbox: Outbox) -> None:
+    def __init__(
+        self,
+        work_factory: UnitOfWorkFactory,
+        limiter: RateLimiter,
+        heartbeats: HeartbeatSender,
+        outbox: Outbox,
+    ) -> None:
         self._work_factory = work_factory
+        self._limiter = limiter
+        self._heartbeats = heartbeats
         self._outbox = outbox
         self._socket_id = uuid4()
         self._open_group_id: UUID | None = None
 
     async def handle_event(self, event: ClientEvent) -> None:
+        # An idle socket's ping only joins a batch, which costs less than counting it.
+        is_idle_ping = isinstance(event, PingEvent) and self._open_group_id is None
+        if not is_idle_ping:
+            await self._limiter.enforce_limit(SOCKET_FRAMES_PER_SESSION, self._outbox.session_id)
         match event:
             case PingEvent():
                 await self._renew_presence()
-                await self.send_heartbeat()
+                self._heartbeats.request_heartbeat(self._outbox)
             case ChatOpenEvent():
                 await self.close_chat()
                 await self._open_chat(event.group_id)
@@ -46,14 +48,6 @@ class ClientEventHandler:
                 await self._mark_read(event.group_id, event.sequence_number)
             case ChatCloseEvent():
                 await self.close_chat()
-
-    async def send_heartbeat(self) -> None:
-        """Raises `UnauthorizedError` if the session has ended."""
-        async with self._work_factory.begin() as work:
-            user = await load_session_user(work.session, self._outbox.session_id)
-            rows = await work.session.execute(SELECT_CHAT_POSITIONS, {"user_id": user.id})
-        heartbeat = HeartbeatEvent(chats=[ChatPosition.model_validate(row) for row in rows])
-        self._outbox.add_frame(heartbeat.model_dump_json())
 
     async def close_chat(self) -> None:
         group_id, self._open_group_id = self._open_group_id, None

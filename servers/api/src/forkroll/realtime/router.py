@@ -13,9 +13,9 @@ from forkroll.accounts.authentication import decode_session_id, load_session_use
 from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.errors import RateLimitedError, UnauthorizedError
 from forkroll.core.injection import AppSettings, Limiter, WorkFactory
-from forkroll.core.rate_limits import SOCKET_FRAMES_PER_SESSION, RateLimiter
 from forkroll.realtime.client_events import ClientEventHandler
 from forkroll.realtime.events import ClientEvent, SocketFrames
+from forkroll.realtime.heartbeats import HeartbeatSender
 from forkroll.realtime.hub import CloseCode, Outbox, SocketHub
 
 router = APIRouter(tags=["realtime"])
@@ -46,11 +46,10 @@ async def send_frames(socket: WebSocket, outbox: Outbox) -> None:
 
 
 async def receive_frames(
-    socket: WebSocket, outbox: Outbox, handler: ClientEventHandler, limiter: RateLimiter
+    socket: WebSocket, outbox: Outbox, handler: ClientEventHandler
 ) -> CloseCode | None:
     """Returns the code with which to close the socket, or None if the client disconnected."""
     try:
-        await handler.send_heartbeat()
         while True:
             async with asyncio.timeout(IDLE_TIMEOUT_SECONDS):
                 frame = await socket.receive()
@@ -58,12 +57,9 @@ async def receive_frames(
                 return None
             if outbox.is_closed:
                 return CloseCode.TRY_AGAIN_LATER
-            await limiter.enforce_limit(SOCKET_FRAMES_PER_SESSION, outbox.session_id)
             await handler.handle_event(CLIENT_EVENT_ADAPTER.validate_json(frame.get("text") or ""))
     except ValidationError:
         return CloseCode.MALFORMED_FRAME
-    except UnauthorizedError:
-        return CloseCode.SESSION_EXPIRED
     except RateLimitedError:
         return CloseCode.LIMIT_EXCEEDED
     except OUTAGE_ERRORS:
@@ -91,13 +87,15 @@ async def serve_socket(
         return
 
     hub = cast(SocketHub, socket.app.state.socket_hub)
+    heartbeats = cast(HeartbeatSender, socket.app.state.heartbeat_sender)
     outbox = Outbox(user.id, user.session_id)
-    handler = ClientEventHandler(work_factory, outbox)
+    handler = ClientEventHandler(work_factory, limiter, heartbeats, outbox)
     hub.add_outbox(outbox)
+    heartbeats.request_heartbeat(outbox)
     try:
         async with asyncio.TaskGroup() as tasks:
             sender = tasks.create_task(send_frames(socket, outbox))
-            if close_code := await receive_frames(socket, outbox, handler, limiter):
+            if close_code := await receive_frames(socket, outbox, handler):
                 outbox.close(close_code)
                 # A send never returns if the client has stopped reading.
                 await asyncio.wait([sender], timeout=CLOSE_TIMEOUT_SECONDS)

@@ -8,7 +8,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ARRAY, Float, Text, Uuid, any_, bindparam, case, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from forkroll.accounts.models import User
+from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.groups.access import GroupAccess
 from forkroll.restaurants.models import PersonalNote, Restaurant
@@ -37,7 +37,7 @@ COLUMNS: dict[str, Any] = {
     **Restaurant.__table__.columns,
     # Pydantic's format, which the other routes return.
     "created_at": func.to_char(Restaurant.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'),
-    "added_by_name": User.display_name,
+    "added_by_name": select_display_name(Restaurant.added_by_id),
     "can_manage": bindparam("viewer_id", type_=Uuid) == MANAGER_ID,
     "average_rating": RATINGS.c.average,
     "rating_count": RATINGS.c.review_count,
@@ -51,7 +51,6 @@ RESTAURANT_ROWS = (
     select(*(COLUMNS[name].label(to_camel(name)) for name in RestaurantResponse.model_fields))
     .select_from(Restaurant)
     .join(RATINGS, true())
-    .outerjoin(User, User.id == Restaurant.added_by_id)
     .outerjoin(
         PersonalNote,
         (PersonalNote.restaurant_id == Restaurant.id)
