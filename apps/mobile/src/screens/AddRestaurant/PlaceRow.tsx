@@ -8,26 +8,40 @@ import { RestaurantTile } from '../../components/RestaurantTile';
 import { StatusPill } from '../../components/StatusPill';
 import { useTranslatedName } from '../../hooks/useTranslatedName';
 import type { PlaceResponse } from '../../services/api/generatedApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
+import { computeDistanceMeters, formatDistance } from '../../utils/distance';
 import { useTagLabel } from '../../utils/tags';
 import { joinDetails } from '../../utils/text';
 
 interface PlaceRowProps {
   place: PlaceResponse;
+  /** Adds the address and the distance, which tell the place from similar results. */
+  isAmbiguous: boolean;
   isSaved: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PlaceRow({ place, isSaved, onPress, style }: PlaceRowProps): ReactElement {
+export function PlaceRow({
+  place,
+  isAmbiguous,
+  isSaved,
+  onPress,
+  style,
+}: PlaceRowProps): ReactElement {
   const { t } = useTranslation('addRestaurant');
   const getTranslatedName = useTranslatedName();
   const getTagLabel = useTagLabel();
+  const distanceMeters = computeDistanceMeters(useAppSelector(selectUserCoordinate), place);
   const title = place.name ?? '';
   const subtitle = joinDetails([
     getTranslatedName(place),
     place.branch,
     place.cuisine && getTagLabel(place.cuisine),
-    place.area ?? place.address,
+    place.area,
+    (isAmbiguous || !place.area) && place.address,
+    isAmbiguous && distanceMeters !== null && formatDistance(distanceMeters),
   ]);
 
   return (

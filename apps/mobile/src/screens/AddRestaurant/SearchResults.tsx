@@ -24,6 +24,7 @@ import { LIMITS } from '../../services/api/generatedLimits';
 import { useSearchPlacesQuery } from '../../services/api/placesApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { countCharacters } from '../../utils/text';
+import { isAmbiguousPlace } from './isAmbiguousPlace';
 import { PlaceRow } from './PlaceRow';
 
 const SEARCH_DELAY_MS = 200;
@@ -109,6 +110,7 @@ export function SearchResults({
             <PlaceRow
               key={place.placeId}
               place={place}
+              isAmbiguous={isAmbiguousPlace(place, data.places)}
               isSaved={saved !== undefined}
               onPress={() => (saved ? onSelectSaved(saved) : onSelect(place))}
               style={styles.fullWidth}
