@@ -58,7 +58,7 @@ test('search and invite before their data arrives', async ({ openApp, t }) => {
   await phone.openDeepLink('forkroll://join/22222222');
   await captureScreen(page, 'invite-loading');
   await releaseInvite();
-  await expect(page.getByRole('alert').filter({ hasText: t('retry') })).toBeVisible();
+  await expect(getButton(page, t('retry'))).toBeVisible();
   await captureScreen(page, 'invite-error');
   await phone.goOffline();
   await captureScreen(page, 'offline');
