@@ -20,6 +20,7 @@ const TONES = {
 } as const;
 
 const VERTICAL_PADDING = 11;
+const MIN_MESSAGE_WIDTH = 168;
 
 interface InlineAlertProps {
   message: string;
@@ -60,7 +61,7 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.control,
   },
-  // The action wraps under a message that needs the full width.
+  // The action wraps under the message when it would leave less than MIN_MESSAGE_WIDTH.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -69,6 +70,6 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     columnGap: spacing.md,
     paddingVertical: VERTICAL_PADDING,
   },
-  message: { flexShrink: 1 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_MESSAGE_WIDTH },
   action: { maxWidth: '100%', marginLeft: 'auto', marginVertical: -VERTICAL_PADDING },
 }));

@@ -36,6 +36,7 @@ export function GroupHeader({ group }: { group: GroupResponse }): ReactElement {
           label={t('pick')}
           accessibilityLabel={isFiltered ? t('pickFiltered') : t('pick')}
           onPress={() => navigation.navigate('Pick', { groupId: group.id })}
+          style={styles.pick}
         />
       }
     >
@@ -62,4 +63,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   titles: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
+  pick: { marginRight: spacing.xxs },
 }));
