@@ -76,6 +76,6 @@ export function RestaurantRow({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  trailing: { alignItems: 'flex-end', gap: spacing.xs, paddingTop: 1 },
+  trailing: { alignItems: 'flex-end', gap: spacing.xxs, paddingTop: spacing.xxs },
   note: { marginTop: spacing.xs },
 }));
