@@ -1,3 +1,4 @@
+import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -92,6 +93,7 @@ export function usePollActions(groupId: string, cachedPoll: PollResponse): PollA
       title: t('close.title'),
       message: t('close.message'),
       confirmLabel: t('close.action'),
+      icon: faSquarePollHorizontal,
     });
     if (!isConfirmed) return;
     setIsClosing(true);
