@@ -90,7 +90,7 @@ async def test_oversized_frame_closes_the_socket(server, owner):
 async def test_silent_socket_is_closed(server, owner, monkeypatch):
     monkeypatch.setattr(router, "IDLE_TIMEOUT_SECONDS", 0)
 
-    socket = await server.connect_socket(owner)
+    socket = await open_socket(server, additional_headers=owner.headers)
 
     assert await socket.wait_for_close_code() == CloseCode.IDLE_TIMEOUT
 
@@ -184,3 +184,11 @@ async def test_stranger_learns_nothing_by_opening_a_chat(server, group, stranger
     events = await socket.send_event("chat:open", groupId=group.id) + await socket.drain_events()
 
     assert events == [{"type": "heartbeat", "chats": []}]
+
+
+async def test_simultaneous_pings_get_their_own_heartbeats(server, group, owner, stranger):
+    sockets = [await server.connect_socket(user) for user in (owner, stranger)]
+
+    replies = await asyncio.gather(*(socket.send_event("ping") for socket in sockets))
+
+    assert [len(heartbeat["chats"]) for [heartbeat] in replies] == [1, 0]
