@@ -83,8 +83,9 @@ def _convert_row(row: _Row) -> SourceItem:
         name_ja=translations.get("ja"),
         address=address,
         area=parse_area(address or "") or (street[1] if street else None),
-        # The hierarchy runs from food_and_drink to the most specific category.
-        cuisines=parse_cuisines(row.taxonomy.hierarchy[:0:-1][:2]),
+        # The hierarchy runs from food_and_drink to the most specific category. Like
+        # an OpenStreetMap amenity, its second level stands in for an unlisted cuisine.
+        cuisines=parse_cuisines(row.taxonomy.hierarchy[:0:-1]),
     )
 
 
