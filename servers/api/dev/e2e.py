@@ -1,7 +1,7 @@
 """Runs the whole server for the end-to-end tests, on a new database named after DEV_PORT."""
 
 import shutil
-from multiprocessing import Process
+from multiprocessing import get_context
 
 from sqlalchemy import make_url
 
@@ -32,10 +32,12 @@ def main() -> None:
     delete_data(settings)
     prepare_database(settings)
 
+    # The seed has started the storage library's threads, which a forked process would lack.
+    context = get_context("spawn")
+    context.Process(target=serve_inbox, daemon=True).start()
+    context.Process(target=run_worker, args=[settings], daemon=True).start()
+    context.Process(target=run_scheduler, args=[settings], daemon=True).start()
     # Playwright stops the whole process group.
-    Process(target=serve_inbox, daemon=True).start()
-    Process(target=run_worker, args=[settings], daemon=True).start()
-    Process(target=run_scheduler, args=[settings], daemon=True).start()
     serve_api(settings, router)
 
 

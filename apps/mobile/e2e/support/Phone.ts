@@ -31,7 +31,7 @@ export class Phone {
       this.page.waitForResponse(/\/index\.bundle/, { timeout: LAUNCH_TIMEOUT_MS }),
       this.page.goto(`/device.html?apiUrl=${API_URL}`, { timeout: LAUNCH_TIMEOUT_MS }),
     ]);
-    if (!bundleResponse.ok()) {
+    if (bundleResponse.status() >= 400) {
       const metroResponse = await this.page.request.get(bundleResponse.url());
       throw new Error(`The preview bundle failed to build: ${await metroResponse.text()}`);
     }

@@ -41,6 +41,8 @@ from forkroll.visits.router import router as visits_router
 MAX_BODY_BYTES = 128 * 1024
 MAX_SOCKET_FRAME_BYTES = 4 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 15
+# Longer than a proxy's usual 60, so that it never reuses a connection which the server is closing.
+KEEP_ALIVE_SECONDS = 75
 ROUTERS = (
     chat_router,
     restaurants_router,
@@ -126,6 +128,7 @@ def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
         access_log=False,
         log_config=None,
         server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         # Compression more than doubles the memory of an idle socket.

@@ -19,6 +19,8 @@ from forkroll.polls.closing import close_due_polls
 
 logger = logging.getLogger(__name__)
 
+# A job that is cancelled keeps its committed progress, and its next run continues from there.
+JOB_TIMEOUT_SECONDS = 120
 JOB_INTERVAL_SECONDS = {
     Job.DELIVER_MAIL: 10,
     Job.DELIVER_NOTIFICATIONS: 10,
@@ -61,7 +63,8 @@ def create_worker(settings: Settings, dependencies: Dependencies) -> Celery:
         def run_task() -> None:
             # The periodic run is the retry. Celery's own failure log would quote the exception.
             try:
-                get_process_runner().run(run_job(job, settings, dependencies, work_factory))
+                job_run = run_job(job, settings, dependencies, work_factory)
+                get_process_runner().run(asyncio.wait_for(job_run, JOB_TIMEOUT_SECONDS))
             except OUTAGE_ERRORS as error:
                 logger.warning("Job %s failed during an outage: %s", job, type(error).__name__)
             except Exception:
