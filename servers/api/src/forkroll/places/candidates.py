@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, text
+from sqlalchemy import BigInteger, bindparam, column, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from forkroll.core.database import fetch_row
 from forkroll.places.terms import compute_signature
 
 MAX_SCANNED_PER_PREFIX = 500
@@ -39,7 +40,7 @@ class Candidate(NamedTuple):
 # the given order. The scalar subqueries hide the array lengths, so one cached plan serves every
 # query. Lists are passed as text, which the driver encodes several times faster.
 # chr(1114111) is the last code point.
-SELECT_CANDIDATES = text(f"""
+CANDIDATES_SQL = text(f"""
     SELECT DISTINCT ON (row_id) {", ".join(Candidate._fields)}
     FROM (
         SELECT city_matches.*
@@ -69,9 +70,11 @@ SELECT_CANDIDATES = text(f"""
         ) AS city_matches
         LIMIT {MAX_CANDIDATE_COUNT}
     ) AS matches
-""").bindparams(
+""")
+# Declared columns let SQLAlchemy cache the result's metadata.
+SELECT_CANDIDATES = CANDIDATES_SQL.bindparams(
     bindparam("signature", type_=BigInteger), bindparam("other_signature", type_=BigInteger)
-)
+).columns(*map(column, Candidate._fields))
 
 SELECT_HAS_PLACES = text("""
     SELECT EXISTS (
@@ -80,7 +83,7 @@ SELECT_HAS_PLACES = text("""
             SELECT FROM place_terms WHERE city_id = city.id ORDER BY term LIMIT 1
         ) AS first_term
     )
-""")
+""").columns(column("has_places"))
 
 
 class TextFilter(NamedTuple):
@@ -99,7 +102,8 @@ async def fetch_candidates(
     session: AsyncSession, city_ids: Sequence[UUID], prefixes: Sequence[str], required: TextFilter
 ) -> list[Candidate]:
     """Returns distinct places. Every string must be normalized, so that it has no space or `%`."""
-    rows = await session.execute(
+    connection = await session.connection()
+    rows = await connection.execute(
         SELECT_CANDIDATES,
         {
             "city_ids": " ".join(map(str, city_ids)),
@@ -115,4 +119,5 @@ async def fetch_candidates(
 
 
 async def has_places(session: AsyncSession, city_ids: Sequence[UUID]) -> bool:
-    return bool(await session.scalar(SELECT_HAS_PLACES, {"city_ids": " ".join(map(str, city_ids))}))
+    row = await fetch_row(session, SELECT_HAS_PLACES, {"city_ids": " ".join(map(str, city_ids))})
+    return row is not None and row.has_places
