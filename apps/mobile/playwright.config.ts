@@ -36,6 +36,7 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: join(RUN_DIRECTORY, 'results'),
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -121,7 +121,8 @@ async def test_renamed_place_is_not_found_by_its_old_name(add_places, search_nam
 
 async def test_unmatched_search_runs_three_statements(session, search_places):
     statements = []
-    event.listen(session.sync_session, "do_orm_execute", statements.append)
+    connection = (await session.connection()).sync_connection
+    event.listen(connection, "before_cursor_execute", lambda *args: statements.append(args))
     await search_places("nothing like it")
     assert len(statements) == 3
 
