@@ -1,5 +1,6 @@
 """Runs the whole server for the end-to-end tests, on a new database named after DEV_PORT."""
 
+import asyncio
 import shutil
 from multiprocessing import get_context
 
@@ -10,6 +11,7 @@ from dev.e2e_router import router
 from dev.inbox import serve_inbox
 from dev.processes import run_scheduler, run_worker, serve_api
 from dev.settings import ADDRESSES, OUTPUT_DIRECTORY, DevelopmentSettings
+from harness.processes import wait_for_url
 
 # Every test connects from the same address, and so shares the limits that count by address.
 RATE_LIMIT_MULTIPLIER = 1000
@@ -37,6 +39,8 @@ def main() -> None:
     context.Process(target=serve_inbox, daemon=True).start()
     context.Process(target=run_worker, args=[settings], daemon=True).start()
     context.Process(target=run_scheduler, args=[settings], daemon=True).start()
+    # Tests start as soon as the API answers, and the first ones read the inbox.
+    asyncio.run(wait_for_url(ADDRESSES.inbox_url))
     # Playwright stops the whole process group.
     serve_api(settings, router)
 
