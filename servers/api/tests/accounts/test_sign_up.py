@@ -101,7 +101,7 @@ async def test_mail_request_does_not_reveal_an_account(server, owner, email, pat
 @pytest.mark.parametrize(
     ("language", "subject", "page_title"),
     [
-        ("zh", "验证你的 Forkroll 邮箱", "验证你的邮箱"),
+        ("zh", "Forkroll 邮箱验证", "验证你的邮箱"),
         ("ja", "Forkrollのメールアドレス確認", "メールアドレスの確認"),
     ],
 )
