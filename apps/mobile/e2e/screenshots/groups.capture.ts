@@ -33,7 +33,7 @@ test('group list and city picker', async ({ openApp, t }) => {
   await phone.goOnline();
 
   await page.getByRole('button', { name: new RegExp(t('cities:change', { city: '.+' })) }).click();
-  await expect(page.getByText('KR')).toBeAttached();
+  await expect(page.getByText(t('countries:KR'))).toBeAttached();
   await captureScreen(page, 'city-picker');
   await page.getByLabel(t('cities:picker.search')).fill('qqqq');
   await expect(page.getByText(t('cities:picker.noResults'))).toBeVisible();

@@ -55,6 +55,7 @@ export function CityPicker({
 
 function CityList({ selectedCity, onSelect }: CityListProps): ReactElement {
   const { t } = useTranslation('cities');
+  const { t: translateCountry } = useTranslation('countries');
   const styles = useStyles();
   const getCityName = useCityName();
   const { text, setText, query } = useSearchText(LIMITS.searchCities.query);
@@ -68,7 +69,7 @@ function CityList({ selectedCity, onSelect }: CityListProps): ReactElement {
     const subtitle = joinDetails([
       isLocated && t('picker.located'),
       name !== city.nameEn && city.nameEn,
-      describeCityArea(city, citiesQuery.data ?? []),
+      describeCityArea(city, citiesQuery.data ?? [], translateCountry),
     ]);
     return (
       <ListRow

@@ -1,8 +1,17 @@
 import { createCity } from '../../../dev/testing/createCity';
+import { i18n } from '../../i18n/i18n';
 import { describeCityArea } from './describeCityArea';
 
+const t = i18n.getFixedT('en', 'countries');
+
 test('a region that repeats the name of the city is omitted', () => {
-  expect(describeCityArea({ ...createCity('Osaka'), region: 'Ōsaka' }, [])).toBe('JP');
+  expect(describeCityArea({ ...createCity('Osaka'), region: 'Ōsaka' }, [], t)).toBe('Japan');
+});
+
+test('the country is named in the language of the app', () => {
+  const city = { ...createCity('Seoul'), region: 'Seoul', countryCode: 'KR' };
+
+  expect(describeCityArea(city, [], i18n.getFixedT('ja', 'countries'))).toBe('韓国');
 });
 
 test('cities with the same name and region differ by position', () => {
@@ -11,8 +20,8 @@ test('cities with the same name and region differ by position', () => {
     { ...city, id: 'north', lat: 41.108, lng: 121.142 },
     { ...city, id: 'south', lat: 39.1, lng: 121.717 },
   ];
-  expect(cities.map((entry) => describeCityArea(entry, cities))).toEqual([
-    'Liaoning · CN · 41.11°, 121.14°',
-    'Liaoning · CN · 39.10°, 121.72°',
+  expect(cities.map((entry) => describeCityArea(entry, cities, t))).toEqual([
+    'Liaoning · China · 41.11°, 121.14°',
+    'Liaoning · China · 39.10°, 121.72°',
   ]);
 });

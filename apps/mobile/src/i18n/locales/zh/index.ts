@@ -3,6 +3,7 @@ import addRestaurant from './addRestaurant.json';
 import chat from './chat.json';
 import cities from './cities.json';
 import common from './common.json';
+import countries from './countries.json';
 import errors from './errors.json';
 import groups from './groups.json';
 import members from './members.json';
@@ -20,6 +21,7 @@ export const zh = {
   chat,
   cities,
   common,
+  countries,
   errors,
   groups,
   members,
