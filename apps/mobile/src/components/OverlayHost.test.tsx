@@ -7,7 +7,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { Provider } from 'react-redux';
 
+import { createTestStore } from '../../dev/testing/createTestStore';
+import { signedOut } from '../store/sessionSlice';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { ActionSheet } from './ActionSheet';
 import { Button } from './Button';
@@ -25,22 +28,26 @@ const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
 
 function renderScreen(element) {
+  const { store } = createTestStore();
   render(
-    <ThemeProvider appearance="light">
-      <NavigationContainer ref={navigationRef}>
-        <OverlayHost>
-          <ToastProvider>
-            <DialogProvider>
-              <Stack.Navigator screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="First">{() => element}</Stack.Screen>
-                <Stack.Screen name="Second">{() => null}</Stack.Screen>
-              </Stack.Navigator>
-            </DialogProvider>
-          </ToastProvider>
-        </OverlayHost>
-      </NavigationContainer>
-    </ThemeProvider>,
+    <Provider store={store}>
+      <ThemeProvider appearance="light">
+        <NavigationContainer ref={navigationRef}>
+          <OverlayHost>
+            <ToastProvider>
+              <DialogProvider>
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="First">{() => element}</Stack.Screen>
+                  <Stack.Screen name="Second">{() => null}</Stack.Screen>
+                </Stack.Navigator>
+              </DialogProvider>
+            </ToastProvider>
+          </OverlayHost>
+        </NavigationContainer>
+      </ThemeProvider>
+    </Provider>,
   );
+  return store;
 }
 
 function SheetOpener({ name = 'Invite', children = null }) {
@@ -208,6 +215,15 @@ describe('useToast', () => {
     expect(screen.getByRole('status')).toHaveTextContent('Saved');
 
     await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(screen.queryByRole('status')).toBeNull();
+  });
+
+  test('hides the message on sign-out', async () => {
+    const store = renderScreen(<ToastButton />);
+    await pressButtons('Notify');
+
+    await act(async () => void store.dispatch(signedOut('requested')));
 
     expect(screen.queryByRole('status')).toBeNull();
   });

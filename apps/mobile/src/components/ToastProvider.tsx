@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 
+import { useAppSelector } from '../store/hooks';
+import { selectIsSignedIn } from '../store/sessionSlice';
 import { type ShowToast, ToastContext, type ToastOptions } from './overlayContexts';
 import { Portal } from './Portal';
 import { Toast } from './Toast';
@@ -10,6 +12,10 @@ const LONG_DURATION_MS = 6000;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+
+  // A toast can name the account's data or offer Undo, so it ends with the session.
+  useEffect(() => (isSignedIn ? () => setToast(null) : undefined), [isSignedIn]);
 
   useEffect(() => {
     if (toast === null) {
