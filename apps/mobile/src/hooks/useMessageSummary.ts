@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MessageResponse } from '../services/api/generatedApi';
 import { useAppSelector } from '../store/hooks';
 import { selectUserId } from '../store/sessionSlice';
+import { getFullName } from '../utils/restaurantName';
 
 /** Returns a function that describes a message in one line, with its sender. */
 export function useMessageSummary(): (message: MessageResponse) => string {
@@ -14,7 +15,8 @@ export function useMessageSummary(): (message: MessageResponse) => string {
     (message) => {
       const sender = message.senderName ?? t('common:deletedUser');
       const text = (message.text ?? '').replace(/\s+/g, ' ');
-      const names = { sender, text, restaurant: message.restaurant?.name ?? '' };
+      const restaurant = message.restaurant ? getFullName(message.restaurant) : '';
+      const names = { sender, text, restaurant };
 
       if (message.systemType) {
         const subject = message.subjectName ?? t('common:deletedUser');

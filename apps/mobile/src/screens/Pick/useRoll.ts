@@ -9,6 +9,7 @@ import { usePickRestaurantMutation } from '../../services/api/picksApi';
 import { receiveMessage } from '../../services/chat/chatSync';
 import { useAppDispatch } from '../../store/hooks';
 import { drawSample } from '../../utils/drawSample';
+import { getFullName } from '../../utils/restaurantName';
 import type { DiePose } from './die/motion';
 import { useTumble } from './die/useTumble';
 import { REEL_ROW_COUNT } from './NameReel';
@@ -44,7 +45,7 @@ export function useRoll(groupId: string, filter: RestaurantFilterControls): Roll
     if (isRolling.current) return;
     isRolling.current = true;
     clientMessageId.current ??= createUuid();
-    const names = drawSample(filter.matches, REEL_ROW_COUNT).map(({ name }) => name);
+    const names = drawSample(filter.matches, REEL_ROW_COUNT).map(getFullName);
     setRoll({ status: 'rolling', names });
     tossDie();
 
@@ -55,7 +56,7 @@ export function useRoll(groupId: string, filter: RestaurantFilterControls): Roll
     if (restaurant) {
       clientMessageId.current = null;
       void dispatch(receiveMessage(message));
-      setRoll({ status: 'rolling', names, pickedName: restaurant.name });
+      setRoll({ status: 'rolling', names, pickedName: getFullName(restaurant) });
     }
 
     await landDie();
