@@ -19,7 +19,7 @@ export class Phone {
   private isOffline = false;
 
   constructor(readonly page: Page) {
-    page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
+    page.on('pageerror', (error) => this.errors.push(`${error}\n${error.stack}`));
     page.on('console', (message) => {
       if (message.type() !== 'error') return;
       this.errors.push(`${message.text()} (${message.location().url})`);
