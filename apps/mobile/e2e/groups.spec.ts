@@ -41,6 +41,25 @@ test('a new group opens in the current city and leads to its invite', async ({ o
   await expect(page.getByRole('img', { name: 'Invite QR code' })).toBeVisible();
 });
 
+test('an edited retry after a lost response creates one group', async ({ openApp }) => {
+  const mei = await createUser();
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await getButton(page, 'Create a group').click();
+  await getField(page, 'Group name').fill('Lnuch');
+  await expect(getButton(page, 'City: Tokyo. Change city')).toBeVisible();
+  const restoreResponses = await phone.dropResponses('POST /groups');
+  await getButton(page, 'Create group').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await restoreResponses();
+
+  await getField(page, 'Group name').fill('Lunch');
+  await getButton(page, 'Create group').click();
+
+  await expect(getButton(page, 'Lunch, group settings')).toBeVisible();
+  expect(await callApi(mei, 'GET', '/groups')).toMatchObject({ groups: [{ name: 'Lunch' }] });
+});
+
 test('creation names a short name and a missing city under their fields', async ({ openApp }) => {
   const { page } = await openApp(await createUser(), { device: { locationPermission: 'denied' } });
   await getButton(page, 'Create a group').click();

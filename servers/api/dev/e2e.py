@@ -4,9 +4,7 @@ import asyncio
 import shutil
 from multiprocessing import get_context
 
-from sqlalchemy import make_url
-
-from dev.database import delete_data, prepare_database
+from dev.database import build_database_url, delete_data, prepare_database
 from dev.e2e_router import router
 from dev.inbox import serve_inbox
 from dev.processes import run_scheduler, run_worker, serve_api
@@ -20,10 +18,9 @@ RATE_LIMIT_MULTIPLIER = 1000
 def main() -> None:
     port = ADDRESSES.dev_port
     storage_directory = OUTPUT_DIRECTORY / f"e2e-{port}" / "storage"
-    # DATABASE_URL selects only the server: the database that it names is never dropped.
-    database_url = make_url(DevelopmentSettings().database_url).set(database=f"forkroll_e2e_{port}")
     settings = DevelopmentSettings(
-        database_url=database_url.render_as_string(hide_password=False),
+        # DATABASE_URL selects only the server: the database that it names is never dropped.
+        database_url=build_database_url(f"forkroll_e2e_{port}"),
         redis_key_prefix=f"forkroll-e2e-{port}",
         public_url=ADDRESSES.api_url,
         smtp_url=ADDRESSES.smtp_url,

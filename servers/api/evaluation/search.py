@@ -2,23 +2,17 @@
 
 import asyncio
 import os
-from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
-from uuid import uuid4
 
 import typer
-from psycopg import sql
 from pydantic import BaseModel
-from sqlalchemy import make_url, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.database import connect_to_postgresql, create_missing_database
-from dev.settings import DevelopmentSettings
+from dev.database import create_scratch_database
 from forkroll.cities.models import City
 from forkroll.config import Settings
 from forkroll.core.database import create_engine
-from forkroll.migrations import upgrade_database
 from forkroll.places.catalog import CatalogPlaceProvider
 from forkroll.places.importing.command import run_import
 
@@ -32,21 +26,6 @@ class Case(BaseModel):
     query: str
     kind: str
     expected_source_ids: list[str]
-
-
-@contextmanager
-def create_scratch_database() -> Iterator[Settings]:
-    """Creates and migrates a database on the development server, and drops it afterwards."""
-    name = f"forkroll_scratch_{uuid4().hex}"
-    url = make_url(DevelopmentSettings().database_url).set(database=name)
-    settings = DevelopmentSettings(database_url=url.render_as_string(hide_password=False))
-    create_missing_database(settings)
-    try:
-        upgrade_database(settings.database_url)
-        yield settings
-    finally:
-        with connect_to_postgresql(settings) as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
 
 
 async def count_failures(settings: Settings, cases: list[Case]) -> int:

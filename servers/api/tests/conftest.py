@@ -1,19 +1,15 @@
 """Each pytest process has its own database and Redis prefix, and each test its own users."""
 
-import os
 from dataclasses import replace
 
 import httpx
 import pytest
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import make_url
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.database import create_missing_database, delete_data
-from dev.settings import DevelopmentSettings
+from dev.database import create_scratch_database, delete_redis_keys
 from forkroll.accounts.passwords import PASSWORD_CONTEXT
 from forkroll.dependencies import create_dependencies
-from forkroll.migrations import upgrade_database
 from forkroll.places.catalog import CatalogPlaceProvider
 from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
 from tests.support.server import start_server
@@ -25,19 +21,13 @@ PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
-    name = f"forkroll_test_{os.getpid()}"
-    database_url = make_url(DevelopmentSettings().database_url).set(database=name)
-    settings = DevelopmentSettings(
-        database_url=database_url.render_as_string(hide_password=False),
-        redis_key_prefix=name,
+    with create_scratch_database(
         public_url="https://forkroll.example",
         storage_url=tmp_path_factory.mktemp("storage").as_uri(),
         rate_limit_multiplier=1000,
-    )
-    create_missing_database(settings)
-    upgrade_database(settings.database_url)
-    yield settings
-    delete_data(settings)
+    ) as settings:
+        yield settings
+        delete_redis_keys(settings)
 
 
 @pytest.fixture(scope="session")

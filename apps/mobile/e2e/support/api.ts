@@ -93,7 +93,7 @@ export async function createGroup(
   const cityQuery = new URLSearchParams({ query: city });
   const [match] = await callApi<CityResponse[]>(owner, 'GET', `/cities?${cityQuery}`);
   if (!match) throw new Error(`No city matches "${city}".`);
-  const request: CreateGroupRequest = { name, cityId: match.id };
+  const request: CreateGroupRequest = { clientGroupId: randomUUID(), name, cityId: match.id };
   const group = await callApi<GroupResponse>(owner, 'POST', '/groups', request);
   for (const member of members) await addMember(owner, group, member);
   return group;

@@ -1,7 +1,7 @@
 """Account writes that overlap with other writes neither deadlock nor lose a check."""
 
 from forkroll.groups import limits
-from tests.support.clients import PASSWORD, TOKYO_ID, read_error
+from tests.support.clients import PASSWORD, read_error
 from tests.support.locks import hold_locks
 from tests.support.mail import request_mail, sign_up, submit_link_form
 from tests.support.server import create_email
@@ -94,11 +94,6 @@ async def test_concurrent_creations_respect_the_group_limit(server, owner, monke
     monkeypatch.setattr(limits, "MAX_GROUPS_PER_USER", 1)
 
     async with hold_locks(server, LOCK_USER, email=owner.email) as transaction:
-        creations = [
-            await transaction.start_blocked_request(
-                owner.post("/groups", name="Lunch", cityId=TOKYO_ID)
-            )
-            for _ in range(2)
-        ]
+        creations = [await transaction.start_blocked_request(owner.post_group()) for _ in range(2)]
 
     assert [(await creation).status_code for creation in creations] == [201, 409]

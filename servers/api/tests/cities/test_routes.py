@@ -15,7 +15,7 @@ async def test_search_gives_the_city_in_three_languages(owner):
 
 async def test_nearest_city_can_hold_a_group(owner):
     city = read_json(await owner.post("/cities/nearest", lat=40.6782, lng=-73.9442))
-    group = read_json(await owner.post("/groups", name="Slice Club", cityId=city["id"]))
+    group = read_json(await owner.post_group(cityId=city["id"]))
     assert group["city"]["nameEn"] == "New York"
 
 

@@ -1,7 +1,9 @@
+import asyncio
+
 import pytest
 
 from forkroll.groups import limits
-from tests.support.clients import TOKYO_ID, create_id, read_error, read_json
+from tests.support.clients import SHANGHAI_ID, TOKYO_ID, create_id, read_error, read_json
 
 
 async def test_new_user_has_no_groups(owner):
@@ -9,7 +11,7 @@ async def test_new_user_has_no_groups(owner):
 
 
 async def test_creator_becomes_the_owner(owner):
-    group = read_json(await owner.post("/groups", name="Lunch", cityId=TOKYO_ID))
+    group = read_json(await owner.post_group())
 
     assert (group["ownerId"], group["memberCount"]) == (owner.id, 1)
 
@@ -19,13 +21,61 @@ async def test_creator_becomes_the_owner(owner):
     [("a", 422), (" a ", 422), ("麺麺", 201), ("🍜" * 40, 201), ("a" * 41, 422)],
 )
 async def test_name_has_2_to_40_code_points(owner, name, expected_status):
-    assert (await owner.post("/groups", name=name, cityId=TOKYO_ID)).status_code == expected_status
+    assert (await owner.post_group(name)).status_code == expected_status
 
 
 async def test_unknown_city_is_refused(owner):
-    response = await owner.post("/groups", name="Lunch", cityId=create_id())
+    response = await owner.post_group(cityId=create_id())
 
     assert read_error(response) == (404, "city_not_found")
+
+
+async def test_concurrent_retries_create_one_group(owner):
+    client_group_id = create_id()
+
+    groups = await asyncio.gather(
+        *(owner.create_group(clientGroupId=client_group_id) for _ in range(4))
+    )
+
+    [card] = (await owner.fetch("/groups"))["groups"]
+    assert [group.id for group in groups] == [card["id"]] * 4
+
+
+async def test_retry_applies_an_edited_name_and_city(owner):
+    client_group_id = create_id()
+    await owner.create_group("Lnuch", clientGroupId=client_group_id)
+
+    await owner.create_group("Lunch", clientGroupId=client_group_id, cityId=SHANGHAI_ID)
+
+    [card] = (await owner.fetch("/groups"))["groups"]
+    assert (card["name"], card["city"]["id"]) == ("Lunch", SHANGHAI_ID)
+
+
+async def test_retry_does_not_change_a_group_in_use(owner):
+    client_group_id = create_id()
+    group = await owner.create_group("Lunch", clientGroupId=client_group_id)
+    await group.save_restaurant(owner, "Koharu")
+
+    await owner.create_group("Dinner", clientGroupId=client_group_id, cityId=SHANGHAI_ID)
+
+    [card] = (await owner.fetch("/groups"))["groups"]
+    assert (card["name"], card["city"]["id"]) == ("Lunch", TOKYO_ID)
+
+
+async def test_retry_succeeds_at_the_group_limit(owner, monkeypatch):
+    monkeypatch.setattr(limits, "MAX_GROUPS_PER_USER", 1)
+    client_group_id = create_id()
+    await owner.create_group(clientGroupId=client_group_id)
+
+    assert (await owner.post_group(clientGroupId=client_group_id)).status_code == 201
+
+
+async def test_client_group_id_is_scoped_to_its_user(owner, stranger):
+    client_group_id = create_id()
+
+    groups = [await user.create_group(clientGroupId=client_group_id) for user in (owner, stranger)]
+
+    assert groups[0].id != groups[1].id
 
 
 async def test_card_counts_members_and_saved_restaurants(group, owner, member, restaurant):
@@ -111,7 +161,7 @@ async def test_group_limit_counts_pending_requests(group, stranger, monkeypatch)
     await group.request_to_join(stranger)
     monkeypatch.setattr(limits, "MAX_GROUPS_PER_USER", 1)
 
-    response = await stranger.post("/groups", name="Lunch", cityId=TOKYO_ID)
+    response = await stranger.post_group()
 
     assert read_error(response) == (409, "group_limit_reached")
 

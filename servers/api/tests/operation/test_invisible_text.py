@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import TOKYO_ID, read_error, read_json
+from tests.support.clients import read_error, read_json
 
 INVISIBLE_NAMES = [
     "\u200b\u200b",
@@ -20,7 +20,7 @@ async def test_invisible_display_name_is_refused(owner, name):
 
 
 async def test_invisible_character_does_not_count_toward_a_name(owner):
-    response = await owner.post("/groups", name="A\u200b", cityId=TOKYO_ID)
+    response = await owner.post_group("A\u200b")
 
     assert response.json()["fields"] == [{"field": "name", "code": "string_too_short"}]
 

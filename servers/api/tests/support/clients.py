@@ -62,9 +62,12 @@ class UserClient:
     async def fetch(self, path, **params):
         return read_json(await self.get(path, **params))
 
-    async def create_group(self, name="Friday Ramen Club", city_id=TOKYO_ID):
-        group = read_json(await self.post("/groups", name=name, cityId=city_id))
-        return GroupClient(group["id"], self)
+    async def post_group(self, name="Friday Ramen Club", **body):
+        body = {"clientGroupId": create_id(), "cityId": TOKYO_ID, **body}
+        return await self.post("/groups", name=name, **body)
+
+    async def create_group(self, name="Friday Ramen Club", **body):
+        return GroupClient(read_json(await self.post_group(name, **body))["id"], self)
 
     async def register_device(self, token=None, locale="en-US"):
         token = token or create_id()

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/FormError';
@@ -23,6 +24,8 @@ export function CreateGroupScreen({ navigation }: RootScreenProps<'CreateGroup'>
   const { t } = useTranslation('groups');
   const showToast = useToast();
   const [createGroup] = useCreateGroupMutation();
+  // One id for the whole form, so a retry after a lost response creates no second group.
+  const [clientGroupId] = useState(() => createUuid());
   const form = useForm({ defaultValues: { name: '' } });
   const { isDirty, isSubmitted, isSubmitting } = form.formState;
   const leaveScreen = useDiscardGuard(isDirty);
@@ -33,7 +36,8 @@ export function CreateGroupScreen({ navigation }: RootScreenProps<'CreateGroup'>
 
   const submit = useFormSubmit(form, async ({ name }) => {
     if (city === null) return;
-    const group = await createGroup({ createGroupRequest: { name, cityId: city.id } }).unwrap();
+    const createGroupRequest = { clientGroupId, name, cityId: city.id };
+    const group = await createGroup({ createGroupRequest }).unwrap();
     leaveScreen(() => navigation.replace('Group', { groupId: group.id }));
     showToast({ message: t('create.created') });
   });

@@ -850,6 +850,10 @@ export type GroupListResponse = {
   pendingGroups: GroupPreviewResponse[];
 };
 export type CreateGroupRequest = {
+  /** A retry with the same value returns the same group.
+    
+    The group takes the retry's `name` and `cityId`, unless its chat already has a message. */
+  clientGroupId: string;
   name: string;
   cityId: string;
 };

@@ -31,6 +31,8 @@ class Group(Base):
     search_name: Mapped[str]
     city_id: Mapped[UUID] = mapped_column(ForeignKey(City.id))
     owner_id: Mapped[UUID] = mapped_column(ForeignKey(User.id), index=True)
+    # The idempotency key of the request that created the group.
+    client_group_id: Mapped[UUID | None]
     invite_code: Mapped[str] = mapped_column(unique=True)
     is_searchable: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreationTime]

@@ -53,6 +53,11 @@ class GroupListResponse(Schema):
 
 
 class CreateGroupRequest(Schema):
+    client_group_id: UUID
+    """A retry with the same value returns the same group.
+
+    The group takes the retry's `name` and `cityId`, unless its chat already has a message.
+    """
     name: GroupName
     city_id: UUID
 

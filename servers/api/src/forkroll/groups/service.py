@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select, update
 
 from forkroll.accounts.locking import lock_user
-from forkroll.chat.models import SystemMessageType
+from forkroll.chat.models import Message, SystemMessageType
 from forkroll.chat.posting import post_system_message
 from forkroll.cities.models import City
 from forkroll.config import Settings
@@ -34,18 +34,34 @@ async def create_group(
     if await work.session.get(City, request.city_id) is None:
         raise NotFoundError(ErrorCode.CITY_NOT_FOUND, f"City {request.city_id} was not found")
     await lock_user(work.session, user_id)
-    await enforce_group_limit(work.session, user_id)
-    group = Group(
-        name=request.name,
-        search_name=normalize_search_text(request.name),
-        city_id=request.city_id,
-        owner_id=user_id,
-        invite_code=generate_invite_code(),
+    values = {
+        "name": request.name,
+        "search_name": normalize_search_text(request.name),
+        "city_id": request.city_id,
+    }
+    group = await work.session.scalar(
+        select(Group)
+        .where(Group.owner_id == user_id, Group.client_group_id == request.client_group_id)
+        .with_for_update(key_share=True)
     )
-    work.session.add(group)
-    await work.session.flush()
-    work.session.add(Membership(group_id=group.id, user_id=user_id))
-    await work.session.flush()
+    if group is None:
+        await enforce_group_limit(work.session, user_id)
+        group = Group(
+            owner_id=user_id,
+            client_group_id=request.client_group_id,
+            invite_code=generate_invite_code(),
+            **values,
+        )
+        work.session.add(group)
+        await work.session.flush()
+        work.session.add(Membership(group_id=group.id, user_id=user_id))
+        await work.session.flush()
+    else:
+        # Joining, saving and renaming each post a message, so a group without one is unused.
+        is_unused = ~exists().where(Message.group_id == group.id)
+        await work.session.execute(
+            update(Group).where(Group.id == group.id, is_unused).values(values)
+        )
     work.add_event([user_id], GroupChangedEvent(group_id=group.id))
     return await get_group(work.session, user_id, group.id)
 

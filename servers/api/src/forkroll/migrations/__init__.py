@@ -10,5 +10,5 @@ def create_alembic_config(database_url: str) -> Config:
     return config
 
 
-def upgrade_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+def upgrade_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(create_alembic_config(database_url), revision)
