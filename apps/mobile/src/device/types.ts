@@ -63,6 +63,8 @@ export interface QrScannerProps extends CameraViewProps {
   onScan(text: string): void;
 }
 
+export type QrScanHandlers = Pick<QrScannerProps, 'onScan' | 'onError'>;
+
 export interface PhotoCameraHandle {
   capturePhoto(): Promise<LocalPhoto>;
 }
@@ -145,6 +147,7 @@ export interface LocalNotification {
 export interface NotificationsAdapter extends PermissionAdapter {
   /** Creates or renames the Android notification channels. */
   setChannelNames(names: Record<NotificationChannelId, string>): Promise<void>;
+  /** Displays nothing and resolves if the permission is not granted. */
   displayNotification(notification: LocalNotification): Promise<void>;
   cancelNotifications(ids: string[]): Promise<void>;
   cancelAllNotifications(): Promise<void>;

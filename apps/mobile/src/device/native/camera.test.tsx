@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { PERMISSIONS, request } from 'react-native-permissions';
-import { usePhotoOutput } from 'react-native-vision-camera';
+import { useObjectOutput, usePhotoOutput } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import { camera } from './camera';
@@ -11,10 +11,25 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
-jest.mock('react-native-vision-camera', () => ({ Camera: () => null, usePhotoOutput: jest.fn() }));
+jest.mock('react-native-vision-camera', () => ({
+  ...jest.requireActual('react-native-vision-camera/src/isScannedObject'),
+  Camera: () => null,
+  useObjectOutput: jest.fn(),
+  usePhotoOutput: jest.fn(),
+}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
+
+/** Reports `texts` as the codes in one frame, through the scanner that the platform links. */
+function scanCodes(texts) {
+  if (Platform.OS === 'ios') {
+    useObjectOutput.mock.lastCall[0].onObjectsScanned(texts.map((value) => ({ value })));
+  } else {
+    const barcodes = texts.map((rawValue) => ({ rawValue }));
+    useBarcodeScannerOutput.mock.lastCall[0].onBarcodeScanned(barcodes);
+  }
+}
 
 function createPhoto(overrides) {
   return {
@@ -43,10 +58,9 @@ test("requests the platform's camera permission", async () => {
 test('the scanner reports only codes that contain text', () => {
   const onScan = jest.fn();
   render(<camera.QrScanner isActive onScan={onScan} onError={jest.fn()} />);
-  const [{ onBarcodeScanned }] = useBarcodeScannerOutput.mock.lastCall;
 
-  onBarcodeScanned([]);
-  onBarcodeScanned([{ rawValue: undefined }, { rawValue: 'forkroll://join/ABCD2345' }]);
+  scanCodes([]);
+  scanCodes([undefined, 'forkroll://join/ABCD2345']);
 
   expect(onScan.mock.calls).toEqual([['forkroll://join/ABCD2345']]);
 });

@@ -2,32 +2,16 @@ import { type ReactElement, useImperativeHandle } from 'react';
 import { Platform } from 'react-native';
 import { check, PERMISSIONS, request } from 'react-native-permissions';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from 'react-native-vision-camera-barcode-scanner';
 
 import type { CameraAdapter, PhotoCameraProps, QrScannerProps } from '../types';
 import { createPermissionAdapter } from './permissions';
+import { useQrOutput } from './useQrOutput';
 
 const CAMERA_PERMISSION =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
-// A new array on each render would reconfigure the camera session.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
-
 function QrScanner({ onScan, ...viewProps }: QrScannerProps): ReactElement {
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned(barcodes) {
-      const text = barcodes.find((barcode) => barcode.rawValue)?.rawValue;
-      if (text) {
-        onScan(text);
-      }
-    },
-    onError: viewProps.onError,
-  });
-
+  const output = useQrOutput({ onScan, onError: viewProps.onError });
   return <Camera {...viewProps} device="back" outputs={[output]} />;
 }
 
