@@ -1,5 +1,6 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { checkNotifications } from 'react-native-permissions';
 
 import { createNotificationsAdapter } from './notifications';
 
@@ -10,8 +11,10 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
   EventType: { DISMISSED: 0, PRESS: 1 },
+  AndroidImportance: { DEFAULT: 3, HIGH: 4 },
   AndroidStyle: { BIGTEXT: 1 },
   default: {
+    createChannels: jest.fn(),
     displayNotification: jest.fn(),
     cancelDisplayedNotification: jest.fn(),
     getInitialNotification: jest.fn(),
@@ -34,7 +37,7 @@ async function displayNotification(overrides) {
     data: DATA,
     ...overrides,
   });
-  return notifee.displayNotification.mock.lastCall[0];
+  return notifee.displayNotification.mock.lastCall?.[0];
 }
 
 function emitEvent(registerHandler, notification, type = EventType.PRESS) {
@@ -61,6 +64,24 @@ test("users' text is escaped only where Notifee parses HTML", async () => {
     title: expected,
     body: expected,
   });
+});
+
+test.each(['denied', 'blocked'])('displays nothing while the permission is %s', async (status) => {
+  checkNotifications.mockResolvedValueOnce({ status });
+
+  await displayNotification();
+
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+test('creates each channel with its name, and only activity without high importance', async () => {
+  await adapter.setChannelNames({ activity: '动态', requests: '申请', messages: '消息' });
+
+  expect(notifee.createChannels.mock.lastCall[0]).toMatchObject([
+    { id: 'activity', name: '动态', importance: AndroidImportance.DEFAULT },
+    { id: 'requests', name: '申请', importance: AndroidImportance.HIGH },
+    { id: 'messages', name: '消息', importance: AndroidImportance.HIGH },
+  ]);
 });
 
 test('an empty body has no expanded style', async () => {

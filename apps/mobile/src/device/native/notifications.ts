@@ -19,6 +19,10 @@ function escapeText(text: string): string {
 }
 
 async function displayNotification(notification: LocalNotification): Promise<void> {
+  // iOS can reject an unauthorized request, which would leave the notification unacknowledged.
+  if ((await checkNotifications()).status !== 'granted') {
+    return;
+  }
   const body = escapeText(notification.body);
   await notifee.displayNotification({
     id: notification.id,

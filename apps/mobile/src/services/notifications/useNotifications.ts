@@ -9,7 +9,7 @@ import { groupsApi } from '../api/groupsApi';
 import { syncNotifications } from './notificationThunks';
 import { openNotificationTarget } from './openNotificationTarget';
 
-const REGISTRATION_RETRY_DELAY_MS = 30_000;
+export const REGISTRATION_RETRY_DELAY_MS = 30_000;
 
 function useChannelNames(): void {
   const { t } = useTranslation('settings');
