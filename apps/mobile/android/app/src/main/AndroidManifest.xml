@@ -24,21 +24,6 @@
   <uses-feature android:name="android.hardware.camera.autofocus" android:required="false"/>
   <uses-feature android:name="android.hardware.location" android:required="false"/>
 
-  <queries>
-    <intent>
-      <action android:name="android.intent.action.VIEW"/>
-      <category android:name="android.intent.category.BROWSABLE"/>
-      <data android:scheme="https"/>
-    </intent>
-    <intent>
-      <action android:name="android.intent.action.VIEW"/>
-      <data android:scheme="geo"/>
-    </intent>
-    <package android:name="com.google.android.apps.maps"/>
-    <package android:name="com.autonavi.minimap"/>
-    <package android:name="com.baidu.BaiduMap"/>
-  </queries>
-
   <application
       android:name=".MainApplication"
       android:label="@string/app_name"

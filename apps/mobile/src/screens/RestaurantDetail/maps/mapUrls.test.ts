@@ -24,12 +24,6 @@ describe('buildMapUrls', () => {
     [
       'google',
       true,
-      'comgooglemaps://?q=35.646240%2C139.701410',
-      'https://www.google.com/maps/search/?api=1&query=35.646240%2C139.701410',
-    ],
-    [
-      'google',
-      false,
       null,
       'https://www.google.com/maps/search/?api=1&query=35.646240%2C139.701410',
     ],

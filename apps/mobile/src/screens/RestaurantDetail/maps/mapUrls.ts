@@ -55,13 +55,13 @@ function buildAppleUrls(destination: Destination): MapUrls {
 }
 
 /** https://developers.google.com/maps/documentation/urls/get-started */
-function buildGoogleUrls(destination: Destination, isIos: boolean): MapUrls {
+function buildGoogleUrls(destination: Destination): MapUrls {
   const { coordinate, countryCode } = destination;
   const query = coordinate
     ? formatMapCoordinate(coordinate, countryCode)
     : buildSearchQuery(destination);
   return {
-    appUrl: isIos ? buildUrl('comgooglemaps://', { q: query }) : null,
+    appUrl: null,
     webUrl: buildUrl('https://www.google.com/maps/search/', { api: '1', query }),
   };
 }
