@@ -31,3 +31,7 @@ export function mockApi(
   };
   return requests;
 }
+
+export function delayResponse(response: MockResponse, delayMs: number): Promise<MockResponse> {
+  return new Promise((resolve) => setTimeout(() => resolve(response), delayMs));
+}

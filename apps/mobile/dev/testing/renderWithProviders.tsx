@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { Provider } from 'react-redux';
 
 import { AppProviders } from '../../src/AppProviders';
@@ -9,9 +9,17 @@ import { createTestStore, type TestStore, type TestStoreOptions } from './create
 
 const Stack = createNativeStackNavigator();
 
-/** Renders `element` as the only screen, inside the real providers and on a fake device. */
-export function renderWithProviders(element: ReactElement, options?: TestStoreOptions): TestStore {
-  const testStore = createTestStore(options);
+interface RenderOptions extends TestStoreOptions {
+  /** The screens that the test can navigate to, by route name. */
+  otherScreens?: Record<string, ComponentType>;
+}
+
+/** Renders `element` as the route `Test`, inside the real providers and on a fake device. */
+export function renderWithProviders(
+  element: ReactElement,
+  { otherScreens = {}, ...storeOptions }: RenderOptions = {},
+): TestStore {
+  const testStore = createTestStore(storeOptions);
 
   function Wrapper({ children }: PropsWithChildren): ReactElement {
     return (
@@ -20,6 +28,9 @@ export function renderWithProviders(element: ReactElement, options?: TestStoreOp
           <AppProviders>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Test">{() => children}</Stack.Screen>
+              {Object.entries(otherScreens).map(([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
             </Stack.Navigator>
           </AppProviders>
         </Provider>

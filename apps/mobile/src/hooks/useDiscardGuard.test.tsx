@@ -1,10 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestStore } from '../../dev/testing/createTestStore';
-import { AppProviders } from '../AppProviders';
+import { renderWithProviders } from '../../dev/testing/renderWithProviders';
 import { Button } from '../components/Button';
 import { i18n } from '../i18n/i18n';
 import { navigationRef } from '../navigation/navigationRef';
@@ -12,7 +9,6 @@ import { useDiscardGuard } from './useDiscardGuard';
 
 jest.useFakeTimers();
 
-const Stack = createNativeStackNavigator();
 const SAVE_DURATION_MS = 5000;
 
 function DirtyForm() {
@@ -24,7 +20,7 @@ function DirtyForm() {
 
 const advanceTime = (durationMs = 1000) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getRouteName = () => navigationRef.getCurrentRoute()?.name;
-const queryQuestion = () => screen.queryByText(i18n.t('discardTitle'));
+const queryConfirmation = () => screen.queryByText(i18n.t('discardTitle'));
 
 async function dispatchAction(action: CommonActions.Action) {
   act(() => navigationRef.dispatch(action));
@@ -32,22 +28,12 @@ async function dispatchAction(action: CommonActions.Action) {
 }
 
 beforeEach(async () => {
-  render(
-    <Provider store={createTestStore().store}>
-      <AppProviders>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="List">{() => null}</Stack.Screen>
-          <Stack.Screen name="Detail">{() => null}</Stack.Screen>
-          <Stack.Screen name="Form" component={DirtyForm} />
-        </Stack.Navigator>
-      </AppProviders>
-    </Provider>,
-  );
+  renderWithProviders(<></>, { otherScreens: { Detail: () => null, Form: DirtyForm } });
   await dispatchAction(CommonActions.navigate('Detail'));
   await dispatchAction(CommonActions.navigate('Form'));
 });
 
-test('a save leaves the form without a question', async () => {
+test('a save leaves the form without a confirmation', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await advanceTime(SAVE_DURATION_MS);
 
@@ -63,11 +49,11 @@ test('a save that ends after the user has left closes no other screen', async ()
   expect(getRouteName()).toBe('Detail');
 });
 
-test('the question closes when its screen is removed by force', async () => {
+test('the confirmation closes when its screen is removed by force', async () => {
   await dispatchAction(CommonActions.goBack());
-  expect(queryQuestion()).not.toBeNull();
+  expect(queryConfirmation()).not.toBeNull();
 
-  await dispatchAction(CommonActions.reset({ routes: [{ name: 'List' }] }));
+  await dispatchAction(CommonActions.reset({ routes: [{ name: 'Test' }] }));
 
-  expect(queryQuestion()).toBeNull();
+  expect(queryConfirmation()).toBeNull();
 });

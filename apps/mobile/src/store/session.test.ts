@@ -1,9 +1,13 @@
+import { Image } from 'expo-image';
+
 import { createMemoryPlatform } from '../../dev/fakes/fakePlatform';
 import { TEST_CREDENTIALS } from '../../dev/testing/createTestStore';
 import { createTestUser } from '../../dev/testing/createTestUser';
 import { launchStore } from '../../dev/testing/launchStore';
 import { mockApi } from '../../dev/testing/mockApi';
 import { accountApi } from '../services/api/accountApi';
+import { sendText } from '../services/chat/sendMessage';
+import { draftChanged } from './draftsSlice';
 import { selectPendingLogin, verificationStarted } from './pendingLoginSlice';
 import { appearanceChanged, selectAppearance, selectLanguageSetting } from './preferencesSlice';
 import { selectAccessToken, selectSignOutReason, signedOut } from './sessionSlice';
@@ -60,6 +64,24 @@ test('sign-out revokes the token on the server', async () => {
 test('sign-out leaves neither the token nor the account in storage', async () => {
   await signOut((await launchSignedIn()).store);
   expect(await readAllValues()).not.toMatch(/test-token|mei@example\.com/);
+});
+
+test('sign-out clears the cached photos', async () => {
+  const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockClear();
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+  await signOut((await launchSignedIn()).store);
+  expect(clearMemoryCache).toHaveBeenCalledTimes(1);
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('sign-out leaves no draft or unsent message in storage', async () => {
+  const { store } = await launchSignedIn();
+  store.dispatch(draftChanged({ groupId: 'group-1', text: 'Draft text' }));
+  store.dispatch(sendText('group-1', 'Unsent text'));
+  await flushWrites();
+  expect((await readAllValues()).match(/(Draft|Unsent) text/g)).toHaveLength(2);
+  await signOut(store);
+  expect(await readAllValues()).not.toMatch(/(Draft|Unsent) text/);
 });
 
 test('an offline sign-out revokes the token on reconnection', async () => {

@@ -8,7 +8,7 @@ test('Tokyo Station is 403 km from Osaka Station', () => {
   expect(Number(meters) / 1000).toBeCloseTo(403, 0);
 });
 
-test('a distance across the antimeridian takes the short way', () => {
+test('a distance across the antimeridian is that of the shorter arc', () => {
   expect(computeDistanceMeters({ lat: 0, lng: 179.999 }, { lat: 0, lng: -179.999 })).toBeCloseTo(
     222,
     0,

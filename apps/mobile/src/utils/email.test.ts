@@ -17,3 +17,10 @@ test.each([
 ])('rejects %j', (text) => {
   expect(isEmailAddress(text)).toBe(false);
 });
+
+test.each(['mei@example.com', 'mei.lin+food@mail.example.co.jp', ' ｍｅｉ＠example。com '])(
+  'accepts %j',
+  (text) => {
+    expect(isEmailAddress(text)).toBe(true);
+  },
+);

@@ -23,6 +23,12 @@ test('sends no authorization header while signed out', async () => {
   expect(requests[0].headers.Authorization).toBeUndefined();
 });
 
+test('limits a request to 15 seconds', async () => {
+  const requests = mockApi({ 'GET /account': { data: {} } });
+  await createTestStore().store.dispatch(getAccount());
+  expect(requests[0].timeout).toBe(15_000);
+});
+
 test("returns the server's error with its status", async () => {
   const body = { code: 'rate_limited', message: 'Too many requests.', retryAfterSeconds: 30 };
   mockApi({ 'GET /account': { status: 429, data: body } });

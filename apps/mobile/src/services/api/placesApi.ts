@@ -1,4 +1,4 @@
 import { generatedApi } from './generatedApi';
 
 // openapi-config.json makes the POST `resolveLink` a query, so each result belongs to its text.
-export const { useSearchPlacesQuery, useResolveLinkQuery } = generatedApi.enhanceEndpoints({});
+export const { useSearchPlacesQuery, useResolveLinkQuery } = generatedApi;

@@ -1,6 +1,7 @@
 import { createRestaurant } from '../../../dev/testing/createRestaurant';
 import { createTestStore } from '../../../dev/testing/createTestStore';
-import { mockApi } from '../../../dev/testing/mockApi';
+import { delayResponse, mockApi } from '../../../dev/testing/mockApi';
+import { signedIn, signedOut } from '../../store/sessionSlice';
 import { restaurantsApi } from './restaurantsApi';
 
 jest.useFakeTimers();
@@ -27,13 +28,11 @@ test('a mutation writes its response into the list without a refetch', async () 
   expect(requests).toHaveLength(2);
 });
 
-test('a slow response from before a mutation does not revert it for good', async () => {
+test('a response that predates a mutation is followed by a refetch', async () => {
   const getList = jest
     .fn(async () => ({ data: [ANNOTATED] }))
     .mockResolvedValueOnce({ data: [ORIGINAL] })
-    .mockImplementationOnce(
-      () => new Promise((resolve) => setTimeout(resolve, 100, { data: [ORIGINAL] })),
-    );
+    .mockImplementationOnce(() => delayResponse({ data: [ORIGINAL] }, 100));
   mockApi({ [LIST_ROUTE]: getList, [NOTE_ROUTE]: { data: ANNOTATED } });
   const { store } = createTestStore();
   await store.dispatch(listRestaurants.initiate(LIST_ARG));
@@ -42,4 +41,21 @@ test('a slow response from before a mutation does not revert it for good', async
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(listRestaurants.select(LIST_ARG)(store.getState()).data).toEqual([ANNOTATED]);
+});
+
+test("a note whose response arrives after sign-out does not enter the next account's list", async () => {
+  mockApi({
+    [LIST_ROUTE]: { data: [ORIGINAL] },
+    [NOTE_ROUTE]: () => delayResponse({ data: ANNOTATED }, 100),
+  });
+  const { store } = createTestStore();
+  store.dispatch(setNote.initiate(NOTE_ARG));
+  await jest.advanceTimersByTimeAsync(0);
+
+  store.dispatch(signedOut('expired'));
+  store.dispatch(signedIn({ accessToken: 'second-token', userId: 'user-2' }));
+  await store.dispatch(listRestaurants.initiate(LIST_ARG));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(listRestaurants.select(LIST_ARG)(store.getState()).data).toEqual([ORIGINAL]);
 });

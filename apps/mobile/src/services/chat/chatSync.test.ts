@@ -16,7 +16,7 @@ jest.useFakeTimers();
 
 const groupId = 'group-1';
 const { getChat, loadOlderMessages } = messagesApi.endpoints;
-const getDaysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+const getPastTimestamp = (daysAgo) => new Date(Date.now() - daysAgo * 86_400_000).toISOString();
 
 function setUpChat() {
   const server = mockChatApi();
@@ -35,18 +35,18 @@ function setUpChat() {
   function delayWindowResponse() {
     const route = `GET ${MESSAGES_PATH}`;
     const listWindow = server.routes[route];
-    let release;
-    const released = new Promise((resolve) => (release = resolve));
+    let releaseResponse;
+    const released = new Promise((resolve) => (releaseResponse = resolve));
     server.routes[route] = (request) => {
       const response = listWindow(request);
       return released.then(() => response);
     };
-    return release;
+    return releaseResponse;
   }
 
   const getMessages = () => selectChatHistory(store.getState(), groupId)?.messages;
-  const loadOlder = () => dispatch(loadOlderMessages.initiate({ groupId }));
-  return { server, dispatch, openChat, getMessages, loadOlder, delayWindowResponse };
+  const loadOlderPage = () => dispatch(loadOlderMessages.initiate({ groupId }));
+  return { server, dispatch, openChat, getMessages, loadOlderPage, delayWindowResponse };
 }
 
 describe('receiveMessage', () => {
@@ -89,17 +89,17 @@ describe('receiveMessage', () => {
 
   test('a message that arrives during the first request is kept', async () => {
     const { server, dispatch, openChat, getMessages, delayWindowResponse } = setUpChat();
-    const release = delayWindowResponse();
+    const releaseResponse = delayWindowResponse();
     const opening = openChat();
     await jest.advanceTimersByTimeAsync(0);
     const delivery = dispatch(receiveMessage(server.addMessages(1)));
-    release();
+    releaseResponse();
     await Promise.all([opening, delivery]);
 
     expect(getMessages()).toEqual(server.messages);
   });
 
-  test('a very long gap also picks up a missed deletion', async () => {
+  test('a gap longer than one page also fetches a missed deletion', async () => {
     const { server, dispatch, openChat, getMessages } = setUpChat();
     server.addMessages(3);
     await openChat();
@@ -111,14 +111,15 @@ describe('receiveMessage', () => {
 });
 
 test('a deletion applies to a page that is still in flight', async () => {
-  const { server, dispatch, openChat, getMessages, loadOlder, delayWindowResponse } = setUpChat();
+  const { server, dispatch, openChat, getMessages, loadOlderPage, delayWindowResponse } =
+    setUpChat();
   server.addMessages(150);
   await openChat();
-  const release = delayWindowResponse();
-  void loadOlder();
+  const releaseResponse = delayWindowResponse();
+  void loadOlderPage();
   await jest.advanceTimersByTimeAsync(0);
   const deletion = dispatch(eraseMessage({ groupId, messageId: 'message-1' }));
-  release();
+  releaseResponse();
   await deletion;
 
   expect(getMessages()[0]).toMatchObject({ id: 'message-1', isDeleted: true, text: null });
@@ -134,12 +135,12 @@ test('renameSender changes the name in a cached chat', async () => {
 });
 
 describe('syncMessages', () => {
-  test('keeps the older windows that the reader has loaded', async () => {
-    const { server, dispatch, openChat, getMessages, loadOlder } = setUpChat();
+  test('keeps the older windows that were loaded', async () => {
+    const { server, dispatch, openChat, getMessages, loadOlderPage } = setUpChat();
     server.addMessages(300);
     await openChat();
-    await loadOlder();
-    await loadOlder();
+    await loadOlderPage();
+    await loadOlderPage();
     const loadedMessages = getMessages();
     await dispatch(syncMessages(groupId));
 
@@ -147,11 +148,11 @@ describe('syncMessages', () => {
     expect(getMessages()).toBe(loadedMessages);
   });
 
-  test('picks up a deletion in an older window', async () => {
-    const { server, dispatch, openChat, getMessages, loadOlder } = setUpChat();
-    server.addMessages(2, { createdAt: getDaysAgo(10) });
+  test('fetches a deletion in an older window', async () => {
+    const { server, dispatch, openChat, getMessages, loadOlderPage } = setUpChat();
+    server.addMessages(2, { createdAt: getPastTimestamp(10) });
     await openChat();
-    await loadOlder();
+    await loadOlderPage();
     server.messages[0] = eraseMessageContent(server.messages[0]);
     await dispatch(syncMessages(groupId));
 
@@ -160,9 +161,9 @@ describe('syncMessages', () => {
 
   test('fetches every message of an outage longer than 3 days while the chat is open', async () => {
     const { server, dispatch, openChat, getMessages } = setUpChat();
-    server.addMessages(1, { createdAt: getDaysAgo(10) });
+    server.addMessages(1, { createdAt: getPastTimestamp(10) });
     await openChat();
-    server.addMessages(2, { createdAt: getDaysAgo(5) });
+    server.addMessages(2, { createdAt: getPastTimestamp(5) });
     server.addMessages(2);
     await dispatch(syncMessages(groupId));
 
@@ -182,25 +183,37 @@ describe('syncMessages', () => {
 
 test('a chat reopened after a long absence starts from the last 3 days', async () => {
   const { server, openChat, getMessages } = setUpChat();
-  server.addMessages(1, { createdAt: getDaysAgo(10) });
+  server.addMessages(1, { createdAt: getPastTimestamp(10) });
   (await openChat())();
-  server.addMessages(2, { createdAt: getDaysAgo(5) });
+  server.addMessages(2, { createdAt: getPastTimestamp(5) });
   const recentMessage = server.addMessages(1);
   await openChat();
 
   expect(getMessages()).toEqual([recentMessage]);
 });
 
-test('a closed chat keeps 200 messages and reaches the older ones in one step', async () => {
-  const { server, openChat, getMessages, loadOlder } = setUpChat();
-  server.addMessages(1, { createdAt: getDaysAgo(90) });
-  server.addMessages(200);
-  const closeChat = await openChat();
-  await loadOlder();
-  await loadOlder();
-  closeChat();
-  expect(getMessages()).toHaveLength(200);
+describe('a closed chat', () => {
+  async function closeLongChat() {
+    const chat = setUpChat();
+    chat.server.addMessages(1, { createdAt: getPastTimestamp(90) });
+    chat.server.addMessages(200);
+    const closeChat = await chat.openChat();
+    await chat.loadOlderPage();
+    await chat.loadOlderPage();
+    closeChat();
+    return chat;
+  }
 
-  await loadOlder();
-  expect(getMessages()).toEqual(server.messages);
+  test('keeps the newest 200 messages', async () => {
+    const { server, getMessages } = await closeLongChat();
+
+    expect(getMessages()).toEqual(server.messages.slice(1));
+  });
+
+  test('loads the messages before an empty window in one step', async () => {
+    const { server, getMessages, loadOlderPage } = await closeLongChat();
+    await loadOlderPage();
+
+    expect(getMessages()).toEqual(server.messages);
+  });
 });

@@ -1,11 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { act, screen } from '@testing-library/react-native';
 
-import { createTestStore } from '../../../dev/testing/createTestStore';
 import { mockApi } from '../../../dev/testing/mockApi';
-import { AppProviders } from '../../AppProviders';
-import { DeviceContext } from '../../device/DeviceContext';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { navigationRef } from '../../navigation/navigationRef';
 import { endMembership, groupsApi } from '../api/groupsApi';
@@ -13,7 +9,6 @@ import { useMembershipEnd } from './useMembershipEnd';
 
 jest.useFakeTimers();
 
-const Stack = createNativeStackNavigator();
 const GROUPS = [
   { id: 'ramen', name: 'Ramen Club' },
   { id: 'lunch', name: 'Office Lunch' },
@@ -31,29 +26,19 @@ function DirtyFormScreen() {
 
 async function renderGroupForm(groupId: string) {
   mockApi({ 'GET /groups': { data: { groups: GROUPS, pendingGroups: [] } } });
-  const { store, device } = createTestStore();
-  await store.dispatch(groupsApi.endpoints.listGroups.initiate());
-  render(
-    <DeviceContext value={device}>
-      <Provider store={store}>
-        <AppProviders>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Tabs" component={HomeScreen} />
-            <Stack.Screen name="AddRestaurant" component={DirtyFormScreen} />
-          </Stack.Navigator>
-        </AppProviders>
-      </Provider>
-    </DeviceContext>,
-  );
+  const { store } = renderWithProviders(<HomeScreen />, {
+    otherScreens: { AddRestaurant: DirtyFormScreen },
+  });
+  await act(() => store.dispatch(groupsApi.endpoints.listGroups.initiate()));
   await act(async () => navigationRef.navigate('AddRestaurant', { groupId }));
   return store;
 }
 
-test('a form with unsaved text closes without a question', async () => {
+test('a form with unsaved text closes without a confirmation', async () => {
   const store = await renderGroupForm('ramen');
   await act(async () => store.dispatch(endMembership('ramen', 'removed')));
 
-  expect(navigationRef.getCurrentRoute()?.name).toBe('Tabs');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Test');
 });
 
 test("another group's screen stays open", async () => {

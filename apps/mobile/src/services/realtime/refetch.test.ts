@@ -1,5 +1,5 @@
 import { createTestStore } from '../../../dev/testing/createTestStore';
-import { mockApi } from '../../../dev/testing/mockApi';
+import { delayResponse, mockApi } from '../../../dev/testing/mockApi';
 import { groupsApi } from '../api/groupsApi';
 import { messagesApi } from '../api/messagesApi';
 import { REFETCH_DELAY_MS, refetchRequested } from './refetch';
@@ -32,9 +32,7 @@ test('a running photo upload does not delay a refetch', async () => {
 });
 
 test('a change during the first fetch of a query causes a second fetch', async () => {
-  const slowResponse = new Promise((resolve) =>
-    setTimeout(resolve, 2 * REFETCH_DELAY_MS, { data: [] }),
-  );
+  const slowResponse = delayResponse({ data: [] }, 2 * REFETCH_DELAY_MS);
   mockApi({
     [MEMBERS_ROUTE]: jest
       .fn()

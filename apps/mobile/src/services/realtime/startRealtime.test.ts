@@ -5,7 +5,7 @@ import { createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestMessage } from '../../../dev/testing/createTestMessage';
 import { createTestStore, TEST_CREDENTIALS } from '../../../dev/testing/createTestStore';
 import { createSocketFactory } from '../../../dev/testing/FakeSocket';
-import { mockApi } from '../../../dev/testing/mockApi';
+import { delayResponse, mockApi } from '../../../dev/testing/mockApi';
 import { chatHidden, chatShown } from '../../store/realtimeSlice';
 import { selectIsSignedIn, signedIn } from '../../store/sessionSlice';
 import type { MessageResponse, ServerEvent } from '../api/generatedApi';
@@ -50,11 +50,11 @@ function createServer() {
 async function connectApp() {
   const server = createServer();
   const requests = mockApi({
-    'GET /groups': async () => {
-      const data = { groups: [server.getGroup()], pendingGroups: [] };
-      await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
-      return { data };
-    },
+    'GET /groups': () =>
+      delayResponse(
+        { data: { groups: [server.getGroup()], pendingGroups: [] } },
+        RESPONSE_DELAY_MS,
+      ),
   });
   const { store, device, controls } = createTestStore();
   const { sockets, createSocket } = createSocketFactory();
