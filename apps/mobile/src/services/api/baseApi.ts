@@ -51,6 +51,7 @@ export const baseApi = createApi({
     'Reviews',
     'Visits',
     'Poll',
+    'OpenPolls',
   ],
   endpoints: () => ({}),
 });

@@ -2,9 +2,14 @@ import type { AppThunk } from '../../store/createStore';
 import { refetchRequested } from '../realtime/refetch';
 import { generatedApi, type GetPollApiArg, type PollResponse } from './generatedApi';
 
-const pollsApi = generatedApi.enhanceEndpoints({
+export const pollsApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    getPoll: { providesTags: (_data, _error, { pollId }) => [{ type: 'Poll', id: pollId }] },
+    getPoll: {
+      providesTags: (poll, _error, { groupId, pollId }) => [
+        { type: 'Poll', id: pollId },
+        poll?.isClosed ? null : { type: 'OpenPolls', id: groupId },
+      ],
+    },
   },
 });
 

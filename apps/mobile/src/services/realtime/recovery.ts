@@ -1,5 +1,6 @@
 import { selectIsChatOpen } from '../../store/chatActivitySlice';
 import type { AppThunk } from '../../store/createStore';
+import { selectVisibleChatGroupId } from '../../store/realtimeSlice';
 import type { ChatPosition } from '../api/generatedApi';
 import { selectGroup, selectGroups } from '../api/groupsApi';
 import { selectChatHistory } from '../api/messagesApi';
@@ -8,9 +9,13 @@ import { syncMessages } from '../chat/chatSync';
 import { getLastSequenceNumber } from './groupListUpdates';
 import { getGroupTags, refetchRequested } from './refetch';
 
-/** Fetches the data of each group whose heartbeat position shows that an event was lost. */
+/** Fetches the open polls on screen, and each group that is behind its heartbeat position. */
 export function recoverLostEvents(chats: ChatPosition[]): AppThunk {
   return (dispatch, getState) => {
+    // A vote posts no message, so no position reveals that its event was lost.
+    const visibleGroupId = selectVisibleChatGroupId(getState());
+    if (visibleGroupId) dispatch(refetchRequested([{ type: 'OpenPolls', id: visibleGroupId }]));
+
     if (selectGroups(getState())?.length !== chats.length) {
       dispatch(refetchRequested(['GroupList']));
     }
