@@ -27,6 +27,15 @@ export function updateGroupList(recipe: (groupList: GroupListResponse) => void):
   };
 }
 
+/** Dispatches `update` at once, and again over a group list in flight, which may predate it. */
+export function applyGroupListChange(update: AppThunk): AppThunk {
+  return (dispatch) => {
+    dispatch(update);
+    const runningQuery = dispatch(generatedApi.util.getRunningQueryThunk('listGroups', undefined));
+    void runningQuery?.then(() => dispatch(update));
+  };
+}
+
 /**
  * Closes the group's screens, shows the notice and clears the group's data. A response and a socket
  * event both report the same change, so only the first call has an effect.
@@ -36,11 +45,10 @@ export function endMembership(groupId: string, reason: MembershipEndReason): App
     const group = selectGroup(getState(), groupId);
     if (!group) return;
     dispatch(membershipEnded({ group, reason }));
-    dispatch(
-      updateGroupList((groupList) => {
-        groupList.groups = groupList.groups.filter(({ id }) => id !== groupId);
-      }),
-    );
+    const removeGroup = updateGroupList((groupList) => {
+      groupList.groups = groupList.groups.filter(({ id }) => id !== groupId);
+    });
+    dispatch(applyGroupListChange(removeGroup));
     dispatch(clearGroupCache(groupId));
   };
 }

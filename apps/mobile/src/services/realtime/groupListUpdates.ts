@@ -2,7 +2,7 @@ import type { AppThunk, RootState } from '../../store/createStore';
 import { selectVisibleChatGroupId } from '../../store/realtimeSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import type { GroupResponse, MessageResponse, UnreadChangedEvent } from '../api/generatedApi';
-import { groupsApi, updateGroupList } from '../api/groupsApi';
+import { applyGroupListChange, updateGroupList } from '../api/groupsApi';
 import { refetchRequested } from './refetch';
 
 /** The server stops counting here, and the badge shows "99+". */
@@ -16,20 +16,14 @@ export function getLastSequenceNumber(group: GroupResponse): number {
   return group.latestMessage?.sequenceNumber ?? 0;
 }
 
-/** Applies `update` at once, and again over a response in flight, which may predate it. */
 function updateGroups(update: GroupUpdate): AppThunk {
-  return (dispatch) => {
-    function applyUpdate(): void {
-      let isStale = false;
-      dispatch(
-        updateGroupList(({ groups }) => void (isStale = groups.map(update).includes('stale'))),
-      );
-      if (isStale) dispatch(refetchRequested(['GroupList']));
-    }
-
-    applyUpdate();
-    void dispatch(groupsApi.util.getRunningQueryThunk('listGroups', undefined))?.then(applyUpdate);
-  };
+  return applyGroupListChange((dispatch) => {
+    let isStale = false;
+    dispatch(
+      updateGroupList(({ groups }) => void (isStale = groups.map(update).includes('stale'))),
+    );
+    if (isStale) dispatch(refetchRequested(['GroupList']));
+  });
 }
 
 function updateGroup(groupId: string, update: GroupUpdate): AppThunk {
