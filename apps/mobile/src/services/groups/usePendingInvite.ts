@@ -1,20 +1,29 @@
 import { useEffect } from 'react';
 
 import { navigationRef } from '../../navigation/navigationRef';
+import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { inviteOpened, selectPendingInviteCode } from '../../store/pendingInviteSlice';
+import { selectIsSignedIn } from '../../store/sessionSlice';
 import { accountApi } from '../api/accountApi';
 
-/** Opens Join once for the stored invite. */
+function openPendingInvite(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // If this request shows that the session has expired, the invite waits for the next sign-in.
+    await dispatch(accountApi.util.getRunningQueryThunk('getAccount', undefined));
+    const inviteCode = selectPendingInviteCode(getState());
+    if (inviteCode === null || !selectIsSignedIn(getState())) return;
+    dispatch(inviteOpened());
+    navigationRef.navigate('JoinGroup', { inviteCode });
+  };
+}
+
+/** Opens Join once for the stored invite. Call it after the hook that fetches the account. */
 export function usePendingInvite(): void {
   const dispatch = useAppDispatch();
   const inviteCode = useAppSelector(selectPendingInviteCode);
-  // If this request shows that the session has expired, the invite must wait for the next sign-in.
-  const isCheckingSession = accountApi.endpoints.getAccount.useQueryState().isFetching;
 
   useEffect(() => {
-    if (inviteCode === null || isCheckingSession) return;
-    dispatch(inviteOpened());
-    navigationRef.navigate('JoinGroup', { inviteCode });
-  }, [dispatch, inviteCode, isCheckingSession]);
+    if (inviteCode !== null) void dispatch(openPendingInvite());
+  }, [dispatch, inviteCode]);
 }
