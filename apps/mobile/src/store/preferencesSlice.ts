@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { LanguageSetting } from '../i18n/language';
-import { accountApi } from '../services/api/accountApi';
+import { accountApi, selectAccount } from '../services/api/accountApi';
 import type { Appearance } from '../theme/ThemeProvider';
 import type { RootState } from './createStore';
 
@@ -41,8 +41,6 @@ export const preferencesSlice = createSlice({
 export const { appearanceChanged } = preferencesSlice.actions;
 export const { selectAppearance } = preferencesSlice.selectors;
 
-const selectAccount = getAccount.select();
-
 export function selectLanguageSetting(state: RootState): LanguageSetting {
-  return selectAccount(state).data?.language ?? state.preferences.language;
+  return selectAccount(state)?.language ?? state.preferences.language;
 }

@@ -1,3 +1,4 @@
+import type { RootState } from '../../store/createStore';
 import { generatedApi, type AccountResponse } from './generatedApi';
 
 function patchAccount(changes: object): ReturnType<typeof generatedApi.util.updateQueryData> {
@@ -33,3 +34,9 @@ export const {
   useSignUpMutation,
   useUpdateAccountMutation,
 } = accountApi;
+
+const selectAccountQuery = accountApi.endpoints.getAccount.select();
+
+export function selectAccount(state: RootState): AccountResponse | undefined {
+  return selectAccountQuery(state).data;
+}

@@ -5,7 +5,7 @@ import { createTestUser } from '../../../dev/testing/createTestUser';
 import { mockApi } from '../../../dev/testing/mockApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { selectCurrentCity } from '../../store/citySlice';
-import { useGetAccountQuery } from '../api/accountApi';
+import { accountApi, useGetAccountQuery } from '../api/accountApi';
 import { useAutomaticCity } from './useAutomaticCity';
 
 jest.useFakeTimers();
@@ -41,4 +41,25 @@ test('a lookup that failed is repeated on reconnection', async () => {
   act(() => controls.setState({ isOnline: false }));
   act(() => controls.setState({ isOnline: true }));
   await waitFor(() => expect(selectCurrentCity(store.getState())).toEqual(TOKYO));
+});
+
+test('a coordinate that arrives after the setting is turned off is not sent', async () => {
+  const requests = mockApi({
+    'GET /account': { data: createTestUser() },
+    'PATCH /account': { data: createTestUser({ autoCity: false }) },
+    'POST /cities/nearest': { data: TOKYO },
+  });
+  const { store, device } = renderWithProviders(<AutomaticCity />);
+  let resolveCoordinate;
+  device.location.getCoordinate = () => new Promise((resolve) => (resolveCoordinate = resolve));
+  await waitFor(() => expect(resolveCoordinate).toBeDefined());
+
+  const updateAccountRequest = { autoCity: false };
+  await act(() =>
+    store.dispatch(accountApi.endpoints.updateAccount.initiate({ updateAccountRequest })),
+  );
+  resolveCoordinate({ lat: 35, lng: 139 });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(requests.map(({ url }) => url)).not.toContain('/cities/nearest');
 });

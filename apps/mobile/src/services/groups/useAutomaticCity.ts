@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { cityLocated, cityLookupFailed } from '../../store/citySlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAccount } from '../api/accountApi';
 import { generatedApi } from '../api/generatedApi';
 
 function lookUpCity(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { device: { location } }) => {
+  return async (dispatch, getState, { device: { location } }) => {
     try {
       let permission = await location.getPermission();
       if (permission === 'undetermined') permission = await location.requestPermission();
@@ -17,6 +17,8 @@ function lookUpCity(): AppThunk<Promise<void>> {
         return;
       }
       const coordinate = await location.getCoordinate();
+      // The user can turn the setting off, or sign out, while the device determines its position.
+      if (!selectAccount(getState())?.autoCity) return;
       // An untracked mutation leaves nothing about the request in the store.
       const request = generatedApi.endpoints.findNearestCity.initiate(
         { coordinate },
@@ -32,7 +34,7 @@ function lookUpCity(): AppThunk<Promise<void>> {
 /** Looks up the device's city at launch, on return to the foreground and on reconnection. */
 export function useAutomaticCity(): void {
   const dispatch = useAppDispatch();
-  const isEnabled = useCurrentUser()?.autoCity;
+  const isEnabled = useAppSelector((state) => selectAccount(state)?.autoCity);
   const isOnline = useAppSelector(selectIsOnline);
   const isForeground = useAppSelector((state) => state.api.config.focused);
 
