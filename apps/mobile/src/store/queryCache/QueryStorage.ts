@@ -1,4 +1,5 @@
 import type { StorageAdapter } from '../../device/types';
+import { OFFLINE_QUERIES } from '../../services/api/offlineQueries';
 import { isOfflineEntry, type QueryEntry } from './retention';
 import { parseQuery, serializeQuery, type StoredQuery } from './storedQuery';
 
@@ -25,6 +26,11 @@ interface SerializedEntry {
   byteCount: number;
 }
 
+/** The entries with the highest rank are stored first. */
+function getStorageRank({ endpointName = '', fulfilledTimeStamp = 0 }: QueryEntry): number {
+  return OFFLINE_QUERIES[endpointName]?.hasPriority ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
+}
+
 /** Mirrors the offline entries of the query cache to storage, one value per query. */
 export class QueryStorage {
   /** The text under each of our storage keys. */
@@ -44,7 +50,7 @@ export class QueryStorage {
     return queries.filter((query) => query !== null).sort((a, b) => b.savedAt - a.savedAt);
   }
 
-  /** Stores the most recently fetched entries that fit the limits, and removes all others. */
+  /** Stores the highest-ranked entries that fit the limits, and removes all others. */
   async save(queries: Queries, userId: string | null): Promise<void> {
     const texts = userId === null ? new Map<string, string>() : this.selectTexts(queries, userId);
     for (const key of [...this.storedTexts.keys()]) {
@@ -76,16 +82,16 @@ export class QueryStorage {
 
   private selectTexts(queries: Queries, userId: string): Map<string, string> {
     const { maxEntryBytes, maxTotalBytes, maxEntryCount } = this.limits;
-    const newestEntries = Object.entries(queries)
+    const rankedEntries = Object.entries(queries)
       .flatMap(([cacheKey, entry]) =>
         isOfflineEntry(entry) ? [{ key: KEY_PREFIX + cacheKey, entry }] : [],
       )
-      .sort((a, b) => (b.entry.fulfilledTimeStamp ?? 0) - (a.entry.fulfilledTimeStamp ?? 0))
+      .sort((a, b) => getStorageRank(b.entry) - getStorageRank(a.entry))
       .slice(0, maxEntryCount);
 
     const texts = new Map<string, string>();
     let remainingBytes = maxTotalBytes;
-    for (const { key, entry } of newestEntries) {
+    for (const { key, entry } of rankedEntries) {
       const previous = this.serializedEntries.get(key);
       const { text, byteCount } =
         previous && previous.data === entry.data

@@ -1,5 +1,6 @@
 import type { Device, Unsubscribe } from '../../device/types';
 import { baseApi } from '../../services/api/baseApi';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { AppStore } from '../createStore';
 import { selectUserId } from '../sessionSlice';
 import { QueryStorage } from './QueryStorage';
@@ -23,7 +24,7 @@ export async function startCachePersistence(
 
   let savedQueries: unknown;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
-  let pendingSave = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   function saveCache(): Promise<void> {
     const state = store.getState();
@@ -35,7 +36,7 @@ export async function startCachePersistence(
     if (saveTimer !== undefined || store.getState().api.queries === savedQueries) return;
     saveTimer = setTimeout(() => {
       saveTimer = undefined;
-      pendingSave = pendingSave.then(saveCache).catch(crashReporter.reportError);
+      enqueueTask(saveCache).catch(crashReporter.reportError);
     }, SAVE_DELAY_MS);
   }
 
