@@ -9,7 +9,7 @@ from dev.e2e_router import router
 from dev.inbox import serve_inbox
 from dev.processes import run_scheduler, run_worker, serve_api
 from dev.settings import ADDRESSES, OUTPUT_DIRECTORY, DevelopmentSettings
-from harness.processes import wait_for_url
+from harness.waiting import wait_for_url
 
 # Every test connects from the same address, and so shares the limits that count by address.
 RATE_LIMIT_MULTIPLIER = 1000

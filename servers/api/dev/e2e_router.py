@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter, Body, Request
+from fastapi import APIRouter, Body
 from sqlalchemy import func, update
 
 from dev.seed.content import load_group_contents
@@ -18,6 +18,7 @@ from forkroll.core.injection import AppSettings, Work
 from forkroll.core.jobs import Job
 from forkroll.core.schemas import Schema
 from forkroll.core.unit_of_work import UnitOfWork
+from forkroll.dependencies import AppDependencies
 from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.groups.models import Membership
 from forkroll.polls.models import Poll
@@ -64,13 +65,15 @@ async def create_user(
 
 
 @router.post("/sample-data")
-async def create_sample_data(request: Request, work: Work, settings: AppSettings) -> SampleData:
+async def create_sample_data(
+    dependencies: AppDependencies, work: Work, settings: AppSettings
+) -> SampleData:
     """Creates a copy of the seed's users and groups, which group search does not list."""
     contents = [
         content.model_copy(update={"id": uuid4(), "invite_code": generate_invite_code()})
         for content in load_group_contents()
     ]
-    storage = request.app.state.dependencies.file_storage
+    storage = dependencies.file_storage
     email_tag = f".{uuid4().hex[:6]}"
     users, groups = await seed_users_and_groups(work.session, storage, contents, email_tag)
     for group in groups:

@@ -10,7 +10,7 @@ from random import Random
 
 import httpx
 
-from dev.settings import DevelopmentSettings
+from dev.settings import LOOPBACK_HOST, DevelopmentSettings
 from faults import services
 from faults.checks import run_checks
 from faults.workload import Recipient, Workload
@@ -18,13 +18,7 @@ from forkroll.config import Settings
 from forkroll.migrations import upgrade_database
 from harness.accounts import create_accounts, create_group
 from harness.chat_client import ChatClient, RetryingClient
-from harness.processes import (
-    LOOPBACK_HOST,
-    ApiProcess,
-    ManagedProcess,
-    create_command_process,
-    find_free_port,
-)
+from harness.processes import ApiProcess, ManagedProcess, create_command_process, find_free_port
 
 MEMBER_COUNT = 4
 RECIPIENT_COUNT = 80

@@ -1,24 +1,23 @@
 """What must hold once every service is back."""
 
-import asyncio
 from collections.abc import Awaitable, Callable
 from mailbox import Maildir
 from pathlib import Path
 
 from faults.workload import Workload
 from harness.chat_client import ChatClient
+from harness.waiting import wait_until
 
-CONVERGENCE_TIMEOUT_SECONDS = 90
 MAX_RESPONSE_SECONDS = 6
 EXPECTED_STATUSES = {200, 201, 204, 409, 503}
 
 
-async def wait_until(predicate: Callable[[], Awaitable[bool]]) -> bool:
-    for _ in range(CONVERGENCE_TIMEOUT_SECONDS):
-        if await predicate():
-            return True
-        await asyncio.sleep(1)
-    return False
+async def check_convergence(predicate: Callable[[], Awaitable[bool]]) -> bool:
+    try:
+        await wait_until(predicate, interval_seconds=1)
+    except TimeoutError:
+        return False
+    return True
 
 
 async def run_checks(workload: Workload, chats: list[ChatClient], maildir: Path) -> dict[str, bool]:
@@ -39,7 +38,7 @@ async def run_checks(workload: Workload, chats: list[ChatClient], maildir: Path)
                 return False
         return True
 
-    has_converged = await wait_until(has_every_message)
+    has_converged = await check_convergence(has_every_message)
     messages = chats[0].messages
     posted_ids = [message["clientMessageId"] for message in messages if message["kind"] != "system"]
     saved = await client.send_request(chats[0].account, "GET", f"{workload.group_path}/restaurants")
@@ -57,8 +56,8 @@ async def run_checks(workload: Workload, chats: list[ChatClient], maildir: Path)
             sorted(saved_names) == sorted(workload.restaurant_names)
             and len(messages) == message_count
         ),
-        f"{len(workload.recipients)} mails arrived": await wait_until(has_every_mail),
-        f"{len(workload.recipients)} notifications arrived": await wait_until(
+        f"{len(workload.recipients)} mails arrived": await check_convergence(has_every_mail),
+        f"{len(workload.recipients)} notifications arrived": await check_convergence(
             has_every_notification
         ),
         f"the statuses were {sorted(statuses)}": statuses <= EXPECTED_STATUSES,

@@ -1,6 +1,5 @@
 """Private instances of PostgreSQL, Redis and an SMTP server, which the fault run may kill."""
 
-import asyncio
 import os
 import shutil
 import subprocess
@@ -9,7 +8,9 @@ from pathlib import Path
 
 import psycopg
 
-from harness.processes import LOOPBACK_HOST, START_TIMEOUT_SECONDS, ManagedProcess
+from dev.settings import LOOPBACK_HOST
+from harness.processes import ManagedProcess
+from harness.waiting import wait_until
 
 # PostgreSQL refuses to run as root.
 POSTGRESQL_USER = "nobody" if os.geteuid() == 0 else None
@@ -45,13 +46,14 @@ def create_postgresql(directory: Path, port: int) -> ManagedProcess:
 
 
 async def wait_for_postgresql(database_url: str) -> None:
-    async with asyncio.timeout(START_TIMEOUT_SECONDS):
-        while True:
-            try:
-                connection = await psycopg.AsyncConnection.connect(database_url)
-                return await connection.close()
-            except psycopg.OperationalError:
-                await asyncio.sleep(0.2)
+    async def is_available() -> bool:
+        try:
+            async with await psycopg.AsyncConnection.connect(database_url):
+                return True
+        except psycopg.OperationalError:
+            return False
+
+    await wait_until(is_available, interval_seconds=0.2)
 
 
 def create_redis(directory: Path, port: int) -> ManagedProcess:

@@ -9,14 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.accounts.authentication import create_access_token
 from forkroll.accounts.models import User, UserSession
 from forkroll.accounts.sessions import SESSION_LIFETIME
-from forkroll.cities.table import compute_city_id
 from forkroll.config import Settings
 from forkroll.core.database import create_engine
 from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.groups.models import Group, Membership
 from forkroll.notifications.models import DevicePlatform, DeviceToken
-
-TOKYO_ID = compute_city_id(1850147)
+from harness.cities import TOKYO_ID
 
 
 @dataclass(frozen=True)
@@ -70,7 +68,7 @@ async def create_group(settings: Settings, members: list[Account]) -> UUID:
         id=uuid4(),
         name="Friday Ramen Club",
         search_name="friday ramen club",
-        city_id=TOKYO_ID,
+        city_id=UUID(TOKYO_ID),
         owner_id=members[0].id,
         invite_code=generate_invite_code(),
     )

@@ -13,10 +13,10 @@ from websockets.exceptions import WebSocketException
 
 from harness.accounts import Account
 from harness.processes import ApiProcess
+from harness.waiting import TIMEOUT_SECONDS, wait_until
 
 RETRY_DELAY_SECONDS = 0.2
 PING_INTERVAL_SECONDS = 2
-REQUEST_TIMEOUT_SECONDS = 120
 
 
 class RetryingClient:
@@ -31,7 +31,7 @@ class RetryingClient:
     async def send_request(
         self, account: Account, method: str, path: str, body: object = None
     ) -> httpx.Response:
-        async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
+        async with asyncio.timeout(TIMEOUT_SECONDS):
             while True:
                 url = self.random.choice(self.apis).url + path
                 with suppress(httpx.NetworkError, httpx.RemoteProtocolError):
@@ -48,7 +48,6 @@ class ChatClient:
     def __init__(self, client: RetryingClient, account: Account, group_id: UUID) -> None:
         self.account = account
         self.messages: list[dict[str, Any]] = []
-        self.connection_count = 0
         self._client = client
         self._path = f"/groups/{group_id}/messages"
         self._socket: ClientConnection | None = None
@@ -65,14 +64,14 @@ class ChatClient:
                     url, additional_headers=self.account.headers, proxy=None
                 ) as socket:
                     self._socket = socket
-                    self.connection_count += 1
                     await self._receive_events(socket)
             await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def wait_for_message_count(self, count: int) -> None:
-        async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
-            while len(self.messages) < count:  # noqa: ASYNC110
-                await asyncio.sleep(RETRY_DELAY_SECONDS)
+        async def has_every_message() -> bool:
+            return len(self.messages) >= count
+
+        await wait_until(has_every_message)
 
     async def _receive_events(self, socket: ClientConnection) -> None:
         while True:

@@ -1,6 +1,5 @@
 """Runs the production commands as separate processes, for tests, benchmarks and fault runs."""
 
-import asyncio
 import os
 import signal
 import socket
@@ -11,12 +10,10 @@ from contextlib import suppress
 from pathlib import Path
 from typing import Self
 
-import httpx
-
+from dev.settings import LOOPBACK_HOST
 from forkroll.config import Settings
+from harness.waiting import wait_for_url
 
-LOOPBACK_HOST = "127.0.0.1"
-START_TIMEOUT_SECONDS = 120
 STOP_TIMEOUT_SECONDS = 30
 FORKROLL_PATH = str(Path(sys.executable).with_name("forkroll"))
 
@@ -94,12 +91,3 @@ class ApiProcess(ManagedProcess):
 
     async def wait_until_ready(self) -> None:
         await wait_for_url(f"{self.url}/health/ready")
-
-
-async def wait_for_url(url: str) -> None:
-    async with asyncio.timeout(START_TIMEOUT_SECONDS), httpx.AsyncClient(trust_env=False) as http:
-        while True:
-            with suppress(httpx.TransportError):
-                if (await http.get(url)).is_success:
-                    return
-            await asyncio.sleep(0.2)

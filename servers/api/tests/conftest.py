@@ -4,6 +4,7 @@ from dataclasses import replace
 
 import httpx
 import pytest
+from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,7 +15,14 @@ from forkroll.places.catalog import CatalogPlaceProvider
 from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
 from tests.support.server import start_server
 
-hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    database=None,
+    # Both measure elapsed time, and would fail on a loaded machine.
+    deadline=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 hypothesis_settings.load_profile("seeded")
 PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
 

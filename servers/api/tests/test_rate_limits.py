@@ -83,7 +83,7 @@ async def test_join_requests_are_limited(group, stranger):
 async def test_password_checks_are_limited(stranger):
     response = await exceed_limit(
         rate_limits.PASSWORD_CHECKS_PER_USER,
-        lambda: stranger.post("/account/deletion", password="a guess"),
+        lambda: stranger.delete_account("a guess"),
     )
 
     assert read_error(response) == (429, "rate_limited")

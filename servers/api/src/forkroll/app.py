@@ -18,7 +18,7 @@ from forkroll.cities.router import router as cities_router
 from forkroll.config import Settings
 from forkroll.core.error_handlers import register_error_handlers
 from forkroll.core.errors import ErrorResponse
-from forkroll.core.jobs import JobDispatcher, create_celery
+from forkroll.core.jobs import create_celery, create_job_batcher
 from forkroll.core.rate_limits import RateLimiter
 from forkroll.core.request_log import RequestLogMiddleware
 from forkroll.core.unit_of_work import UnitOfWorkFactory
@@ -31,7 +31,7 @@ from forkroll.photos.router import router as photos_router
 from forkroll.picks.router import router as picks_router
 from forkroll.places.router import router as places_router
 from forkroll.polls.router import router as polls_router
-from forkroll.realtime.heartbeats import HeartbeatSender
+from forkroll.realtime.heartbeats import create_heartbeat_batcher
 from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
 from forkroll.restaurants.router import router as restaurants_router
@@ -71,8 +71,8 @@ def build_operation_id(route: APIRoute) -> str:
 async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     tasks = [
         asyncio.create_task(app.state.socket_hub.forward_events_forever()),
-        asyncio.create_task(app.state.heartbeat_sender.send_forever()),
-        asyncio.create_task(app.state.job_dispatcher.dispatch_forever()),
+        asyncio.create_task(app.state.heartbeat_batcher.run_forever()),
+        asyncio.create_task(app.state.job_batcher.run_forever()),
     ]
     yield
     for task in tasks:
@@ -106,16 +106,16 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app = create_api()
-    job_dispatcher = JobDispatcher(create_celery(settings))
+    job_batcher = create_job_batcher(create_celery(settings))
     app.state.settings = settings
     app.state.dependencies = dependencies
-    app.state.job_dispatcher = job_dispatcher
+    app.state.job_batcher = job_batcher
     app.state.socket_hub = SocketHub(dependencies.redis)
     app.state.rate_limiter = RateLimiter(dependencies.redis, settings.rate_limit_multiplier)
     app.state.work_factory = UnitOfWorkFactory(
-        dependencies.engine, dependencies.redis, job_dispatcher.request_job
+        dependencies.engine, dependencies.redis, job_batcher.add_item
     )
-    app.state.heartbeat_sender = HeartbeatSender(app.state.work_factory)
+    app.state.heartbeat_batcher = create_heartbeat_batcher(app.state.work_factory)
     return app
 
 

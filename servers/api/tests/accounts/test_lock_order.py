@@ -1,17 +1,13 @@
 """Account writes that overlap with other writes neither deadlock nor lose a check."""
 
 from forkroll.groups import limits
-from tests.support.clients import PASSWORD, read_error
+from tests.support.clients import read_error
 from tests.support.locks import hold_locks
 from tests.support.mail import request_mail, sign_up, submit_link_form
 from tests.support.server import create_email
 
 LOCK_USER = "SELECT FROM users WHERE email = :email FOR UPDATE"
 LOCK_GROUP = "SELECT FROM groups WHERE id = :id FOR UPDATE"
-
-
-async def delete_account(user):
-    return await user.post("/account/deletion", password=PASSWORD)
 
 
 async def test_sign_up_cancels_a_link_that_is_being_used(server):
@@ -44,7 +40,7 @@ async def test_one_of_two_concurrent_reset_links_works(server, owner):
 
 async def test_deletion_skips_a_group_that_is_being_deleted(server, group, member):
     async with hold_locks(server, "DELETE FROM groups WHERE id = :id", id=group.id) as transaction:
-        deletion = await transaction.start_blocked_request(delete_account(member))
+        deletion = await transaction.start_blocked_request(member.delete_account())
 
     assert (await deletion).status_code == 204
 
@@ -54,7 +50,7 @@ async def test_deletion_waits_for_the_mail_worker(server, member):
     claim_mail = "SELECT FROM queued_mails WHERE user_id = :id FOR UPDATE"
 
     async with hold_locks(server, claim_mail, id=member.id) as worker:
-        deletion = await worker.start_blocked_request(delete_account(member))
+        deletion = await worker.start_blocked_request(member.delete_account())
         # The foreign key of the worker's new token takes this lock.
         await worker.execute_sql("SELECT FROM users WHERE id = :id FOR KEY SHARE", id=member.id)
 
@@ -67,7 +63,7 @@ async def test_deletion_ends_a_membership_that_is_being_approved(server, group, 
 
     async with hold_locks(server, LOCK_GROUP, id=group.id) as transaction:
         approval = await transaction.start_blocked_request(owner.post(f"{request_path}/approve"))
-        deletion = await transaction.start_blocked_request(delete_account(stranger))
+        deletion = await transaction.start_blocked_request(stranger.delete_account())
 
     assert [(await approval).status_code, (await deletion).status_code] == [204, 204]
     assert await socket.drain_events("user:changed") == [
@@ -78,7 +74,7 @@ async def test_deletion_ends_a_membership_that_is_being_approved(server, group, 
 async def test_deletion_is_refused_after_a_concurrent_transfer(server, group, owner, member):
     async with hold_locks(server, LOCK_GROUP, id=group.id) as transaction:
         await transaction.start_blocked_request(owner.put(f"{group.path}/owner", userId=member.id))
-        deletion = await transaction.start_blocked_request(delete_account(member))
+        deletion = await transaction.start_blocked_request(member.delete_account())
 
     assert read_error(await deletion) == (409, "owns_groups")
 

@@ -1,5 +1,4 @@
 import asyncio
-import socket
 from email.message import EmailMessage
 
 import pytest
@@ -7,6 +6,7 @@ from aiosmtpd.controller import Controller
 
 from forkroll.core.jobs import Job
 from forkroll.core.mail import MailUnavailableError, RecipientRejectedError, SmtpMailer
+from harness.processes import find_free_port
 from tests.support.mail import sign_up
 from tests.support.server import create_email
 
@@ -30,8 +30,7 @@ class SmtpHandler:
 
 @pytest.fixture(scope="module")
 def smtp_server():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
+    port = find_free_port()
     controller = Controller(SmtpHandler(), hostname="127.0.0.1", port=port, ready_timeout=30)
     controller.start()
     yield controller

@@ -1,11 +1,7 @@
 import pytest
 
-from tests.support.clients import PASSWORD, read_error, read_json
+from tests.support.clients import read_error, read_json
 from tests.support.mail import request_mail
-
-
-async def delete_account(user, password=PASSWORD):
-    return await user.post("/account/deletion", password=password)
 
 
 async def test_update_changes_only_the_given_fields(owner):
@@ -34,23 +30,23 @@ async def test_language_setting_overrides_the_language_of_a_mail_request(server,
 
 
 async def test_deletion_needs_the_password(member):
-    assert read_error(await delete_account(member, "not the password")) == (403, "wrong_password")
+    assert read_error(await member.delete_account("not the password")) == (403, "wrong_password")
 
 
 async def test_owner_cannot_delete_the_account(group, owner):
-    assert read_error(await delete_account(owner)) == (409, "owns_groups")
+    assert read_error(await owner.delete_account()) == (409, "owns_groups")
 
 
 async def test_refused_deletion_keeps_other_memberships(group, member):
     await member.create_group()
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert member.id in await group.list_member_ids()
 
 
 async def test_deleted_account_cannot_log_in(server, member):
-    read_json(await delete_account(member))
+    read_json(await member.delete_account())
 
     assert read_error(await server.log_in(member.email)) == (401, "invalid_credentials")
 
@@ -58,14 +54,14 @@ async def test_deleted_account_cannot_log_in(server, member):
 async def test_messages_stay_without_a_sender(group, owner, member):
     await group.send_text(member, "Goodbye")
 
-    await delete_account(member)
+    await member.delete_account()
 
     message = (await group.list_messages(owner))[-1]
     assert (message["text"], message["senderId"], message["senderName"]) == ("Goodbye", None, None)
 
 
 async def test_saved_restaurants_stay_without_a_saver(group, owner, member, restaurant):
-    await delete_account(member)
+    await member.delete_account()
 
     [saved] = await group.list_restaurants(owner)
     assert (saved["id"], saved["addedById"]) == (restaurant["id"], None)
@@ -96,6 +92,6 @@ async def test_deletion_removes_the_users_rows(server, group, member, restaurant
     select_rows = f"SELECT 1 FROM {table} WHERE {column} = :id"
     assert await server.execute_sql(select_rows, id=member.id)
 
-    await delete_account(member)
+    await member.delete_account()
 
     assert await server.execute_sql(select_rows, id=member.id) == []

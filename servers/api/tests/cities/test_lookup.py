@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, seed, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from forkroll.cities.service import SUGGESTED_GEONAME_IDS, search_cities
@@ -60,8 +60,7 @@ def test_point_belongs_to_its_metropolis(lat, lng, expected_name):
     assert locate_city(lat, lng).name_en == expected_name
 
 
-@seed(1)
-@settings(max_examples=25, deadline=None)
+@settings(max_examples=25)
 @given(st.floats(-90, 90), st.floats(-180, 180))
 def test_cell_cache_agrees_with_a_full_scan(lat, lng):
     expected = min(load_cities(), key=lambda city: city.compute_remoteness(lat, lng))

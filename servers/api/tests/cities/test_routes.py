@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.clients import TOKYO_ID, read_json
+from harness.cities import TOKYO_ID
+from tests.support.clients import read_json
 
 
 async def test_search_gives_the_city_in_three_languages(owner):

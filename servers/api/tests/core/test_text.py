@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.core.text import compact_search_text, normalize_search_text, split_search_words
@@ -38,28 +38,24 @@ def test_punctuation_separates_words_except_an_apostrophe():
     assert split_search_words("Miller's Fish&Chips・本店") == ["millers", "fish", "chips", "本店"]
 
 
-@seed(1)
 @given(KATAKANA)
 def test_hiragana_equals_katakana(katakana):
     hiragana = "".join(chr(ord(character) - 0x60) for character in katakana)
     assert normalize_search_text(hiragana) == normalize_search_text(katakana)
 
 
-@seed(1)
 @given(ASCII_TEXT)
 def test_full_width_equals_ascii(text):
     full_width = "".join(chr(ord(character) + 0xFEE0) for character in text)
     assert compact_search_text(full_width) == compact_search_text(text)
 
 
-@seed(1)
 @given(HAN_TEXT, HAN_TEXT)
 def test_han_form_does_not_depend_on_context(first, second):
     expected = normalize_search_text(first) + normalize_search_text(second)
     assert normalize_search_text(first + second) == expected
 
 
-@seed(1)
 @given(st.text())
 def test_compact_text_has_no_pattern_or_separator_character(text):
     assert set(compact_search_text(text)).isdisjoint(" %_\\#^\x00")

@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from forkroll.groups import limits
-from tests.support.clients import SHANGHAI_ID, TOKYO_ID, create_id, read_error, read_json
+from harness.cities import SHANGHAI_ID, TOKYO_ID
+from tests.support.clients import create_id, read_error, read_json
 
 
 async def test_new_user_has_no_groups(owner):

@@ -3,7 +3,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.groups.invite_codes import INVITE_CODE_ALPHABET, normalize_invite_code
-from tests.support.clients import SHANGHAI_ID, TOKYO_ID, create_id, read_error
+from harness.cities import SHANGHAI_ID, TOKYO_ID
+from tests.support.clients import create_id, read_error
 
 
 @pytest.fixture

@@ -4,8 +4,8 @@ import pytest
 from redis import RedisError
 
 from forkroll.realtime import presence
+from harness.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.locks import hold_locks
-from tests.support.server import TIMEOUT_SECONDS, wait_until
 
 
 @pytest.fixture(autouse=True)

@@ -16,7 +16,8 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from forkroll.app import MAX_BODY_BYTES, create_api
-from tests.support.clients import TOKYO_ID, create_id, read_error, read_json
+from harness.cities import TOKYO_ID
+from tests.support.clients import create_id, read_error, read_json
 
 SCHEMA = schemathesis.openapi.from_dict(create_api().openapi())
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]

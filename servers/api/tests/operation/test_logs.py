@@ -8,8 +8,8 @@ from sentry_sdk.transport import Transport
 
 from forkroll.chat import service as chat_service
 from forkroll.core.logs import configure_crash_reports, create_log_formatter
+from harness.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.clients import PASSWORD, create_id, read_error
-from tests.support.server import wait_until
 
 
 class RecordingTransport(Transport):
@@ -49,7 +49,9 @@ def cause_crash(server, group, member, monkeypatch, caplog):
     async def cause_crash(text):
         monkeypatch.setattr(chat_service, "contains_map_link", raise_with_text)
         # The server closes this connection after the crash, so it is not the shared one.
-        async with httpx.AsyncClient(base_url=server.http.base_url, trust_env=False) as http:
+        async with httpx.AsyncClient(
+            base_url=server.http.base_url, timeout=TIMEOUT_SECONDS, trust_env=False
+        ) as http:
             body = {"text": text, "clientMessageId": create_id()}
             response = await http.post(f"{group.path}/messages", json=body, headers=member.headers)
         await wait_until(has_logged_error)

@@ -11,7 +11,7 @@ from forkroll.core.database import create_engine
 from forkroll.core.redis import create_redis
 from harness.processes import ApiProcess, find_free_port
 from tests.support.clients import create_id, read_error
-from tests.support.server import SocketClient
+from tests.support.sockets import SocketClient
 
 
 @asynccontextmanager

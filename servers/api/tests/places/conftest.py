@@ -3,7 +3,7 @@ import pytest
 from forkroll.cities.models import City
 from forkroll.places.records import PlaceRecord
 from forkroll.places.store import store_places
-from tests.support.clients import TOKYO_ID
+from harness.cities import TOKYO_ID
 
 
 @pytest.fixture

@@ -1,6 +1,6 @@
 from string import ascii_lowercase
 
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.places.query import list_prefixes, list_typo_prefixes, parse_query
@@ -45,42 +45,36 @@ def draw_misspelling(draw):
     return word, head + draw(st.sampled_from(endings))
 
 
-@seed(1)
 @given(WORDS)
 def test_exact_name_outranks_prefix_and_prefix_outranks_substring(words):
     text = " ".join(words)
     assert rank_name(text, text) < rank_name(text, f"{text} 1") < rank_name(text, f"1 {text}")
 
 
-@seed(1)
 @given(WORDS, st.data())
 def test_words_match_in_any_order(words, data):
     text = " ".join(data.draw(st.permutations(words)))
     assert rank_name(text, " ".join(words)) <= MatchRank.NAME_WORDS
 
 
-@seed(1)
 @given(WORDS, st.data())
 def test_index_reaches_a_name_from_its_words_in_any_order(words, data):
     query = parse_query(" ".join(data.draw(st.permutations(words))))
     assert is_reachable(list_prefixes(query), " ".join(words))
 
 
-@seed(1)
 @given(draw_misspelling())
 def test_one_typo_matches(spellings):
     name, typed = spellings
     assert rank_name(typed, name) is not None
 
 
-@seed(1)
 @given(draw_misspelling())
 def test_index_reaches_a_name_despite_one_typo(spellings):
     name, typed = spellings
     assert is_reachable(list_typo_prefixes(parse_query(typed)), name)
 
 
-@seed(1)
 @given(st.text(), st.text(), st.text())
 def test_signature_admits_every_substring(before, substring, after):
     assert compute_signature(substring) & ~compute_signature(before + substring + after) == 0

@@ -2,8 +2,6 @@
 
 import pytest
 
-from tests.support.clients import PASSWORD
-
 
 @pytest.fixture
 async def request_path(group, stranger):
@@ -89,7 +87,7 @@ async def test_new_display_name_reaches_fellow_members(member, record_events):
 async def test_account_deletion_reaches_fellow_members(server, group, owner, member):
     socket = await server.connect_socket(owner)
 
-    await member.post("/account/deletion", password=PASSWORD)
+    await member.delete_account()
 
     assert [event["type"] for event in await socket.drain_events()] == [
         "user:changed",

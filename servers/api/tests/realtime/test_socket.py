@@ -8,7 +8,8 @@ from fastapi import WebSocket
 from forkroll.core.events import build_event_channel
 from forkroll.realtime import router
 from forkroll.realtime.hub import MAX_PENDING_EVENT_COUNT, MAX_SOCKETS_PER_USER, CloseCode, Outbox
-from tests.support.server import SocketClient, wait_until
+from harness.waiting import wait_until
+from tests.support.sockets import SocketClient
 
 
 async def open_socket(server, **options):
@@ -121,15 +122,21 @@ async def test_socket_of_a_client_that_stops_reading_is_released(server, owner, 
     async def block_forever(socket, frame):
         await asyncio.Event().wait()
 
+    async def is_closed():
+        return outbox.is_closed
+
     async def is_released():
-        return UUID(owner.id) not in server.app.state.socket_hub._outboxes_by_user_id
+        return UUID(owner.id) not in outboxes_by_user_id
 
     socket = await server.connect_socket(owner)
+    outboxes_by_user_id = server.app.state.socket_hub._outboxes_by_user_id
+    [outbox] = outboxes_by_user_id[UUID(owner.id)]
     monkeypatch.setattr(router, "CLOSE_TIMEOUT_SECONDS", 0)
     # A send blocks in this way while the connection's write buffer is full.
     monkeypatch.setattr(WebSocket, "send_text", block_forever)
 
     await owner.post("/auth/logout")
+    await wait_until(is_closed)
     await socket.connection.send('{"type": "ping"}')
 
     await wait_until(is_released)

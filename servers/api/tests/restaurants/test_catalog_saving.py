@@ -31,7 +31,7 @@ async def catalog_place(server):
 
 
 async def resolve_link(group, user, text):
-    return read_json(await user.post(f"{group.path}/places/resolve-link", text=text))
+    return read_json(await group.post_link(user, text))
 
 
 async def find_place(group, user, source):

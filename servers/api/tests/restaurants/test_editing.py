@@ -62,6 +62,15 @@ async def test_list_says_who_can_manage(group, owner, member, restaurant):
     ]
 
 
+async def test_list_gives_a_former_members_entry_to_the_owner(group, owner, member, stranger, path):
+    await group.add_member(stranger)
+
+    await group.remove_member(member)
+
+    entries = [(await group.list_restaurants(user))[0] for user in (owner, stranger)]
+    assert [entry["canManage"] for entry in entries] == [True, False]
+
+
 async def test_chat_card_keeps_the_name_after_removal(group, member, path):
     await member.delete(path)
 

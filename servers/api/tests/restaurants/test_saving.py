@@ -11,12 +11,8 @@ EBISU_PLUS_30_METERS = {"lat": 35.64697, "lng": 139.7101}
 EBISU_PLUS_100_METERS = {"lat": 35.6476, "lng": 139.7101}
 
 
-async def resolve_link(group, user, text):
-    return await user.post(f"{group.path}/places/resolve-link", text=text)
-
-
 async def test_resolved_link_can_be_saved_as_it_is(group, member):
-    place = read_json(await resolve_link(group, member, KNOWN_LINK))
+    place = read_json(await group.post_link(member, KNOWN_LINK))
 
     restaurant = await group.save_restaurant(member, **place)
 
@@ -24,11 +20,11 @@ async def test_resolved_link_can_be_saved_as_it_is(group, member):
 
 
 async def test_unreadable_link_is_unprocessable(group, member):
-    assert read_error(await resolve_link(group, member, "dinner?")) == (422, "link_unreadable")
+    assert read_error(await group.post_link(member, "dinner?")) == (422, "link_unreadable")
 
 
 async def test_unreachable_link_can_be_retried(group, member):
-    assert read_error(await resolve_link(group, member, UNAVAILABLE_LINK)) == (
+    assert read_error(await group.post_link(member, UNAVAILABLE_LINK)) == (
         503,
         "link_unavailable",
     )

@@ -6,11 +6,9 @@ from uuid import uuid4
 from PIL import Image
 
 from forkroll.accounts.authentication import decode_session_id
-from forkroll.cities.table import compute_city_id
+from harness.cities import TOKYO_ID
 
 PASSWORD = "correct horse battery"
-TOKYO_ID = str(compute_city_id(1850147))
-SHANGHAI_ID = str(compute_city_id(1796236))
 
 
 def create_id():
@@ -69,6 +67,9 @@ class UserClient:
     async def create_group(self, name="Friday Ramen Club", **body):
         return GroupClient(read_json(await self.post_group(name, **body))["id"], self)
 
+    async def delete_account(self, password=PASSWORD):
+        return await self.post("/account/deletion", password=password)
+
     async def register_device(self, token=None, locale="en-US"):
         token = token or create_id()
         read_json(await self.put("/device", token=token, platform="ios", locale=locale))
@@ -100,6 +101,9 @@ class GroupClient:
 
     async def list_member_ids(self):
         return [member["userId"] for member in await self.owner.fetch(f"{self.path}/members")]
+
+    async def post_link(self, user, text):
+        return await user.post(f"{self.path}/places/resolve-link", text=text)
 
     async def post_restaurant(self, user, name, *, tags=(), note="", **place):
         return await user.post(

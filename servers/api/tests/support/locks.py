@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import text
 
-from tests.support.server import wait_until
+from harness.waiting import wait_until
 
 COUNT_WAITING_BACKENDS = """
     SELECT count(*) FROM pg_stat_activity

@@ -1,7 +1,7 @@
 """Calls any GET route of the OpenAPI document, so that a new route is covered automatically."""
 
 from forkroll.app import create_api
-from tests.support.clients import TOKYO_ID
+from harness.cities import TOKYO_ID
 
 # They are not JSON resources of a signed-in user.
 SKIPPED_PATHS = {"/socket", "/photos/{photoKey}"}

@@ -1,9 +1,8 @@
 """Runs the API on a loopback port inside the test's event loop."""
 
 import asyncio
-import json
 from contextlib import asynccontextmanager
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import httpx
 from sqlalchemy import text
@@ -13,59 +12,15 @@ from forkroll.accounts.models import User
 from forkroll.accounts.passwords import hash_password
 from forkroll.accounts.sessions import start_session
 from forkroll.app import create_app, create_server
-from forkroll.core.events import Envelope, publish_envelopes
 from forkroll.core.jobs import Job
 from forkroll.worker import run_job
+from harness.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.clients import PASSWORD, UserClient
-
-TIMEOUT_SECONDS = 30
-
-
-async def wait_until(predicate):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not await predicate():  # noqa: ASYNC110
-            await asyncio.sleep(0.01)
+from tests.support.sockets import SocketClient
 
 
 def create_email():
     return f"{uuid4().hex}@example.com"
-
-
-class SocketClient:
-    def __init__(self, server, user, connection):
-        self.server = server
-        self.user = user
-        self.connection = connection
-
-    async def receive_event(self):
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            return json.loads(await self.connection.recv())
-
-    async def receive_until(self, event_type):
-        events = [await self.receive_event()]
-        while events[-1]["type"] != event_type:
-            events.append(await self.receive_event())
-        return events
-
-    async def drain_events(self, event_type=None):
-        """Returns the events published so far. A marker that is published last delimits them."""
-        marker = Envelope(user_ids=[UUID(self.user.id)], event_json='{"type": "marker"}')
-        marker.session_id = self.user.session_id
-        await publish_envelopes(self.server.dependencies.redis, [marker])
-        events = (await self.receive_until("marker"))[:-1]
-        return [event for event in events if event_type in (None, event["type"])]
-
-    async def send_event(self, event_type, **fields):
-        """Returns the events up to the heartbeat which shows that the server has handled it."""
-        await self.connection.send(json.dumps({"type": event_type, **fields}))
-        if event_type != "ping":
-            await self.connection.send('{"type": "ping"}')
-        return await self.receive_until("heartbeat")
-
-    async def wait_for_close_code(self):
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            await self.connection.wait_closed()
-        return self.connection.close_code
 
 
 class RunningServer:
@@ -106,6 +61,8 @@ class RunningServer:
         connection = await self.open_connection(additional_headers=user.headers)
         socket = SocketClient(self, user, connection)
         await socket.receive_until("heartbeat")
+        # An event of an earlier request can still be in transit from Redis.
+        await socket.drain_events()
         return socket
 
     async def close_sockets(self):

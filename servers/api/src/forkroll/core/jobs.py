@@ -12,6 +12,7 @@ from celery import Celery
 from kombu.exceptions import OperationalError
 
 from forkroll.config import Settings
+from forkroll.core.batching import Batcher
 
 logger = logging.getLogger(__name__)
 
@@ -54,23 +55,9 @@ def send_job(celery: Celery, job: Job) -> None:
         logger.warning("The broker is unreachable; job %s waits for its periodic run", job)
 
 
-class JobDispatcher:
-    """Sends jobs off the request path, and merges the requests of a burst into one."""
+def create_job_batcher(celery: Celery) -> Batcher[Job]:
+    async def send_jobs(jobs: set[Job]) -> None:
+        for job in jobs:
+            await asyncio.to_thread(send_job, celery, job)
 
-    def __init__(self, celery: Celery) -> None:
-        self._celery = celery
-        self._requested_jobs: set[Job] = set()
-        self._has_requests = asyncio.Event()
-
-    def request_job(self, job: Job) -> None:
-        self._requested_jobs.add(job)
-        self._has_requests.set()
-
-    async def dispatch_forever(self) -> None:
-        while True:
-            await self._has_requests.wait()
-            self._has_requests.clear()
-            jobs, self._requested_jobs = self._requested_jobs, set()
-            for job in jobs:
-                await asyncio.to_thread(send_job, self._celery, job)
-            await asyncio.sleep(MIN_DISPATCH_INTERVAL_SECONDS)
+    return Batcher(send_jobs, MIN_DISPATCH_INTERVAL_SECONDS)

@@ -19,7 +19,7 @@ from forkroll.groups.schemas import (
     GroupRelation,
     GroupResponse,
 )
-from forkroll.restaurants.models import Restaurant
+from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 MAX_SEARCH_RESULT_COUNT = 30
 
@@ -41,9 +41,7 @@ SELECT_GROUPS = (
         Group.is_searchable,
         Group.created_at,
         MEMBER_COUNT,
-        select_count(Restaurant.group_id == Group.id, Restaurant.removed_at.is_(None)).label(
-            "restaurant_count"
-        ),
+        select_count(Restaurant.group_id == Group.id, IS_SAVED).label("restaurant_count"),
         select_unread_count().label("unread_count"),
         select_last_sequence_number(Group.id).label("last_sequence_number"),
         case(

@@ -1,11 +1,9 @@
-from typing import Annotated, cast
-
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter
 
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.injection import Work
+from forkroll.dependencies import AppDependencies
 from forkroll.notifications import devices, inbox
-from forkroll.notifications.gateway import PushGateway
 from forkroll.notifications.schemas import (
     AcknowledgeNotificationsRequest,
     NotificationResponse,
@@ -15,18 +13,11 @@ from forkroll.notifications.schemas import (
 router = APIRouter(tags=["notifications"])
 
 
-async def get_push_gateway(request: Request) -> PushGateway:
-    return cast(PushGateway, request.app.state.dependencies.push_gateway)
-
-
 @router.put("/device", status_code=204)
 async def register_device(
-    work: Work,
-    user: CurrentUser,
-    gateway: Annotated[PushGateway, Depends(get_push_gateway)],
-    body: RegisterDeviceRequest,
+    work: Work, user: CurrentUser, dependencies: AppDependencies, body: RegisterDeviceRequest
 ) -> None:
-    await devices.register_device(work, gateway, user, body)
+    await devices.register_device(work, dependencies.push_gateway, user, body)
 
 
 @router.get("/notifications")

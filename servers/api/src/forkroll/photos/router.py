@@ -1,12 +1,12 @@
-from typing import Annotated, cast
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Request, Response, UploadFile
-from obstore.store import ObjectStore
+from fastapi import APIRouter, Path, Response, UploadFile
 
 from forkroll.chat.schemas import MessagePhoto
 from forkroll.core.injection import AppSettings, Limiter, Work
 from forkroll.core.rate_limits import UPLOADS_PER_USER
+from forkroll.dependencies import AppDependencies
 from forkroll.groups.access import MemberAccess
 from forkroll.photos import downloads, service
 from forkroll.photos.schemas import PhotoAccessResponse
@@ -20,24 +20,17 @@ DOWNLOAD_HEADERS = {
 }
 
 
-async def get_file_storage(request: Request) -> ObjectStore:
-    return cast(ObjectStore, request.app.state.dependencies.file_storage)
-
-
-FileStorage = Annotated[ObjectStore, Depends(get_file_storage)]
-
-
 @router.post(
     "/groups/{groupId}/photos",
     status_code=201,
     max_body_size=service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
 )
 async def upload_photo(
-    access: MemberAccess, storage: FileStorage, limiter: Limiter, file: UploadFile
+    access: MemberAccess, dependencies: AppDependencies, limiter: Limiter, file: UploadFile
 ) -> MessagePhoto:
     """Stores a JPEG of up to 5 MB. It is deleted after a day unless a message is sent with it."""
     await limiter.enforce_limit(UPLOADS_PER_USER, access.user.id)
-    return await service.upload_photo(access, storage, file)
+    return await service.upload_photo(access, dependencies.file_storage, file)
 
 
 @router.get("/groups/{groupId}/photo-access")
@@ -51,9 +44,11 @@ async def get_photo_access(access: MemberAccess, settings: AppSettings) -> Photo
 async def download_photo(
     work: Work,
     settings: AppSettings,
-    storage: FileStorage,
+    dependencies: AppDependencies,
     photo_key: Annotated[UUID, Path(alias="photoKey")],
     signature: str,
 ) -> Response:
-    data = await downloads.download_photo(work, settings, storage, photo_key, signature)
+    data = await downloads.download_photo(
+        work, settings, dependencies.file_storage, photo_key, signature
+    )
     return Response(data, media_type="image/jpeg", headers=DOWNLOAD_HEADERS)

@@ -12,8 +12,7 @@ from forkroll.chat.schemas import MessageResponse, MessageRestaurant
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.groups.access import GroupAccess
 from forkroll.picks.schemas import PickRequest
-from forkroll.restaurants.models import Restaurant
-from forkroll.restaurants.queries import IS_SAVED
+from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 
 def draw_restaurant(

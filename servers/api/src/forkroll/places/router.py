@@ -1,44 +1,35 @@
-from typing import Annotated, cast
-
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter
 
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, UnavailableError, UnprocessableError
 from forkroll.core.injection import Limiter
 from forkroll.core.rate_limits import LINK_LOOKUPS_PER_USER
 from forkroll.core.schemas import SearchQuery
+from forkroll.dependencies import AppDependencies
 from forkroll.groups.access import MemberAccess
 from forkroll.places.links.model import LinkUnavailableError, UnreadableLinkError
-from forkroll.places.provider import PlaceProvider
 from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse, ResolveLinkRequest
 
 router = APIRouter(prefix="/groups/{groupId}/places", tags=["places"])
 
 
-async def get_place_provider(request: Request) -> PlaceProvider:
-    return cast(PlaceProvider, request.app.state.dependencies.place_provider)
-
-
-Provider = Annotated[PlaceProvider, Depends(get_place_provider)]
-
-
 @router.get("")
 async def search_places(
-    access: MemberAccess, provider: Provider, query: SearchQuery
+    access: MemberAccess, dependencies: AppDependencies, query: SearchQuery
 ) -> PlaceSearchResponse:
     city = await access.session.get_one(City, access.city_id)
-    return await provider.search_places(access.session, query, city)
+    return await dependencies.place_provider.search_places(access.session, query, city)
 
 
 @router.post("/resolve-link")
 async def resolve_link(
-    access: MemberAccess, provider: Provider, limiter: Limiter, body: ResolveLinkRequest
+    access: MemberAccess, dependencies: AppDependencies, limiter: Limiter, body: ResolveLinkRequest
 ) -> PlaceResponse:
     await limiter.enforce_limit(LINK_LOOKUPS_PER_USER, access.user.id)
     city = await access.session.get_one(City, access.city_id)
     await access.work.commit()
     try:
-        return await provider.resolve_link(access.session, body.text, city)
+        return await dependencies.place_provider.resolve_link(access.session, body.text, city)
     except UnreadableLinkError as error:
         raise UnprocessableError(ErrorCode.LINK_UNREADABLE, "Couldn't read this link.") from error
     except LinkUnavailableError as error:

@@ -16,8 +16,7 @@ from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.schemas import CreatePollRequest, PollResponse
 from forkroll.polls.tally import tally_poll
 from forkroll.realtime.events import PollChangedEvent
-from forkroll.restaurants.models import Restaurant
-from forkroll.restaurants.queries import IS_SAVED
+from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 
 async def create_poll(access: GroupAccess, request: CreatePollRequest) -> MessageResponse:

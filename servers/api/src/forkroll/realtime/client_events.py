@@ -3,6 +3,7 @@
 from uuid import UUID, uuid4
 
 from forkroll.chat.read_state import mark_chat_read
+from forkroll.core.batching import Batcher
 from forkroll.core.rate_limits import SOCKET_FRAMES_PER_SESSION, RateLimiter
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.realtime.events import (
@@ -12,7 +13,6 @@ from forkroll.realtime.events import (
     ClientEvent,
     PingEvent,
 )
-from forkroll.realtime.heartbeats import HeartbeatSender
 from forkroll.realtime.hub import Outbox
 from forkroll.realtime.presence import add_presence, remove_presence
 
@@ -22,12 +22,12 @@ class ClientEventHandler:
         self,
         work_factory: UnitOfWorkFactory,
         limiter: RateLimiter,
-        heartbeats: HeartbeatSender,
+        heartbeat_batcher: Batcher[Outbox],
         outbox: Outbox,
     ) -> None:
         self._work_factory = work_factory
         self._limiter = limiter
-        self._heartbeats = heartbeats
+        self._heartbeat_batcher = heartbeat_batcher
         self._outbox = outbox
         self._socket_id = uuid4()
         self._open_group_id: UUID | None = None
@@ -40,7 +40,7 @@ class ClientEventHandler:
         match event:
             case PingEvent():
                 await self._renew_presence()
-                self._heartbeats.request_heartbeat(self._outbox)
+                self._heartbeat_batcher.add_item(self._outbox)
             case ChatOpenEvent():
                 await self.close_chat()
                 await self._open_chat(event.group_id)

@@ -10,12 +10,12 @@ from pydantic import TypeAdapter, ValidationError
 from redis import RedisError
 
 from forkroll.accounts.authentication import decode_session_id, load_session_user
+from forkroll.core.batching import Batcher
 from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.errors import RateLimitedError, UnauthorizedError
 from forkroll.core.injection import AppSettings, Limiter, WorkFactory
 from forkroll.realtime.client_events import ClientEventHandler
 from forkroll.realtime.events import ClientEvent, SocketFrames
-from forkroll.realtime.heartbeats import HeartbeatSender
 from forkroll.realtime.hub import CloseCode, Outbox, SocketHub
 
 router = APIRouter(tags=["realtime"])
@@ -87,11 +87,11 @@ async def serve_socket(
         return
 
     hub = cast(SocketHub, socket.app.state.socket_hub)
-    heartbeats = cast(HeartbeatSender, socket.app.state.heartbeat_sender)
+    heartbeat_batcher = cast(Batcher[Outbox], socket.app.state.heartbeat_batcher)
     outbox = Outbox(user.id, user.session_id)
-    handler = ClientEventHandler(work_factory, limiter, heartbeats, outbox)
+    handler = ClientEventHandler(work_factory, limiter, heartbeat_batcher, outbox)
     hub.add_outbox(outbox)
-    heartbeats.request_heartbeat(outbox)
+    heartbeat_batcher.add_item(outbox)
     try:
         async with asyncio.TaskGroup() as tasks:
             sender = tasks.create_task(send_frames(socket, outbox))

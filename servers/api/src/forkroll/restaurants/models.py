@@ -45,6 +45,9 @@ class Restaurant(Base):
     removed_at: Mapped[datetime | None]
 
 
+IS_SAVED = Restaurant.removed_at.is_(None)
+
+
 class PersonalNote(Base):
     __tablename__ = "personal_notes"
 

@@ -5,40 +5,37 @@ from uuid import UUID
 
 from fastapi import Path
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ARRAY, Float, Text, Uuid, any_, bindparam, case, func, select, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import Boolean, Float, Text, Uuid, bindparam, func, select, true
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.groups.access import GroupAccess
-from forkroll.restaurants.models import PersonalNote, Restaurant
+from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
 from forkroll.restaurants.schemas import RestaurantResponse
 from forkroll.reviews.models import Review
 from forkroll.visits.models import Visit
 
 RestaurantId = Annotated[UUID, Path(alias="restaurantId")]
 
-IS_SAVED = Restaurant.removed_at.is_(None)
-
 RATINGS = (
     select(func.avg(Review.rating.cast(Float)).label("average"), func.count().label("review_count"))
     .where(Review.restaurant_id == Restaurant.id)
     .lateral()
 )
-# The SQL form of `GroupAccess.can_manage`.
-MANAGER_ID = case(
-    (
-        Restaurant.added_by_id == any_(bindparam("member_ids", type_=ARRAY(Uuid))),
-        Restaurant.added_by_id,
-    ),
-    else_=bindparam("owner_id", type_=Uuid),
+# Looks up the result of `GroupAccess.can_manage` for the saver.
+CAN_MANAGE = func.coalesce(
+    bindparam("can_manage_by_member_id", type_=JSONB)[
+        Restaurant.added_by_id.cast(Text)
+    ].as_boolean(),
+    bindparam("can_manage_for_non_member", type_=Boolean),
 )
 COLUMNS: dict[str, Any] = {
     **Restaurant.__table__.columns,
     # Pydantic's format, which the other routes return.
     "created_at": func.to_char(Restaurant.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'),
     "added_by_name": select_display_name(Restaurant.added_by_id),
-    "can_manage": bindparam("viewer_id", type_=Uuid) == MANAGER_ID,
+    "can_manage": CAN_MANAGE,
     "average_rating": RATINGS.c.average,
     "rating_count": RATINGS.c.review_count,
     "last_visited_on": select(func.max(Visit.visited_on)).where(
@@ -75,8 +72,10 @@ def build_viewer_parameters(access: GroupAccess) -> dict[str, object]:
     return {
         "group_id": access.group_id,
         "viewer_id": access.user.id,
-        "owner_id": access.owner_id,
-        "member_ids": access.member_ids,
+        "can_manage_by_member_id": {
+            str(member_id): access.can_manage(member_id) for member_id in access.member_ids
+        },
+        "can_manage_for_non_member": access.can_manage(None),
     }
 
 

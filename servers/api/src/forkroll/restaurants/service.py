@@ -17,8 +17,8 @@ from forkroll.restaurants.duplicates import (
     derive_place_id,
     find_existing_restaurant,
 )
-from forkroll.restaurants.models import PersonalNote, Restaurant
-from forkroll.restaurants.queries import IS_SAVED, describe_restaurant, require_restaurant
+from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
+from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import (
     RestaurantResponse,
     SaveRestaurantRequest,

@@ -1,8 +1,7 @@
 from sqlalchemy import func, select
 
 from forkroll.groups.access import GroupAccess
-from forkroll.restaurants.models import Restaurant
-from forkroll.restaurants.queries import IS_SAVED
+from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 
 async def unify_group_tags(access: GroupAccess, typed_tags: list[str]) -> list[str]:

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.places.links.datums import (
@@ -46,7 +46,6 @@ def format_google_url(coordinate):
     return f"https://www.google.com/maps/place/A/data=!3d{coordinate.lat}!4d{coordinate.lng}"
 
 
-@settings(derandomize=True, deadline=None)
 @given(COORDINATES)
 def test_gcj02_round_trip(coordinate):
     result = convert_gcj02_to_wgs84(convert_wgs84_to_gcj02(coordinate))
@@ -54,7 +53,6 @@ def test_gcj02_round_trip(coordinate):
     assert result == pytest.approx(coordinate, abs=1e-6)
 
 
-@settings(derandomize=True, deadline=None)
 @given(COORDINATES)
 def test_bd09_round_trip(coordinate):
     result = convert_bd09_to_gcj02(convert_gcj02_to_bd09(coordinate))

@@ -15,7 +15,7 @@ SAMPLES = [text for case in CASES for text in (case.input, *case.redirects)]
 TOKENS = sorted({token for text in SAMPLES for token in re.split(r"(?=[/?&!,@ \n])", text)})
 EDGE_TOKENS = ["\x00", "%00", "\ud800", "%ED%A0%80", "[", "\\", "-999999999", "90", "nan", "²"]
 ANY_TEXT = st.text(st.characters(exclude_categories=()))
-SETTINGS = settings(derandomize=True, deadline=None, max_examples=400)
+SETTINGS = settings(max_examples=400)
 
 
 @st.composite
