@@ -5,7 +5,12 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from forkroll.core.jobs import Job
-from forkroll.core.mail import MailUnavailableError, RecipientRejectedError, SmtpMailer
+from forkroll.core.mail import (
+    MailUnavailableError,
+    RecipientDeferredError,
+    RecipientRejectedError,
+    SmtpMailer,
+)
 from harness.processes import find_free_port
 from tests.support.mail import sign_up
 from tests.support.server import create_email
@@ -52,7 +57,7 @@ async def test_mailer_delivers_by_smtp(smtp_server):
 
 @pytest.mark.parametrize(
     ("recipient", "expected_error"),
-    [("550@example.com", RecipientRejectedError), ("451@example.com", MailUnavailableError)],
+    [("550@example.com", RecipientRejectedError), ("451@example.com", RecipientDeferredError)],
 )
 async def test_mailer_tells_permanent_from_temporary(smtp_server, recipient, expected_error):
     with pytest.raises(expected_error):
@@ -64,15 +69,25 @@ async def test_smtp_scheme_refuses_a_server_without_starttls(smtp_server):
         await send_mail(smtp_server, "250@example.com", scheme="smtp")
 
 
-async def test_mail_is_retried_after_a_temporary_failure(server):
+@pytest.mark.parametrize("error_class", [MailUnavailableError, RecipientDeferredError])
+async def test_mail_is_retried_after_a_temporary_failure(server, error_class):
     email = create_email()
-    server.dependencies.mailer.fail_next_mail(email)
+    server.dependencies.mailer.fail_next_mail(email, error_class())
     await sign_up(server, email)
     assert await server.deliver_mail(email) == []
 
     await server.execute_sql(MAKE_MAIL_DUE)
 
     assert len(await server.deliver_mail(email)) == 1
+
+
+async def test_deferred_recipient_does_not_delay_later_mail(server):
+    deferred_email, later_email = create_email(), create_email()
+    server.dependencies.mailer.fail_next_mail(deferred_email, RecipientDeferredError())
+    await sign_up(server, deferred_email)
+    await sign_up(server, later_email)
+
+    assert len(await server.deliver_mail(later_email)) == 1
 
 
 async def test_mail_to_a_rejected_recipient_is_dropped(server):

@@ -22,6 +22,25 @@ async def test_empty_address_clears_it(member, path):
     assert read_json(await member.patch(path, address=""))["address"] is None
 
 
+@pytest.mark.parametrize(
+    ("address", "expected_area"),
+    [
+        ("東京都港区六本木7-14-1", "六本木"),
+        ("7-14-1 Roppongi", "Ebisu"),
+        ("東京都渋谷区恵比寿1-8-4", "Ebisu"),
+    ],
+    ids=["another area", "no recognizable area", "unchanged address"],
+)
+async def test_area_follows_a_corrected_address(group, member, address, expected_area):
+    restaurant = await group.save_restaurant(
+        member, "Koharu", address="東京都渋谷区恵比寿1-8-4", area="Ebisu"
+    )
+
+    response = await member.patch(group.build_restaurant_path(restaurant), address=address)
+
+    assert read_json(response)["area"] == expected_area
+
+
 @pytest.mark.parametrize("change", [{"name": "Forno Grande"}, {"address": "1-8-4 Ebisu"}])
 async def test_other_member_cannot_correct(owner, path, change):
     assert read_error(await owner.patch(path, **change)) == (403, "saver_required")
@@ -29,6 +48,12 @@ async def test_other_member_cannot_correct(owner, path, change):
 
 async def test_any_member_edits_tags(owner, path):
     assert read_json(await owner.patch(path, tags=["date"]))["tags"] == ["date"]
+
+
+async def test_edit_corrects_the_case_of_a_tag_that_no_other_entry_has(member, path):
+    await member.patch(path, tags=["bbq"])
+
+    assert read_json(await member.patch(path, tags=["BBQ"]))["tags"] == ["BBQ"]
 
 
 async def test_any_member_sets_a_missing_pin(owner, path):

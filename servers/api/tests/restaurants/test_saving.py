@@ -36,6 +36,12 @@ async def test_place_without_coordinates_is_saved(group, member):
     assert (restaurant["lat"], restaurant["address"]) == (None, "1-8-4 Ebisu")
 
 
+async def test_typed_address_gives_the_area(group, member):
+    restaurant = await group.save_restaurant(member, "Koharu", address="東京都渋谷区恵比寿1-8-4")
+
+    assert restaurant["area"] == "恵比寿"
+
+
 @pytest.mark.parametrize(
     "place", [{"lat": 35.6}, {"lat": 91, "lng": 0}, {"sourceUrl": "https://example.com/menu"}]
 )

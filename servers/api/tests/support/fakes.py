@@ -1,4 +1,3 @@
-from forkroll.core.mail import MailUnavailableError
 from forkroll.places.links.model import LinkUnavailableError, UnreadableLinkError
 from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
 
@@ -19,8 +18,8 @@ class FakeMailer:
         self.messages = []
         self.errors_by_recipient = {}
 
-    def fail_next_mail(self, recipient, error=None):
-        self.errors_by_recipient[recipient] = error or MailUnavailableError("SMTP reply 451")
+    def fail_next_mail(self, recipient, error):
+        self.errors_by_recipient[recipient] = error
 
     async def send_mail(self, message):
         if error := self.errors_by_recipient.pop(message["To"], None):

@@ -14,7 +14,12 @@ from forkroll.accounts.mail_tokens import issue_token
 from forkroll.accounts.models import MailKind, QueuedMail, TokenPurpose, User
 from forkroll.config import Settings
 from forkroll.core.i18n import translate_text
-from forkroll.core.mail import Mailer, MailUnavailableError, RecipientRejectedError
+from forkroll.core.mail import (
+    Mailer,
+    MailUnavailableError,
+    RecipientDeferredError,
+    RecipientRejectedError,
+)
 from forkroll.core.templates import render_template
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 
@@ -88,6 +93,9 @@ async def deliver_mail(work_factory: UnitOfWorkFactory, settings: Settings, mail
         except MailUnavailableError as error:
             logger.warning("Mail %s will be retried: %s", mail_id, error)
             return
+        except RecipientDeferredError as error:
+            logger.warning("Mail %s is deferred: %s", mail_id, error)
+            continue
         except RecipientRejectedError as error:
             logger.warning("Mail %s is dropped: %s", mail_id, error)
         async with work_factory.begin() as work:

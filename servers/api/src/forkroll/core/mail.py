@@ -14,8 +14,12 @@ class RecipientRejectedError(Exception):
     """The server permanently refuses the recipient, so a retry cannot succeed."""
 
 
+class RecipientDeferredError(Exception):
+    """The server temporarily refuses the recipient, and can accept mail for others."""
+
+
 class MailUnavailableError(Exception):
-    """The mail was not sent, and a retry can succeed."""
+    """The connection or the server failed, and a retry can succeed."""
 
 
 class Mailer(Protocol):
@@ -45,6 +49,6 @@ class SmtpMailer:
             reply_code = error.recipients[0].code
             if reply_code >= FIRST_PERMANENT_REPLY_CODE:
                 raise RecipientRejectedError(f"SMTP reply {reply_code}") from error
-            raise MailUnavailableError(f"SMTP reply {reply_code}") from error
+            raise RecipientDeferredError(f"SMTP reply {reply_code}") from error
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailUnavailableError(type(error).__name__) from error

@@ -11,6 +11,7 @@ from forkroll.chat.posting import post_system_message
 from forkroll.chat.schemas import MessageRestaurant
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
 from forkroll.groups.access import GroupAccess
+from forkroll.places.areas import parse_area
 from forkroll.realtime.events import RestaurantChangedEvent
 from forkroll.restaurants.duplicates import (
     build_comparison_key,
@@ -77,6 +78,7 @@ async def save_restaurant(
         if value not in (None, ""):
             setattr(restaurant, name, value)
     restaurant.search_name = build_comparison_key(place.name)
+    restaurant.area = restaurant.area or parse_area(restaurant.address or "")
     restaurant.tags = tags
     restaurant.added_by_id = access.user.id
     restaurant.created_at = datetime.now(UTC)
@@ -106,6 +108,8 @@ async def update_restaurant(
         restaurant.search_name = build_comparison_key(request.name)
     if request.address is not None:
         require_manager(access, restaurant)
+        if request.address != restaurant.address:
+            restaurant.area = parse_area(request.address) or restaurant.area
         restaurant.address = request.address or None
     if request.coordinate is not None:
         if restaurant.lat is not None:
@@ -113,7 +117,7 @@ async def update_restaurant(
         restaurant.lat = request.coordinate.lat
         restaurant.lng = request.coordinate.lng
     if request.tags is not None:
-        restaurant.tags = await unify_group_tags(access, request.tags)
+        restaurant.tags = await unify_group_tags(access, request.tags, restaurant_id)
     announce_restaurant_change(access, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
 
