@@ -99,9 +99,10 @@ async def test_large_photo_is_scaled_to_1600_pixels(group, member):
         (encode_image(image_format="PNG"), (422, "photo_not_jpeg")),
         (encode_image((400, 300))[:-800], (422, "photo_not_jpeg")),
         (encode_image((9000, 8)), (422, "photo_dimensions_invalid")),
+        (encode_image((8000, 1)), (422, "photo_dimensions_invalid")),
         (encode_image().ljust(MAX_UPLOAD_BYTES + 1), (413, "photo_too_large")),
     ],
-    ids=["empty", "PNG", "truncated", "too wide", "one byte too large"],
+    ids=["empty", "PNG", "truncated", "too wide", "scales to no height", "one byte too large"],
 )
 async def test_invalid_upload_is_refused(group, member, data, expected_error):
     assert read_error(await group.post_photo(member, data)) == expected_error

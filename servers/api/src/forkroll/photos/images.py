@@ -34,7 +34,8 @@ class EncodedImage:
 def build_dimensions_error() -> UnprocessableError:
     return UnprocessableError(
         ErrorCode.PHOTO_DIMENSIONS_INVALID,
-        f"The photo's width and height must be at most {MAX_UPLOAD_SIDE_PIXELS} pixels",
+        f"The photo's width and height must be at most {MAX_UPLOAD_SIDE_PIXELS} pixels, "
+        "and at least 1 pixel after scaling",
     )
 
 
@@ -54,6 +55,8 @@ def reencode_jpeg(upload: BinaryIO) -> EncodedImage:
             if max(source.size) > MAX_UPLOAD_SIDE_PIXELS:
                 raise build_dimensions_error()
             source.thumbnail(STORED_SIZE_PIXELS)
+            if 0 in source.size:
+                raise build_dimensions_error()
             color_profile = source.info.get("icc_profile") if source.mode == "RGB" else None
             transposition = read_transposition(source)
             image = source.convert("RGB")
