@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } f
 
 import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
@@ -106,7 +106,7 @@ export function Button({
 
 const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   body: { justifyContent: 'center', paddingVertical: spacing.xs },
   large: { minHeight: 48, borderRadius: radii.control, paddingHorizontal: spacing.md },
   medium: { minHeight: 42, borderRadius: radii.pill, paddingHorizontal: spacing.lg },

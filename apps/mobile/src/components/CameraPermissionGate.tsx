@@ -1,12 +1,12 @@
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDevice } from '../device/DeviceContext';
 import { usePermission } from '../hooks/usePermission';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { FullHeightScrollView } from './FullHeightScrollView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -41,15 +41,13 @@ export function CameraPermissionGate({
     <Screen>
       {onClose && <ScreenHeader title={title} onClose={onClose} />}
       {(status === 'denied' || status === 'blocked') && (
-        <ScrollView contentContainerStyle={styles.content}>
+        <FullHeightScrollView>
           <EmptyState icon={faCamera} hue="purple" title={t('camera.denied')} message={message}>
             <Button label={t('common:openSettings')} onPress={() => linking.openSettings()} />
             {fallback}
           </EmptyState>
-        </ScrollView>
+        </FullHeightScrollView>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
@@ -75,7 +75,7 @@ export function Chip({
       aria-pressed={isSelected}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isDisabled && styles.disabled]}
     >
       {body}
     </PressableArea>
@@ -84,6 +84,7 @@ export function Chip({
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  disabled: { opacity: DISABLED_OPACITY },
   body: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,8 +39,8 @@ export function EmptyState({
       {icon ? (
         <View
           style={[
-            styles.halo,
-            isShortScreen && styles.compactHalo,
+            styles.iconBackground,
+            isShortScreen && styles.compactIconBackground,
             { backgroundColor: avatarColors[hue].background },
           ]}
         >
@@ -73,8 +73,8 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     padding: spacing.xxl,
   },
   compactContainer: { gap: spacing.md, paddingVertical: spacing.sm },
-  compactHalo: { padding: spacing.lg },
-  halo: { padding: spacing.xxl, borderRadius: radii.pill },
+  compactIconBackground: { padding: spacing.lg },
+  iconBackground: { padding: spacing.xxl, borderRadius: radii.pill },
   texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
   actions: { width: '100%', maxWidth: 320, gap: 10 },
 }));

@@ -5,15 +5,15 @@ import { Text } from './Text';
 
 jest.useFakeTimers();
 
-let isBroken;
+let shouldThrow;
 
 function Content() {
-  if (isBroken) throw new Error('render failed');
+  if (shouldThrow) throw new Error('render failed');
   return <Text>Content</Text>;
 }
 
 beforeEach(() => {
-  isBroken = true;
+  shouldThrow = true;
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
 });
 
@@ -24,7 +24,7 @@ test('a render error is reported', () => {
 
 test('Restart renders the app again', async () => {
   renderWithProviders(<Content />);
-  isBroken = false;
+  shouldThrow = false;
   fireEvent.press(screen.getByRole('button', { name: 'Restart' }));
   expect(await screen.findByText('Content')).toBeOnTheScreen();
 });

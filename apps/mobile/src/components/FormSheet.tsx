@@ -3,6 +3,7 @@ import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmDiscard } from '../hooks/useConfirmDiscard';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { Button } from './Button';
 import { FormError } from './FormError';
 import type { ModalProps } from './ModalOverlay';
@@ -24,6 +25,8 @@ export function FormSheet<Values extends FieldValues>({
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty, isSubmitting } = useFormState({ control });
+  // A notification or a deep link can close the sheet's screen.
+  useDiscardGuard(sheetProps.isVisible && isDirty);
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -33,10 +36,14 @@ export function FormSheet<Values extends FieldValues>({
     <Sheet
       {...sheetProps}
       onClose={requestClose}
-      footer={<Button label={t('save')} isLoading={isSubmitting} onPress={onSubmit} />}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label={t('save')} isLoading={isSubmitting} onPress={onSubmit} />
+        </>
+      }
     >
       {children}
-      <FormError control={control} />
     </Sheet>
   );
 }

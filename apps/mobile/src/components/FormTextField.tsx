@@ -12,7 +12,10 @@ import { TextField, type TextFieldProps } from './TextField';
 interface FormTextFieldProps<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
-> extends Omit<TextFieldProps, 'value' | 'defaultValue' | 'ref'> {
+> extends Omit<
+  TextFieldProps,
+  'value' | 'defaultValue' | 'ref' | 'error' | 'onChangeText' | 'onBlur'
+> {
   control: Control<Values>;
   name: Name;
   rules?: UseControllerProps<Values, Name>['rules'];
@@ -23,13 +26,10 @@ export function FormTextField<Values extends FieldValues, Name extends FieldPath
   control,
   name,
   rules,
-  error,
-  onChangeText,
-  onBlur,
   ...fieldProps
 }: FormTextFieldProps<Values, Name>): ReactElement {
   const {
-    field: { ref, value, onChange, onBlur: markTouched },
+    field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name, rules });
 
@@ -38,15 +38,9 @@ export function FormTextField<Values extends FieldValues, Name extends FieldPath
       {...fieldProps}
       ref={ref}
       value={value ?? ''}
-      error={fieldState.error?.message ?? error}
-      onChangeText={(text) => {
-        onChange(text);
-        onChangeText?.(text);
-      }}
-      onBlur={(event) => {
-        markTouched();
-        onBlur?.(event);
-      }}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
     />
   );
 }

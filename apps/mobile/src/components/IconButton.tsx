@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-n
 
 import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE } from '../theme/tokens';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ radii, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   body: { alignItems: 'center', justifyContent: 'center' },
   circle: { width: 40, height: 40, borderRadius: radii.pill },
   square: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: radii.control },

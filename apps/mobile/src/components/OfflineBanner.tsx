@@ -17,7 +17,7 @@ export function OfflineBanner(): ReactElement | null {
   if (isOnline) return null;
 
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <Icon icon={faCloud} size={14} color="onFill" />
       <Text variant="labelStrong" color="onFill" style={styles.text}>
         {t('offline')}

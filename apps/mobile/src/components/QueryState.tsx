@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { toApiError } from '../services/api/apiError';
 import { ErrorState } from './ErrorState';
+import { FullHeightScrollView } from './FullHeightScrollView';
 import { SkeletonRows } from './SkeletonRows';
 
 export interface QueryResult<Data> {
@@ -39,7 +39,7 @@ export function QueryState<Data>({
 
   const isOffline = error.code === 'offline';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <FullHeightScrollView>
       <ErrorState
         title={isOffline ? getErrorMessage(error) : undefined}
         message={isOffline ? t('notCached') : getErrorMessage(error)}
@@ -47,8 +47,6 @@ export function QueryState<Data>({
         isRetrying={query.isFetching}
         onRetry={() => void query.refetch()}
       />
-    </ScrollView>
+    </FullHeightScrollView>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

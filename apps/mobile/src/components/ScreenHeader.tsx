@@ -2,7 +2,7 @@ import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
@@ -21,7 +21,6 @@ interface ScreenHeaderProps {
   onClose?(): void;
   right?: ReactNode;
   tone?: keyof typeof BUTTON_VARIANTS;
-  style?: StyleProp<ViewStyle>;
   /** Replaces the centered title with left-aligned content. */
   children?: ReactNode;
 }
@@ -32,7 +31,6 @@ export function ScreenHeader({
   onClose,
   right,
   tone = 'default',
-  style,
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +38,7 @@ export function ScreenHeader({
   const variant = BUTTON_VARIANTS[tone];
 
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <View style={styles.side}>
         {onBack && (
           <IconButton icon={faChevronLeft} label={t('back')} variant={variant} onPress={onBack} />

@@ -23,7 +23,6 @@ type SettingsRowProps = {
   /** Only `default` rows lead to another view, so only they show a chevron. */
   tone?: keyof typeof LABEL_COLORS;
   isLoading?: boolean;
-  isDisabled?: boolean;
 } & ({ onPress(): void } | { isOn: boolean; onToggle(isOn: boolean): void });
 
 export function SettingsRow({
@@ -34,7 +33,6 @@ export function SettingsRow({
   value,
   tone = 'default',
   isLoading = false,
-  isDisabled = false,
   ...control
 }: SettingsRowProps): ReactElement {
   const { colors } = useTheme();
@@ -48,10 +46,10 @@ export function SettingsRow({
       accessibilityHint={description}
       aria-checked={isSwitch ? control.isOn : undefined}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isDisabled={isLoading}
       feedback="highlight"
       onPress={() => (isSwitch ? control.onToggle(!control.isOn) : control.onPress())}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={styles.row}
     >
       {icon && <IconTile icon={icon} hue={hue} size={30} />}
       <View style={styles.texts}>
@@ -85,7 +83,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  disabled: { opacity: 0.45 },
   texts: { flex: 1 },
   value: { maxWidth: '45%' },
 }));

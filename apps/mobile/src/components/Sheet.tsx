@@ -14,6 +14,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { ModalHeading } from './ModalHeading';
 import { ModalOverlay, type ModalProps } from './ModalOverlay';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
@@ -50,6 +51,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const panelHeight = useSharedValue(INITIAL_PANEL_HEIGHT);
   const dragOffset = useSharedValue(0);
+  const { scrollViewProps, contentProps } = useFocusedFieldScroll();
 
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => {
@@ -89,12 +91,14 @@ function SheetPanel({
         </GestureDetector>
         {isScrollable ? (
           <ScrollView
+            {...scrollViewProps}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.content}
+            style={styles.scrollView}
           >
-            {children}
+            <View {...contentProps} collapsable={false} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
@@ -135,7 +139,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.border,
     borderRadius: radii.pill,
   },
-  scroller: { flexGrow: 0 },
+  scrollView: { flexGrow: 0 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.screen,

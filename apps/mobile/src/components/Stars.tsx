@@ -7,12 +7,7 @@ import { Icon } from './Icon';
 
 export const STAR_VALUES = [1, 2, 3, 4, 5] as const;
 
-interface StarsProps {
-  rating: number;
-  size?: number;
-}
-
-export function Stars({ rating, size = 15 }: StarsProps): ReactElement {
+export function Stars({ rating }: { rating: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t('ratingLabel', { rating })} style={styles.row}>
@@ -20,7 +15,7 @@ export function Stars({ rating, size = 15 }: StarsProps): ReactElement {
         <Icon
           key={starValue}
           icon={faStar}
-          size={size}
+          size={15}
           color={starValue <= Math.round(rating) ? 'rating' : 'border'}
         />
       ))}

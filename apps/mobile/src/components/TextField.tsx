@@ -17,7 +17,7 @@ import { useAnnouncement } from './useAnnouncement';
 /** The counter appears at this fraction of `characterLimit`. */
 export const COUNTER_THRESHOLD = 0.8;
 
-export interface TextFieldProps extends Omit<BaseTextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<BaseTextInputProps, 'style' | 'onFocus'> {
   isLabelHidden?: boolean;
   /** Follows the label. */
   hint?: string;
@@ -45,7 +45,6 @@ export function TextField({
   right,
   style,
   inputStyle,
-  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -78,10 +77,7 @@ export function TextField({
             autoCorrect: false,
           })}
           {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
             onBlur?.(event);

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '../components/useAnnouncement';
 import { AddRestaurantScreen } from '../screens/AddRestaurant/AddRestaurantScreen';
 import { AttributionsScreen } from '../screens/Attributions/AttributionsScreen';
 import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
@@ -19,6 +21,7 @@ import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
 import { useInviteLinks } from '../services/groups/useInviteLinks';
 import { SignedInServices } from '../services/SignedInServices';
+import { selectIsOnline } from '../store/connectivitySlice';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
 import { TabNavigator } from './TabNavigator';
@@ -30,7 +33,11 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const SLIDE_UP_ROUTES = new Set<keyof RootStackParamList>(['AddRestaurant', 'Pick', 'CreatePoll']);
 
 export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isOnline = useAppSelector(selectIsOnline);
+  // Here instead of in `OfflineBanner`, which every mounted screen has.
+  useAnnouncement(isOnline ? null : t('offline'));
   useInviteLinks();
 
   return (

@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export const MIN_TOUCH_SIZE = 44;
+export const DISABLED_OPACITY = 0.45;
 
 export const spacing = {
   xxs: 2,

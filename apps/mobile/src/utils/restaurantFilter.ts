@@ -3,7 +3,7 @@ import moment from 'moment';
 import type { Coordinate } from '../device/types';
 import type { RestaurantResponse } from '../services/api/generatedApi';
 import { computeDistanceMeters } from './distance';
-import { getRestaurantTags } from './tags';
+import { getRestaurantTags, type TaggedRestaurant } from './tags';
 
 export const NEARBY_RADIUS_METERS = 2000;
 export const RECENT_VISIT_DAY_COUNT = 30;
@@ -68,7 +68,7 @@ export function filterRestaurants(
 }
 
 /** Returns the number of restaurants per tag, most frequent first. */
-export function countTags(restaurants: readonly RestaurantResponse[]): Map<string, number> {
+export function countTags(restaurants: readonly TaggedRestaurant[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const tag of restaurants.flatMap(getRestaurantTags)) {
     counts.set(tag, (counts.get(tag) ?? 0) + 1);

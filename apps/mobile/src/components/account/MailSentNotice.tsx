@@ -20,7 +20,7 @@ export function MailSentNotice({ messageKey, email }: MailSentNoticeProps): Reac
 
   return (
     <View style={styles.notice}>
-      <View style={!isShortScreen && styles.halo}>
+      <View style={!isShortScreen && styles.iconBackground}>
         <IconTile icon={faEnvelopeOpenText} hue="blue" size={76} />
       </View>
       <Text role="heading" variant="pageTitle" align="center">
@@ -46,7 +46,7 @@ export function MailSentNotice({ messageKey, email }: MailSentNoticeProps): Reac
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   notice: { alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
-  halo: {
+  iconBackground: {
     marginTop: '10%',
     marginBottom: spacing.md,
     padding: 28,

@@ -8,6 +8,7 @@ import type { GroupResponse } from '../../services/api/generatedApi';
 import { useListGroupsQuery } from '../../services/api/groupsApi';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { FullHeightScrollView } from '../FullHeightScrollView';
 import { QueryState } from '../QueryState';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
@@ -34,13 +35,15 @@ function MissingGroup(): ReactNode {
       {/* Only a fresh list shows that the group is gone. */}
       <QueryState query={{ data: isFetching ? undefined : data, error, isFetching, refetch }}>
         {() => (
-          <EmptyState
-            icon={faUserGroup}
-            title={t('unavailable.title')}
-            message={t('errors:codes.group_not_found')}
-          >
-            <Button variant="tinted" label={t('unavailable.back')} onPress={navigation.goBack} />
-          </EmptyState>
+          <FullHeightScrollView>
+            <EmptyState
+              icon={faUserGroup}
+              title={t('unavailable.title')}
+              message={t('errors:codes.group_not_found')}
+            >
+              <Button variant="tinted" label={t('unavailable.back')} onPress={navigation.goBack} />
+            </EmptyState>
+          </FullHeightScrollView>
         )}
       </QueryState>
     </Screen>

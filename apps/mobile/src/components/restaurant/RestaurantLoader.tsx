@@ -2,7 +2,6 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useGroup } from '../../hooks/useGroup';
 import { useRestaurant } from '../../hooks/useRestaurant';
@@ -10,6 +9,7 @@ import type { GroupResponse, RestaurantResponse } from '../../services/api/gener
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { FullHeightScrollView } from '../FullHeightScrollView';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryState } from '../QueryState';
 import { Screen } from '../Screen';
@@ -54,7 +54,7 @@ export function RestaurantLoader({
         skeleton={<RestaurantSkeleton />}
       >
         {() => (
-          <ScrollView contentContainerStyle={styles.removed}>
+          <FullHeightScrollView>
             <EmptyState
               icon={faTrash}
               hue="brown"
@@ -63,11 +63,9 @@ export function RestaurantLoader({
             >
               <Button label={t('removed.back')} variant="tinted" onPress={navigation.goBack} />
             </EmptyState>
-          </ScrollView>
+          </FullHeightScrollView>
         )}
       </QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ removed: { flexGrow: 1 } });

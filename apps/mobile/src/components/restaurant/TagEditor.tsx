@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTagLabel } from '../../utils/tags';
 import { toggleItem } from '../../utils/toggleItem';
 import { Chip } from '../Chip';
+import { InlineAlert } from '../InlineAlert';
 import { Text } from '../Text';
 import { NewTagDialog } from './NewTagDialog';
 import { listTagOptions, matchTagOption } from './tagOptions';
@@ -20,10 +21,11 @@ const COLLAPSED_OPTION_COUNT = 6;
 interface TagEditorProps {
   groupId: string;
   value: string[];
+  error: string | undefined;
   onChange(tags: string[]): void;
 }
 
-export function TagEditor({ groupId, value, onChange }: TagEditorProps): ReactElement {
+export function TagEditor({ groupId, value, error, onChange }: TagEditorProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const getTagLabel = useTagLabel();
@@ -81,6 +83,7 @@ export function TagEditor({ groupId, value, onChange }: TagEditorProps): ReactEl
           {t('tags.limit', { max: MAX_TAG_COUNT })}
         </Text>
       )}
+      {error && <InlineAlert message={error} />}
       <NewTagDialog isVisible={isAdding} onAdd={addTag} onClose={() => setIsAdding(false)} />
     </View>
   );

@@ -1,13 +1,10 @@
+import { countTags } from '../../utils/restaurantFilter';
 import { SUGGESTED_TAGS } from '../../utils/tags';
 import { normalizeForSearch } from '../../utils/text';
 
 /** Returns the tags of `restaurants`, the most used first, followed by the suggested tags. */
 export function listTagOptions(restaurants: readonly { tags: readonly string[] }[]): string[] {
-  const counts = new Map<string, number>();
-  for (const tag of restaurants.flatMap(({ tags }) => tags)) {
-    counts.set(tag, (counts.get(tag) ?? 0) + 1);
-  }
-  const usedTags = [...counts].sort(([, left], [, right]) => right - left).map(([tag]) => tag);
+  const usedTags = countTags(restaurants.map(({ tags }) => ({ tags }))).keys();
   return [...new Set([...usedTags, ...SUGGESTED_TAGS])];
 }
 

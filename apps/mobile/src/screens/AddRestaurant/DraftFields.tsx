@@ -38,7 +38,7 @@ export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
   const getTagLabel = useTagLabel();
   const createRules = useTextRules();
   const { control } = useFormContext<RestaurantDraft>();
-  const { field: tagsField } = useController({ control, name: 'tags' });
+  const { field: tagsField, fieldState: tagsState } = useController({ control, name: 'tags' });
   const { city } = group;
   const { name, cuisine } = place;
   const distanceMeters = computeDistanceMeters(city, place) ?? 0;
@@ -86,7 +86,12 @@ export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
         <Text role="heading" variant="label">
           {t('restaurantDetail:tags.title')}
         </Text>
-        <TagEditor groupId={group.id} value={tagsField.value} onChange={tagsField.onChange} />
+        <TagEditor
+          groupId={group.id}
+          value={tagsField.value}
+          error={tagsState.error?.message}
+          onChange={tagsField.onChange}
+        />
       </View>
     </>
   );

@@ -8,8 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/ToastProvider';
-import { useDevice } from '../../device/DeviceContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SOURCES = [
@@ -23,13 +22,7 @@ const SOURCES = [
 
 export function AttributionsScreen({ navigation }: RootScreenProps<'Attributions'>): ReactElement {
   const { t } = useTranslation('settings');
-  const { linking } = useDevice();
-  const showToast = useToast();
-
-  async function openSource(url: string): Promise<void> {
-    const isOpened = await linking.openUrl(url);
-    if (!isOpened) showToast({ message: t('attributions.openFailed'), tone: 'error' });
-  }
+  const openLink = useOpenLink();
 
   return (
     <FormScreen
@@ -49,7 +42,7 @@ export function AttributionsScreen({ navigation }: RootScreenProps<'Attributions
             label={`${name}, ${t(`attributions.${key}`)}`}
             trailing={<Icon icon={faArrowUpRightFromSquare} size={14} color="textSecondary" />}
             hasSeparator={index < SOURCES.length - 1}
-            onPress={() => openSource(url)}
+            onPress={() => openLink(url)}
           >
             <Text variant="caption" color="textSecondary">
               {t(`attributions.${key}`)}

@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
-import { spacing } from '../../theme/tokens';
+import { DISABLED_OPACITY, spacing } from '../../theme/tokens';
 import { searchRestaurants } from '../../utils/searchRestaurants';
 import { joinDetails } from '../../utils/text';
 import { toggleItem } from '../../utils/toggleItem';
@@ -123,6 +123,6 @@ function OptionList({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   empty: { padding: spacing.xxl },
 });

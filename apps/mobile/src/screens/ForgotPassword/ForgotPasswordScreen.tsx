@@ -11,6 +11,7 @@ import { FormError } from '../../components/FormError';
 import { FormScreen } from '../../components/FormScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { RootScreenProps } from '../../navigation/types';
@@ -26,6 +27,8 @@ export function ForgotPasswordScreen({
   const [requestPasswordReset] = useRequestPasswordResetMutation();
   const [recipient, setRecipient] = useState<string | null>(null);
   const form = useForm({ defaultValues: { email: route.params.email } });
+  const returnToForm = (): void => setRecipient(null);
+  useBackHandler(recipient !== null, returnToForm);
 
   async function sendResetMail(email: string): Promise<void> {
     await requestPasswordReset({ mailRequest: { email, language } }).unwrap();
@@ -36,7 +39,7 @@ export function ForgotPasswordScreen({
 
   const header = (
     <>
-      <ScreenHeader onBack={recipient ? () => setRecipient(null) : navigation.goBack} />
+      <ScreenHeader onBack={recipient ? returnToForm : navigation.goBack} />
       <OfflineBanner />
     </>
   );

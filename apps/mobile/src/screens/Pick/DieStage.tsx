@@ -66,7 +66,10 @@ export function DieStage({
 
   return (
     <GestureDetector gesture={flick}>
-      <Animated.View collapsable={false} style={[!isShortScreen && styles.spacious, stageStyle]}>
+      <Animated.View
+        collapsable={false}
+        style={[!isShortScreen && styles.regularHeight, stageStyle]}
+      >
         {hasConfetti && <Confetti />}
         <PressableArea
           label={t('die')}
@@ -87,7 +90,7 @@ export function DieStage({
 }
 
 const styles = StyleSheet.create({
-  spacious: { marginTop: spacing.xxxl },
+  regularHeight: { marginTop: spacing.xxxl },
   target: { height: '100%', alignItems: 'center', justifyContent: 'center' },
   die: { pointerEvents: 'none' },
   glow: { position: 'absolute', top: '-30%', bottom: '-30%', left: '-30%', right: '-30%' },

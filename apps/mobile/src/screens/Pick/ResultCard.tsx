@@ -35,7 +35,7 @@ export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): 
   useAnnouncement(t('announcement', { name: getFullName(snapshot) }));
 
   return (
-    <Card style={[styles.card, !isShortScreen && styles.spacious]}>
+    <Card style={[styles.card, !isShortScreen && styles.regularHeight]}>
       <RestaurantTile restaurant={restaurant} size={isShortScreen ? 48 : 80} />
       <Text
         testID="picked-name"
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
     borderRadius: radii.sheet,
     boxShadow: shadows.floating,
   },
-  spacious: { gap: spacing.md, paddingVertical: spacing.xxl },
+  regularHeight: { gap: spacing.md, paddingVertical: spacing.xxl },
   name: { alignSelf: 'stretch' },
   details: {
     flexDirection: 'row',

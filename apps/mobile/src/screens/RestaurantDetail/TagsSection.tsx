@@ -24,7 +24,7 @@ export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactE
   const [updateRestaurant] = useUpdateRestaurantMutation();
   const [isEditing, setIsEditing] = useState(false);
   const form = useForm({ defaultValues: { tags: restaurant.tags } });
-  const { field } = useController({ control: form.control, name: 'tags' });
+  const { field, fieldState } = useController({ control: form.control, name: 'tags' });
   const { isDirty } = form.formState;
   const hasTags = restaurant.tags.length > 0;
 
@@ -64,7 +64,12 @@ export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactE
         control={form.control}
         onSubmit={submit}
       >
-        <TagEditor groupId={group.id} value={field.value} onChange={field.onChange} />
+        <TagEditor
+          groupId={group.id}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChange={field.onChange}
+        />
       </FormSheet>
     </View>
   );

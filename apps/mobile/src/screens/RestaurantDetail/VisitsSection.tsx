@@ -4,12 +4,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { InlineAlert } from '../../components/InlineAlert';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
+import {
+  listRecentDates,
+  RECENT_DAY_COUNT,
+  VisitDaySheet,
+} from '../../components/restaurant/VisitDaySheet';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useRecordVisit } from '../../hooks/useRecordVisit';
@@ -17,8 +21,6 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getLocalDate } from '../../utils/dates';
 
 const COLLAPSED_VISIT_COUNT = 4;
-/** A visit within these days can be added afterward, and invites a rating. */
-const RECENT_DAY_COUNT = 7;
 
 interface VisitsSectionProps extends GroupRestaurantProps {
   /** Until it loads, the section shows the last visit from the cached list. */
@@ -45,9 +47,9 @@ export function VisitsSection({
 
   const listedDates = isExpanded ? visitDates : visitDates.slice(0, COLLAPSED_VISIT_COUNT);
   const hasRecentVisit = visitDates.some((date) => date >= getLocalDate(RECENT_DAY_COUNT));
-  const earlierDates = Array.from({ length: RECENT_DAY_COUNT }, (_, index) =>
-    getLocalDate(index + 1),
-  ).filter((date) => !visitDates.includes(date));
+  const earlierDates = listRecentDates()
+    .slice(1)
+    .filter((date) => !visitDates.includes(date));
 
   return (
     <Card variant="outlined" style={styles.card}>
@@ -104,14 +106,11 @@ export function VisitsSection({
           />
         )}
       </View>
-      <ActionSheet
+      <VisitDaySheet
         isVisible={isChoosingDay}
+        dates={earlierDates}
+        onSelect={recordVisit}
         onClose={() => setIsChoosingDay(false)}
-        title={t('visits.chooseDay')}
-        actions={earlierDates.map((date) => ({
-          label: formatDayLabel(date),
-          onPress: () => recordVisit(date),
-        }))}
       />
     </Card>
   );

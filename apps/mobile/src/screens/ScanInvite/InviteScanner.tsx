@@ -2,10 +2,11 @@ import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FullHeightScrollView } from '../../components/FullHeightScrollView';
 import { InlineAlert } from '../../components/InlineAlert';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../device/DeviceContext';
@@ -31,7 +32,7 @@ export function InviteScanner({ isPaused, onFound, fallback }: InviteScannerProp
 
   if (hasCameraFailed) {
     return (
-      <ScrollView contentContainerStyle={styles.grow}>
+      <FullHeightScrollView>
         <EmptyState
           icon={faCamera}
           hue="red"
@@ -41,7 +42,7 @@ export function InviteScanner({ isPaused, onFound, fallback }: InviteScannerProp
           <Button label={t('common:retry')} onPress={() => setHasCameraFailed(false)} />
           {fallback}
         </EmptyState>
-      </ScrollView>
+      </FullHeightScrollView>
     );
   }
 
@@ -84,7 +85,6 @@ export function InviteScanner({ isPaused, onFound, fallback }: InviteScannerProp
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  grow: { flexGrow: 1 },
   container: { flex: 1, gap: spacing.md, padding: spacing.screen, paddingTop: spacing.sm },
   viewfinder: {
     flex: 1,

@@ -56,7 +56,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       }
       contentStyle={styles.content}
     >
-      <View style={[styles.brand, !isShortScreen && styles.spacious]}>
+      <View style={[styles.brand, !isShortScreen && styles.regularHeight]}>
         <BrandIllustration scale={isShortScreen ? 0.55 : 1} />
         <Text role="heading" variant="display" style={styles.appName}>
           {t('common:appName')}
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   backdrop: { height: '45%' },
   content: { paddingHorizontal: spacing.xxl },
   brand: { alignItems: 'center', gap: spacing.xs },
-  spacious: { marginTop: '10%', marginBottom: spacing.md },
+  regularHeight: { marginTop: '10%', marginBottom: spacing.md },
   appName: { marginTop: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
   signUp: {

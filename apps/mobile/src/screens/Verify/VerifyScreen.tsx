@@ -58,6 +58,11 @@ export function VerifyScreen({ navigation }: RootScreenProps<'Verify'>): ReactEl
       {error && (
         <InlineAlert
           message={isExistingAccount ? t('verify.existingAccount') : getErrorMessage(error)}
+          action={
+            isExistingAccount
+              ? { label: t('signIn.submit'), onPress: () => navigation.popTo('SignIn') }
+              : undefined
+          }
         />
       )}
     </FormScreen>

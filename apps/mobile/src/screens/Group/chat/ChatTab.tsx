@@ -6,8 +6,7 @@ import { View } from 'react-native';
 
 import { InlineAlert } from '../../../components/InlineAlert';
 import { QueryState } from '../../../components/QueryState';
-import { useToast } from '../../../components/ToastProvider';
-import { useDevice } from '../../../device/DeviceContext';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { toApiError } from '../../../services/api/apiError';
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { messagesApi, useGetChatQuery } from '../../../services/api/messagesApi';
@@ -39,8 +38,7 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const { linking } = useDevice();
+  const openLink = useOpenLink();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [actionTarget, setActionTarget] = useState<ActionTarget | null>(null);
   const [viewedSequenceNumber, setViewedSequenceNumber] = useState(0);
@@ -58,12 +56,9 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
       showActions: setActionTarget,
       viewPhoto: setViewedSequenceNumber,
       saveLink: (linkText) => navigation.navigate('AddRestaurant', { groupId, linkText }),
-      openLink: (url) =>
-        void linking.openUrl(url).then((isOpened) => {
-          if (!isOpened) showToast({ message: t('message.linkFailed'), tone: 'error' });
-        }),
+      openLink,
     }),
-    [groupId, linking, navigation, showToast, t],
+    [groupId, navigation, openLink],
   );
   const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
 

@@ -1,13 +1,12 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { useConfirm } from '../../../components/DialogProvider';
-import { useToast } from '../../../components/ToastProvider';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import type { MessageResponse } from '../../../services/api/generatedApi';
 import { useDeleteMessageMutation } from '../../../services/api/messagesApi';
@@ -31,15 +30,10 @@ export function MessageActionSheet({
   const { t } = useTranslation(['chat', 'common']);
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const userId = useAppSelector(selectUserId);
   const [sendDeletion] = useDeleteMessageMutation();
-
-  async function copyText(text: string): Promise<void> {
-    await setStringAsync(text);
-    showToast({ message: t('common:copied') });
-  }
 
   async function deleteMessage({ groupId, id: messageId }: MessageResponse): Promise<void> {
     const isConfirmed = await confirm({
@@ -57,8 +51,7 @@ export function MessageActionSheet({
   const { text, message } = target ?? {};
   const actions: SheetAction[] = [];
   if (text) {
-    const onPress = (): void => void copyText(text).catch(showErrorToast);
-    actions.push({ label: t('common:copy'), icon: faCopy, onPress });
+    actions.push({ label: t('common:copy'), icon: faCopy, onPress: () => copyText(text) });
     // A screen reader treats the bubble as one element, and reaches its link here.
     const url = splitLinks(text).find((segment) => segment.url)?.url;
     if (url) {

@@ -1,7 +1,6 @@
 import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -17,6 +16,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/ToastProvider';
 import { useDevice } from '../../../device/DeviceContext';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import type { GroupResponse, InviteResponse } from '../../../services/api/generatedApi';
 import { useGetInviteQuery, useRegenerateInviteMutation } from '../../../services/api/joiningApi';
@@ -58,6 +58,7 @@ function Invite({ group }: { group: GroupResponse }): ReactElement {
   const { share } = useDevice();
   const confirm = useConfirm();
   const showToast = useToast();
+  const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const inviteQuery = useGetInviteQuery({ groupId: group.id });
   const [regenerateInvite, { isLoading: isRegenerating }] = useRegenerateInviteMutation();
@@ -71,10 +72,6 @@ function Invite({ group }: { group: GroupResponse }): ReactElement {
     share
       .shareText(t('invite.text', { name: group.name, url, code: formatInviteCode(code) }))
       .catch(showErrorToast);
-  }
-
-  function copyCode(code: string): void {
-    setStringAsync(code).then(() => showToast({ message: t('common:copied') }), showErrorToast);
   }
 
   async function replaceCode(): Promise<void> {
@@ -128,7 +125,7 @@ function Invite({ group }: { group: GroupResponse }): ReactElement {
               variant="accent"
               icon={faCopy}
               label={t('invite.copy')}
-              onPress={() => copyCode(invite.code)}
+              onPress={() => copyText(invite.code)}
             />
           </View>
           <View style={styles.actions}>

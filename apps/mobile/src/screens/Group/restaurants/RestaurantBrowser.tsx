@@ -77,7 +77,11 @@ export function RestaurantBrowser({
     if (results.length === 0) {
       const filterCause = filter.isNearby ? 'nearby' : 'filter';
       return (
-        <NoMatches cause={matches.length > 0 ? 'search' : filterCause} onReset={resetCriteria} />
+        <NoMatches
+          cause={matches.length > 0 ? 'search' : filterCause}
+          onReset={resetCriteria}
+          onAdd={onAdd}
+        />
       );
     }
     if (isMapVisible) {

@@ -8,6 +8,7 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { RestaurantRow } from '../../../components/restaurant/RestaurantRow';
 import { Separator } from '../../../components/Separator';
 import type { RestaurantResponse } from '../../../services/api/generatedApi';
+import { DISABLED_OPACITY } from '../../../theme/tokens';
 import { type SwipeAction, SwipeableRow } from './SwipeableRow';
 
 interface RestaurantListItemProps {
@@ -60,4 +61,6 @@ export const RestaurantListItem = memo(function RestaurantListItem({
   );
 });
 
-const styles = StyleSheet.create({ removing: { opacity: 0.4, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  removing: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
+});

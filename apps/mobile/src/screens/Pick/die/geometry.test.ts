@@ -37,21 +37,23 @@ function computeArea(polygon: Polygon) {
 }
 
 /** Returns how far the farthest of `points` lies outside an edge of the silhouette. */
-function computeOverhang(axes: Orientation, points: Point[]) {
-  let overhang = 0;
+function computeMaxOutsideDistance(axes: Orientation, points: Point[]) {
+  let maxDistance = 0;
   for (const [[ax, ay], [bx, by]] of getEdges(projectOutline(axes, SILHOUETTE_LOOP))) {
     const length = Math.hypot(bx - ax, by - ay);
     if (length < 1e-6) continue;
     for (const [x, y] of points) {
-      overhang = Math.max(overhang, ((by - ay) * (x - ax) - (bx - ax) * (y - ay)) / length);
+      maxDistance = Math.max(maxDistance, ((by - ay) * (x - ax) - (bx - ax) * (y - ay)) / length);
     }
   }
-  return overhang;
+  return maxDistance;
 }
 
 test('the silhouette is convex', () => {
   checkOrientations((axes) => {
-    expect(computeOverhang(axes, projectOutline(axes, SILHOUETTE_LOOP))).toBeLessThan(TOLERANCE);
+    expect(computeMaxOutsideDistance(axes, projectOutline(axes, SILHOUETTE_LOOP))).toBeLessThan(
+      TOLERANCE,
+    );
   });
 });
 
@@ -76,7 +78,7 @@ test('the silhouette stays within the bounding radius', () => {
 test('every shade stays inside the silhouette', () => {
   checkOrientations((axes) => {
     const points = LIGHT_LOOPS.flatMap((normals) => projectOutline(axes, normals));
-    expect(computeOverhang(axes, points)).toBeLessThan(TOLERANCE);
+    expect(computeMaxOutsideDistance(axes, points)).toBeLessThan(TOLERANCE);
   });
 });
 
@@ -90,7 +92,9 @@ test('a brighter shade covers no more area than the shade under it', () => {
 
 test('every pip stays inside the silhouette', () => {
   checkOrientations((axes) => {
-    expect(computeOverhang(axes, projectPips(axes, VALUES).flat())).toBeLessThan(TOLERANCE);
+    expect(computeMaxOutsideDistance(axes, projectPips(axes, VALUES).flat())).toBeLessThan(
+      TOLERANCE,
+    );
   });
 });
 

@@ -3,7 +3,6 @@ import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
 import { faMapLocationDot } from '@fortawesome/free-solid-svg-icons/faMapLocationDot';
-import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -11,10 +10,11 @@ import { Platform, View } from 'react-native';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
-import { useToast } from '../../../components/ToastProvider';
 import { useDevice } from '../../../device/DeviceContext';
 import { useCityName } from '../../../hooks/useCityName';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { getCoordinate } from '../../../utils/distance';
 import { buildMapUrls, buildShareText, listMapApps, type MapUrls } from './mapUrls';
@@ -26,7 +26,8 @@ export function MapActions({ group: { city }, restaurant }: GroupRestaurantProps
   const styles = useStyles();
   const { linking, share } = useDevice();
   const getCityName = useCityName();
-  const showToast = useToast();
+  const openLink = useOpenLink();
+  const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const [isChoosingApp, setIsChoosingApp] = useState(false);
 
@@ -37,14 +38,7 @@ export function MapActions({ group: { city }, restaurant }: GroupRestaurantProps
 
   async function openUrls({ appUrl, webUrl }: MapUrls): Promise<void> {
     if (appUrl && (await linking.openUrl(appUrl))) return;
-    if (!(await linking.openUrl(webUrl))) showToast({ message: t('maps.failed'), tone: 'error' });
-  }
-
-  function copyAddress(text: string): void {
-    setStringAsync(text).then(
-      () => showToast({ message: t('maps.addressCopied') }),
-      showErrorToast,
-    );
+    await openLink(webUrl);
   }
 
   const actions: SheetAction[] = listMapApps(countryCode, IS_IOS).map((app) => ({
@@ -57,14 +51,14 @@ export function MapActions({ group: { city }, restaurant }: GroupRestaurantProps
     actions.splice(coordinate ? actions.length : 0, 0, {
       label: t('maps.savedLink'),
       icon: faLink,
-      onPress: () => void openUrls({ appUrl: null, webUrl: sourceUrl }),
+      onPress: () => void openLink(sourceUrl),
     });
   }
   if (address) {
     actions.push({
       label: t('maps.copyAddress'),
       icon: faCopy,
-      onPress: () => copyAddress(address),
+      onPress: () => copyText(address, t('maps.addressCopied')),
     });
   }
 

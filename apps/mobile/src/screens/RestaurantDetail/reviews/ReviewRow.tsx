@@ -14,7 +14,7 @@ export function ReviewRow({ review }: { review: ReviewResponse }): ReactElement 
 
   return (
     <View role="listitem">
-      <Separator isInset={false} />
+      <Separator />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Stars rating={review.rating} />

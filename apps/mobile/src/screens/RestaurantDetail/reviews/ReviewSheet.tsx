@@ -6,14 +6,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/DialogProvider';
-import { FormError } from '../../../components/FormError';
+import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { InlineAlert } from '../../../components/InlineAlert';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
-import { Sheet } from '../../../components/Sheet';
 import { StarInput } from '../../../components/StarInput';
 import { useToast } from '../../../components/ToastProvider';
-import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useTextRules } from '../../../hooks/useTextRules';
@@ -49,13 +47,11 @@ export function ReviewSheet({
   const { t } = useTranslation(['restaurantDetail', 'common']);
   const showToast = useToast();
   const confirm = useConfirm();
-  const confirmDiscard = useConfirmDiscard();
   const getErrorMessage = useErrorMessage();
   const createRules = useTextRules();
   const [setReview] = useSetReviewMutation();
   const [deleteReview, { isLoading: isDeleting }] = useDeleteReviewMutation();
   const form = useForm({ defaultValues: { rating: NO_RATING, comment: '' } });
-  const { dirtyFields, isSubmitting } = form.formState;
   const { field, fieldState } = useController({
     control: form.control,
     name: 'rating',
@@ -95,22 +91,14 @@ export function ReviewSheet({
     onClose();
   }
 
-  async function cancelEditing(): Promise<void> {
-    if (!dirtyFields.comment || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       isVisible={draft !== null}
-      onClose={cancelEditing}
+      onClose={onClose}
       title={restaurant.name}
       message={t('reviews.anonymous')}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={t('common:save')} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+      control={form.control}
+      onSubmit={submit}
     >
       <StarInput
         label={t('reviews.own')}
@@ -137,7 +125,7 @@ export function ReviewSheet({
           onPress={confirmDeletion}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

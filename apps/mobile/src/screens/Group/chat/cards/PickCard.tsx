@@ -80,7 +80,7 @@ export function PickCard({ message, restaurant: snapshot }: PickCardProps): Reac
             {saved?.note ? <NoteChip text={saved.note} numberOfLines={2} /> : null}
           </View>
         </PressableArea>
-        {saved && <VisitButton groupId={groupId} restaurantId={saved.id} />}
+        {saved && <VisitButton groupId={groupId} restaurant={saved} pickedAt={message.createdAt} />}
       </View>
     </View>
   );

@@ -1,39 +1,60 @@
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import moment from 'moment';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/Button';
+import { listRecentDates, VisitDaySheet } from '../../../../components/restaurant/VisitDaySheet';
 import { useRecordVisit } from '../../../../hooks/useRecordVisit';
+import type { RestaurantResponse } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 
 interface VisitButtonProps {
   groupId: string;
-  restaurantId: string;
+  restaurant: RestaurantResponse;
+  pickedAt: string;
 }
 
-/** "We went here". Once any member has recorded today's visit, it invites a rating instead. */
-export function VisitButton({ groupId, restaurantId }: VisitButtonProps): ReactElement {
+/** "We went here". Once any member has recorded a visit since the pick, it invites a rating. */
+export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const navigation = useNavigation();
-  const { recordVisit, isRecording, isVisitedToday } = useRecordVisit(groupId, restaurantId);
+  const { id: restaurantId, lastVisitedOn } = restaurant;
+  const { recordVisit, isRecording } = useRecordVisit(groupId, restaurantId);
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
 
-  function openRating(): void {
-    navigation.navigate('RestaurantDetail', { groupId, restaurantId, isRating: true });
+  const pickedOn = moment(pickedAt).format(moment.HTML5_FMT.DATE);
+  const isVisited = lastVisitedOn !== null && lastVisitedOn >= pickedOn;
+  const listPossibleDates = (): string[] => listRecentDates().filter((date) => date >= pickedOn);
+
+  function handlePress(): void {
+    if (isVisited)
+      navigation.navigate('RestaurantDetail', { groupId, restaurantId, isRating: true });
+    else if (listPossibleDates().length > 1) setIsChoosingDay(true);
+    else recordVisit();
   }
 
   return (
-    <Button
-      label={t(isVisitedToday ? 'visits.rate' : 'visits.record')}
-      icon={isVisitedToday ? faStar : faUtensils}
-      variant="text"
-      size="small"
-      isLoading={isRecording}
-      onPress={isVisitedToday ? openRating : () => recordVisit()}
-      style={styles.button}
-    />
+    <>
+      <Button
+        label={t(isVisited ? 'visits.rate' : 'visits.record')}
+        icon={isVisited ? faStar : faUtensils}
+        variant="text"
+        size="small"
+        isLoading={isRecording}
+        onPress={handlePress}
+        style={styles.button}
+      />
+      <VisitDaySheet
+        isVisible={isChoosingDay}
+        dates={isChoosingDay ? listPossibleDates() : []}
+        onSelect={recordVisit}
+        onClose={() => setIsChoosingDay(false)}
+      />
+    </>
   );
 }
 

@@ -42,6 +42,13 @@ export const AttachmentButton = memo(function AttachmentButton({
   const close = (): void => setStep({ name: 'closed' });
   const openCamera = (): void => setStep({ name: 'camera' });
 
+  function previewCapture(photo: LocalPhoto): void {
+    // The user can close the camera while it captures.
+    setStep((current) =>
+      current.name === 'camera' ? { name: 'preview', photo, source: 'camera' } : current,
+    );
+  }
+
   function openGallery(): void {
     photos.pickFromGallery().then(
       (photo) => photo && setStep({ name: 'preview', photo, source: 'gallery' }),
@@ -93,10 +100,7 @@ export const AttachmentButton = memo(function AttachmentButton({
           />
         ) : (
           <CameraPermissionGate message={t('camera.permissionReason')} fallback={galleryButton}>
-            <CameraView
-              onCapture={(photo) => setStep({ name: 'preview', photo, source: 'camera' })}
-              fallback={galleryButton}
-            />
+            <CameraView onCapture={previewCapture} fallback={galleryButton} />
           </CameraPermissionGate>
         )}
       </MediaOverlay>

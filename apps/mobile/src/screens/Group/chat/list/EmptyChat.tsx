@@ -1,9 +1,9 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../../components/EmptyState';
+import { FullHeightScrollView } from '../../../../components/FullHeightScrollView';
 import type { GroupResponse } from '../../../../services/api/generatedApi';
 import { InviteFriendsButton } from '../../members/InviteFriendsButton';
 import { EarlierMessagesButton } from './HistoryHeader';
@@ -11,27 +11,25 @@ import type { VisibleMessages } from './useVisibleMessages';
 
 interface EmptyChatProps {
   group: GroupResponse;
-  visible: VisibleMessages;
+  visibleMessages: VisibleMessages;
 }
 
-export function EmptyChat({ group, visible }: EmptyChatProps): ReactElement {
+export function EmptyChat({ group, visibleMessages }: EmptyChatProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { hasEarlier } = visible;
+  const { hasEarlier } = visibleMessages;
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <FullHeightScrollView>
       <EmptyState
         icon={faComments}
         title={t(hasEarlier ? 'history.quietTitle' : 'history.emptyTitle')}
         message={t(hasEarlier ? 'history.quietMessage' : 'history.emptyMessage')}
       >
         {hasEarlier ? (
-          <EarlierMessagesButton visible={visible} />
+          <EarlierMessagesButton visibleMessages={visibleMessages} />
         ) : (
           <InviteFriendsButton group={group} />
         )}
       </EmptyState>
-    </ScrollView>
+    </FullHeightScrollView>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

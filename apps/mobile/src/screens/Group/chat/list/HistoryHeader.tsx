@@ -10,7 +10,11 @@ import type { VisibleMessages } from './useVisibleMessages';
 
 const CONTROL_HEIGHT = 60;
 
-export function EarlierMessagesButton({ visible }: { visible: VisibleMessages }): ReactElement {
+export function EarlierMessagesButton({
+  visibleMessages,
+}: {
+  visibleMessages: VisibleMessages;
+}): ReactElement {
   const { t } = useTranslation('chat');
   return (
     <Button
@@ -18,20 +22,24 @@ export function EarlierMessagesButton({ visible }: { visible: VisibleMessages })
       icon={faArrowUp}
       variant="tinted"
       size="small"
-      isLoading={visible.isLoadingEarlier}
-      onPress={visible.showEarlier}
+      isLoading={visibleMessages.isLoadingEarlier}
+      onPress={visibleMessages.showEarlier}
       style={styles.button}
     />
   );
 }
 
 /** Its height is fixed, because the list does not compensate for a header that resizes. */
-export function HistoryHeader({ visible }: { visible: VisibleMessages }): ReactElement {
+export function HistoryHeader({
+  visibleMessages,
+}: {
+  visibleMessages: VisibleMessages;
+}): ReactElement {
   const { t } = useTranslation('chat');
   return (
     <View style={styles.header}>
-      {visible.hasEarlier ? (
-        <EarlierMessagesButton visible={visible} />
+      {visibleMessages.hasEarlier ? (
+        <EarlierMessagesButton visibleMessages={visibleMessages} />
       ) : (
         <Text variant="captionStrong" color="textSecondary" align="center">
           {t('history.beginning')}

@@ -43,8 +43,8 @@ export function MessageList({
   listRef,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
-  const visible = useVisibleMessages(group.id, history);
-  const { messages, pageStartIds } = visible;
+  const visibleMessages = useVisibleMessages(group.id, history);
+  const { messages, pageStartIds } = visibleMessages;
   const outgoingMessages = useAppSelector((state) => selectOutgoingMessages(state, group.id));
   const rows = useMemo(
     () => buildChatRows({ messages, outgoingMessages, pageStartIds }),
@@ -56,7 +56,7 @@ export function MessageList({
     newestSequenceNumber,
     // After a failure only the button retries, or each scroll event would send a request.
     onScrolledToTop: () => {
-      if (!visible.hasEarlierFailed) visible.showEarlier();
+      if (!visibleMessages.hasEarlierFailed) visibleMessages.showEarlier();
     },
   });
 
@@ -70,7 +70,7 @@ export function MessageList({
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
   }
 
-  if (rows.length === 0) return <EmptyChat group={group} visible={visible} />;
+  if (rows.length === 0) return <EmptyChat group={group} visibleMessages={visibleMessages} />;
 
   return (
     <View
@@ -86,7 +86,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        ListHeaderComponent={<HistoryHeader visible={visible} />}
+        ListHeaderComponent={<HistoryHeader visibleMessages={visibleMessages} />}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}

@@ -4,7 +4,7 @@ import { buildChatRows } from './chatRows';
 const buildRows = (messages, source = {}) =>
   buildChatRows({ messages, outgoingMessages: [], pageStartIds: [], ...source });
 
-test('a separator stands between two days, and not before the first row', () => {
+test('a separator is inserted only between two days', () => {
   const nextDay = { createdAt: '2026-01-02T12:00:00Z' };
   const rows = buildRows([createTestMessage(1), createTestMessage(2, nextDay)]);
 

@@ -2,10 +2,11 @@ import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faCameraRotate } from '@fortawesome/free-solid-svg-icons/faCameraRotate';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
+import { FullHeightScrollView } from '../../../../components/FullHeightScrollView';
 import { IconButton } from '../../../../components/IconButton';
 import { PressableArea } from '../../../../components/PressableArea';
 import { useDevice } from '../../../../device/DeviceContext';
@@ -35,7 +36,7 @@ export function CameraView({ onCapture, fallback }: CameraViewProps): ReactEleme
 
   if (status === 'failed') {
     return (
-      <ScrollView contentContainerStyle={styles.failure}>
+      <FullHeightScrollView>
         <EmptyState
           icon={faCamera}
           hue="red"
@@ -45,7 +46,7 @@ export function CameraView({ onCapture, fallback }: CameraViewProps): ReactEleme
           <Button label={t('common:retry')} onPress={() => setStatus('ready')} />
           {fallback}
         </EmptyState>
-      </ScrollView>
+      </FullHeightScrollView>
     );
   }
 
@@ -80,7 +81,6 @@ export function CameraView({ onCapture, fallback }: CameraViewProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  failure: { flexGrow: 1 },
   viewfinder: { flex: 1, overflow: 'hidden', borderRadius: radii.card },
   controls: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   shutter: {

@@ -16,7 +16,7 @@ interface PhotoBubbleProps {
   groupId: string;
   photo: MessagePhoto;
   onPress(): void;
-  onLongPress(): void;
+  onLongPress?(): void;
 }
 
 export function PhotoBubble({

@@ -101,12 +101,19 @@ test('a fetch that predates a vote does not undo it', async () => {
   expect(getCheckedNames()).toEqual(['Ramen']);
 });
 
-test('a failed vote is reverted and reported', async () => {
+test('a failed vote is reverted', async () => {
   const { server } = await renderPoll();
   server.failureCount = 1;
   await pressOptions('Ramen');
   await advanceTime(1.5 * LATENCY_MS);
   expect(getCheckedNames()).toEqual([]);
+});
+
+test('a failed vote is reported', async () => {
+  const { server } = await renderPoll();
+  server.failureCount = 1;
+  await pressOptions('Ramen');
+  await advanceTime(1.5 * LATENCY_MS);
   expect(screen.getByRole('alert')).toBeOnTheScreen();
 });
 

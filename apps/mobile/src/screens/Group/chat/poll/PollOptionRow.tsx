@@ -14,7 +14,7 @@ import { RestaurantTile } from '../../../../components/RestaurantTile';
 import { Text } from '../../../../components/Text';
 import type { PollOptionResponse } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE } from '../../../../theme/tokens';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../../../theme/tokens';
 import { joinDetails } from '../../../../utils/text';
 import { getFullName } from '../../../../utils/restaurantName';
 
@@ -138,7 +138,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   highlighted: { borderColor: colors.primary },
   texts: { flex: 1 },
-  excludedTile: { opacity: 0.45 },
+  excludedTile: { opacity: DISABLED_OPACITY },
   excludedName: { textDecorationLine: 'line-through' },
   // The button's touch target extends into the card's padding.
   vetoSlot: { width: MIN_TOUCH_SIZE, marginLeft: spacing.xxs, marginRight: -spacing.md },

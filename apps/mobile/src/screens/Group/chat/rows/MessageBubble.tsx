@@ -30,7 +30,7 @@ export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps):
         groupId={groupId}
         photo={photo}
         onPress={() => handlers.viewPhoto(message.sequenceNumber)}
-        onLongPress={showActions}
+        onLongPress={isOwn ? showActions : undefined}
       />
     );
   }
