@@ -45,7 +45,7 @@ def load_cases(path: Path) -> list[Case]:
 
 
 def create_redirect_client(locations: Sequence[str]) -> httpx.AsyncClient:
-    """Answer requests with `locations` in order, then with 200; a URL with prose gets 404."""
+    """Answers requests with `locations` in order, then with 200; a URL with prose gets 404."""
     remaining = iter(locations)
 
     def handle_request(request: httpx.Request) -> httpx.Response:

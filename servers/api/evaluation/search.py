@@ -34,8 +34,8 @@ async def count_failures(settings: Settings, cases: list[Case]) -> int:
     failure_count = 0
     async with AsyncSession(engine) as session:
         for case in cases:
-            namesakes = select(City).where(City.name_en == case.city)
-            city = await session.scalar(namesakes.order_by(City.population.desc()).limit(1))
+            select_cities = select(City).where(City.name_en == case.city)
+            city = await session.scalar(select_cities.order_by(City.population.desc()).limit(1))
             places = []
             if city:
                 response = await provider.search_places(session, case.query, city)

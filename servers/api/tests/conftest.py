@@ -89,7 +89,7 @@ async def member(server):
 
 
 @pytest.fixture
-async def stranger(server):
+async def non_member(server):
     return await server.create_user("Sora")
 
 

@@ -64,26 +64,26 @@ async def test_clients_behind_a_trusted_proxy_are_limited_separately(server, own
     assert (await log_in_from("192.0.2.2, 192.0.2.1")).status_code == 429
 
 
-async def test_invite_lookups_are_limited(stranger):
+async def test_invite_lookups_are_limited(non_member):
     response = await exceed_limit(
-        rate_limits.INVITE_LOOKUPS_PER_USER, lambda: stranger.get("/invites/AAAAAAAA")
+        rate_limits.INVITE_LOOKUPS_PER_USER, lambda: non_member.get("/invites/AAAAAAAA")
     )
 
     assert read_error(response) == (429, "rate_limited")
 
 
-async def test_join_requests_are_limited(group, stranger):
+async def test_join_requests_are_limited(group, non_member):
     response = await exceed_limit(
-        rate_limits.JOIN_REQUESTS_PER_USER, lambda: stranger.post(f"{group.path}/join-request")
+        rate_limits.JOIN_REQUESTS_PER_USER, lambda: non_member.post(f"{group.path}/join-request")
     )
 
     assert read_error(response) == (429, "rate_limited")
 
 
-async def test_password_checks_are_limited(stranger):
+async def test_password_checks_are_limited(non_member):
     response = await exceed_limit(
         rate_limits.PASSWORD_CHECKS_PER_USER,
-        lambda: stranger.delete_account("a guess"),
+        lambda: non_member.delete_account("a guess"),
     )
 
     assert read_error(response) == (429, "rate_limited")

@@ -5,7 +5,7 @@ The table derives from OpenCC (Apache-2.0). `npm run generate:han-variants` writ
 
 import json
 
-from forkroll.core.text import normalize_search_text
+from forkroll.core.search_text import normalize_search_text
 
 CJK_UNIFIED_IDEOGRAPHS = range(0x4E00, 0xA000)
 

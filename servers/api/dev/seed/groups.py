@@ -6,7 +6,7 @@ from dev.seed.catalog import load_places_by_city
 from dev.seed.content import GroupContent
 from forkroll.accounts.models import User
 from forkroll.cities.table import locate_city
-from forkroll.core.text import normalize_search_text
+from forkroll.core.search_text import normalize_search_text
 from forkroll.groups.models import Group, JoinRequest, JoinRequestSource, Membership
 
 GROUP_AGE = timedelta(days=110)

@@ -25,7 +25,8 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
 
 
 def prepare_server_process() -> Settings:
-    from forkroll.core.logs import configure_crash_reports, configure_logging
+    from forkroll.core.crash_reports import configure_crash_reports
+    from forkroll.core.logs import configure_logging
 
     settings = load_settings(Settings)
     configure_logging()

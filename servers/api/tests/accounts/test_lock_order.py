@@ -57,17 +57,17 @@ async def test_deletion_waits_for_the_mail_worker(server, member):
     assert (await deletion).status_code == 204
 
 
-async def test_deletion_ends_a_membership_that_is_being_approved(server, group, owner, stranger):
-    request_path = await group.request_to_join(stranger)
+async def test_deletion_ends_a_membership_that_is_being_approved(server, group, owner, non_member):
+    request_path = await group.request_to_join(non_member)
     socket = await server.connect_socket(owner)
 
     async with hold_locks(server, LOCK_GROUP, id=group.id) as transaction:
         approval = await transaction.start_blocked_request(owner.post(f"{request_path}/approve"))
-        deletion = await transaction.start_blocked_request(stranger.delete_account())
+        deletion = await transaction.start_blocked_request(non_member.delete_account())
 
     assert [(await approval).status_code, (await deletion).status_code] == [204, 204]
     assert await socket.drain_events("user:changed") == [
-        {"type": "user:changed", "userId": stranger.id, "displayName": None}
+        {"type": "user:changed", "userId": non_member.id, "displayName": None}
     ]
 
 

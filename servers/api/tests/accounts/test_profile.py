@@ -5,11 +5,15 @@ from tests.support.mail import request_mail
 
 
 async def test_update_changes_only_the_given_fields(owner):
-    account = await owner.fetch("/account")
+    account = await owner.fetch_json("/account")
 
     await owner.patch("/account", language="ja", notifyMessages=False)
 
-    assert await owner.fetch("/account") == {**account, "language": "ja", "notifyMessages": False}
+    assert await owner.fetch_json("/account") == {
+        **account,
+        "language": "ja",
+        "notifyMessages": False,
+    }
 
 
 async def test_new_display_name_applies_to_earlier_messages(group, owner, member):

@@ -26,10 +26,10 @@ def insert_messages(server, chat):
 
 
 async def fetch_windows(chat):
-    windows = [await chat.owner.fetch(f"{chat.path}/messages")]
+    windows = [await chat.owner.fetch_json(f"{chat.path}/messages")]
     while windows[-1]["hasMore"]:
         before = windows[-1]["nextBefore"]
-        windows.append(await chat.owner.fetch(f"{chat.path}/messages", before=before))
+        windows.append(await chat.owner.fetch_json(f"{chat.path}/messages", before=before))
     return windows
 
 
@@ -48,7 +48,7 @@ async def test_history_loads_in_3_day_windows(chat, insert_messages):
     assert await fetch_window_texts(chat) == [["2", "1"], ["5", "4"], ["7"]]
 
 
-async def test_quiet_chat_reaches_its_last_message_in_one_step(chat, insert_messages):
+async def test_inactive_chat_reaches_its_last_message_in_one_step(chat, insert_messages):
     await insert_messages([200])
 
     assert await fetch_window_texts(chat) == [[], ["200"]]
@@ -72,7 +72,7 @@ async def test_window_of_10000_messages_arrives_in_pages(chat, insert_messages):
 async def test_newer_messages_cover_an_outage_longer_than_a_window(chat, owner, insert_messages):
     await insert_messages([30, 20, 10, 1])
 
-    page = await owner.fetch(f"{chat.path}/messages/newer", after=1)
+    page = await owner.fetch_json(f"{chat.path}/messages/newer", after=1)
 
     assert [message["text"] for message in page["messages"]] == ["20", "10", "1"]
 
@@ -80,7 +80,9 @@ async def test_newer_messages_cover_an_outage_longer_than_a_window(chat, owner, 
 async def test_newer_messages_arrive_in_pages(chat, owner, insert_messages):
     await insert_messages(range(150, 0, -1))
 
-    pages = [await owner.fetch(f"{chat.path}/messages/newer", after=after) for after in (0, 100)]
+    pages = [
+        await owner.fetch_json(f"{chat.path}/messages/newer", after=after) for after in (0, 100)
+    ]
 
     assert [(len(page["messages"]), page["hasMore"]) for page in pages] == [
         (100, True),

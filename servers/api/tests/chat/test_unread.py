@@ -9,12 +9,12 @@ async def test_only_other_members_messages_are_unread(group, owner, member):
     assert await count_unread(group, owner) == 2
 
 
-async def test_new_member_has_no_unread_history(group, owner, stranger):
+async def test_new_member_has_no_unread_history(group, owner, non_member):
     await group.send_text(owner)
 
-    await group.add_member(stranger)
+    await group.add_member(non_member)
 
-    assert await count_unread(group, stranger) == 0
+    assert await count_unread(group, non_member) == 0
 
 
 async def test_count_stops_at_100(group, owner, member):

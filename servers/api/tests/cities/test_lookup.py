@@ -34,7 +34,7 @@ def test_prefix_match_precedes_a_larger_city():
     assert names.index("York") < names.index("New York")
 
 
-def test_namesakes_are_ordered_by_population_and_differ_in_region():
+def test_cities_of_one_name_are_ordered_by_population_and_differ_in_region():
     regions = [city.region for city in search_cities("Vancouver") if city.name_en == "Vancouver"]
     assert regions == ["British Columbia", "Washington"]
 
@@ -63,7 +63,7 @@ def test_point_belongs_to_its_metropolis(lat, lng, expected_name):
 @settings(max_examples=25)
 @given(st.floats(-90, 90), st.floats(-180, 180))
 def test_cell_cache_agrees_with_a_full_scan(lat, lng):
-    expected = min(load_cities(), key=lambda city: city.compute_remoteness(lat, lng))
+    expected = min(load_cities(), key=lambda city: city.compute_scaled_distance(lat, lng))
     assert locate_city(lat, lng) == expected
 
 

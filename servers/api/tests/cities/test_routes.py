@@ -5,7 +5,7 @@ from tests.support.clients import read_json
 
 
 async def test_search_gives_the_city_in_three_languages(owner):
-    city = (await owner.fetch("/cities", query="東京"))[0]
+    city = (await owner.fetch_json("/cities", query="東京"))[0]
     assert (city["id"], city["nameEn"], city["nameZh"], city["nameJa"]) == (
         TOKYO_ID,
         "Tokyo",

@@ -7,7 +7,7 @@ from tests.support.clients import create_id, encode_image, read_json
 from tests.support.fakes import KNOWN_LINK
 
 PREFIX = "/groups/{groupId}"
-ROLES = ("signed_out", "stranger", "requester", "removed_member", "member", "owner")
+ROLES = ("signed_out", "non_member", "requester", "removed_member", "member", "owner")
 
 
 def allow_members(status):
@@ -65,19 +65,19 @@ NESTED_ID_NAMES = ("{restaurantId}", "{messageId}", "{pollId}", "{requestId}", "
 
 
 @pytest.fixture
-async def callers(server, group, owner, member, stranger):
+async def callers(server, group, owner, member, non_member):
     requester, removed_member = await server.create_user(), await server.create_user()
     await group.add_member(removed_member)
     await group.remove_member(removed_member)
     await group.request_to_join(requester)
-    headers = [user.headers for user in (stranger, requester, removed_member, member, owner)]
+    headers = [user.headers for user in (non_member, requester, removed_member, member, owner)]
     return dict(zip(ROLES, [{}, *headers], strict=True))
 
 
 @pytest.fixture
 async def call_route(server, group, owner, member, callers):
     restaurant_ids = await group.save_restaurants(owner, 2)
-    [join_request] = await owner.fetch(f"{group.path}/join-requests")
+    [join_request] = await owner.fetch_json(f"{group.path}/join-requests")
     path_values = {
         "userId": member.id,
         "requestId": join_request["id"],

@@ -8,7 +8,7 @@ from tests.support.clients import create_id, read_error, read_json
 
 
 async def test_new_user_has_no_groups(owner):
-    assert await owner.fetch("/groups") == {"groups": [], "pendingGroups": []}
+    assert await owner.fetch_json("/groups") == {"groups": [], "pendingGroups": []}
 
 
 async def test_creator_becomes_the_owner(owner):
@@ -38,7 +38,7 @@ async def test_concurrent_retries_create_one_group(owner):
         *(owner.create_group(clientGroupId=client_group_id) for _ in range(4))
     )
 
-    [card] = (await owner.fetch("/groups"))["groups"]
+    [card] = (await owner.fetch_json("/groups"))["groups"]
     assert [group.id for group in groups] == [card["id"]] * 4
 
 
@@ -48,7 +48,7 @@ async def test_retry_applies_an_edited_name_and_city(owner):
 
     await owner.create_group("Lunch", clientGroupId=client_group_id, cityId=SHANGHAI_ID)
 
-    [card] = (await owner.fetch("/groups"))["groups"]
+    [card] = (await owner.fetch_json("/groups"))["groups"]
     assert (card["name"], card["city"]["id"]) == ("Lunch", SHANGHAI_ID)
 
 
@@ -59,7 +59,7 @@ async def test_retry_does_not_change_a_group_in_use(owner):
 
     await owner.create_group("Dinner", clientGroupId=client_group_id, cityId=SHANGHAI_ID)
 
-    [card] = (await owner.fetch("/groups"))["groups"]
+    [card] = (await owner.fetch_json("/groups"))["groups"]
     assert (card["name"], card["city"]["id"]) == ("Lunch", TOKYO_ID)
 
 
@@ -71,10 +71,12 @@ async def test_retry_succeeds_at_the_group_limit(owner, monkeypatch):
     assert (await owner.post_group(clientGroupId=client_group_id)).status_code == 201
 
 
-async def test_client_group_id_is_scoped_to_its_user(owner, stranger):
+async def test_client_group_id_is_scoped_to_its_user(owner, non_member):
     client_group_id = create_id()
 
-    groups = [await user.create_group(clientGroupId=client_group_id) for user in (owner, stranger)]
+    groups = [
+        await user.create_group(clientGroupId=client_group_id) for user in (owner, non_member)
+    ]
 
     assert groups[0].id != groups[1].id
 
@@ -95,7 +97,7 @@ async def test_each_card_has_its_own_latest_message(group, owner):
         await other_group.send_text(owner, "Sushi?"),
     ]
 
-    cards = (await owner.fetch("/groups"))["groups"]
+    cards = (await owner.fetch_json("/groups"))["groups"]
 
     assert [card["latestMessage"] for card in cards] == messages
 
@@ -110,15 +112,15 @@ async def test_rename_is_announced_in_the_chat(group, owner, member):
 async def test_transfer_makes_the_member_the_owner(group, owner, member):
     await owner.put(f"{group.path}/owner", userId=member.id)
 
-    members = await owner.fetch(f"{group.path}/members")
+    members = await owner.fetch_json(f"{group.path}/members")
     assert [(item["userId"], item["isOwner"]) for item in members] == [
         (member.id, True),
         (owner.id, False),
     ]
 
 
-async def test_transfer_to_a_stranger_is_refused(group, owner, stranger):
-    response = await owner.put(f"{group.path}/owner", userId=stranger.id)
+async def test_transfer_to_a_non_member_is_refused(group, owner, non_member):
+    response = await owner.put(f"{group.path}/owner", userId=non_member.id)
 
     assert read_error(response) == (404, "member_not_found")
 
@@ -158,26 +160,26 @@ async def test_deleting_a_group_deletes_its_rows(server, group, owner, table):
     assert await server.execute_sql(select_rows, id=group.id) == []
 
 
-async def test_group_limit_counts_pending_requests(group, stranger, monkeypatch):
-    await group.request_to_join(stranger)
+async def test_group_limit_counts_pending_requests(group, non_member, monkeypatch):
+    await group.request_to_join(non_member)
     monkeypatch.setattr(limits, "MAX_GROUPS_PER_USER", 1)
 
-    response = await stranger.post_group()
+    response = await non_member.post_group()
 
     assert read_error(response) == (409, "group_limit_reached")
 
 
-async def test_full_group_cannot_approve(group, owner, stranger, monkeypatch):
-    request_path = await group.request_to_join(stranger)
+async def test_full_group_cannot_approve(group, owner, non_member, monkeypatch):
+    request_path = await group.request_to_join(non_member)
     monkeypatch.setattr(limits, "MAX_MEMBERS_PER_GROUP", 2)
 
     assert read_error(await owner.post(f"{request_path}/approve")) == (409, "member_limit_reached")
 
 
-async def test_pending_requests_are_limited(server, group, stranger, monkeypatch):
+async def test_pending_requests_are_limited(server, group, non_member, monkeypatch):
     await group.request_to_join(await server.create_user())
     monkeypatch.setattr(limits, "MAX_PENDING_REQUESTS_PER_GROUP", 1)
 
-    response = await stranger.post(f"{group.path}/join-request")
+    response = await non_member.post(f"{group.path}/join-request")
 
     assert read_error(response) == (409, "request_limit_reached")

@@ -9,70 +9,72 @@ from tests.support.clients import create_id, read_error
 
 @pytest.fixture
 async def invite_code(group, owner):
-    return (await owner.fetch(f"{group.path}/invite"))["code"]
+    return (await owner.fetch_json(f"{group.path}/invite"))["code"]
 
 
 async def search_group_ids(user, query, city_id=TOKYO_ID):
-    return [group["id"] for group in await user.fetch("/group-search", cityId=city_id, query=query)]
+    return [
+        group["id"] for group in await user.fetch_json("/group-search", cityId=city_id, query=query)
+    ]
 
 
-async def test_search_ignores_case_width_and_kana_script(owner, stranger):
+async def test_search_ignores_case_width_and_kana_script(owner, non_member):
     suffix = create_id()[:8]
     group = await owner.create_group(f"ラーメン Club {suffix}")
 
-    assert await search_group_ids(stranger, f"ＣＬＵＢ らーめん {suffix}") == [group.id]
+    assert await search_group_ids(non_member, f"ＣＬＵＢ らーめん {suffix}") == [group.id]
 
 
-async def test_search_is_limited_to_the_city(owner, stranger):
+async def test_search_is_limited_to_the_city(owner, non_member):
     name = create_id()
     await owner.create_group(name)
 
-    assert await search_group_ids(stranger, name, SHANGHAI_ID) == []
+    assert await search_group_ids(non_member, name, SHANGHAI_ID) == []
 
 
-async def test_search_treats_wildcards_as_text(group, stranger):
-    assert await search_group_ids(stranger, "Friday%Club") == []
+async def test_search_treats_wildcards_as_text(group, non_member):
+    assert await search_group_ids(non_member, "Friday%Club") == []
 
 
-async def test_hidden_group_is_not_found_by_search(owner, stranger):
+async def test_hidden_group_is_not_found_by_search(owner, non_member):
     name = create_id()
     group = await owner.create_group(name)
 
     await owner.patch(group.path, isSearchable=False)
 
-    assert await search_group_ids(stranger, name) == []
+    assert await search_group_ids(non_member, name) == []
 
 
-async def test_hidden_group_needs_its_invite_code(group, owner, stranger, invite_code):
+async def test_hidden_group_needs_its_invite_code(group, owner, non_member, invite_code):
     await owner.patch(group.path, isSearchable=False)
     path = f"{group.path}/join-request"
 
-    assert read_error(await stranger.post(path)) == (404, "group_not_found")
-    assert (await stranger.post(path, inviteCode=invite_code)).status_code == 204
+    assert read_error(await non_member.post(path)) == (404, "group_not_found")
+    assert (await non_member.post(path, inviteCode=invite_code)).status_code == 204
 
 
-async def test_invite_reveals_only_name_city_and_size(stranger, invite_code):
-    preview = await stranger.fetch(f"/invites/{invite_code}")
+async def test_invite_reveals_only_name_city_and_size(non_member, invite_code):
+    preview = await non_member.fetch_json(f"/invites/{invite_code}")
 
     assert set(preview) == {"id", "name", "city", "memberCount", "relation"}
 
 
 async def test_invite_preview_tells_the_callers_relation(
-    server, group, member, stranger, invite_code
+    server, group, member, non_member, invite_code
 ):
-    await group.request_to_join(stranger)
-    users = [member, stranger, await server.create_user()]
+    await group.request_to_join(non_member)
+    users = [member, non_member, await server.create_user()]
 
-    relations = [(await user.fetch(f"/invites/{invite_code}"))["relation"] for user in users]
+    relations = [(await user.fetch_json(f"/invites/{invite_code}"))["relation"] for user in users]
 
     assert relations == ["member", "pending", "none"]
 
 
-async def test_regenerating_invalidates_the_old_code(group, owner, stranger, invite_code):
+async def test_regenerating_invalidates_the_old_code(group, owner, non_member, invite_code):
     await owner.post(f"{group.path}/invite")
 
-    lookup = await stranger.get(f"/invites/{invite_code}")
-    request = await stranger.post(f"{group.path}/join-request", inviteCode=invite_code)
+    lookup = await non_member.get(f"/invites/{invite_code}")
+    request = await non_member.post(f"{group.path}/join-request", inviteCode=invite_code)
     assert read_error(lookup) == read_error(request) == (404, "invite_not_found")
 
 
@@ -106,27 +108,27 @@ async def test_invite_page_explains_an_incomplete_code(server):
     assert "incomplete" in (await server.http.get("/join/K7PM")).text
 
 
-async def test_owner_sees_how_each_request_came(server, group, owner, stranger, invite_code):
-    await stranger.post(f"{group.path}/join-request", inviteCode=invite_code)
+async def test_owner_sees_how_each_request_came(server, group, owner, non_member, invite_code):
+    await non_member.post(f"{group.path}/join-request", inviteCode=invite_code)
     await group.request_to_join(await server.create_user())
 
-    requests = await owner.fetch(f"{group.path}/join-requests")
+    requests = await owner.fetch_json(f"{group.path}/join-requests")
 
     assert [request["source"] for request in requests] == ["invite", "search"]
 
 
-async def test_only_the_owner_sees_the_pending_count(group, owner, member, stranger):
-    await group.request_to_join(stranger)
+async def test_only_the_owner_sees_the_pending_count(group, owner, member, non_member):
+    await group.request_to_join(non_member)
 
     counts = [(await group.find_card(user))["pendingRequestCount"] for user in (owner, member)]
 
     assert counts == [1, 0]
 
 
-async def test_requester_sees_the_group_as_pending(group, stranger):
-    await group.request_to_join(stranger)
+async def test_requester_sees_the_group_as_pending(group, non_member):
+    await group.request_to_join(non_member)
 
-    listing = await stranger.fetch("/groups")
+    listing = await non_member.fetch_json("/groups")
 
     assert (listing["groups"], [item["id"] for item in listing["pendingGroups"]]) == (
         [],
@@ -134,32 +136,32 @@ async def test_requester_sees_the_group_as_pending(group, stranger):
     )
 
 
-async def test_approval_posts_a_system_message(group, stranger):
-    await group.add_member(stranger)
+async def test_approval_posts_a_system_message(group, non_member):
+    await group.add_member(non_member)
 
-    message = (await group.list_messages(stranger))[-1]
+    message = (await group.list_messages(non_member))[-1]
 
     assert (message["systemType"], message["subjectName"]) == ("member_joined", "Sora")
 
 
-async def test_rejection_ends_the_request(group, owner, stranger):
-    await owner.post(f"{await group.request_to_join(stranger)}/reject")
+async def test_rejection_ends_the_request(group, owner, non_member):
+    await owner.post(f"{await group.request_to_join(non_member)}/reject")
 
-    assert await stranger.fetch("/groups") == {"groups": [], "pendingGroups": []}
+    assert await non_member.fetch_json("/groups") == {"groups": [], "pendingGroups": []}
 
 
-async def test_cancelled_request_cannot_be_approved(group, owner, stranger):
-    request_path = await group.request_to_join(stranger)
+async def test_cancelled_request_cannot_be_approved(group, owner, non_member):
+    request_path = await group.request_to_join(non_member)
 
-    await stranger.delete(f"{group.path}/join-request")
+    await non_member.delete(f"{group.path}/join-request")
 
     assert read_error(await owner.post(f"{request_path}/approve")) == (404, "request_not_pending")
 
 
-async def test_repeated_request_is_refused(group, stranger):
-    await group.request_to_join(stranger)
+async def test_repeated_request_is_refused(group, non_member):
+    await group.request_to_join(non_member)
 
-    response = await stranger.post(f"{group.path}/join-request")
+    response = await non_member.post(f"{group.path}/join-request")
 
     assert read_error(response) == (409, "request_already_pending")
 

@@ -4,7 +4,7 @@ import asyncio
 
 import pytest
 
-from forkroll.groups import service
+from forkroll.groups import invites
 from tests.support.clients import read_error
 from tests.support.locks import hold_locks
 
@@ -15,35 +15,35 @@ def list_statuses(responses):
     return sorted(response.status_code for response in responses)
 
 
-async def test_concurrent_requests_create_one(group, owner, stranger):
+async def test_concurrent_requests_create_one(group, owner, non_member):
     responses = await asyncio.gather(
-        *(stranger.post(f"{group.path}/join-request") for _ in range(8))
+        *(non_member.post(f"{group.path}/join-request") for _ in range(8))
     )
 
     assert list_statuses(responses) == [204] + [409] * 7
-    assert len(await owner.fetch(f"{group.path}/join-requests")) == 1
+    assert len(await owner.fetch_json(f"{group.path}/join-requests")) == 1
 
 
-async def test_double_approval_posts_one_message(group, owner, stranger):
-    request_path = await group.request_to_join(stranger)
+async def test_double_approval_posts_one_message(group, owner, non_member):
+    request_path = await group.request_to_join(non_member)
 
     responses = await asyncio.gather(*(owner.post(f"{request_path}/approve") for _ in range(4)))
 
     assert list_statuses(responses) == [204, 404, 404, 404]
     subject_ids = [message["subjectId"] for message in await group.list_messages(owner)]
-    assert subject_ids.count(stranger.id) == 1
+    assert subject_ids.count(non_member.id) == 1
 
 
 @repeat_race
-async def test_approval_and_cancellation_have_one_winner(group, owner, stranger, round_index):
-    request_path = await group.request_to_join(stranger)
+async def test_approval_and_cancellation_have_one_winner(group, owner, non_member, round_index):
+    request_path = await group.request_to_join(non_member)
 
     approval, cancellation = await asyncio.gather(
-        owner.post(f"{request_path}/approve"), stranger.delete(f"{group.path}/join-request")
+        owner.post(f"{request_path}/approve"), non_member.delete(f"{group.path}/join-request")
     )
 
     assert list_statuses([approval, cancellation]) == [204, 404]
-    assert (stranger.id in await group.list_member_ids()) == approval.is_success
+    assert (non_member.id in await group.list_member_ids()) == approval.is_success
 
 
 @repeat_race
@@ -75,12 +75,12 @@ async def test_poll_of_a_group_deleted_during_the_read_is_not_found(server, grou
 
 
 async def test_invite_of_a_group_deleted_during_the_read_is_not_found(group, owner, monkeypatch):
-    get_invite = service.get_invite
+    get_invite = invites.get_invite
 
     async def delete_then_get_invite(access, settings):
         await owner.delete(group.path)
         return await get_invite(access, settings)
 
-    monkeypatch.setattr(service, "get_invite", delete_then_get_invite)
+    monkeypatch.setattr(invites, "get_invite", delete_then_get_invite)
 
     assert read_error(await owner.get(f"{group.path}/invite")) == (404, "not_found")

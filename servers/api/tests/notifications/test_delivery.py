@@ -20,7 +20,7 @@ async def deliver_bodies(server, user):
 
 async def fetch_bodies(server, user):
     await server.deliver_pushes(user)
-    return [notification["body"] for notification in await user.fetch("/notifications")]
+    return [notification["body"] for notification in await user.fetch_json("/notifications")]
 
 
 async def test_push_reaches_only_the_devices_own_socket(server, group, owner, member):
@@ -98,12 +98,12 @@ async def test_own_later_message_does_not_hide_a_push(server, group, owner, memb
     assert await deliver_bodies(server, owner) == ["Kenji: Ramen?"]
 
 
-async def test_approval_causes_one_push_for_the_new_member(server, group, stranger):
-    await stranger.register_device()
+async def test_approval_causes_one_push_for_the_new_member(server, group, non_member):
+    await non_member.register_device()
 
-    await group.add_member(stranger)
+    await group.add_member(non_member)
 
-    assert await deliver_bodies(server, stranger) == ["You're in! Your request was approved."]
+    assert await deliver_bodies(server, non_member) == ["You're in! Your request was approved."]
 
 
 async def test_acknowledged_notification_is_not_fetched(server, group, owner, member):
@@ -155,12 +155,12 @@ async def test_notification_is_dropped_when_the_member_is_removed(server, group,
 
 
 async def test_notification_is_dropped_when_its_request_is_cancelled(
-    server, group, owner, stranger
+    server, group, owner, non_member
 ):
-    await group.request_to_join(stranger)
+    await group.request_to_join(non_member)
     await server.deliver_pushes(owner)
 
-    await stranger.delete(f"{group.path}/join-request")
+    await non_member.delete(f"{group.path}/join-request")
 
     assert await fetch_bodies(server, owner) == []
 
@@ -203,9 +203,9 @@ async def test_sign_out_stops_pushes(server, group, owner, member):
 
 
 async def test_token_moves_to_the_account_that_registers_it(
-    server, group, owner, member, stranger, device_token
+    server, group, owner, member, non_member, device_token
 ):
-    await stranger.register_device(device_token)
+    await non_member.register_device(device_token)
 
     await group.send_text(member)
 

@@ -50,12 +50,12 @@ vary_chat = pytest.mark.parametrize("is_chat_open", [True, False], ids=["chat op
 
 
 @pytest.fixture
-async def context(group, owner, stranger):
+async def context(group, owner, non_member):
     option_ids = await group.save_restaurants(owner, 2)
     return {
         "option_ids": option_ids,
         "poll_path": await group.create_poll(owner, option_ids),
-        "request_path": await group.request_to_join(stranger),
+        "request_path": await group.request_to_join(non_member),
     }
 
 
@@ -93,12 +93,12 @@ async def test_chat_action(
 @vary_toggle
 @vary_chat
 async def test_new_request(
-    server, group, owner, member, stranger, role, is_toggle_on, is_chat_open
+    server, group, owner, member, non_member, role, is_toggle_on, is_chat_open
 ):
-    user = {"owner": owner, "member": member, "requester": stranger}[role]
+    user = {"owner": owner, "member": member, "requester": non_member}[role]
     await prepare_device(server, group, user, "requests", is_toggle_on, is_chat_open)
 
-    await group.request_to_join(stranger)
+    await group.request_to_join(non_member)
 
     is_expected = is_toggle_on and role == "owner"
     assert await deliver_channels(server, user) == (["requests"] if is_expected else [])
@@ -109,10 +109,10 @@ async def test_new_request(
 @vary_toggle
 @vary_chat
 async def test_decided_request(
-    server, group, owner, stranger, decision, is_own_action, is_toggle_on, is_chat_open
+    server, group, owner, non_member, decision, is_own_action, is_toggle_on, is_chat_open
 ):
-    user = owner if is_own_action else stranger
-    request_path = await group.request_to_join(stranger)
+    user = owner if is_own_action else non_member
+    request_path = await group.request_to_join(non_member)
     await prepare_device(server, group, user, "requests", is_toggle_on, is_chat_open)
 
     await owner.post(f"{request_path}/{decision}")

@@ -45,13 +45,13 @@ TEXT_FIELDS = [
 
 
 @pytest.fixture
-async def known_ids(group, owner, member, stranger):
+async def known_ids(group, owner, member, non_member):
     restaurant_ids = await group.save_restaurants(owner, 2)
     return {
         "groupId": group.id,
         "cityId": TOKYO_ID,
         "userId": member.id,
-        "requestId": (await group.request_to_join(stranger)).rpartition("/")[2],
+        "requestId": (await group.request_to_join(non_member)).rpartition("/")[2],
         "restaurantId": restaurant_ids[0],
         "messageId": (await group.send_text(owner))["id"],
         "pollId": read_json(await group.post_poll(owner, restaurant_ids))["pollId"],

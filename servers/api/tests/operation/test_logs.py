@@ -7,7 +7,8 @@ import sentry_sdk
 from sentry_sdk.transport import Transport
 
 from forkroll.chat import service as chat_service
-from forkroll.core.logs import configure_crash_reports, create_log_formatter
+from forkroll.core.crash_reports import configure_crash_reports
+from forkroll.core.logs import create_log_formatter
 from harness.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.clients import PASSWORD, create_id, read_error
 
@@ -108,8 +109,8 @@ async def test_crash_report_holds_no_private_input(member, cause_crash, crash_re
     assert [value for value in (secret, member.access_token) if value in repr(report)] == []
 
 
-async def test_refused_request_is_not_reported(group, stranger, crash_reports):
-    await group.post_text(stranger)
+async def test_refused_request_is_not_reported(group, non_member, crash_reports):
+    await group.post_text(non_member)
 
     assert crash_reports == []
 

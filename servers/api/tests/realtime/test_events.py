@@ -4,16 +4,16 @@ import pytest
 
 
 @pytest.fixture
-async def request_path(group, stranger):
-    return await group.request_to_join(stranger)
+async def request_path(group, non_member):
+    return await group.request_to_join(non_member)
 
 
 @pytest.fixture
-def record_events(server, group, owner, member, stranger):
-    """Returns the event types that the owner, the member and the stranger get from an action."""
+def record_events(server, group, owner, member, non_member):
+    """Returns the event types that the owner, the member and a non-member get from an action."""
 
     async def record_events(action):
-        sockets = [await server.connect_socket(user) for user in (owner, member, stranger)]
+        sockets = [await server.connect_socket(user) for user in (owner, member, non_member)]
         await action
         return [[event["type"] for event in await socket.drain_events()] for socket in sockets]
 
@@ -37,8 +37,8 @@ async def test_refused_write_sends_no_event(group, member, restaurant, record_ev
     assert await record_events(group.post_restaurant(member, restaurant["name"])) == [[], [], []]
 
 
-async def test_new_request_reaches_the_owner_and_the_requester(group, stranger, record_events):
-    events = await record_events(group.request_to_join(stranger))
+async def test_new_request_reaches_the_owner_and_the_requester(group, non_member, record_events):
+    events = await record_events(group.request_to_join(non_member))
 
     assert events == [["request:new"], [], ["request:new"]]
 

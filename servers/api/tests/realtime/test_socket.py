@@ -88,7 +88,7 @@ async def test_oversized_frame_closes_the_socket(server, owner):
     assert await socket.wait_for_close_code() == 1009
 
 
-async def test_silent_socket_is_closed(server, owner, monkeypatch):
+async def test_idle_socket_is_closed(server, owner, monkeypatch):
     monkeypatch.setattr(router, "IDLE_TIMEOUT_SECONDS", 0)
 
     socket = await open_socket(server, additional_headers=owner.headers)
@@ -185,16 +185,16 @@ async def test_events_resume_after_an_invalid_envelope(server, group, owner):
     assert len(await second_socket.drain_events("message:new")) == 1
 
 
-async def test_stranger_learns_nothing_by_opening_a_chat(server, group, stranger):
-    socket = await server.connect_socket(stranger)
+async def test_non_member_learns_nothing_by_opening_a_chat(server, group, non_member):
+    socket = await server.connect_socket(non_member)
 
     events = await socket.send_event("chat:open", groupId=group.id) + await socket.drain_events()
 
     assert events == [{"type": "heartbeat", "chats": []}]
 
 
-async def test_simultaneous_pings_get_their_own_heartbeats(server, group, owner, stranger):
-    sockets = [await server.connect_socket(user) for user in (owner, stranger)]
+async def test_simultaneous_pings_get_their_own_heartbeats(server, group, owner, non_member):
+    sockets = [await server.connect_socket(user) for user in (owner, non_member)]
 
     replies = await asyncio.gather(*(socket.send_event("ping") for socket in sockets))
 

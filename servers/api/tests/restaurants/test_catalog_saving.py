@@ -37,7 +37,7 @@ async def resolve_link(group, user, text):
 async def find_place(group, user, source):
     if source in LINKS:
         return await resolve_link(group, user, LINKS[source])
-    [place] = (await user.fetch(f"{group.path}/places", query="koharu"))["places"]
+    [place] = (await user.fetch_json(f"{group.path}/places", query="koharu"))["places"]
     return place
 
 

@@ -87,12 +87,14 @@ async def test_list_says_who_can_manage(group, owner, member, restaurant):
     ]
 
 
-async def test_list_gives_a_former_members_entry_to_the_owner(group, owner, member, stranger, path):
-    await group.add_member(stranger)
+async def test_list_gives_a_former_members_entry_to_the_owner(
+    group, owner, member, non_member, path
+):
+    await group.add_member(non_member)
 
     await group.remove_member(member)
 
-    entries = [(await group.list_restaurants(user))[0] for user in (owner, stranger)]
+    entries = [(await group.list_restaurants(user))[0] for user in (owner, non_member)]
     assert [entry["canManage"] for entry in entries] == [True, False]
 
 
@@ -151,7 +153,7 @@ async def test_two_members_record_one_visit_for_a_day(owner, member, path):
     for user in (owner, member):
         read_json(await user.put(f"{path}/visits/2024-06-01"))
 
-    assert await member.fetch(f"{path}/visits") == ["2024-06-01"]
+    assert await member.fetch_json(f"{path}/visits") == ["2024-06-01"]
 
 
 async def test_undoing_a_visit_restores_the_previous_one(member, path):

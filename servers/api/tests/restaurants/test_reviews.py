@@ -42,7 +42,7 @@ async def test_own_review_is_listed_apart(owner, member, path):
     await owner.put(f"{path}/review", rating=4, comment="Mine")
     await member.put(f"{path}/review", rating=5, comment="Theirs")
 
-    reviews = await owner.fetch(f"{path}/reviews")
+    reviews = await owner.fetch_json(f"{path}/reviews")
 
     assert reviews["ownReview"]["comment"] == "Mine"
     assert [review["comment"] for review in reviews["otherReviews"]] == ["Theirs"]

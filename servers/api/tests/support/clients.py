@@ -57,7 +57,7 @@ class UserClient:
     async def delete(self, path):
         return await self.request("DELETE", path)
 
-    async def fetch(self, path, **params):
+    async def fetch_json(self, path, **params):
         return read_json(await self.get(path, **params))
 
     async def post_group(self, name="Friday Ramen Club", **body):
@@ -83,13 +83,13 @@ class GroupClient:
         self.path = f"/groups/{group_id}"
 
     async def find_card(self, user):
-        groups = (await user.fetch("/groups"))["groups"]
+        groups = (await user.fetch_json("/groups"))["groups"]
         return next((group for group in groups if group["id"] == self.id), None)
 
     async def request_to_join(self, user):
         """Returns the path of the pending request."""
         read_json(await user.post(f"{self.path}/join-request"))
-        requests = await self.owner.fetch(f"{self.path}/join-requests")
+        requests = await self.owner.fetch_json(f"{self.path}/join-requests")
         [request_id] = [request["id"] for request in requests if request["userId"] == user.id]
         return f"{self.path}/join-requests/{request_id}"
 
@@ -100,7 +100,7 @@ class GroupClient:
         read_json(await self.owner.delete(f"{self.path}/members/{user.id}"))
 
     async def list_member_ids(self):
-        return [member["userId"] for member in await self.owner.fetch(f"{self.path}/members")]
+        return [member["userId"] for member in await self.owner.fetch_json(f"{self.path}/members")]
 
     async def post_link(self, user, text):
         return await user.post(f"{self.path}/places/resolve-link", text=text)
@@ -119,7 +119,7 @@ class GroupClient:
         ]
 
     async def list_restaurants(self, user):
-        return await user.fetch(f"{self.path}/restaurants")
+        return await user.fetch_json(f"{self.path}/restaurants")
 
     def build_restaurant_path(self, restaurant):
         return f"{self.path}/restaurants/{restaurant['id']}"
@@ -133,7 +133,7 @@ class GroupClient:
         return read_json(await self.post_text(user, text, client_message_id))
 
     async def list_messages(self, user):
-        return (await user.fetch(f"{self.path}/messages"))["messages"]
+        return (await user.fetch_json(f"{self.path}/messages"))["messages"]
 
     async def post_photo(self, user, data=None):
         files = {"file": ("photo.jpg", encode_image() if data is None else data, "image/jpeg")}

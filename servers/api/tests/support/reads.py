@@ -20,5 +20,5 @@ async def read_route(path, group, restaurant_id, poll_path):
         "pollId": poll_path.rpartition("/")[2],
     }
     if "{code}" in path:
-        values["code"] = (await group.owner.fetch(f"{group.path}/invite"))["code"]
+        values["code"] = (await group.owner.fetch_json(f"{group.path}/invite"))["code"]
     return await group.owner.get(path.format(**values), query="Ramen", after=0, cityId=TOKYO_ID)

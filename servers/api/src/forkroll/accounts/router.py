@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from forkroll.accounts import profile, registration, sessions
+from forkroll.accounts import deletion, profile, registration, sessions
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.accounts.schemas import (
     AccountResponse,
@@ -85,4 +85,4 @@ async def delete_account(
     work: Work, user: CurrentUser, limiter: Limiter, body: DeleteAccountRequest
 ) -> None:
     await limiter.enforce_limit(rate_limits.PASSWORD_CHECKS_PER_USER, user.id)
-    await profile.delete_account(work, user.id, body.password)
+    await deletion.delete_account(work, user.id, body.password)

@@ -2,7 +2,7 @@ from functools import cache
 from itertools import islice
 
 from forkroll.cities.table import CityRecord, compute_city_id, load_cities
-from forkroll.core.text import compact_search_text
+from forkroll.core.search_text import compact_search_text
 
 MAX_RESULT_COUNT = 20
 MAJOR_CITY_POPULATION = 500_000

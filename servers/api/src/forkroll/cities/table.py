@@ -33,7 +33,7 @@ class CityRecord:
     lng: float
     population: int
 
-    def compute_remoteness(self, lat: float, lng: float, offset_meters: float = 0) -> float:
+    def compute_scaled_distance(self, lat: float, lng: float, offset_meters: float = 0) -> float:
         """Returns the distance relative to the city's radius, which grows as √population."""
         meters = compute_distance_meters(lat, lng, self.lat, self.lng)
         return (meters + offset_meters) / math.sqrt(self.population)
@@ -67,14 +67,16 @@ def load_cities() -> tuple[CityRecord, ...]:
 
 @lru_cache(maxsize=4096)
 def _list_cell_candidates(row: int, column: int) -> tuple[CityRecord, ...]:
-    """Returns the cities that can be the least remote one for some point of the cell."""
+    """Returns the cities that `locate_city` can return for some point of the cell."""
     lat, lng = row / _CELLS_PER_DEGREE, column / _CELLS_PER_DEGREE
     upper_bound = math.inf
     candidates = []
     for city in load_cities():
-        if city.compute_remoteness(lat, lng, -_CELL_RADIUS_METERS) <= upper_bound:
+        if city.compute_scaled_distance(lat, lng, -_CELL_RADIUS_METERS) <= upper_bound:
             candidates.append(city)
-            upper_bound = min(upper_bound, city.compute_remoteness(lat, lng, _CELL_RADIUS_METERS))
+            upper_bound = min(
+                upper_bound, city.compute_scaled_distance(lat, lng, _CELL_RADIUS_METERS)
+            )
     return tuple(candidates)
 
 
@@ -83,17 +85,17 @@ def locate_city(lat: float, lng: float) -> CityRecord:
     candidates = _list_cell_candidates(
         round(lat * _CELLS_PER_DEGREE), round(lng * _CELLS_PER_DEGREE)
     )
-    return min(candidates, key=lambda city: city.compute_remoteness(lat, lng))
+    return min(candidates, key=lambda city: city.compute_scaled_distance(lat, lng))
 
 
 @lru_cache(maxsize=1024)
 def list_neighbors(city_id: UUID, lat: float, lng: float) -> tuple[CityRecord, ...]:
-    """Returns the other cities around a city's center, the least remote first."""
+    """Returns the other cities around a city's center, by scaled distance."""
     neighbors = [
         city
         for city in load_cities()
         if city.id != city_id
         and compute_distance_meters(lat, lng, city.lat, city.lng) <= NEIGHBOR_RADIUS_METERS
     ]
-    neighbors.sort(key=lambda city: city.compute_remoteness(lat, lng))
+    neighbors.sort(key=lambda city: city.compute_scaled_distance(lat, lng))
     return tuple(neighbors[:MAX_NEIGHBOR_COUNT])

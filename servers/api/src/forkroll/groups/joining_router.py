@@ -12,7 +12,7 @@ from forkroll.core.injection import AppSettings, Limiter, Work
 from forkroll.core.rate_limits import INVITE_LOOKUPS_PER_USER, JOIN_REQUESTS_PER_USER
 from forkroll.core.schemas import SearchQuery
 from forkroll.core.templates import render_page
-from forkroll.groups import join_requests, listing, service
+from forkroll.groups import invites, join_requests, listing
 from forkroll.groups.access import GroupId, OwnerAccess, OwnerWriteAccess
 from forkroll.groups.invite_codes import build_deep_link, is_well_formed, normalize_invite_code
 from forkroll.groups.schemas import (
@@ -66,12 +66,12 @@ async def show_invite_page(
 
 @router.get("/groups/{groupId}/invite")
 async def get_invite(access: OwnerAccess, settings: AppSettings) -> InviteResponse:
-    return await service.get_invite(access, settings)
+    return await invites.get_invite(access, settings)
 
 
 @router.post("/groups/{groupId}/invite")
 async def regenerate_invite(access: OwnerWriteAccess, settings: AppSettings) -> InviteResponse:
-    return await service.regenerate_invite(access, settings)
+    return await invites.regenerate_invite(access, settings)
 
 
 @router.post("/groups/{groupId}/join-request", status_code=204)

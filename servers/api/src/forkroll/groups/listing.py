@@ -10,7 +10,7 @@ from forkroll.chat.models import Message
 from forkroll.chat.queries import find_messages, select_last_sequence_number, select_unread_count
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
-from forkroll.core.text import normalize_search_text
+from forkroll.core.search_text import normalize_search_text
 from forkroll.groups.invite_codes import normalize_invite_code
 from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.groups.schemas import (

@@ -8,19 +8,17 @@ from forkroll.accounts.locking import lock_user
 from forkroll.chat.models import Message, SystemMessageType
 from forkroll.chat.posting import post_system_message
 from forkroll.cities.models import City
-from forkroll.config import Settings
 from forkroll.core.errors import ErrorCode, NotFoundError
-from forkroll.core.text import normalize_search_text
+from forkroll.core.search_text import normalize_search_text
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.access import GroupAccess
-from forkroll.groups.invite_codes import build_deep_link, generate_invite_code
+from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.groups.limits import enforce_group_limit
 from forkroll.groups.listing import get_group
 from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.groups.schemas import (
     CreateGroupRequest,
     GroupResponse,
-    InviteResponse,
     UpdateGroupRequest,
 )
 from forkroll.photos.models import Photo
@@ -89,17 +87,3 @@ async def delete_group(access: GroupAccess) -> None:
     access.work.add_event(
         [*access.member_ids, *requester_ids], GroupDeletedEvent(group_id=access.group_id)
     )
-
-
-async def get_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
-    code = (await access.session.get_one(Group, access.group_id)).invite_code
-    return InviteResponse(
-        code=code, deep_link=build_deep_link(code), url=f"{settings.public_url}/join/{code}"
-    )
-
-
-async def regenerate_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
-    group = await access.session.get_one(Group, access.group_id)
-    group.invite_code = generate_invite_code()
-    access.work.add_event([access.owner_id], GroupChangedEvent(group_id=group.id))
-    return await get_invite(access, settings)

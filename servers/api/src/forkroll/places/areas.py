@@ -19,7 +19,7 @@ _ROMANIZED_TOWN = re.compile(r"\d Chome[-−\d]* ([^\W\d]{1,40}),")
 
 
 def parse_area(address: str) -> str | None:
-    """Return None unless the address format marks its area; Western formats do not."""
+    """Returns None unless the address format marks its area; Western formats do not."""
     address = unicodedata.normalize("NFKC", address)
     patterns = [_ROMANIZED_TOWN, _CHINESE_DISTRICT, _KOREAN_DISTRICT]
     if _JAPANESE_ADDRESS.search(address):

@@ -5,7 +5,7 @@ import re
 from collections.abc import Iterable
 from importlib.resources import files
 
-from forkroll.core.text import compact_search_text
+from forkroll.core.search_text import compact_search_text
 
 _TABLE = files("forkroll.places").joinpath("cuisines.csv").read_text(encoding="utf-8")
 _ROWS = list(csv.DictReader(_TABLE.splitlines()))
@@ -23,7 +23,7 @@ KEYS_BY_LABEL = {
 
 
 def parse_cuisine(value: str) -> str | None:
-    """Return the key for one source value, or None for free text that has no key."""
+    """Returns the key for one source value, or None for free text that has no key."""
     key = _VENUE_SUFFIX.sub("", "_".join(value.lower().replace("_", " ").split()))
     return (
         KEYS_BY_LABEL.get(compact_search_text(value))
@@ -33,7 +33,7 @@ def parse_cuisine(value: str) -> str | None:
 
 
 def parse_cuisines(values: Iterable[str]) -> tuple[str, ...]:
-    """Return distinct keys, specific ones first: `japanese;ramen` is shown as ramen.
+    """Returns distinct keys, specific ones first: `japanese;ramen` is shown as ramen.
 
     A key that the table lacks comes last, because the app has no label for it.
     """

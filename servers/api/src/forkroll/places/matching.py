@@ -14,7 +14,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.cities.models import City
 from forkroll.cities.service import list_mentioned_cities
 from forkroll.core.geo import EARTH_RADIUS_METERS, compute_distance_meters
-from forkroll.core.text import compact_search_text, normalize_width, split_search_words
+from forkroll.core.search_text import compact_search_text, split_search_words
+from forkroll.core.text import normalize_width
 from forkroll.places.cuisines import KEYS_BY_LABEL
 from forkroll.places.links.model import Coordinate, ParsedLink
 from forkroll.places.models import Place, PlaceTerm
@@ -24,7 +25,7 @@ from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START
 SAME_NAME_RADIUS_METERS = 100
 PARTIAL_NAME_RADIUS_METERS = 60
 VIEWPORT_RADIUS_METERS = 400
-MAX_NAMESAKE_COUNT = 1_000
+MAX_SAME_NAME_COUNT = 1_000
 
 _POSTAL_CODE = re.compile(r"〒? ?(?<![\d-])\d{3}-\d{4}|^\d{3,6}(?=[\u4e00-\u9fff])")
 _STREET_NUMBER = re.compile(r"\d+(?:(?:[-−]|丁目|番地?)\d+)*(?!\d|st|nd|rd|th)")
@@ -126,14 +127,14 @@ async def _match_by_name(
         PlaceTerm.term.in_(NAME_START + key[:MAX_TERM_LENGTH] for key in keys),
     )
     places = await session.scalars(
-        select(Place).where(Place.row_id.in_(row_ids)).limit(MAX_NAMESAKE_COUNT)
+        select(Place).where(Place.row_id.in_(row_ids)).limit(MAX_SAME_NAME_COUNT)
     )
-    namesakes = {place: match for place in places if (match := _compare_names(name, place))}
-    matches = [place for place in namesakes if _is_confirmed(name, address, place)]
-    if not matches and len(namesakes) == 1:
+    name_matches = {place: match for place in places if (match := _compare_names(name, place))}
+    matches = [place for place in name_matches if _is_confirmed(name, address, place)]
+    if not matches and len(name_matches) == 1:
         matches = [
             place
-            for place, name_match in namesakes.items()
+            for place, name_match in name_matches.items()
             if name_match is NameMatch.SAME
             and place.city_id == city.id
             and _compare_street_numbers(address, place) is None

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from itertools import takewhile
 from string import ascii_lowercase
 
-from forkroll.core.text import contains_cjk, split_search_words
+from forkroll.core.search_text import contains_cjk, split_search_words
 from forkroll.places.cuisines import KEYS_BY_LABEL
 from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START, format_cuisine_term
 

@@ -9,7 +9,7 @@ import re
 from itertools import pairwise
 from zlib import crc32
 
-from forkroll.core.text import compact_search_text, split_search_words
+from forkroll.core.search_text import compact_search_text, split_search_words
 from forkroll.places.records import PlaceRecord
 
 MAX_TERM_LENGTH = 16

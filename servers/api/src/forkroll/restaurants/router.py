@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 
 from forkroll.groups.access import MemberAccess, MemberWriteAccess
-from forkroll.restaurants import queries, service
+from forkroll.restaurants import notes, queries, service
 from forkroll.restaurants.queries import RestaurantId
 from forkroll.restaurants.schemas import (
     RestaurantResponse,
@@ -49,4 +49,4 @@ async def restore_restaurant(
 async def set_note(
     access: MemberWriteAccess, restaurant_id: RestaurantId, body: SetNoteRequest
 ) -> RestaurantResponse:
-    return await service.set_note(access, restaurant_id, body.text)
+    return await notes.set_note(access, restaurant_id, body.text)

@@ -1,10 +1,9 @@
-"""Saving, editing and removing restaurants, and private notes."""
+"""Saving, editing and removing restaurants."""
 
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import func, select
 
 from forkroll.chat.models import SystemMessageType
 from forkroll.chat.posting import post_system_message
@@ -18,7 +17,8 @@ from forkroll.restaurants.duplicates import (
     derive_place_id,
     find_existing_restaurant,
 )
-from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
+from forkroll.restaurants.models import IS_SAVED, Restaurant
+from forkroll.restaurants.notes import write_note
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import (
     RestaurantResponse,
@@ -30,7 +30,7 @@ from forkroll.restaurants.tags import unify_group_tags
 MAX_RESTAURANTS_PER_GROUP = 2000
 
 
-def announce_restaurant_change(access: GroupAccess, restaurant_id: UUID) -> None:
+def broadcast_restaurant_change(access: GroupAccess, restaurant_id: UUID) -> None:
     access.broadcast_event(
         RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id)
     )
@@ -88,7 +88,7 @@ async def save_restaurant(
     if request.note:
         await write_note(access, restaurant.id, request.note)
     response = await describe_restaurant(access, restaurant.id)
-    announce_restaurant_change(access, restaurant.id)
+    broadcast_restaurant_change(access, restaurant.id)
     await post_system_message(
         access,
         SystemMessageType.RESTAURANT_SAVED,
@@ -118,7 +118,7 @@ async def update_restaurant(
         restaurant.lng = request.coordinate.lng
     if request.tags is not None:
         restaurant.tags = await unify_group_tags(access, request.tags, restaurant_id)
-    announce_restaurant_change(access, restaurant_id)
+    broadcast_restaurant_change(access, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
 
 
@@ -126,7 +126,7 @@ async def remove_restaurant(access: GroupAccess, restaurant_id: UUID) -> None:
     restaurant = await require_restaurant(access, restaurant_id)
     require_manager(access, restaurant)
     restaurant.removed_at = datetime.now(UTC)
-    announce_restaurant_change(access, restaurant_id)
+    broadcast_restaurant_change(access, restaurant_id)
 
 
 async def restore_restaurant(access: GroupAccess, restaurant_id: UUID) -> RestaurantResponse:
@@ -135,34 +135,5 @@ async def restore_restaurant(access: GroupAccess, restaurant_id: UUID) -> Restau
         require_manager(access, restaurant)
         await enforce_restaurant_limit(access)
         restaurant.removed_at = None
-        announce_restaurant_change(access, restaurant_id)
-    return await describe_restaurant(access, restaurant_id)
-
-
-async def write_note(access: GroupAccess, restaurant_id: UUID, text: str) -> None:
-    await access.session.execute(
-        insert(PersonalNote)
-        .values(user_id=access.user.id, restaurant_id=restaurant_id, text=text)
-        .on_conflict_do_update(
-            index_elements=[PersonalNote.user_id, PersonalNote.restaurant_id],
-            set_={"text": text, "updated_at": func.now()},
-        )
-    )
-
-
-async def set_note(access: GroupAccess, restaurant_id: UUID, text: str) -> RestaurantResponse:
-    await require_restaurant(access, restaurant_id)
-    if text:
-        await write_note(access, restaurant_id, text)
-    else:
-        await access.session.execute(
-            delete(PersonalNote).where(
-                PersonalNote.user_id == access.user.id, PersonalNote.restaurant_id == restaurant_id
-            )
-        )
-    # Only the writer's other devices learn that anything changed.
-    access.work.add_event(
-        [access.user.id],
-        RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id),
-    )
+        broadcast_restaurant_change(access, restaurant_id)
     return await describe_restaurant(access, restaurant_id)

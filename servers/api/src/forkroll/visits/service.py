@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from forkroll.groups.access import GroupAccess
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import RestaurantResponse
-from forkroll.restaurants.service import announce_restaurant_change
+from forkroll.restaurants.service import broadcast_restaurant_change
 from forkroll.visits.models import Visit
 
 MAX_LISTED_VISIT_COUNT = 100
@@ -34,7 +34,7 @@ async def record_visit(
         .values(restaurant_id=restaurant_id, visited_on=visited_on)
         .on_conflict_do_nothing()
     )
-    announce_restaurant_change(access, restaurant_id)
+    broadcast_restaurant_change(access, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
 
 
@@ -45,5 +45,5 @@ async def delete_visit(
     await access.session.execute(
         delete(Visit).where(Visit.restaurant_id == restaurant_id, Visit.visited_on == visited_on)
     )
-    announce_restaurant_change(access, restaurant_id)
+    broadcast_restaurant_change(access, restaurant_id)
     return await describe_restaurant(access, restaurant_id)

@@ -6,8 +6,8 @@ from forkroll.places.links.resolver import resolve_link
 
 @pytest.fixture
 def resolve_text():
-    async def resolve(text, *locations):
+    async def resolve_text(text, *locations):
         async with create_redirect_client(locations) as client:
             return await resolve_link(text, client)
 
-    return resolve
+    return resolve_text

@@ -65,7 +65,7 @@ def _read_items(path: Path) -> Iterator[SourceItem]:
 
 
 def read_place_file(path: Path) -> Iterator[SourceItem]:
-    """Raise `PlaceFileError`, naming `path` and the cause, for any defect of the file."""
+    """Raises `PlaceFileError`, naming `path` and the cause, for any defect of the file."""
     try:
         yield from _read_items(path)
     except ValidationError as error:

@@ -44,7 +44,7 @@ SourceItem = PlaceRecord | Landmark | SkipReason
 
 
 def clean_text(value: object) -> str | None:
-    """Return one line of bounded length, or None if `value` is missing or blank."""
+    """Returns one line of bounded length, or None if `value` is missing or blank."""
     text = "" if value is None else _CONTROL_CHARACTER.sub(" ", str(value))
     return clean_line(text)[:MAX_NAME_LENGTH] or None
 

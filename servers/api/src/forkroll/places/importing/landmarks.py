@@ -41,7 +41,7 @@ class LandmarkIndex:
             self._cells[_get_cell(landmark.kind, landmark.lat, landmark.lng)].append(landmark)
 
     def complete_record(self, record: PlaceRecord) -> PlaceRecord:
-        """Fill a missing area and address, so that branches of a chain differ."""
+        """Fills a missing area and address, so that branches of a chain differ."""
         area = (
             record.area
             or self._find_nearest_name(

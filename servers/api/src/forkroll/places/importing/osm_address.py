@@ -3,7 +3,7 @@
 import re
 from collections.abc import Mapping
 
-from forkroll.core.text import contains_cjk
+from forkroll.core.search_text import contains_cjk
 from forkroll.places.areas import parse_area
 
 Tags = Mapping[str, str]
@@ -46,7 +46,7 @@ def _format_western_address(tags: Tags, country_code: str) -> str:
 
 
 def format_address(tags: Tags, country_code: str) -> str | None:
-    """Return None if the tags name nothing smaller than the city."""
+    """Returns None if the tags name nothing smaller than the city."""
     if "addr:full" in tags:
         address = tags["addr:full"]
     elif not (localities := _list_parts(tags, "street", "place", *_AREA_KEYS)):
@@ -62,7 +62,7 @@ def format_address(tags: Tags, country_code: str) -> str | None:
 
 
 def strip_chome(name: str) -> str:
-    """Return the town of a Japanese block name: 道玄坂 for 道玄坂二丁目, and "" for 2丁目."""
+    """Returns the town of a Japanese block name: 道玄坂 for 道玄坂二丁目, and "" for 2丁目."""
     return "" if name.isdigit() else _CHOME_SUFFIX.sub("", name)
 
 

@@ -30,7 +30,7 @@ class OsmFile(Protocol):
 
 
 def compute_center(points: Sequence[Coordinate]) -> Coordinate | None:
-    """Return the center of the bounding box, as Overpass's `out center` does."""
+    """Returns the center of the bounding box, as Overpass's `out center` does."""
     if not points:
         return None
     lats, lngs = zip(*points, strict=True)
@@ -38,7 +38,7 @@ def compute_center(points: Sequence[Coordinate]) -> Coordinate | None:
 
 
 def read_osm_file(file: OsmFile) -> Iterator[SourceItem]:
-    """Hold only the relevant ways and relations in memory, in whatever order the file has them."""
+    """Holds only the relevant ways and relations in memory, in whatever order the file has them."""
     unlocated = []
     for element in file.read_relevant_elements():
         if element.points:

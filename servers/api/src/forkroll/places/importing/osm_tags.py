@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Mapping
 
 from forkroll.cities.table import locate_city
-from forkroll.core.text import contains_cjk
+from forkroll.core.search_text import contains_cjk
 from forkroll.places.cuisines import parse_cuisines
 from forkroll.places.importing.items import (
     Landmark,

@@ -61,7 +61,7 @@ def is_address_line(line: str) -> bool:
 
 
 def split_at_address(line: str) -> tuple[str, str]:
-    """Split "NAME ADDRESS"; either part is "" if it is absent."""
+    """Splits "NAME ADDRESS"; either part is "" if it is absent."""
     match = _ADDRESS_START.search(line)
     if match is None:
         return line, ""
@@ -69,7 +69,7 @@ def split_at_address(line: str) -> tuple[str, str]:
 
 
 def split_label(label: str) -> tuple[str, str]:
-    """Split "NAME, ADDRESS" or the East Asian "ADDRESS NAME" into name and address."""
+    """Splits "NAME, ADDRESS" or the East Asian "ADDRESS NAME" into name and address."""
     label = label.strip()[:_MAX_LABEL_LENGTH]
     if _ADDRESS_FIRST.match(label):
         return _split_address_first(label)
@@ -82,7 +82,7 @@ def split_label(label: str) -> tuple[str, str]:
 
 
 def split_search_query(query: str) -> tuple[str, str]:
-    """Split a query that has no identifier or pin; ("", "") unless it has a street address."""
+    """Splits a query that has no identifier or pin; ("", "") unless it has a street address."""
     name, address = split_label(query)
     return (name, address) if is_street_address(address) else ("", "")
 

@@ -52,7 +52,7 @@ def convert_bd09_to_gcj02(coordinate: Coordinate) -> Coordinate:
 
 
 def convert_baidu_mercator_to_bd09(x_meters: float, y_meters: float) -> Coordinate:
-    """Invert the Mercator projection on the Clarke 1866 ellipsoid; a sphere is over 15 km off."""
+    """Inverts the Mercator projection on the Clarke 1866 ellipsoid; a sphere is over 15 km off."""
     isometric_term = exp(-y_meters / _CLARKE_1866_RADIUS_METERS)
     latitude = pi / 2 - 2 * atan(isometric_term)
     for _ in range(_ITERATION_COUNT):

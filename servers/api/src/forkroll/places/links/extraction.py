@@ -57,7 +57,7 @@ class FoundUrl:
 
 
 def find_urls(text: str) -> Iterator[FoundUrl]:
-    """Yield the first MAX_URL_COUNT URLs in `text`, except those nested in a parameter."""
+    """Yields the first MAX_URL_COUNT URLs in `text`, except those nested in a parameter."""
     text = sanitize_text(text).replace("&amp;", "&")
     text = _FULL_WIDTH_URL.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     index = 0
@@ -73,7 +73,7 @@ def find_urls(text: str) -> Iterator[FoundUrl]:
 
 
 def _extract_url(text: str, scheme: str) -> str:
-    """Return the URL at the start of `text`, which needs the prefix `scheme` to be parsed."""
+    """Returns the URL at the start of `text`, which needs the prefix `scheme` to be parsed."""
     if next_url := _NEXT_URL.search(text):
         text = text[: next_url.start()]
     short_link = _SHORT_LINK.match(text)

@@ -36,7 +36,7 @@ def sanitize_text(text: str) -> str:
 
 
 def clean_name(text: str) -> str | None:
-    """Return a name that is safe to store, or None for a placeholder or a coordinate."""
+    """Returns a name that is safe to store, or None for a placeholder or a coordinate."""
     name = _clean_text(text, MAX_NAME_LENGTH)
     return None if not name or _PLACEHOLDER.fullmatch(name) or parse_pair(name) else name
 

@@ -62,7 +62,7 @@ def is_short_link(url: LinkUrl) -> bool:
 
 
 def parse_place_url(url: LinkUrl) -> ParsedLink | None:
-    """Return the place that `url` itself identifies, or None if it identifies none."""
+    """Returns the place that `url` itself identifies, or None if it identifies none."""
     for service, (host_pattern, parse) in _PARSERS.items():
         if re.fullmatch(host_pattern, url.host):
             try:

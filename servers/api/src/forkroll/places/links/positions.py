@@ -38,7 +38,7 @@ def parse_pair(text: str) -> tuple[float, float] | None:
 
 
 def parse_position(text: str, datum: Datum = "wgs84") -> Position | None:
-    """Parse "lat,lng" in `datum`; return None if `text` is not a pair of numbers."""
+    """Parses "lat,lng" in `datum`; returns None if `text` is not a pair of numbers."""
     pair = parse_pair(text)
     return build_position(Coordinate(*pair), datum) if pair else None
 
@@ -48,7 +48,7 @@ def mark_approximate(position: Position | None) -> Position | None:
 
 
 def build_position(source: Coordinate, datum: Datum) -> Position | None:
-    """Convert `source` to WGS-84; return None for the 0,0 placeholder."""
+    """Converts `source` to WGS-84; returns None for the 0,0 placeholder."""
     if abs(source.lat) > 90 or abs(source.lng) > 180:
         raise UnreadableLinkError(f"lat={source.lat}, lng={source.lng} is out of range")
     if source == (0, 0):

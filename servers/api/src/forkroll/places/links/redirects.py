@@ -17,9 +17,9 @@ _RETRYABLE_STATUSES = (httpx.codes.REQUEST_TIMEOUT, httpx.codes.TOO_MANY_REQUEST
 
 
 async def expand_short_link(url: LinkUrl, client: httpx.AsyncClient) -> LinkUrl | None:
-    """Return the first URL in the chain that is not a short link, without requesting it.
+    """Returns the first URL in the chain that is not a short link, without requesting it.
 
-    Return None if the chain ends first, is invalid or exceeds MAX_REDIRECT_COUNT.
+    Returns None if the chain ends first, is invalid or exceeds MAX_REDIRECT_COUNT.
     """
     current: LinkUrl | None = url
     request_count = 0

@@ -18,7 +18,7 @@ _SEPARATE_REGIONS: tuple[Region, ...] = ("hong_kong", "macau", "taiwan")
 
 
 def find_region(coordinate: Coordinate) -> Region | None:
-    """Return the region that contains a WGS-84 `coordinate`, or None if it is in none of them."""
+    """Returns the region that contains a WGS-84 `coordinate`, or None if it is in none of them."""
     polygons = _load_polygons()
     point = shapely.Point(coordinate.lng, coordinate.lat)
     for region in _SEPARATE_REGIONS:

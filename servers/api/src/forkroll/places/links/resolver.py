@@ -21,9 +21,9 @@ _SAME_PLACE_METERS = 50
 
 
 async def resolve_link(text: str, client: httpx.AsyncClient) -> ParsedLink:
-    """Return the one place that the links in `text` identify.
+    """Returns the one place that the links in `text` identify.
 
-    Raise UnreadableLinkError if they identify none or several, and LinkUnavailableError if a
+    Raises UnreadableLinkError if they identify none or several, and LinkUnavailableError if a
     short link's server fails or the requests together exceed TIMEOUT_SECONDS.
     """
     if len(text) > MAX_TEXT_LENGTH:

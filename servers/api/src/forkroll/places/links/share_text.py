@@ -38,7 +38,7 @@ _PROSE = re.compile(
 
 
 def parse_share_text(text: str, service: LinkService, url_name: str | None) -> tuple[str, str]:
-    """Return the name and address in `text`, the part before a link; "" where one is absent.
+    """Returns the name and address in `text`, the part before a link; "" where one is absent.
 
     `url_name` is the name in the link itself, which shows where it ends on a collapsed line.
     """

@@ -30,14 +30,14 @@ class LinkUrl:
     fragment: str
 
     def get_parameter(self, *names: str) -> str:
-        """Return the decoded value of the first of `names` that is present, or ""."""
+        """Returns the decoded value of the first of `names` that is present, or ""."""
         return next((self.parameters[name] for name in names if name in self.parameters), "")
 
 
 def parse_url(text: str) -> LinkUrl | None:
-    """Parse an http, https or geo URL, or the URL that it wraps.
+    """Parses an http, https or geo URL, or the URL that it wraps.
 
-    Return None for any other scheme, for userinfo and for a non-default port.
+    Returns None for any other scheme, for userinfo and for a non-default port.
     """
     url = _split_url(text)
     if url is None:

@@ -31,6 +31,6 @@ def _parse_marker(url: LinkUrl) -> PlaceFields:
 
 
 def _split_fields(value: str, field_count: int) -> list[str]:
-    """Split at commas, leaving any extra commas in the last field and padding with ""."""
+    """Splits at commas, leaving any extra commas in the last field and padding with ""."""
     fields = value.split(",", field_count - 1)
     return fields + [""] * (field_count - len(fields))

@@ -13,7 +13,7 @@ _FORMS = (
 
 
 def parse_labelled_pin(query: str, datum: Datum) -> PlaceFields | None:
-    """Parse "lat,lng", "lat,lng(NAME)" or "NAME@lat,lng"."""
+    """Parses "lat,lng", "lat,lng(NAME)" or "NAME@lat,lng"."""
     for form in _FORMS:
         if match := form.fullmatch(query.strip()):
             return PlaceFields(match["name"] or "", position=parse_position(match["pair"], datum))

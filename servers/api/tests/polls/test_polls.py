@@ -25,10 +25,10 @@ async def cast_veto(user, poll_path, restaurant_id):
 
 
 async def list_option_values(user, poll_path, field):
-    return [option[field] for option in (await user.fetch(poll_path))["options"]]
+    return [option[field] for option in (await user.fetch_json(poll_path))["options"]]
 
 
-async def pass_deadline(server, group):
+async def expire_poll(server, group):
     await server.execute_sql(
         "UPDATE polls SET closes_at = now() - interval '1 hour' WHERE group_id = :id", id=group.id
     )
@@ -188,7 +188,7 @@ async def test_owner_closes_only_after_the_creator_has_left(group, owner, member
 
 
 async def test_vote_after_the_deadline_is_refused(server, group, owner, poll_path, option_ids):
-    await pass_deadline(server, group)
+    await expire_poll(server, group)
 
     assert read_error(await cast_votes(owner, poll_path, option_ids[0])) == (409, "poll_closed")
 
@@ -196,11 +196,11 @@ async def test_vote_after_the_deadline_is_refused(server, group, owner, poll_pat
 async def test_worker_leaves_a_poll_open_before_its_deadline(server, owner, poll_path):
     await server.run_job(Job.CLOSE_DUE_POLLS)
 
-    assert not (await owner.fetch(poll_path))["isClosed"]
+    assert not (await owner.fetch_json(poll_path))["isClosed"]
 
 
 async def test_worker_that_was_down_at_the_deadline_closes_the_poll(server, group, poll_path):
-    await pass_deadline(server, group)
+    await expire_poll(server, group)
 
     await server.run_job(Job.CLOSE_DUE_POLLS)
 
@@ -211,7 +211,7 @@ async def test_worker_that_was_down_at_the_deadline_closes_the_poll(server, grou
 async def test_creator_and_deadline_close_the_poll_once(
     server, group, member, poll_path, round_index
 ):
-    await pass_deadline(server, group)
+    await expire_poll(server, group)
 
     await asyncio.gather(
         member.post(f"{poll_path}/close"),

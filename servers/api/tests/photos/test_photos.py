@@ -18,7 +18,7 @@ async def message(group, owner):
 
 
 async def sign_url(group, user, message):
-    access = await user.fetch(f"{group.path}/photo-access")
+    access = await user.fetch_json(f"{group.path}/photo-access")
     return f"/photos/{message['photo']['photoKey']}?signature={access['signature']}"
 
 
@@ -168,8 +168,8 @@ async def test_altered_signature_is_refused(server, group, member, message):
     assert (await server.http.get(url)).status_code == 404
 
 
-async def test_signature_of_another_group_is_refused(server, stranger, message):
-    url = await sign_url(await stranger.create_group(), stranger, message)
+async def test_signature_of_another_group_is_refused(server, non_member, message):
+    url = await sign_url(await non_member.create_group(), non_member, message)
 
     assert (await server.http.get(url)).status_code == 404
 

@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from forkroll.core.text import compact_search_text, normalize_search_text, split_search_words
+from forkroll.core.search_text import compact_search_text, normalize_search_text, split_search_words
 
 KATAKANA = st.text(st.characters(min_codepoint=ord("ァ"), max_codepoint=ord("ン")))
 HAN_TEXT = st.text(st.characters(min_codepoint=0x4E00, max_codepoint=0x9FFF))

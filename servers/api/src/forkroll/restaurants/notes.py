@@ -1,0 +1,43 @@
+"""Private notes, which only their writer sees."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, func
+from sqlalchemy.dialects.postgresql import insert
+
+from forkroll.groups.access import GroupAccess
+from forkroll.realtime.events import RestaurantChangedEvent
+from forkroll.restaurants.models import PersonalNote
+from forkroll.restaurants.queries import describe_restaurant, require_restaurant
+from forkroll.restaurants.schemas import (
+    RestaurantResponse,
+)
+
+
+async def write_note(access: GroupAccess, restaurant_id: UUID, text: str) -> None:
+    await access.session.execute(
+        insert(PersonalNote)
+        .values(user_id=access.user.id, restaurant_id=restaurant_id, text=text)
+        .on_conflict_do_update(
+            index_elements=[PersonalNote.user_id, PersonalNote.restaurant_id],
+            set_={"text": text, "updated_at": func.now()},
+        )
+    )
+
+
+async def set_note(access: GroupAccess, restaurant_id: UUID, text: str) -> RestaurantResponse:
+    await require_restaurant(access, restaurant_id)
+    if text:
+        await write_note(access, restaurant_id, text)
+    else:
+        await access.session.execute(
+            delete(PersonalNote).where(
+                PersonalNote.user_id == access.user.id, PersonalNote.restaurant_id == restaurant_id
+            )
+        )
+    # Only the writer's other devices learn that anything changed.
+    access.work.add_event(
+        [access.user.id],
+        RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id),
+    )
+    return await describe_restaurant(access, restaurant_id)
