@@ -8,6 +8,7 @@ import {
 } from './support/account';
 import { callApi, createEmailAddress, createUser } from './support/api';
 import { listMails, waitForMail } from './support/mail';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 
 const createCredentials = (password = 'correct horse') => ({
@@ -81,16 +82,26 @@ test('sign-up shows an error under each invalid field', async ({ openApp }) => {
   ]);
 });
 
-test('leaving a filled sign-up form asks first', async ({ openApp }) => {
+async function leaveFilledSignUp(openApp) {
   const { page } = await openApp(null);
   await getButton(page, 'Create an account').click();
   await getField(page, 'Name').fill('Mei');
   await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
-  await expect(getField(page, 'Name')).toHaveValue('Mei');
+  return page;
+}
 
-  await getButton(page, 'Back').click();
+test('Keep editing returns to a filled sign-up form', async ({ openApp }) => {
+  const page = await leaveFilledSignUp(openApp);
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getField(page, 'Name')).toHaveValue('Mei');
+});
+
+test('Discard leaves a filled sign-up form', async ({ openApp }) => {
+  const page = await leaveFilledSignUp(openApp);
   await getButton(page, 'Discard').click();
+
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
 
@@ -140,10 +151,7 @@ test('a session and its account are restored by an offline cold start', async ({
   const user = await createUser();
   const phone = await openApp(null);
   await submitSignIn(phone.page, user);
-  await phone.page.waitForFunction(
-    (email) => JSON.stringify([localStorage, sessionStorage]).includes(email),
-    user.email,
-  );
+  await waitForStoredText(phone, user.email);
   await phone.goOffline();
   await phone.restart();
   await getSettingsTab(phone.page).click();

@@ -1,21 +1,21 @@
-import { randomUUID } from 'node:crypto';
-
 import { getButton } from './support/account';
 import { callApi, saveRestaurant, sendMessage } from './support/api';
 import { createTwoMemberGroup, getMessageList } from './support/chat';
+import { createPick } from './support/deciding';
+import { setReview } from './support/detail';
 import { getToast, openGroup } from './support/groups';
 import { expect, test } from './support/test';
 
-async function createPick() {
+async function createGroupWithPick() {
   const members = await createTwoMemberGroup();
   const { mei, kenji, group } = members;
   const restaurant = await saveRestaurant(mei, group, 'Forno Piccolo', { note: 'Ask for Luca' });
-  await callApi(kenji, 'POST', `/groups/${group.id}/picks`, { clientMessageId: randomUUID() });
-  return { ...members, restaurantPath: `/groups/${group.id}/restaurants/${restaurant.id}` };
+  await createPick(kenji, group);
+  return { ...members, restaurant };
 }
 
 test("a pick card shows only the viewer's own note", async ({ openApp }) => {
-  const { mei, kenji, group } = await createPick();
+  const { mei, kenji, group } = await createGroupWithPick();
   const { page: meiPage } = await openApp(mei);
   await openGroup(meiPage, group, 'Chat');
   await expect(getMessageList(meiPage).getByText('Ask for Luca')).toBeVisible();
@@ -27,8 +27,8 @@ test("a pick card shows only the viewer's own note", async ({ openApp }) => {
 });
 
 test('a pick card shows a rating that was given after the pick', async ({ openApp }) => {
-  const { mei, kenji, group, restaurantPath } = await createPick();
-  await callApi(kenji, 'PUT', `${restaurantPath}/review`, { rating: 4 });
+  const { mei, kenji, group, restaurant } = await createGroupWithPick();
+  await setReview(kenji, restaurant, 4);
   const { page } = await openApp(mei);
   await openGroup(page, group, 'Chat');
 
@@ -36,7 +36,7 @@ test('a pick card shows a rating that was given after the pick', async ({ openAp
 });
 
 test('"We went here" on a pick card records a visit and invites a rating', async ({ openApp }) => {
-  const { mei, group } = await createPick();
+  const { mei, group } = await createGroupWithPick();
   const { page } = await openApp(mei);
   await openGroup(page, group, 'Chat');
 
@@ -46,8 +46,8 @@ test('"We went here" on a pick card records a visit and invites a rating', async
 });
 
 test('cards keep the name of a removed restaurant', async ({ openApp }) => {
-  const { mei, group, restaurantPath } = await createPick();
-  await callApi(mei, 'DELETE', restaurantPath);
+  const { mei, group, restaurant } = await createGroupWithPick();
+  await callApi(mei, 'DELETE', `/groups/${group.id}/restaurants/${restaurant.id}`);
   const { page } = await openApp(mei);
   await openGroup(page, group, 'Chat');
 

@@ -10,16 +10,14 @@ import {
   sendNumberedMessages,
 } from './support/chat';
 import { openGroup } from './support/groups';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-function formatUtc(timestampMs, options) {
-  return new Date(timestampMs).toLocaleString('en-US', { timeZone: 'UTC', ...options });
-}
-
 test('acceptance check 9: Chat opens on the last 3 days, and scrolling up loads older messages', async ({
   openApp,
+  variant,
 }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
   const oldMessage = await sendMessage(kenji, group, 'Five days old');
@@ -34,9 +32,10 @@ test('acceptance check 9: Chat opens on the last 3 days, and scrolling up loads 
 
   await scrollMessages(page, -2000);
   await expect(getBubble(page, 'Five days old')).toBeVisible();
-  const sentAtMs = Date.parse(oldMessage.createdAt) - 5 * DAY_MS;
-  const time = formatUtc(sentAtMs, { timeStyle: 'short' }).replace(/\s/, ' ');
-  const day = formatUtc(sentAtMs, { month: 'short', day: 'numeric' });
+  const sentAt = new Date(Date.parse(oldMessage.createdAt) - 5 * DAY_MS);
+  const timeZone = variant.timezoneId;
+  const time = sentAt.toLocaleString('en-US', { timeZone, timeStyle: 'short' }).replace(/\s/, ' ');
+  const day = sentAt.toLocaleString('en-US', { timeZone, month: 'short', day: 'numeric' });
   const row = getMessageList(page).locator('div', { has: getBubble(page, 'Five days old') });
   await expect(row.filter({ hasNotText: 'One day old' }).first()).toContainText(`Kenji · ${time}`);
   await expect(page.getByRole('heading', { name: day })).toBeVisible();
@@ -66,7 +65,7 @@ test('the visible message keeps its position when a fast response prepends a win
   expect(await getSettledTop(getBubble(page, 'Recent 3'))).toBeCloseTo(topBeforeScroll + 100, -0.5);
 });
 
-test('a reader who has scrolled up stays in place and gets a button to the new messages', async ({
+test('new messages keep the offset of a scrolled list, and a button scrolls to them', async ({
   openApp,
 }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
@@ -86,7 +85,7 @@ test('a reader who has scrolled up stays in place and gets a button to the new m
   await expect(getButton(page, '2 new messages')).toBeHidden();
 });
 
-test('a group that was quiet for months reaches its last message in one step', async ({
+test('one step loads the last message of a group that was inactive for months', async ({
   openApp,
 }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
@@ -118,12 +117,11 @@ test('a window above the page size arrives in pages', async ({ openApp }) => {
     await expect(getBubble(page, 'Busy 1')).toBeInViewport({ timeout: 1000 });
   }).toPass();
   // The 30 oldest texts and the message about Kenji joining.
-  expect(pageSizes).toEqual([31]);
+  await expect.poll(() => pageSizes).toEqual([31]);
 });
 
-test('a reopened chat shows the last 3 days, and its older messages are readable offline', async ({
-  openApp,
-}) => {
+/** Loads the 5-day-old message "Old", then opens the chat again after an offline cold start. */
+async function reopenChatOffline(openApp) {
   const { mei, kenji, group } = await createTwoMemberGroup();
   await sendMessage(kenji, group, 'Old');
   await backdateMessages(group, 5);
@@ -132,14 +130,23 @@ test('a reopened chat shows the last 3 days, and its older messages are readable
   const { page } = phone;
   await openGroup(page, group, 'Chat');
   await getButton(page, 'Earlier messages').click();
-  await expect(getBubble(page, 'Old')).toBeVisible();
-  await page.waitForFunction(() => Object.values(sessionStorage).join().includes('"text":"Old"'));
-
+  await waitForStoredText(phone, '"text":"Old"');
   await phone.goOffline();
   await phone.restart();
   await openGroup(page, group, 'Chat');
+  return page;
+}
+
+test('a reopened chat hides the stored messages before the last 3 days', async ({ openApp }) => {
+  const page = await reopenChatOffline(openApp);
+
   await expect(getBubble(page, 'Recent')).toBeVisible();
   await expect(getBubble(page, 'Old')).toHaveCount(0);
+});
+
+test('the stored messages before the last 3 days are readable offline', async ({ openApp }) => {
+  const page = await reopenChatOffline(openApp);
+
   await getButton(page, 'Earlier messages').click();
   await expect(getBubble(page, 'Old')).toBeVisible();
 });

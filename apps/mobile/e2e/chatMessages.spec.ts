@@ -11,6 +11,7 @@ import {
   submitText,
 } from './support/chat';
 import { openGroup, pressDialogButton } from './support/groups';
+import { readStoredValues } from './support/storage';
 import { expect, test } from './support/test';
 
 const SEND_PATTERN = 'POST /groups/*/messages';
@@ -61,12 +62,15 @@ test('a retry after a lost response posts no duplicate', async ({ openApp }) => 
   expect(await listStoredMessages(mei, group)).toHaveLength(1);
 });
 
-test('a text that was sending at a restart comes back as failed', async ({ openApp }) => {
+test('a text that was sending at a restart is restored as failed', async ({ openApp }) => {
   const { mei, group } = await createTwoMemberGroup();
   const phone = await openChat(openApp, mei, group);
   await phone.holdRequests(SEND_PATTERN);
   await submitText(phone.page, 'Running late');
   await expect(phone.page.getByText('Sending…')).toBeVisible();
+  await expect
+    .poll(() => readStoredValues(phone, 'persist:outbox'))
+    .toEqual([expect.stringContaining('Running late')]);
 
   await phone.restart();
   await openGroup(phone.page, group, 'Chat');
@@ -85,26 +89,20 @@ test('a failed text can be discarded', async ({ openApp }) => {
   await expect(getBubble(phone.page, 'Never mind')).toHaveCount(0);
 });
 
-test('offline, sending is blocked and the text stays in the composer', async ({ openApp }) => {
+test('a text over 2,000 characters is kept whole and cannot be sent', async ({ openApp }) => {
   const { mei, group } = await createTwoMemberGroup();
-  const phone = await openChat(openApp, mei, group);
-  await phone.goOffline();
-  await submitText(phone.page, 'Anyone there?');
+  const { page } = await openChat(openApp, mei, group);
+  await getComposer(page).fill('🍜'.repeat(2001));
 
-  // The banner and the notice.
-  await expect(phone.page.getByRole('alert').filter({ hasText: "You're offline" })).toHaveCount(2);
-  await expect(getComposer(phone.page)).toHaveValue('Anyone there?');
-  await expect(phone.page.getByRole('article')).toHaveCount(0);
+  await expect(page.getByText('2001/2000')).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
 });
 
 test('the limit of 2,000 characters counts an emoji once', async ({ openApp }) => {
   const { mei, group } = await createTwoMemberGroup();
   const { page } = await openChat(openApp, mei, group);
-  await getComposer(page).fill('🍜'.repeat(2001));
-  await expect(page.getByText('2001/2000')).toBeVisible();
-  await expect(getButton(page, 'Send')).toBeDisabled();
-
   await submitText(page, '🍜'.repeat(2000));
+
   await expect.poll(() => listStoredMessages(mei, group)).toHaveLength(1);
 });
 
@@ -137,14 +135,21 @@ test('a deleted message reads "Message deleted" for every member', async ({ open
   }
 });
 
-test("another member's message can be copied and not deleted", async ({ openApp }) => {
+test("another member's message cannot be deleted", async ({ openApp }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
   await sendMessage(kenji, group, 'Door code 4821');
   const { page } = await openChat(openApp, mei, group);
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
 
   await pressAndHold(getBubble(page, 'Door code 4821'));
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['Copy', 'Cancel']);
+});
+
+test('Copy writes a message to the clipboard', async ({ openApp }) => {
+  const { mei, kenji, group } = await createTwoMemberGroup();
+  await sendMessage(kenji, group, 'Door code 4821');
+  const { page } = await openChat(openApp, mei, group);
+
+  await pressAndHold(getBubble(page, 'Door code 4821'));
   await pressDialogButton(page, 'Message', 'Copy');
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

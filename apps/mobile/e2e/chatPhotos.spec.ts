@@ -2,6 +2,7 @@ import { getButton } from './support/account';
 import {
   createTwoMemberGroup,
   getMessageList,
+  getSettledTop,
   listStoredMessages,
   pressAndHold,
   submitGalleryPhoto,
@@ -27,6 +28,21 @@ test('a gallery photo reaches the other member, resized to 1600 pixels', async (
   const image = getButton(kenjiPage, 'Photo').locator('img');
   await expect(image).toHaveJSProperty('naturalWidth', 1600);
   await expect(image).toHaveJSProperty('naturalHeight', 1200);
+});
+
+test('a photo has its final size before it downloads', async ({ openApp }) => {
+  const { page, kenji, group } = await openOwnChat(openApp);
+  await submitGalleryPhoto(page);
+  const kenjiPhone = await openApp(kenji);
+  const releaseRequests = await kenjiPhone.holdRequests('GET /photos/*');
+  await openGroup(kenjiPhone.page, group, 'Chat');
+  const bubble = getButton(kenjiPhone.page, 'Photo');
+  await getSettledTop(bubble);
+  const { width, height } = await bubble.boundingBox();
+
+  await releaseRequests();
+  await expect(bubble.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+  expect(await bubble.boundingBox()).toMatchObject({ width, height });
 });
 
 test('a photo from the camera is sent', async ({ openApp }) => {

@@ -19,7 +19,7 @@ async function openChatWithMessages(openApp, messageCount) {
   return { page, kenji, group };
 }
 
-test('a reader at the end follows a burst of messages', async ({ openApp }) => {
+test('a list at its end scrolls with a burst of messages', async ({ openApp }) => {
   const { page, kenji, group } = await openChatWithMessages(openApp, 1);
   await sendNumberedMessages(kenji, group, 'New', 40);
 
@@ -44,7 +44,7 @@ test('sending scrolls to the sent message', async ({ openApp }) => {
   await expect(getBubble(page, 'Count me in')).toBeInViewport({ ratio: 1 });
 });
 
-test('the position survives a visit to another tab', async ({ openApp }) => {
+test('the scroll offset survives a tab switch', async ({ openApp }) => {
   const { page } = await openChatWithMessages(openApp, 40);
   await scrollMessages(page, -600);
   const top = await getSettledTop(getBubble(page, 'Recent 20'));

@@ -4,6 +4,7 @@ import { SAMPLE_COORDINATES } from '../dev/fakes/fakeDeviceState';
 import { getButton } from './support/account';
 import { callApi, createGroup, createUser } from './support/api';
 import { getGroupCard } from './support/groups';
+import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 
 function getCityChip(page: Page, cityName: string): Locator {
@@ -26,14 +27,14 @@ test('acceptance check 12: with location denied, the app asks for a city', async
   await expect(getCityChip(page, 'Sapporo')).toBeVisible();
 });
 
-test('Shibuya gives Tokyo', async ({ openApp }) => {
+test('a position in Shibuya selects Tokyo', async ({ openApp }) => {
   const { page } = await openApp(await createUser(), {
     device: { coordinate: SAMPLE_COORDINATES.shibuya },
   });
   await expect(getCityChip(page, 'Tokyo')).toBeVisible();
 });
 
-test('Brooklyn gives New York', async ({ openApp }) => {
+test('a position in Brooklyn selects New York', async ({ openApp }) => {
   const { page } = await openApp(await createUser(), {
     device: { coordinate: SAMPLE_COORDINATES.brooklyn },
   });
@@ -54,22 +55,25 @@ test('the location is not requested while the setting is off', async ({ openApp 
   expect((await phone.getDeviceState()).locationPermission).toBe('undetermined');
 });
 
-test('a manual city stays until the device is in another city', async ({ openApp }) => {
+test('a manual city survives a restart', async ({ openApp }) => {
   const phone = await openApp(await createUser());
   const { page } = phone;
   await getCityChip(page, 'Tokyo').click();
   await selectCity(page, '上海', /^Shanghai/);
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
-    .toContain('Shanghai');
+  await waitForStoredText(phone, 'Shanghai');
 
   await Promise.all([page.waitForResponse('**/cities/nearest'), phone.restart()]);
   await expect(getCityChip(page, 'Shanghai')).toBeVisible();
+});
+
+test('the city follows the device on return to the foreground', async ({ openApp }) => {
+  const phone = await openApp(await createUser());
+  await expect(getCityChip(phone.page, 'Tokyo')).toBeVisible();
 
   await phone.setAppState('background');
   await phone.setDeviceState({ coordinate: SAMPLE_COORDINATES.brooklyn });
   await phone.setAppState('active');
-  await expect(getCityChip(page, 'New York')).toBeVisible();
+  await expect(getCityChip(phone.page, 'New York')).toBeVisible();
 });
 
 test('the picker distinguishes cities that share a name', async ({ openApp }) => {

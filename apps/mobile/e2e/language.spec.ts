@@ -48,7 +48,7 @@ async function expectJapanese(page: Page, expectedText: string) {
 }
 
 /** Presses a button, checks the screen that it opens, and leaves that screen. */
-async function visitScreen(
+async function checkScreen(
   page: Page,
   buttonName: string,
   expectedText: string,
@@ -61,8 +61,8 @@ async function visitScreen(
 
 async function checkSettingsScreens(page: Page) {
   await expectJapanese(page, t('settings:autoCity.label'));
-  await visitScreen(page, t('settings:attributions.title'), t('settings:attributions.message'));
-  await visitScreen(page, t('settings:deleteAccount.title'), t('errors:codes.owns_groups'));
+  await checkScreen(page, t('settings:attributions.title'), t('settings:attributions.message'));
+  await checkScreen(page, t('settings:deleteAccount.title'), t('errors:codes.owns_groups'));
 }
 
 async function checkTabScreens(page: Page) {
@@ -72,19 +72,19 @@ async function checkTabScreens(page: Page) {
   await expectJapanese(page, t('memberCount', { count: 2 }));
 
   await getButton(page, t('groups:add')).click();
-  await visitScreen(page, t('groups:create.title'), t('groups:create.name'));
+  await checkScreen(page, t('groups:create.title'), t('groups:create.name'));
   await getButton(page, t('groups:add')).click();
   await getButton(page, t('groups:join.title')).click();
   // Without a query, the list has the English group names of other tests.
   await page.getByLabel(t('groups:join.searchLabel')).fill(GROUP_NAME);
   await expectJapanese(page, t('groups:join.enterCode'));
-  await visitScreen(page, t('groups:join.scan'), t('groups:scan.hint'), t('close'));
+  await checkScreen(page, t('groups:join.scan'), t('groups:scan.hint'), t('close'));
   await getButton(page, t('back')).click();
 }
 
 async function checkRestaurantScreens(page: Page) {
   await expectJapanese(page, PLACE_NAMES[0]);
-  await visitScreen(
+  await checkScreen(
     page,
     t('restaurants:addRestaurant'),
     t('addRestaurant:modes.search'),
@@ -94,14 +94,14 @@ async function checkRestaurantScreens(page: Page) {
   await getPlaceRow(page, PLACE_NAMES[0]).click();
   await expectJapanese(page, t('restaurantDetail:maps.open'));
   await getButton(page, t('more')).click();
-  await visitScreen(page, t('edit'), t('restaurantDetail:pin.move'));
+  await checkScreen(page, t('edit'), t('restaurantDetail:pin.move'));
   await getButton(page, t('back')).click();
 }
 
 async function checkDecisionScreens(page: Page) {
   await getButton(page, t('groups:pick')).click();
   await expectJapanese(page, t('pick:title'));
-  await visitScreen(page, t('poll:start'), t('poll:create.deadline'), t('close'));
+  await checkScreen(page, t('poll:start'), t('poll:create.deadline'), t('close'));
   await getButton(page, t('close')).click();
 }
 
@@ -110,13 +110,13 @@ async function checkGroupScreens(page: Page) {
   await expectJapanese(page, t('today'));
   await page.getByRole('tab', { name: t('groups:tabs.members') }).click();
   await expectJapanese(page, t('members:invite.share'));
-  await visitScreen(page, t('groups:settings.title'), t('groups:settings.rename'));
+  await checkScreen(page, t('groups:settings.title'), t('groups:settings.rename'));
   await getButton(page, t('back')).click();
 }
 
 async function checkSignedOutScreens(page: Page, email: string) {
   await expectJapanese(page, t('account:tagline'));
-  await visitScreen(page, t('account:signIn.forgotPassword'), t('account:forgotPassword.message'));
+  await checkScreen(page, t('account:signIn.forgotPassword'), t('account:forgotPassword.message'));
   await getButton(page, t('account:signIn.createAccount')).click();
   await expectJapanese(page, t('account:signUp.message'));
   await getField(page, t('account:displayName')).fill('芽衣');
@@ -162,4 +162,19 @@ test("an account's language overrides the language of a new device", async ({ op
   const { page } = await openApp(user, { language: 'zh' });
 
   await expect(getSettingsTab(page, t)).toBeVisible();
+});
+
+test('selecting Chinese changes the language at once', async ({ openApp }) => {
+  const { page } = await openApp(await createUser());
+  await getSettingsTab(page).click();
+  await getButton(page, 'Language, System').click();
+  await page.getByRole('radio', { name: '简体中文' }).click();
+
+  await expect(getSettingsTab(page, createTranslator('zh'))).toBeVisible();
+});
+
+test("the System setting follows the device's language", async ({ openApp }) => {
+  const { page } = await openApp(await createUser(), { language: 'zh' });
+
+  await expect(getSettingsTab(page, createTranslator('zh'))).toBeVisible();
 });

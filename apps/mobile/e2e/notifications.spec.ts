@@ -1,5 +1,5 @@
 import type { JoinRequestResponse } from '../src/services/api/generatedApi';
-import { confirmDialog, getButton, getField, getSettingsTab } from './support/account';
+import { confirmDialog, getButton, getSettingsTab } from './support/account';
 import {
   callApi,
   createGroup,
@@ -30,7 +30,7 @@ async function connectMember(openApp: OpenApp): Promise<ConnectedMember> {
   return { ...joinedGroup, phone };
 }
 
-async function getBodies(phone: Phone): Promise<string[]> {
+async function getNotificationBodies(phone: Phone): Promise<string[]> {
   return (await phone.getDeviceState()).notifications.map(({ body }) => body);
 }
 
@@ -61,7 +61,7 @@ test('a newer notification replaces only that of its own channel', async ({ open
   await sendMessage(kenji, group, 'Pizza?');
 
   await expect
-    .poll(() => getBodies(phone))
+    .poll(() => getNotificationBodies(phone))
     .toEqual([expect.stringContaining('Forno Piccolo'), 'Kenji: Pizza?']);
 });
 
@@ -72,7 +72,9 @@ test("a notification is in the device's language", async ({ openApp }) => {
 
   await saveRestaurant(kenji, group, 'Forno Piccolo');
 
-  await expect.poll(() => getBodies(phone)).toEqual([expect.stringContaining('保存しました')]);
+  await expect
+    .poll(() => getNotificationBodies(phone))
+    .toEqual([expect.stringContaining('保存しました')]);
 });
 
 test('the Messages toggle silences messages', async ({ openApp }) => {
@@ -84,14 +86,14 @@ test('the Messages toggle silences messages', async ({ openApp }) => {
   await sendMessage(kenji, group, 'Lunch?');
 
   await waitForLaterNotification(phone, mei);
-  expect(await getBodies(phone)).toHaveLength(1);
+  expect(await getNotificationBodies(phone)).toHaveLength(1);
 });
 
 test('the server sends no notification for a visible chat', async ({ openApp }) => {
   const { mei, kenji, group } = await createJoinedGroup();
   const { phone, proxy } = await launchWithProxy(openApp, mei);
   await openGroup(phone.page, group, 'Chat');
-  await expect.poll(() => proxy.events.map(({ type }) => type)).toContain('unread:changed');
+  await proxy.waitForHandledEvent('chat:open');
 
   await sendMessage(kenji, group, 'Lunch?');
 
@@ -99,17 +101,33 @@ test('the server sends no notification for a visible chat', async ({ openApp }) 
   expect(proxy.events.filter(({ type }) => type === 'notification:new')).toHaveLength(1);
 });
 
-test('an open chat notifies again while the app is in the background', async ({ openApp }) => {
-  const { kenji, group, phone } = await connectMember(openApp);
+/** Sends a message while Mei's app is in the background with that chat open. */
+async function sendToBackgroundChat(openApp: OpenApp): Promise<Phone> {
+  const { mei, kenji, group } = await createJoinedGroup();
+  const { phone, proxy } = await launchWithProxy(openApp, mei);
   await openGroup(phone.page, group, 'Chat');
-  await expect(getField(phone.page, 'Message')).toBeVisible();
-
+  await proxy.waitForHandledEvent('chat:open');
   await phone.setAppState('background');
+  await proxy.waitForHandledEvent('chat:close');
   await sendMessage(kenji, group, 'Lunch?');
+  return phone;
+}
+
+test('an open chat causes notifications while the app is in the background', async ({
+  openApp,
+}) => {
+  const phone = await sendToBackgroundChat(openApp);
+
+  await expect.poll(() => getNotificationBodies(phone)).toEqual(['Kenji: Lunch?']);
+});
+
+test('a return to an open chat cancels its notification', async ({ openApp }) => {
+  const phone = await sendToBackgroundChat(openApp);
   await phone.waitForNotification('Lunch?');
 
   await phone.setAppState('active');
-  await expect.poll(() => getBodies(phone)).toEqual([]);
+
+  await expect.poll(() => getNotificationBodies(phone)).toEqual([]);
 });
 
 test('a notification sent without a connection shows after the next one', async ({ openApp }) => {
@@ -120,7 +138,7 @@ test('a notification sent without a connection shows after the next one', async 
 
   await phone.goOnline();
 
-  await expect.poll(() => getBodies(phone)).toEqual(['Kenji: Lunch?']);
+  await expect.poll(() => getNotificationBodies(phone)).toEqual(['Kenji: Lunch?']);
 });
 
 test('a tap on a join request opens Members', async ({ openApp }) => {
@@ -160,7 +178,7 @@ test('a tap opens the chat from a cold start', async ({ openApp }) => {
   await expect(phone.page.getByText('Lunch?', { exact: true })).toBeVisible();
 });
 
-test('a tap for a group that is gone explains it', async ({ openApp }) => {
+test('a tap for a deleted group shows that it is unavailable', async ({ openApp }) => {
   const { mei, kenji, group } = await createJoinedGroup();
   await callApi(kenji, 'DELETE', `/groups/${group.id}`);
 
@@ -178,7 +196,7 @@ test("removal cancels the group's notifications", async ({ openApp }) => {
 
   await callApi(kenji, 'DELETE', `/groups/${group.id}/members/${mei.id}`);
 
-  await expect.poll(() => getBodies(phone)).toEqual([]);
+  await expect.poll(() => getNotificationBodies(phone)).toEqual([]);
 });
 
 test('sign-out cancels the notifications and the background task', async ({ openApp }) => {

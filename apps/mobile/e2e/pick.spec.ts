@@ -37,13 +37,13 @@ test('acceptance check 7: Pick animates the dice and posts one result for all me
   await openGroup(otherPage, group, 'Chat');
   const phone = await openApp(mei);
   const { page } = phone;
-  const release = await phone.holdRequests(PICK_REQUEST);
+  const releaseRequests = await phone.holdRequests(PICK_REQUEST);
 
   await openPick(page, group);
   const silhouette = page.getByTestId('die').locator('path').first();
   const firstOutline = await silhouette.getAttribute('d');
   await expect(silhouette).not.toHaveAttribute('d', firstOutline!);
-  const { name } = await recordRoll(page, release);
+  const { name } = await recordRoll(page, releaseRequests);
 
   expect(NAMES).toContain(name);
   await getButton(page, 'Close').click();
@@ -136,10 +136,10 @@ test('Retry after a lost response shows the pick that was posted', async ({ open
   const { mei, group } = await createScenario();
   const phone = await openApp(mei);
   const { page } = phone;
-  const restore = await phone.dropResponses(PICK_REQUEST);
+  const restoreRequests = await phone.dropResponses(PICK_REQUEST);
   await openPick(page, group);
   await expect(page.getByRole('heading', { name: "Couldn't finish the roll" })).toBeVisible();
-  await restore();
+  await restoreRequests();
 
   const { name } = await recordRoll(page, () => getButton(page, 'Retry').click());
 

@@ -141,10 +141,10 @@ test('a poll with drawn options is created once after a lost response', async ({
   await openGroup(page, group, 'Chat');
   await openCreatePoll(page);
   await getButton(page, 'Draw at random').click();
-  const restore = await phone.dropResponses('POST /groups/*/polls');
+  const restoreRequests = await phone.dropResponses('POST /groups/*/polls');
   await getButton(page, 'Start the vote').click();
   await expect(page.getByRole('alert').filter({ hasNotText: 'anonymous veto' })).toBeVisible();
-  await restore();
+  await restoreRequests();
 
   await getButton(page, 'Start the vote').click();
 

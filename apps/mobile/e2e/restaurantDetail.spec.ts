@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { getButton } from './support/account';
-import {
-  callApi,
-  createGroup,
-  createUser,
-  recordVisit,
-  saveRestaurant,
-  type TestUser,
-} from './support/api';
+import { callApi, recordVisit, saveRestaurant, type TestUser } from './support/api';
+import { createTwoMemberGroup } from './support/chat';
+import { createPick } from './support/deciding';
 import {
   getPlaceRow,
   getVisibleText,
@@ -26,12 +21,11 @@ const NOTE = 'The one by the canal';
 const test = base.extend({
   /** Mei has saved one restaurant in a group that she shares with Kenji. */
   scenario: async ({ openApp }, provide) => {
-    const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
-    const group = await createGroup(mei, { members: [kenji] });
+    const { mei, kenji, group } = await createTwoMemberGroup();
     const restaurant = await saveRestaurant(mei, group, NAME);
 
-    async function openDetail(user: TestUser, name = NAME) {
-      const phone = await openApp(user);
+    async function openDetail(user: TestUser, { name = NAME, device = {} } = {}) {
+      const phone = await openApp(user, { device });
       await openGroup(phone.page, group);
       await getPlaceRow(phone.page, name).click();
       await expect(getButton(phone.page, 'Open in Maps')).toBeVisible();
@@ -93,6 +87,41 @@ test('acceptance check 10: a review shows no name', async ({ scenario }) => {
   await expect(getVisibleText(otherPage, 'Kenji')).toHaveCount(0);
 });
 
+test('the detail screen shows the name, the address and a pin', async ({ scenario }) => {
+  const { page } = await scenario.openDetail(scenario.mei);
+  await expect(page.getByRole('heading', { name: NAME })).toBeVisible();
+  await expect(getVisibleText(page, '2-17-9 Nakameguro, Meguro')).toBeVisible();
+  await expect(page.getByTestId('fake-map').getByRole('img', { name: NAME })).toBeVisible();
+});
+
+test('a device without a map shows the address and mounts no map', async ({ scenario }) => {
+  const { page } = await scenario.openDetail(scenario.mei, { device: { isMapAvailable: false } });
+  await expect(getVisibleText(page, '2-17-9 Nakameguro, Meguro')).toBeVisible();
+  await expect(page.getByTestId('fake-map')).toHaveCount(0);
+});
+
+test('an existing note can be edited', async ({ scenario: { mei, group, openDetail } }) => {
+  const name = 'Green Table';
+  await saveRestaurant(mei, group, name, { note: NOTE });
+  const { page } = await openDetail(mei, { name });
+  await getButton(page, `Edit your note: ${NOTE}`).click();
+  const field = page.getByRole('textbox', { name: 'Your note' });
+  await expect(field).toHaveValue(NOTE);
+  await field.fill('运河边那家');
+  await pressDialogButton(page, name, 'Save');
+  await expect(getButton(page, 'Edit your note: 运河边那家')).toBeVisible();
+});
+
+test('a comment over 500 characters is refused and kept whole', async ({ scenario }) => {
+  const comment = '旨'.repeat(501);
+  const { page } = await scenario.openDetail(scenario.mei);
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox', { name: 'Comment' }).fill(comment);
+  await pressDialogButton(page, NAME, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Use 500 characters or fewer.');
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(comment);
+});
+
 test('editing a review changes the average', async ({ scenario }) => {
   const { mei, kenji, restaurant, openDetail } = scenario;
   await setReview(kenji, restaurant, 5);
@@ -118,7 +147,6 @@ test('deleting the only review leaves no ratings', async ({ scenario }) => {
 test('a comment survives a failed save', async ({ scenario: { mei, openDetail } }) => {
   const phone = await openDetail(mei);
   const { page } = phone;
-  phone.allowNetworkErrors();
   await phone.failRequests('PUT /groups/*/restaurants/*/review');
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('textbox', { name: 'Comment' }).fill('Great crust');
@@ -152,7 +180,7 @@ test('a visit invites a member who has not rated', async ({ scenario }) => {
 
 test('a pick card opens the detail screen at the rating', async ({ scenario, openApp }) => {
   const { mei, group } = scenario;
-  await callApi(mei, 'POST', `/groups/${group.id}/picks`, { clientMessageId: crypto.randomUUID() });
+  await createPick(mei, group);
   const { page } = await openApp(mei);
   await openGroup(page, group, 'Chat');
   await getButton(page, 'We went here').click();
@@ -180,15 +208,17 @@ test('any member edits the tags', async ({ scenario: { kenji, openDetail } }) =>
   await pressDialogButton(page, 'Tags', 'New tag');
   await page.getByRole('textbox', { name: 'New tag' }).fill('LATE NIGHT');
   await pressDialogButton(page, 'New tag', 'Add');
-  const saved = pressDialogButton(page, 'Tags', 'Save');
-  const [body] = await Promise.all([waitForPatchBody(page), saved]);
+  const [body] = await Promise.all([
+    waitForPatchBody(page),
+    pressDialogButton(page, 'Tags', 'Save'),
+  ]);
   expect(body).toEqual({ tags: ['late_night'] });
   await expect(getButton(page, 'Edit tags')).toBeVisible();
 });
 
 test('any member sets a missing pin', async ({ scenario: { mei, kenji, group, openDetail } }) => {
   await saveLink(mei, group, LINKS.withoutCoordinates);
-  const { page } = await openDetail(kenji, 'Cantina Lucciola');
+  const { page } = await openDetail(kenji, { name: 'Cantina Lucciola' });
   await getButton(page, 'Set the pin').click();
   await page.getByRole('dialog').getByTestId('fake-map-background').click();
   await getButton(page, 'Use this spot').click();
@@ -242,7 +272,6 @@ test('Open in Maps falls back to the web', async ({ scenario: { mei, openDetail 
 
 test('Copy address writes it to the clipboard', async ({ scenario: { mei, openDetail } }) => {
   const { page } = await openDetail(mei);
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await chooseMapAction(page, 'Copy address');
   await expect(getToast(page, 'Address copied')).toBeVisible();
   const text = await page.evaluate(() => navigator.clipboard.readText());

@@ -8,6 +8,7 @@ import {
   KOHARU,
   SHIOSAI,
 } from './support/restaurantList';
+import { readStoredValues } from './support/storage';
 import { expect, test } from './support/test';
 
 test('a tag chip shows only the restaurants with that tag', async ({ openApp }) => {
@@ -56,7 +57,8 @@ test('Near me asks for the permission, then shows nearby places with distances',
   const { mei, group } = await createGroupWithRestaurants();
   const phone = await openApp(mei);
   const { page } = phone;
-  await expect(page.getByRole('button', { name: group.name })).toBeVisible();
+  // The automatic city lookup would otherwise answer the prompt.
+  await expect(page.getByRole('button', { name: 'City: Tokyo' })).toBeVisible();
   await phone.setDeviceState({ locationPermission: 'undetermined' });
   await openGroup(page, group);
   await expect(getRow(page, KOHARU)).not.toContainText('km');
@@ -96,9 +98,7 @@ test('Near me neither sends nor stores the position', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Near me' }).click();
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI]);
 
-  const storedText = await page.evaluate(() =>
-    JSON.stringify(Object.entries(sessionStorage).filter(([key]) => key.includes('persist:'))),
-  );
+  const storedText = (await readStoredValues(phone)).join();
   expect(storedText).toContain(mei.id);
   expect(storedText + sentTexts.join()).not.toContain('35.667123');
 });

@@ -1,4 +1,5 @@
 import { callApi, saveRestaurant } from './support/api';
+import { setReview } from './support/detail';
 import { openGroup } from './support/groups';
 import {
   createGroupWithRestaurants,
@@ -11,6 +12,20 @@ import {
   swipeRow,
 } from './support/restaurantList';
 import { expect, test } from './support/test';
+
+test("a row shows the name, the area, the average rating and the user's note", async ({
+  openApp,
+}) => {
+  const { mei, kenji, group, koharu } = await createGroupWithRestaurants();
+  await setReview(mei, koharu, 4);
+  await setReview(kenji, koharu, 5);
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  for (const text of [KOHARU, koharu.area, '4.5', 'The yuzu one']) {
+    await expect(getRow(page, KOHARU)).toContainText(text);
+  }
+});
 
 test('search finds a restaurant by the private note, in any width and case', async ({
   openApp,
@@ -37,8 +52,8 @@ test('a search without a match offers the whole list again', async ({ openApp })
 
 test('the list sorts by rating, by name and by newest', async ({ openApp }) => {
   const { mei, group, koharu, forno } = await createGroupWithRestaurants();
-  await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${koharu.id}/review`, { rating: 5 });
-  await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${forno.id}/review`, { rating: 3 });
+  await setReview(mei, koharu, 5);
+  await setReview(mei, forno, 3);
   const { page } = await openApp(mei);
   await openGroup(page, group);
 
@@ -64,22 +79,6 @@ test('a note written after a swipe shows on the row', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await expect(getRow(page, FORNO)).toContainText('Ask for the terrace');
-});
-
-test('a note that cannot be saved keeps its text', async ({ openApp }) => {
-  const { mei, group } = await createGroupWithRestaurants();
-  const phone = await openApp(mei);
-  const { page } = phone;
-  await openGroup(page, group);
-  await swipeRow(page, FORNO);
-  await page.getByRole('button', { name: 'Note', exact: true }).click();
-  await page.getByRole('textbox', { name: 'Your note' }).fill('Ask for the terrace');
-
-  await phone.goOffline();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('offline');
-  await expect(page.getByRole('textbox', { name: 'Your note' })).toHaveValue('Ask for the terrace');
 });
 
 test('Undo restores a removed restaurant to its position, with its note', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createGroup, saveRestaurant } from './support/api';
-import { waitForConnection } from './support/realtime';
+import { blockSocket } from './support/chat';
 import {
   createGroupWithRestaurants,
   FORNO,
@@ -81,12 +81,12 @@ test('Saved reports a list that failed and loads it on Retry', async ({ openApp 
   let restoreRequests;
   const phone = await openApp(mei, {
     beforeLaunch: async (phone) => {
+      // The refetch after a connection would otherwise load the list before Retry does.
+      await blockSocket(phone);
       restoreRequests = await phone.failRequests(`GET /groups/${shanghaiGroup.id}/restaurants`);
     },
   });
   const { page } = phone;
-  phone.allowNetworkErrors();
-  await waitForConnection(phone);
   await openSavedTab(page);
   await expect(page.getByRole('alert')).toContainText("couldn't be loaded");
 

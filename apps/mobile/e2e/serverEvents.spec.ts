@@ -20,6 +20,7 @@ import {
   type TestUser,
 } from './support/api';
 import { createPoll, setVotes, type TestPoll } from './support/deciding';
+import { setReview } from './support/detail';
 import { REPOSITORY_DIRECTORY } from './support/environment';
 import { openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
@@ -132,6 +133,14 @@ const CASES: Partial<Record<ServerEvent['type'], Record<string, EventCase>>> = {
     },
   },
   heartbeat: {
+    'after the event of a vote was lost': {
+      screen: 'chat',
+      performAction: async ({ kenji, poll, phone, proxy }) => {
+        proxy.shouldDropEvent = ({ type }) => type !== 'heartbeat';
+        await setVotes(kenji, poll, []);
+        await phone.page.clock.fastForward('00:25');
+      },
+    },
     'after the events of a saved restaurant were lost': {
       performAction: async ({ kenji, group, phone, proxy }) => {
         proxy.shouldDropEvent = ({ type }) => type !== 'heartbeat';
@@ -148,7 +157,7 @@ async function createServerData(): Promise<Omit<Scenario, 'phone' | 'proxy'>> {
   const groupPath = `/groups/${group.id}`;
   await requestToJoin(await createUser('Sora'), group);
   const restaurant = await saveRestaurant(kenji, group, 'Forno Piccolo');
-  await callApi(kenji, 'PUT', `${groupPath}/restaurants/${restaurant.id}/review`, { rating: 4 });
+  await setReview(kenji, restaurant, 4);
   const otherRestaurant = await saveRestaurant(mei, group, 'Green Table');
   const poll = await createPoll(kenji, group, [restaurant, otherRestaurant]);
   await setVotes(kenji, poll, [restaurant]);

@@ -1,3 +1,4 @@
+import { SYSTEM_SETTINGS_URL } from '../dev/fakes/fakeDeviceState';
 import {
   confirmDialog,
   getButton,
@@ -75,17 +76,24 @@ test('a toggle is refused while offline', async ({ openApp }) => {
   await expect(toggle).toBeChecked();
 });
 
-test('the notice about denied notifications leads to the system settings', async ({ openApp }) => {
-  const phone = await openSettings(openApp, await createUser(), {
-    device: { notificationPermission: 'blocked' },
-  });
+const NOTIFICATIONS_BLOCKED = { device: { notificationPermission: 'blocked' } };
+
+test('the notice about denied notifications opens the system settings', async ({ openApp }) => {
+  const phone = await openSettings(openApp, await createUser(), NOTIFICATIONS_BLOCKED);
   await getButton(phone.page, 'Open Settings').click();
-  expect((await phone.getDeviceState()).openedUrls).toEqual(['app-settings:']);
+
+  expect((await phone.getDeviceState()).openedUrls).toEqual([SYSTEM_SETTINGS_URL]);
+});
+
+test('a grant in the system settings removes the notice', async ({ openApp }) => {
+  const phone = await openSettings(openApp, await createUser(), NOTIFICATIONS_BLOCKED);
+  const notice = phone.page.getByText('Notifications are off');
+  await expect(notice).toBeVisible();
 
   await phone.setAppState('background');
   await phone.setDeviceState({ notificationPermission: 'granted' });
   await phone.setAppState('active');
-  await expect(phone.page.getByText('Notifications are off')).toBeHidden();
+  await expect(notice).toBeHidden();
 });
 
 test('the dark appearance overrides a light system', async ({ openApp }) => {

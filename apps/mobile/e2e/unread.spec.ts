@@ -39,9 +39,11 @@ test('acceptance check 8: two messages show a badge of 2 until Chat opens', asyn
 
 test('the Chat tab counts messages while another tab is open', async ({ openApp }) => {
   const { mei, kenji, group } = await createJoinedGroup();
-  const { page } = await openApp(mei);
+  const { phone, proxy } = await launchWithProxy(openApp, mei);
+  const { page } = phone;
   await openGroup(page, group, 'Chat');
   await page.getByRole('tab', { name: 'Members' }).click();
+  await proxy.waitForHandledEvent('chat:close');
 
   await sendMessage(kenji, group, 'Lunch?');
 
@@ -63,6 +65,7 @@ test('a message that arrives in the visible chat is read', async ({ openApp }) =
   const { mei, kenji, group } = await createJoinedGroup();
   const { phone, proxy } = await launchWithProxy(openApp, mei);
   await openGroup(phone.page, group, 'Chat');
+  await proxy.waitForHandledEvent('chat:open');
 
   const { sequenceNumber } = await sendMessage(kenji, group, 'Lunch?');
 

@@ -19,6 +19,10 @@ export function getOption(page: Page, name: string): Locator {
   return page.getByRole('checkbox', { name });
 }
 
+export function createPick(user: TestUser, group: TestGroup): Promise<MessageResponse> {
+  return callApi(user, 'POST', `/groups/${group.id}/picks`, { clientMessageId: randomUUID() });
+}
+
 export async function createPoll(
   user: TestUser,
   group: TestGroup,

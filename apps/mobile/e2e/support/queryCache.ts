@@ -1,7 +1,7 @@
-import { APP_STORAGE_PREFIX } from '../../dev/browser/storageEntries';
 import type { StoredQuery } from '../../src/store/queryCache/storedQuery';
 import { callApi, type TestUser } from './api';
 import type { Phone } from './Phone';
+import { readStoredValues } from './storage';
 
 /** Responses by the path of their request. */
 export type Responses = Record<string, unknown>;
@@ -27,14 +27,8 @@ function omitCursors(path: string, response: unknown): unknown {
 }
 
 /** Reads the query cache as the app has stored it for offline use. */
-export async function readQueryCache({ page }: Phone): Promise<Responses> {
-  const texts = await page.evaluate(
-    (prefix) =>
-      Object.keys(sessionStorage)
-        .filter((key) => key.startsWith(prefix))
-        .map((key) => sessionStorage.getItem(key) ?? ''),
-    `${APP_STORAGE_PREFIX}query:`,
-  );
+export async function readQueryCache(phone: Phone): Promise<Responses> {
+  const texts = await readStoredValues(phone, 'query:');
   return Object.fromEntries(
     texts.flatMap((text) => {
       const { endpointName, arg, value } = JSON.parse(text) as StoredQuery;

@@ -1,6 +1,6 @@
-import { expect } from '@playwright/test';
+import { expect, type WebSocketRoute } from '@playwright/test';
 
-import type { ServerEvent } from '../../src/services/api/generatedApi';
+import type { ClientEvent, ServerEvent } from '../../src/services/api/generatedApi';
 import { createGroup, createUser, type TestGroup, type TestUser } from './api';
 import type { Phone } from './Phone';
 import type { OpenApp } from './test';
@@ -8,10 +8,12 @@ import type { OpenApp } from './test';
 export interface SocketProxy {
   /** The events that the app has received. */
   events: ServerEvent[];
-  /** Selects the events that are lost on their way to the app. */
+  /** Selects the events that the proxy drops instead of relaying. */
   shouldDropEvent(event: ServerEvent): boolean;
   /** Closes the app's socket and refuses new ones until the returned function is called. */
   startOutage(): Promise<() => void>;
+  /** Resolves once the app has sent an event of `type` and the server has handled it. */
+  waitForHandledEvent(type: ClientEvent['type']): Promise<void>;
 }
 
 /** Returns Kenji's group, in which Mei is a member with no unread message. */
@@ -34,6 +36,10 @@ export async function waitForConnection(phone: Phone): Promise<void> {
 async function proxySocket({ page }: Phone): Promise<SocketProxy> {
   let isRefusing = false;
   let closeSocket = async (): Promise<void> => undefined;
+  let server: WebSocketRoute;
+  const sentTypes: ClientEvent['type'][] = [];
+  const countHeartbeats = (): number =>
+    proxy.events.filter(({ type }) => type === 'heartbeat').length;
   const proxy: SocketProxy = {
     events: [],
     shouldDropEvent: () => false,
@@ -42,12 +48,23 @@ async function proxySocket({ page }: Phone): Promise<SocketProxy> {
       await closeSocket();
       return () => void (isRefusing = false);
     },
+    waitForHandledEvent: async (type) => {
+      await expect.poll(() => sentTypes).toContain(type);
+      // The server handles a socket's frames in order, so its reply to a ping follows them.
+      const heartbeatCount = countHeartbeats();
+      server.send(JSON.stringify({ type: 'ping' }));
+      await expect.poll(countHeartbeats).toBeGreaterThan(heartbeatCount);
+    },
   };
 
   await page.routeWebSocket(/\/socket$/, (socket) => {
     if (isRefusing) return socket.close();
-    const server = socket.connectToServer();
+    server = socket.connectToServer();
     closeSocket = async () => void (await Promise.all([socket.close(), server.close()]));
+    socket.onMessage((frame) => {
+      server.send(frame);
+      sentTypes.push((JSON.parse(String(frame)) as ClientEvent).type);
+    });
     server.onMessage((frame) => {
       const event = JSON.parse(String(frame)) as ServerEvent;
       if (proxy.shouldDropEvent(event)) return;

@@ -4,7 +4,7 @@ import type { TestUser } from './api';
 import { createPhone, type PhoneOptions } from './createPhone';
 import { createTranslator, type Translate } from './createTranslator';
 import type { Phone } from './Phone';
-import { DEFAULT_VARIANT, type Variant } from './variant';
+import { createDefaultVariant, type Variant } from './variant';
 
 interface LaunchOptions extends Partial<PhoneOptions> {
   /** Runs before the first request, to hold or fail one. */
@@ -23,7 +23,8 @@ export type OpenApp = Fixtures['openApp'];
 
 export const test = base.extend<Fixtures>({
   variantOverrides: [{}, { option: true }],
-  variant: ({ variantOverrides }, provide) => provide({ ...DEFAULT_VARIANT, ...variantOverrides }),
+  variant: ({ variantOverrides }, provide) =>
+    provide({ ...createDefaultVariant(), ...variantOverrides }),
   t: ({ variant }, provide) => provide(createTranslator(variant.language)),
   openApp: async ({ browser, variant }, provide) => {
     const phones: Phone[] = [];

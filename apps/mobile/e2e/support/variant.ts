@@ -13,15 +13,24 @@ export interface Variant {
   timezoneId: string;
 }
 
-export const DEFAULT_VARIANT: Variant = {
-  language: 'en',
-  colorScheme: 'light',
-  viewport: { width: 390, height: 844 },
-  fontScale: 1,
-  pixelRatio: 1,
-  reducedMotion: 'no-preference',
-  timezoneId: 'UTC',
-};
+/** Returns the time zone in which it is noon on the UTC date, so that no test crosses midnight. */
+function getNoonTimeZone(): string {
+  // The sign of these names is inverted: Etc/GMT+5 is 5 hours behind UTC.
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+export function createDefaultVariant(): Variant {
+  return {
+    language: 'en',
+    colorScheme: 'light',
+    viewport: { width: 390, height: 844 },
+    fontScale: 1,
+    pixelRatio: 1,
+    reducedMotion: 'no-preference',
+    timezoneId: getNoonTimeZone(),
+  };
+}
 
 const LOCALES: Record<Language, string> = { en: 'en-US', zh: 'zh-CN', ja: 'ja-JP' };
 
