@@ -3,8 +3,8 @@
 from datetime import UTC, datetime, timedelta
 
 from forkroll.chat.models import Message
-from forkroll.chat.queries import SELECT_MESSAGES
-from forkroll.chat.schemas import MessageResponse, MessageWindowResponse, NewerMessagesResponse
+from forkroll.chat.queries import SELECT_MESSAGES, build_message_response
+from forkroll.chat.schemas import MessageWindowResponse, NewerMessagesResponse
 from forkroll.groups.access import GroupAccess
 
 WINDOW_DURATION = timedelta(days=3)
@@ -39,7 +39,7 @@ async def list_message_window(
         next_before = find_window_end(window_start, older_row.created_at)
 
     return MessageWindowResponse(
-        messages=[MessageResponse.model_validate(row) for row in reversed(page_rows)],
+        messages=[build_message_response(row) for row in reversed(page_rows)],
         has_more=older_row is not None,
         next_before=next_before,
         previous_sequence_number=older_row.sequence_number if older_row else 0,
@@ -54,6 +54,6 @@ async def list_newer_messages(access: GroupAccess, after: int) -> NewerMessagesR
     )
     rows = result.all()
     return NewerMessagesResponse(
-        messages=[MessageResponse.model_validate(row) for row in rows[:MAX_PAGE_SIZE]],
+        messages=[build_message_response(row) for row in rows[:MAX_PAGE_SIZE]],
         has_more=len(rows) > MAX_PAGE_SIZE,
     )

@@ -9,6 +9,7 @@ from sqlalchemy.orm import aliased
 
 from forkroll.chat.models import Message, MessageKind, PickDecision, SystemMessageType
 from forkroll.chat.queries import (
+    build_message_response,
     find_messages,
     select_display_name,
     select_last_sequence_number,
@@ -98,7 +99,7 @@ async def post_message(
         [original] = await find_messages(group.session, condition)
         return original
 
-    message = MessageResponse.model_validate(row)
+    message = build_message_response(row)
     group.broadcast_event(MessageNewEvent(message=message))
     group.work.add_job(Job.DELIVER_NOTIFICATIONS)
     return message

@@ -1,8 +1,9 @@
 """SQL that reads messages, shared by chat, groups and notifications."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, Row, ScalarSelect, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -52,8 +53,13 @@ def select_unread_count() -> ScalarSelect[int]:
     return select(func.count()).select_from(unread_messages).scalar_subquery()
 
 
+def build_message_response(row: Row[*tuple[Any, ...]]) -> MessageResponse:
+    # Validating the row itself is ten times slower: each camelCase alias raises AttributeError.
+    return MessageResponse.model_validate(row._asdict())
+
+
 async def find_messages(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[MessageResponse]:
     rows = await session.execute(SELECT_MESSAGES.where(*conditions))
-    return [MessageResponse.model_validate(row) for row in rows]
+    return [build_message_response(row) for row in rows]

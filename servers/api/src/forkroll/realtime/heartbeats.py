@@ -43,7 +43,7 @@ async def load_chat_positions(
     for row in rows:
         chats = chats_by_session_id.setdefault(row.session_id, [])
         if row.group_id is not None:
-            chats.append(ChatPosition.model_validate(row))
+            chats.append(ChatPosition.model_validate(row._asdict()))
     return chats_by_session_id
 
 
