@@ -107,6 +107,14 @@ test('the dark appearance overrides a light system', async ({ openApp }) => {
   );
 });
 
+test("the dark appearance reaches the system's views", async ({ openApp }) => {
+  const phone = await openSettings(openApp, await createUser());
+  await getButton(phone.page, 'Appearance, System').click();
+  await phone.page.getByRole('radio', { name: 'Dark' }).click();
+
+  await expect.poll(async () => (await phone.getDeviceState()).appearance).toBe('dark');
+});
+
 test('a data source opens its license page', async ({ openApp }) => {
   const phone = await openSettings(openApp, await createUser());
   await getButton(phone.page, 'Data sources').click();

@@ -74,6 +74,7 @@ export function createFakeDevice(
     map: createFakeMap(store),
     share: { shareText: async (text) => recordCall('sharedTexts', text) },
     notifications,
+    appearance: { setAppearance: (appearance) => store.setState({ appearance }) },
     crashReporter: { reportError: (error) => recordCall('reportedErrors', String(error)) },
   };
   return { device, controls: { ...store, openDeepLink: deepLinks.emit, pressNotification } };

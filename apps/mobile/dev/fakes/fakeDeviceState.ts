@@ -5,6 +5,7 @@ import type {
   NotificationData,
   PermissionStatus,
 } from '../../src/device/types';
+import type { Appearance } from '../../src/theme/ThemeProvider';
 
 /** Inputs that the fake adapters read, followed by the calls that they record. */
 export interface FakeDeviceState {
@@ -37,6 +38,7 @@ export interface FakeDeviceState {
   sharedTexts: string[];
   reportedErrors: string[];
   isBackgroundFetchEnabled: boolean;
+  appearance: Appearance;
 }
 
 /** The value recorded in `openedUrls` by `openSettings`. */
@@ -69,4 +71,5 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   sharedTexts: [],
   reportedErrors: [],
   isBackgroundFetchEnabled: false,
+  appearance: 'system',
 };

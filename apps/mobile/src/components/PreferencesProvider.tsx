@@ -1,8 +1,9 @@
 import { useLocales } from 'expo-localization';
-import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 
+import { useDevice } from '../device/DeviceContext';
 import { applyLanguage, i18n } from '../i18n/i18n';
 import { resolveLanguage } from '../i18n/language';
 import { useAppSelector } from '../store/hooks';
@@ -17,10 +18,12 @@ function ThemedStatusBar(): ReactElement {
 
 /** Applies the user's appearance and language. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
+  const device = useDevice();
   const appearance = useAppSelector(selectAppearance);
   const language = resolveLanguage(useAppSelector(selectLanguageSetting), useLocales());
 
   useLayoutEffect(() => applyLanguage(language), [language]);
+  useEffect(() => device.appearance.setAppearance(appearance), [appearance, device]);
 
   return (
     <I18nextProvider i18n={i18n}>

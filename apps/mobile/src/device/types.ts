@@ -1,6 +1,8 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { Appearance } from '../theme/ThemeProvider';
+
 export type Unsubscribe = () => void;
 
 /** `denied` can be requested again; `blocked` can change only in the system settings. */
@@ -157,6 +159,11 @@ export interface NotificationsAdapter extends PermissionAdapter {
   setBackgroundFetchEnabled(isEnabled: boolean): Promise<void>;
 }
 
+export interface AppearanceAdapter {
+  /** Applies to what the system draws in the app: pickers, spinners and scroll indicators. */
+  setAppearance(setting: Appearance): void;
+}
+
 export interface CrashReporterAdapter {
   reportError(error: unknown): void;
 }
@@ -172,5 +179,6 @@ export interface Device {
   map: MapAdapter;
   share: ShareAdapter;
   notifications: NotificationsAdapter;
+  appearance: AppearanceAdapter;
   crashReporter: CrashReporterAdapter;
 }

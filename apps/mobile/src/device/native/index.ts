@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Device } from '../types';
+import { appearance } from './appearance';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { linking } from './linking';
@@ -32,5 +33,6 @@ export function createNativeDevice({ sentryDsn, googleMapsApiKey }: NativeDevice
     map: createMapAdapter(googleMapsApiKey),
     share,
     notifications: createNotificationsAdapter(),
+    appearance,
   };
 }
