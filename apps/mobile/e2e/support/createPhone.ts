@@ -3,6 +3,7 @@ import type { Browser, BrowserContext } from '@playwright/test';
 import { DEVICE_STATE_KEY, SESSION_KEY, serializeSession } from '../../dev/browser/storageEntries';
 import type { FakeDeviceState } from '../../dev/fakes/fakeDeviceState';
 import type { TestUser } from './api';
+import { METRO_URL } from './environment';
 import { Phone } from './Phone';
 import { getContextOptions, type Variant } from './variant';
 
@@ -43,5 +44,8 @@ export async function createPhone(
 
 /** Mocks Metro's sockets, so that saving a source file does not reload the app during a test. */
 export async function disableLiveReload(context: BrowserContext): Promise<void> {
+  // Any route replaces the page's WebSocket class with a mock, which throws if the app closes its
+  // socket at once. The static preview has no live reload, so it keeps the browser's class.
+  if (!METRO_URL) return;
   await context.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
 }
