@@ -62,14 +62,27 @@ test('an unverified sign-in can resend the mail, then shows the cooldown', async
   expect((await waitForMail(credentials.email, 2)).subject).toContain('Verify');
 });
 
-test('sign-up with a registered address explains the failed verification', async ({ openApp }) => {
+async function verifyRegisteredAddress(openApp) {
   const { email } = await createUser();
   const phone = await openApp(null);
   phone.allowNetworkErrors();
   await submitSignUp(phone.page, { email, password: 'another password' });
   await getButton(phone.page, "I've verified").click();
+  return phone.page;
+}
 
-  await expect(phone.page.getByRole('alert')).toContainText('If you already have an account');
+test('sign-up with a registered address explains the failed verification', async ({ openApp }) => {
+  const page = await verifyRegisteredAddress(openApp);
+
+  await expect(page.getByRole('alert')).toContainText('If you already have an account');
+});
+
+test('sign-up with a registered address leads back to Sign in', async ({ openApp }) => {
+  const page = await verifyRegisteredAddress(openApp);
+
+  await getButton(page, 'Sign in').click();
+
+  await expect(getButton(page, 'Forgot password?')).toBeVisible();
 });
 
 test('sign-up shows an error under each invalid field', async ({ openApp }) => {

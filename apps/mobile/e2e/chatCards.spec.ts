@@ -1,9 +1,9 @@
 import { getButton } from './support/account';
-import { callApi, saveRestaurant, sendMessage } from './support/api';
+import { backdateMessages, callApi, saveRestaurant, sendMessage } from './support/api';
 import { createTwoMemberGroup, getMessageList } from './support/chat';
 import { createPick } from './support/deciding';
 import { setReview } from './support/detail';
-import { getToast, openGroup } from './support/groups';
+import { getToast, openGroup, pressDialogButton } from './support/groups';
 import { expect, test } from './support/test';
 
 async function createGroupWithPick() {
@@ -43,6 +43,20 @@ test('"We went here" on a pick card records a visit and invites a rating', async
   await getButton(page, 'We went here').click();
   await expect(getToast(page, 'Visit recorded')).toBeVisible();
   await expect(getButton(page, 'Rate it')).toBeVisible();
+});
+
+test("yesterday's pick card records the day that the user chooses", async ({ openApp }) => {
+  const { mei, group } = await createGroupWithPick();
+  await backdateMessages(group, 1);
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+
+  await getButton(page, 'We went here').click();
+  await pressDialogButton(page, 'When did you go?', 'Yesterday');
+  await getButton(page, 'Rate it').click();
+  await getButton(page, 'Dismiss').click({ position: { x: 10, y: 10 } });
+
+  await expect(getButton(page, 'Remove visit: Yesterday')).toBeVisible();
 });
 
 test('cards keep the name of a removed restaurant', async ({ openApp }) => {

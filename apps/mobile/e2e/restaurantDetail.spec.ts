@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton } from './support/account';
-import { callApi, recordVisit, saveRestaurant, type TestUser } from './support/api';
+import { callApi, recordVisit, saveRestaurant, sendMessage, type TestUser } from './support/api';
 import { createTwoMemberGroup } from './support/chat';
 import { createPick } from './support/deciding';
 import {
@@ -122,6 +122,43 @@ test('a comment over 500 characters is refused and kept whole', async ({ scenari
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue(comment);
 });
 
+test('the comment field stays in view when its sheet loses height', async ({ scenario }) => {
+  const { page } = await scenario.openDetail(scenario.mei);
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  const commentField = page.getByRole('textbox', { name: 'Comment' });
+  await commentField.click();
+
+  // The height that a keyboard leaves on the smallest phone.
+  await page.setViewportSize({ width: 320, height: 315 });
+
+  await expect(commentField).toBeInViewport({ ratio: 0.6 });
+});
+
+async function pressNotificationDuringComment({ mei, kenji, group, openDetail }) {
+  const phone = await openDetail(mei);
+  await phone.page.getByRole('radio', { name: '4 stars' }).click();
+  await phone.page.getByRole('textbox', { name: 'Comment' }).fill('Crisp crust');
+  await sendMessage(kenji, group, 'Where are you?');
+  await phone.pressNotification('Where are you?');
+  return phone.page;
+}
+
+test('Keep editing after a notification press keeps the comment', async ({ scenario }) => {
+  const page = await pressNotificationDuringComment(scenario);
+
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Crisp crust');
+});
+
+test('Discard after a notification press opens the chat', async ({ scenario }) => {
+  const page = await pressNotificationDuringComment(scenario);
+
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('tab', { name: 'Chat', selected: true })).toBeVisible();
+});
+
 test('editing a review changes the average', async ({ scenario }) => {
   const { mei, kenji, restaurant, openDetail } = scenario;
   await setReview(kenji, restaurant, 5);
@@ -214,6 +251,18 @@ test('any member edits the tags', async ({ scenario: { kenji, openDetail } }) =>
   ]);
   expect(body).toEqual({ tags: ['late_night'] });
   await expect(getButton(page, 'Edit tags')).toBeVisible();
+});
+
+test('a tag that the server refuses shows an error', async ({ scenario: { mei, openDetail } }) => {
+  const phone = await openDetail(mei);
+  const { page } = phone;
+  phone.allowNetworkErrors();
+  await getButton(page, 'Add tags').click();
+  await pressDialogButton(page, 'Tags', 'New tag');
+  await page.getByRole('textbox', { name: 'New tag' }).fill('\u200b');
+  await pressDialogButton(page, 'New tag', 'Add');
+  await pressDialogButton(page, 'Tags', 'Save');
+  await expect(page.getByRole('dialog', { name: 'Tags' }).getByRole('alert')).toBeVisible();
 });
 
 test('any member sets a missing pin', async ({ scenario: { mei, kenji, group, openDetail } }) => {

@@ -50,6 +50,18 @@ test('a search without a match offers the whole list again', async ({ openApp })
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO, KOHARU]);
 });
 
+test('a search without a match offers to add a restaurant', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  await page.getByRole('textbox', { name: 'Search restaurants' }).fill('haggis');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await page.getByRole('button', { name: 'Add restaurant' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Add restaurant' })).toBeVisible();
+});
+
 test('the list sorts by rating, by name and by newest', async ({ openApp }) => {
   const { mei, group, koharu, forno } = await createGroupWithRestaurants();
   await setReview(mei, koharu, 5);

@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import NativeMapView from 'react-native-maps';
 
 import { convertToMapDatum } from '../../utils/datum';
+import googleMapStyles from './googleMapStyles.json';
 import { createMapAdapter } from './map';
 
 jest.mock('react-native-maps', () => {
@@ -57,6 +58,12 @@ test('without a Google Maps key the map is available only on iOS', () => {
 
 test('with a Google Maps key the map is available', () => {
   expect(createMapAdapter('key').isAvailable).toBe(true);
+});
+
+test('uses the bundled style of the color scheme', () => {
+  render(createMap([], { colorScheme: 'dark' }));
+
+  expect(screen.UNSAFE_getByType(NativeMapView).props.customMapStyle).toBe(googleMapStyles.dark);
 });
 
 test('draws a pin in mainland China at its GCJ-02 coordinate', () => {
