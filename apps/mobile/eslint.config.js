@@ -57,7 +57,12 @@ function restrictImports(...patterns) {
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', '.expo', 'src/services/api/generated*.ts']),
   expoConfig,
-  { rules: restrictImports() },
+  {
+    rules: {
+      ...restrictImports(),
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+    },
+  },
   { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
   {
     files: ['*.config.js', 'scripts/*.js'],

@@ -2,6 +2,7 @@
 const { createHash } = require('node:crypto');
 const { readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
+
 const prettier = require('prettier');
 
 const { schemaFile } = require('../openapi-config.json');

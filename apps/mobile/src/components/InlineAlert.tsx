@@ -20,7 +20,7 @@ const TONES = {
 } as const;
 
 const VERTICAL_PADDING = 11;
-const MIN_MESSAGE_WIDTH = 168;
+const MIN_MESSAGE_WIDTH = 128;
 
 interface InlineAlertProps {
   message: string;

@@ -8,12 +8,12 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { computeDistanceMeters, formatDistance } from '../../utils/distance';
+import { getFullName } from '../../utils/restaurantName';
 import { type AccessibilityActionProps, ListRow } from '../ListRow';
 import { NoteChip } from '../NoteChip';
 import { RatingSummary } from '../RatingSummary';
 import { RestaurantTile } from '../RestaurantTile';
 import { Text } from '../Text';
-import { getFullName } from '../../utils/restaurantName';
 
 /** A greater distance means that the user is in another city, where it is of no use. */
 const MAX_SHOWN_DISTANCE_METERS = 100_000;

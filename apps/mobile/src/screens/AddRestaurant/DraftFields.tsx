@@ -32,7 +32,7 @@ interface DraftFieldsProps {
 
 /** The preview of `place`, or its fields if it has no name, followed by the note and the tags. */
 export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
-  const { t } = useTranslation(['addRestaurant', 'restaurantDetail', 'common']);
+  const { t } = useTranslation(['addRestaurant', 'restaurantDetail', 'restaurants', 'common']);
   const styles = useStyles();
   const getCityName = useCityName();
   const getTagLabel = useTagLabel();
@@ -75,7 +75,7 @@ export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
         name="note"
         label={t('common:privateNote')}
         hint={t('common:onlyYouSeeIt')}
-        placeholder={t('notePlaceholder')}
+        placeholder={t('restaurants:note.placeholder')}
         rules={createRules(NOTE_LIMITS)}
         characterLimit={NOTE_LIMITS.maxLength}
         isPrivate

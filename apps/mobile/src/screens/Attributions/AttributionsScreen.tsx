@@ -16,6 +16,7 @@ const SOURCES = [
   { key: 'overture', name: 'Overture Maps', url: 'https://docs.overturemaps.org/attribution/' },
   { key: 'foursquare', name: 'Foursquare', url: 'https://opensource.foursquare.com/os-places/' },
   { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org/about.html' },
+  { key: 'cldr', name: 'Unicode CLDR', url: 'https://www.unicode.org/license.txt' },
   { key: 'openCc', name: 'OpenCC', url: 'https://github.com/BYVoid/OpenCC' },
   { key: 'fontAwesome', name: 'Font Awesome', url: 'https://fontawesome.com/license/free' },
 ] as const;

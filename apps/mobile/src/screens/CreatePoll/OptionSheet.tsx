@@ -15,10 +15,10 @@ import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { DISABLED_OPACITY, spacing } from '../../theme/tokens';
+import { getFullName } from '../../utils/restaurantName';
 import { searchRestaurants } from '../../utils/searchRestaurants';
 import { joinDetails } from '../../utils/text';
 import { toggleItem } from '../../utils/toggleItem';
-import { getFullName } from '../../utils/restaurantName';
 
 const { minItems: min, maxItems: max } = LIMITS.CreatePollRequest.restaurantIds;
 

@@ -18,9 +18,9 @@ import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { spacing } from '../../theme/tokens';
 import { drawSample } from '../../utils/drawSample';
+import { getFullName } from '../../utils/restaurantName';
 import { toggleItem } from '../../utils/toggleItem';
 import { OptionSheet, type OptionSelection } from './OptionSheet';
-import { getFullName } from '../../utils/restaurantName';
 
 const { minItems: min, maxItems: max } = LIMITS.CreatePollRequest.restaurantIds;
 const DEFAULT_DRAW_SIZE = 3;

@@ -24,7 +24,7 @@ export function DeleteAccountForm(): ReactElement {
     const isConfirmed = await confirm({
       title: t('deleteAccount.confirmTitle'),
       message: t('deleteAccount.confirmMessage'),
-      confirmLabel: t('common:delete'),
+      confirmLabel: t('deleteAccount.confirm'),
       isDestructive: true,
       icon: faTrash,
     });

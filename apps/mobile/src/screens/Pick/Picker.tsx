@@ -11,7 +11,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Button, type ButtonProps } from '../../components/Button';
 import { FilterChips } from '../../components/restaurant/FilterChips';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
 import type { RootScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/generatedLimits';
@@ -43,7 +42,6 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
   const navigation = useNavigation<RootScreenProps<'Pick'>['navigation']>();
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
-  const isShortScreen = useIsShortScreen();
   const isMotionReduced = useReducedMotion();
   const isOnline = useAppSelector(selectIsOnline);
   const listQuery = useListRestaurantsQuery({ groupId });
@@ -97,10 +95,11 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       );
     }
     if (candidateCount === 0) {
-      return createNoticePanel(
-        { title: t('noMatch'), message: t('noMatchHint') },
-        { label: t('clearFilter'), onPress: filter.clearFilter },
-      );
+      return {
+        content: <Notice title={t('noMatch')} message={t('noMatchHint')} />,
+        buttons: [{ label: t('clearFilter'), onPress: filter.clearFilter }],
+        isDieCompact: true,
+      };
     }
     if (roll.status === 'landed') {
       const params = { groupId, restaurantId: roll.restaurant.id };
@@ -138,7 +137,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <DieStage
           pose={pose}
-          isCompact={isDieCompact || (isShortScreen && !isOnline)}
+          isCompact={isDieCompact || !isOnline}
           hasConfetti={roll.status === 'landed'}
           isDisabled={!canRoll}
           onRoll={startRoll}

@@ -15,8 +15,8 @@ import { useRestaurant } from '../../hooks/useRestaurant';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { joinDetails } from '../../utils/text';
 import { getFullName } from '../../utils/restaurantName';
+import { joinDetails } from '../../utils/text';
 
 interface ResultCardProps {
   groupId: string;

@@ -1,9 +1,7 @@
-import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
 import { PressableArea } from '../../components/PressableArea';
 import { RestaurantMap } from '../../components/restaurant/RestaurantMap';
 import { useDevice } from '../../device/DeviceContext';
@@ -30,14 +28,11 @@ export function MapPreview({ city, places, onExpand }: MapPreviewProps): ReactEl
       <View aria-hidden style={styles.map}>
         <RestaurantMap restaurants={previewPlaces} city={city} />
       </View>
-      <View style={styles.badge}>
-        <Icon icon={faExpand} size={14} />
-      </View>
     </PressableArea>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createThemedStyles(({ radii, spacing }) => ({
   frame: {
     marginHorizontal: spacing.screen,
     marginVertical: spacing.xs,
@@ -45,13 +40,4 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     overflow: 'hidden',
   },
   map: { flex: 1 },
-  badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.card,
-    boxShadow: shadows.raised,
-  },
 }));

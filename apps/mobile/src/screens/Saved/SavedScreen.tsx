@@ -21,8 +21,8 @@ import { selectCurrentCity } from '../../store/citySlice';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CityPlaces } from './CityPlaces';
-import { SavedSkeleton } from './SavedSkeleton';
 import type { SavedCity } from './savedPlaces';
+import { SavedSkeleton } from './SavedSkeleton';
 import { useSavedCities } from './useSavedCities';
 
 export function SavedScreen({ navigation }: TabScreenProps<'Saved'>): ReactElement {

@@ -12,6 +12,7 @@ import { PressableArea } from '../../../components/PressableArea';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { useGroupSubtitle } from '../../../hooks/useGroupSubtitle';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useRestaurantFilter } from '../../../hooks/useRestaurantFilter';
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -23,6 +24,7 @@ export function GroupHeader({ group }: { group: GroupResponse }): ReactElement {
   const navigation = useNavigation();
   const subtitle = useGroupSubtitle(group);
   const isFiltered = useRestaurantFilter(group.id).isActive;
+  const isShortScreen = useIsShortScreen();
 
   return (
     <ScreenHeader
@@ -30,7 +32,7 @@ export function GroupHeader({ group }: { group: GroupResponse }): ReactElement {
       right={
         <Button
           variant="brand"
-          size="medium"
+          size={isShortScreen ? 'small' : 'medium'}
           icon={faDice}
           trailingIcon={isFiltered ? faFilter : undefined}
           label={t('pick')}
@@ -46,7 +48,11 @@ export function GroupHeader({ group }: { group: GroupResponse }): ReactElement {
         style={styles.titles}
       >
         <View style={styles.titleRow}>
-          <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+          <Text
+            variant={isShortScreen ? 'labelStrong' : 'cardTitle'}
+            numberOfLines={2}
+            style={styles.title}
+          >
             {group.name}
           </Text>
           <Icon icon={faChevronRight} size={11} color="textSecondary" />

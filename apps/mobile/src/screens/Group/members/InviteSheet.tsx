@@ -1,6 +1,6 @@
-import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
+import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';

@@ -17,11 +17,11 @@ import { useRestaurantSubtitle } from '../../../hooks/useRestaurantSubtitle';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { GroupResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { searchRestaurants } from '../../../utils/searchRestaurants';
 import { type SortOrder, sortRestaurants } from '../../../utils/sortRestaurants';
 import { ListToolbar } from './ListToolbar';
 import { NoMatches } from './NoMatches';
 import { RestaurantList } from './RestaurantList';
-import { searchRestaurants } from '../../../utils/searchRestaurants';
 
 const MAX_ROW_TAG_COUNT = 3;
 

@@ -18,9 +18,9 @@ import { useRestaurantSubtitle } from '../../../../hooks/useRestaurantSubtitle';
 import type { MessageResponse, MessageRestaurant } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { useTheme } from '../../../../theme/useTheme';
+import { getFullName } from '../../../../utils/restaurantName';
 import { joinDetails } from '../../../../utils/text';
 import { VisitButton } from './VisitButton';
-import { getFullName } from '../../../../utils/restaurantName';
 
 const FRAME_WIDTH = 3;
 

@@ -11,9 +11,9 @@ import { useRestaurant } from '../../../../hooks/useRestaurant';
 import { useRestaurantSubtitle } from '../../../../hooks/useRestaurantSubtitle';
 import type { MessageRestaurant } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
+import { getFullName } from '../../../../utils/restaurantName';
 import { joinDetails } from '../../../../utils/text';
 import { useBubbleStyles } from '../rows/bubbleStyles';
-import { getFullName } from '../../../../utils/restaurantName';
 
 interface SavedRestaurantCardProps {
   groupId: string;

@@ -15,8 +15,8 @@ import { Text } from '../../../../components/Text';
 import type { PollOptionResponse } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../../../theme/tokens';
-import { joinDetails } from '../../../../utils/text';
 import { getFullName } from '../../../../utils/restaurantName';
+import { joinDetails } from '../../../../utils/text';
 
 export const OPTION_HEIGHT = 52;
 

@@ -14,9 +14,9 @@ import {
 } from '../../../../services/api/pollsApi';
 import { useAppDispatch } from '../../../../store/hooks';
 import { createTaskQueue } from '../../../../utils/createTaskQueue';
+import { getFullName } from '../../../../utils/restaurantName';
 import { toggleItem } from '../../../../utils/toggleItem';
 import { applyOwnVotes, getOwnVoteIds } from './ownVotes';
-import { getFullName } from '../../../../utils/restaurantName';
 
 interface PollActions {
   /** Includes the votes that the server has not confirmed yet. */

@@ -1,5 +1,5 @@
-import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
