@@ -112,8 +112,6 @@ export interface MapViewProps {
   pins: MapPin[];
   /** Shown when `pins` is empty. */
   defaultCenter: Coordinate;
-  /** The ISO 3166-1 code of the area shown. It selects the datum of the map tiles. */
-  countryCode: string;
   colorScheme: 'light' | 'dark';
   isInteractive: boolean;
   showsUserLocation?: boolean;

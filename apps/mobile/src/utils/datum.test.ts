@@ -3,29 +3,40 @@ import * as fc from 'fast-check';
 import { convertFromMapDatum, convertToMapDatum } from './datum';
 
 test('shifts a coordinate in mainland China to GCJ-02', () => {
-  const { lat, lng } = convertToMapDatum({ lat: 39.915, lng: 116.404 }, 'CN');
+  const { lat, lng } = convertToMapDatum({ lat: 39.915, lng: 116.404 });
 
   expect([lat, lng]).toEqual([expect.closeTo(39.9164, 4), expect.closeTo(116.41024, 4)]);
 });
 
 test.each([
-  ['JP', { lat: 34.6937, lng: 135.5023 }],
-  ['KR', { lat: 37.5665, lng: 126.978 }],
-  ['HK', { lat: 22.3193, lng: 114.1694 }],
-])('keeps a coordinate in %s unchanged', (countryCode, coordinate) => {
-  expect(convertToMapDatum(coordinate, countryCode)).toEqual(coordinate);
-  expect(convertFromMapDatum(coordinate, countryCode)).toEqual(coordinate);
+  ['Shenzhen', { lat: 22.5333, lng: 114.1131 }],
+  ['Zhuhai', { lat: 22.2223, lng: 113.5487 }],
+  ['Dandong', { lat: 40.1209, lng: 124.3898 }],
+  ['Sanya', { lat: 18.2528, lng: 109.512 }],
+])('shifts a coordinate at the edge of the mainland, in %s', (_city, coordinate) => {
+  expect(convertToMapDatum(coordinate)).not.toEqual(coordinate);
+});
+
+test.each([
+  ['Osaka', { lat: 34.6937, lng: 135.5023 }],
+  ['Seoul', { lat: 37.5665, lng: 126.978 }],
+  ['Hong Kong', { lat: 22.3193, lng: 114.1694 }],
+  ['Macau', { lat: 22.1935, lng: 113.5398 }],
+  ['Taipei', { lat: 25.033, lng: 121.5654 }],
+])('keeps a coordinate in %s unchanged', (_city, coordinate) => {
+  expect(convertToMapDatum(coordinate)).toEqual(coordinate);
+  expect(convertFromMapDatum(coordinate)).toEqual(coordinate);
 });
 
 test('a round trip through GCJ-02 returns the original coordinate', () => {
   const coordinates = fc.record({
-    lat: fc.double({ min: 20, max: 50, noNaN: true }),
-    lng: fc.double({ min: 80, max: 130, noNaN: true }),
+    lat: fc.double({ min: 26, max: 39, noNaN: true }),
+    lng: fc.double({ min: 100, max: 118, noNaN: true }),
   });
 
   fc.assert(
     fc.property(coordinates, ({ lat, lng }) => {
-      expect(convertFromMapDatum(convertToMapDatum({ lat, lng }, 'CN'), 'CN')).toEqual({
+      expect(convertFromMapDatum(convertToMapDatum({ lat, lng }))).toEqual({
         lat: expect.closeTo(lat, 5),
         lng: expect.closeTo(lng, 5),
       });

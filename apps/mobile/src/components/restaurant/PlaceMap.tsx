@@ -50,7 +50,6 @@ export function PlaceMap({ place, city, onMapPress, style }: PlaceMapProps): Rea
       <map.MapView
         pins={coordinate ? [{ id, coordinate, accessibilityLabel: place.name, marker }] : []}
         defaultCenter={city}
-        countryCode={city.countryCode}
         colorScheme={colorScheme}
         isInteractive={onMapPress !== undefined}
         onMapPress={onMapPress}

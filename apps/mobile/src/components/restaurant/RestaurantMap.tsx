@@ -65,7 +65,6 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
       <MapView
         pins={pins}
         defaultCenter={city}
-        countryCode={city.countryCode}
         colorScheme={colorScheme}
         isInteractive={isInteractive}
         showsUserLocation={isInteractive && hasUserCoordinate}

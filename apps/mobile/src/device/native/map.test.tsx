@@ -20,7 +20,7 @@ jest.mock('react-native-maps', () => {
 const { MapView } = createMapAdapter('key');
 const { animateToRegion } = NativeMapView.prototype;
 const BEIJING = { lat: 39.915, lng: 116.404 };
-const BEIJING_GCJ02 = convertToMapDatum(BEIJING, 'CN');
+const BEIJING_GCJ02 = convertToMapDatum(BEIJING);
 const NATIVE_COORDINATE = { latitude: BEIJING_GCJ02.lat, longitude: BEIJING_GCJ02.lng };
 
 function createMap(pinIds, props) {
@@ -31,14 +31,7 @@ function createMap(pinIds, props) {
     marker: <View />,
   }));
   return (
-    <MapView
-      pins={pins}
-      defaultCenter={BEIJING}
-      countryCode="CN"
-      colorScheme="light"
-      isInteractive
-      {...props}
-    />
+    <MapView pins={pins} defaultCenter={BEIJING} colorScheme="light" isInteractive {...props} />
   );
 }
 

@@ -12,7 +12,6 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 function MapView({
   pins,
   defaultCenter,
-  countryCode,
   colorScheme,
   isInteractive,
   showsUserLocation,
@@ -24,11 +23,11 @@ function MapView({
   const [isReady, setIsReady] = useState(false);
   const mapPins = pins.map((pin) => ({
     ...pin,
-    coordinate: convertToMapDatum(pin.coordinate, countryCode),
+    coordinate: convertToMapDatum(pin.coordinate),
   }));
   const region = computeRegion(
     mapPins.map((pin) => pin.coordinate),
-    convertToMapDatum(defaultCenter, countryCode),
+    convertToMapDatum(defaultCenter),
   );
 
   // Sorted, so that reordering the same pins does not undo the user's pan and zoom.
@@ -47,7 +46,7 @@ function MapView({
     // A press on a marker also reaches the map.
     if (action !== 'marker-press') {
       const mapCoordinate = { lat: coordinate.latitude, lng: coordinate.longitude };
-      onMapPress?.(convertFromMapDatum(mapCoordinate, countryCode));
+      onMapPress?.(convertFromMapDatum(mapCoordinate));
     }
   }
 

@@ -122,3 +122,9 @@ describe('buildShareText', () => {
     expect(buildShareText(SHANGHAI, null)).toContain('\nhttps://uri.amap.com/marker?');
   });
 });
+
+test("a mainland pin is converted whatever the group's country", () => {
+  const { webUrl } = buildMapUrls('google', { ...SHANGHAI, countryCode: 'HK' }, false);
+
+  expect(readNumbers(webUrl, 'query')).toEqual(SHANGHAI_GCJ02);
+});

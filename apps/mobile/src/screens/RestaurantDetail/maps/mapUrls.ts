@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../../device/types';
-import { convertToMapDatum } from '../../../utils/datum';
+import { convertToAmapDatum, convertToMapDatum } from '../../../utils/datum';
 
 export type MapApp = 'apple' | 'google' | 'amap' | 'baidu';
 
@@ -20,8 +20,6 @@ export interface MapUrls {
 
 const SOURCE_APPLICATION = 'forkroll';
 const MAINLAND_CHINA = 'CN';
-/** Unlike Apple and Google, Amap uses GCJ-02 in Hong Kong, Macau and Taiwan too. */
-const AMAP_GCJ02_COUNTRY_CODES = [MAINLAND_CHINA, 'HK', 'MO', 'TW'];
 const COORDINATE_DECIMAL_PLACES = 6;
 
 /** `URLSearchParams` writes a space as `+`, which an app's own scheme may not decode. */
@@ -36,8 +34,8 @@ function formatDegrees(...values: number[]): string {
   return values.map((value) => value.toFixed(COORDINATE_DECIMAL_PLACES)).join(',');
 }
 
-function formatMapCoordinate(coordinate: Coordinate, countryCode: string): string {
-  const { lat, lng } = convertToMapDatum(coordinate, countryCode);
+function formatMapCoordinate(coordinate: Coordinate): string {
+  const { lat, lng } = convertToMapDatum(coordinate);
   return formatDegrees(lat, lng);
 }
 
@@ -47,19 +45,17 @@ function buildSearchQuery({ name, address, cityName }: Destination): string {
 
 /** https://developer.apple.com/library/archive/featuredarticles/iPhoneURLScheme_Reference/MapLinks/MapLinks.html */
 function buildAppleUrls(destination: Destination): MapUrls {
-  const { name, coordinate, countryCode } = destination;
+  const { name, coordinate } = destination;
   const parameters: Record<string, string> = coordinate
-    ? { ll: formatMapCoordinate(coordinate, countryCode), q: name }
+    ? { ll: formatMapCoordinate(coordinate), q: name }
     : { q: buildSearchQuery(destination) };
   return { appUrl: null, webUrl: buildUrl('https://maps.apple.com/', parameters) };
 }
 
 /** https://developers.google.com/maps/documentation/urls/get-started */
 function buildGoogleUrls(destination: Destination): MapUrls {
-  const { coordinate, countryCode } = destination;
-  const query = coordinate
-    ? formatMapCoordinate(coordinate, countryCode)
-    : buildSearchQuery(destination);
+  const { coordinate } = destination;
+  const query = coordinate ? formatMapCoordinate(coordinate) : buildSearchQuery(destination);
   return {
     appUrl: null,
     webUrl: buildUrl('https://www.google.com/maps/search/', { api: '1', query }),
@@ -68,7 +64,7 @@ function buildGoogleUrls(destination: Destination): MapUrls {
 
 /** https://lbs.amap.com/api/amap-mobile/summary and https://lbs.amap.com/api/uri-api/summary */
 function buildAmapUrls(destination: Destination, isIos: boolean): MapUrls {
-  const { name, coordinate, cityName, countryCode } = destination;
+  const { name, coordinate, cityName } = destination;
   const scheme = isIos ? 'iosamap' : 'androidamap';
   // `dev=0` states that a coordinate is already in Amap's datum.
   const appParameters = { sourceApplication: SOURCE_APPLICATION, dev: '0' };
@@ -81,9 +77,7 @@ function buildAmapUrls(destination: Destination, isIos: boolean): MapUrls {
       webUrl: buildUrl('https://uri.amap.com/search', { keyword: name, city: cityName, src }),
     };
   }
-  const { lat, lng } = AMAP_GCJ02_COUNTRY_CODES.includes(countryCode)
-    ? convertToMapDatum(coordinate, MAINLAND_CHINA)
-    : coordinate;
+  const { lat, lng } = convertToAmapDatum(coordinate);
   const marker = { poiname: name, lat: formatDegrees(lat), lon: formatDegrees(lng) };
   const position = formatDegrees(lng, lat);
   return {
