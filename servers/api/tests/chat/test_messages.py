@@ -48,6 +48,19 @@ async def test_retry_causes_no_second_event(server, group, owner, member):
     assert len(await socket.drain_events("message:new")) == 1
 
 
+async def test_retry_causes_no_second_push(server, group, owner, member):
+    await owner.register_device()
+    client_message_id = create_id()
+    push_counts = []
+
+    for _ in range(2):
+        await group.send_text(member, "Ramen?", client_message_id)
+        pushes = await server.deliver_pushes(owner)
+        push_counts.append(sum(push.body == "Kenji: Ramen?" for push in pushes))
+
+    assert push_counts == [1, 0]
+
+
 async def test_client_message_id_is_scoped_to_its_sender(group, owner, member):
     client_message_id = create_id()
     await group.send_text(owner, "Ramen?", client_message_id)

@@ -61,3 +61,15 @@ async def test_review_stays_when_its_author_leaves(group, owner, member, path):
 )
 async def test_invalid_review_is_refused(owner, path, review):
     assert (await owner.put(f"{path}/review", **review)).status_code == 422
+
+
+async def test_review_has_the_date_of_the_groups_city(server, owner, restaurant, path):
+    await owner.put(f"{path}/review", rating=4)
+    await server.execute_sql(
+        "UPDATE reviews SET updated_at = '2026-03-01 23:00Z' WHERE restaurant_id = :restaurant_id",
+        restaurant_id=restaurant["id"],
+    )
+
+    reviews = await owner.fetch_json(f"{path}/reviews")
+
+    assert reviews["ownReview"]["writtenOn"] == "2026-03-02"
