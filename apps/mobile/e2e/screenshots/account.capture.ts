@@ -57,3 +57,12 @@ test('expired session', async ({ openApp, t }) => {
   await expect(page.getByText(t('errors:codes.session_expired'))).toBeVisible();
   await captureScreen(page, 'session-expired');
 });
+
+test('sign up with a registered address', async ({ openApp, t }) => {
+  const { email } = await createUser();
+  const { page } = await openApp(null, { beforeLaunch: (phone) => phone.allowNetworkErrors() });
+  await submitSignUp(page, { email, password: 'another password' }, t);
+  await getButton(page, t('account:verify.submit')).click();
+  await expect(page.getByText(t('account:verify.existingAccount'))).toBeVisible();
+  await captureScreen(page, 'verify-existing-account');
+});

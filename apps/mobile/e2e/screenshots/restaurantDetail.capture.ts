@@ -113,3 +113,22 @@ test('reviews that did not load', async ({ openApp, t }) => {
   await getButton(phone.page, t('common:retry')).hover();
   await captureScreen(phone.page, 'reviews-error');
 });
+
+test('a restaurant opened from the chat before the list arrives', async ({ openApp, t }) => {
+  const mei = await createUser();
+  const group = await createGroup(mei);
+  await saveRestaurant(mei, group, 'Forno Piccolo');
+  let releaseList;
+  const { page } = await openApp(mei, {
+    async beforeLaunch(phone) {
+      await phone.failRequests('GET /groups/*/restaurants');
+      releaseList = await phone.holdRequests('GET /groups/*/restaurants');
+    },
+  });
+  await openGroup(page, group, t('groups:tabs.chat'));
+  await getPlaceRow(page, 'Forno Piccolo').click();
+  await captureScreen(page, 'loading');
+  await releaseList();
+  await expect(getButton(page, t('common:retry'))).toBeVisible();
+  await captureScreen(page, 'error');
+});

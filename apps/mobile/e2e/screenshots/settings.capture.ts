@@ -76,7 +76,7 @@ test('account deletion', async ({ openApp, t }) => {
   await getButton(page, t('settings:deleteAccount.title')).click();
   await captureScreen(page, 'delete-confirm');
 
-  await confirmDialog(page, t('delete'));
+  await confirmDialog(page, t('settings:deleteAccount.confirm'));
   await expect(page.getByText(t('account:signIn.accountDeleted'))).toBeVisible();
   await captureScreen(page, 'deleted');
 });
