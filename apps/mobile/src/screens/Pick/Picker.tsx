@@ -31,10 +31,16 @@ interface Panel {
   content: ReactElement;
   buttons: ButtonProps[];
   isDieCompact?: boolean;
+  isCentered?: boolean;
 }
 
 function createNoticePanel(notice: NoticeProps, ...buttons: ButtonProps[]): Panel {
   return { content: <Notice {...notice} />, buttons };
+}
+
+/** The die cannot roll here, so it shrinks and leaves the space to the notice. */
+function createBlockedPanel(notice: NoticeProps, ...buttons: ButtonProps[]): Panel {
+  return { ...createNoticePanel(notice, ...buttons), isDieCompact: true, isCentered: true };
 }
 
 export function Picker({ groupId }: { groupId: string }): ReactElement {
@@ -72,7 +78,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       return { content, buttons: [], isDieCompact: isMotionReduced };
     }
     if (listQuery.currentData === undefined) {
-      if (!isOnline) return createNoticePanel(offlineNotice);
+      if (!isOnline) return createBlockedPanel(offlineNotice);
       if (!listQuery.error || listQuery.isFetching) {
         const content = (
           <ActivityIndicator size="large" color={colors.onFill} aria-label={t('common:loading')} />
@@ -95,11 +101,10 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       );
     }
     if (candidateCount === 0) {
-      return {
-        content: <Notice title={t('noMatch')} message={t('noMatchHint')} />,
-        buttons: [{ label: t('clearFilter'), onPress: filter.clearFilter }],
-        isDieCompact: true,
-      };
+      return createBlockedPanel(
+        { title: t('noMatch'), message: t('noMatchHint') },
+        { label: t('clearFilter'), onPress: filter.clearFilter },
+      );
     }
     if (roll.status === 'landed') {
       const params = { groupId, restaurantId: roll.restaurant.id };
@@ -122,22 +127,24 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       );
     }
     const message = t('ready.message', { count: candidateCount });
-    return createNoticePanel(isOnline ? { title: t('ready.title'), message } : offlineNotice, {
-      ...rollButton,
-      icon: faDice,
-      label: t('roll'),
-    });
+    const button = { ...rollButton, icon: faDice, label: t('roll') };
+    return isOnline
+      ? createNoticePanel({ title: t('ready.title'), message }, button)
+      : createBlockedPanel(offlineNotice, button);
   }
 
-  const { content, buttons, isDieCompact = false } = selectPanel();
+  const { content, buttons, isDieCompact = false, isCentered = false } = selectPanel();
 
   return (
     <>
       {restaurantCount > 0 && <FilterChips groupId={groupId} tone="onGradient" hasCounts />}
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, isCentered && styles.centered]}
+      >
         <DieStage
           pose={pose}
-          isCompact={isDieCompact || !isOnline}
+          isCompact={isDieCompact}
           hasConfetti={roll.status === 'landed'}
           isDisabled={!canRoll}
           onRoll={startRoll}
@@ -176,6 +183,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   buttons: { flexDirection: 'row', gap: 10 },
   button: { flex: 1 },

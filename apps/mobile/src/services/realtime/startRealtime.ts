@@ -11,8 +11,8 @@ import { SocketClient } from './SocketClient';
 import { startPresenceReports } from './startPresenceReports';
 
 /**
- * Keeps the session's socket connected while the device is online. It stays open in the background
- * for as long as the operating system allows, because it also delivers notifications.
+ * Keeps the session's socket connected while the device is online. The app does not close it in
+ * the background, because it also delivers notifications.
  */
 export function startRealtime(store: AppStore, accessToken: string): Unsubscribe {
   const { dispatch, getState } = store;
