@@ -71,14 +71,6 @@ test('an existing note can be edited', async ({ scenario: { mei, group, openDeta
   await expect(getButton(page, 'Edit your note: 运河边那家')).toBeVisible();
 });
 
-test('Discard after a notification press opens the chat', async ({ scenario }) => {
-  const page = await pressNotificationDuringComment(scenario);
-
-  await getButton(page, 'Discard').click();
-
-  await expect(page.getByRole('tab', { name: 'Chat', selected: true })).toBeVisible();
-});
-
 test('editing sends only the changed field', async ({ scenario: { mei, openDetail } }) => {
   const { page } = await openDetail(mei);
   await chooseMenuAction(page, 'Edit');

@@ -60,6 +60,14 @@ test('Keep editing after a notification press keeps the comment', async ({ scena
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Crisp crust');
 });
 
+test('Discard after a notification press opens the chat', async ({ scenario }) => {
+  const page = await pressNotificationDuringComment(scenario);
+
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('tab', { name: 'Chat', selected: true })).toBeVisible();
+});
+
 test('editing a review changes the average', async ({ scenario }) => {
   const { mei, kenji, restaurant, openDetail } = scenario;
   await setReview(kenji, restaurant, 5);
