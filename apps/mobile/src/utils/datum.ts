@@ -31,10 +31,16 @@ export function convertToMapDatum(coordinate: Coordinate): Coordinate {
   return convertInRegion(coordinate, mainland);
 }
 
-/** The inverse of `convertToMapDatum`. */
-export function convertFromMapDatum(coordinate: Coordinate): Coordinate {
+/**
+ * The inverse of `convertToMapDatum`. The shift draws a strip of the mainland over Hong Kong and
+ * Macau, where a point has two readings. `cityCenter` selects the side.
+ */
+export function convertFromMapDatum(coordinate: Coordinate, cityCenter: Coordinate): Coordinate {
   const converted = transformCoordinate(coordinate, gcoord.GCJ02, gcoord.WGS84);
-  return isInRegion(converted, mainland) ? converted : coordinate;
+  const isShifted =
+    isInRegion(converted, mainland) &&
+    (isInRegion(coordinate, mainland) || isInRegion(cityCenter, mainland));
+  return isShifted ? converted : coordinate;
 }
 
 /** Unlike Apple and Google, Amap uses GCJ-02 in Hong Kong, Macau and Taiwan too. */

@@ -46,7 +46,7 @@ function MapView({
     // A press on a marker also reaches the map.
     if (action !== 'marker-press') {
       const mapCoordinate = { lat: coordinate.latitude, lng: coordinate.longitude };
-      onMapPress?.(convertFromMapDatum(mapCoordinate));
+      onMapPress?.(convertFromMapDatum(mapCoordinate, defaultCenter));
     }
   }
 
