@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { getButton } from './support/account';
 import { callApi, saveRestaurant } from './support/api';
 import { getPlaceRow, getVisibleText, LINKS, saveLink } from './support/detail';
-import { NAME, test } from './support/detailScenario';
+import { RESTAURANT_NAME, test } from './support/detailScenario';
 import { getToast, openGroup, pressDialogButton } from './support/groups';
 import { expect } from './support/test';
 
@@ -11,7 +11,7 @@ const NOTE = 'The one by the canal';
 
 async function chooseMenuAction(page: Page, label: string) {
   await getButton(page, 'More').click();
-  await pressDialogButton(page, NAME, label);
+  await pressDialogButton(page, RESTAURANT_NAME, label);
 }
 
 async function chooseMapAction(page: Page, label: string) {
@@ -30,10 +30,10 @@ test('acceptance check 6: only its writer sees a note', async ({ scenario }) => 
   const { page } = await openDetail(mei);
   await page.getByRole('button', { name: 'Add a note' }).click();
   await page.getByRole('textbox', { name: 'Your note' }).fill(NOTE);
-  await pressDialogButton(page, NAME, 'Save');
+  await pressDialogButton(page, RESTAURANT_NAME, 'Save');
   await expect(getButton(page, `Edit your note: ${NOTE}`)).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(getPlaceRow(page, NAME)).toContainText(NOTE);
+  await expect(getPlaceRow(page, RESTAURANT_NAME)).toContainText(NOTE);
   await getButton(page, 'Pick').click();
   await expect(getButton(page, 'Re-roll')).toBeEnabled();
   await expect(getVisibleText(page, NOTE)).toBeVisible();
@@ -48,9 +48,11 @@ test('acceptance check 6: only its writer sees a note', async ({ scenario }) => 
 
 test('the detail screen shows the name, the address and a pin', async ({ scenario }) => {
   const { page } = await scenario.openDetail(scenario.mei);
-  await expect(page.getByRole('heading', { name: NAME })).toBeVisible();
+  await expect(page.getByRole('heading', { name: RESTAURANT_NAME })).toBeVisible();
   await expect(getVisibleText(page, '2-17-9 Nakameguro, Meguro')).toBeVisible();
-  await expect(page.getByTestId('fake-map').getByRole('img', { name: NAME })).toBeVisible();
+  await expect(
+    page.getByTestId('fake-map').getByRole('img', { name: RESTAURANT_NAME }),
+  ).toBeVisible();
 });
 
 test('a device without a map shows the address and mounts no map', async ({ scenario }) => {
@@ -99,6 +101,22 @@ test('any member edits the tags', async ({ scenario: { kenji, openDetail } }) =>
   await expect(getButton(page, 'Edit tags')).toBeVisible();
 });
 
+test("a typed tag corrects the case of the restaurant's own", async ({ scenario }) => {
+  const { mei, group, restaurant, openDetail } = scenario;
+  const path = `/groups/${group.id}/restaurants/${restaurant.id}`;
+  await callApi(mei, 'PATCH', path, { tags: ['byob'] });
+  const { page } = await openDetail(mei);
+  await getButton(page, 'Edit tags').click();
+  await pressDialogButton(page, 'Tags', 'New tag');
+  await page.getByRole('textbox', { name: 'New tag' }).fill('BYOB');
+  await pressDialogButton(page, 'New tag', 'Add');
+  const [body] = await Promise.all([
+    waitForPatchBody(page),
+    pressDialogButton(page, 'Tags', 'Save'),
+  ]);
+  expect(body).toEqual({ tags: ['BYOB'] });
+});
+
 test('a tag that the server refuses shows an error', async ({ scenario: { mei, openDetail } }) => {
   const phone = await openDetail(mei);
   const { page } = phone;
@@ -124,10 +142,10 @@ test('any member sets a missing pin', async ({ scenario: { mei, kenji, group, op
 test('a removal can be undone', async ({ scenario: { mei, openDetail } }) => {
   const { page } = await openDetail(mei);
   await chooseMenuAction(page, 'Remove');
-  await pressDialogButton(page, `Remove ${NAME}?`, 'Remove');
+  await pressDialogButton(page, `Remove ${RESTAURANT_NAME}?`, 'Remove');
   await expect(getVisibleText(page, 'No restaurants yet')).toBeVisible();
   await getButton(page, 'Undo').click();
-  await expect(getPlaceRow(page, NAME)).toBeVisible();
+  await expect(getPlaceRow(page, RESTAURANT_NAME)).toBeVisible();
 });
 
 test('a removal by another member shows the removed state', async ({ scenario }) => {
@@ -142,9 +160,9 @@ test('the detail screen opens offline from the cached list', async ({ scenario, 
   const phone = await openApp(scenario.kenji);
   const { page } = phone;
   await openGroup(page, scenario.group);
-  await expect(getPlaceRow(page, NAME)).toBeVisible();
+  await expect(getPlaceRow(page, RESTAURANT_NAME)).toBeVisible();
   await phone.goOffline();
-  await getPlaceRow(page, NAME).click();
+  await getPlaceRow(page, RESTAURANT_NAME).click();
   await expect(getVisibleText(page, '2-17-9 Nakameguro, Meguro · Saved by Mei')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { callApi, saveRestaurant } from './support/api';
+import { callApi, createGroup, saveRestaurant, sendMessage } from './support/api';
 import { setReview } from './support/detail';
 import { openGroup } from './support/groups';
 import {
@@ -91,6 +91,23 @@ test('a note written after a swipe shows on the row', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Save', exact: true }).click();
 
   await expect(getRow(page, FORNO)).toContainText('Ask for the terrace');
+});
+
+test("another group's notification does not discard a typed note", async ({ openApp }) => {
+  const { mei, kenji, group } = await createGroupWithRestaurants();
+  const otherGroup = await createGroup(kenji, { members: [mei] });
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openGroup(page, group);
+  await swipeRow(page, FORNO);
+  await page.getByRole('button', { name: 'Note', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Your note' }).fill('Ask for the terrace');
+
+  await sendMessage(kenji, otherGroup, 'Where are you?');
+  await phone.pressNotification('Where are you?');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Your note' })).toHaveValue('Ask for the terrace');
 });
 
 test('Undo restores a removed restaurant to its position, with its note', async ({ openApp }) => {

@@ -4,7 +4,7 @@ import type { FocusEvent, LayoutChangeEvent, ScrollView, View } from 'react-nati
 interface FocusedFieldScroll {
   scrollViewProps: { ref: RefObject<ScrollView | null>; onLayout(event: LayoutChangeEvent): void };
   /** For the scroll view's only child. */
-  contentProps: { ref: RefObject<View | null>; onFocus(event: FocusEvent): void };
+  contentProps: { ref: RefObject<View | null>; onFocus(event: FocusEvent): void; onBlur(): void };
 }
 
 /** Scrolls to the focused field when the keyboard shrinks a scroll view. */
@@ -25,6 +25,10 @@ export function useFocusedFieldScroll(): FocusedFieldScroll {
 
   return {
     scrollViewProps: { ref: scrollViewRef, onLayout: handleLayout },
-    contentProps: { ref: contentRef, onFocus: ({ target }) => (focusedField.current = target) },
+    contentProps: {
+      ref: contentRef,
+      onFocus: ({ target }) => (focusedField.current = target),
+      onBlur: () => (focusedField.current = null),
+    },
   };
 }

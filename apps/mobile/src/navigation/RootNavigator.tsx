@@ -54,7 +54,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
             <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
             <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
-            <Stack.Screen name="Group" component={GroupScreen} />
+            <Stack.Screen
+              name="Group"
+              component={GroupScreen}
+              getId={({ params }) => params.groupId}
+            />
             <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
             <Stack.Screen name="AddRestaurant" component={AddRestaurantScreen} />
             <Stack.Screen name="RestaurantDetail" component={RestaurantDetailScreen} />

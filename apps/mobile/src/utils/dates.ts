@@ -27,9 +27,14 @@ const PATTERNS: Record<Language, Record<'date' | 'day' | 'dayWithYear' | 'weekda
 
 const DAYS_PER_WEEK = 7;
 
+/** Returns the device's calendar date at `timestamp`, as `YYYY-MM-DD`. */
+export function formatLocalDate(timestamp: Timestamp): string {
+  return moment(timestamp).format(moment.HTML5_FMT.DATE);
+}
+
 /** Returns the device's calendar date `daysAgo` days ago, as `YYYY-MM-DD`. */
 export function getLocalDate(daysAgo = 0): string {
-  return moment().subtract(daysAgo, 'days').format(moment.HTML5_FMT.DATE);
+  return formatLocalDate(moment().subtract(daysAgo, 'days').toISOString());
 }
 
 function countDaysSince(timestamp: Timestamp): number {

@@ -20,12 +20,20 @@ const COLLAPSED_OPTION_COUNT = 6;
 
 interface TagEditorProps {
   groupId: string;
+  /** Its saved tags are no options, so that a typed tag can correct their spelling. */
+  restaurantId?: string;
   value: string[];
   error: string | undefined;
   onChange(tags: string[]): void;
 }
 
-export function TagEditor({ groupId, value, error, onChange }: TagEditorProps): ReactElement {
+export function TagEditor({
+  groupId,
+  restaurantId,
+  value,
+  error,
+  onChange,
+}: TagEditorProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const getTagLabel = useTagLabel();
@@ -37,7 +45,7 @@ export function TagEditor({ groupId, value, error, onChange }: TagEditorProps): 
   const [isExpanded, setIsExpanded] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
 
-  const options = listTagOptions(restaurants);
+  const options = listTagOptions(restaurants.filter(({ id }) => id !== restaurantId));
   const listedOptions = isExpanded ? options : options.slice(0, COLLAPSED_OPTION_COUNT);
   const listedTags = [...new Set([...listedOptions, ...pinnedTags, ...value])];
   const isFull = value.length >= MAX_TAG_COUNT;
@@ -47,9 +55,10 @@ export function TagEditor({ groupId, value, error, onChange }: TagEditorProps): 
   }
 
   function addTag(typedTag: string): void {
-    const tag = matchTagOption(typedTag, [...options, ...pinnedTags]);
-    setPinnedTags([...pinnedTags, tag]);
-    if (!value.includes(tag)) toggleTag(tag);
+    const tag = matchTagOption(typedTag, options);
+    const isOtherTag = (candidate: string): boolean => matchTagOption(candidate, [tag]) !== tag;
+    setPinnedTags([...pinnedTags.filter(isOtherTag), tag]);
+    onChange([...value.filter(isOtherTag), tag]);
   }
 
   return (

@@ -27,7 +27,7 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
 
   function renderGroup(group: GroupResponse): ReactElement {
     return (
-      <Screen key={group.id} edges={['top']}>
+      <Screen edges={['top']}>
         <GroupHeader group={group} />
         <TopTabs<GroupTab>
           tabs={[

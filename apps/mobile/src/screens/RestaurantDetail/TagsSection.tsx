@@ -66,6 +66,7 @@ export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactE
       >
         <TagEditor
           groupId={group.id}
+          restaurantId={restaurant.id}
           value={field.value}
           error={fieldState.error?.message}
           onChange={field.onChange}

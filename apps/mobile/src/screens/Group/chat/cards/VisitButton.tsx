@@ -1,7 +1,6 @@
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { useNavigation } from '@react-navigation/native';
-import moment from 'moment';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { listRecentDates, VisitDaySheet } from '../../../../components/restauran
 import { useRecordVisit } from '../../../../hooks/useRecordVisit';
 import type { RestaurantResponse } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
+import { formatLocalDate } from '../../../../utils/dates';
 
 interface VisitButtonProps {
   groupId: string;
@@ -26,7 +26,7 @@ export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps)
   const { recordVisit, isRecording } = useRecordVisit(groupId, restaurantId);
   const [isChoosingDay, setIsChoosingDay] = useState(false);
 
-  const pickedOn = moment(pickedAt).format(moment.HTML5_FMT.DATE);
+  const pickedOn = formatLocalDate(pickedAt);
   const isVisited = lastVisitedOn !== null && lastVisitedOn >= pickedOn;
   const listPossibleDates = (): string[] => listRecentDates().filter((date) => date >= pickedOn);
 
