@@ -178,3 +178,12 @@ test("the System setting follows the device's language", async ({ openApp }) => 
 
   await expect(getSettingsTab(page, createTranslator('zh'))).toBeVisible();
 });
+
+test('the chosen language reaches the device, which selects the glyphs', async ({ openApp }) => {
+  const phone = await openApp(await createUser());
+  await getSettingsTab(phone.page).click();
+  await getButton(phone.page, 'Language, System').click();
+  await phone.page.getByRole('radio', { name: '日本語' }).click();
+
+  await expect.poll(async () => (await phone.getDeviceState()).languageSetting).toBe('ja');
+});

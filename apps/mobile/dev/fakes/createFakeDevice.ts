@@ -75,6 +75,10 @@ export function createFakeDevice(
     share: { shareText: async (text) => recordCall('sharedTexts', text) },
     notifications,
     appearance: { setAppearance: (appearance) => store.setState({ appearance }) },
+    glyphs: {
+      applyLanguageSetting: (languageSetting) => store.setState({ languageSetting }),
+      getFontFamily: () => store.getState().fontFamily,
+    },
     crashReporter: { reportError: (error) => recordCall('reportedErrors', String(error)) },
   };
   return { device, controls: { ...store, openDeepLink: deepLinks.emit, pressNotification } };

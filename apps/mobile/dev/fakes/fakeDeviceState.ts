@@ -5,6 +5,7 @@ import type {
   NotificationData,
   PermissionStatus,
 } from '../../src/device/types';
+import type { LanguageSetting } from '../../src/i18n/language';
 import type { Appearance } from '../../src/theme/ThemeProvider';
 
 /** Inputs that the fake adapters read, followed by the calls that they record. */
@@ -24,6 +25,8 @@ export interface FakeDeviceState {
   chosenPhoto: LocalPhoto | null;
   isGalleryCancelled: boolean;
   isMapAvailable: boolean;
+  /** The font for every language. A browser needs none: it selects glyphs by `lang`. */
+  fontFamily?: string;
   /** `openUrl` resolves to false for any other scheme, as it does without the matching app. */
   supportedUrlSchemes: string[];
   /** The deep link that starts the next launch. */
@@ -39,6 +42,7 @@ export interface FakeDeviceState {
   reportedErrors: string[];
   isBackgroundFetchEnabled: boolean;
   appearance: Appearance;
+  languageSetting: LanguageSetting;
 }
 
 /** The value recorded in `openedUrls` by `openSettings`. */
@@ -72,4 +76,5 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   reportedErrors: [],
   isBackgroundFetchEnabled: false,
   appearance: 'system',
+  languageSetting: 'system',
 };

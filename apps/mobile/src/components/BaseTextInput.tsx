@@ -1,9 +1,9 @@
-import { type ReactElement, type Ref, useEffect, useState } from 'react';
+import { type ReactElement, type Ref, useContext, useEffect, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/useTheme';
-import { MAX_FONT_SCALE } from './Text';
+import { FontFamilyContext, MAX_FONT_SCALE } from './Text';
 
 export interface BaseTextInputProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
@@ -20,6 +20,7 @@ export function BaseTextInput({
 }: BaseTextInputProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  const fontFamily = useContext(FontFamilyContext);
 
   // Through a Portal, `value` arrives one commit after the keystroke. TextInput would restore the
   // stale text in between and cancel IME composition, so the typed text covers that commit.
@@ -42,7 +43,7 @@ export function BaseTextInput({
       keyboardAppearance={theme.colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={theme.colors.textSecondary}
-      style={[styles.input, style]}
+      style={[styles.input, { fontFamily }, style]}
       {...inputProps}
     />
   );

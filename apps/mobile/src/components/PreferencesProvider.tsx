@@ -10,6 +10,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectAppearance, selectLanguageSetting } from '../store/preferencesSlice';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { useTheme } from '../theme/useTheme';
+import { FontFamilyContext } from './Text';
 
 function ThemedStatusBar(): ReactElement {
   const { colorScheme } = useTheme();
@@ -20,16 +21,20 @@ function ThemedStatusBar(): ReactElement {
 export function PreferencesProvider({ children }: PropsWithChildren): ReactElement {
   const device = useDevice();
   const appearance = useAppSelector(selectAppearance);
-  const language = resolveLanguage(useAppSelector(selectLanguageSetting), useLocales());
+  const languageSetting = useAppSelector(selectLanguageSetting);
+  const language = resolveLanguage(languageSetting, useLocales());
 
   useLayoutEffect(() => applyLanguage(language), [language]);
+  useEffect(() => device.glyphs.applyLanguageSetting(languageSetting), [device, languageSetting]);
   useEffect(() => device.appearance.setAppearance(appearance), [appearance, device]);
 
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider appearance={appearance}>
         <ThemedStatusBar />
-        {children}
+        <FontFamilyContext value={device.glyphs.getFontFamily(language)}>
+          {children}
+        </FontFamilyContext>
       </ThemeProvider>
     </I18nextProvider>
   );

@@ -19,13 +19,13 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** The font that has the app language's forms of Han characters. Undefined is the system font. */
+export const FontFamilyContext = createContext<string | undefined>(undefined);
 const IsNestedContext = createContext(false);
 
 /**
  * A nested `Text` inherits the variant and color that it does not set.
- *
- * React Native has no locale prop for glyph selection: the Chinese or Japanese form of a Han
- * character follows the app's native locale. `accessibilityLanguage` selects the VoiceOver voice.
+ * `accessibilityLanguage` selects the VoiceOver voice.
  */
 export function Text({
   variant,
@@ -37,6 +37,7 @@ export function Text({
 }: TextProps): ReactElement {
   const theme = useTheme();
   const language = useLanguage();
+  const fontFamily = useContext(FontFamilyContext);
   const isNested = useContext(IsNestedContext);
   const resolvedVariant = variant ?? (isNested ? undefined : 'body');
   const resolvedColor = color ?? (isNested ? undefined : 'text');
@@ -46,6 +47,7 @@ export function Text({
       accessibilityLanguage={LANGUAGE_TAGS[language]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        { fontFamily },
         resolvedVariant && theme.typography[resolvedVariant],
         resolvedColor && { color: theme.colors[resolvedColor] },
         align && { textAlign: align },

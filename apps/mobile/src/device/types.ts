@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { Language, LanguageSetting } from '../i18n/language';
 import type { Appearance } from '../theme/ThemeProvider';
 
 export type Unsubscribe = () => void;
@@ -162,6 +163,13 @@ export interface AppearanceAdapter {
   setAppearance(setting: Appearance): void;
 }
 
+/** Selects the Chinese or Japanese forms of Han characters, for which `Text` has no property. */
+export interface GlyphsAdapter {
+  applyLanguageSetting(setting: LanguageSetting): void;
+  /** Returns undefined if the system font has the forms of `language`. */
+  getFontFamily(language: Language): string | undefined;
+}
+
 export interface CrashReporterAdapter {
   reportError(error: unknown): void;
 }
@@ -178,5 +186,6 @@ export interface Device {
   share: ShareAdapter;
   notifications: NotificationsAdapter;
   appearance: AppearanceAdapter;
+  glyphs: GlyphsAdapter;
   crashReporter: CrashReporterAdapter;
 }

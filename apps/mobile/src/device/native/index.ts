@@ -4,6 +4,7 @@ import type { Device } from '../types';
 import { appearance } from './appearance';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
+import { createGlyphsAdapter } from './glyphs';
 import { linking } from './linking';
 import { createLocationAdapter } from './location';
 import { createMapAdapter } from './map';
@@ -34,5 +35,6 @@ export function createNativeDevice({ sentryDsn, googleMapsApiKey }: NativeDevice
     share,
     notifications: createNotificationsAdapter(),
     appearance,
+    glyphs: createGlyphsAdapter(),
   };
 }
