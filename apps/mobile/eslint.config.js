@@ -7,6 +7,11 @@ const ICON_BARREL = {
   regex: '^@fortawesome/free-solid-svg-icons$',
   message: 'Import @fortawesome/free-solid-svg-icons/<iconName>. The barrel adds 1 MB.',
 };
+const INTERRUPTIBLE_RENDERING = {
+  regex: '^react$',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message: 'FlashList changes its state while rendering, so an interrupted render crashes it.',
+};
 const DEV_MODULES = {
   regex: '^(\\.\\./)+(dev|e2e)/',
   message: 'The release must build without dev/ and e2e/.',
@@ -51,7 +56,12 @@ const COLOR_LITERAL = {
 };
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { patterns: [ICON_BARREL, ...patterns] }] };
+  return {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [ICON_BARREL, INTERRUPTIBLE_RENDERING, ...patterns] },
+    ],
+  };
 }
 
 module.exports = defineConfig([

@@ -39,6 +39,25 @@ test('search finds a restaurant by the private note, in any width and case', asy
   await expect.poll(() => getRowNames(page)).toEqual([KOHARU]);
 });
 
+test('the list survives fast typing on a slow phone', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+  await page.getByRole('textbox', { name: 'Search restaurants' }).click();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 10 });
+
+  // A key must arrive while the list renders the previous query, so several intervals are tried.
+  for (const delay of [0, 10, 20, 40, 80]) {
+    await page.keyboard.type('fo', { delay });
+    await page.keyboard.press('Backspace', { delay });
+    await page.keyboard.press('Backspace', { delay });
+  }
+  await page.keyboard.type('forno');
+
+  await expect.poll(() => getRowNames(page)).toEqual([FORNO]);
+});
+
 test('a search without a match offers the whole list again', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -67,8 +67,7 @@ function OptionList({
 }: OptionSelection): ReactElement {
   const { t } = useTranslation('restaurants');
   const formatSubtitle = useRestaurantSubtitle(groupId);
-  const [text, setText] = useState('');
-  const query = useDeferredValue(text);
+  const [query, setQuery] = useState('');
   const matches = useMemo(() => searchRestaurants(restaurants, query), [query, restaurants]);
 
   function renderRow({ item: restaurant }: { item: RestaurantResponse }): ReactElement {
@@ -98,8 +97,8 @@ function OptionList({
   return (
     <>
       <SearchField
-        value={text}
-        onChangeText={setText}
+        value={query}
+        onChangeText={setQuery}
         label={t('search.label')}
         placeholder={t('search.placeholder', { count: restaurants.length })}
         style={styles.search}

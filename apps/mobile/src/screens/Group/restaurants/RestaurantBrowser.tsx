@@ -1,6 +1,6 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,15 +50,11 @@ export function RestaurantBrowser({
   const [isMapVisible, setIsMapVisible] = useState(false);
   const [noteRestaurant, setNoteRestaurant] = useState<RestaurantResponse | null>(null);
 
-  const deferredQuery = useDeferredValue(query);
   const sortedMatches = useMemo(
     () => sortRestaurants(matches, sortOrder, language),
     [language, matches, sortOrder],
   );
-  const results = useMemo(
-    () => searchRestaurants(sortedMatches, deferredQuery),
-    [deferredQuery, sortedMatches],
-  );
+  const results = useMemo(() => searchRestaurants(sortedMatches, query), [query, sortedMatches]);
 
   const getSubtitle = (restaurant: RestaurantResponse): string =>
     formatSubtitle(restaurant, MAX_ROW_TAG_COUNT);
@@ -105,7 +101,7 @@ export function RestaurantBrowser({
         <RestaurantList
           {...refreshProps}
           restaurants={results}
-          criteriaKey={JSON.stringify([filter, sortOrder, deferredQuery])}
+          criteriaKey={JSON.stringify([filter, sortOrder, query])}
           removingId={removingId}
           getSubtitle={getSubtitle}
           onOpen={openRestaurant}
