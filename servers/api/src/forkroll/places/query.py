@@ -14,6 +14,9 @@ MIN_CJK_TYPO_LENGTH = 3
 # Before a later typo, the correct text is long enough to be a selective prefix by itself.
 EDITED_POSITION_COUNT = 5
 MAX_PROBED_WORD_COUNT = 4
+# They join a cuisine to an area, and names spell "and" as "&", which is punctuation.
+CONNECTING_WORDS = {"and", "in", "near"}
+POSSESSIVE_PARTICLES = "の的"
 
 
 @dataclass(frozen=True)
@@ -39,11 +42,12 @@ def allows_typo(text: str) -> bool:
 
 
 def _split_trailing_cuisine(word: str) -> list[str]:
-    """Chinese and Japanese put no space before the cuisine, as in 渋谷ラーメン."""
+    """Chinese and Japanese put no space before the cuisine, as in 渋谷ラーメン or 静安的咖啡."""
     if contains_cjk(word) and word not in KEYS_BY_LABEL:
         for index in range(2, len(word) - 1):
             if word[index:] in KEYS_BY_LABEL:
-                return [word[:index], word[index:]]
+                area = word[:index].rstrip(POSSESSIVE_PARTICLES)
+                return [area, word[index:]] if area else [word]
     return [word]
 
 
@@ -55,8 +59,7 @@ def parse_query(text: str) -> PlaceQuery:
             words[-1] += word
         else:
             words += _split_trailing_cuisine(word)
-    # Names spell "and" as "&", which is punctuation.
-    required_words = [word for word in words if word != "and"] or words
+    required_words = [word for word in words if word not in CONNECTING_WORDS] or words
     return PlaceQuery("".join(typed_words), tuple(required_words))
 
 

@@ -50,6 +50,13 @@ def _matches_word(word: str, search_text: str) -> bool:
     return word in search_text.partition("#")[0] or get_cuisine_term(word) in search_text
 
 
+def _joins_name_and_detail(phrase: str, name: str, search_text: str) -> bool:
+    """A name and its branch or area are adjacent in a query and apart in `search_text`."""
+    if phrase.startswith(name):
+        return f" {phrase.removeprefix(name)}" in search_text
+    return phrase.endswith(name) and f" {phrase.removesuffix(name)}" in search_text
+
+
 def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> MatchRank | None:
     """`names` and `search_text` are a place's columns. Returns None if it does not match."""
     phrase = query.phrase
@@ -63,11 +70,7 @@ def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> Mat
     if all(any(word in name for name in compact_names) for word in query.words):
         return MatchRank.NAME_WORDS
     missing_words = [word for word in query.words if not _matches_word(word, search_text)]
-    # A name and its branch are adjacent in a query and apart in `search_text`.
-    if any(
-        phrase.startswith(name) and f" {phrase[len(name) :]}" in search_text
-        for name in compact_names
-    ):
+    if any(_joins_name_and_detail(phrase, name, search_text) for name in compact_names):
         return MatchRank.NAME_AND_DETAILS
     if not missing_words or get_cuisine_term(phrase) in search_text:
         has_name_word = any(word in name.split() for word in query.words for name in names)
