@@ -157,6 +157,14 @@ test('an unreadable link offers Search and manual entry, and no retry', async ({
   await expect(getField(page, 'Name or cuisine')).toBeFocused();
 });
 
+test('a name typed into the link field carries over to Search', async ({ scenario }) => {
+  const { phone, page } = scenario;
+  phone.allowNetworkErrors();
+  await getField(page, 'Map link').fill('Forno');
+  await getButton(page, 'Search by name').click();
+  await expect(getField(page, 'Name or cuisine')).toHaveValue('Forno');
+});
+
 test('a link lookup can be retried after a network failure', async ({ scenario }) => {
   const { phone, page } = scenario;
   const restoreRequests = await phone.failRequests('POST /groups/*/places/resolve-link');

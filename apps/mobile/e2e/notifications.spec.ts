@@ -153,6 +153,19 @@ test('a tap on a join request opens Members', async ({ openApp }) => {
   await expect(phone.page.getByRole('tab', { name: 'Members', selected: true })).toBeVisible();
 });
 
+test('a tap on a join request closes the invite sheet above it', async ({ openApp }) => {
+  const mei = await createUser('Mei');
+  const group = await createGroup(mei);
+  const phone = await openApp(mei);
+  await openGroup(phone.page, group, 'Members');
+  await getButton(phone.page, 'Share invite').click();
+  await requestToJoin(await createUser('Sora'), group);
+
+  await phone.pressNotification('Sora');
+
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+});
+
 test('a tap on a rejection returns to Groups', async ({ openApp }) => {
   const { mei, kenji, group, phone } = await connectMember(openApp);
   const otherGroup = await createGroup(kenji);

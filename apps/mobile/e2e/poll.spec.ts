@@ -151,3 +151,12 @@ test('a poll with drawn options is created once after a lost response', async ({
   await expect(page.getByRole('checkbox')).toHaveCount(3);
   expect(await listStoredMessages(mei, group)).toHaveLength(1);
 });
+
+test('an option shows its translated name and its area', async ({ openApp }) => {
+  const { mei, group, restaurants } = await createScenario();
+  await createPoll(mei, group, restaurants);
+  const { page } = await openApp(mei);
+  await openPollCard(page, group);
+
+  await expect(getOption(page, RAMEN)).toContainText('Menya Koharu · Ebisu');
+});

@@ -39,6 +39,17 @@ test('search finds a restaurant by the private note, in any width and case', asy
   await expect.poll(() => getRowNames(page)).toEqual([KOHARU]);
 });
 
+test("a distant place without an area is not labelled with the group's city", async ({
+  openApp,
+}) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  await savePlace(mei, group, { name: 'Canal Bakery', lat: 34.69, lng: 135.5 });
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  await expect(getRow(page, 'Canal Bakery')).not.toContainText('Tokyo');
+});
+
 test('the list survives fast typing on a slow phone', async ({ openApp }) => {
   const { mei, group } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
   type ReactElement,
   type ReactNode,
@@ -6,6 +6,7 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
@@ -35,7 +36,8 @@ interface ModalOverlayProps extends Pick<ModalProps, 'isVisible' | 'onClose'> {
 export function ModalOverlay({ isVisible, onClose, children }: ModalOverlayProps): ReactElement {
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
-  const handleBlur = useEffectEvent(onClose);
+  const routeParams = useContext(NavigationRouteContext)?.params;
+  const handleNavigation = useEffectEvent(onClose);
   useBackHandler(isVisible, onClose);
 
   // A layout effect runs before the content mounts, so a field with `autoFocus` keeps its focus.
@@ -47,9 +49,16 @@ export function ModalOverlay({ isVisible, onClose, children }: ModalOverlayProps
 
   // A deep link or a notification can open another screen, which the overlay must not cover.
   useEffect(
-    () => (isVisible ? navigation?.addListener('blur', () => handleBlur()) : undefined),
+    () => (isVisible ? navigation?.addListener('blur', () => handleNavigation()) : undefined),
     [isVisible, navigation],
   );
+
+  // It can also lead to this screen, for example to another tab of a group.
+  const previousRouteParams = useRef(routeParams);
+  useEffect(() => {
+    if (isVisible && routeParams !== previousRouteParams.current) handleNavigation();
+    previousRouteParams.current = routeParams;
+  }, [isVisible, routeParams]);
 
   return (
     <Portal isVisible={isVisible} isModal>

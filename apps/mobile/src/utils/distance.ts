@@ -2,6 +2,8 @@ import type { Coordinate } from '../device/types';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** It exceeds the radius of the largest metropolitan areas. */
+const CITY_RADIUS_METERS = 60_000;
 
 /** `lat` and `lng` are null for a place without a pin. */
 export interface OptionalCoordinate {
@@ -27,6 +29,11 @@ export function computeDistanceMeters(
       Math.cos(target.lat * RADIANS_PER_DEGREE) *
       Math.sin(((target.lng - origin.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** False for a place without a pin. */
+export function isOutsideCity(place: OptionalCoordinate, cityCenter: Coordinate): boolean {
+  return (computeDistanceMeters(cityCenter, place) ?? 0) > CITY_RADIUS_METERS;
 }
 
 /** "350 m", "1.2 km" or "15 km". All of the app's languages use these symbols. */

@@ -88,6 +88,11 @@ export function AddRestaurantForm({
     setMode('link');
   }
 
+  function searchByName(): void {
+    if (!containsUrl(linkText)) setQuery(linkText);
+    setMode('search');
+  }
+
   const header = (
     <>
       <ScreenHeader
@@ -140,11 +145,7 @@ export function AddRestaurantForm({
         </FormProvider>
       )}
       {!place && mode === 'link' && (
-        <LinkStatus
-          link={link}
-          onSearch={() => setMode('search')}
-          onAddManually={() => selectPlace({})}
-        />
+        <LinkStatus link={link} onSearch={searchByName} onAddManually={() => selectPlace({})} />
       )}
       {!place && mode === 'search' && (
         <SearchResults

@@ -16,14 +16,12 @@ import { useTextRules } from '../../hooks/useTextRules';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { computeDistanceMeters, formatDistance } from '../../utils/distance';
+import { computeDistanceMeters, formatDistance, isOutsideCity } from '../../utils/distance';
 import { useTagLabel } from '../../utils/tags';
 import { joinDetails } from '../../utils/text';
 import type { DraftPlace, RestaurantDraft } from './restaurantDraft';
 
 const NOTE_LIMITS = LIMITS.SaveRestaurantRequest.note;
-/** From the city's center. It exceeds the radius of the largest metropolitan areas. */
-const FAR_DISTANCE_METERS = 60_000;
 
 interface DraftFieldsProps {
   group: GroupResponse;
@@ -46,7 +44,7 @@ export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
 
   return (
     <>
-      {distanceMeters > FAR_DISTANCE_METERS && (
+      {isOutsideCity(place, city) && (
         <InlineAlert
           tone="warning"
           message={t('farFromCity', {

@@ -35,12 +35,13 @@ export function PlaceRow({
   const getTagLabel = useTagLabel();
   const distanceMeters = computeDistanceMeters(useAppSelector(selectUserCoordinate), place);
   const title = place.name ?? '';
+  const address = isAmbiguous || !place.area ? place.address : null;
   const subtitle = joinDetails([
     getTranslatedName(place),
     place.branch,
     place.cuisine && getTagLabel(place.cuisine),
-    place.area,
-    (isAmbiguous || !place.area) && place.address,
+    place.area && !address?.includes(place.area) && place.area,
+    address,
     isAmbiguous && distanceMeters !== null && formatDistance(distanceMeters),
   ]);
 

@@ -7,6 +7,7 @@ import { InlineAlert } from '../../components/InlineAlert';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useGroup } from '../../hooks/useGroup';
 import { toApiError } from '../../services/api/apiError';
 import type { GroupPreviewResponse } from '../../services/api/generatedApi';
 import { useGetInvitedGroupQuery } from '../../services/api/joiningApi';
@@ -52,13 +53,14 @@ function InviteCard({ group, inviteCode }: InviteCardProps): ReactElement {
   const { t } = useTranslation(['groups', 'errors']);
   const styles = useStyles();
   const joinRequest = useJoinRequest(group, inviteCode);
+  const joinedGroup = useGroup(group.id);
   const { relation } = joinRequest;
   // True for a membership or a request that is older than the lookup of the code.
   const isRepeated = relation !== 'none' && relation === group.relation;
 
   return (
     <Card style={styles.card}>
-      <GroupProfile group={group} />
+      <GroupProfile group={joinedGroup ?? group} />
       {isRepeated && (
         <InlineAlert
           tone="info"

@@ -92,6 +92,7 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
       {poll.options.map((option) => (
         <PollOptionRow
           key={option.restaurant.id}
+          groupId={props.groupId}
           option={option}
           voterCount={voterCount}
           isOpen={isOpen}

@@ -12,6 +12,8 @@ import { IconButton } from '../../../../components/IconButton';
 import { PressableArea } from '../../../../components/PressableArea';
 import { RestaurantTile } from '../../../../components/RestaurantTile';
 import { Text } from '../../../../components/Text';
+import { useRestaurant } from '../../../../hooks/useRestaurant';
+import { useRestaurantSubtitle } from '../../../../hooks/useRestaurantSubtitle';
 import type { PollOptionResponse } from '../../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../../theme/createThemedStyles';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../../../theme/tokens';
@@ -21,6 +23,7 @@ import { joinDetails } from '../../../../utils/text';
 export const OPTION_HEIGHT = 52;
 
 interface PollOptionRowProps {
+  groupId: string;
   option: PollOptionResponse;
   voterCount: number;
   isOpen: boolean;
@@ -37,6 +40,7 @@ function getExclusion(option: PollOptionResponse): 'removed' | 'ownVeto' | 'veto
 }
 
 export function PollOptionRow({
+  groupId,
   option,
   voterCount,
   isOpen,
@@ -49,6 +53,8 @@ export function PollOptionRow({
   const styles = useStyles();
   const { restaurant, voteCount, hasOwnVeto } = option;
   const name = getFullName(restaurant);
+  const saved = useRestaurant(groupId, restaurant.id);
+  const subtitle = useRestaurantSubtitle(groupId)(saved ?? restaurant, 0);
   // A winner stays the winner after its restaurant is removed.
   const exclusion = isWinner ? null : getExclusion(option);
   const status = isWinner ? t('status.winner') : exclusion && t(`status.${exclusion}`);
@@ -60,7 +66,12 @@ export function PollOptionRow({
       <PressableArea
         role="checkbox"
         aria-checked={isChecked}
-        label={joinDetails([name, !exclusion && t('voteCount', { count: voteCount }), status])}
+        label={joinDetails([
+          name,
+          !exclusion && t('voteCount', { count: voteCount }),
+          status,
+          subtitle,
+        ])}
         isDisabled={!isOpen || exclusion !== null}
         onPress={onToggleVote}
         style={styles.option}
@@ -79,11 +90,9 @@ export function PollOptionRow({
             >
               {name}
             </Text>
-            {status && (
-              <Text variant="micro" color={isWinner ? 'text' : 'textSecondary'}>
-                {status}
-              </Text>
-            )}
+            <Text variant="micro" color={exclusion ? 'textSecondary' : 'text'} numberOfLines={2}>
+              {joinDetails([status, subtitle])}
+            </Text>
           </View>
           {isWinner && <Icon icon={faTrophy} color="primary" />}
           {!exclusion && <Text variant="rowTitle">{voteCount}</Text>}
