@@ -31,6 +31,11 @@ export function normalizeForSearch(text: string): string {
     .trim();
 }
 
+/** Replaces spaces with no-break spaces, so that `text` moves to the next line as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the non-empty parts of a subtitle, as in "Ebisu · Ramen". */
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

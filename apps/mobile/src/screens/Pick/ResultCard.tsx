@@ -1,7 +1,7 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -10,13 +10,16 @@ import { RatingSummary } from '../../components/RatingSummary';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRestaurant } from '../../hooks/useRestaurant';
-import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
+import { useAreaAndTags } from '../../hooks/useRestaurantSubtitle';
+import { useTranslatedName } from '../../hooks/useTranslatedName';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getFullName } from '../../utils/restaurantName';
 import { joinDetails } from '../../utils/text';
+
+/** In a shorter window, the buttons would cover the end of the full-size card. */
+const MIN_REGULAR_CARD_WINDOW_HEIGHT = 800;
 
 interface ResultCardProps {
   groupId: string;
@@ -27,29 +30,33 @@ interface ResultCardProps {
 export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): ReactElement {
   const { t } = useTranslation(['pick', 'common']);
   const styles = useStyles();
-  const isShortScreen = useIsShortScreen();
-  const formatSubtitle = useRestaurantSubtitle(groupId);
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_CARD_WINDOW_HEIGHT;
+  const formatAreaAndTags = useAreaAndTags(groupId);
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
+  const translatedName = useTranslatedName()(restaurant);
   const rating = saved?.averageRating ?? null;
   useAnnouncement(t('announcement', { name: getFullName(snapshot) }));
 
   return (
-    <Card style={[styles.card, !isShortScreen && styles.regularHeight]}>
-      <RestaurantTile restaurant={restaurant} size={isShortScreen ? 48 : 80} />
-      <Text
-        testID="picked-name"
-        role="heading"
-        variant={isShortScreen ? 'title' : 'pageTitle'}
-        align="center"
-        style={styles.name}
-      >
-        {getFullName(restaurant)}
-      </Text>
+    <Card style={[styles.card, !isCompact && styles.regularHeight]}>
+      <RestaurantTile restaurant={restaurant} size={isCompact ? 48 : 80} />
+      <View style={styles.name}>
+        <Text
+          testID="picked-name"
+          role="heading"
+          variant={isCompact ? 'title' : 'pageTitle'}
+          align="center"
+        >
+          {getFullName(restaurant)}
+        </Text>
+        {translatedName && <Text align="center">{translatedName}</Text>}
+      </View>
       <View style={styles.details}>
         {rating !== null && <RatingSummary average={rating} variant="rowTitle" />}
         <Text variant="bodySmall" color="textSecondary" align="center" style={styles.shrink}>
-          {joinDetails([rating === null && t('common:noRatings'), formatSubtitle(restaurant)])}
+          {joinDetails([rating === null && t('common:noRatings'), formatAreaAndTags(restaurant)])}
         </Text>
       </View>
       {saved?.note ? <NoteChip text={saved.note} numberOfLines={4} style={styles.note} /> : null}

@@ -68,7 +68,7 @@ export function PickCard({ message, restaurant: snapshot }: PickCardProps): Reac
             </Text>
             <View style={styles.details}>
               {rating !== null && <RatingSummary average={rating} variant="captionStrong" />}
-              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.shrink}>
+              <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.shrink}>
                 {subtitle}
               </Text>
             </View>

@@ -44,7 +44,7 @@ export function SavedRestaurantCard({
         <Text variant="rowTitle" numberOfLines={2}>
           {getFullName(restaurant)}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </Text>
       </View>

@@ -6,14 +6,12 @@ import { useMessageSummary } from '../../../../hooks/useMessageSummary';
 import type { MessageResponse } from '../../../../services/api/generatedApi';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectUserId } from '../../../../store/sessionSlice';
-import { joinDetails } from '../../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../../utils/text';
 import { PickCard } from '../cards/PickCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import { PollCard } from '../poll/PollCard';
 import { MessageBubble } from './MessageBubble';
 import { OwnLayout, ReceivedLayout, WideLayout } from './MessageLayouts';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface ActionTarget {
   text: string | null;
@@ -73,7 +71,7 @@ export const MessageRow = memo(function MessageRow({
     return (
       <WideLayout message={message}>
         <Text variant="caption" color="textSecondary" align="center">
-          {joinDetails([summarizeMessage(message), time.replace(' ', NO_BREAK_SPACE)])}
+          {joinDetails([summarizeMessage(message), preventLineBreaks(time)])}
         </Text>
       </WideLayout>
     );
