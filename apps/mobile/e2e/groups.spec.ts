@@ -110,9 +110,11 @@ test('a member is told who can invite', async ({ openApp }) => {
   await expect(getButton(page, 'Share invite')).toBeHidden();
 });
 
+const LOSES_ACCESS = { beforeLaunch: (phone) => phone.allowAccessErrors() };
+
 test('a member can leave', async ({ openApp }) => {
   const { kenji, group } = await createTwoMemberGroup();
-  const { page } = await openApp(kenji);
+  const { page } = await openApp(kenji, LOSES_ACCESS);
   await openGroup(page, group, 'Members');
   await getButton(page, 'Group settings').click();
   await getButton(page, 'Leave group').click();
@@ -126,7 +128,7 @@ test('an owner who tries to leave is led to a transfer, and can then leave', asy
   openApp,
 }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
-  const { page } = await openApp(mei);
+  const { page } = await openApp(mei, LOSES_ACCESS);
   await openGroupSettings(page, group);
   await getButton(page, 'Leave group').click();
   await pressDialogButton(page, 'You own this group', 'Transfer ownership');
@@ -144,7 +146,7 @@ test('an owner who tries to leave is led to a transfer, and can then leave', asy
 
 test("a removed member is taken out of the group's screens with a notice", async ({ openApp }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
-  const { page: memberPage } = await openApp(kenji);
+  const { page: memberPage } = await openApp(kenji, LOSES_ACCESS);
   await openGroupSettings(memberPage, group);
   const { page } = await openApp(mei);
   await openGroup(page, group, 'Members');
@@ -173,9 +175,9 @@ test('a member who was removed while offline gets the notice on reconnection', a
 
 test('deletion closes the group for the owner and for members', async ({ openApp }) => {
   const { mei, kenji, group } = await createTwoMemberGroup();
-  const { page: memberPage } = await openApp(kenji);
+  const { page: memberPage } = await openApp(kenji, LOSES_ACCESS);
   await openGroup(memberPage, group);
-  const { page } = await openApp(mei);
+  const { page } = await openApp(mei, LOSES_ACCESS);
   await openGroupSettings(page, group);
   await getButton(page, 'Delete group').click();
   await pressDialogButton(page, `Delete ${group.name}?`, 'Delete group');

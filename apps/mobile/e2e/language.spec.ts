@@ -138,7 +138,8 @@ test('acceptance check 11: after selecting Japanese, every screen shows Japanese
   }
   await sendMessage(kenji, group, 'おなかすいた');
 
-  const { page } = await openApp(mei, { language: 'en' });
+  const phone = await openApp(mei, { language: 'en' });
+  const { page } = phone;
   await getSettingsTab(page).click();
   await getButton(page, 'Language, System').click();
   await page.getByRole('radio', { name: '日本語' }).click();
@@ -152,6 +153,7 @@ test('acceptance check 11: after selecting Japanese, every screen shows Japanese
   await checkGroupScreens(page);
   await getSettingsTab(page, t).click();
   await getButton(page, t('settings:signOut.label')).click();
+  phone.allowAccessErrors();
   await confirmDialog(page, t('settings:signOut.label'));
   await checkSignedOutScreens(page, mei.email);
 });

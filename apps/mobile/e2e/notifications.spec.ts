@@ -204,6 +204,7 @@ test('a tap for a deleted group shows that it is unavailable', async ({ openApp 
 
 test("removal cancels the group's notifications", async ({ openApp }) => {
   const { mei, kenji, group, phone } = await connectMember(openApp);
+  phone.allowAccessErrors();
   await sendMessage(kenji, group, 'Lunch?');
   await phone.waitForNotification('Lunch?');
 
@@ -214,6 +215,7 @@ test("removal cancels the group's notifications", async ({ openApp }) => {
 
 test('sign-out cancels the notifications and the background task', async ({ openApp }) => {
   const { kenji, group, phone } = await connectMember(openApp);
+  phone.allowAccessErrors();
   await sendMessage(kenji, group, 'Lunch?');
   await phone.waitForNotification('Lunch?');
 

@@ -206,6 +206,7 @@ for (const [eventType, cases] of Object.entries(CASES)) {
     test(`the cache plus ${eventType} equals a fresh fetch: ${name}`, async ({ openApp }) => {
       const serverData = await createServerData();
       const { phone, proxy } = await launchWithProxy(openApp, serverData.mei);
+      if (eventType === 'group:deleted') phone.allowAccessErrors();
       const scenario = { ...serverData, phone, proxy };
       const previousCache = await waitForFreshCache(scenario, await openScreen(scenario, screen));
       proxy.events.length = 0;
@@ -224,6 +225,7 @@ test('session:revoked signs out and empties the cache', async ({ openApp }) => {
   const mei = await createUser('Mei');
   await createGroup(mei);
   const { phone } = await launchWithProxy(openApp, mei);
+  phone.allowAccessErrors();
 
   await callApi(mei, 'POST', '/auth/logout');
 

@@ -126,7 +126,9 @@ test('a data source opens its license page', async ({ openApp }) => {
 
 test('sign-out revokes the session', async ({ openApp }) => {
   const user = await createUser();
-  await signOut((await openSettings(openApp, user)).page);
+  const phone = await openSettings(openApp, user);
+  phone.allowAccessErrors();
+  await signOut(phone.page);
 
   await expect.poll(() => isSessionValid(user)).toBe(false);
 });

@@ -10,6 +10,7 @@ export type RequestPattern = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${
 type Restore = () => Promise<void>;
 
 const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to )/;
+const ACCESS_ERROR_PATTERN = /^Failed to load resource: .* status of 40[14] /;
 const LAUNCH_TIMEOUT_MS = 90_000;
 
 /** One launched app: its page, its fake device and its connection to the API. */
@@ -139,6 +140,11 @@ export class Phone {
   /** Allows the line that the browser logs for a failed request, such as an expected 409. */
   allowNetworkErrors(): void {
     this.allowErrors(NETWORK_ERROR_PATTERN);
+  }
+
+  /** For a test that ends a session or a membership: a request in flight then gets 401 or 404. */
+  allowAccessErrors(): void {
+    this.allowErrors(ACCESS_ERROR_PATTERN);
   }
 
   allowErrors(pattern: RegExp): void {
