@@ -76,7 +76,9 @@ class ChatClient:
     async def _receive_events(self, socket: ClientConnection) -> None:
         while True:
             try:
-                event = json.loads(await asyncio.wait_for(socket.recv(), PING_INTERVAL_SECONDS))
+                # On Python 3.11, `wait_for` drops a cancellation that coincides with a frame.
+                async with asyncio.timeout(PING_INTERVAL_SECONDS):
+                    event = json.loads(await socket.recv())
             except TimeoutError:
                 await socket.send('{"type": "ping"}')
                 continue
