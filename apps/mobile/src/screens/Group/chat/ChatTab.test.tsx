@@ -8,7 +8,8 @@ import { receiveMessage } from '../../../services/chat/chatSync';
 import { ChatTab } from './ChatTab';
 import * as textBubbleModule from './rows/TextBubble';
 
-jest.useFakeTimers();
+// At noon every message is on one day, so no day separator shifts the row indexes.
+jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) });
 
 const MESSAGE_COUNT = 5000;
 /** The mocked list shows 9 rows. The rest is FlashList's draw distance and recycling pool. */
