@@ -4,7 +4,6 @@ import { useToast } from '../components/ToastProvider';
 import { useDeleteVisitMutation, useRecordVisitMutation } from '../services/api/restaurantsApi';
 import { getLocalDate } from '../utils/dates';
 import { useErrorToast } from './useErrorToast';
-import { useRestaurant } from './useRestaurant';
 
 export interface VisitRecorder {
   /** Records a visit, by default on today's local date, and offers Undo. */
@@ -12,15 +11,12 @@ export interface VisitRecorder {
   /** Deletes a visit and offers Undo. */
   deleteVisit: (visitedOn: string) => void;
   isRecording: boolean;
-  /** Whoever recorded the visit. While true, the caller invites a rating in place of the button. */
-  isVisitedToday: boolean;
 }
 
 export function useRecordVisit(groupId: string, restaurantId: string): VisitRecorder {
   const { t } = useTranslation(['restaurantDetail', 'common']);
   const showToast = useToast();
   const showErrorToast = useErrorToast();
-  const lastVisitedOn = useRestaurant(groupId, restaurantId)?.lastVisitedOn;
   const [sendRecord, { isLoading: isRecording }] = useRecordVisitMutation();
   const [sendDelete] = useDeleteVisitMutation();
 
@@ -45,6 +41,5 @@ export function useRecordVisit(groupId: string, restaurantId: string): VisitReco
       changeVisit(visitedOn, sendRecord, sendDelete, t('visits.recorded')),
     deleteVisit: (visitedOn) => changeVisit(visitedOn, sendDelete, sendRecord, t('visits.removed')),
     isRecording,
-    isVisitedToday: lastVisitedOn === getLocalDate(),
   };
 }

@@ -38,14 +38,12 @@ export function VisitsSection({
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const { formatDayLabel } = useDateFormatter();
-  const { recordVisit, deleteVisit, isRecording, isVisitedToday } = useRecordVisit(
-    group.id,
-    restaurant.id,
-  );
+  const { recordVisit, deleteVisit, isRecording } = useRecordVisit(group.id, restaurant.id);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isChoosingDay, setIsChoosingDay] = useState(false);
 
   const listedDates = isExpanded ? visitDates : visitDates.slice(0, COLLAPSED_VISIT_COUNT);
+  const isVisitedToday = restaurant.lastVisitedOn === getLocalDate();
   const hasRecentVisit = visitDates.some((date) => date >= getLocalDate(RECENT_DAY_COUNT));
   const earlierDates = listRecentDates()
     .slice(1)
