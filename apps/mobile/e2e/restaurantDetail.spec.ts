@@ -19,6 +19,12 @@ async function chooseMapAction(page: Page, label: string) {
   await pressDialogButton(page, 'Open in Maps', label);
 }
 
+async function addNewTag(page: Page, text: string) {
+  await pressDialogButton(page, 'Tags', 'New tag');
+  await page.getByRole('textbox', { name: 'New tag' }).fill(text);
+  await pressDialogButton(page, 'New tag', 'Add');
+}
+
 function waitForPatchBody(page: Page) {
   return page
     .waitForRequest((request) => request.method() === 'PATCH')
@@ -90,9 +96,7 @@ test('a member who did not save a restaurant has no menu', async ({ scenario }) 
 test('any member edits the tags', async ({ scenario: { kenji, openDetail } }) => {
   const { page } = await openDetail(kenji);
   await getButton(page, 'Add tags').click();
-  await pressDialogButton(page, 'Tags', 'New tag');
-  await page.getByRole('textbox', { name: 'New tag' }).fill('LATE NIGHT');
-  await pressDialogButton(page, 'New tag', 'Add');
+  await addNewTag(page, 'LATE NIGHT');
   const [body] = await Promise.all([
     waitForPatchBody(page),
     pressDialogButton(page, 'Tags', 'Save'),
@@ -107,9 +111,7 @@ test("a typed tag corrects the case of the restaurant's own", async ({ scenario 
   await callApi(mei, 'PATCH', path, { tags: ['byob'] });
   const { page } = await openDetail(mei);
   await getButton(page, 'Edit tags').click();
-  await pressDialogButton(page, 'Tags', 'New tag');
-  await page.getByRole('textbox', { name: 'New tag' }).fill('BYOB');
-  await pressDialogButton(page, 'New tag', 'Add');
+  await addNewTag(page, 'BYOB');
   const [body] = await Promise.all([
     waitForPatchBody(page),
     pressDialogButton(page, 'Tags', 'Save'),
@@ -122,9 +124,7 @@ test('a tag that the server refuses shows an error', async ({ scenario: { mei, o
   const { page } = phone;
   phone.allowNetworkErrors();
   await getButton(page, 'Add tags').click();
-  await pressDialogButton(page, 'Tags', 'New tag');
-  await page.getByRole('textbox', { name: 'New tag' }).fill('\u200b');
-  await pressDialogButton(page, 'New tag', 'Add');
+  await addNewTag(page, '\u200b');
   await pressDialogButton(page, 'Tags', 'Save');
   await expect(page.getByRole('dialog', { name: 'Tags' }).getByRole('alert')).toBeVisible();
 });
