@@ -40,7 +40,8 @@ const SCREEN_DIRECTORIES = {
   message: 'Only src/navigation/ imports from src/screens/.',
 };
 const SCREEN_MODULES = {
-  regex: '/(\\w+)/\\1Screen$',
+  regex: '/([A-Z]\\w+)/\\1Screen$',
+  caseSensitive: true,
   message: 'Only src/navigation/ imports a screen.',
 };
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { AppProviders } from './AppProviders';
 import { DeviceContext } from './device/DeviceContext';
 import { RootNavigator } from './navigation/RootNavigator';
-import type { StoreDependencies } from './store/createStore';
-import { StoreProvider } from './store/StoreProvider';
+import { StoreProvider } from './startup/StoreProvider';
+import type { StoreDependencies } from './store/types';
 
 export function App({ device, apiUrl }: StoreDependencies): ReactElement {
   return (

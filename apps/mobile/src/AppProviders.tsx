@@ -3,11 +3,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DialogProvider } from './components/DialogProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { OverlayHost } from './components/OverlayHost';
+import { DialogProvider } from './components/overlay/DialogProvider';
+import { OverlayHost } from './components/overlay/OverlayHost';
+import { ToastProvider } from './components/overlay/ToastProvider';
 import { PreferencesProvider } from './components/PreferencesProvider';
-import { ToastProvider } from './components/ToastProvider';
 import { NavigationProvider } from './navigation/NavigationProvider';
 
 /** The providers below the device and the store. */

@@ -1,6 +1,7 @@
+import { createStore } from '../../src/startup/createStore';
 import { connectivityChanged } from '../../src/store/connectivitySlice';
-import { createStore, type AppStore } from '../../src/store/createStore';
 import { signedIn } from '../../src/store/sessionSlice';
+import type { AppStore } from '../../src/store/types';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import type { FakeDeviceState } from '../fakes/fakeDeviceState';
 import { TEST_API_URL } from './mockApi';

@@ -1,6 +1,6 @@
 import type { StorageAdapter } from '../../src/device/types';
-import { createStore } from '../../src/store/createStore';
-import { startStore } from '../../src/store/startStore';
+import { createStore } from '../../src/startup/createStore';
+import { startStore } from '../../src/startup/startStore';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import type { FakeDeviceState } from '../fakes/fakeDeviceState';
 import type { TestStore } from './createTestStore';

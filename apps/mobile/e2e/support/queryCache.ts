@@ -1,4 +1,4 @@
-import type { StoredQuery } from '../../src/store/queryCache/storedQuery';
+import type { StoredQuery } from '../../src/services/offline/storedQuery';
 import { callApi, type TestUser } from './api';
 import type { Phone } from './Phone';
 import { readStoredValues } from './storage';

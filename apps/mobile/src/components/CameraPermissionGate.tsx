@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../device/DeviceContext';
-import { usePermission } from '../hooks/usePermission';
+import { usePermission } from '../hooks/device/usePermission';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { FullHeightScrollView } from './FullHeightScrollView';

@@ -2,7 +2,7 @@ import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../hooks/device/useIsShortScreen';
 import type { Hue } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/useTheme';

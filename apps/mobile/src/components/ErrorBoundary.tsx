@@ -8,7 +8,7 @@ import { selectIsOnline } from '../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { FormScreen } from './FormScreen';
+import { FormScreen } from './form/FormScreen';
 
 function CrashRecovery({ onRestart }: { onRestart: () => void }): ReactNode {
   const { t } = useTranslation('errors');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderWithProviders } from '../../dev/testing/renderWithProviders';
+import { TextField } from './form/TextField';
 import { Text } from './Text';
-import { TextField } from './TextField';
 
 jest.useFakeTimers();
 

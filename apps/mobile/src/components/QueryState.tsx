@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useErrorMessage } from '../hooks/request/useErrorMessage';
 import { toApiError } from '../services/api/apiError';
 import { ErrorState } from './ErrorState';
 import { FullHeightScrollView } from './FullHeightScrollView';

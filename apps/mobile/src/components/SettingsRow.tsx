@@ -6,10 +6,10 @@ import { ActivityIndicator, View } from 'react-native';
 import type { Hue } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/useTheme';
+import { Switch } from './form/Switch';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableArea } from './PressableArea';
-import { Switch } from './Switch';
 import { Text } from './Text';
 
 const LABEL_COLORS = { default: 'text', primary: 'primary', destructive: 'error' } as const;

@@ -3,10 +3,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { CountBadge } from './CountBadge';
+import { StarInput } from './form/StarInput';
+import { TextField } from './form/TextField';
 import { RatingSummary } from './RatingSummary';
 import { SettingsRow } from './SettingsRow';
-import { StarInput } from './StarInput';
-import { TextField } from './TextField';
 
 jest.useFakeTimers();
 

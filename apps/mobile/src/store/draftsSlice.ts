@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { clearGroupCache } from './queryCache/retention';
+import { clearGroupCache } from './clearGroupCache';
 
 interface DraftsState {
   textByGroupId: Record<string, string>;

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { LocalPhoto } from '../device/types';
-import { clearGroupCache } from './queryCache/retention';
+import { clearGroupCache } from './clearGroupCache';
 
 export type OutgoingContent =
   | { kind: 'text'; text: string }

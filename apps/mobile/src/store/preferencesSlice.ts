@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { LanguageSetting } from '../i18n/language';
 import { accountApi, selectAccount } from '../services/api/accountApi';
 import type { Appearance } from '../theme/ThemeProvider';
-import type { RootState } from './createStore';
+import type { RootState } from './types';
 
 export interface PreferencesState {
   appearance: Appearance;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Coordinate } from '../device/types';
 import { EMPTY_FILTER, type RestaurantFilter } from '../utils/restaurantFilter';
-import { clearGroupCache } from './queryCache/retention';
+import { clearGroupCache } from './clearGroupCache';
 
 /** Must not be persisted, because it holds the user's position. */
 export interface RestaurantFilterState {

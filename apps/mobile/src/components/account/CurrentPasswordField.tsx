@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '../FormTextField';
+import { FormTextField } from '../form/FormTextField';
 
 interface CurrentPasswordFieldProps<Values extends { password: string }> {
   control: Control<Values>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import { isEmailAddress } from '../../utils/email';
-import { FormTextField } from '../FormTextField';
+import { FormTextField } from '../form/FormTextField';
 
 interface EmailFieldProps<Values extends { email: string }> extends Pick<
   TextInputProps,

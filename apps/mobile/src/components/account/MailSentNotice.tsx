@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';

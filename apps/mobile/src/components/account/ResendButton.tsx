@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCountdown } from '../../hooks/useCountdown';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useErrorToast } from '../../hooks/request/useErrorToast';
+import { useCountdown } from '../../hooks/time/useCountdown';
 import { Button } from '../Button';
+import { useToast } from '../overlay/ToastProvider';
 import { Text } from '../Text';
-import { useToast } from '../ToastProvider';
 
 const COOLDOWN_SECONDS = 60;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useCityName } from '../../hooks/useCityName';
+import { useCityName } from '../../hooks/group/useCityName';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { Button } from '../Button';
 

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useCityName } from '../../hooks/useCityName';
-import { useSearchText } from '../../hooks/useSearchText';
+import { useSearchText } from '../../hooks/form/useSearchText';
+import { useCityName } from '../../hooks/group/useCityName';
 import { useSearchCitiesQuery } from '../../services/api/citiesApi';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
@@ -15,11 +15,11 @@ import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { joinDetails } from '../../utils/text';
 import { EmptyState } from '../EmptyState';
+import { SearchField } from '../form/SearchField';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
+import { Sheet } from '../overlay/Sheet';
 import { QueryState } from '../QueryState';
-import { SearchField } from '../SearchField';
-import { Sheet } from '../Sheet';
 import { SkeletonRows } from '../SkeletonRows';
 import { describeCityArea } from './describeCityArea';
 

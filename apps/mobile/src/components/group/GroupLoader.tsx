@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGroup } from '../../hooks/useGroup';
+import { useGroup } from '../../hooks/group/useGroup';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useListGroupsQuery } from '../../services/api/groupsApi';
 import { Button } from '../Button';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useTextRules } from '../../hooks/useTextRules';
+import { useTextRules } from '../../hooks/form/useTextRules';
 import { LIMITS } from '../../services/api/generatedLimits';
-import { FormTextField } from '../FormTextField';
+import { FormTextField } from '../form/FormTextField';
 
 const NAME_LIMITS = LIMITS.CreateGroupRequest.name;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useGroupSubtitle } from '../../hooks/useGroupSubtitle';
+import { useGroupSubtitle } from '../../hooks/group/useGroupSubtitle';
 import type { GroupPreviewResponse, GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { GroupTile } from '../GroupTile';

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useLazyGetInvitedGroupQuery } from '../../services/api/joiningApi';
 import { parseInviteCode } from '../../utils/inviteCode';
 import { Button } from '../Button';
-import { FormError } from '../FormError';
-import { FormTextField } from '../FormTextField';
-import { Sheet } from '../Sheet';
+import { FormError } from '../form/FormError';
+import { FormTextField } from '../form/FormTextField';
+import { Sheet } from '../overlay/Sheet';
 
 interface InviteCodeSheetProps {
   isVisible: boolean;

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
+import { useRestaurantFilter } from '../../hooks/restaurant/useRestaurantFilter';
 import { countTags, EMPTY_FILTER, type RestaurantFilter } from '../../utils/restaurantFilter';
 import { useTagLabel } from '../../utils/tags';
 import { Chip } from '../Chip';

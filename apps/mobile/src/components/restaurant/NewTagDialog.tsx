@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useTextRules } from '../../hooks/useTextRules';
+import { useTextRules } from '../../hooks/form/useTextRules';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { resolveTag } from '../../utils/tags';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { FormTextField } from '../FormTextField';
+import { FormTextField } from '../form/FormTextField';
+import { Dialog } from '../overlay/Dialog';
 
 const TAG_LIMITS = LIMITS.SaveRestaurantRequest.tags.items;
 

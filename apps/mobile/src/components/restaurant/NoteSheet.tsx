@@ -2,14 +2,14 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useTextRules } from '../../hooks/useTextRules';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useTextRules } from '../../hooks/form/useTextRules';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useSetNoteMutation } from '../../services/api/restaurantsApi';
-import { FormSheet } from '../FormSheet';
-import { FormTextField } from '../FormTextField';
-import { useToast } from '../ToastProvider';
+import { FormSheet } from '../form/FormSheet';
+import { FormTextField } from '../form/FormTextField';
+import { useToast } from '../overlay/ToastProvider';
 
 interface NoteSheetProps {
   groupId: string;

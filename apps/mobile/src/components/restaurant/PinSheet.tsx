@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useDevice } from '../../device/DeviceContext';
 import type { Coordinate } from '../../device/types';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { useAppStore } from '../../store/hooks';
 import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
@@ -14,8 +14,8 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getCoordinate, type OptionalCoordinate } from '../../utils/distance';
 import type { TaggedRestaurant } from '../../utils/tags';
 import { Button } from '../Button';
-import { FormError } from '../FormError';
-import { Sheet } from '../Sheet';
+import { FormError } from '../form/FormError';
+import { Sheet } from '../overlay/Sheet';
 import { PlaceMap } from './PlaceMap';
 import { useLocateUser } from './useLocateUser';
 

@@ -3,12 +3,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Coordinate } from '../../device/types';
-import { useTextRules } from '../../hooks/useTextRules';
+import { useTextRules } from '../../hooks/form/useTextRules';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { TaggedRestaurant } from '../../utils/tags';
-import { FormTextField } from '../FormTextField';
+import { FormTextField } from '../form/FormTextField';
 import { PinButton } from './PinButton';
 import { PlaceMap } from './PlaceMap';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { type PlaceNames, useTranslatedName } from '../../hooks/useTranslatedName';
+import { type PlaceNames, useTranslatedName } from '../../hooks/restaurant/useTranslatedName';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { joinDetails } from '../../utils/text';
 import { Text } from '../Text';

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGroup } from '../../hooks/useGroup';
-import { useRestaurant } from '../../hooks/useRestaurant';
+import { useGroup } from '../../hooks/group/useGroup';
+import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
 import type { GroupResponse, RestaurantResponse } from '../../services/api/generatedApi';
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
 import { Button } from '../Button';

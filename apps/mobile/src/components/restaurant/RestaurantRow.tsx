@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserCoordinate } from '../../store/restaurantFilterSlice';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RECENT_VISIT_DAY_COUNT, type RestaurantFilter } from '../../utils/restaurantFilter';
 import { joinDetails } from '../../utils/text';
-import { ActionSheet } from '../ActionSheet';
 import { Chip } from '../Chip';
+import { ActionSheet } from '../overlay/ActionSheet';
 
 type VisitCondition = RestaurantFilter['visit'];
 

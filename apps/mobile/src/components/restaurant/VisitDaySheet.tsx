@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import { getLocalDate } from '../../utils/dates';
-import { ActionSheet } from '../ActionSheet';
+import { ActionSheet } from '../overlay/ActionSheet';
 
 /** A visit within these days can be added afterward, and invites a rating. */
 export const RECENT_DAY_COUNT = 7;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch } from '../../store/hooks';
 import { userCoordinateChanged } from '../../store/restaurantFilterSlice';
-import { useConfirm } from '../DialogProvider';
-import { useToast } from '../ToastProvider';
+import { useConfirm } from '../overlay/DialogProvider';
+import { useToast } from '../overlay/ToastProvider';
 
 interface UserLocator {
   /** Asks for the permission, stores the position and explains a failure. True on success. */

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { FormTextField } from '../../components/FormTextField';
+import { FormTextField } from '../../components/form/FormTextField';
 import { InlineAlert } from '../../components/InlineAlert';
 import { PlaceFields } from '../../components/restaurant/PlaceFields';
 import { PlaceHeading } from '../../components/restaurant/PlaceHeading';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import { TagEditor } from '../../components/restaurant/TagEditor';
 import { Text } from '../../components/Text';
-import { useCityName } from '../../hooks/useCityName';
-import { useTextRules } from '../../hooks/useTextRules';
+import { useTextRules } from '../../hooks/form/useTextRules';
+import { useCityName } from '../../hooks/group/useCityName';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { createThemedStyles } from '../../theme/createThemedStyles';

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { TextField } from '../../components/form/TextField';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { TextField } from '../../components/TextField';
-import { useToast } from '../../components/ToastProvider';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { useErrorMessage } from '../../hooks/request/useErrorMessage';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { type LinkState, MAX_LINK_TEXT_LENGTH } from './useResolvedLink';

@@ -6,7 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { StatusPill } from '../../components/StatusPill';
-import { useTranslatedName } from '../../hooks/useTranslatedName';
+import { useTranslatedName } from '../../hooks/restaurant/useTranslatedName';
 import type { PlaceResponse } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserCoordinate } from '../../store/restaurantFilterSlice';

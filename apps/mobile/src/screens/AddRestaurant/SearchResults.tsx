@@ -12,9 +12,9 @@ import { InlineAlert } from '../../components/InlineAlert';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
-import { useCityName } from '../../hooks/useCityName';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useDebouncedValue } from '../../hooks/form/useDebouncedValue';
+import { useCityName } from '../../hooks/group/useCityName';
+import { useErrorMessage } from '../../hooks/request/useErrorMessage';
 import type {
   GroupResponse,
   PlaceResponse,

@@ -1,8 +1,8 @@
 import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../components/DialogProvider';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useConfirm } from '../../components/overlay/DialogProvider';
+import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedValue } from '../../hooks/form/useDebouncedValue';
 import type { PlaceResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useResolveLinkQuery } from '../../services/api/placesApi';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/ToastProvider';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { useDiscardGuard } from '../../hooks/form/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { navigationRef } from '../../navigation/navigationRef';
 import { toApiError } from '../../services/api/apiError';
 import { useSaveRestaurantMutation } from '../../services/api/restaurantsApi';

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '../../components/form/FormScreen';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/device/useOpenLink';
 import type { RootScreenProps } from '../../navigation/types';
 
 const SOURCES = [

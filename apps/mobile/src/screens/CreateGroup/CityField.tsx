@@ -8,7 +8,7 @@ import { CityPicker } from '../../components/city/CityPicker';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useCityName } from '../../hooks/useCityName';
+import { useCityName } from '../../hooks/group/useCityName';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { CheckMark } from '../../components/CheckMark';
+import { SearchField } from '../../components/form/SearchField';
 import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
 import { PressableArea } from '../../components/PressableArea';
 import { RestaurantTile } from '../../components/RestaurantTile';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
+import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { DISABLED_OPACITY, spacing } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormScreen } from '../../components/FormScreen';
+import { FormScreen } from '../../components/form/FormScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryState } from '../../components/QueryState';
 import { ScreenHeader } from '../../components/ScreenHeader';

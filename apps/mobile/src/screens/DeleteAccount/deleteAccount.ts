@@ -1,7 +1,7 @@
 import { baseApi, baseQuery } from '../../services/api/baseApi';
 import type { DeleteAccountRequest } from '../../services/api/generatedApi';
-import type { AppThunk } from '../../store/createStore';
 import { signedOut } from '../../store/sessionSlice';
+import type { AppThunk } from '../../store/types';
 
 /**
  * Rejects with an `ApiError`. This is not an RTK Query mutation, because the socket can report the

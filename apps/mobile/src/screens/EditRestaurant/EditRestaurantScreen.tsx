@@ -4,18 +4,18 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
-import { FormScreen } from '../../components/FormScreen';
+import { FormError } from '../../components/form/FormError';
+import { FormScreen } from '../../components/form/FormScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { useToast } from '../../components/overlay/ToastProvider';
 import { PlaceFields, type PlaceValues } from '../../components/restaurant/PlaceFields';
 import {
   type GroupRestaurantProps,
   RestaurantLoader,
 } from '../../components/restaurant/RestaurantLoader';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useToast } from '../../components/ToastProvider';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useDiscardGuard } from '../../hooks/form/useDiscardGuard';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 import { useUpdateRestaurantMutation } from '../../services/api/restaurantsApi';
 import { getCoordinate } from '../../utils/distance';

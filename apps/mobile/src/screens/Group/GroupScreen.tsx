@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { TopTabs } from '../../components/TopTabs';
 import type { GroupTab, RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
-import { ChatTab } from './chat/ChatTab';
+import { ChatTab } from '../Chat/ChatTab';
 import { GroupHeader } from './header/GroupHeader';
 import { MembersTab } from './members/MembersTab';
 import { RestaurantsTab } from './restaurants/RestaurantsTab';

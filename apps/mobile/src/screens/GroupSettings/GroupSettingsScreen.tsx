@@ -11,7 +11,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useIsOwner } from '../../hooks/useIsOwner';
+import { useIsOwner } from '../../hooks/group/useIsOwner';
 import type { RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';

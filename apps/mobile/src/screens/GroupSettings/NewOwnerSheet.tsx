@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/overlay/Sheet';
 import { QueryState } from '../../components/QueryState';
-import { Sheet } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import type { MemberResponse } from '../../services/api/generatedApi';
 import { useListMembersQuery } from '../../services/api/groupsApi';

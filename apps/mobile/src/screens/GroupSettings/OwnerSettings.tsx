@@ -4,12 +4,12 @@ import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { Card } from '../../components/Card';
+import { ActionSheet } from '../../components/overlay/ActionSheet';
 import { Separator } from '../../components/Separator';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useErrorToast } from '../../hooks/useErrorToast';
-import { useTransferOwnership } from '../../hooks/useTransferOwnership';
+import { useTransferOwnership } from '../../hooks/group/useTransferOwnership';
+import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useUpdateGroupMutation } from '../../services/api/groupsApi';
 import { NewOwnerSheet } from './NewOwnerSheet';

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '../../components/FormSheet';
+import { FormSheet } from '../../components/form/FormSheet';
 import { GroupNameField } from '../../components/group/GroupNameField';
+import { useToast } from '../../components/overlay/ToastProvider';
 import { SettingsRow } from '../../components/SettingsRow';
-import { useToast } from '../../components/ToastProvider';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useUpdateGroupMutation } from '../../services/api/groupsApi';
 

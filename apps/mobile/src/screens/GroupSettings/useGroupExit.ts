@@ -2,8 +2,8 @@ import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFro
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../components/DialogProvider';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useConfirm } from '../../components/overlay/DialogProvider';
+import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import {
   endMembership,

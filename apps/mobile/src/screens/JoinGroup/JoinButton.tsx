@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import { PressableArea } from '../../components/PressableArea';
 import { StatusPill } from '../../components/StatusPill';
-import { useCancelRequest } from '../../hooks/useCancelRequest';
+import { useCancelRequest } from '../../hooks/group/useCancelRequest';
 import type { RootScreenProps } from '../../navigation/types';
 import type { GroupPreviewResponse } from '../../services/api/generatedApi';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';

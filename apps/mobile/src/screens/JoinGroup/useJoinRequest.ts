@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/ToastProvider';
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useToast } from '../../components/overlay/ToastProvider';
+import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type {
   GroupListResponse,
   GroupPreviewResponse,

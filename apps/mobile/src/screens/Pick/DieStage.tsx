@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { PressableArea } from '../../components/PressableArea';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { dieColors } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { Confetti } from './Confetti';

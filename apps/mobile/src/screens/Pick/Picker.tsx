@@ -10,8 +10,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { FilterChips } from '../../components/restaurant/FilterChips';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useRestaurantFilter } from '../../hooks/useRestaurantFilter';
+import { useErrorMessage } from '../../hooks/request/useErrorMessage';
+import { useRestaurantFilter } from '../../hooks/restaurant/useRestaurantFilter';
 import type { RootScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';

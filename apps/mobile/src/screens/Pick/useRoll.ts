@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { DerivedValue } from 'react-native-reanimated';
 import { v4 as createUuid } from 'uuid';
 
-import type { RestaurantFilterControls } from '../../hooks/useRestaurantFilter';
+import type { RestaurantFilterControls } from '../../hooks/restaurant/useRestaurantFilter';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
 import { usePickRestaurantMutation } from '../../services/api/picksApi';
 import { receiveMessage } from '../../services/chat/chatSync';

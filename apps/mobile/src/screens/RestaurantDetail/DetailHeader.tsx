@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
+import { ActionSheet } from '../../components/overlay/ActionSheet';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { createThemedStyles } from '../../theme/createThemedStyles';

@@ -8,7 +8,7 @@ import { PlaceHeading } from '../../components/restaurant/PlaceHeading';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { Screen } from '../../components/Screen';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
 import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';

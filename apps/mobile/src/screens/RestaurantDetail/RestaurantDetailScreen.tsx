@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { RestaurantLoader } from '../../components/restaurant/RestaurantLoader';
-import { useRemoveRestaurant } from '../../hooks/useRemoveRestaurant';
+import { useRemoveRestaurant } from '../../hooks/restaurant/useRemoveRestaurant';
 import type { RootScreenProps } from '../../navigation/types';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { RestaurantDetail } from './RestaurantDetail';

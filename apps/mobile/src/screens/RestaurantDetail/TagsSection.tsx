@@ -7,11 +7,11 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { FormSheet } from '../../components/FormSheet';
+import { FormSheet } from '../../components/form/FormSheet';
+import { useToast } from '../../components/overlay/ToastProvider';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { TagEditor } from '../../components/restaurant/TagEditor';
-import { useToast } from '../../components/ToastProvider';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useUpdateRestaurantMutation } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getRestaurantTags, useTagLabel } from '../../utils/tags';

@@ -15,8 +15,8 @@ import {
   VisitDaySheet,
 } from '../../components/restaurant/VisitDaySheet';
 import { Text } from '../../components/Text';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useRecordVisit } from '../../hooks/useRecordVisit';
+import { useRecordVisit } from '../../hooks/restaurant/useRecordVisit';
+import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getLocalDate } from '../../utils/dates';
 

@@ -7,12 +7,12 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
+import { ActionSheet } from '../../components/overlay/ActionSheet';
 import { RestaurantMap } from '../../components/restaurant/RestaurantMap';
 import { Separator } from '../../components/Separator';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import type { PullToRefreshProps } from '../../hooks/usePullToRefresh';
+import { useBackHandler } from '../../hooks/device/useBackHandler';
+import type { PullToRefreshProps } from '../../hooks/request/usePullToRefresh';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MapPreview } from './MapPreview';
 import { SavedPlaceRow } from './SavedPlaceRow';

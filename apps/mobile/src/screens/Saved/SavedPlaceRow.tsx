@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestaurantRow } from '../../components/restaurant/RestaurantRow';
-import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
+import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
 import { joinDetails } from '../../utils/text';
 import type { SavedPlace } from './savedPlaces';
 

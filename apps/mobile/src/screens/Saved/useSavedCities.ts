@@ -5,8 +5,8 @@ import { shallowEqual } from 'react-redux';
 import type { QueryResult } from '../../components/QueryState';
 import { groupsApi, useListGroupsQuery } from '../../services/api/groupsApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
-import type { RootState } from '../../store/createStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/types';
 import { type GroupRestaurants, groupPlacesByCity, type SavedCity } from './savedPlaces';
 
 export interface SavedCitiesQuery extends QueryResult<SavedCity[]> {

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorMessage } from '../../hooks/request/useErrorMessage';
 import { toApiError } from '../../services/api/apiError';
 import { useLazyGetInvitedGroupQuery } from '../../services/api/joiningApi';
 import { parseInviteCode } from '../../utils/inviteCode';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { useConfirm } from '../../components/DialogProvider';
+import { useConfirm } from '../../components/overlay/DialogProvider';
 import { Separator } from '../../components/Separator';
 import { SettingsRow } from '../../components/SettingsRow';
 import { selectIsOnline } from '../../store/connectivitySlice';

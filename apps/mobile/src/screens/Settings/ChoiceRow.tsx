@@ -1,7 +1,7 @@
 import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { useState, type ReactElement } from 'react';
 
-import { ActionSheet } from '../../components/ActionSheet';
+import { ActionSheet } from '../../components/overlay/ActionSheet';
 import { SettingsRow } from '../../components/SettingsRow';
 import type { Hue } from '../../theme/colors';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../components/InlineAlert';
 import { useDevice } from '../../device/DeviceContext';
 import type { PermissionAdapter } from '../../device/types';
-import { usePermission } from '../../hooks/usePermission';
+import { usePermission } from '../../hooks/device/usePermission';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface PermissionAlertProps {

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { FormSheet } from '../../components/FormSheet';
-import { FormTextField } from '../../components/FormTextField';
+import { FormSheet } from '../../components/form/FormSheet';
+import { FormTextField } from '../../components/form/FormTextField';
 import { ListRow } from '../../components/ListRow';
+import { useToast } from '../../components/overlay/ToastProvider';
 import { Text } from '../../components/Text';
-import { useToast } from '../../components/ToastProvider';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useTextRules } from '../../hooks/useTextRules';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useTextRules } from '../../hooks/form/useTextRules';
 import { useUpdateAccountMutation } from '../../services/api/accountApi';
 import type { AccountResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';

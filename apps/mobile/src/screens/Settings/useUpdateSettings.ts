@@ -1,4 +1,4 @@
-import { useErrorToast } from '../../hooks/useErrorToast';
+import { useErrorToast } from '../../hooks/request/useErrorToast';
 import { useUpdateAccountMutation } from '../../services/api/accountApi';
 import type { UpdateAccountRequest } from '../../services/api/generatedApi';
 

@@ -7,13 +7,13 @@ import { CurrentPasswordField } from '../../components/account/CurrentPasswordFi
 import { EmailField } from '../../components/account/EmailField';
 import { BrandIllustration } from '../../components/BrandIllustration';
 import { Button } from '../../components/Button';
-import { FormError } from '../../components/FormError';
-import { FormScreen } from '../../components/FormScreen';
+import { FormError } from '../../components/form/FormError';
+import { FormScreen } from '../../components/form/FormScreen';
 import { Gradient } from '../../components/Gradient';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/accountApi';
 import { toApiError } from '../../services/api/apiError';

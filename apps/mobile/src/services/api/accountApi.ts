@@ -1,4 +1,4 @@
-import type { RootState } from '../../store/createStore';
+import type { RootState } from '../../store/types';
 import { generatedApi, type AccountResponse } from './generatedApi';
 
 function patchAccount(changes: object): ReturnType<typeof generatedApi.util.updateQueryData> {

@@ -2,8 +2,8 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import { selectIsOnline, type ConnectivityState } from '../../store/connectivitySlice';
-import type { StoreDependencies } from '../../store/createStore';
 import { selectAccessToken, signedOut, type SessionState } from '../../store/sessionSlice';
+import type { StoreDependencies } from '../../store/types';
 import type { ApiError } from './apiError';
 import { sendRequest, type ApiRequest, type ApiResult } from './sendRequest';
 

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { AppThunk, RootState } from '../../store/createStore';
-import { clearGroupCache } from '../../store/queryCache/retention';
+import { clearGroupCache } from '../../store/clearGroupCache';
+import type { AppThunk, RootState } from '../../store/types';
 import { generatedApi, type GroupListResponse, type GroupResponse } from './generatedApi';
 
 /** `unknown` means that the group was missing from a refetched group list. */

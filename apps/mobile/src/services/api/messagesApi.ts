@@ -1,8 +1,8 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
 
 import { selectIsChatOpen } from '../../store/chatActivitySlice';
-import type { AppThunk, RootState } from '../../store/createStore';
 import { outgoingMessageRemoved, selectOutgoingMessages } from '../../store/outboxSlice';
+import type { AppThunk, RootState } from '../../store/types';
 import { getNewestSequenceNumber, type ChatHistory } from '../chat/chatHistory';
 import {
   appendNewerMessages,

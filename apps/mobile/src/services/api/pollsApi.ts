@@ -1,4 +1,4 @@
-import type { AppThunk } from '../../store/createStore';
+import type { AppThunk } from '../../store/types';
 import { refetchRequested } from '../realtime/refetch';
 import { generatedApi, type GetPollApiArg, type PollResponse } from './generatedApi';
 

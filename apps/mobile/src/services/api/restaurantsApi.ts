@@ -1,4 +1,4 @@
-import type { AppThunk } from '../../store/createStore';
+import type { AppThunk } from '../../store/types';
 import { generatedApi, type RestaurantResponse } from './generatedApi';
 
 interface MutationLifecycle<Data> {

@@ -1,5 +1,5 @@
 import { chatClosed, chatOpened } from '../../store/chatActivitySlice';
-import type { AppThunk } from '../../store/createStore';
+import type { AppThunk } from '../../store/types';
 import type { MessageResponse } from '../api/generatedApi';
 import { messagesApi, selectChatHistory, updateChatHistory } from '../api/messagesApi';
 import {

@@ -6,7 +6,6 @@ import {
   selectSendAttempt,
   sendAttemptChanged,
 } from '../../store/chatActivitySlice';
-import type { AppThunk } from '../../store/createStore';
 import {
   outgoingMessageAdded,
   outgoingMessageUpdated,
@@ -15,6 +14,7 @@ import {
   type OutgoingMessage,
 } from '../../store/outboxSlice';
 import { selectUserId } from '../../store/sessionSlice';
+import type { AppThunk } from '../../store/types';
 import { toApiError, type ApiError } from '../api/apiError';
 import type { MessageResponse } from '../api/generatedApi';
 import { messagesApi } from '../api/messagesApi';

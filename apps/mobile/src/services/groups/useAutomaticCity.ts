@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { cityLocated, cityLookupFailed } from '../../store/citySlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
-import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { AppThunk } from '../../store/types';
 import { selectAccount } from '../api/accountApi';
 import { generatedApi } from '../api/generatedApi';
 

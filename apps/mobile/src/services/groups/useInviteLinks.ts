@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/overlay/ToastProvider';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch } from '../../store/hooks';
 import { inviteReceived } from '../../store/pendingInviteSlice';

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { mockApi } from '../../../dev/testing/mockApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/form/useDiscardGuard';
 import { navigationRef } from '../../navigation/navigationRef';
 import { endMembership, groupsApi } from '../api/groupsApi';
 import { useMembershipEnd } from './useMembershipEnd';

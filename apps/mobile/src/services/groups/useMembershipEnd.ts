@@ -3,7 +3,7 @@ import { addListener, removeListener } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/ToastProvider';
+import { useToast } from '../../components/overlay/ToastProvider';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useAppDispatch } from '../../store/hooks';
 import { membershipEnded } from '../api/groupsApi';

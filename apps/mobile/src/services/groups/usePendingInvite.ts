@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { navigationRef } from '../../navigation/navigationRef';
-import type { AppThunk } from '../../store/createStore';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { inviteOpened, selectPendingInviteCode } from '../../store/pendingInviteSlice';
 import { selectIsSignedIn } from '../../store/sessionSlice';
+import type { AppThunk } from '../../store/types';
 import { accountApi } from '../api/accountApi';
 
 function openPendingInvite(): AppThunk<Promise<void>> {

@@ -1,5 +1,5 @@
-import type { StartListening } from '../../store/createListeners';
-import { clearGroupCache } from '../../store/queryCache/retention';
+import type { StartListening } from '../../startup/createListeners';
+import { clearGroupCache } from '../../store/clearGroupCache';
 import { signedOut } from '../../store/sessionSlice';
 import { groupsApi, selectGroup } from '../api/groupsApi';
 import { getLastSequenceNumber } from '../realtime/groupListUpdates';

@@ -1,7 +1,7 @@
 import { getStoredState } from 'redux-persist';
 
-import type { StoreDependencies } from '../../store/createStore';
 import { sessionSlice, type SessionState } from '../../store/sessionSlice';
+import type { StoreDependencies } from '../../store/types';
 import { fetchNotifications } from './inbox';
 
 /** Reads only the stored session: a second store would overwrite the state of a running app. */

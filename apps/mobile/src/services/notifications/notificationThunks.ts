@@ -1,6 +1,6 @@
-import type { AppThunk } from '../../store/createStore';
 import { selectVisibleChatGroupId } from '../../store/realtimeSlice';
 import { selectAccessToken } from '../../store/sessionSlice';
+import type { AppThunk } from '../../store/types';
 import type { NotificationResponse } from '../api/generatedApi';
 import {
   acknowledgeNotifications,

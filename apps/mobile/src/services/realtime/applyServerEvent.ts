@@ -1,5 +1,5 @@
-import type { AppThunk } from '../../store/createStore';
 import { selectUserId, signedOut } from '../../store/sessionSlice';
+import type { AppThunk } from '../../store/types';
 import type { ServerEvent } from '../api/generatedApi';
 import { endMembership } from '../api/groupsApi';
 import { eraseMessageContent, renameMessageUser } from '../chat/chatHistory';

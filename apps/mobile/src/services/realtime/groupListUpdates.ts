@@ -1,6 +1,6 @@
-import type { AppThunk, RootState } from '../../store/createStore';
 import { selectVisibleChatGroupId } from '../../store/realtimeSlice';
 import { selectUserId } from '../../store/sessionSlice';
+import type { AppThunk, RootState } from '../../store/types';
 import type { GroupResponse, MessageResponse, UnreadChangedEvent } from '../api/generatedApi';
 import { applyGroupListChange, updateGroupList } from '../api/groupsApi';
 import { refetchRequested } from './refetch';

@@ -1,6 +1,6 @@
 import { selectIsChatOpen } from '../../store/chatActivitySlice';
-import type { AppThunk } from '../../store/createStore';
 import { selectVisibleChatGroupId } from '../../store/realtimeSlice';
+import type { AppThunk } from '../../store/types';
 import type { ChatPosition } from '../api/generatedApi';
 import { selectGroup, selectGroups } from '../api/groupsApi';
 import { selectChatHistory } from '../api/messagesApi';

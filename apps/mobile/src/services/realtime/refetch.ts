@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { StartListening } from '../../store/createListeners';
+import type { StartListening } from '../../startup/createListeners';
 import { baseApi } from '../api/baseApi';
 
 /** The requests within this interval cause one refetch of each query. */

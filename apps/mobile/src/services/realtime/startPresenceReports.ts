@@ -2,8 +2,8 @@ import { addListener } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { Unsubscribe } from '../../device/types';
-import type { AppDispatch, AppThunk, RootState } from '../../store/createStore';
 import { selectIsConnected, selectVisibleChatGroupId } from '../../store/realtimeSlice';
+import type { AppDispatch, AppThunk, RootState } from '../../store/types';
 import type { ChatPosition, ClientEvent } from '../api/generatedApi';
 import { selectGroup } from '../api/groupsApi';
 import { applyUnreadCount, getLastSequenceNumber } from './groupListUpdates';

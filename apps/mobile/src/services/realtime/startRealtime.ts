@@ -2,9 +2,9 @@ import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '../../device/types';
 import { selectIsOnline } from '../../store/connectivitySlice';
-import type { AppStore } from '../../store/createStore';
 import { connectionChanged } from '../../store/realtimeSlice';
 import { selectAccessToken, signedOut } from '../../store/sessionSlice';
+import type { AppStore } from '../../store/types';
 import { applyServerEvent } from './applyServerEvent';
 import { refetchAfterConnection } from './recovery';
 import { SocketClient } from './SocketClient';

@@ -7,13 +7,13 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { ListRow } from '../../../components/ListRow';
+import { useToast } from '../../../components/overlay/ToastProvider';
 import type { QueryResult } from '../../../components/QueryState';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { SkeletonRows } from '../../../components/SkeletonRows';
-import { useToast } from '../../../components/ToastProvider';
-import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
+import { useErrorToast } from '../../../hooks/request/useErrorToast';
+import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { GroupResponse, JoinRequestResponse } from '../../../services/api/generatedApi';
 import {
   useApproveJoinRequestMutation,

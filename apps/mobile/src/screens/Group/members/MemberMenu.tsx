@@ -4,12 +4,12 @@ import { faUserMinus } from '@fortawesome/free-solid-svg-icons/faUserMinus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../../components/ActionSheet';
-import { useConfirm } from '../../../components/DialogProvider';
 import { IconButton } from '../../../components/IconButton';
-import { useToast } from '../../../components/ToastProvider';
-import { useErrorToast } from '../../../hooks/useErrorToast';
-import { useTransferOwnership } from '../../../hooks/useTransferOwnership';
+import { ActionSheet } from '../../../components/overlay/ActionSheet';
+import { useConfirm } from '../../../components/overlay/DialogProvider';
+import { useToast } from '../../../components/overlay/ToastProvider';
+import { useTransferOwnership } from '../../../hooks/group/useTransferOwnership';
+import { useErrorToast } from '../../../hooks/request/useErrorToast';
 import type { MemberResponse } from '../../../services/api/generatedApi';
 import { useRemoveMemberMutation } from '../../../services/api/groupsApi';
 

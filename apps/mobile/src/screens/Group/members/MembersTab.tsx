@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { InviteButton } from '../../../components/group/InviteButton';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
@@ -15,16 +16,15 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
-import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import { useIsOwner } from '../../../hooks/useIsOwner';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
+import { useIsOwner } from '../../../hooks/group/useIsOwner';
+import { usePullToRefresh } from '../../../hooks/request/usePullToRefresh';
+import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { GroupResponse, MemberResponse } from '../../../services/api/generatedApi';
 import { useListMembersQuery } from '../../../services/api/groupsApi';
 import { useListJoinRequestsQuery } from '../../../services/api/joiningApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { InviteButton } from './InviteButton';
 import { JoinRequests } from './JoinRequests';
 import { MemberMenu } from './MemberMenu';
 

@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionSheet } from '../../../components/ActionSheet';
+import { SearchField } from '../../../components/form/SearchField';
 import { IconButton } from '../../../components/IconButton';
-import { SearchField } from '../../../components/SearchField';
+import { ActionSheet } from '../../../components/overlay/ActionSheet';
 import { useDevice } from '../../../device/DeviceContext';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SORT_ORDERS, type SortOrder } from '../../../utils/sortRestaurants';

@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { PullToRefreshProps } from '../../../hooks/usePullToRefresh';
+import type { PullToRefreshProps } from '../../../hooks/request/usePullToRefresh';
 import type { RestaurantResponse } from '../../../services/api/generatedApi';
 import { RestaurantListItem } from './RestaurantListItem';
 

@@ -7,12 +7,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { InviteFriendsButton } from '../../../components/group/InviteFriendsButton';
 import { QueryState } from '../../../components/QueryState';
-import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
-import { useUserCoordinateRefresh } from '../../../hooks/useUserCoordinateRefresh';
+import { useUserCoordinateRefresh } from '../../../hooks/device/useUserCoordinateRefresh';
+import { usePullToRefresh } from '../../../hooks/request/usePullToRefresh';
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { useListRestaurantsQuery } from '../../../services/api/restaurantsApi';
-import { InviteFriendsButton } from '../members/InviteFriendsButton';
 import { RestaurantBrowser } from './RestaurantBrowser';
 
 export function RestaurantsTab({ group }: { group: GroupResponse }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useToast } from '../../../components/overlay/ToastProvider';
 import { PinButton } from '../../../components/restaurant/PinButton';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
-import { useToast } from '../../../components/ToastProvider';
 import type { Coordinate } from '../../../device/types';
 import { useUpdateRestaurantMutation } from '../../../services/api/restaurantsApi';
 

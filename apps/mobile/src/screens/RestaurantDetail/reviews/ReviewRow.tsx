@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Separator } from '../../../components/Separator';
 import { Stars } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
-import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { ReviewResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { useConfirm } from '../../../components/DialogProvider';
-import { FormSheet } from '../../../components/FormSheet';
-import { FormTextField } from '../../../components/FormTextField';
+import { FormSheet } from '../../../components/form/FormSheet';
+import { FormTextField } from '../../../components/form/FormTextField';
+import { StarInput } from '../../../components/form/StarInput';
 import { InlineAlert } from '../../../components/InlineAlert';
+import { useConfirm } from '../../../components/overlay/DialogProvider';
+import { useToast } from '../../../components/overlay/ToastProvider';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
-import { StarInput } from '../../../components/StarInput';
-import { useToast } from '../../../components/ToastProvider';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useTextRules } from '../../../hooks/useTextRules';
+import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { useTextRules } from '../../../hooks/form/useTextRules';
+import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
 import type { ReviewResponse } from '../../../services/api/generatedApi';
 import { LIMITS } from '../../../services/api/generatedLimits';
 import {

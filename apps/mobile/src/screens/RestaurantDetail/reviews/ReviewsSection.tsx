@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StarInput } from '../../../components/form/StarInput';
 import { IconButton } from '../../../components/IconButton';
 import { InlineAlert } from '../../../components/InlineAlert';
 import type { QueryResult } from '../../../components/QueryState';
 import { RatingSummary } from '../../../components/RatingSummary';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
 import { Skeleton } from '../../../components/Skeleton';
-import { StarInput } from '../../../components/StarInput';
 import { Text } from '../../../components/Text';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
 import { toApiError } from '../../../services/api/apiError';
 import type { ReviewListResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

@@ -1,0 +1,46 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { Icon } from '../Icon';
+import { PressableArea } from '../PressableArea';
+import { STAR_VALUES } from '../Stars';
+
+interface StarInputProps {
+  label: string;
+  value: number | null;
+  onChange(value: number): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function StarInput({ label, value, onChange, style }: StarInputProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
+      {STAR_VALUES.map((starValue) => (
+        <PressableArea
+          key={starValue}
+          role="radio"
+          label={t('starCount', { count: starValue })}
+          aria-checked={starValue === value}
+          onPress={() => onChange(starValue)}
+          style={styles.star}
+        >
+          <Icon icon={faStar} size={34} color={starValue <= (value ?? 0) ? 'rating' : 'border'} />
+        </PressableArea>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  star: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,59 @@
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components/overlay/DialogProvider';
+import { useToast } from '../../components/overlay/ToastProvider';
+import type { RestaurantResponse } from '../../services/api/generatedApi';
+import { restaurantsApi, useRemoveRestaurantMutation } from '../../services/api/restaurantsApi';
+import { useAppDispatch } from '../../store/hooks';
+import { useErrorToast } from '../request/useErrorToast';
+
+interface RestaurantRemover {
+  /** Asks first and offers Undo afterward. Resolves to true if the restaurant was removed. */
+  removeRestaurant(restaurant: RestaurantResponse): Promise<boolean>;
+  /** The id of the restaurant whose request is running. */
+  removingId: string | null;
+}
+
+export function useRemoveRestaurant(groupId: string): RestaurantRemover {
+  const { t } = useTranslation(['restaurants', 'common']);
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const showErrorToast = useErrorToast();
+  const [requestRemoval, { isLoading, originalArgs }] = useRemoveRestaurantMutation();
+
+  const removeRestaurant = useCallback(
+    async ({ id, name }: RestaurantResponse) => {
+      const isConfirmed = await confirm({
+        title: t('remove.title', { name }),
+        message: t('remove.message'),
+        confirmLabel: t('common:remove'),
+        isDestructive: true,
+        icon: faTrash,
+      });
+      if (!isConfirmed) return false;
+
+      const arg = { groupId, restaurantId: id };
+      const { error } = await requestRemoval(arg);
+      if (error) {
+        showErrorToast(error);
+        return false;
+      }
+      // Dispatched directly, because the toast outlives the screen that removed the restaurant.
+      const restoreRestaurant = (): void =>
+        void dispatch(restaurantsApi.endpoints.restoreRestaurant.initiate(arg, { track: false }))
+          .unwrap()
+          .then(() => showToast({ message: t('remove.restored', { name }) }), showErrorToast);
+      showToast({
+        message: t('remove.done', { name }),
+        action: { label: t('common:undo'), onPress: restoreRestaurant },
+      });
+      return true;
+    },
+    [confirm, dispatch, groupId, requestRemoval, showErrorToast, showToast, t],
+  );
+
+  return { removeRestaurant, removingId: (isLoading && originalArgs?.restaurantId) || null };
+}

@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { InlineAlert } from '../../components/InlineAlert';
+import { QueryState } from '../../components/QueryState';
+import { useOpenLink } from '../../hooks/device/useOpenLink';
+import { toApiError } from '../../services/api/apiError';
+import type { GroupResponse } from '../../services/api/generatedApi';
+import { messagesApi, useGetChatQuery } from '../../services/api/messagesApi';
+import { restaurantsApi } from '../../services/api/restaurantsApi';
+import { findMessage } from '../../services/chat/chatHistory';
+import { retainChatHistory } from '../../services/chat/chatSync';
+import { useChatPresence } from '../../services/realtime/useChatPresence';
+import { useAppDispatch } from '../../store/hooks';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Composer } from './composer/Composer';
+import type { ChatRow } from './list/chatRows';
+import { ChatSkeleton } from './list/ChatSkeleton';
+import { MessageList } from './list/MessageList';
+import { MessageActionSheet } from './MessageActionSheet';
+import { PhotoViewer } from './photos/PhotoViewer';
+import type { ActionTarget, RowHandlers } from './rows/MessageRow';
+
+/** A signature is valid for 6 hours. */
+const PHOTO_ACCESS_OPTIONS = { pollingInterval: 60 * 60 * 1000, skipPollingIfUnfocused: true };
+
+interface ChatTabProps {
+  group: GroupResponse;
+  isVisible: boolean;
+}
+
+export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
+  const { id: groupId } = group;
+  const { t } = useTranslation(['chat', 'common']);
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const openLink = useOpenLink();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const [actionTarget, setActionTarget] = useState<ActionTarget | null>(null);
+  const [viewedSequenceNumber, setViewedSequenceNumber] = useState(0);
+
+  const chatQuery = useGetChatQuery({ groupId });
+  const { data: history, error } = chatQuery;
+  useEffect(() => dispatch(retainChatHistory(groupId)), [dispatch, groupId]);
+  useChatPresence(groupId, isVisible);
+  // The rows read these two from the cache.
+  restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId });
+  messagesApi.endpoints.getPhotoAccess.useQuerySubscription({ groupId }, PHOTO_ACCESS_OPTIONS);
+
+  const handlers = useMemo<RowHandlers>(
+    () => ({
+      showActions: setActionTarget,
+      viewPhoto: setViewedSequenceNumber,
+      saveLink: (linkText) => navigation.navigate('AddRestaurant', { groupId, linkText }),
+      openLink,
+    }),
+    [groupId, navigation, openLink],
+  );
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
+
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill}>
+        <QueryState query={chatQuery} skeleton={<ChatSkeleton />}>
+          {(data) => (
+            <MessageList
+              group={group}
+              history={data}
+              isVisible={isVisible}
+              handlers={handlers}
+              listRef={listRef}
+            />
+          )}
+        </QueryState>
+      </View>
+      {history && error && toApiError(error).code !== 'offline' && (
+        <InlineAlert
+          tone="warning"
+          message={t('history.refreshFailed')}
+          action={{ label: t('common:retry'), onPress: () => void chatQuery.refetch() }}
+          style={styles.alert}
+        />
+      )}
+      {history && <Composer groupId={groupId} onSent={scrollToEnd} />}
+      <MessageActionSheet
+        target={actionTarget}
+        onOpenLink={handlers.openLink}
+        onClose={() => setActionTarget(null)}
+      />
+      <PhotoViewer
+        message={history && findMessage(history, viewedSequenceNumber)}
+        onClose={() => setViewedSequenceNumber(0)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  fill: { flex: 1 },
+  alert: { marginHorizontal: spacing.screen, marginVertical: spacing.sm },
+}));

@@ -1,0 +1,75 @@
+import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
+import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '../../components/overlay/ActionSheet';
+import { useConfirm } from '../../components/overlay/DialogProvider';
+import { useCopyText } from '../../hooks/device/useCopyText';
+import { useErrorToast } from '../../hooks/request/useErrorToast';
+import type { MessageResponse } from '../../services/api/generatedApi';
+import { useDeleteMessageMutation } from '../../services/api/messagesApi';
+import { eraseMessage } from '../../services/chat/chatSync';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/sessionSlice';
+import { splitLinks } from './rows/links';
+import type { ActionTarget } from './rows/MessageRow';
+
+interface MessageActionSheetProps {
+  target: ActionTarget | null;
+  onOpenLink(url: string): void;
+  onClose(): void;
+}
+
+export function MessageActionSheet({
+  target,
+  onOpenLink,
+  onClose,
+}: MessageActionSheetProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const copyText = useCopyText();
+  const showErrorToast = useErrorToast();
+  const userId = useAppSelector(selectUserId);
+  const [sendDeletion] = useDeleteMessageMutation();
+
+  async function deleteMessage({ groupId, id: messageId }: MessageResponse): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('message.deleteTitle'),
+      message: t('message.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      icon: faTrash,
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await sendDeletion({ groupId, messageId }).unwrap();
+    await dispatch(eraseMessage({ groupId, messageId }));
+  }
+
+  const { text, message } = target ?? {};
+  const actions: SheetAction[] = [];
+  if (text) {
+    actions.push({ label: t('common:copy'), icon: faCopy, onPress: () => copyText(text) });
+    // A screen reader treats the bubble as one element, and reaches its link here.
+    const url = splitLinks(text).find((segment) => segment.url)?.url;
+    if (url) {
+      const icon = faArrowUpRightFromSquare;
+      actions.push({ label: t('message.openLink'), icon, onPress: () => onOpenLink(url) });
+    }
+  }
+  if (message && message.senderId === userId) {
+    const onPress = (): void => void deleteMessage(message).catch(showErrorToast);
+    actions.push({ label: t('common:delete'), icon: faTrash, isDestructive: true, onPress });
+  }
+
+  return (
+    <ActionSheet
+      isVisible={actions.length > 0}
+      title={t(text ? 'message.actions' : 'photo.label')}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
+import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Gradient } from '../../../components/Gradient';
+import { Icon } from '../../../components/Icon';
+import { NoteChip } from '../../../components/NoteChip';
+import { PressableArea } from '../../../components/PressableArea';
+import { RatingSummary } from '../../../components/RatingSummary';
+import { RestaurantTile } from '../../../components/RestaurantTile';
+import { Text } from '../../../components/Text';
+import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
+import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
+import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
+import type { MessageResponse, MessageRestaurant } from '../../../services/api/generatedApi';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { useTheme } from '../../../theme/useTheme';
+import { getFullName } from '../../../utils/restaurantName';
+import { joinDetails } from '../../../utils/text';
+import { VisitButton } from './VisitButton';
+
+const FRAME_WIDTH = 3;
+
+interface PickCardProps {
+  message: MessageResponse;
+  /** The message's copy. The note and the rating come from the viewer's own restaurant list. */
+  restaurant: MessageRestaurant;
+}
+
+export function PickCard({ message, restaurant: snapshot }: PickCardProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const { gradients, radii } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { groupId, pickDecision } = message;
+  const saved = useRestaurant(groupId, snapshot.id);
+  const restaurant = saved ?? snapshot;
+  const subtitle = useRestaurantSubtitle(groupId)(restaurant);
+  const rating = saved?.averageRating ?? null;
+  const decision = pickDecision && pickDecision !== 'dice' ? t(`decision.${pickDecision}`) : null;
+  const ratingLabel = rating !== null && t('common:ratingLabel', { rating: rating.toFixed(1) });
+
+  return (
+    <View style={styles.frame}>
+      <Gradient colors={gradients.brand} borderRadius={radii.card} />
+      <PickHeader message={message} />
+      <View style={styles.body}>
+        <PressableArea
+          label={joinDetails([
+            getFullName(restaurant),
+            ratingLabel,
+            subtitle,
+            decision,
+            saved?.note,
+          ])}
+          onPress={() =>
+            navigation.navigate('RestaurantDetail', { groupId, restaurantId: restaurant.id })
+          }
+          style={styles.restaurant}
+        >
+          <RestaurantTile restaurant={restaurant} />
+          <View style={styles.texts}>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {getFullName(restaurant)}
+            </Text>
+            <View style={styles.details}>
+              {rating !== null && <RatingSummary average={rating} variant="captionStrong" />}
+              <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.shrink}>
+                {subtitle}
+              </Text>
+            </View>
+            {decision && (
+              <Text variant="captionStrong" color="primary">
+                {decision}
+              </Text>
+            )}
+            {saved?.note ? <NoteChip text={saved.note} numberOfLines={2} /> : null}
+          </View>
+        </PressableArea>
+        {saved && <VisitButton groupId={groupId} restaurant={saved} pickedAt={message.createdAt} />}
+      </View>
+    </View>
+  );
+}
+
+function PickHeader({ message }: { message: MessageResponse }): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const { formatTime } = useDateFormatter();
+  const styles = useStyles();
+  const isDice = message.pickDecision === 'dice';
+  const title = isDice
+    ? t('card.rolled', { sender: message.senderName ?? t('common:deletedUser') })
+    : joinDetails([t('card.voteResult'), message.text]);
+
+  return (
+    <View accessible style={styles.header}>
+      <Icon icon={isDice ? faDice : faSquarePollHorizontal} size={16} color="onFill" />
+      <Text variant="captionStrong" color="onFill" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="caption" color="onFill">
+        {formatTime(message.createdAt)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  frame: { padding: FRAME_WIDTH, borderRadius: radii.card, backgroundColor: colors.primaryFill },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  body: { borderRadius: radii.card - FRAME_WIDTH, backgroundColor: colors.card },
+  restaurant: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,63 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
+import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { listRecentDates, VisitDaySheet } from '../../../components/restaurant/VisitDaySheet';
+import { useRecordVisit } from '../../../hooks/restaurant/useRecordVisit';
+import type { RestaurantResponse } from '../../../services/api/generatedApi';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { formatLocalDate } from '../../../utils/dates';
+
+interface VisitButtonProps {
+  groupId: string;
+  restaurant: RestaurantResponse;
+  pickedAt: string;
+}
+
+/** "We went here". Once any member has recorded a visit since the pick, it invites a rating. */
+export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps): ReactElement {
+  const { t } = useTranslation('restaurantDetail');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { id: restaurantId, lastVisitedOn } = restaurant;
+  const { recordVisit, isRecording } = useRecordVisit(groupId, restaurantId);
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
+
+  const pickedOn = formatLocalDate(pickedAt);
+  const isVisited = lastVisitedOn !== null && lastVisitedOn >= pickedOn;
+  const listPossibleDates = (): string[] => listRecentDates().filter((date) => date >= pickedOn);
+
+  function handlePress(): void {
+    if (isVisited)
+      navigation.navigate('RestaurantDetail', { groupId, restaurantId, isRating: true });
+    else if (listPossibleDates().length > 1) setIsChoosingDay(true);
+    else recordVisit();
+  }
+
+  return (
+    <>
+      <Button
+        label={t(isVisited ? 'visits.rate' : 'visits.record')}
+        icon={isVisited ? faStar : faUtensils}
+        variant="text"
+        size="small"
+        isLoading={isRecording}
+        onPress={handlePress}
+        style={styles.button}
+      />
+      <VisitDaySheet
+        isVisible={isChoosingDay}
+        dates={isChoosingDay ? listPossibleDates() : []}
+        onSelect={recordVisit}
+        onClose={() => setIsChoosingDay(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: { borderTopWidth: 1, borderTopColor: colors.separator },
+}));

@@ -1,0 +1,125 @@
+import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BaseTextInput } from '../../../components/form/BaseTextInput';
+import { COUNTER_THRESHOLD } from '../../../components/form/TextField';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { LIMITS } from '../../../services/api/generatedLimits';
+import { sendText } from '../../../services/chat/sendMessage';
+import { draftChanged, selectDraft } from '../../../store/draftsSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { countCharacters } from '../../../utils/text';
+import { useOnlineGuard } from '../useOnlineGuard';
+import { AttachmentButton } from './AttachmentButton';
+
+const MAX_LENGTH = LIMITS.SendTextRequest.text.maxLength;
+const MAX_INPUT_HEIGHT = 132;
+
+interface ComposerProps {
+  groupId: string;
+  onSent(): void;
+}
+
+export function Composer({ groupId, onSent }: ComposerProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const checkOnline = useOnlineGuard();
+  const draft = useAppSelector((state) => selectDraft(state, groupId));
+  const characterCount = countCharacters(draft);
+
+  function submitDraft(): void {
+    if (!checkOnline()) return;
+    dispatch(sendText(groupId, draft));
+    dispatch(draftChanged({ groupId, text: '' }));
+    onSent();
+  }
+
+  return (
+    <View style={styles.composer}>
+      {characterCount >= MAX_LENGTH * COUNTER_THRESHOLD && <Counter count={characterCount} />}
+      <View style={styles.controls}>
+        <AttachmentButton groupId={groupId} onSent={onSent} />
+        <BaseTextInput
+          label={t('composer.label')}
+          placeholder={t('composer.label')}
+          value={draft}
+          onChangeText={(text) => dispatch(draftChanged({ groupId, text }))}
+          multiline
+          style={styles.input}
+        />
+        <IconButton
+          icon={faArrowUp}
+          label={t('composer.send')}
+          variant="primary"
+          isDisabled={characterCount === 0 || characterCount > MAX_LENGTH}
+          onPress={submitDraft}
+        />
+      </View>
+      <KeyboardSpacer />
+    </View>
+  );
+}
+
+function Counter({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isTooLong = count > MAX_LENGTH;
+  return (
+    <View style={styles.counter}>
+      {isTooLong && (
+        <Text role="alert" variant="caption" color="error" style={styles.counterMessage}>
+          {t('tooLong', { max: MAX_LENGTH })}
+        </Text>
+      )}
+      <Text variant="caption" color={isTooLong ? 'error' : 'textSecondary'}>
+        {`${count}/${MAX_LENGTH}`}
+      </Text>
+    </View>
+  );
+}
+
+/** Applies the keyboard's inset explicitly: edge-to-edge Android does not resize the window. */
+function KeyboardSpacer(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  // `height` is negative while the keyboard is open.
+  const { height } = useReanimatedKeyboardAnimation();
+  const spacerStyle = useAnimatedStyle(() => ({ height: Math.max(bottom, -height.get()) }));
+  return <Animated.View style={spacerStyle} />;
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  composer: { borderTopWidth: 1, borderTopColor: colors.separator },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
+  input: {
+    minHeight: 44,
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: 22,
+    backgroundColor: colors.surface,
+  },
+  counter: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: 6,
+  },
+  counterMessage: { flex: 1 },
+}));

@@ -1,0 +1,169 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { InlineAlert } from '../../../components/InlineAlert';
+import { Skeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { useGroup } from '../../../hooks/group/useGroup';
+import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
+import { toApiError } from '../../../services/api/apiError';
+import type { PollResponse } from '../../../services/api/generatedApi';
+import { useGetPollQuery } from '../../../services/api/pollsApi';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radii } from '../../../theme/tokens';
+import { OPTION_HEIGHT, PollOptionRow } from './PollOptionRow';
+import { usePollActions } from './usePollActions';
+import { useRemainingMinutes } from './useRemainingMinutes';
+
+const MINUTES_PER_HOUR = 60;
+const SKELETON_OPTION_COUNT = 3;
+
+interface PollCardProps {
+  groupId: string;
+  pollId: string;
+  /** The message's copy, which shows before the poll has loaded. */
+  title: string | null;
+}
+
+export function PollCard({ groupId, pollId, title }: PollCardProps): ReactElement {
+  const { t } = useTranslation(['poll', 'common']);
+  const styles = useStyles();
+  const getErrorMessage = useErrorMessage();
+  const { currentData: poll, error, isFetching, refetch } = useGetPollQuery({ groupId, pollId });
+
+  function renderPlaceholder(): ReactElement {
+    if (!error || isFetching) return <PollSkeleton />;
+    return toApiError(error).code === 'offline' ? (
+      <InlineAlert tone="info" message={t('notCached')} />
+    ) : (
+      <InlineAlert
+        message={getErrorMessage(error)}
+        action={{ label: t('common:retry'), onPress: () => void refetch() }}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.stack}>
+      {poll ? (
+        <PollContent groupId={groupId} poll={poll} />
+      ) : (
+        <>
+          <PollHeader title={title} />
+          {renderPlaceholder()}
+        </>
+      )}
+    </Card>
+  );
+}
+
+function PollContent(props: { groupId: string; poll: PollResponse }): ReactElement {
+  const { t } = useTranslation('poll');
+  const styles = useStyles();
+  const { poll, ...actions } = usePollActions(props.groupId, props.poll);
+  const { voterCount, isClosed } = poll;
+  // The cached group can lag a vote by a new member.
+  const memberCount = Math.max(voterCount, useGroup(props.groupId)?.memberCount ?? 0);
+  const minutes = useRemainingMinutes(poll.closesAt, !isClosed);
+  const isOpen = !isClosed && minutes > 0;
+
+  function formatStatus(): string {
+    if (isClosed) return t('closed');
+    if (!isOpen) return t('counting');
+    return minutes < 2 * MINUTES_PER_HOUR
+      ? t('minutesLeft', { minutes })
+      : t('hoursLeft', { hours: Math.round(minutes / MINUTES_PER_HOUR) });
+  }
+
+  return (
+    <>
+      <PollHeader title={poll.title} status={formatStatus()} />
+      {isOpen && (
+        <Text variant="caption" color="textSecondary">
+          {t('hint')}
+        </Text>
+      )}
+      {poll.options.map((option) => (
+        <PollOptionRow
+          key={option.restaurant.id}
+          groupId={props.groupId}
+          option={option}
+          voterCount={voterCount}
+          isOpen={isOpen}
+          isWinner={option.restaurant.id === poll.winnerId}
+          isVetoPending={option.restaurant.id === actions.pendingVetoId}
+          onToggleVote={() => actions.toggleVote(option.restaurant.id)}
+          onToggleVeto={() => actions.toggleVeto(option)}
+        />
+      ))}
+      <View style={styles.row}>
+        <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
+          {isClosed
+            ? t('finalTurnout', { count: voterCount })
+            : `${t('turnout', { voterCount, memberCount })}\n${t('tieRule')}`}
+        </Text>
+        {poll.canClose && (
+          <Button
+            variant="tinted"
+            size="small"
+            label={t('close.action')}
+            isLoading={actions.isClosing}
+            onPress={actions.closePoll}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function PollHeader({ title, status }: { title: string | null; status?: string }): ReactElement {
+  const { t } = useTranslation('poll');
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.label, styles.flexibleText]}>
+        <Icon icon={faSquarePollHorizontal} size={18} color="primary" />
+        <Text role="heading" variant="rowTitle" style={styles.title}>
+          {title ?? t('defaultTitle')}
+        </Text>
+      </View>
+      {status && (
+        <View style={styles.label}>
+          <Icon icon={faClock} size={12} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            {status}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PollSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.stack}>
+      <Skeleton width="70%" height={18} />
+      {Array.from({ length: SKELETON_OPTION_COUNT }, (_, index) => (
+        <Skeleton key={index} height={OPTION_HEIGHT} radius={radii.control} />
+      ))}
+      <Skeleton width="50%" height={18} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  // Below this basis, the item beside the text wraps to its own line.
+  flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,44 @@
+import { API_SCHEMA_HASH } from '../api/generatedLimits';
+import { OFFLINE_QUERIES } from '../api/offlineQueries';
+import type { QueryEntry } from './retention';
+
+/** Increase when a hand-written endpoint changes its cached shape. The hash covers the others. */
+const FORMAT_VERSION = 1;
+const CACHE_VERSION = `${FORMAT_VERSION}.${API_SCHEMA_HASH}`;
+
+export interface StoredQuery {
+  version: string;
+  userId: string;
+  endpointName: string;
+  arg: unknown;
+  value: unknown;
+  savedAt: number;
+}
+
+export function serializeQuery(entry: QueryEntry, userId: string): string {
+  const { endpointName = '', originalArgs, data } = entry;
+  const trimData = OFFLINE_QUERIES[endpointName]?.trimData;
+  const query: StoredQuery = {
+    version: CACHE_VERSION,
+    userId,
+    endpointName,
+    arg: originalArgs,
+    value: trimData ? trimData(data as never) : data,
+    savedAt: Date.now(),
+  };
+  return JSON.stringify(query);
+}
+
+/** Returns null if `text` is malformed, or belongs to another cache version or account. */
+export function parseQuery(text: string, userId: string | null): StoredQuery | null {
+  try {
+    const query = JSON.parse(text) as StoredQuery;
+    const isUsable =
+      query.version === CACHE_VERSION &&
+      query.userId === userId &&
+      query.endpointName in OFFLINE_QUERIES;
+    return isUsable ? query : null;
+  } catch {
+    return null;
+  }
+}

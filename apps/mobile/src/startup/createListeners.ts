@@ -1,0 +1,86 @@
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
+  type TypedStartListening,
+} from '@reduxjs/toolkit';
+import { Image } from 'expo-image';
+
+import { generatedApi } from '../services/api/generatedApi';
+import { membershipEnded } from '../services/api/groupsApi';
+import { addNotificationListeners } from '../services/notifications/addNotificationListeners';
+import { evictGroupQueries } from '../services/offline/retention';
+import { addRefetchListener } from '../services/realtime/refetch';
+import { clearGroupCache } from '../store/clearGroupCache';
+import { connectivityChanged } from '../store/connectivitySlice';
+import { signedIn, signedOut } from '../store/sessionSlice';
+import type { AppDispatch, RootState, StoreDependencies } from '../store/types';
+import { revokeTokens } from './revokeTokens';
+
+export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
+
+export function createListeners(dependencies: StoreDependencies): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreDependencies
+  >({
+    extra: dependencies,
+    onError: (error) => dependencies.device.crashReporter.reportError(error),
+  });
+
+  startListening({
+    matcher: generatedApi.endpoints.logIn.matchFulfilled,
+    effect: ({ payload: { accessToken, user } }, { dispatch }) => {
+      dispatch(
+        generatedApi.util.upsertQueryEntries([
+          { endpointName: 'getAccount', arg: undefined, value: user },
+        ]),
+      );
+      dispatch(signedIn({ accessToken, userId: user.id }));
+    },
+  });
+
+  startListening({
+    actionCreator: signedOut,
+    effect: (_action, { dispatch }) => {
+      dispatch(generatedApi.util.resetApiState());
+    },
+  });
+
+  // The image cache holds only chat photos, which the next account must not be able to read.
+  startListening({
+    actionCreator: signedOut,
+    effect: async () => {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(signedIn, signedOut, connectivityChanged),
+    effect: (_action, { dispatch }) => dispatch(revokeTokens()),
+  });
+
+  startListening({
+    actionCreator: clearGroupCache,
+    effect: ({ payload: groupId }, { dispatch }) => dispatch(evictGroupQueries(groupId)),
+  });
+
+  // Covers a membership that ended while the app was closed.
+  const { listGroups } = generatedApi.endpoints;
+  startListening({
+    matcher: listGroups.matchFulfilled,
+    effect: ({ payload: { groups } }, { dispatch, getOriginalState }) => {
+      for (const group of listGroups.select()(getOriginalState()).data?.groups ?? []) {
+        if (groups.some(({ id }) => id === group.id)) continue;
+        dispatch(membershipEnded({ group, reason: 'unknown' }));
+        dispatch(clearGroupCache(group.id));
+      }
+    },
+  });
+
+  addRefetchListener(startListening);
+  addNotificationListeners(startListening);
+
+  return middleware;
+}

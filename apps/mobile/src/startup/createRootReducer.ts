@@ -1,0 +1,51 @@
+import { combineReducers, type Reducer, type Slice } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+
+import type { StorageAdapter } from '../device/types';
+import { baseApi } from '../services/api/baseApi';
+import { chatActivitySlice } from '../store/chatActivitySlice';
+import { citySlice } from '../store/citySlice';
+import { connectivitySlice } from '../store/connectivitySlice';
+import { draftsSlice } from '../store/draftsSlice';
+import { outboxSlice } from '../store/outboxSlice';
+import { pendingInviteSlice } from '../store/pendingInviteSlice';
+import { pendingLoginSlice } from '../store/pendingLoginSlice';
+import { preferencesSlice } from '../store/preferencesSlice';
+import { realtimeSlice } from '../store/realtimeSlice';
+import { restaurantFilterSlice } from '../store/restaurantFilterSlice';
+import { sessionSlice, signedOut } from '../store/sessionSlice';
+
+interface SliceOptions {
+  /** Sign-out resets a slice that the account owns. */
+  owner: 'account' | 'device';
+  isPersisted: boolean;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
+export function createRootReducer(storage: StorageAdapter) {
+  function addSlice<State>(
+    slice: Pick<Slice<State>, 'name' | 'reducer'>,
+    { owner, isPersisted }: SliceOptions,
+  ): Reducer<State> {
+    const reducer: Reducer<State> = (state, action) =>
+      slice.reducer(owner === 'account' && signedOut.match(action) ? undefined : state, action);
+    // After its timeout, redux-persist would overwrite the stored state with the initial state.
+    const config = { key: slice.name, storage, timeout: 0 };
+    return isPersisted ? (persistReducer(config, reducer) as unknown as Reducer<State>) : reducer;
+  }
+
+  return combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    chatActivity: addSlice(chatActivitySlice, { owner: 'account', isPersisted: false }),
+    city: addSlice(citySlice, { owner: 'account', isPersisted: true }),
+    connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
+    drafts: addSlice(draftsSlice, { owner: 'account', isPersisted: true }),
+    outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
+    pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
+    pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
+    preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
+    realtime: addSlice(realtimeSlice, { owner: 'account', isPersisted: false }),
+    restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
+    session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),
+  });
+}
