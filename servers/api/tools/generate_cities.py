@@ -34,6 +34,8 @@ CITY_SUFFIX = re.compile(r"(?<=..)(特別市|特别市|広域市|广域市|市)$
 
 # Values that GeoNames lacks or has wrong, by GeoNames id.
 POPULATION_OVERRIDES = {1798425: 100_000}  # Puyang, Zhejiang, is a county seat.
+# Phones and signs in Xinjiang show Beijing time.
+TIME_ZONE_OVERRIDES = {"Asia/Urumqi": "Asia/Shanghai"}
 NAME_OVERRIDES = {
     1668341: {"region": "Taipei"},
     1673820: {"name_ja": "高雄", "region": "Kaohsiung"},
@@ -62,6 +64,7 @@ class Settlement:
     country_code: str
     admin1_code: str
     population: int
+    time_zone: str
 
 
 def read_settlements(dump_path: Path) -> Iterator[Settlement]:
@@ -78,6 +81,7 @@ def read_settlements(dump_path: Path) -> Iterator[Settlement]:
                 country_code=row[8],
                 admin1_code=row[10],
                 population=POPULATION_OVERRIDES.get(int(row[0]), int(row[14])),
+                time_zone=TIME_ZONE_OVERRIDES.get(row[17], row[17]),
             )
 
 
@@ -160,6 +164,7 @@ def generate_cities(dump_path: Path, locale_directory: Path) -> None:
             "lat": city.lat,
             "lng": city.lng,
             "population": city.population,
+            "time_zone": city.time_zone,
         }
         | NAME_OVERRIDES.get(city.geoname_id, {})
         for city in sorted(cities, key=lambda city: city.geoname_id)

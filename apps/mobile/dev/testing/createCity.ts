@@ -10,5 +10,6 @@ export function createCity(name: string): CityResponse {
     region: name,
     lat: 35,
     lng: 139,
+    timeZone: 'Asia/Tokyo',
   };
 }

@@ -27,3 +27,7 @@ async def test_latitude_out_of_range_is_refused(owner):
 @pytest.mark.parametrize(("method", "path"), [("GET", "/cities"), ("POST", "/cities/nearest")])
 async def test_routes_require_sign_in(server, method, path):
     assert (await server.http.request(method, path)).status_code == 401
+
+
+async def test_group_has_the_time_zone_of_its_city(owner):
+    assert read_json(await owner.post_group())["city"]["timeZone"] == "Asia/Tokyo"

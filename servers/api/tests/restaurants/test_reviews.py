@@ -73,3 +73,19 @@ async def test_review_has_the_date_of_the_groups_city(server, owner, restaurant,
     reviews = await owner.fetch_json(f"{path}/reviews")
 
     assert reviews["ownReview"]["writtenOn"] == "2026-03-02"
+
+
+async def test_review_date_follows_the_time_zone_and_not_the_longitude(server, owner):
+    [madrid, *_] = await owner.fetch_json("/cities", query="Madrid")
+    group = await owner.create_group(cityId=madrid["id"])
+    restaurant = await group.save_restaurant(owner, "Casa Lucio")
+    path = f"{group.path}/restaurants/{restaurant['id']}"
+    await owner.put(f"{path}/review", rating=4)
+    await server.execute_sql(
+        "UPDATE reviews SET updated_at = '2026-07-01 22:30Z' WHERE restaurant_id = :restaurant_id",
+        restaurant_id=restaurant["id"],
+    )
+
+    reviews = await owner.fetch_json(f"{path}/reviews")
+
+    assert reviews["ownReview"]["writtenOn"] == "2026-07-02"

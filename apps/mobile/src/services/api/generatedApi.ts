@@ -820,6 +820,8 @@ export type CityResponse = {
   region: string;
   lat: number;
   lng: number;
+  /** An IANA name, such as `Asia/Tokyo`. */
+  timeZone: string;
 };
 export type GroupResponse = {
   id: string;

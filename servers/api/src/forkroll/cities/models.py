@@ -17,3 +17,4 @@ class City(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     population: Mapped[int]
+    time_zone: Mapped[str]

@@ -12,3 +12,5 @@ class CityResponse(Schema):
     region: str
     lat: float
     lng: float
+    time_zone: str
+    """An IANA name, such as `Asia/Tokyo`."""

@@ -32,6 +32,7 @@ class CityRecord:
     lat: float
     lng: float
     population: int
+    time_zone: str
 
     def compute_scaled_distance(self, lat: float, lng: float, offset_meters: float = 0) -> float:
         """Returns the distance relative to the city's radius, which grows as √population."""
@@ -59,6 +60,7 @@ def load_cities() -> tuple[CityRecord, ...]:
             lat=float(row["lat"]),
             lng=float(row["lng"]),
             population=int(row["population"]),
+            time_zone=row["time_zone"],
         )
         for row in csv.DictReader(table.splitlines())
     )

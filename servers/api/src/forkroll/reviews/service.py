@@ -1,9 +1,8 @@
 """Anonymous reviews. They cause no message, event or notification, which would time them."""
 
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, ScalarSelect, delete, func, literal, select
+from sqlalchemy import Date, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from forkroll.cities.models import City
@@ -12,21 +11,12 @@ from forkroll.restaurants.queries import require_restaurant
 from forkroll.reviews.models import Review
 from forkroll.reviews.schemas import ReviewListResponse, ReviewResponse, SetReviewRequest
 
-DEGREES_PER_HOUR = 15
-
-
-def _build_utc_offset(city_id: UUID) -> ScalarSelect[timedelta]:
-    """Estimates a city's time zone from its longitude.
-
-    The writer's or the reader's own zone would reveal who wrote a review, or at what time.
-    """
-    offset = func.round(City.lng / DEGREES_PER_HOUR) * literal(timedelta(hours=1))
-    return select(offset).where(City.id == city_id).scalar_subquery()
-
 
 async def list_reviews(access: GroupAccess, restaurant_id: UUID) -> ReviewListResponse:
     await require_restaurant(access, restaurant_id)
-    local_time = func.timezone(_build_utc_offset(access.city_id), Review.updated_at)
+    # The writer's or the reader's own zone would reveal who wrote a review, or at what time.
+    time_zone = select(City.time_zone).where(City.id == access.city_id).scalar_subquery()
+    local_time = func.timezone(time_zone, Review.updated_at)
     written_on = local_time.cast(Date).label("written_on")
     result = await access.session.execute(
         select(Review.rating, Review.comment, written_on, Review.author_id)
