@@ -20,7 +20,7 @@ from forkroll.core.schemas import Schema
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.dependencies import AppDependencies
 from forkroll.groups.invite_codes import generate_invite_code
-from forkroll.groups.models import Membership
+from forkroll.membership.models import Membership
 from forkroll.polls.models import Poll
 
 router = APIRouter(prefix="/e2e")

@@ -12,8 +12,9 @@ from fastapi import FastAPI
 from fastapi.responses import HTMLResponse
 from jinja2 import Template
 
-from dev.settings import ADDRESSES, LOOPBACK_HOST
+from dev.settings import ADDRESSES
 from forkroll.core.schemas import Schema
+from harness.addresses import LOOPBACK_HOST
 
 PAGE_TEMPLATE = Template(
     Path(__file__).with_name("inbox.html").read_text(encoding="utf-8"), autoescape=True

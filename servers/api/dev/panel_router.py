@@ -7,7 +7,7 @@ from sqlalchemy import select
 from dev.seed.users import PASSWORD, TEST_LOGINS, build_email
 from dev.settings import ADDRESSES
 from forkroll.core.injection import Work
-from forkroll.groups.models import Group
+from forkroll.membership.models import Group
 
 router = APIRouter()
 

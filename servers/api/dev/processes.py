@@ -10,11 +10,12 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.panel_router import router as panel_router
 from dev.push_gateway import LoggingPushGateway
-from dev.settings import ADDRESSES, LOOPBACK_HOST
+from dev.settings import ADDRESSES
 from forkroll.app import create_app, serve_app
 from forkroll.config import Settings
 from forkroll.dependencies import Dependencies, create_dependencies
 from forkroll.worker import create_scheduler, create_worker
+from harness.addresses import LOOPBACK_HOST
 
 
 def create_development_dependencies(settings: Settings) -> Dependencies:

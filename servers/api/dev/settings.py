@@ -6,8 +6,8 @@ from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
 from forkroll.config import Settings
+from harness.addresses import LOOPBACK_HOST
 
-LOOPBACK_HOST = "127.0.0.1"
 OUTPUT_DIRECTORY = Path(__file__).resolve().parents[3] / ".output"
 
 

@@ -10,13 +10,14 @@ from random import Random
 
 import httpx
 
-from dev.settings import LOOPBACK_HOST, DevelopmentSettings
+from dev.settings import DevelopmentSettings
 from faults import services
 from faults.checks import run_checks
 from faults.workload import Recipient, Workload
 from forkroll.config import Settings
 from forkroll.migrations import upgrade_database
 from harness.accounts import create_accounts, create_group
+from harness.addresses import LOOPBACK_HOST
 from harness.chat_client import ChatClient, RetryingClient
 from harness.processes import ApiProcess, ManagedProcess, create_command_process, find_free_port
 

@@ -8,7 +8,7 @@ from pathlib import Path
 
 import psycopg
 
-from dev.settings import LOOPBACK_HOST
+from harness.addresses import LOOPBACK_HOST
 from harness.processes import ManagedProcess
 from harness.waiting import wait_until
 

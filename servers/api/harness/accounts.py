@@ -12,7 +12,7 @@ from forkroll.accounts.sessions import SESSION_LIFETIME
 from forkroll.config import Settings
 from forkroll.core.database import create_engine
 from forkroll.groups.invite_codes import generate_invite_code
-from forkroll.groups.models import Group, Membership
+from forkroll.membership.models import Group, Membership
 from forkroll.notifications.models import DevicePlatform, DeviceToken
 from harness.cities import TOKYO_ID
 

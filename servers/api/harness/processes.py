@@ -10,8 +10,8 @@ from contextlib import suppress
 from pathlib import Path
 from typing import Self
 
-from dev.settings import LOOPBACK_HOST
 from forkroll.config import Settings
+from harness.addresses import LOOPBACK_HOST
 from harness.waiting import wait_for_url
 
 STOP_TIMEOUT_SECONDS = 30

@@ -10,14 +10,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.content import GroupContent, MessageContent, PollContent
 from dev.seed.photo import PHOTO_HEIGHT, PHOTO_WIDTH, draw_noodle_bowl
 from forkroll.accounts.models import User
-from forkroll.chat.models import Message, MessageKind, PickDecision, SystemMessageType
-from forkroll.chat.schemas import MessagePhoto, MessageRestaurant
-from forkroll.groups.models import Membership
+from forkroll.chat.models import Message
+from forkroll.membership.models import Membership
 from forkroll.photos.models import Photo
 from forkroll.photos.service import build_storage_path
 from forkroll.places.links.resolver import contains_map_link
 from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.restaurants.models import Restaurant
+from forkroll.schemas.messages import (
+    MessageKind,
+    MessagePhoto,
+    MessageRestaurant,
+    PickDecision,
+    SystemMessageType,
+)
 
 OLDEST_FILLER_HOURS = 240
 NEWEST_FILLER_HOURS = 8

@@ -7,7 +7,8 @@ from dev.seed.content import GroupContent
 from forkroll.accounts.models import User
 from forkroll.cities.table import locate_city
 from forkroll.core.search_text import normalize_search_text
-from forkroll.groups.models import Group, JoinRequest, JoinRequestSource, Membership
+from forkroll.membership.models import Group, JoinRequest, Membership
+from forkroll.schemas.join_requests import JoinRequestSource
 
 GROUP_AGE = timedelta(days=110)
 JOIN_INTERVAL = timedelta(days=2)

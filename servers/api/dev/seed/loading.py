@@ -16,7 +16,7 @@ from forkroll.accounts.models import User
 from forkroll.config import Settings
 from forkroll.core.database import create_engine
 from forkroll.core.storage import create_file_storage
-from forkroll.groups.models import Group
+from forkroll.membership.models import Group
 from forkroll.places.store import store_places
 
 

@@ -9,11 +9,11 @@ from dev.seed.catalog import load_places_by_city
 from dev.seed.content import GroupContent, RestaurantContent
 from forkroll.accounts.models import User
 from forkroll.core.database import Base
-from forkroll.groups.models import Group
+from forkroll.membership.models import Group
 from forkroll.restaurants.duplicates import build_comparison_key
 from forkroll.restaurants.models import PersonalNote, Restaurant
-from forkroll.reviews.models import Review
-from forkroll.visits.models import Visit
+from forkroll.restaurants.reviews.models import Review
+from forkroll.restaurants.visits.models import Visit
 
 SAVE_INTERVAL = timedelta(hours=4)
 REVIEW_INTERVAL = timedelta(days=4)

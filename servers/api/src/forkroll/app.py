@@ -34,9 +34,11 @@ from forkroll.polls.router import router as polls_router
 from forkroll.realtime.heartbeats import create_heartbeat_batcher
 from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
+from forkroll.restaurants.reviews.router import router as reviews_router
 from forkroll.restaurants.router import router as restaurants_router
-from forkroll.reviews.router import router as reviews_router
-from forkroll.visits.router import router as visits_router
+from forkroll.restaurants.visits.router import router as visits_router
+from forkroll.workflows.account_router import router as account_workflows_router
+from forkroll.workflows.group_router import router as group_workflows_router
 
 MAX_BODY_BYTES = 128 * 1024
 MAX_SOCKET_FRAME_BYTES = 4 * 1024
@@ -47,6 +49,7 @@ ROUTERS = (
     chat_router,
     restaurants_router,
     groups_router,
+    group_workflows_router,
     joining_router,
     places_router,
     reviews_router,
@@ -57,6 +60,7 @@ ROUTERS = (
     notifications_router,
     realtime_router,
     accounts_router,
+    account_workflows_router,
     account_pages_router,
     cities_router,
     health_router,

@@ -1,9 +1,7 @@
 """The external systems that the API and the worker use. Tests and dev/ replace some of them."""
 
 from dataclasses import dataclass
-from typing import Annotated, cast
 
-from fastapi import Depends, Request
 from obstore.store import ObjectStore
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -38,10 +36,3 @@ def create_dependencies(settings: Settings) -> Dependencies:
         place_provider=CatalogPlaceProvider(),
         file_storage=create_file_storage(settings.storage_url),
     )
-
-
-async def get_dependencies(request: Request) -> Dependencies:
-    return cast(Dependencies, request.app.state.dependencies)
-
-
-AppDependencies = Annotated[Dependencies, Depends(get_dependencies)]

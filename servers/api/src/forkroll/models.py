@@ -3,14 +3,15 @@
 import forkroll.accounts.models
 import forkroll.chat.models
 import forkroll.cities.models
-import forkroll.groups.models
+import forkroll.membership.models
+import forkroll.notification_queue.models
 import forkroll.notifications.models
 import forkroll.photos.models
 import forkroll.places.models
 import forkroll.polls.models
 import forkroll.restaurants.models
-import forkroll.reviews.models
-import forkroll.visits.models  # noqa: F401
+import forkroll.restaurants.reviews.models
+import forkroll.restaurants.visits.models  # noqa: F401
 from forkroll.core.database import Base
 
 METADATA = Base.metadata

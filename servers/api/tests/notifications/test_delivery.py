@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from redis import RedisError
 
-from forkroll.realtime import presence
+from forkroll.chat import presence
 from harness.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.locks import hold_locks
 

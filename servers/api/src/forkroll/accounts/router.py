@@ -1,15 +1,12 @@
 from fastapi import APIRouter
 
-from forkroll.accounts import deletion, profile, registration, sessions
+from forkroll.accounts import registration, sessions
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.accounts.schemas import (
-    AccountResponse,
-    DeleteAccountRequest,
     LoginRequest,
     LoginResponse,
     MailRequest,
     SignUpRequest,
-    UpdateAccountRequest,
 )
 from forkroll.core import rate_limits
 from forkroll.core.injection import AppSettings, ClientAddress, Limiter, Work
@@ -66,23 +63,3 @@ async def log_in(
 @router.post("/auth/logout", status_code=204)
 async def log_out(work: Work, user: CurrentUser) -> None:
     await sessions.revoke_sessions(work, user.id, user.session_id)
-
-
-@router.get("/account")
-async def get_account(work: Work, user: CurrentUser) -> AccountResponse:
-    return await profile.get_account(work, user.id)
-
-
-@router.patch("/account")
-async def update_account(
-    work: Work, user: CurrentUser, body: UpdateAccountRequest
-) -> AccountResponse:
-    return await profile.update_account(work, user.id, body)
-
-
-@router.post("/account/deletion", status_code=204)
-async def delete_account(
-    work: Work, user: CurrentUser, limiter: Limiter, body: DeleteAccountRequest
-) -> None:
-    await limiter.enforce_limit(rate_limits.PASSWORD_CHECKS_PER_USER, user.id)
-    await deletion.delete_account(work, user.id, body.password)

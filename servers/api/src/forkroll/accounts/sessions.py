@@ -13,7 +13,7 @@ from forkroll.config import Settings
 from forkroll.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from forkroll.core.events import Envelope
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.realtime.events import SessionRevokedEvent
+from forkroll.schemas.events import SessionRevokedEvent
 
 SESSION_LIFETIME = timedelta(days=180)
 

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from forkroll.chat.models import Message
 from forkroll.chat.queries import SELECT_MESSAGES, build_message_response
 from forkroll.chat.schemas import MessageWindowResponse, NewerMessagesResponse
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 
 WINDOW_DURATION = timedelta(days=3)
 MAX_PAGE_SIZE = 100

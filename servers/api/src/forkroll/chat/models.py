@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
@@ -9,35 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
 from forkroll.core.database import Base, UuidPrimaryKey
-from forkroll.groups.models import Group
-
-
-class MessageKind(StrEnum):
-    TEXT = auto()
-    PHOTO = auto()
-    PICK = auto()
-    POLL = auto()
-    SYSTEM = auto()
-
-
-class SystemMessageType(StrEnum):
-    MEMBER_JOINED = auto()
-    MEMBER_LEFT = auto()
-    MEMBER_REMOVED = auto()
-    OWNER_CHANGED = auto()
-    GROUP_RENAMED = auto()
-    RESTAURANT_SAVED = auto()
-    POLL_CANCELLED = auto()
-
-
-class PickDecision(StrEnum):
-    """How a pick was decided. Every value except `DICE` is the result of a poll."""
-
-    DICE = auto()
-    MOST_VOTES = auto()
-    TIE_BREAK = auto()
-    NO_VOTES = auto()
-    LAST_OPTION = auto()
+from forkroll.membership.models import Group
+from forkroll.schemas.messages import MessageKind, PickDecision, SystemMessageType
 
 
 class Message(Base):

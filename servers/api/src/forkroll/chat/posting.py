@@ -7,20 +7,27 @@ from sqlalchemy import ColumnElement, Uuid, and_, bindparam, false, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
-from forkroll.chat.models import Message, MessageKind, PickDecision, SystemMessageType
+from forkroll.chat.models import Message
 from forkroll.chat.queries import (
     build_message_response,
     find_messages,
     select_display_name,
     select_last_sequence_number,
 )
-from forkroll.chat.schemas import MessagePhoto, MessageResponse, MessageRestaurant
 from forkroll.core.database import fetch_row
 from forkroll.core.jobs import Job
 from forkroll.core.schemas import Schema
-from forkroll.groups.access import GroupAccess, GroupContext
-from forkroll.notifications.queue import build_message_notification_insert
-from forkroll.realtime.events import MessageNewEvent
+from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.notification_queue.service import build_message_notification_insert
+from forkroll.schemas.events import MessageNewEvent
+from forkroll.schemas.messages import (
+    MessageKind,
+    MessagePhoto,
+    MessageResponse,
+    MessageRestaurant,
+    PickDecision,
+    SystemMessageType,
+)
 
 
 class MessageContent(Schema):

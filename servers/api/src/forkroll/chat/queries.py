@@ -9,8 +9,8 @@ from sqlalchemy.orm import aliased
 
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
-from forkroll.chat.schemas import MessageResponse
-from forkroll.groups.models import Membership
+from forkroll.membership.models import Membership
+from forkroll.schemas.messages import MessageResponse
 
 # Badges show "99+" from here on, so counting further is wasted work.
 MAX_UNREAD_COUNT = 100

@@ -7,8 +7,8 @@ from sqlalchemy import func, select, update
 from forkroll.chat.models import Message
 from forkroll.chat.queries import select_last_sequence_number, select_unread_count
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.models import Membership
-from forkroll.realtime.events import UnreadChangedEvent
+from forkroll.membership.models import Membership
+from forkroll.schemas.events import UnreadChangedEvent
 
 
 async def mark_chat_read(

@@ -7,14 +7,13 @@ from pydantic import AwareDatetime, Field
 
 from forkroll.chat import history, service
 from forkroll.chat.schemas import (
-    MessageResponse,
     MessageWindowResponse,
     NewerMessagesResponse,
     SendPhotoRequest,
     SendTextRequest,
-    SequenceNumber,
 )
-from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess
+from forkroll.schemas.messages import MessageResponse, SequenceNumber
 
 router = APIRouter(prefix="/groups/{groupId}/messages", tags=["chat"])
 

@@ -2,15 +2,16 @@
 
 from uuid import UUID
 
-from forkroll.chat.models import Message, MessageKind
+from forkroll.chat.models import Message
 from forkroll.chat.posting import MessageContent, find_original_message, post_message
-from forkroll.chat.schemas import MessagePhoto, MessageResponse, SendPhotoRequest, SendTextRequest
+from forkroll.chat.schemas import SendPhotoRequest, SendTextRequest
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.photos.models import Photo
 from forkroll.photos.service import attach_photo, discard_photos
 from forkroll.places.links.resolver import contains_map_link
-from forkroll.realtime.events import MessageDeletedEvent
+from forkroll.schemas.events import MessageDeletedEvent
+from forkroll.schemas.messages import MessageKind, MessagePhoto, MessageResponse
 
 DELETABLE_KINDS = {MessageKind.TEXT, MessageKind.PHOTO}
 

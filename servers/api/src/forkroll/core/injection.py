@@ -5,6 +5,7 @@ from typing import Annotated, cast
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from obstore.store import ObjectStore
 
 from forkroll.config import Settings
 from forkroll.core.rate_limits import RateLimiter
@@ -17,6 +18,10 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 
 async def get_rate_limiter(connection: HTTPConnection) -> RateLimiter:
     return cast(RateLimiter, connection.app.state.rate_limiter)
+
+
+async def get_file_storage(connection: HTTPConnection) -> ObjectStore:
+    return cast(ObjectStore, connection.app.state.dependencies.file_storage)
 
 
 async def get_work_factory(connection: HTTPConnection) -> UnitOfWorkFactory:
@@ -35,6 +40,7 @@ async def get_client_address(connection: HTTPConnection) -> str:
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
+FileStorage = Annotated[ObjectStore, Depends(get_file_storage)]
 Limiter = Annotated[RateLimiter, Depends(get_rate_limiter)]
 WorkFactory = Annotated[UnitOfWorkFactory, Depends(get_work_factory)]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,13 +1,13 @@
 """Reading and regenerating a group's invite."""
 
 from forkroll.config import Settings
-from forkroll.groups.access import GroupAccess
 from forkroll.groups.invite_codes import build_deep_link, generate_invite_code
-from forkroll.groups.models import Group
 from forkroll.groups.schemas import (
     InviteResponse,
 )
-from forkroll.realtime.events import GroupChangedEvent
+from forkroll.membership.access import GroupAccess
+from forkroll.membership.models import Group
+from forkroll.schemas.events import GroupChangedEvent
 
 
 async def get_invite(access: GroupAccess, settings: Settings) -> InviteResponse:

@@ -6,30 +6,24 @@ from sqlalchemy import ColumnElement, func, select, update
 
 from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
-from forkroll.chat.models import SystemMessageType
 from forkroll.chat.posting import post_system_message
 from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.access import (
+from forkroll.groups.invite_codes import normalize_invite_code
+from forkroll.groups.limits import enforce_group_limit, enforce_member_limit, enforce_request_limit
+from forkroll.groups.schemas import JoinRequestResponse
+from forkroll.membership.access import (
     GroupAccess,
     GroupContext,
     build_group_not_found_error,
     lock_group,
 )
-from forkroll.groups.invite_codes import normalize_invite_code
-from forkroll.groups.limits import enforce_group_limit, enforce_member_limit, enforce_request_limit
-from forkroll.groups.models import (
-    IS_PENDING,
-    Group,
-    JoinRequest,
-    JoinRequestSource,
-    JoinRequestStatus,
-    Membership,
-)
-from forkroll.groups.schemas import JoinRequestResponse
-from forkroll.notifications.models import NotificationType
-from forkroll.notifications.queue import queue_request_notification
-from forkroll.realtime.events import GroupChangedEvent, RequestDecidedEvent, RequestNewEvent
+from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
+from forkroll.notification_queue.models import NotificationType
+from forkroll.notification_queue.service import queue_request_notification
+from forkroll.schemas.events import GroupChangedEvent, RequestDecidedEvent, RequestNewEvent
+from forkroll.schemas.join_requests import JoinRequestSource, JoinRequestStatus
+from forkroll.schemas.messages import SystemMessageType
 
 
 async def list_join_requests(access: GroupAccess) -> list[JoinRequestResponse]:

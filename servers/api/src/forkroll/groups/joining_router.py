@@ -13,7 +13,6 @@ from forkroll.core.rate_limits import INVITE_LOOKUPS_PER_USER, JOIN_REQUESTS_PER
 from forkroll.core.schemas import SearchQuery
 from forkroll.core.templates import render_page
 from forkroll.groups import invites, join_requests, listing
-from forkroll.groups.access import GroupId, OwnerAccess, OwnerWriteAccess
 from forkroll.groups.invite_codes import build_deep_link, is_well_formed, normalize_invite_code
 from forkroll.groups.schemas import (
     CreateJoinRequestRequest,
@@ -22,6 +21,7 @@ from forkroll.groups.schemas import (
     JoinRequestResponse,
     TypedInviteCode,
 )
+from forkroll.membership.access import GroupId, OwnerAccess, OwnerWriteAccess
 
 router = APIRouter(tags=["joining"])
 

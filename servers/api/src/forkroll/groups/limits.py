@@ -6,8 +6,8 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.core.errors import ConflictError, ErrorCode
-from forkroll.groups.access import GroupContext
-from forkroll.groups.models import IS_PENDING, JoinRequest, Membership
+from forkroll.membership.access import GroupContext
+from forkroll.membership.models import IS_PENDING, JoinRequest, Membership
 
 MAX_GROUPS_PER_USER = 100
 MAX_MEMBERS_PER_GROUP = 200

@@ -12,13 +12,13 @@ from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.core.search_text import normalize_search_text
 from forkroll.groups.invite_codes import normalize_invite_code
-from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.groups.schemas import (
     GroupListResponse,
     GroupPreviewResponse,
     GroupRelation,
     GroupResponse,
 )
+from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 MAX_SEARCH_RESULT_COUNT = 30

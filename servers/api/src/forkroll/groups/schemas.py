@@ -5,10 +5,10 @@ from uuid import UUID
 
 from pydantic import Field
 
-from forkroll.chat.schemas import MessageResponse
 from forkroll.cities.schemas import CityResponse
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
-from forkroll.groups.models import JoinRequestSource
+from forkroll.schemas.join_requests import JoinRequestSource
+from forkroll.schemas.messages import MessageResponse
 
 GroupName = Annotated[Text, Field(min_length=2, max_length=40), SINGLE_LINE]
 TypedInviteCode = Annotated[Text, Field(min_length=1, max_length=40)]

@@ -1,29 +1,28 @@
-"""Creating, changing and deleting a group."""
+"""Creating and changing a group."""
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import exists, select, update
 
 from forkroll.accounts.locking import lock_user
-from forkroll.chat.models import Message, SystemMessageType
+from forkroll.chat.models import Message
 from forkroll.chat.posting import post_system_message
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.core.search_text import normalize_search_text
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.access import GroupAccess
 from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.groups.limits import enforce_group_limit
 from forkroll.groups.listing import get_group
-from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.groups.schemas import (
     CreateGroupRequest,
     GroupResponse,
     UpdateGroupRequest,
 )
-from forkroll.photos.models import Photo
-from forkroll.photos.service import discard_photos
-from forkroll.realtime.events import GroupChangedEvent, GroupDeletedEvent
+from forkroll.membership.access import GroupAccess
+from forkroll.membership.models import Group, Membership
+from forkroll.schemas.events import GroupChangedEvent
+from forkroll.schemas.messages import SystemMessageType
 
 
 async def create_group(
@@ -75,15 +74,3 @@ async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> Grou
     await access.session.flush()
     access.broadcast_event(GroupChangedEvent(group_id=group.id))
     return await get_group(access.session, access.user.id, group.id)
-
-
-async def delete_group(access: GroupAccess) -> None:
-    """Foreign keys delete the group's rows, and the worker deletes its photo files."""
-    requester_ids = await access.session.scalars(
-        select(JoinRequest.user_id).where(JoinRequest.group_id == access.group_id, IS_PENDING)
-    )
-    await discard_photos(access.work, Photo.group_id == access.group_id)
-    await access.session.execute(delete(Group).where(Group.id == access.group_id))
-    access.work.add_event(
-        [*access.member_ids, *requester_ids], GroupDeletedEvent(group_id=access.group_id)
-    )

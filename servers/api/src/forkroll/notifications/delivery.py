@@ -5,12 +5,13 @@ from sqlalchemy.dialects.postgresql import insert
 
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
+from forkroll.chat.presence import list_present_user_ids
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
-from forkroll.groups.models import Group, Membership
+from forkroll.membership.models import Group, Membership
+from forkroll.notification_queue.models import QueuedNotification
 from forkroll.notifications.gateway import PushGateway
 from forkroll.notifications.inbox import TOGGLES, find_pushes
-from forkroll.notifications.models import DeviceNotification, DeviceToken, QueuedNotification
-from forkroll.realtime.presence import list_present_user_ids
+from forkroll.notifications.models import DeviceNotification, DeviceToken
 
 BATCH_SIZE = 500
 # One worker at a time delivers, so that a newer notification always replaces an older one.

@@ -1,13 +1,16 @@
 """The interface through which notifications reach devices."""
 
 from dataclasses import dataclass
-from typing import Protocol
+from typing import Annotated, Protocol, cast
 from uuid import UUID
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 
 from forkroll.core.events import Envelope, publish_envelopes
 from forkroll.core.redis import RedisNamespace
-from forkroll.notifications.schemas import NotificationResponse
-from forkroll.realtime.events import NotificationNewEvent
+from forkroll.schemas.events import NotificationNewEvent
+from forkroll.schemas.notifications import NotificationResponse
 
 
 @dataclass(frozen=True)
@@ -40,3 +43,10 @@ class SocketPushGateway:
             user_ids=[user_id], session_id=payload.session_id, event_json=event.model_dump_json()
         )
         await publish_envelopes(self._redis, [envelope])
+
+
+async def get_push_gateway(connection: HTTPConnection) -> PushGateway:
+    return cast(PushGateway, connection.app.state.dependencies.push_gateway)
+
+
+AppPushGateway = Annotated[PushGateway, Depends(get_push_gateway)]

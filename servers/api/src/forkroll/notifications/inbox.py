@@ -14,16 +14,16 @@ from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.chat.queries import find_messages, select_display_name
 from forkroll.core.i18n import translate_text
-from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
+from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
+from forkroll.notification_queue.models import NotificationType
 from forkroll.notifications.gateway import PushPayload
-from forkroll.notifications.models import (
-    DeviceNotification,
-    DeviceToken,
-    NotificationChannel,
-    NotificationType,
-)
-from forkroll.notifications.schemas import NotificationResponse, NotificationTarget
+from forkroll.notifications.models import DeviceNotification, DeviceToken
 from forkroll.notifications.text import describe_message
+from forkroll.schemas.notifications import (
+    NotificationChannel,
+    NotificationResponse,
+    NotificationTarget,
+)
 
 NOTIFICATION_LIFETIME = timedelta(days=3)
 

@@ -1,32 +1,18 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User, UserSession
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
-from forkroll.groups.models import Group
+from forkroll.membership.models import Group
+from forkroll.notification_queue.models import NotificationSubject
 
 
 class DevicePlatform(StrEnum):
     IOS = auto()
     ANDROID = auto()
-
-
-class NotificationChannel(StrEnum):
-    """Each channel has one toggle in the user's settings."""
-
-    ACTIVITY = auto()
-    REQUESTS = auto()
-    MESSAGES = auto()
-
-
-class NotificationType(StrEnum):
-    MESSAGE = auto()
-    REQUEST_NEW = auto()
-    REQUEST_APPROVED = auto()
-    REQUEST_REJECTED = auto()
 
 
 class DeviceToken(Base):
@@ -42,27 +28,6 @@ class DeviceToken(Base):
     platform: Mapped[DevicePlatform]
     locale: Mapped[str]
     updated_at: Mapped[CreationTime]
-
-
-class NotificationSubject:
-    """What a notification is about. Its text is rendered from these rows at delivery."""
-
-    channel: Mapped[NotificationChannel]
-    type: Mapped[NotificationType]
-    message_id: Mapped[UUID | None]
-    join_request_id: Mapped[UUID | None]
-
-
-class QueuedNotification(NotificationSubject, Base):
-    """One action, written in its own transaction. The worker expands it to devices."""
-
-    __tablename__ = "queued_notifications"
-
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    group_id: Mapped[UUID]
-    actor_id: Mapped[UUID | None]
-    # Null addresses every member except the actor.
-    recipient_id: Mapped[UUID | None]
 
 
 class DeviceNotification(NotificationSubject, Base):

@@ -2,22 +2,19 @@ from fastapi import APIRouter
 
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.injection import Work
-from forkroll.dependencies import AppDependencies
 from forkroll.notifications import devices, inbox
-from forkroll.notifications.schemas import (
-    AcknowledgeNotificationsRequest,
-    NotificationResponse,
-    RegisterDeviceRequest,
-)
+from forkroll.notifications.gateway import AppPushGateway
+from forkroll.notifications.schemas import AcknowledgeNotificationsRequest, RegisterDeviceRequest
+from forkroll.schemas.notifications import NotificationResponse
 
 router = APIRouter(tags=["notifications"])
 
 
 @router.put("/device", status_code=204)
 async def register_device(
-    work: Work, user: CurrentUser, dependencies: AppDependencies, body: RegisterDeviceRequest
+    work: Work, user: CurrentUser, push_gateway: AppPushGateway, body: RegisterDeviceRequest
 ) -> None:
-    await devices.register_device(work, dependencies.push_gateway, user, body)
+    await devices.register_device(work, push_gateway, user, body)
 
 
 @router.get("/notifications")

@@ -1,11 +1,10 @@
-from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from forkroll.core.schemas import Schema, Text
-from forkroll.notifications.models import DevicePlatform, NotificationChannel
+from forkroll.notifications.models import DevicePlatform
 
 
 class RegisterDeviceRequest(Schema):
@@ -13,26 +12,6 @@ class RegisterDeviceRequest(Schema):
     platform: DevicePlatform
     locale: Annotated[Text, Field(max_length=200)]
     """The device's locales, separated by commas, most preferred first."""
-
-
-class NotificationTarget(StrEnum):
-    """The screen that a tap opens."""
-
-    GROUPS = auto()
-    RESTAURANTS = auto()
-    CHAT = auto()
-    MEMBERS = auto()
-
-
-class NotificationResponse(Schema):
-    """It replaces a displayed notification with the same `groupId` and `channel`."""
-
-    id: UUID
-    group_id: UUID
-    channel: NotificationChannel
-    target: NotificationTarget
-    title: str
-    body: str
 
 
 class AcknowledgeNotificationsRequest(Schema):

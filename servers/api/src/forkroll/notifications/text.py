@@ -1,9 +1,8 @@
 """The text of a notification."""
 
-from forkroll.chat.models import MessageKind, PickDecision
-from forkroll.chat.schemas import MessageResponse
 from forkroll.core.i18n import Language, translate_text
 from forkroll.core.text import collapse_whitespace
+from forkroll.schemas.messages import MessageKind, MessageResponse, PickDecision
 
 MAX_EXCERPT_LENGTH = 200
 

@@ -10,8 +10,8 @@ from sqlalchemy import func, select
 from forkroll.accounts.models import UserSession
 from forkroll.config import Settings
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.access import GroupAccess
-from forkroll.groups.models import Membership
+from forkroll.membership.access import GroupAccess
+from forkroll.membership.models import Membership
 from forkroll.photos.models import Photo
 from forkroll.photos.schemas import PhotoAccessResponse
 from forkroll.photos.service import build_photo_not_found_error, build_storage_path

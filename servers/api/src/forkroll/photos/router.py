@@ -3,13 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Response, UploadFile
 
-from forkroll.chat.schemas import MessagePhoto
-from forkroll.core.injection import AppSettings, Limiter, Work
+from forkroll.core.injection import AppSettings, FileStorage, Limiter, Work
 from forkroll.core.rate_limits import UPLOADS_PER_USER
-from forkroll.dependencies import AppDependencies
-from forkroll.groups.access import MemberAccess
+from forkroll.membership.access import MemberAccess
 from forkroll.photos import downloads, service
 from forkroll.photos.schemas import PhotoAccessResponse
+from forkroll.schemas.messages import MessagePhoto
 
 router = APIRouter(tags=["photos"])
 
@@ -26,11 +25,11 @@ DOWNLOAD_HEADERS = {
     max_body_size=service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
 )
 async def upload_photo(
-    access: MemberAccess, dependencies: AppDependencies, limiter: Limiter, file: UploadFile
+    access: MemberAccess, file_storage: FileStorage, limiter: Limiter, file: UploadFile
 ) -> MessagePhoto:
     """Stores a JPEG of up to 5 MB. It is deleted after a day unless a message is sent with it."""
     await limiter.enforce_limit(UPLOADS_PER_USER, access.user.id)
-    return await service.upload_photo(access, dependencies.file_storage, file)
+    return await service.upload_photo(access, file_storage, file)
 
 
 @router.get("/groups/{groupId}/photo-access")
@@ -44,11 +43,9 @@ async def get_photo_access(access: MemberAccess, settings: AppSettings) -> Photo
 async def download_photo(
     work: Work,
     settings: AppSettings,
-    dependencies: AppDependencies,
+    file_storage: FileStorage,
     photo_key: Annotated[UUID, Path(alias="photoKey")],
     signature: str,
 ) -> Response:
-    data = await downloads.download_photo(
-        work, settings, dependencies.file_storage, photo_key, signature
-    )
+    data = await downloads.download_photo(work, settings, file_storage, photo_key, signature)
     return Response(data, media_type="image/jpeg", headers=DOWNLOAD_HEADERS)

@@ -9,13 +9,13 @@ from fastapi import UploadFile
 from obstore.store import ObjectStore
 from sqlalchemy import ColumnElement, delete, func, select, update
 
-from forkroll.chat.schemas import MessagePhoto
 from forkroll.core.errors import ErrorCode, NotFoundError, TooLargeError
 from forkroll.core.jobs import Job
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.photos.images import reencode_jpeg
 from forkroll.photos.models import Photo
+from forkroll.schemas.messages import MessagePhoto
 
 MAX_UPLOAD_BYTES = 5 * 1024 * 1024
 UNATTACHED_PHOTO_LIFETIME = timedelta(days=1)

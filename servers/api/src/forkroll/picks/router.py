@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from forkroll.chat.schemas import MessageResponse
-from forkroll.groups.access import MemberWriteAccess
+from forkroll.membership.access import MemberWriteAccess
 from forkroll.picks import service
 from forkroll.picks.schemas import PickRequest
+from forkroll.schemas.messages import MessageResponse
 
 router = APIRouter(tags=["picks"])
 

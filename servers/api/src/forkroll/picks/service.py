@@ -6,13 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from forkroll.chat.models import Message, MessageKind, PickDecision
+from forkroll.chat.models import Message
 from forkroll.chat.posting import MessageContent, find_original_message, post_message
-from forkroll.chat.schemas import MessageResponse, MessageRestaurant
 from forkroll.core.errors import ConflictError, ErrorCode
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.picks.schemas import PickRequest
 from forkroll.restaurants.models import IS_SAVED, Restaurant
+from forkroll.schemas.messages import MessageKind, MessageResponse, MessageRestaurant, PickDecision
 
 
 def draw_restaurant(

@@ -1,5 +1,7 @@
-from typing import Protocol
+from typing import Annotated, Protocol, cast
 
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
@@ -17,3 +19,10 @@ class PlaceProvider(Protocol):
         `session` holds no connection on entry, so an outbound request can come first.
         """
         ...
+
+
+async def get_place_provider(connection: HTTPConnection) -> PlaceProvider:
+    return cast(PlaceProvider, connection.app.state.dependencies.place_provider)
+
+
+AppPlaceProvider = Annotated[PlaceProvider, Depends(get_place_provider)]

@@ -7,14 +7,14 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from forkroll.chat.models import MessageKind, SystemMessageType
 from forkroll.chat.posting import MessageContent, post_message
 from forkroll.core.errors import NotFoundError
 from forkroll.core.unit_of_work import UnitOfWorkFactory
-from forkroll.groups.access import GroupContext, lock_group
+from forkroll.membership.access import GroupContext, lock_group
 from forkroll.polls.models import Poll
 from forkroll.polls.tally import choose_winner, tally_poll
-from forkroll.realtime.events import PollChangedEvent
+from forkroll.schemas.events import PollChangedEvent
+from forkroll.schemas.messages import MessageKind, SystemMessageType
 
 
 async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | None) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
 from forkroll.core.database import Base, UuidPrimaryKey
-from forkroll.groups.models import Group
+from forkroll.membership.models import Group
 from forkroll.restaurants.models import Restaurant
 
 

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path
 
-from forkroll.chat.schemas import MessageResponse
-from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess
 from forkroll.polls import service
 from forkroll.polls.schemas import CreatePollRequest, PollResponse, SetVetoRequest, SetVotesRequest
+from forkroll.schemas.messages import MessageResponse
 
 router = APIRouter(prefix="/groups/{groupId}/polls", tags=["polls"])
 

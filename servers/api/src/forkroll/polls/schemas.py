@@ -4,8 +4,9 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from forkroll.chat.schemas import MessageRestaurant, PostingRequest
+from forkroll.chat.schemas import PostingRequest
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.schemas.messages import MessageRestaurant
 
 MAX_OPTION_COUNT = 5
 

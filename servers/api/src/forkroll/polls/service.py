@@ -6,17 +6,16 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from forkroll.chat.models import MessageKind
 from forkroll.chat.posting import MessageContent, find_original_message, post_message
-from forkroll.chat.schemas import MessageResponse
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.polls.closing import post_poll_result
 from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.schemas import CreatePollRequest, PollResponse
 from forkroll.polls.tally import tally_poll
-from forkroll.realtime.events import PollChangedEvent
 from forkroll.restaurants.models import IS_SAVED, Restaurant
+from forkroll.schemas.events import PollChangedEvent
+from forkroll.schemas.messages import MessageKind, MessageResponse
 
 
 async def create_poll(access: GroupAccess, request: CreatePollRequest) -> MessageResponse:

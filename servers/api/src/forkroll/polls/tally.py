@@ -7,12 +7,11 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.chat.models import PickDecision
-from forkroll.chat.schemas import MessageRestaurant
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.schemas import PollOptionResponse
 from forkroll.restaurants.models import Restaurant
+from forkroll.schemas.messages import MessageRestaurant, PickDecision
 
 
 async def tally_poll(

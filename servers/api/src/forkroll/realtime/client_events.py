@@ -2,19 +2,19 @@
 
 from uuid import UUID, uuid4
 
+from forkroll.chat.presence import add_presence, remove_presence
 from forkroll.chat.read_state import mark_chat_read
 from forkroll.core.batching import Batcher
 from forkroll.core.rate_limits import SOCKET_FRAMES_PER_SESSION, RateLimiter
 from forkroll.core.unit_of_work import UnitOfWorkFactory
-from forkroll.realtime.events import (
+from forkroll.realtime.hub import Outbox
+from forkroll.schemas.events import (
     ChatCloseEvent,
     ChatOpenEvent,
     ChatReadEvent,
     ClientEvent,
     PingEvent,
 )
-from forkroll.realtime.hub import Outbox
-from forkroll.realtime.presence import add_presence, remove_presence
 
 
 class ClientEventHandler:

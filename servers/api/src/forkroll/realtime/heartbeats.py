@@ -11,9 +11,9 @@ from forkroll.chat.queries import select_last_sequence_number
 from forkroll.core.batching import Batcher
 from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.unit_of_work import UnitOfWorkFactory
-from forkroll.groups.models import Membership
-from forkroll.realtime.events import ChatPosition, HeartbeatEvent
+from forkroll.membership.models import Membership
 from forkroll.realtime.hub import CloseCode, Outbox
+from forkroll.schemas.events import ChatPosition, HeartbeatEvent
 
 logger = logging.getLogger(__name__)
 

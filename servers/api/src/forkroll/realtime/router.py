@@ -15,8 +15,8 @@ from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.errors import RateLimitedError, UnauthorizedError
 from forkroll.core.injection import AppSettings, Limiter, WorkFactory
 from forkroll.realtime.client_events import ClientEventHandler
-from forkroll.realtime.events import ClientEvent, SocketFrames
 from forkroll.realtime.hub import CloseCode, Outbox, SocketHub
+from forkroll.schemas.events import ClientEvent, SocketFrames
 
 router = APIRouter(tags=["realtime"])
 

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from forkroll.core.geo import compute_distance_meters
 from forkroll.core.search_text import compact_search_text
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.models import Restaurant
 from forkroll.restaurants.schemas import PlaceInput
 

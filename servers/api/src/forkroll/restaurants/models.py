@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from forkroll.accounts.models import User
 from forkroll.cities.models import City
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
-from forkroll.groups.models import Group
+from forkroll.membership.models import Group
 
 
 class Restaurant(Base):

@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlalchemy import delete, func
 from sqlalchemy.dialects.postgresql import insert
 
-from forkroll.groups.access import GroupAccess
-from forkroll.realtime.events import RestaurantChangedEvent
+from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.models import PersonalNote
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import (
     RestaurantResponse,
 )
+from forkroll.schemas.events import RestaurantChangedEvent
 
 
 async def write_note(access: GroupAccess, restaurant_id: UUID, text: str) -> None:

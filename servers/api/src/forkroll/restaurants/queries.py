@@ -10,11 +10,11 @@ from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
+from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.schemas import RestaurantResponse
-from forkroll.reviews.models import Review
-from forkroll.visits.models import Visit
+from forkroll.restaurants.visits.models import Visit
 
 RestaurantId = Annotated[UUID, Path(alias="restaurantId")]
 

@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess
 from forkroll.restaurants import notes, queries, service
 from forkroll.restaurants.queries import RestaurantId
 from forkroll.restaurants.schemas import (

@@ -5,13 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from forkroll.chat.models import SystemMessageType
 from forkroll.chat.posting import post_system_message
-from forkroll.chat.schemas import MessageRestaurant
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.places.areas import parse_area
-from forkroll.realtime.events import RestaurantChangedEvent
 from forkroll.restaurants.duplicates import (
     build_comparison_key,
     derive_place_id,
@@ -26,6 +23,8 @@ from forkroll.restaurants.schemas import (
     UpdateRestaurantRequest,
 )
 from forkroll.restaurants.tags import unify_group_tags
+from forkroll.schemas.events import RestaurantChangedEvent
+from forkroll.schemas.messages import MessageRestaurant, SystemMessageType
 
 MAX_RESTAURANTS_PER_GROUP = 2000
 

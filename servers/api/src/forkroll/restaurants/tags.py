@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 

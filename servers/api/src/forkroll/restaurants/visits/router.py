@@ -4,10 +4,10 @@ from typing import Annotated
 from fastapi import APIRouter, Path
 from pydantic import AfterValidator
 
-from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess
 from forkroll.restaurants.queries import RestaurantId
 from forkroll.restaurants.schemas import RestaurantResponse
-from forkroll.visits import service
+from forkroll.restaurants.visits import service
 
 router = APIRouter(prefix="/groups/{groupId}/restaurants/{restaurantId}/visits", tags=["visits"])
 

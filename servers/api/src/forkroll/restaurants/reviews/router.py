@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
-from forkroll.groups.access import MemberAccess, MemberWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess
 from forkroll.restaurants.queries import RestaurantId
-from forkroll.reviews import service
-from forkroll.reviews.schemas import ReviewListResponse, SetReviewRequest
+from forkroll.restaurants.reviews import service
+from forkroll.restaurants.reviews.schemas import ReviewListResponse, SetReviewRequest
 
 router = APIRouter(prefix="/groups/{groupId}/restaurants/{restaurantId}", tags=["reviews"])
 

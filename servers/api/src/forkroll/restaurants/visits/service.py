@@ -4,11 +4,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import RestaurantResponse
 from forkroll.restaurants.service import broadcast_restaurant_change
-from forkroll.visits.models import Visit
+from forkroll.restaurants.visits.models import Visit
 
 MAX_LISTED_VISIT_COUNT = 100
 

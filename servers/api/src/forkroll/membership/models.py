@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
@@ -8,18 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from forkroll.accounts.models import User
 from forkroll.cities.models import City
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
-
-
-class JoinRequestStatus(StrEnum):
-    PENDING = auto()
-    APPROVED = auto()
-    REJECTED = auto()
-    CANCELLED = auto()
-
-
-class JoinRequestSource(StrEnum):
-    INVITE = auto()
-    SEARCH = auto()
+from forkroll.schemas.join_requests import JoinRequestSource, JoinRequestStatus
 
 
 class Group(Base):

@@ -7,15 +7,15 @@ from sqlalchemy import delete, select, union
 from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
 from forkroll.accounts.passwords import verify_password
-from forkroll.accounts.profile import broadcast_display_name
 from forkroll.accounts.registration import cancel_mail_links
 from forkroll.accounts.sessions import revoke_sessions
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.access import GroupContext, load_group
-from forkroll.groups.members import end_membership
-from forkroll.groups.models import IS_PENDING, Group, JoinRequest, Membership
-from forkroll.realtime.events import GroupChangedEvent
+from forkroll.membership.access import GroupContext, load_group
+from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
+from forkroll.schemas.events import GroupChangedEvent
+from forkroll.workflows.departure import end_membership
+from forkroll.workflows.profile import broadcast_display_name
 
 
 async def lock_related_groups(work: UnitOfWork, user_id: UUID) -> list[GroupContext]:

@@ -4,11 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import CTE, Insert, case, func, insert, literal, select
 
-from forkroll.chat.models import MessageKind, SystemMessageType
 from forkroll.core.jobs import Job
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.models import JoinRequest
-from forkroll.notifications.models import NotificationChannel, NotificationType, QueuedNotification
+from forkroll.membership.models import JoinRequest
+from forkroll.notification_queue.models import NotificationType, QueuedNotification
+from forkroll.schemas.messages import MessageKind, SystemMessageType
+from forkroll.schemas.notifications import NotificationChannel
 
 # Keyed by a message's system type if it has one, else by its kind. Other messages are silent.
 MESSAGE_CHANNELS = {

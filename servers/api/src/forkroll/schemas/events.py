@@ -9,10 +9,10 @@ from uuid import UUID
 
 from typing_extensions import TypeAliasType
 
-from forkroll.chat.schemas import MessageResponse, SequenceNumber
 from forkroll.core.schemas import Schema
-from forkroll.groups.models import JoinRequestStatus
-from forkroll.notifications.schemas import NotificationResponse
+from forkroll.schemas.join_requests import JoinRequestStatus
+from forkroll.schemas.messages import MessageResponse, SequenceNumber
+from forkroll.schemas.notifications import NotificationResponse
 
 
 class GroupScopedEvent(Schema):

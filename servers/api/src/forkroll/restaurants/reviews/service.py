@@ -6,10 +6,14 @@ from sqlalchemy import Date, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from forkroll.cities.models import City
-from forkroll.groups.access import GroupAccess
+from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.queries import require_restaurant
-from forkroll.reviews.models import Review
-from forkroll.reviews.schemas import ReviewListResponse, ReviewResponse, SetReviewRequest
+from forkroll.restaurants.reviews.models import Review
+from forkroll.restaurants.reviews.schemas import (
+    ReviewListResponse,
+    ReviewResponse,
+    SetReviewRequest,
+)
 
 
 async def list_reviews(access: GroupAccess, restaurant_id: UUID) -> ReviewListResponse:

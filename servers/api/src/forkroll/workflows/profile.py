@@ -8,8 +8,8 @@ from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
 from forkroll.accounts.schemas import AccountResponse, UpdateAccountRequest
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.models import Membership
-from forkroll.realtime.events import AccountChangedEvent, UserChangedEvent
+from forkroll.membership.models import Membership
+from forkroll.schemas.events import AccountChangedEvent, UserChangedEvent
 
 
 async def get_account(work: UnitOfWork, user_id: UUID) -> AccountResponse:

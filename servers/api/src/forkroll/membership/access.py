@@ -18,7 +18,7 @@ from forkroll.core.database import fetch_row
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.core.injection import Work
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.groups.models import Group, Membership
+from forkroll.membership.models import Group, Membership
 
 GroupId = Annotated[UUID, Path(alias="groupId")]
 

@@ -1,0 +1,1 @@
+"""Processes, accounts and clients for development, tests, benchmarks and fault runs."""

@@ -1,0 +1,1 @@
+LOOPBACK_HOST = "127.0.0.1"

@@ -1,0 +1,13 @@
+from enum import StrEnum, auto
+
+
+class JoinRequestStatus(StrEnum):
+    PENDING = auto()
+    APPROVED = auto()
+    REJECTED = auto()
+    CANCELLED = auto()
+
+
+class JoinRequestSource(StrEnum):
+    INVITE = auto()
+    SEARCH = auto()

@@ -1,0 +1,32 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from forkroll.core.schemas import Schema
+
+
+class NotificationChannel(StrEnum):
+    """Each channel has one toggle in the user's settings."""
+
+    ACTIVITY = auto()
+    REQUESTS = auto()
+    MESSAGES = auto()
+
+
+class NotificationTarget(StrEnum):
+    """The screen that a tap opens."""
+
+    GROUPS = auto()
+    RESTAURANTS = auto()
+    CHAT = auto()
+    MEMBERS = auto()
+
+
+class NotificationResponse(Schema):
+    """It replaces a displayed notification with the same `groupId` and `channel`."""
+
+    id: UUID
+    group_id: UUID
+    channel: NotificationChannel
+    target: NotificationTarget
+    title: str
+    body: str

@@ -1,0 +1,46 @@
+"""Ending a membership."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from forkroll.chat.posting import post_system_message
+from forkroll.core.errors import ConflictError, ErrorCode
+from forkroll.groups.members import require_member
+from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.membership.models import Membership
+from forkroll.polls.models import Poll, PollVote
+from forkroll.schemas.events import MemberRemovedEvent
+from forkroll.schemas.messages import SystemMessageType
+
+
+async def end_membership(group: GroupContext, user_id: UUID, *, is_voluntary: bool) -> None:
+    """The user's messages, reviews and vetoes stay. Their votes in open polls do not."""
+    require_member(group, user_id)
+    if user_id == group.owner_id:
+        raise ConflictError(
+            ErrorCode.OWNER_CANNOT_LEAVE, "The owner must first transfer or delete the group"
+        )
+    await group.session.execute(
+        delete(Membership).where(
+            Membership.group_id == group.group_id, Membership.user_id == user_id
+        )
+    )
+    open_poll_ids = select(Poll.id).where(Poll.group_id == group.group_id, Poll.closed_at.is_(None))
+    await group.session.execute(
+        delete(PollVote).where(PollVote.user_id == user_id, PollVote.poll_id.in_(open_poll_ids))
+    )
+    group.broadcast_event(
+        MemberRemovedEvent(group_id=group.group_id, user_id=user_id, is_voluntary=is_voluntary)
+    )
+    group.member_ids.remove(user_id)
+
+
+async def leave_group(access: GroupAccess) -> None:
+    await end_membership(access, access.user.id, is_voluntary=True)
+    await post_system_message(access, SystemMessageType.MEMBER_LEFT, subject_id=access.user.id)
+
+
+async def remove_member(access: GroupAccess, user_id: UUID) -> None:
+    await end_membership(access, user_id, is_voluntary=False)
+    await post_system_message(access, SystemMessageType.MEMBER_REMOVED, subject_id=user_id)
