@@ -56,6 +56,8 @@ function findNewBanner(previousState: FakeDeviceState, state: FakeDeviceState): 
   }
   const openedUrl = state.openedUrls[previousState.openedUrls.length];
   if (openedUrl) return { title: 'Opened in another app', body: openedUrl };
+  const sharedFile = state.sharedFiles[previousState.sharedFiles.length];
+  if (sharedFile) return { title: 'Shared a file', body: sharedFile.name };
   const sharedText = state.sharedTexts[previousState.sharedTexts.length];
   return sharedText ? { title: 'Shared', body: sharedText } : null;
 }

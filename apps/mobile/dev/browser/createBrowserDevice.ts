@@ -1,7 +1,8 @@
 import type { Device } from '../../src/device/types';
 import { createFakeDevice, type FakeDeviceControls } from '../fakes/createFakeDevice';
+import { createFormData } from './createFormData';
 import { getSamplePhoto } from './getSamplePhoto';
-import { createFormData, decodeQrImage, loadPhoto, resizePhoto } from './images';
+import { decodeQrImage, loadPhoto, resizePhoto } from './images';
 import { DEVICE_STATE_KEY } from './storageEntries';
 import { tabStorage } from './tabStorage';
 
@@ -30,8 +31,8 @@ export function createBrowserDevice(): { device: Device; controls: BrowserDevice
   });
 
   function saveState(): void {
-    // A photo's URI is too large for sessionStorage, or invalid after a reload.
-    const state = { ...controls.getState(), chosenPhoto: null };
+    // A file's URI is too large for sessionStorage, or invalid after a reload.
+    const state = { ...controls.getState(), chosenPhoto: null, chosenFile: null };
     sessionStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state));
   }
   saveState();

@@ -44,13 +44,6 @@ export async function resizePhoto(photo: LocalPhoto, options: ResizeOptions): Pr
   return encodeJpeg(canvas, options.jpegQuality);
 }
 
-export async function createFormData(fieldName: string, photo: LocalPhoto): Promise<FormData> {
-  const response = await fetch(photo.uri);
-  const formData = new FormData();
-  formData.append(fieldName, await response.blob(), 'photo.jpg');
-  return formData;
-}
-
 export async function decodeQrImage(uri: string): Promise<string> {
   const photo = await loadPhoto(uri);
   const context = await drawImage(uri, photo);

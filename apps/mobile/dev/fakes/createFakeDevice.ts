@@ -69,10 +69,19 @@ export function createFakeDevice(
     photos: {
       pickFromGallery: async () => (store.getState().isGalleryCancelled ? null : getPhoto()),
       resizePhoto: platform.resizePhoto,
-      createFormData: platform.createFormData,
     },
     map: createFakeMap(store),
     share: { shareText: async (text) => recordCall('sharedTexts', text) },
+    files: {
+      pickFile: async () => store.getState().chosenFile,
+      writeTextFile: async ({ text, ...file }) => ({
+        ...file,
+        uri: `data:${file.mimeType},${encodeURIComponent(text)}`,
+      }),
+      shareTextFile: async (file) =>
+        store.setState({ sharedFiles: [...store.getState().sharedFiles, file] }),
+      createFormData: platform.createFormData,
+    },
     notifications,
     appearance: { setAppearance: (appearance) => store.setState({ appearance }) },
     glyphs: {

@@ -4,6 +4,8 @@ import type {
   LocalPhoto,
   NotificationData,
   PermissionStatus,
+  PickedFile,
+  TextFile,
 } from '../../src/device/types';
 import type { LanguageSetting } from '../../src/i18n/language';
 import type { Appearance } from '../../src/theme/ThemeProvider';
@@ -24,6 +26,8 @@ export interface FakeDeviceState {
   /** Returned by the camera and the gallery. Null selects the sample photo. */
   chosenPhoto: LocalPhoto | null;
   isGalleryCancelled: boolean;
+  /** Returned by the file picker. Null cancels it. */
+  chosenFile: PickedFile | null;
   isMapAvailable: boolean;
   /** The font for every language. A browser needs none: it selects glyphs by `lang`. */
   fontFamily?: string;
@@ -39,6 +43,7 @@ export interface FakeDeviceState {
   notifications: LocalNotification[];
   openedUrls: string[];
   sharedTexts: string[];
+  sharedFiles: TextFile[];
   reportedErrors: string[];
   isBackgroundFetchEnabled: boolean;
   appearance: Appearance;
@@ -65,6 +70,7 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   qrText: null,
   chosenPhoto: null,
   isGalleryCancelled: false,
+  chosenFile: null,
   isMapAvailable: true,
   supportedUrlSchemes: ['http', 'https', 'mailto'],
   launchUrl: null,
@@ -73,6 +79,7 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   notifications: [],
   openedUrls: [],
   sharedTexts: [],
+  sharedFiles: [],
   reportedErrors: [],
   isBackgroundFetchEnabled: false,
   appearance: 'system',

@@ -1,4 +1,5 @@
 import type {
+  FilesAdapter,
   LocalPhoto,
   NetworkAdapter,
   PhotosAdapter,
@@ -6,7 +7,8 @@ import type {
 } from '../../src/device/types';
 
 /** The operations whose implementation differs between the browser and Jest. */
-export interface FakePlatform extends Pick<PhotosAdapter, 'resizePhoto' | 'createFormData'> {
+export interface FakePlatform
+  extends Pick<PhotosAdapter, 'resizePhoto'>, Pick<FilesAdapter, 'createFormData'> {
   storage: StorageAdapter;
   createSocket: NetworkAdapter['createSocket'];
   getSamplePhoto(): LocalPhoto;
@@ -37,9 +39,9 @@ export function createMemoryPlatform(): FakePlatform {
       uri: photo.uri,
       ...getResizedDimensions(photo, maxSidePixels),
     }),
-    createFormData: async (fieldName, photo) => {
+    createFormData: async (fieldName, file) => {
       const formData = new FormData();
-      formData.append(fieldName, photo.uri);
+      formData.append(fieldName, file.uri);
       return formData;
     },
   };

@@ -8,7 +8,7 @@ import {
   ActionRow,
   CheckboxField,
   CopyRow,
-  ImageField,
+  FileField,
   Section,
   SelectField,
   TextField,
@@ -83,16 +83,21 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
         />
       </Section>
       <Section title="Camera and gallery">
-        <ImageField
+        <FileField
+          accept="image/*"
           label="QR image"
-          onChange={(uri) => runAction(() => controls.showQrImage(uri))}
+          onChange={({ uri }) => runAction(() => controls.showQrImage(uri))}
         />
         <TextField
           label="QR text"
           value={state.qrText ?? ''}
           onChange={(text) => controls.setState({ qrText: text || null })}
         />
-        <ImageField label="Photo" onChange={(uri) => runAction(() => controls.choosePhoto(uri))} />
+        <FileField
+          accept="image/*"
+          label="Photo"
+          onChange={({ uri }) => runAction(() => controls.choosePhoto(uri))}
+        />
         {errorMessage && <p role="alert">{errorMessage}</p>}
         <CheckboxField
           label="Camera available"
@@ -104,6 +109,13 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
           value={state.isGalleryCancelled}
           onChange={(isGalleryCancelled) => controls.setState({ isGalleryCancelled })}
         />
+      </Section>
+      <Section title="Files">
+        <FileField
+          label="File to pick"
+          onChange={(chosenFile) => controls.setState({ chosenFile })}
+        />
+        <CopyRow title="Shared file" text={state.sharedFiles.at(-1)?.text} />
       </Section>
       <Section title="Notifications and other apps">
         <p>Displayed notifications, and the last opened URL and shared text.</p>

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { PickedFile } from '../../src/device/types';
+
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <section aria-label={title}>
@@ -80,16 +82,21 @@ export function SelectField<Value extends string>({
   );
 }
 
-/** Calls `onChange` with the object URL of the chosen file. */
-export function ImageField({ label, onChange }: Omit<FieldProps<string>, 'value'>): ReactElement {
+interface FileFieldProps extends Omit<FieldProps<PickedFile>, 'value'> {
+  accept?: string;
+}
+
+export function FileField({ label, accept, onChange }: FileFieldProps): ReactElement {
   return (
     <Field label={label}>
       <input
         type="file"
-        accept="image/*"
+        accept={accept}
         onChange={(event) => {
           const file = event.target.files?.[0];
-          if (file) onChange(URL.createObjectURL(file));
+          if (!file) return;
+          const { name, type: mimeType, size: byteCount } = file;
+          onChange({ uri: URL.createObjectURL(file), name, mimeType, byteCount });
         }}
       />
     </Field>

@@ -94,8 +94,6 @@ export interface PhotosAdapter {
   pickFromGallery(): Promise<LocalPhoto | null>;
   /** Returns an upright JPEG. A smaller photo is not enlarged. */
   resizePhoto(photo: LocalPhoto, options: ResizeOptions): Promise<LocalPhoto>;
-  /** Returns a multipart body with the JPEG in the field `fieldName`. */
-  createFormData(fieldName: string, photo: LocalPhoto): Promise<FormData>;
 }
 
 export interface MapPin {
@@ -130,6 +128,32 @@ export interface MapAdapter {
 export interface ShareAdapter {
   /** Opens the share sheet. Resolves also when the user cancels. */
   shareText(text: string): Promise<void>;
+}
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+}
+
+export interface PickedFile extends LocalFile {
+  /** Null if the file's provider does not report it. */
+  byteCount: number | null;
+}
+
+export interface TextFile extends Omit<LocalFile, 'uri'> {
+  text: string;
+}
+
+export interface FilesAdapter {
+  /** Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Writes a temporary UTF-8 file. */
+  writeTextFile(file: TextFile): Promise<LocalFile>;
+  /** Opens the share sheet with a UTF-8 file. Resolves also when the user cancels. */
+  shareTextFile(file: TextFile): Promise<void>;
+  /** Returns a multipart body with `file` in the field `fieldName`. Its name is percent-encoded. */
+  createFormData(fieldName: string, file: LocalFile): Promise<FormData>;
 }
 
 export type NotificationChannelId = 'activity' | 'requests' | 'messages';
@@ -184,6 +208,7 @@ export interface Device {
   photos: PhotosAdapter;
   map: MapAdapter;
   share: ShareAdapter;
+  files: FilesAdapter;
   notifications: NotificationsAdapter;
   appearance: AppearanceAdapter;
   glyphs: GlyphsAdapter;

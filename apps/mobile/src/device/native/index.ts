@@ -4,6 +4,7 @@ import type { Device } from '../types';
 import { appearance } from './appearance';
 import { camera } from './camera';
 import { createCrashReporter } from './crashReporter';
+import { files } from './files';
 import { createGlyphsAdapter } from './glyphs';
 import { linking } from './linking';
 import { createLocationAdapter } from './location';
@@ -33,6 +34,7 @@ export function createNativeDevice({ sentryDsn, googleMapsApiKey }: NativeDevice
     photos,
     map: createMapAdapter(googleMapsApiKey),
     share,
+    files,
     notifications: createNotificationsAdapter(),
     appearance,
     glyphs: createGlyphsAdapter(),

@@ -35,12 +35,4 @@ export const photos: PhotosAdapter = {
     );
     return { uri, width, height };
   },
-
-  async createFormData(fieldName, photo) {
-    // React Native's XMLHttpRequest reads a part of this shape from disk. The DOM types omit it.
-    const filePart = { uri: photo.uri, name: 'photo.jpg', type: 'image/jpeg' };
-    const formData = new FormData();
-    formData.append(fieldName, filePart as unknown as Blob);
-    return formData;
-  },
 };

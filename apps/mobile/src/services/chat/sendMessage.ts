@@ -119,7 +119,8 @@ function uploadPhoto(
   photo: LocalPhoto,
 ): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { device }) => {
-    const formData = await device.photos.createFormData('file', photo);
+    const file = { uri: photo.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+    const formData = await device.files.createFormData('file', file);
     const onProgress = (progress: number): void =>
       dispatch(reportProgress(clientMessageId, progress));
     const { photoKey } = await dispatch(
