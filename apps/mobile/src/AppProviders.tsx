@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { DialogProvider } from './components/overlay/DialogProvider';
 import { OverlayHost } from './components/overlay/OverlayHost';
+import { TapShieldProvider } from './components/overlay/TapShieldProvider';
 import { ToastProvider } from './components/overlay/ToastProvider';
 import { PreferencesProvider } from './components/PreferencesProvider';
 import { NavigationProvider } from './navigation/NavigationProvider';
@@ -19,11 +20,13 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
           <PreferencesProvider>
             <ErrorBoundary>
               <NavigationProvider>
-                <OverlayHost>
-                  <ToastProvider>
-                    <DialogProvider>{children}</DialogProvider>
-                  </ToastProvider>
-                </OverlayHost>
+                <TapShieldProvider>
+                  <OverlayHost>
+                    <ToastProvider>
+                      <DialogProvider>{children}</DialogProvider>
+                    </ToastProvider>
+                  </OverlayHost>
+                </TapShieldProvider>
               </NavigationProvider>
             </ErrorBoundary>
           </PreferencesProvider>

@@ -16,8 +16,9 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useBackHandler } from '../../hooks/device/useBackHandler';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ElevatedThemeProvider } from '../../theme/ElevatedThemeProvider';
-import type { OverlayEntry } from './overlayContexts';
+import { type OverlayEntry, TapShieldContext } from './overlayContexts';
 import { Portal } from './Portal';
+import { useTapShield } from './useTapShield';
 
 export interface ModalProps {
   isVisible: boolean;
@@ -37,6 +38,7 @@ export function ModalOverlay({ isVisible, onClose, children }: ModalOverlayProps
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const routeParams = useContext(NavigationRouteContext)?.params;
+  const shield = useContext(TapShieldContext);
   const handleNavigation = useEffectEvent(onClose);
   useBackHandler(isVisible, onClose);
 
@@ -44,8 +46,10 @@ export function ModalOverlay({ isVisible, onClose, children }: ModalOverlayProps
   useLayoutEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
+      // After a slow request, the overlay can open just as the user repeats the tap.
+      shield?.coverLastTap();
     }
-  }, [isVisible]);
+  }, [isVisible, shield]);
 
   // A deep link or a notification can open another screen, which the overlay must not cover.
   useEffect(
@@ -82,6 +86,7 @@ interface BackdropProps {
 function Backdrop({ progress, onPress }: BackdropProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportPress = useTapShield();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
@@ -89,7 +94,10 @@ function Backdrop({ progress, onPress }: BackdropProps): ReactElement {
       <Pressable
         role="button"
         aria-label={t('dismiss')}
-        onPress={() => onPress()}
+        onPress={(event) => {
+          reportPress(event);
+          onPress();
+        }}
         style={styles.backdrop}
       />
     </Animated.View>

@@ -40,9 +40,22 @@ export interface ToastOptions {
   isRaised?: boolean;
 }
 
+export interface Tap {
+  controlId: string;
+  pageX: number;
+  pageY: number;
+}
+
+export interface TapShield {
+  recordTap(tap: Tap | null): void;
+  /** Given `controlId`, does nothing unless the last tap was on that control. */
+  coverLastTap(controlId?: string): void;
+}
+
 export type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 export type ShowToast = (options: ToastOptions) => void;
 
 export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
+export const TapShieldContext = createContext<TapShield | null>(null);
 export const ConfirmContext = createContext<Confirm | null>(null);
 export const ToastContext = createContext<ShowToast | null>(null);
