@@ -4,7 +4,7 @@ import pytest
 
 from forkroll.core import rate_limits
 from forkroll.core.rate_limits import RateLimiter
-from tests.support.clients import create_id, read_error
+from tests.support.clients import create_id, fetch_response, fetch_status, read_error
 from tests.support.mail import request_mail, sign_up
 from tests.support.server import create_email
 
@@ -22,13 +22,15 @@ def use_production_limits(server):
 async def exceed_limit(limit, send_request):
     """Returns the response to the first request past the limit."""
     for _ in range(limit.max_count):
-        assert (await send_request()).status_code != 429
-    return await send_request()
+        assert await fetch_status(send_request()) != 429
+    return await fetch_response(send_request())
 
 
 async def test_logins_are_limited(server, owner):
-    response = await exceed_limit(
-        rate_limits.LOGINS_PER_CLIENT_AND_EMAIL, lambda: server.log_in(owner.email, "a guess")
+    response = await fetch_response(
+        exceed_limit(
+            rate_limits.LOGINS_PER_CLIENT_AND_EMAIL, lambda: server.log_in(owner.email, "a guess")
+        )
     )
 
     assert read_error(response) == (429, "rate_limited")
@@ -43,8 +45,8 @@ async def test_refusal_says_when_to_retry(server, owner):
 
 
 async def test_sign_ups_are_limited_per_client(server):
-    response = await exceed_limit(
-        rate_limits.MAILS_PER_CLIENT, lambda: sign_up(server, create_email())
+    response = await fetch_response(
+        exceed_limit(rate_limits.MAILS_PER_CLIENT, lambda: sign_up(server, create_email()))
     )
 
     assert read_error(response) == (429, "rate_limited")
@@ -59,31 +61,38 @@ async def test_clients_behind_a_trusted_proxy_are_limited_separately(server, own
 
     await exceed_limit(rate_limits.LOGINS_PER_CLIENT_AND_EMAIL, lambda: log_in_from("192.0.2.1"))
 
-    assert (await log_in_from("192.0.2.2")).status_code == 401
+    assert await fetch_status(log_in_from("192.0.2.2")) == 401
     # The proxy appends the real address to whatever the client sent.
-    assert (await log_in_from("192.0.2.2, 192.0.2.1")).status_code == 429
+    assert await fetch_status(log_in_from("192.0.2.2, 192.0.2.1")) == 429
 
 
 async def test_invite_lookups_are_limited(non_member):
-    response = await exceed_limit(
-        rate_limits.INVITE_LOOKUPS_PER_USER, lambda: non_member.get("/invites/AAAAAAAA")
+    response = await fetch_response(
+        exceed_limit(
+            rate_limits.INVITE_LOOKUPS_PER_USER, lambda: non_member.get("/invites/AAAAAAAA")
+        )
     )
 
     assert read_error(response) == (429, "rate_limited")
 
 
 async def test_join_requests_are_limited(group, non_member):
-    response = await exceed_limit(
-        rate_limits.JOIN_REQUESTS_PER_USER, lambda: non_member.post(f"{group.path}/join-request")
+    response = await fetch_response(
+        exceed_limit(
+            rate_limits.JOIN_REQUESTS_PER_USER,
+            lambda: non_member.post(f"{group.path}/join-request"),
+        )
     )
 
     assert read_error(response) == (429, "rate_limited")
 
 
 async def test_password_checks_are_limited(non_member):
-    response = await exceed_limit(
-        rate_limits.PASSWORD_CHECKS_PER_USER,
-        lambda: non_member.delete_account("a guess"),
+    response = await fetch_response(
+        exceed_limit(
+            rate_limits.PASSWORD_CHECKS_PER_USER,
+            lambda: non_member.delete_account("a guess"),
+        )
     )
 
     assert read_error(response) == (429, "rate_limited")

@@ -1,7 +1,7 @@
 """Account writes that overlap with other writes neither deadlock nor lose a check."""
 
 from forkroll.groups import limits
-from tests.support.clients import read_error
+from tests.support.clients import fetch_error, fetch_status
 from tests.support.locks import hold_locks
 from tests.support.mail import request_mail, sign_up, submit_link_form
 from tests.support.server import create_email
@@ -19,7 +19,7 @@ async def test_sign_up_cancels_a_link_that_is_being_used(server):
         second_sign_up = await transaction.start_blocked_request(sign_up(server, email))
         verification = await transaction.start_blocked_request(submit_link_form(server, mail))
 
-    assert [(await second_sign_up).status_code, (await verification).status_code] == [204, 404]
+    assert [await fetch_status(second_sign_up), await fetch_status(verification)] == [204, 404]
 
 
 async def test_one_of_two_concurrent_reset_links_works(server, owner):
@@ -35,14 +35,14 @@ async def test_one_of_two_concurrent_reset_links_works(server, owner):
             for mail in mails
         ]
 
-    assert [(await reset).status_code for reset in resets] == [200, 404]
+    assert [await fetch_status(reset) for reset in resets] == [200, 404]
 
 
 async def test_deletion_skips_a_group_that_is_being_deleted(server, group, member):
     async with hold_locks(server, "DELETE FROM groups WHERE id = :id", id=group.id) as transaction:
         deletion = await transaction.start_blocked_request(member.delete_account())
 
-    assert (await deletion).status_code == 204
+    assert await fetch_status(deletion) == 204
 
 
 async def test_deletion_waits_for_the_mail_worker(server, member):
@@ -54,7 +54,7 @@ async def test_deletion_waits_for_the_mail_worker(server, member):
         # The foreign key of the worker's new token takes this lock.
         await worker.execute_sql("SELECT FROM users WHERE id = :id FOR KEY SHARE", id=member.id)
 
-    assert (await deletion).status_code == 204
+    assert await fetch_status(deletion) == 204
 
 
 async def test_deletion_ends_a_membership_that_is_being_approved(server, group, owner, non_member):
@@ -65,7 +65,7 @@ async def test_deletion_ends_a_membership_that_is_being_approved(server, group, 
         approval = await transaction.start_blocked_request(owner.post(f"{request_path}/approve"))
         deletion = await transaction.start_blocked_request(non_member.delete_account())
 
-    assert [(await approval).status_code, (await deletion).status_code] == [204, 204]
+    assert [await fetch_status(approval), await fetch_status(deletion)] == [204, 204]
     assert await socket.drain_events("user:changed") == [
         {"type": "user:changed", "userId": non_member.id, "displayName": None}
     ]
@@ -76,14 +76,14 @@ async def test_deletion_is_refused_after_a_concurrent_transfer(server, group, ow
         await transaction.start_blocked_request(owner.put(f"{group.path}/owner", userId=member.id))
         deletion = await transaction.start_blocked_request(member.delete_account())
 
-    assert read_error(await deletion) == (409, "owns_groups")
+    assert await fetch_error(deletion) == (409, "owns_groups")
 
 
 async def test_update_of_an_account_that_is_being_deleted_is_unauthorized(server, member):
     async with hold_locks(server, "DELETE FROM users WHERE id = :id", id=member.id) as transaction:
         update = await transaction.start_blocked_request(member.patch("/account", language="ja"))
 
-    assert read_error(await update) == (401, "session_expired")
+    assert await fetch_error(update) == (401, "session_expired")
 
 
 async def test_concurrent_creations_respect_the_group_limit(server, owner, monkeypatch):
@@ -92,4 +92,4 @@ async def test_concurrent_creations_respect_the_group_limit(server, owner, monke
     async with hold_locks(server, LOCK_USER, email=owner.email) as transaction:
         creations = [await transaction.start_blocked_request(owner.post_group()) for _ in range(2)]
 
-    assert [(await creation).status_code for creation in creations] == [201, 409]
+    assert [await fetch_status(creation) for creation in creations] == [201, 409]

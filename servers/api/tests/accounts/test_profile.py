@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import read_error, read_json
+from tests.support.clients import fetch_error
 from tests.support.mail import request_mail
 
 
@@ -34,25 +34,25 @@ async def test_language_setting_overrides_the_language_of_a_mail_request(server,
 
 
 async def test_deletion_needs_the_password(member):
-    assert read_error(await member.delete_account("not the password")) == (403, "wrong_password")
+    assert await fetch_error(member.delete_account("not the password")) == (403, "wrong_password")
 
 
 async def test_owner_cannot_delete_the_account(group, owner):
-    assert read_error(await owner.delete_account()) == (409, "owns_groups")
+    assert await fetch_error(owner.delete_account()) == (409, "owns_groups")
 
 
 async def test_refused_deletion_keeps_other_memberships(group, member):
     await member.create_group()
 
-    await member.delete_account()
+    assert await fetch_error(member.delete_account()) == (409, "owns_groups")
 
     assert member.id in await group.list_member_ids()
 
 
 async def test_deleted_account_cannot_log_in(server, member):
-    read_json(await member.delete_account())
+    await member.delete_account()
 
-    assert read_error(await server.log_in(member.email)) == (401, "invalid_credentials")
+    assert await fetch_error(server.log_in(member.email)) == (401, "invalid_credentials")
 
 
 async def test_messages_stay_without_a_sender(group, owner, member):

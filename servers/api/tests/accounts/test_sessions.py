@@ -4,7 +4,7 @@ import pytest
 from jose import jwt
 
 from forkroll.accounts.passwords import hash_password, verify_password
-from tests.support.clients import read_error, read_json
+from tests.support.clients import fetch_error, fetch_response, fetch_status, read_error, read_json
 from tests.support.mail import request_mail, submit_link_form
 from tests.support.server import create_email
 
@@ -28,8 +28,8 @@ async def test_email_is_accepted_as_people_type_it(server, owner, retype):
 
 
 async def test_wrong_password_and_unknown_email_get_the_same_response(server, owner):
-    wrong_password = await server.log_in(owner.email, "not the password")
-    unknown_email = await server.log_in(create_email())
+    wrong_password = await fetch_response(server.log_in(owner.email, "not the password"))
+    unknown_email = await fetch_response(server.log_in(create_email()))
 
     assert read_error(wrong_password) == (401, "invalid_credentials")
     assert unknown_email.json() == wrong_password.json()
@@ -48,14 +48,14 @@ async def test_full_width_password_equals_its_plain_form():
 async def test_logout_revokes_the_token(owner):
     await owner.post("/auth/logout")
 
-    assert read_error(await owner.get("/account")) == (401, "session_expired")
+    assert await fetch_error(owner.get("/account")) == (401, "session_expired")
 
 
 async def test_logout_keeps_other_devices_signed_in(server, owner):
     tablet = await server.create_second_device(owner)
     await owner.post("/auth/logout")
 
-    assert (await tablet.get("/account")).status_code == 200
+    assert await fetch_status(tablet.get("/account")) == 200
 
 
 async def test_expired_session_is_refused(server, owner):
@@ -63,7 +63,7 @@ async def test_expired_session_is_refused(server, owner):
         "UPDATE user_sessions SET expires_at = now() WHERE user_id = :id", id=owner.id
     )
 
-    assert read_error(await owner.get("/account")) == (401, "session_expired")
+    assert await fetch_error(owner.get("/account")) == (401, "session_expired")
 
 
 @pytest.mark.parametrize("missing_claim", ["exp", "aud", "sub"])
@@ -72,7 +72,9 @@ async def test_token_without_a_required_claim_is_refused(server, owner, missing_
     del claims[missing_claim]
     token = jwt.encode(claims, server.settings.secret_key.get_secret_value())
 
-    response = await server.http.get("/account", headers={"Authorization": f"Bearer {token}"})
+    response = await fetch_response(
+        server.http.get("/account", headers={"Authorization": f"Bearer {token}"})
+    )
 
     assert read_error(response) == (401, "session_expired")
 
@@ -81,7 +83,9 @@ async def test_token_signed_with_another_key_is_refused(server, owner):
     claims = jwt.get_unverified_claims(owner.access_token)
     token = jwt.encode({**claims, "exp": datetime.now(UTC) + timedelta(days=1)}, "another key")
 
-    response = await server.http.get("/account", headers={"Authorization": f"Bearer {token}"})
+    response = await fetch_response(
+        server.http.get("/account", headers={"Authorization": f"Bearer {token}"})
+    )
 
     assert read_error(response) == (401, "session_expired")
 
@@ -89,29 +93,33 @@ async def test_token_signed_with_another_key_is_refused(server, owner):
 async def test_reset_sets_the_new_password(server, owner, reset_mail):
     await submit_link_form(server, reset_mail, password=NEW_PASSWORD)
 
-    assert (await server.log_in(owner.email, NEW_PASSWORD)).status_code == 200
+    assert await fetch_status(server.log_in(owner.email, NEW_PASSWORD)) == 200
 
 
 async def test_reset_revokes_every_session(server, owner, reset_mail):
     await submit_link_form(server, reset_mail, password=NEW_PASSWORD)
 
-    assert read_error(await owner.get("/account")) == (401, "session_expired")
+    assert await fetch_error(owner.get("/account")) == (401, "session_expired")
 
 
 async def test_reset_link_works_once(server, owner, reset_mail):
     await submit_link_form(server, reset_mail, password=NEW_PASSWORD)
-    response = await submit_link_form(server, reset_mail, password="yet another password")
+    response = await fetch_response(
+        submit_link_form(server, reset_mail, password="yet another password")
+    )
 
     assert response.status_code == 410
-    assert (await server.log_in(owner.email, NEW_PASSWORD)).status_code == 200
+    assert await fetch_status(server.log_in(owner.email, NEW_PASSWORD)) == 200
 
 
 async def test_short_new_password_keeps_the_link_usable(server, reset_mail):
-    assert (await submit_link_form(server, reset_mail, password="short")).status_code == 422
-    assert (await submit_link_form(server, reset_mail, password=NEW_PASSWORD)).status_code == 200
+    assert await fetch_status(submit_link_form(server, reset_mail, password="short")) == 422
+    assert await fetch_status(submit_link_form(server, reset_mail, password=NEW_PASSWORD)) == 200
 
 
 async def test_reset_form_escapes_the_token(server):
-    response = await server.http.post("/auth/reset-password", data={"token": '"><b>bold</b>'})
+    response = await fetch_response(
+        server.http.post("/auth/reset-password", data={"token": '"><b>bold</b>'})
+    )
 
     assert "&lt;b&gt;bold" in response.text

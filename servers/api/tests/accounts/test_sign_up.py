@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import PASSWORD, read_error, read_json
+from tests.support.clients import PASSWORD, fetch_error, fetch_response, fetch_status, read_json
 from tests.support.mail import open_link, read_link, request_mail, sign_up, submit_link_form
 from tests.support.server import create_email
 
@@ -12,13 +12,13 @@ def email():
 
 @pytest.fixture
 async def verification_mail(server, email):
-    read_json(await sign_up(server, email))
+    await sign_up(server, email)
     [mail] = await server.deliver_mail(email)
     return mail
 
 
 async def test_unverified_login_is_forbidden(server, email, verification_mail):
-    assert read_error(await server.log_in(email)) == (403, "email_not_verified")
+    assert await fetch_error(server.log_in(email)) == (403, "email_not_verified")
 
 
 async def test_verified_account_can_log_in(server, email, verification_mail):
@@ -29,21 +29,21 @@ async def test_verified_account_can_log_in(server, email, verification_mail):
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
 async def test_opening_the_link_does_not_verify(server, email, verification_mail, method):
-    assert (await open_link(server, verification_mail, method)).status_code == 200
-    assert read_error(await server.log_in(email)) == (403, "email_not_verified")
+    assert await fetch_status(open_link(server, verification_mail, method)) == 200
+    assert await fetch_error(server.log_in(email)) == (403, "email_not_verified")
 
 
 async def test_used_link_says_already_verified(server, verification_mail):
     await submit_link_form(server, verification_mail)
 
-    assert "Already verified" in (await open_link(server, verification_mail)).text
+    assert "Already verified" in (await fetch_response(open_link(server, verification_mail))).text
 
 
 async def test_expired_link_does_not_verify(server, email, verification_mail):
     await server.execute_sql("UPDATE mail_tokens SET expires_at = now()")
 
-    assert (await submit_link_form(server, verification_mail)).status_code == 404
-    assert read_error(await server.log_in(email)) == (403, "email_not_verified")
+    assert await fetch_status(submit_link_form(server, verification_mail)) == 404
+    assert await fetch_error(server.log_in(email)) == (403, "email_not_verified")
 
 
 async def test_token_is_not_stored_in_plain_text(server, verification_mail):
@@ -55,7 +55,7 @@ async def test_token_is_not_stored_in_plain_text(server, verification_mail):
 async def test_verification_token_cannot_reset_the_password(server, verification_mail):
     form = {**read_link(verification_mail).params, "password": "another password"}
 
-    assert (await server.http.post("/auth/reset-password", data=form)).status_code == 404
+    assert await fetch_status(server.http.post("/auth/reset-password", data=form)) == 404
 
 
 async def test_resent_link_verifies(server, email, verification_mail):
@@ -63,19 +63,19 @@ async def test_resent_link_verifies(server, email, verification_mail):
     [_, resent_mail] = await server.deliver_mail(email)
     await submit_link_form(server, resent_mail)
 
-    assert (await server.log_in(email)).status_code == 200
+    assert await fetch_status(server.log_in(email)) == 200
 
 
 async def test_second_sign_up_replaces_an_unverified_password(server, email, verification_mail):
     await sign_up(server, email, password="the second password")
 
-    assert read_error(await server.log_in(email, PASSWORD)) == (401, "invalid_credentials")
+    assert await fetch_error(server.log_in(email, PASSWORD)) == (401, "invalid_credentials")
 
 
 async def test_second_sign_up_cancels_the_first_link(server, email, verification_mail):
     await sign_up(server, email, password="the second password")
 
-    assert (await submit_link_form(server, verification_mail)).status_code == 404
+    assert await fetch_status(submit_link_form(server, verification_mail)) == 404
 
 
 async def test_sign_up_leaves_a_verified_account_unchanged(server, owner):
@@ -85,7 +85,7 @@ async def test_sign_up_leaves_a_verified_account_unchanged(server, owner):
 
 
 async def test_sign_up_tells_a_registered_address_by_mail(server, owner):
-    assert (await sign_up(server, owner.email)).status_code == 204
+    assert await fetch_status(sign_up(server, owner.email)) == 204
 
     [mail] = await server.deliver_mail(owner.email)
     assert mail["Subject"] == "You already have a Forkroll account"
@@ -126,10 +126,10 @@ async def test_mail_and_page_use_the_app_language(server, email, language, subje
     ],
 )
 async def test_invalid_field_is_named(server, email, field, value, code):
-    response = await sign_up(server, **{"email": email, field: value})
+    response = await fetch_response(sign_up(server, **{"email": email, field: value}))
 
     assert response.json()["fields"] == [{"field": field, "code": code}]
 
 
 async def test_validation_error_does_not_echo_the_password(server, email):
-    assert "s3cret" not in (await sign_up(server, email, password="s3cret")).text
+    assert "s3cret" not in (await fetch_response(sign_up(server, email, password="s3cret"))).text

@@ -5,6 +5,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.chat.history import WINDOW_DURATION, find_window_end
+from tests.support.clients import fetch_status
 
 INSERT_MESSAGES = """
 INSERT INTO messages
@@ -92,7 +93,7 @@ async def test_newer_messages_arrive_in_pages(chat, owner, insert_messages):
 
 @pytest.mark.parametrize("before", ["yesterday", "2024-05-01T12:00:00", "0001-01-01T00:00:00Z"])
 async def test_invalid_before_is_refused(chat, owner, before):
-    assert (await owner.get(f"{chat.path}/messages", before=before)).status_code == 422
+    assert await fetch_status(owner.get(f"{chat.path}/messages", before=before)) == 422
 
 
 @given(

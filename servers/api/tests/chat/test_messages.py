@@ -2,14 +2,14 @@ import asyncio
 
 import pytest
 
-from tests.support.clients import create_id, read_error
+from tests.support.clients import create_id, fetch_response, fetch_status, read_error
 
 
 @pytest.mark.parametrize(
     ("text", "expected_status"), [("🍜" * 2000, 200), ("a" * 2001, 422), (" \n ", 422)]
 )
 async def test_text_has_1_to_2000_code_points(group, member, text, expected_status):
-    assert (await group.post_text(member, text)).status_code == expected_status
+    assert await fetch_status(group.post_text(member, text)) == expected_status
 
 
 async def test_text_is_stored_as_typed(group, owner, member):
@@ -99,6 +99,6 @@ async def test_deleted_message_stays_without_its_text(group, owner, member):
 async def test_pick_cannot_be_deleted(group, member, restaurant):
     message = await group.pick_restaurant(member)
 
-    response = await member.delete(f"{group.path}/messages/{message['id']}")
+    response = await fetch_response(member.delete(f"{group.path}/messages/{message['id']}"))
 
     assert read_error(response) == (403, "sender_required")

@@ -1,7 +1,7 @@
 import pytest
 
 from harness.cities import TOKYO_ID
-from tests.support.clients import read_json
+from tests.support.clients import fetch_status, read_json
 
 
 async def test_search_gives_the_city_in_three_languages(owner):
@@ -21,12 +21,12 @@ async def test_nearest_city_can_hold_a_group(owner):
 
 
 async def test_latitude_out_of_range_is_refused(owner):
-    assert (await owner.post("/cities/nearest", lat=139.7, lng=35.6)).status_code == 422
+    assert await fetch_status(owner.post("/cities/nearest", lat=139.7, lng=35.6)) == 422
 
 
 @pytest.mark.parametrize(("method", "path"), [("GET", "/cities"), ("POST", "/cities/nearest")])
 async def test_routes_require_sign_in(server, method, path):
-    assert (await server.http.request(method, path)).status_code == 401
+    assert await fetch_status(server.http.request(method, path)) == 401
 
 
 async def test_group_has_the_time_zone_of_its_city(owner):

@@ -3,7 +3,7 @@
 import pytest
 
 from forkroll.app import create_api
-from tests.support.clients import create_id, encode_image, read_json
+from tests.support.clients import create_id, encode_image, fetch_status, read_json
 from tests.support.fakes import KNOWN_LINK
 
 PREFIX = "/groups/{groupId}"
@@ -125,7 +125,7 @@ def test_table_lists_every_group_route():
 
 @pytest.mark.parametrize("route", EXPECTED_STATUSES)
 async def test_each_role_gets_its_status(call_route, route):
-    statuses = {role: (await call_route(route, role)).status_code for role in ROLES}
+    statuses = {role: await fetch_status(call_route(route, role)) for role in ROLES}
 
     assert statuses == dict(zip(ROLES, EXPECTED_STATUSES[route], strict=True))
 
@@ -136,4 +136,4 @@ async def test_each_role_gets_its_status(call_route, route):
 async def test_id_from_another_group_is_not_found(call_route, owner, route):
     other_group = await owner.create_group()
 
-    assert (await call_route(route, "owner", other_group.path)).status_code == 404
+    assert await fetch_status(call_route(route, "owner", other_group.path)) == 404

@@ -4,7 +4,14 @@ import pytest
 
 from forkroll.groups import limits
 from harness.cities import SHANGHAI_ID, TOKYO_ID
-from tests.support.clients import create_id, read_error, read_json
+from tests.support.clients import (
+    create_id,
+    fetch_error,
+    fetch_response,
+    fetch_status,
+    read_error,
+    read_json,
+)
 
 
 async def test_new_user_has_no_groups(owner):
@@ -22,11 +29,11 @@ async def test_creator_becomes_the_owner(owner):
     [("a", 422), (" a ", 422), ("麺麺", 201), ("🍜" * 40, 201), ("a" * 41, 422)],
 )
 async def test_name_has_2_to_40_code_points(owner, name, expected_status):
-    assert (await owner.post_group(name)).status_code == expected_status
+    assert await fetch_status(owner.post_group(name)) == expected_status
 
 
 async def test_unknown_city_is_refused(owner):
-    response = await owner.post_group(cityId=create_id())
+    response = await fetch_response(owner.post_group(cityId=create_id()))
 
     assert read_error(response) == (404, "city_not_found")
 
@@ -68,7 +75,7 @@ async def test_retry_succeeds_at_the_group_limit(owner, monkeypatch):
     client_group_id = create_id()
     await owner.create_group(clientGroupId=client_group_id)
 
-    assert (await owner.post_group(clientGroupId=client_group_id)).status_code == 201
+    assert await fetch_status(owner.post_group(clientGroupId=client_group_id)) == 201
 
 
 async def test_client_group_id_is_scoped_to_its_user(owner, non_member):
@@ -120,7 +127,7 @@ async def test_transfer_makes_the_member_the_owner(group, owner, member):
 
 
 async def test_transfer_to_a_non_member_is_refused(group, owner, non_member):
-    response = await owner.put(f"{group.path}/owner", userId=non_member.id)
+    response = await fetch_response(owner.put(f"{group.path}/owner", userId=non_member.id))
 
     assert read_error(response) == (404, "member_not_found")
 
@@ -134,7 +141,7 @@ async def test_former_owner_can_leave(group, owner, member):
 
 
 async def test_owner_cannot_remove_themselves(group, owner):
-    response = await owner.delete(f"{group.path}/members/{owner.id}")
+    response = await fetch_response(owner.delete(f"{group.path}/members/{owner.id}"))
 
     assert read_error(response) == (409, "owner_cannot_leave")
 
@@ -155,7 +162,7 @@ async def test_deleting_a_group_deletes_its_rows(server, group, owner, table):
     select_rows = f"SELECT 1 FROM {table} WHERE group_id = :id"
     assert await server.execute_sql(select_rows, id=group.id)
 
-    read_json(await owner.delete(group.path))
+    await owner.delete(group.path)
 
     assert await server.execute_sql(select_rows, id=group.id) == []
 
@@ -164,7 +171,7 @@ async def test_group_limit_counts_pending_requests(group, non_member, monkeypatc
     await group.request_to_join(non_member)
     monkeypatch.setattr(limits, "MAX_GROUPS_PER_USER", 1)
 
-    response = await non_member.post_group()
+    response = await fetch_response(non_member.post_group())
 
     assert read_error(response) == (409, "group_limit_reached")
 
@@ -173,13 +180,13 @@ async def test_full_group_cannot_approve(group, owner, non_member, monkeypatch):
     request_path = await group.request_to_join(non_member)
     monkeypatch.setattr(limits, "MAX_MEMBERS_PER_GROUP", 2)
 
-    assert read_error(await owner.post(f"{request_path}/approve")) == (409, "member_limit_reached")
+    assert await fetch_error(owner.post(f"{request_path}/approve")) == (409, "member_limit_reached")
 
 
 async def test_pending_requests_are_limited(server, group, non_member, monkeypatch):
     await group.request_to_join(await server.create_user())
     monkeypatch.setattr(limits, "MAX_PENDING_REQUESTS_PER_GROUP", 1)
 
-    response = await non_member.post(f"{group.path}/join-request")
+    response = await fetch_response(non_member.post(f"{group.path}/join-request"))
 
     assert read_error(response) == (409, "request_limit_reached")

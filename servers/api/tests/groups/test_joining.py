@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from forkroll.groups.invite_codes import INVITE_CODE_ALPHABET, normalize_invite_code
 from harness.cities import SHANGHAI_ID, TOKYO_ID
-from tests.support.clients import create_id, read_error
+from tests.support.clients import create_id, fetch_error, fetch_response, fetch_status, read_error
 
 
 @pytest.fixture
@@ -49,8 +49,8 @@ async def test_hidden_group_needs_its_invite_code(group, owner, non_member, invi
     await owner.patch(group.path, isSearchable=False)
     path = f"{group.path}/join-request"
 
-    assert read_error(await non_member.post(path)) == (404, "group_not_found")
-    assert (await non_member.post(path, inviteCode=invite_code)).status_code == 204
+    assert await fetch_error(non_member.post(path)) == (404, "group_not_found")
+    assert await fetch_status(non_member.post(path, inviteCode=invite_code)) == 204
 
 
 async def test_invite_reveals_only_name_city_and_size(non_member, invite_code):
@@ -73,8 +73,10 @@ async def test_invite_preview_tells_the_callers_relation(
 async def test_regenerating_invalidates_the_old_code(group, owner, non_member, invite_code):
     await owner.post(f"{group.path}/invite")
 
-    lookup = await non_member.get(f"/invites/{invite_code}")
-    request = await non_member.post(f"{group.path}/join-request", inviteCode=invite_code)
+    lookup = await fetch_response(non_member.get(f"/invites/{invite_code}"))
+    request = await fetch_response(
+        non_member.post(f"{group.path}/join-request", inviteCode=invite_code)
+    )
     assert read_error(lookup) == read_error(request) == (404, "invite_not_found")
 
 
@@ -105,7 +107,7 @@ async def test_invite_page_uses_the_browser_language(server, invite_code):
 
 
 async def test_invite_page_explains_an_incomplete_code(server):
-    assert "incomplete" in (await server.http.get("/join/K7PM")).text
+    assert "incomplete" in (await fetch_response(server.http.get("/join/K7PM"))).text
 
 
 async def test_owner_sees_how_each_request_came(server, group, owner, non_member, invite_code):
@@ -155,16 +157,16 @@ async def test_cancelled_request_cannot_be_approved(group, owner, non_member):
 
     await non_member.delete(f"{group.path}/join-request")
 
-    assert read_error(await owner.post(f"{request_path}/approve")) == (404, "request_not_pending")
+    assert await fetch_error(owner.post(f"{request_path}/approve")) == (404, "request_not_pending")
 
 
 async def test_repeated_request_is_refused(group, non_member):
     await group.request_to_join(non_member)
 
-    response = await non_member.post(f"{group.path}/join-request")
+    response = await fetch_response(non_member.post(f"{group.path}/join-request"))
 
     assert read_error(response) == (409, "request_already_pending")
 
 
 async def test_member_cannot_request_to_join(group, member):
-    assert read_error(await member.post(f"{group.path}/join-request")) == (409, "already_member")
+    assert await fetch_error(member.post(f"{group.path}/join-request")) == (409, "already_member")

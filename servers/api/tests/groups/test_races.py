@@ -5,7 +5,7 @@ import asyncio
 import pytest
 
 from forkroll.groups import invites
-from tests.support.clients import read_error
+from tests.support.clients import fetch_error, fetch_response, fetch_responses
 from tests.support.locks import hold_locks
 
 repeat_race = pytest.mark.parametrize("round_index", range(5))
@@ -16,7 +16,7 @@ def list_statuses(responses):
 
 
 async def test_concurrent_requests_create_one(group, owner, non_member):
-    responses = await asyncio.gather(
+    responses = await fetch_responses(
         *(non_member.post(f"{group.path}/join-request") for _ in range(8))
     )
 
@@ -27,7 +27,7 @@ async def test_concurrent_requests_create_one(group, owner, non_member):
 async def test_double_approval_posts_one_message(group, owner, non_member):
     request_path = await group.request_to_join(non_member)
 
-    responses = await asyncio.gather(*(owner.post(f"{request_path}/approve") for _ in range(4)))
+    responses = await fetch_responses(*(owner.post(f"{request_path}/approve") for _ in range(4)))
 
     assert list_statuses(responses) == [204, 404, 404, 404]
     subject_ids = [message["subjectId"] for message in await group.list_messages(owner)]
@@ -38,7 +38,7 @@ async def test_double_approval_posts_one_message(group, owner, non_member):
 async def test_approval_and_cancellation_have_one_winner(group, owner, non_member, round_index):
     request_path = await group.request_to_join(non_member)
 
-    approval, cancellation = await asyncio.gather(
+    approval, cancellation = await fetch_responses(
         owner.post(f"{request_path}/approve"), non_member.delete(f"{group.path}/join-request")
     )
 
@@ -48,7 +48,7 @@ async def test_approval_and_cancellation_have_one_winner(group, owner, non_membe
 
 @repeat_race
 async def test_transfer_and_leaving_keep_an_owner(group, owner, member, round_index):
-    transfer, leaving = await asyncio.gather(
+    transfer, leaving = await fetch_responses(
         owner.put(f"{group.path}/owner", userId=member.id),
         member.delete(f"{group.path}/membership"),
     )
@@ -59,7 +59,9 @@ async def test_transfer_and_leaving_keep_an_owner(group, owner, member, round_in
 
 @repeat_race
 async def test_no_message_follows_its_senders_removal(group, owner, member, round_index):
-    await asyncio.gather(*(group.post_text(member) for _ in range(4)), group.remove_member(member))
+    await asyncio.gather(
+        *(fetch_response(group.post_text(member)) for _ in range(4)), group.remove_member(member)
+    )
 
     assert (await group.list_messages(owner))[-1]["systemType"] == "member_removed"
 
@@ -71,7 +73,7 @@ async def test_poll_of_a_group_deleted_during_the_read_is_not_found(server, grou
         read = await transaction.start_blocked_request(owner.get(poll_path))
         await transaction.execute_sql("DELETE FROM groups WHERE id = :id", id=group.id)
 
-    assert read_error(await read) == (404, "poll_not_found")
+    assert await fetch_error(read) == (404, "poll_not_found")
 
 
 async def test_invite_of_a_group_deleted_during_the_read_is_not_found(group, owner, monkeypatch):
@@ -83,4 +85,4 @@ async def test_invite_of_a_group_deleted_during_the_read_is_not_found(group, own
 
     monkeypatch.setattr(invites, "get_invite", delete_then_get_invite)
 
-    assert read_error(await owner.get(f"{group.path}/invite")) == (404, "not_found")
+    assert await fetch_error(owner.get(f"{group.path}/invite")) == (404, "not_found")

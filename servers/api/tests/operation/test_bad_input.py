@@ -17,7 +17,7 @@ from schemathesis.specs.openapi.checks import (
 
 from forkroll.app import MAX_BODY_BYTES, create_api
 from harness.cities import TOKYO_ID
-from tests.support.clients import create_id, read_error, read_json
+from tests.support.clients import create_id, fetch_response, fetch_status, read_error, read_json
 
 SCHEMA = schemathesis.openapi.from_dict(create_api().openapi())
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
@@ -78,7 +78,9 @@ async def test_generated_request_gets_a_documented_response(server, owner, known
 
 async def send_raw_json(user, method, path, content):
     headers = {**user.headers, "Content-Type": "application/json"}
-    return await user.server.http.request(method, path, content=content, headers=headers)
+    return await fetch_response(
+        user.server.http.request(method, path, content=content, headers=headers)
+    )
 
 
 @pytest.mark.parametrize("text", ["before\x00after", "before\ud800after"], ids=["NUL", "surrogate"])
@@ -93,7 +95,7 @@ async def test_unstorable_text_is_refused(group, owner, restaurant, method, path
 
 @pytest.mark.parametrize("path", ["/cities", "/group-search", "/invites/a%00b"])
 async def test_nul_in_a_url_is_refused(owner, path):
-    response = await owner.get(path, query="a\x00b", cityId=TOKYO_ID)
+    response = await fetch_response(owner.get(path, query="a\x00b", cityId=TOKYO_ID))
 
     assert read_error(response) == (422, "invalid_request")
 
@@ -111,12 +113,12 @@ async def test_malformed_body_is_refused(group, owner, content):
 
 @pytest.mark.parametrize("number", ["NaN", "Infinity", "1e999"])
 async def test_coordinate_must_be_finite(owner, number):
-    response = await send_raw_json(
-        owner, "POST", "/cities/nearest", f'{{"lat": {number}, "lng": 0}}'
+    response = await fetch_response(
+        send_raw_json(owner, "POST", "/cities/nearest", f'{{"lat": {number}, "lng": 0}}')
     )
 
     assert read_error(response) == (422, "invalid_request")
 
 
 async def test_oversized_body_is_refused(group, owner):
-    assert (await group.post_text(owner, "x" * MAX_BODY_BYTES, create_id())).status_code == 413
+    assert await fetch_status(group.post_text(owner, "x" * MAX_BODY_BYTES, create_id())) == 413

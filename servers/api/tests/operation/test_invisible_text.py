@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import read_error, read_json
+from tests.support.clients import fetch_response, read_error, read_json
 
 INVISIBLE_NAMES = [
     "\u200b\u200b",
@@ -14,13 +14,13 @@ INVISIBLE_NAMES = [
 
 @pytest.mark.parametrize("name", INVISIBLE_NAMES, ids=ascii)
 async def test_invisible_display_name_is_refused(owner, name):
-    response = await owner.patch("/account", displayName=name)
+    response = await fetch_response(owner.patch("/account", displayName=name))
 
     assert read_error(response) == (422, "invalid_request")
 
 
 async def test_invisible_character_does_not_count_toward_a_name(owner):
-    response = await owner.post_group("A\u200b")
+    response = await fetch_response(owner.post_group("A\u200b"))
 
     assert response.json()["fields"] == [{"field": "name", "code": "string_too_short"}]
 

@@ -10,7 +10,7 @@ from forkroll.chat import service as chat_service
 from forkroll.core.crash_reports import configure_crash_reports
 from forkroll.core.logs import create_log_formatter
 from harness.waiting import TIMEOUT_SECONDS, wait_until
-from tests.support.clients import PASSWORD, create_id, read_error
+from tests.support.clients import PASSWORD, create_id, fetch_error, fetch_response, fetch_status
 
 
 class RecordingTransport(Transport):
@@ -72,8 +72,8 @@ async def test_request_is_logged_with_its_id(owner, read_log):
 async def test_logs_hold_no_private_input(server, group, member, read_log):
     secret = create_id()
     await server.log_in(member.email)
-    await server.http.get("/auth/verify", params={"token": secret})
-    await member.get(f"/invites/{secret}")
+    await fetch_response(server.http.get("/auth/verify", params={"token": secret}))
+    await fetch_response(member.get(f"/invites/{secret}"))
     await member.post("/cities/nearest", lat=35.654321, lng=139.7)
     await group.save_restaurant(member, "Koharu", note=secret)
     await group.send_text(member, secret)
@@ -86,7 +86,7 @@ async def test_logs_hold_no_private_input(server, group, member, read_log):
 
 
 async def test_crash_gets_a_json_error(cause_crash):
-    assert read_error(await cause_crash("Ramen?")) == (500, "internal_error")
+    assert await fetch_error(cause_crash("Ramen?")) == (500, "internal_error")
 
 
 async def test_crash_log_has_the_stack_without_the_message(cause_crash, read_log):
@@ -110,8 +110,7 @@ async def test_crash_report_holds_no_private_input(member, cause_crash, crash_re
 
 
 async def test_refused_request_is_not_reported(group, non_member, crash_reports):
-    await group.post_text(non_member)
-
+    assert await fetch_status(group.post_text(non_member)) == 404
     assert crash_reports == []
 
 

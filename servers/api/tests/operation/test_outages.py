@@ -10,7 +10,7 @@ from forkroll.app import create_app
 from forkroll.core.database import create_engine
 from forkroll.core.redis import create_redis
 from harness.processes import ApiProcess, find_free_port
-from tests.support.clients import create_id, read_error
+from tests.support.clients import create_id, fetch_error, fetch_response, fetch_status, read_error
 from tests.support.sockets import SocketClient
 
 
@@ -41,7 +41,7 @@ async def without_redis(server, owner):
 
 
 async def test_healthy_server_is_ready(server):
-    assert (await server.http.get("/health/ready")).status_code == 204
+    assert await fetch_status(server.http.get("/health/ready")) == 204
 
 
 async def test_server_without_its_database_is_live_but_not_ready(without_database):
@@ -51,7 +51,7 @@ async def test_server_without_its_database_is_live_but_not_ready(without_databas
 
 
 async def test_request_without_the_database_is_unavailable(without_database):
-    assert read_error(await without_database.get("/groups")) == (503, "service_unavailable")
+    assert await fetch_error(without_database.get("/groups")) == (503, "service_unavailable")
 
 
 async def test_message_is_stored_without_redis(without_redis, group, member):
@@ -63,7 +63,9 @@ async def test_message_is_stored_without_redis(without_redis, group, member):
 
 
 async def test_login_is_refused_while_it_cannot_be_rate_limited(without_redis, owner):
-    response = await without_redis.post("/auth/login", json={"email": owner.email, "password": "x"})
+    response = await fetch_response(
+        without_redis.post("/auth/login", json={"email": owner.email, "password": "x"})
+    )
 
     assert read_error(response) == (503, "service_unavailable")
 

@@ -9,7 +9,15 @@ from forkroll.core.jobs import Job
 from forkroll.photos import downloads
 from forkroll.photos.images import reencode_jpeg
 from forkroll.photos.service import MAX_UPLOAD_BYTES, build_storage_path
-from tests.support.clients import create_id, encode_image, read_error, read_json
+from tests.support.clients import (
+    create_id,
+    encode_image,
+    fetch_error,
+    fetch_response,
+    fetch_status,
+    read_error,
+    read_json,
+)
 
 
 @pytest.fixture
@@ -105,7 +113,7 @@ async def test_large_photo_is_scaled_to_1600_pixels(group, member):
     ids=["empty", "PNG", "truncated", "too wide", "scales to no height", "one byte too large"],
 )
 async def test_invalid_upload_is_refused(group, member, data, expected_error):
-    assert read_error(await group.post_photo(member, data)) == expected_error
+    assert await fetch_error(group.post_photo(member, data)) == expected_error
 
 
 async def test_upload_of_exactly_5_megabytes_is_accepted(group, member):
@@ -123,7 +131,9 @@ async def test_retry_returns_the_original_photo_message(group, owner, message):
 
 
 async def test_photo_belongs_to_one_message(group, owner, message):
-    response = await group.attach_photo(owner, message["photo"]["photoKey"], create_id())
+    response = await fetch_response(
+        group.attach_photo(owner, message["photo"]["photoKey"], create_id())
+    )
 
     assert read_error(response) == (404, "photo_not_found")
 
@@ -133,7 +143,7 @@ async def test_url_stops_working_for_a_removed_member(server, group, member, mes
 
     await group.remove_member(member)
 
-    assert (await server.http.get(url)).status_code == 404
+    assert await fetch_status(server.http.get(url)) == 404
 
 
 async def test_url_stops_working_after_sign_out(server, group, member, message):
@@ -141,7 +151,7 @@ async def test_url_stops_working_after_sign_out(server, group, member, message):
 
     await member.post("/auth/logout")
 
-    assert (await server.http.get(url)).status_code == 404
+    assert await fetch_status(server.http.get(url)) == 404
 
 
 async def test_url_stops_working_when_the_session_expires(server, group, member, message):
@@ -151,7 +161,7 @@ async def test_url_stops_working_when_the_session_expires(server, group, member,
         "UPDATE user_sessions SET expires_at = now() WHERE user_id = :id", id=member.id
     )
 
-    assert (await server.http.get(url)).status_code == 404
+    assert await fetch_status(server.http.get(url)) == 404
 
 
 async def test_url_expires(server, group, member, message, monkeypatch):
@@ -159,19 +169,19 @@ async def test_url_expires(server, group, member, message, monkeypatch):
 
     monkeypatch.setattr(downloads, "SIGNATURE_LIFETIME_SECONDS", -1)
 
-    assert (await server.http.get(url)).status_code == 404
+    assert await fetch_status(server.http.get(url)) == 404
 
 
 async def test_altered_signature_is_refused(server, group, member, message):
     url = (await sign_url(group, member, message)).replace("signature=", "signature=A")
 
-    assert (await server.http.get(url)).status_code == 404
+    assert await fetch_status(server.http.get(url)) == 404
 
 
 async def test_signature_of_another_group_is_refused(server, non_member, message):
     url = await sign_url(await non_member.create_group(), non_member, message)
 
-    assert (await server.http.get(url)).status_code == 404
+    assert await fetch_status(server.http.get(url)) == 404
 
 
 async def test_attached_photo_is_kept(server, message):

@@ -7,7 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.picks.service import draw_restaurant
-from tests.support.clients import create_id, read_error
+from tests.support.clients import create_id, fetch_error, fetch_response, read_error
 
 # The 0.999 quantile of the chi-squared distribution with 8 degrees of freedom.
 CHI_SQUARED_THRESHOLD = 26.12
@@ -59,19 +59,19 @@ async def test_pick_stays_within_the_candidates(group, member):
 
 
 async def test_group_without_restaurants_has_no_candidates(group, member):
-    assert read_error(await group.post_pick(member)) == (409, "no_candidates")
+    assert await fetch_error(group.post_pick(member)) == (409, "no_candidates")
 
 
 async def test_removed_restaurant_is_not_a_candidate(group, member, restaurant):
     await member.delete(group.build_restaurant_path(restaurant))
 
-    assert read_error(await group.post_pick(member)) == (409, "no_candidates")
+    assert await fetch_error(group.post_pick(member)) == (409, "no_candidates")
 
 
 async def test_another_groups_restaurant_is_not_a_candidate(owner, restaurant):
     other_group = await owner.create_group()
 
-    response = await other_group.post_pick(owner, candidateIds=[restaurant["id"]])
+    response = await fetch_response(other_group.post_pick(owner, candidateIds=[restaurant["id"]]))
 
     assert read_error(response) == (409, "no_candidates")
 

@@ -3,7 +3,14 @@ import asyncio
 import pytest
 
 from forkroll.core.jobs import Job
-from tests.support.clients import create_id, read_error, read_json
+from tests.support.clients import (
+    create_id,
+    fetch_error,
+    fetch_response,
+    fetch_responses,
+    read_error,
+    read_json,
+)
 
 
 @pytest.fixture
@@ -40,7 +47,7 @@ async def list_results(group):
 
 
 async def close_and_read_result(group, creator, poll_path):
-    read_json(await creator.post(f"{poll_path}/close"))
+    await creator.post(f"{poll_path}/close")
     [result] = await list_results(group)
     return result["restaurant"]["id"], result["pickDecision"]
 
@@ -49,7 +56,9 @@ async def close_and_read_result(group, creator, poll_path):
 async def test_poll_needs_2_to_5_distinct_options(group, member, indexes):
     restaurant_ids = await group.save_restaurants(member, 6)
 
-    response = await group.post_poll(member, [restaurant_ids[index] for index in indexes])
+    response = await fetch_response(
+        group.post_poll(member, [restaurant_ids[index] for index in indexes])
+    )
 
     assert read_error(response) == (422, "invalid_request")
 
@@ -58,7 +67,7 @@ async def test_poll_needs_2_to_5_distinct_options(group, member, indexes):
     ("minutes", "expected_status"), [(14, 422), (15, 200), (1440, 200), (1441, 422)]
 )
 async def test_deadline_is_15_minutes_to_a_day(group, member, option_ids, minutes, expected_status):
-    response = await group.post_poll(member, option_ids, durationMinutes=minutes)
+    response = await fetch_response(group.post_poll(member, option_ids, durationMinutes=minutes))
 
     assert response.status_code == expected_status
 
@@ -66,7 +75,7 @@ async def test_deadline_is_15_minutes_to_a_day(group, member, option_ids, minute
 async def test_options_must_be_saved_in_the_group(owner, option_ids):
     other_group = await owner.create_group()
 
-    response = await other_group.post_poll(owner, option_ids)
+    response = await fetch_response(other_group.post_poll(owner, option_ids))
 
     assert read_error(response) == (404, "restaurant_not_found")
 
@@ -96,7 +105,7 @@ async def test_new_votes_replace_earlier_ones(owner, poll_path, option_ids):
 
 
 async def test_vote_for_a_non_option_is_refused(owner, poll_path, restaurant):
-    response = await cast_votes(owner, poll_path, restaurant["id"])
+    response = await fetch_response(cast_votes(owner, poll_path, restaurant["id"]))
 
     assert read_error(response) == (404, "poll_option_not_found")
 
@@ -118,7 +127,7 @@ async def test_veto_can_be_withdrawn(owner, poll_path, option_ids):
 async def test_concurrent_vetoes_leave_the_last_option(group, owner, member, option_ids):
     poll_path = await group.create_poll(member, option_ids[:2])
 
-    responses = await asyncio.gather(
+    responses = await fetch_responses(
         cast_veto(owner, poll_path, option_ids[0]), cast_veto(member, poll_path, option_ids[1])
     )
 
@@ -180,7 +189,7 @@ async def test_removed_members_votes_stop_counting(group, owner, member, poll_pa
 
 
 async def test_owner_closes_only_after_the_creator_has_left(group, owner, member, poll_path):
-    assert read_error(await owner.post(f"{poll_path}/close")) == (403, "poll_creator_required")
+    assert await fetch_error(owner.post(f"{poll_path}/close")) == (403, "poll_creator_required")
 
     await group.remove_member(member)
 
@@ -190,7 +199,7 @@ async def test_owner_closes_only_after_the_creator_has_left(group, owner, member
 async def test_vote_after_the_deadline_is_refused(server, group, owner, poll_path, option_ids):
     await expire_poll(server, group)
 
-    assert read_error(await cast_votes(owner, poll_path, option_ids[0])) == (409, "poll_closed")
+    assert await fetch_error(cast_votes(owner, poll_path, option_ids[0])) == (409, "poll_closed")
 
 
 async def test_worker_leaves_a_poll_open_before_its_deadline(server, owner, poll_path):

@@ -2,6 +2,8 @@
 
 import pytest
 
+from tests.support.clients import fetch_error
+
 
 @pytest.fixture
 async def request_path(group, non_member):
@@ -34,7 +36,9 @@ async def test_message_reaches_members_only(group, member, request_path, record_
 
 
 async def test_refused_write_sends_no_event(group, member, restaurant, record_events):
-    assert await record_events(group.post_restaurant(member, restaurant["name"])) == [[], [], []]
+    duplicate_save = fetch_error(group.post_restaurant(member, restaurant["name"]))
+
+    assert await record_events(duplicate_save) == [[], [], []]
 
 
 async def test_new_request_reaches_the_owner_and_the_requester(group, non_member, record_events):

@@ -9,6 +9,7 @@ from forkroll.core.events import build_event_channel
 from forkroll.realtime import router
 from forkroll.realtime.hub import MAX_PENDING_EVENT_COUNT, MAX_SOCKETS_PER_USER, CloseCode, Outbox
 from harness.waiting import wait_until
+from tests.support.clients import fetch_status
 from tests.support.sockets import SocketClient
 
 
@@ -106,7 +107,7 @@ async def test_rest_responds_with_more_sockets_than_database_connections(server,
     for _ in range(server.settings.database_pool_size * 2):
         await server.connect_socket(await server.create_user())
 
-    assert (await owner.get("/groups")).status_code == 200
+    assert await fetch_status(owner.get("/groups")) == 200
 
 
 async def test_outbox_of_a_slow_client_closes_instead_of_growing():

@@ -6,7 +6,7 @@ import pytest
 
 from forkroll.places.records import PlaceRecord
 from forkroll.places.store import store_places
-from tests.support.clients import read_error, read_json
+from tests.support.clients import fetch_response, fetch_status, read_error, read_json
 
 pytestmark = pytest.mark.usefixtures("use_real_catalog")
 
@@ -47,7 +47,9 @@ async def test_search_and_links_of_one_place_give_one_entry(group, owner, member
     saved = await group.save_restaurant(owner, **await find_place(group, owner, first_source))
 
     responses = [
-        await group.post_restaurant(member, **await find_place(group, member, source))
+        await fetch_response(
+            group.post_restaurant(member, **await find_place(group, member, source))
+        )
         for source in ["search", *LINKS]
     ]
 
@@ -69,7 +71,7 @@ async def test_search_and_links_of_one_place_give_one_entry(group, owner, member
 async def test_resolved_link_is_accepted_by_saving(group, member, link):
     place = await resolve_link(group, member, link)
 
-    assert (await group.post_restaurant(member, **place)).status_code == 201
+    assert await fetch_status(group.post_restaurant(member, **place)) == 201
 
 
 async def test_link_with_an_invisible_name_has_no_name(group, member):
@@ -86,6 +88,6 @@ async def test_link_with_an_invisible_name_has_no_name(group, member):
     ],
 )
 async def test_source_url_that_only_contains_a_map_link_is_refused(group, member, source_url):
-    response = await group.post_restaurant(member, "Koharu", sourceUrl=source_url)
+    response = await fetch_response(group.post_restaurant(member, "Koharu", sourceUrl=source_url))
 
     assert read_error(response) == (422, "invalid_request")

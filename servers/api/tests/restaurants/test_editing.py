@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.support.clients import read_error, read_json
+from tests.support.clients import fetch_error, fetch_response, fetch_status, read_error, read_json
 
 PIN = {"lat": 35.6, "lng": 139.7}
 
@@ -43,7 +43,7 @@ async def test_area_follows_a_corrected_address(group, member, address, expected
 
 @pytest.mark.parametrize("change", [{"name": "Forno Grande"}, {"address": "1-8-4 Ebisu"}])
 async def test_other_member_cannot_correct(owner, path, change):
-    assert read_error(await owner.patch(path, **change)) == (403, "saver_required")
+    assert await fetch_error(owner.patch(path, **change)) == (403, "saver_required")
 
 
 async def test_any_member_edits_tags(owner, path):
@@ -63,13 +63,13 @@ async def test_any_member_sets_a_missing_pin(owner, path):
 async def test_other_member_cannot_move_a_pin(owner, member, path):
     await member.patch(path, coordinate=PIN)
 
-    response = await owner.patch(path, coordinate={"lat": 1, "lng": 1})
+    response = await fetch_response(owner.patch(path, coordinate={"lat": 1, "lng": 1}))
 
     assert read_error(response) == (403, "saver_required")
 
 
 async def test_owner_cannot_remove_while_the_saver_is_a_member(owner, path):
-    assert read_error(await owner.delete(path)) == (403, "saver_required")
+    assert await fetch_error(owner.delete(path)) == (403, "saver_required")
 
 
 async def test_owner_removes_after_the_saver_has_left(group, owner, member, path):
@@ -108,7 +108,7 @@ async def test_undo_restores_the_entry_unchanged(group, owner, member, path):
     await owner.put(f"{path}/note", text="Window seat")
     await owner.put(f"{path}/review", rating=4)
     restaurants = await group.list_restaurants(owner)
-    read_json(await member.delete(path))
+    await member.delete(path)
 
     await member.post(f"{path}/restore")
 
@@ -118,7 +118,7 @@ async def test_undo_restores_the_entry_unchanged(group, owner, member, path):
 async def test_other_member_cannot_undo_a_removal(owner, member, path):
     await member.delete(path)
 
-    assert read_error(await owner.post(f"{path}/restore")) == (403, "saver_required")
+    assert await fetch_error(owner.post(f"{path}/restore")) == (403, "saver_required")
 
 
 async def test_saving_again_restores_notes_and_reviews(group, owner, member, path):
@@ -139,7 +139,7 @@ async def test_empty_note_deletes_it(member, path):
 
 @pytest.mark.parametrize(("length", "expected_status"), [(300, 200), (301, 422)])
 async def test_note_has_at_most_300_characters(member, path, length, expected_status):
-    assert (await member.put(f"{path}/note", text="🍕" * length)).status_code == expected_status
+    assert await fetch_status(member.put(f"{path}/note", text="🍕" * length)) == expected_status
 
 
 async def test_list_shows_the_latest_visit(group, owner, member, path):
@@ -151,7 +151,7 @@ async def test_list_shows_the_latest_visit(group, owner, member, path):
 
 async def test_two_members_record_one_visit_for_a_day(owner, member, path):
     for user in (owner, member):
-        read_json(await user.put(f"{path}/visits/2024-06-01"))
+        await user.put(f"{path}/visits/2024-06-01")
 
     assert await member.fetch_json(f"{path}/visits") == ["2024-06-01"]
 
@@ -168,4 +168,4 @@ async def test_undoing_a_visit_restores_the_previous_one(member, path):
 async def test_future_visit_is_refused(member, path):
     future_date = (datetime.now(UTC) + timedelta(days=2)).date()
 
-    assert read_error(await member.put(f"{path}/visits/{future_date}")) == (422, "invalid_request")
+    assert await fetch_error(member.put(f"{path}/visits/{future_date}")) == (422, "invalid_request")

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.clients import fetch_status
+
 
 @pytest.fixture
 def path(group, restaurant):
@@ -60,7 +62,7 @@ async def test_review_stays_when_its_author_leaves(group, owner, member, path):
     "review", [{"rating": 0}, {"rating": 6}, {"rating": 3.5}, {"rating": 3, "comment": "x" * 501}]
 )
 async def test_invalid_review_is_refused(owner, path, review):
-    assert (await owner.put(f"{path}/review", **review)).status_code == 422
+    assert await fetch_status(owner.put(f"{path}/review", **review)) == 422
 
 
 async def test_review_has_the_date_of_the_groups_city(server, owner, restaurant, path):

@@ -1,9 +1,14 @@
-import asyncio
-
 import pytest
 
 from forkroll.restaurants import service
-from tests.support.clients import read_error, read_json
+from tests.support.clients import (
+    fetch_error,
+    fetch_response,
+    fetch_responses,
+    fetch_status,
+    read_error,
+    read_json,
+)
 from tests.support.fakes import KNOWN_LINK, UNAVAILABLE_LINK
 
 EBISU = {"lat": 35.6467, "lng": 139.7101}
@@ -20,11 +25,11 @@ async def test_resolved_link_can_be_saved_as_it_is(group, member):
 
 
 async def test_unreadable_link_is_unprocessable(group, member):
-    assert read_error(await group.post_link(member, "dinner?")) == (422, "link_unreadable")
+    assert await fetch_error(group.post_link(member, "dinner?")) == (422, "link_unreadable")
 
 
 async def test_unreachable_link_can_be_retried(group, member):
-    assert read_error(await group.post_link(member, UNAVAILABLE_LINK)) == (
+    assert await fetch_error(group.post_link(member, UNAVAILABLE_LINK)) == (
         503,
         "link_unavailable",
     )
@@ -46,7 +51,7 @@ async def test_typed_address_gives_the_area(group, member):
     "place", [{"lat": 35.6}, {"lat": 91, "lng": 0}, {"sourceUrl": "https://example.com/menu"}]
 )
 async def test_invalid_place_is_refused(group, member, place):
-    response = await group.post_restaurant(member, "Koharu", **place)
+    response = await fetch_response(group.post_restaurant(member, "Koharu", **place))
 
     assert read_error(response) == (422, "invalid_request")
 
@@ -80,7 +85,7 @@ async def test_saving_posts_a_card_to_the_chat(group, owner, restaurant):
 async def test_duplicate_names_the_existing_entry(group, owner, member, first, second):
     existing = await group.save_restaurant(owner, **first)
 
-    response = await group.post_restaurant(member, **second)
+    response = await fetch_response(group.post_restaurant(member, **second))
 
     assert read_error(response) == (409, "restaurant_already_saved")
     assert response.json()["restaurantId"] == existing["id"]
@@ -94,18 +99,18 @@ async def test_duplicate_names_the_existing_entry(group, owner, member, first, s
 async def test_different_place_is_not_a_duplicate(group, member, second):
     await group.save_restaurant(member, "Koharu", **EBISU)
 
-    assert (await group.post_restaurant(member, **second)).status_code == 201
+    assert await fetch_status(group.post_restaurant(member, **second)) == 201
 
 
 async def test_same_place_can_be_saved_in_another_group(group, owner):
     await group.save_restaurant(owner, "Koharu", placeId="osm:1")
     other_group = await owner.create_group()
 
-    assert (await other_group.post_restaurant(owner, "Koharu", placeId="osm:1")).status_code == 201
+    assert await fetch_status(other_group.post_restaurant(owner, "Koharu", placeId="osm:1")) == 201
 
 
 async def test_twenty_concurrent_saves_create_one_row(group, member):
-    responses = await asyncio.gather(
+    responses = await fetch_responses(
         *(group.post_restaurant(member, "Koharu", **EBISU) for _ in range(20))
     )
 
@@ -124,13 +129,15 @@ async def test_tags_take_the_groups_existing_spelling(group, owner, member):
 
 
 async def test_tag_length_is_counted_after_width_normalization(group, member):
-    response = await group.post_restaurant(member, "Koharu", tags=["㍿" * 7])
+    response = await fetch_response(group.post_restaurant(member, "Koharu", tags=["㍿" * 7]))
 
     assert response.json()["fields"] == [{"field": "tags.0", "code": "string_too_long"}]
 
 
 async def test_more_than_ten_tags_are_refused(group, member):
-    response = await group.post_restaurant(member, "Koharu", tags=list("abcdefghijk"))
+    response = await fetch_response(
+        group.post_restaurant(member, "Koharu", tags=list("abcdefghijk"))
+    )
 
     assert response.json()["fields"] == [{"field": "tags", "code": "too_long"}]
 
@@ -138,7 +145,7 @@ async def test_more_than_ten_tags_are_refused(group, member):
 async def test_restaurants_are_limited(group, member, restaurant, monkeypatch):
     monkeypatch.setattr(service, "MAX_RESTAURANTS_PER_GROUP", 1)
 
-    response = await group.post_restaurant(member, "Koharu")
+    response = await fetch_response(group.post_restaurant(member, "Koharu"))
 
     assert read_error(response) == (409, "restaurant_limit_reached")
 

@@ -1,8 +1,14 @@
-"""Shorthands for calling the API as a user. Set-up calls fail the test on an error response."""
+"""Shorthands for calling the API as a user.
 
+Every request raises on an error status. A test that expects one passes the request to
+`fetch_error`, `fetch_status` or `fetch_response`.
+"""
+
+import asyncio
 from io import BytesIO
 from uuid import uuid4
 
+import httpx
 from PIL import Image
 
 from forkroll.accounts.authentication import decode_session_id
@@ -15,8 +21,36 @@ def create_id():
     return str(uuid4())
 
 
+async def raise_for_error_status(response):
+    if response.is_error:
+        await response.aread()
+        request = response.request
+        message = f"{request.method} {request.url.path}: {response.status_code} {response.text}"
+        raise httpx.HTTPStatusError(message, request=request, response=response)
+
+
+async def fetch_response(request):
+    """Awaits `request` and returns its response, whatever the status."""
+    try:
+        return await request
+    except httpx.HTTPStatusError as error:
+        return error.response
+
+
+async def fetch_responses(*requests):
+    """Sends `requests` concurrently."""
+    return await asyncio.gather(*map(fetch_response, requests))
+
+
+async def fetch_status(request):
+    return (await fetch_response(request)).status_code
+
+
+async def fetch_error(request):
+    return read_error(await fetch_response(request))
+
+
 def read_json(response):
-    assert response.is_success, response.text
     return response.json() if response.content else None
 
 
@@ -72,7 +106,7 @@ class UserClient:
 
     async def register_device(self, token=None, locale="en-US"):
         token = token or create_id()
-        read_json(await self.put("/device", token=token, platform="ios", locale=locale))
+        await self.put("/device", token=token, platform="ios", locale=locale)
         return token
 
 
@@ -88,16 +122,16 @@ class GroupClient:
 
     async def request_to_join(self, user):
         """Returns the path of the pending request."""
-        read_json(await user.post(f"{self.path}/join-request"))
+        await user.post(f"{self.path}/join-request")
         requests = await self.owner.fetch_json(f"{self.path}/join-requests")
         [request_id] = [request["id"] for request in requests if request["userId"] == user.id]
         return f"{self.path}/join-requests/{request_id}"
 
     async def add_member(self, user):
-        read_json(await self.owner.post(f"{await self.request_to_join(user)}/approve"))
+        await self.owner.post(f"{await self.request_to_join(user)}/approve")
 
     async def remove_member(self, user):
-        read_json(await self.owner.delete(f"{self.path}/members/{user.id}"))
+        await self.owner.delete(f"{self.path}/members/{user.id}")
 
     async def list_member_ids(self):
         return [member["userId"] for member in await self.owner.fetch_json(f"{self.path}/members")]

@@ -15,7 +15,7 @@ from forkroll.app import create_app, create_server
 from forkroll.core.jobs import Job
 from forkroll.worker import run_job
 from harness.waiting import TIMEOUT_SECONDS, wait_until
-from tests.support.clients import PASSWORD, UserClient
+from tests.support.clients import PASSWORD, UserClient, raise_for_error_status
 from tests.support.sockets import SocketClient
 
 
@@ -105,6 +105,7 @@ async def start_server(settings, dependencies):
             base_url=f"http://127.0.0.1:{port}",
             timeout=TIMEOUT_SECONDS,
             trust_env=False,
+            event_hooks={"response": [raise_for_error_status]},
         ) as http:
             yield RunningServer(app, http)
     finally:
