@@ -14,6 +14,7 @@ from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.chat.queries import find_messages, select_display_name
 from forkroll.core.i18n import translate_text
+from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType
 from forkroll.notifications.gateway import PushPayload
@@ -114,12 +115,16 @@ async def list_notifications(session: AsyncSession, session_id: UUID) -> list[No
 
 
 async def acknowledge_notifications(
-    session: AsyncSession, session_id: UUID, notification_ids: list[UUID]
+    work: UnitOfWork, session_id: UUID, notification_ids: list[UUID]
 ) -> None:
-    own_token = select(DeviceToken.token).where(DeviceToken.session_id == session_id)
-    await session.execute(
-        delete(DeviceNotification).where(
-            DeviceNotification.id.in_(notification_ids),
-            DeviceNotification.device_token.in_(own_token),
-        )
+    """Deletes one row per transaction, because delivery locks these rows in no fixed order."""
+    own_ids = await work.session.scalars(
+        select(DeviceNotification.id)
+        .join(DeviceToken)
+        .where(DeviceNotification.id.in_(notification_ids), DeviceToken.session_id == session_id)
     )
+    for notification_id in own_ids.all():
+        await work.session.execute(
+            delete(DeviceNotification).where(DeviceNotification.id == notification_id)
+        )
+        await work.commit()

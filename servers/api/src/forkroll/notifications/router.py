@@ -27,4 +27,4 @@ async def list_notifications(work: Work, user: CurrentUser) -> list[Notification
 async def acknowledge_notifications(
     work: Work, user: CurrentUser, body: AcknowledgeNotificationsRequest
 ) -> None:
-    await inbox.acknowledge_notifications(work.session, user.session_id, body.notification_ids)
+    await inbox.acknowledge_notifications(work, user.session_id, body.notification_ids)
