@@ -5,6 +5,8 @@ from collections.abc import Awaitable, Callable
 
 import httpx
 
+from harness.addresses import LOOPBACK_HOST
+
 TIMEOUT_SECONDS = 120
 
 
@@ -26,3 +28,15 @@ async def wait_for_url(url: str) -> None:
 
     async with httpx.AsyncClient(trust_env=False) as http:
         await wait_until(is_available, interval_seconds=0.2)
+
+
+async def wait_for_port(port: int) -> None:
+    async def is_listening() -> bool:
+        try:
+            _, writer = await asyncio.open_connection(LOOPBACK_HOST, port)
+        except ConnectionError:
+            return False
+        writer.close()
+        return True
+
+    await wait_until(is_listening, interval_seconds=0.05)

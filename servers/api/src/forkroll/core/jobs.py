@@ -6,6 +6,7 @@ periodically, so a request that is lost with the broker only delays those rows.
 
 import asyncio
 import logging
+import ssl
 from enum import StrEnum, auto
 
 from celery import Celery
@@ -36,6 +37,7 @@ def create_celery(settings: Settings) -> Celery:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
@@ -45,6 +47,9 @@ def create_celery(settings: Settings) -> Celery:
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Without this option, Kombu accepts any certificate.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery
 
 
