@@ -14,11 +14,10 @@ from forkroll.accounts.models import User
 from forkroll.accounts.sessions import start_session
 from forkroll.chat.models import Message
 from forkroll.config import Settings
-from forkroll.core.injection import AppSettings, Work
+from forkroll.core.injection import AppSettings, FileStorage, Work
 from forkroll.core.jobs import Job
 from forkroll.core.schemas import Schema
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.dependencies import AppDependencies
 from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.membership.models import Membership
 from forkroll.polls.models import Poll
@@ -65,15 +64,12 @@ async def create_user(
 
 
 @router.post("/sample-data")
-async def create_sample_data(
-    dependencies: AppDependencies, work: Work, settings: AppSettings
-) -> SampleData:
+async def create_sample_data(storage: FileStorage, work: Work, settings: AppSettings) -> SampleData:
     """Creates a copy of the seed's users and groups, which group search does not list."""
     contents = [
         content.model_copy(update={"id": uuid4(), "invite_code": generate_invite_code()})
         for content in load_group_contents()
     ]
-    storage = dependencies.file_storage
     email_tag = f".{uuid4().hex[:6]}"
     users, groups = await seed_users_and_groups(work.session, storage, contents, email_tag)
     for group in groups:
