@@ -1,23 +1,24 @@
-"""Imports a directory's place files into a scratch database and scores its search queries."""
+"""Imports a directory's place files into a scratch database and scores search queries."""
 
 import asyncio
-import os
 from pathlib import Path
+from typing import Annotated
 
 import typer
 from pydantic import BaseModel
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.database import create_scratch_database
-from forkroll.cities.models import City
+from evaluation.catalog import (
+    get_source_id,
+    import_catalog,
+    load_cases,
+    open_session,
+    require_city,
+    resolve_path,
+)
 from forkroll.config import Settings
-from forkroll.core.database import create_engine
 from forkroll.places.catalog import CatalogPlaceProvider
-from forkroll.places.importing.command import run_import
 
-QUERY_FILE_NAME = "search_queries.jsonl"
-PLACE_FILE_SUFFIXES = {".pbf", ".osm", ".xml", ".gz", ".bz2", ".json", ".geojson", ".parquet"}
+QUERY_FILE_PATTERN = "*queries.jsonl"
 SCORED_RESULT_COUNT = 5
 
 
@@ -30,40 +31,40 @@ class Case(BaseModel):
 
 async def count_failures(settings: Settings, cases: list[Case]) -> int:
     provider = CatalogPlaceProvider()
-    engine = create_engine(settings)
     failure_count = 0
-    async with AsyncSession(engine) as session:
+    async with open_session(settings) as session:
         for case in cases:
-            select_cities = select(City).where(City.name_en == case.city)
-            city = await session.scalar(select_cities.order_by(City.population.desc()).limit(1))
-            places = []
-            if city:
-                response = await provider.search_places(session, case.query, city)
-                places = response.places[:SCORED_RESULT_COUNT]
-            source_ids = {str(place.place_id).partition(":")[2] for place in places}
+            city = await require_city(session, case.city)
+            response = await provider.search_places(session, case.query, city)
+            places = response.places[:SCORED_RESULT_COUNT]
+            source_ids = {get_source_id(place.place_id) for place in places}
             if source_ids.isdisjoint(case.expected_source_ids):
                 failure_count += 1
-                found = [place.name for place in places] if city else "an unknown city"
-                print(f"FAIL {case.kind} {case.query!r} in {case.city}: got {found}")
-    await engine.dispose()
+                names = [place.name for place in places]
+                print(f"FAIL {case.kind} {case.query!r} in {case.city}: got {names}")
     return failure_count
 
 
-def evaluate_search(directory: Path) -> None:
+def evaluate_search(
+    directory: Path,
+    queries: Annotated[
+        list[Path] | None,
+        typer.Option(help=f"A query file; by default, {QUERY_FILE_PATTERN} in DIRECTORY."),
+    ] = None,
+) -> None:
     """Score search on the files in DIRECTORY; exit with status 1 if a query fails."""
-    # npm runs scripts in the workspace root, and sets INIT_CWD to the caller's directory.
-    directory = Path(os.environ.get("INIT_CWD", ".")) / directory
-    try:
-        lines = (directory / QUERY_FILE_NAME).read_text("utf-8-sig").split("\n")
-        cases = [Case.model_validate_json(line) for line in lines if line.strip()]
-    except (OSError, ValueError) as error:
-        raise typer.BadParameter(f"cannot read {directory / QUERY_FILE_NAME}: {error}") from error
-    paths = sorted(path for path in directory.iterdir() if path.suffix in PLACE_FILE_SUFFIXES)
-    with create_scratch_database() as settings:
-        run_import(settings.database_url, paths, replace=False)
-        failure_count = asyncio.run(count_failures(settings, cases))
-    print(f"{len(cases) - failure_count} passed, {failure_count} failed")
-    raise typer.Exit(1 if failure_count else 0)
+    directory = resolve_path(directory)
+    paths = list(map(resolve_path, queries or [])) or sorted(directory.glob(QUERY_FILE_PATTERN))
+    if not paths:
+        raise typer.BadParameter(f"{directory} has no file named {QUERY_FILE_PATTERN}")
+    cases_by_path = {path: load_cases(path, Case) for path in paths}
+    has_failure = False
+    with import_catalog(directory) as settings:
+        for path, cases in cases_by_path.items():
+            failure_count = asyncio.run(count_failures(settings, cases))
+            print(f"{path.name}: {len(cases) - failure_count} passed, {failure_count} failed")
+            has_failure |= failure_count > 0
+    raise typer.Exit(1 if has_failure else 0)
 
 
 if __name__ == "__main__":

@@ -5,7 +5,8 @@ import pytest
 
 from forkroll.places.catalog import CatalogPlaceProvider
 from forkroll.places.links.model import Coordinate, ParsedLink
-from forkroll.places.matching import match_link
+from forkroll.places.matching import match_references
+from forkroll.places.references import PlaceReference
 
 PIN = {"lat": 35.6601, "lng": 139.7001}
 NORTH_BRANCH = {"name": "麺屋こはる", "branch": "神南店", "lat": 35.663}
@@ -20,8 +21,9 @@ APPLE_LINK = "https://maps.apple.com/place?name=Menya%20Koharu&coordinate=35.659
 @pytest.fixture
 def find_place_id(session, tokyo):
     async def find_place_id(**fields):
-        place = await match_link(session, ParsedLink(service="google", url="", **fields), tokyo)
-        return place and place.place_id
+        reference = PlaceReference(link=ParsedLink(service="google", url="", **fields))
+        [match] = await match_references(session, [reference], tokyo)
+        return match.place and match.place.place_id
 
     return find_place_id
 

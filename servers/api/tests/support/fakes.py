@@ -1,9 +1,10 @@
 from forkroll.places.links.model import LinkUnavailableError, UnreadableLinkError
-from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
+from forkroll.places.resolving import resolve_references
+from forkroll.places.schemas import PlaceSearchResponse, ResolvedPlace
 
 KNOWN_LINK = "https://maps.app.goo.gl/Koharu"
 UNAVAILABLE_LINK = "https://maps.app.goo.gl/Timeout"
-KNOWN_PLACE = PlaceResponse(
+KNOWN_PLACE = ResolvedPlace(
     place_id="fake:koharu",
     name="麺屋 こはる",
     area="Ebisu",
@@ -43,6 +44,8 @@ class RecordingPushGateway:
 
 
 class FakePlaceProvider:
+    resolve_references = staticmethod(resolve_references)
+
     async def search_places(self, session, query, city):
         places = [KNOWN_PLACE] if query in KNOWN_PLACE.name else []
         return PlaceSearchResponse(places=places, has_catalog=True, attributions=[])

@@ -493,7 +493,7 @@ export type SearchPlacesApiArg = {
   groupId: string;
   query: string;
 };
-export type ResolveLinkApiResponse = /** status 200 Successful Response */ PlaceResponse;
+export type ResolveLinkApiResponse = /** status 200 Successful Response */ ResolvedPlace;
 export type ResolveLinkApiArg = {
   groupId: string;
   resolveLinkRequest: ResolveLinkRequest;
@@ -913,6 +913,26 @@ export type PlaceSearchResponse = {
   /** False if no place has been imported for the city. */
   hasCatalog: boolean;
   attributions: string[];
+};
+export type ResolvedPlace = {
+  /** Null if the place is not in the catalog. */
+  placeId: string | null;
+  /** Null if the link has no name; the app then asks for one. */
+  name: string | null;
+  nameEn: string | null;
+  nameZh: string | null;
+  nameJa: string | null;
+  branch: string | null;
+  address: string | null;
+  area: string | null;
+  cuisine: string | null;
+  lat: number | null;
+  lng: number | null;
+  sourceUrl: string | null;
+  /** The link's own identifier, as `service:identifier`. */
+  linkId: string | null;
+  /** Catalog places that may be the one meant. Empty if `place_id` is set. */
+  suggestions: PlaceResponse[];
 };
 export type ResolveLinkRequest = {
   text: string;

@@ -91,12 +91,18 @@ def search_cities(query: str) -> list[CityRecord]:
     return [city for _, city in islice(matches, MAX_RESULT_COUNT)]
 
 
-def list_mentioned_cities(address: str) -> list[CityRecord]:
-    """Returns the major cities whose name occurs in `address`."""
-    key = compact_search_text(address)
+@cache
+def _list_major_city_names() -> list[tuple[str, CityRecord]]:
     return [
-        city
+        (name, city)
         for names, city in _index_names()
         if city.population >= MAJOR_CITY_POPULATION
-        and any(name in key for name in names.split() if len(name.encode()) > 4)
+        for name in dict.fromkeys(names.split())
+        if len(name.encode()) > 4
     ]
+
+
+def list_mentioned_cities(address: str) -> list[CityRecord]:
+    """Returns the major cities whose name occurs in `address`, the most populous first."""
+    key = compact_search_text(address)
+    return list(dict.fromkeys(city for name, city in _list_major_city_names() if name in key))

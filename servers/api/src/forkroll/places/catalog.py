@@ -1,13 +1,16 @@
 """The production `PlaceProvider`: the imported catalog and the link parser."""
 
+from collections.abc import Sequence
+
 import httpx
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
-from forkroll.places.areas import parse_area
+from forkroll.places.links.model import Coordinate
 from forkroll.places.links.resolver import resolve_link
-from forkroll.places.matching import match_link
-from forkroll.places.schemas import MAX_LINK_TEXT_LENGTH, PlaceResponse, PlaceSearchResponse
+from forkroll.places.references import PlaceReference
+from forkroll.places.resolving import resolve_references
+from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse, ResolvedPlace
 from forkroll.places.search import search_catalog
 
 ATTRIBUTIONS_BY_SOURCE = {
@@ -34,16 +37,12 @@ class CatalogPlaceProvider:
             ],
         )
 
-    async def resolve_link(self, session: AsyncSession, text: str, city: City) -> PlaceResponse:
-        link = await resolve_link(text, self._client)
-        if place := await match_link(session, link, city):
-            response = PlaceResponse.model_validate(place)
-        else:
-            response = PlaceResponse(place_id=None, name=link.name, lat=link.lat, lng=link.lng)
-        # A map service's address is more complete than most in the catalog.
-        response.address = link.address or response.address
-        response.area = response.area or parse_area(link.address or "")
-        # Percent-encoding can make a URL longer than the text that held it.
-        response.source_url = link.url if len(link.url) <= MAX_LINK_TEXT_LENGTH else None
-        response.link_id = link.external_id and f"{link.service}:{link.external_id}"
-        return response
+    async def resolve_link(self, session: AsyncSession, text: str, city: City) -> ResolvedPlace:
+        link = await resolve_link(text, self._client, Coordinate(city.lat, city.lng))
+        [place] = await self.resolve_references(session, [PlaceReference(link=link)], city)
+        return place
+
+    async def resolve_references(
+        self, session: AsyncSession, references: Sequence[PlaceReference], city: City
+    ) -> list[ResolvedPlace]:
+        return await resolve_references(session, references, city)

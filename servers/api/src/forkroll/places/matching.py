@@ -1,155 +1,151 @@
-"""Finds the catalog place that a map link refers to.
+"""Matches any number of references to the catalog, in at most three statements."""
 
-A wrong match would save another branch, while a missed one only loses the shared `place_id`, so
-every doubtful case is no match.
-"""
+import asyncio
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
 
-import math
-import re
-from enum import Enum, auto
-
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, BigInteger, Text, any_, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
 from forkroll.cities.service import list_mentioned_cities
-from forkroll.core.geo import EARTH_RADIUS_METERS, compute_distance_meters
-from forkroll.core.search_text import compact_search_text, split_search_words
-from forkroll.core.text import normalize_width
-from forkroll.places.cuisines import KEYS_BY_LABEL
-from forkroll.places.links.model import Coordinate, ParsedLink
-from forkroll.places.models import Place, PlaceTerm
+from forkroll.cities.table import locate_city
+from forkroll.places.links.model import Coordinate
+from forkroll.places.match_rules import (
+    MAX_ESTIMATE_ERROR_METERS,
+    VIEWPORT_RADIUS_METERS,
+    ListedName,
+    PlaceMatch,
+    match_in_city,
+    match_near_estimate,
+    match_near_pin,
+)
+from forkroll.places.models import Place
+from forkroll.places.references import PlaceReference
 from forkroll.places.search import list_searched_city_ids
-from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START
+from forkroll.places.terms import LAST_CHARACTER, format_name_term
 
-SAME_NAME_RADIUS_METERS = 100
-PARTIAL_NAME_RADIUS_METERS = 60
-VIEWPORT_RADIUS_METERS = 400
-MAX_SAME_NAME_COUNT = 1_000
-
-_POSTAL_CODE = re.compile(r"〒? ?(?<![\d-])\d{3}-\d{4}|^\d{3,6}(?=[\u4e00-\u9fff])")
-_STREET_NUMBER = re.compile(r"\d+(?:(?:[-−]|丁目|番地?)\d+)*(?!\d|st|nd|rd|th)")
+MAX_PLACES_PER_LOOKUP = 2_000
+METERS_PER_DEGREE = 111_000
 
 
-class NameMatch(Enum):
-    SAME = auto()
-    PARTIAL = auto()
-    """One name is the other plus more words, usually the branch."""
+class NameLookup(NamedTuple):
+    """An inclusive range of one city's terms."""
+
+    city_id: UUID
+    first_term: str
+    last_term: str
 
 
-def _list_leading_parts(words: list[str]) -> list[str]:
-    """Returns the name up to each word, except parts as generic as "Cafe"."""
-    parts = ("".join(words[:count]) for count in range(1, len(words)))
-    return [part for part in parts if len(part.encode()) > 3 and part not in KEYS_BY_LABEL]
+SELECT_ROW_IDS = text(f"""
+    SELECT lookup.number, terms.place_row_id
+    FROM unnest(
+        CAST(string_to_array(:city_ids, ' ') AS uuid[]),
+        string_to_array(:first_terms, ' '),
+        string_to_array(:last_terms, ' ')
+    ) WITH ORDINALITY AS lookup (city_id, first_term, last_term, number)
+    CROSS JOIN LATERAL (
+        SELECT place_row_id FROM place_terms
+        WHERE city_id = lookup.city_id AND term BETWEEN first_term AND last_term
+        ORDER BY term LIMIT {MAX_PLACES_PER_LOOKUP}
+    ) AS terms
+""")
+SELECT_BY_ROW_IDS = select(Place).where(
+    Place.row_id == any_(bindparam("row_ids", type_=ARRAY(BigInteger)))
+)
+SELECT_BY_PLACE_IDS = select(Place).where(
+    Place.place_id == any_(bindparam("place_ids", type_=ARRAY(Text)))
+)
 
 
-def _get_branch_key(text: str) -> str:
-    return compact_search_text(text).removesuffix("店")
+def _get_osm_place_id(reference: PlaceReference) -> str | None:
+    link = reference.link
+    return link.link_id if link and link.service == "osm" else None
 
 
-def _compare_names(link_name: str, place: Place) -> NameMatch | None:
-    link_words = split_search_words(link_name)
-    link_key = "".join(link_words)
-    keys = {name.replace(" ", "") for name in place.search_names}
-    branch = _get_branch_key(place.branch or "")
-    if link_key in keys or _get_branch_key(link_name) in {key + branch for key in keys}:
-        return NameMatch.SAME
-    if any(link_key in _list_leading_parts(name.split()) for name in place.search_names):
-        return NameMatch.PARTIAL
-    if shared_parts := keys.intersection(_list_leading_parts(link_words)):
-        suffix = link_key.removeprefix(max(shared_parts, key=len))
-        link_branch = _get_branch_key(suffix)
-        names_other_branch = (
-            suffix.endswith("店") and branch not in link_branch and link_branch not in branch
-        )
-        return None if names_other_branch else NameMatch.PARTIAL
-    return None
+def _has_pin_or_map_center(reference: PlaceReference) -> bool:
+    return bool(reference.coordinate or (reference.link and reference.link.coordinate))
 
 
-def _compare_street_numbers(link_address: str | None, place: Place) -> bool | None:
-    """Returns None if either address has no number."""
-    place_address = _POSTAL_CODE.sub("", normalize_width(place.address or ""))
-    link_numbers = re.findall(r"\d+", _POSTAL_CODE.sub("", normalize_width(link_address or "")))
-    street_number = _STREET_NUMBER.search(place_address)
-    if street_number is None or not link_numbers:
-        return None
-    return set(re.findall(r"\d+", street_number[0])) <= set(link_numbers)
+def _list_city_ids(reference: PlaceReference, city: City) -> set[UUID]:
+    """Returns the cities that the place can be in."""
+    center = reference.best_coordinate
+    if center is None:
+        city_ids = set(list_searched_city_ids(city))
+        mentioned_ids = {other.id for other in list_mentioned_cities(reference.address or "")}
+        return set() if mentioned_ids and mentioned_ids.isdisjoint(city_ids) else city_ids
+    is_precise = _has_pin_or_map_center(reference)
+    span = (VIEWPORT_RADIUS_METERS if is_precise else MAX_ESTIMATE_ERROR_METERS) / METERS_PER_DEGREE
+    offsets = [(0, 0), (span, 0), (-span, 0), (0, span), (0, -span)]
+    return {locate_city(center.lat + north, center.lng + east).id for north, east in offsets}
 
 
-def _is_within_box(center: Coordinate, radius_meters: float) -> ColumnElement[bool]:
-    lat_span = math.degrees(radius_meters / EARTH_RADIUS_METERS)
-    lng_span = lat_span / math.cos(math.radians(center.lat))
-    return Place.lat.between(center.lat - lat_span, center.lat + lat_span) & Place.lng.between(
-        center.lng - lng_span, center.lng + lng_span
-    )
+def _list_lookups(reference: PlaceReference, city: City) -> list[NameLookup]:
+    """Covers the names that start with the reference's, and those that equal a part of it."""
+    name = ListedName(reference.name or "")
+    if not name.key or _get_osm_place_id(reference):
+        return []
+    prefixes = map(format_name_term, {name.key, name.unbranched_key})
+    ranges = [(prefix, prefix + LAST_CHARACTER) for prefix in prefixes]
+    ranges += [(term, term) for term in map(format_name_term, name.parts)]
+    return [
+        NameLookup(city_id, *term_range)
+        for city_id in _list_city_ids(reference, city)
+        for term_range in ranges
+    ]
 
 
-async def _match_by_distance(
-    session: AsyncSession, name: str, centers: list[Coordinate], *, is_approximate: bool
-) -> Place | None:
-    radii = {
-        NameMatch.SAME: VIEWPORT_RADIUS_METERS if is_approximate else SAME_NAME_RADIUS_METERS,
-        NameMatch.PARTIAL: PARTIAL_NAME_RADIUS_METERS,
+async def _fetch_places(
+    session: AsyncSession, lookups: Sequence[NameLookup]
+) -> dict[NameLookup, list[Place]]:
+    parameters = {
+        "city_ids": " ".join(lookup.city_id.hex for lookup in lookups),
+        "first_terms": " ".join(lookup.first_term for lookup in lookups),
+        "last_terms": " ".join(lookup.last_term for lookup in lookups),
     }
-    matches = {}
-    for center in centers:
-        nearby = select(Place).where(_is_within_box(center, radii[NameMatch.SAME]))
-        for place in await session.scalars(nearby):
-            meters = compute_distance_meters(*center, place.lat, place.lng)
-            if (name_match := _compare_names(name, place)) and meters <= radii[name_match]:
-                matches[name_match.value, meters, place.place_id] = place
-    # A map center does not tell which of several branches is meant.
-    if not matches or (is_approximate and len(set(matches.values())) > 1):
-        return None
-    return matches[min(matches)]
+    rows = (await session.execute(SELECT_ROW_IDS, parameters)).all()
+    row_ids = list({row_id for _, row_id in rows})
+    places = await session.scalars(SELECT_BY_ROW_IDS, {"row_ids": row_ids})
+    places_by_row_id = {place.row_id: place for place in places}
+    places_by_lookup: dict[NameLookup, list[Place]] = defaultdict(list)
+    for number, row_id in rows:
+        # An import can replace a place between the two statements.
+        if place := places_by_row_id.get(row_id):
+            places_by_lookup[lookups[number - 1]].append(place)
+    return places_by_lookup
 
 
-def _is_confirmed(name: str, address: str | None, place: Place) -> bool:
-    """Whether the link's street number or branch is this place's."""
-    has_same_number = _compare_street_numbers(address, place)
-    if has_same_number is not None:
-        return has_same_number
-    branch = _get_branch_key(place.branch or place.area or "")
-    return bool(branch) and _get_branch_key(name).endswith(branch)
+def _apply_rules(reference: PlaceReference, places: list[Place], city: City) -> PlaceMatch:
+    name = ListedName(reference.name or "")
+    if _has_pin_or_map_center(reference):
+        return match_near_pin(reference, name, places)
+    if estimate := reference.best_coordinate:
+        city_id = locate_city(*estimate).id
+        return match_near_estimate(name, reference.address, places, estimate, city_id)
+    return match_in_city(name, reference.address, places, Coordinate(city.lat, city.lng), city.id)
 
 
-async def _match_by_name(
-    session: AsyncSession, name: str, address: str | None, city: City
-) -> Place | None:
-    city_ids = list_searched_city_ids(city)
-    mentioned_city_ids = {other.id for other in list_mentioned_cities(address or "")}
-    if mentioned_city_ids and mentioned_city_ids.isdisjoint(city_ids):
-        return None
-    words = split_search_words(name)
-    keys = ["".join(words), *_list_leading_parts(words)]
-    row_ids = select(PlaceTerm.place_row_id).where(
-        PlaceTerm.city_id.in_(city_ids),
-        PlaceTerm.term.in_(NAME_START + key[:MAX_TERM_LENGTH] for key in keys),
+async def match_references(
+    session: AsyncSession, references: Sequence[PlaceReference], city: City
+) -> list[PlaceMatch]:
+    """Returns one match for each reference. `city` applies to those without any position."""
+    references = [reference.merge_link() for reference in references]
+    # Thousands of references take seconds of computation, which would block the event loop.
+    lookup_lists = await asyncio.to_thread(
+        lambda: [_list_lookups(reference, city) for reference in references]
     )
-    places = await session.scalars(
-        select(Place).where(Place.row_id.in_(row_ids)).limit(MAX_SAME_NAME_COUNT)
-    )
-    name_matches = {place: match for place in places if (match := _compare_names(name, place))}
-    matches = [place for place in name_matches if _is_confirmed(name, address, place)]
-    if not matches and len(name_matches) == 1:
-        matches = [
-            place
-            for place, name_match in name_matches.items()
-            if name_match is NameMatch.SAME
-            and place.city_id == city.id
-            and _compare_street_numbers(address, place) is None
-        ]
-    return matches[0] if len(matches) == 1 else None
+    distinct_lookups = list({lookup for lookups in lookup_lists for lookup in lookups})
+    places_by_lookup = await _fetch_places(session, distinct_lookups)
+    osm_ids = list(filter(None, map(_get_osm_place_id, references)))
+    osm_places = await session.scalars(SELECT_BY_PLACE_IDS, {"place_ids": osm_ids})
+    places_by_osm_id = {place.place_id: place for place in osm_places}
 
+    def match_reference(reference: PlaceReference, lookups: list[NameLookup]) -> PlaceMatch:
+        if osm_id := _get_osm_place_id(reference):
+            return PlaceMatch(places_by_osm_id.get(osm_id))
+        places = dict.fromkeys(place for lookup in lookups for place in places_by_lookup[lookup])
+        return _apply_rules(reference, list(places), city)
 
-async def match_link(session: AsyncSession, link: ParsedLink, city: City) -> Place | None:
-    if link.service == "osm" and link.external_id:
-        return await session.scalar(
-            select(Place).where(Place.place_id == f"osm:{link.external_id}")
-        )
-    if link.name is None:
-        return None
-    if link.lat is None or link.lng is None:
-        return await _match_by_name(session, link.name, link.address, city)
-    centers = list(filter(None, [Coordinate(link.lat, link.lng), link.alternate_coordinate]))
-    return await _match_by_distance(session, link.name, centers, is_approximate=link.is_approximate)
+    return await asyncio.to_thread(lambda: list(map(match_reference, references, lookup_lists)))

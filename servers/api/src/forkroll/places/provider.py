@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Annotated, Protocol, cast
 
 from fastapi import Depends
@@ -5,7 +6,8 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
-from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse
+from forkroll.places.references import PlaceReference
+from forkroll.places.schemas import PlaceSearchResponse, ResolvedPlace
 
 
 class PlaceProvider(Protocol):
@@ -13,11 +15,17 @@ class PlaceProvider(Protocol):
         self, session: AsyncSession, query: str, city: City
     ) -> PlaceSearchResponse: ...
 
-    async def resolve_link(self, session: AsyncSession, text: str, city: City) -> PlaceResponse:
+    async def resolve_link(self, session: AsyncSession, text: str, city: City) -> ResolvedPlace:
         """Raises `UnreadableLinkError` or `LinkUnavailableError`.
 
         `session` holds no connection on entry, so an outbound request can come first.
         """
+        ...
+
+    async def resolve_references(
+        self, session: AsyncSession, references: Sequence[PlaceReference], city: City
+    ) -> list[ResolvedPlace]:
+        """Returns one place for each reference, and makes no outbound request."""
         ...
 
 

@@ -8,7 +8,7 @@ from forkroll.core.schemas import SearchQuery
 from forkroll.membership.access import MemberAccess
 from forkroll.places.links.model import LinkUnavailableError, UnreadableLinkError
 from forkroll.places.provider import AppPlaceProvider
-from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse, ResolveLinkRequest
+from forkroll.places.schemas import PlaceSearchResponse, ResolvedPlace, ResolveLinkRequest
 
 router = APIRouter(prefix="/groups/{groupId}/places", tags=["places"])
 
@@ -27,7 +27,7 @@ async def resolve_link(
     place_provider: AppPlaceProvider,
     limiter: Limiter,
     body: ResolveLinkRequest,
-) -> PlaceResponse:
+) -> ResolvedPlace:
     await limiter.enforce_limit(LINK_LOOKUPS_PER_USER, access.user.id)
     city = await access.session.get_one(City, access.city_id)
     await access.work.commit()

@@ -31,6 +31,11 @@ class PlaceResponse(Schema):
     """The link's own identifier, as `service:identifier`."""
 
 
+class ResolvedPlace(PlaceResponse):
+    suggestions: list[PlaceResponse] = Field(default_factory=list)
+    """Catalog places that may be the one meant. Empty if `place_id` is set."""
+
+
 class PlaceSearchResponse(Schema):
     places: list[PlaceResponse]
     has_catalog: bool

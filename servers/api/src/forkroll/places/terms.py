@@ -14,11 +14,17 @@ from forkroll.places.records import PlaceRecord
 
 MAX_TERM_LENGTH = 16
 NAME_START = "^"
+# It sorts after every other character, so `prefix + LAST_CHARACTER` ends the range of a prefix.
+LAST_CHARACTER = chr(0x10FFFF)
 # The positive range of a bigint.
 SIGNATURE_BIT_COUNT = 63
 
 # A Latin, Greek or Cyrillic word, a number, or one character of any other script.
 _TOKEN = re.compile(r"[a-z\u00c0-\u052f]+|\d+|\S")
+
+
+def format_name_term(compact_name: str) -> str:
+    return NAME_START + compact_name[:MAX_TERM_LENGTH]
 
 
 def format_cuisine_term(cuisine: str) -> str:
@@ -62,7 +68,7 @@ def build_terms(record: PlaceRecord, search_names: list[str]) -> set[str]:
     terms = set(map(format_cuisine_term, record.cuisines))
     for name in search_names:
         suffixes.update(list_suffixes(name))
-        terms.add(NAME_START + name.replace(" ", "")[:MAX_TERM_LENGTH])
+        terms.add(format_name_term(name.replace(" ", "")))
     if branch and search_names:
         suffixes.add(search_names[0].replace(" ", "") + branch)
     return terms | {suffix[:MAX_TERM_LENGTH] for suffix in suffixes if suffix}

@@ -28,6 +28,7 @@ _ADDRESS_FIRST = re.compile(_EAST_ASIAN_START)
 _ADDRESS_START = re.compile(
     rf"(?<!\S)(?:{_EAST_ASIAN_START}|{_CHINESE_STREET}|{_ENGLISH_STREET}(?=,|$| [NSEW]{{1,2}}\b))"
 )
+_STREET_TYPE = re.compile(rf"\b(?:{_STREET_TYPES})\b")
 _STREET_ONLY = re.compile(_ENGLISH_STREET)
 _EAST_ASIAN_STREET = re.compile(
     rf"{_CHINESE_STREET}|\d(?:丁目|番地)|[市区町村]\S{{0,12}}\d[-−－‐ー]\d"
@@ -38,6 +39,9 @@ _NUMBERED_PART = re.compile(
     r"^(?:No\.? ?|#)?\d{1,4}(?:[-/]\d{1,4}){0,3}[A-Za-z]?(?:$| [^\W_])"
     rf"|[^\W\d]{{3}}\.? \d{{1,4}}[A-Za-z]?(?:[-/]\d{{1,4}})?$|{_ENGLISH_STREET}"
 )
+# A part that ends a name with commas: "Wine, Pasta & Jazz" or "Moss, Inc.".
+_NAME_ENDING = re.compile(r"[^\d]* (?:&|and|et|und) [^\d]*|(?:Inc|LLC|Ltd)\.?", re.IGNORECASE)
+_MIN_UNNUMBERED_PART_COUNT = 3
 _HOUSE_NUMBER_TOKEN = re.compile(r"(?:\d|[号號]|番地?|丁目),?$")
 _BUILDING_TOKEN = re.compile(
     r"(?:ビル(?:ディング)?|タワー|プラザ|ハイツ|マンション|号室|号館"
@@ -78,7 +82,28 @@ def split_label(label: str) -> tuple[str, str]:
         return split_at_address(label)
     if _STREET_ONLY.fullmatch(name) and not is_street_address(address):
         return "", label
-    return name, address.strip()
+    return _split_at_comma(label)
+
+
+def has_address_number(text: str) -> bool:
+    """Whether `text` has a house number, or several parts and a number such as a postal code."""
+    return is_street_address(text) or ("," in text and any(map(str.isdecimal, text)))
+
+
+def _split_at_comma(label: str) -> tuple[str, str]:
+    parts = label.split(",")
+    address_start = 1
+    for index, part in enumerate(parts[1:], start=1):
+        if any(map(str.isdecimal, part)):
+            break
+        if _NAME_ENDING.fullmatch(part.strip()) and not _STREET_TYPE.search(part):
+            address_start = index + 1
+            break
+    address_parts = parts[address_start:]
+    address = ",".join(address_parts).strip()
+    if has_address_number(address) or len(address_parts) >= _MIN_UNNUMBERED_PART_COUNT:
+        return ",".join(parts[:address_start]), address
+    return label, ""
 
 
 def split_search_query(query: str) -> tuple[str, str]:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 
+from forkroll.places.links.feature_ids import convert_to_cid, estimate_coordinate
 from forkroll.places.links.fields import PlaceFields, clean_address, clean_identifier, clean_name
 from forkroll.places.links.model import LinkService, ParsedLink, UnreadableLinkError
 from forkroll.places.links.parsers.amap import parse_amap_url
@@ -83,6 +84,8 @@ def _build_link(service: LinkService, url: LinkUrl, fields: PlaceFields) -> Pars
     has_pin = position is not None and not position.is_approximate
     if not (external_id or has_pin or (name and (address or position))):
         return None
+    identifier = external_id or ""
+    is_google = service == "google"
     return ParsedLink(
         service=service,
         url=url.text,
@@ -93,4 +96,6 @@ def _build_link(service: LinkService, url: LinkUrl, fields: PlaceFields) -> Pars
         external_id=external_id,
         is_approximate=position.is_approximate if position else False,
         alternate_coordinate=position.alternate if position else None,
+        estimated_coordinate=estimate_coordinate(identifier) if is_google else None,
+        link_id=external_id and f"{service}:{convert_to_cid(identifier)}",
     )

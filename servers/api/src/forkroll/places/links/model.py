@@ -42,6 +42,14 @@ class ParsedLink:
     """The coordinate is the map center, because the link has no pin."""
     alternate_coordinate: Coordinate | None = None
     """The WGS-84 position under the other datum, when the link's datum is uncertain."""
+    estimated_coordinate: Coordinate | None = None
+    """The position of a Google feature id. It can be kilometers off, so it is never a pin."""
+    link_id: str | None = None
+    """`service:identifier`. Google's `cid`, `ludocid` and feature id give the same value."""
+
+    @property
+    def coordinate(self) -> Coordinate | None:
+        return None if self.lat is None or self.lng is None else Coordinate(self.lat, self.lng)
 
 
 class UnreadableLinkError(Exception):

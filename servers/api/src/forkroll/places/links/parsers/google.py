@@ -2,10 +2,11 @@ import re
 from dataclasses import replace
 from urllib.parse import unquote, unquote_plus
 
-from forkroll.places.links.addresses import is_street_address, split_label, split_search_query
+from forkroll.places.links.addresses import has_address_number, split_label, split_search_query
 from forkroll.places.links.fields import PlaceFields
 from forkroll.places.links.parsers.labelled_pins import parse_labelled_pin
 from forkroll.places.links.positions import NUMBER_PATTERN, mark_approximate, parse_position
+from forkroll.places.links.typed_positions import parse_typed_position
 from forkroll.places.links.urls import LinkUrl
 
 _MAPS_PATH = re.compile(
@@ -16,6 +17,7 @@ _VIEWPORT = re.compile(rf"/@({NUMBER_PATTERN},{NUMBER_PATTERN})")
 _PIN = re.compile(rf"!3d({NUMBER_PATTERN})!4d({NUMBER_PATTERN})")
 _FTID = re.compile(r"!1s(0x[0-9a-fA-F]+:0x(?!0\b)[0-9a-fA-F]+)")
 _PLACE_ID = re.compile(r"!(?:1|19)s(ChIJ[\w-]+)")
+_UNENCODED_PLUS = re.compile(r"(?<=^[2-9A-X]{8}) (?=[2-9A-X]{2,3}$)")
 _KGMID = re.compile(r"!16s(/[gm]/\w+)")
 
 
@@ -43,11 +45,16 @@ def parse_google_url(url: LinkUrl) -> PlaceFields | None:
     if labelled_pin := parse_labelled_pin(label, "mainland_probably_gcj02"):
         return replace(labelled_pin, position=pin or labelled_pin.position, external_id=identifier)
 
+    # A Plus Code's unencoded "+" was decoded as a space.
+    typed_text = _UNENCODED_PLUS.sub("+", label)
+    if not pin and (typed := parse_typed_position(typed_text, "mainland_probably_gcj02", None)):
+        return PlaceFields(position=typed, external_id=identifier)
+
     position = pin
     if not pin and (label or identifier) and (viewport := _VIEWPORT.search(rest)):
         position = mark_approximate(parse_position(viewport[1], "mainland_gcj02"))
     name, address = split_label(label) if identifier or position else split_search_query(label)
-    if position and not is_street_address(address):
+    if position and not has_address_number(address):
         # A desktop link has the name alone, which may contain a comma.
         name, address = label, ""
     return PlaceFields(name, address, position, identifier)
@@ -59,7 +66,7 @@ def _find_identifier(url: LinkUrl, data: str, label_place_id: str) -> str:
         or url.get_parameter("ftid", "query_place_id", "place_id")
         or label_place_id
         or _find_last(_PLACE_ID, data)
-        or url.get_parameter("cid", "kgmid")
+        or url.get_parameter("cid", "ludocid", "kgmid")
         or _find_last(_KGMID, data)
     )
 
