@@ -26,6 +26,10 @@ class Place(Base):
     cuisine: Mapped[str | None]
     lat: Mapped[float]
     lng: Mapped[float]
+    hours: Mapped[str | None]
+    phone: Mapped[str | None]
+    website: Mapped[str | None]
+    diets: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
     # Every name and alias, as normalized words between single spaces.
     search_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # Everything that a word of a query can match; see `terms.py`.

@@ -20,3 +20,11 @@ class PlaceRecord:
     area: str | None = None
     cuisines: tuple[str, ...] = ()
     """Keys in the style of OpenStreetMap's `cuisine` tag; the first one is shown."""
+    hours: str | None = None
+    """In the form of `hours.py`."""
+    phone: str | None = None
+    website: str | None = None
+    diets: tuple[str, ...] = ()
+    """Values of `facts.Diet`."""
+    version: int | None = None
+    """The source's revision of the place, if the file has it."""

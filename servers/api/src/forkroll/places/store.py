@@ -50,6 +50,10 @@ def _build_row(record: PlaceRecord, search_names: list[str]) -> dict[str, object
         "cuisine": next(iter(record.cuisines), None),
         "lat": record.lat,
         "lng": record.lng,
+        "hours": record.hours,
+        "phone": record.phone,
+        "website": record.website,
+        "diets": list(record.diets) or None,
         "search_names": search_names,
         "search_text": build_search_text(record, search_names),
     }

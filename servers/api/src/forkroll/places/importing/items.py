@@ -43,10 +43,10 @@ class Landmark:
 SourceItem = PlaceRecord | Landmark | SkipReason
 
 
-def clean_text(value: object) -> str | None:
+def clean_text(value: object, max_length: int = MAX_NAME_LENGTH) -> str | None:
     """Returns one line of bounded length, or None if `value` is missing or blank."""
     text = "" if value is None else _CONTROL_CHARACTER.sub(" ", str(value))
-    return clean_line(text)[:MAX_NAME_LENGTH] or None
+    return clean_line(text)[:max_length] or None
 
 
 def check_overpass_remark(remark: str) -> None:

@@ -6,6 +6,7 @@ from collections.abc import Iterator, Mapping
 from forkroll.cities.table import locate_city
 from forkroll.core.search_text import contains_cjk
 from forkroll.places.cuisines import parse_cuisines
+from forkroll.places.facts import Diet, parse_first, parse_phone, parse_website, select_diets
 from forkroll.places.importing.items import (
     Landmark,
     LandmarkKind,
@@ -20,8 +21,10 @@ from forkroll.places.importing.osm_address import (
     get_address_area,
     strip_chome,
 )
+from forkroll.places.importing.osm_hours import convert_opening_hours
 from forkroll.places.links.model import Coordinate
 from forkroll.places.records import PlaceRecord
+from forkroll.places.schemas import MAX_NAME_LENGTH
 
 FOOD_AMENITIES = (
     "restaurant",
@@ -54,6 +57,10 @@ RELEVANT_TAGS = [*(("amenity", amenity) for amenity in FOOD_AMENITIES), *_LANDMA
 _ALIAS_KEY = re.compile(
     r"(name|alt_name|short_name|official_name|int_name|brand)(:(en|zh|ja|ko|yue)([-_].+)?)?"
 )
+# OpenStreetMap's own limit. Cutting these values to a name's length would change their meaning.
+MAX_TAG_LENGTH = 255
+_LONG_KEYS = {"opening_hours", "website", "contact:website", "url"}
+_PHONE_SEPARATOR = re.compile(r"[;,；，、]| / ")
 
 
 def is_relevant(tags: Mapping[str, object]) -> bool:
@@ -64,12 +71,23 @@ def _get_first(tags: Tags, *keys: str) -> str | None:
     return next((tags[key] for key in keys if key in tags), None)
 
 
-def _build_record(osm_id: str, tags: Tags, location: Coordinate) -> PlaceRecord:
+def _list_diets(tags: Tags, cuisines: tuple[str, ...]) -> tuple[Diet, ...]:
+    offered = [diet for diet in Diet if tags.get(f"diet:{diet}") in ("yes", "only")]
+    return select_diets([*offered, *cuisines])
+
+
+def _build_record(
+    osm_id: str, tags: Tags, location: Coordinate, version: int | None
+) -> PlaceRecord:
     aliases = (
         alias.strip()
         for key in sorted(filter(_ALIAS_KEY.fullmatch, tags))
         for alias in tags[key].split(";")
     )
+    country_code = locate_city(*location).country_code
+    cuisines = parse_cuisines([tags.get("cuisine", ""), tags["amenity"]])
+    phones = _get_first(tags, "phone", "contact:phone", "contact:mobile") or ""
+    websites = _get_first(tags, "website", "contact:website", "url") or ""
     return PlaceRecord(
         place_id=f"osm:{osm_id}",
         name=tags["name"],
@@ -80,9 +98,14 @@ def _build_record(osm_id: str, tags: Tags, location: Coordinate) -> PlaceRecord:
         name_ja=_get_first(tags, "name:ja", "brand:ja"),
         aliases=tuple(aliases),
         branch=tags.get("branch"),
-        address=format_address(tags, locate_city(*location).country_code),
+        address=format_address(tags, country_code),
         area=get_address_area(tags),
-        cuisines=parse_cuisines([tags.get("cuisine", ""), tags["amenity"]]),
+        cuisines=cuisines,
+        hours=convert_opening_hours(tags.get("opening_hours", ""), country_code),
+        phone=parse_first(parse_phone, _PHONE_SEPARATOR.split(phones)),
+        website=parse_first(parse_website, websites.split(";")),
+        diets=_list_diets(tags, cuisines),
+        version=version,
     )
 
 
@@ -106,10 +129,17 @@ def _list_landmarks(tags: Tags, location: Coordinate) -> Iterator[Landmark]:
 
 
 def convert_element(
-    osm_id: str, raw_tags: Mapping[str, object], location: Coordinate | None
+    osm_id: str,
+    raw_tags: Mapping[str, object],
+    location: Coordinate | None,
+    version: int | None = None,
 ) -> Iterator[SourceItem]:
     """`osm_id` has the form `node/1`."""
-    tags = {key: text for key, value in raw_tags.items() if (text := clean_text(value))}
+    tags = {
+        key: text
+        for key, value in raw_tags.items()
+        if (text := clean_text(value, MAX_TAG_LENGTH if key in _LONG_KEYS else MAX_NAME_LENGTH))
+    }
     if location:
         check_coordinate(osm_id, *location)
         yield from _list_landmarks(tags, location)
@@ -120,4 +150,4 @@ def convert_element(
     elif location is None:
         yield SkipReason.NO_LOCATION
     else:
-        yield _build_record(osm_id, tags, location)
+        yield _build_record(osm_id, tags, location, version)

@@ -10,6 +10,7 @@ from pydantic import BaseModel
 
 from forkroll.places.areas import parse_area
 from forkroll.places.cuisines import parse_cuisines
+from forkroll.places.facts import parse_first, parse_phone, parse_website, select_diets
 from forkroll.places.importing.items import (
     PlaceFileError,
     SkipReason,
@@ -47,6 +48,9 @@ class _Row(BaseModel):
     taxonomy: _Taxonomy
     addresses: list[_Address] | None
     operating_status: str | None = None
+    phones: list[str] | None = None
+    websites: list[str] | None = None
+    version: int | None = None
 
 
 def _format_address(address: _Address) -> str | None:
@@ -73,6 +77,9 @@ def _convert_row(row: _Row) -> SourceItem:
     translations = {language[:2]: clean_text(text) for language, text in names.common or []}
     address = _format_address(row.addresses[0]) if row.addresses else None
     street = _STREET.match(address or "")
+    # The hierarchy runs from food_and_drink to the most specific category. Like
+    # an OpenStreetMap amenity, its second level stands in for an unlisted cuisine.
+    cuisines = parse_cuisines(row.taxonomy.hierarchy[:0:-1])
     return PlaceRecord(
         place_id=f"overture:{row.id}",
         name=name,
@@ -83,9 +90,11 @@ def _convert_row(row: _Row) -> SourceItem:
         name_ja=translations.get("ja"),
         address=address,
         area=parse_area(address or "") or (street[1] if street else None),
-        # The hierarchy runs from food_and_drink to the most specific category. Like
-        # an OpenStreetMap amenity, its second level stands in for an unlisted cuisine.
-        cuisines=parse_cuisines(row.taxonomy.hierarchy[:0:-1]),
+        cuisines=cuisines,
+        phone=parse_first(parse_phone, row.phones or []),
+        website=parse_first(parse_website, row.websites or []),
+        diets=select_diets(cuisines),
+        version=row.version,
     )
 
 
