@@ -3,6 +3,7 @@
 import forkroll.accounts.models
 import forkroll.chat.models
 import forkroll.cities.models
+import forkroll.core.retries
 import forkroll.membership.models
 import forkroll.notification_queue.models
 import forkroll.notifications.models

@@ -11,6 +11,7 @@ from forkroll.cleanup import delete_expired_records
 from forkroll.config import Settings
 from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.jobs import Job, create_celery, send_job
+from forkroll.core.mail import MailUnavailableError
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.dependencies import Dependencies
 from forkroll.notifications.delivery import deliver_notifications
@@ -65,7 +66,7 @@ def create_worker(settings: Settings, dependencies: Dependencies) -> Celery:
             try:
                 job_run = run_job(job, settings, dependencies, work_factory)
                 get_process_runner().run(asyncio.wait_for(job_run, JOB_TIMEOUT_SECONDS))
-            except OUTAGE_ERRORS as error:
+            except (*OUTAGE_ERRORS, MailUnavailableError) as error:
                 logger.warning("Job %s failed during an outage: %s", job, type(error).__name__)
             except Exception:
                 logger.exception("Job %s failed", job)

@@ -4,6 +4,11 @@ import httpx
 
 from tests.support.clients import PASSWORD
 
+MAKE_MAIL_DUE = """
+    WITH retries AS (UPDATE row_failures SET retry_at = now() WHERE retry_at IS NOT NULL)
+    UPDATE queued_mails SET next_attempt_at = now()
+"""
+
 
 def read_link(mail):
     return httpx.URL(re.search(r"https://\S+", mail.get_body("plain").get_content())[0])

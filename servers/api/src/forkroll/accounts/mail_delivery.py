@@ -14,19 +14,17 @@ from forkroll.accounts.mail_tokens import issue_token
 from forkroll.accounts.models import MailKind, QueuedMail, TokenPurpose, User
 from forkroll.config import Settings
 from forkroll.core.i18n import translate_text
-from forkroll.core.mail import (
-    Mailer,
-    MailUnavailableError,
-    RecipientDeferredError,
-    RecipientRejectedError,
-)
+from forkroll.core.mail import Mailer, RecipientRejectedError, contains_encoded_word
+from forkroll.core.retries import PROCESSING_TIMEOUT_SECONDS, RowQueue, process_due_rows
 from forkroll.core.templates import render_template
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 
 logger = logging.getLogger(__name__)
 
-RETRY_DELAY_STEP = timedelta(seconds=20)
-MAX_RETRY_DELAY = timedelta(minutes=10)
+CLAIM_DURATION = timedelta(seconds=PROCESSING_TIMEOUT_SECONDS)
+MAIL_QUEUE = RowQueue(
+    "mail", QueuedMail.id, QueuedMail.next_attempt_at <= func.now(), QueuedMail.next_attempt_at
+)
 PAGE_PATHS = {
     TokenPurpose.VERIFY_EMAIL: "/auth/verify",
     TokenPurpose.RESET_PASSWORD: "/auth/reset-password",
@@ -40,6 +38,8 @@ TOKEN_PURPOSES = {
 
 def build_message(settings: Settings, mail: QueuedMail, recipient: str, token: str) -> EmailMessage:
     """The mail omits the display name, which anyone can choose for an unverified address."""
+    if contains_encoded_word(recipient):
+        raise RecipientRejectedError("The address contains an encoded word")
     query = urlencode({"token": token, "language": mail.language})
     link_url = f"{settings.public_url}{PAGE_PATHS[TOKEN_PURPOSES[mail.kind]]}?{query}"
     text = {
@@ -58,45 +58,36 @@ def build_message(settings: Settings, mail: QueuedMail, recipient: str, token: s
     return message
 
 
-async def claim_due_mail(
-    session: AsyncSession, settings: Settings
-) -> tuple[UUID, EmailMessage] | None:
-    """Schedules the retry before the attempt, so a worker crash loses no mail."""
+async def claim_mail(
+    session: AsyncSession, settings: Settings, mail_id: UUID
+) -> EmailMessage | None:
+    """Returns None if another worker has the mail. A claim expires, so a crash loses no mail."""
     result = await session.execute(
         select(QueuedMail, User.email)
         .join(User)
-        .where(QueuedMail.next_attempt_at <= func.now())
-        .order_by(QueuedMail.next_attempt_at)
-        .limit(1)
+        .where(QueuedMail.id == mail_id, MAIL_QUEUE.is_due)
         .with_for_update(of=QueuedMail, skip_locked=True)
     )
     row = result.first()
     if row is None:
         return None
     mail, recipient = row
-    mail.attempt_count += 1
-    retry_delay = min(RETRY_DELAY_STEP * mail.attempt_count, MAX_RETRY_DELAY)
-    mail.next_attempt_at = datetime.now(UTC) + retry_delay
+    mail.next_attempt_at = datetime.now(UTC) + CLAIM_DURATION
     token = issue_token(session, mail.user_id, TOKEN_PURPOSES[mail.kind])
-    return mail.id, build_message(settings, mail, recipient, token)
+    return build_message(settings, mail, recipient, token)
 
 
 async def deliver_mail(work_factory: UnitOfWorkFactory, settings: Settings, mailer: Mailer) -> None:
-    while True:
-        async with work_factory.begin() as work:
-            claim = await claim_due_mail(work.session, settings)
-        if claim is None:
-            return
-        mail_id, message = claim
+    async def send_queued_mail(mail_id: UUID) -> None:
         try:
+            async with work_factory.begin() as work:
+                message = await claim_mail(work.session, settings, mail_id)
+            if message is None:
+                return
             await mailer.send_mail(message)
-        except MailUnavailableError as error:
-            logger.warning("Mail %s will be retried: %s", mail_id, error)
-            return
-        except RecipientDeferredError as error:
-            logger.warning("Mail %s is deferred: %s", mail_id, error)
-            continue
         except RecipientRejectedError as error:
             logger.warning("Mail %s is dropped: %s", mail_id, error)
         async with work_factory.begin() as work:
             await work.session.execute(delete(QueuedMail).where(QueuedMail.id == mail_id))
+
+    await process_due_rows(work_factory, MAIL_QUEUE, send_queued_mail)

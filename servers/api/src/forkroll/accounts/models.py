@@ -75,6 +75,6 @@ class QueuedMail(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     kind: Mapped[MailKind]
     language: Mapped[Language]
-    attempt_count: Mapped[int] = mapped_column(default=0)
+    # A worker that is sending the mail moves this forward, so that no other worker sends it.
     next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
     created_at: Mapped[CreationTime]

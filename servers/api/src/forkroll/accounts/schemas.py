@@ -8,6 +8,7 @@ from pydantic_core import PydanticCustomError
 
 from forkroll.accounts.models import LanguageSetting
 from forkroll.core.i18n import Language
+from forkroll.core.mail import contains_encoded_word
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
 from forkroll.core.text import normalize_width
 
@@ -22,6 +23,8 @@ def normalize_email(email: str) -> str:
         )
     except EmailNotValidError as error:
         raise PydanticCustomError("invalid_email", "Not an email address") from error
+    if contains_encoded_word(address.local_part):
+        raise PydanticCustomError("invalid_email", "The local part contains '=?'")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
-from forkroll.core.database import Base
+from forkroll.core.database import Base, CreationTime
 from forkroll.schemas.notifications import NotificationChannel
 
 
@@ -34,3 +34,4 @@ class QueuedNotification(NotificationSubject, Base):
     actor_id: Mapped[UUID | None]
     # Null addresses every member except the actor.
     recipient_id: Mapped[UUID | None]
+    created_at: Mapped[CreationTime]

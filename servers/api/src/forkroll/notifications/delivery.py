@@ -1,11 +1,15 @@
 """The worker job that expands queued notifications to devices and sends them."""
 
-from sqlalchemy import delete, func, literal, select, update
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.chat.presence import list_present_user_ids
+from forkroll.core.retries import RowQueue, process_due_batch, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
 from forkroll.membership.models import Group, Membership
 from forkroll.notification_queue.models import QueuedNotification
@@ -17,6 +21,15 @@ BATCH_SIZE = 500
 # One worker at a time delivers, so that a newer notification always replaces an older one.
 DELIVERY_LOCK_ID = 1
 COPIED_COLUMN_NAMES = ("group_id", "channel", "type", "message_id", "join_request_id")
+QUEUED_NOTIFICATIONS = RowQueue(
+    "notification_expansion", QueuedNotification.id, true(), QueuedNotification.id
+)
+UNSENT_NOTIFICATIONS = RowQueue(
+    "notification_sending",
+    DeviceNotification.id,
+    ~DeviceNotification.is_sent,
+    DeviceNotification.created_at,
+)
 
 
 async def lock_delivery(work: UnitOfWork) -> None:
@@ -63,10 +76,8 @@ async def write_device_notifications(work: UnitOfWork, queued: QueuedNotificatio
     )
 
 
-async def expand_queued_batch(work: UnitOfWork) -> int:
-    """Returns the number of queued notifications that it consumed."""
+async def expand_queued_batch(work: UnitOfWork, batch_ids: Sequence[int]) -> None:
     await lock_delivery(work)
-    batch_ids = select(QueuedNotification.id).order_by(QueuedNotification.id).limit(BATCH_SIZE)
     result = await work.session.scalars(
         delete(QueuedNotification)
         .where(QueuedNotification.id.in_(batch_ids))
@@ -80,22 +91,13 @@ async def expand_queued_batch(work: UnitOfWork) -> int:
     }
     for queued in sorted(newest_by_audience.values(), key=lambda queued: queued.id):
         await write_device_notifications(work, queued)
-    return len(batch)
 
 
-async def send_unsent_batch(work: UnitOfWork, gateway: PushGateway) -> int:
-    """Returns the number of device notifications that it handled."""
+async def send_unsent_batch(
+    work: UnitOfWork, gateway: PushGateway, batch_ids: Sequence[UUID]
+) -> None:
     await lock_delivery(work)
-    result = await work.session.scalars(
-        select(DeviceNotification.id)
-        .where(~DeviceNotification.is_sent)
-        .order_by(DeviceNotification.created_at)
-        .limit(BATCH_SIZE)
-    )
-    notification_ids = result.all()
-    if not notification_ids:
-        return 0
-    is_in_batch = DeviceNotification.id.in_(notification_ids)
+    is_in_batch = DeviceNotification.id.in_(batch_ids) & UNSENT_NOTIFICATIONS.is_due
     for user_id, payload in await find_pushes(work.session, is_in_batch):
         await gateway.send(user_id, payload)
     # A locked row is being acknowledged or deleted, and waiting for it could deadlock.
@@ -107,15 +109,23 @@ async def send_unsent_batch(work: UnitOfWork, gateway: PushGateway) -> int:
         .where(DeviceNotification.id.in_(unlocked_ids))
         .values(is_sent=True)
     )
-    return len(notification_ids)
 
 
 async def deliver_notifications(work_factory: UnitOfWorkFactory, gateway: PushGateway) -> None:
+    async def send_batch(batch_ids: Sequence[UUID]) -> None:
+        async with work_factory.begin() as work:
+            await send_unsent_batch(work, gateway, batch_ids)
+
+    async def expand_batch(batch_ids: Sequence[int]) -> None:
+        async with work_factory.begin() as work:
+            await expand_queued_batch(work, batch_ids)
+
+    # Rows are committed before they are sent, so that an acknowledgement finds them.
     has_backlog = True
     while has_backlog:
-        # Rows are committed before they are sent, so that an acknowledgement finds them.
-        async with work_factory.begin() as work:
-            expanded_count = await expand_queued_batch(work)
-        async with work_factory.begin() as work:
-            sent_count = await send_unsent_batch(work, gateway)
-        has_backlog = BATCH_SIZE in (expanded_count, sent_count)
+        has_backlog = await process_due_batch(
+            work_factory, QUEUED_NOTIFICATIONS, expand_batch, batch_size=BATCH_SIZE
+        )
+        await process_due_batches(
+            work_factory, UNSENT_NOTIFICATIONS, send_batch, batch_size=BATCH_SIZE
+        )

@@ -1,16 +1,18 @@
 """The lifecycle of a stored photo: uploaded, attached to a message, discarded and deleted."""
 
 from asyncio import to_thread
+from collections.abc import Sequence
 from contextlib import suppress
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
 from obstore.store import ObjectStore
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, update
 
 from forkroll.core.errors import ErrorCode, NotFoundError, TooLargeError
 from forkroll.core.jobs import Job
+from forkroll.core.retries import RowQueue, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
 from forkroll.membership.access import GroupAccess
 from forkroll.photos.images import reencode_jpeg
@@ -20,6 +22,9 @@ from forkroll.schemas.messages import MessagePhoto
 MAX_UPLOAD_BYTES = 5 * 1024 * 1024
 UNATTACHED_PHOTO_LIFETIME = timedelta(days=1)
 DELETION_BATCH_SIZE = 100
+EXPIRED_PHOTOS = RowQueue(
+    "photo_deletion", Photo.key, Photo.expires_at <= func.now(), Photo.expires_at
+)
 
 
 def build_storage_path(photo_key: UUID) -> str:
@@ -75,14 +80,13 @@ async def discard_photos(work: UnitOfWork, condition: ColumnElement[bool]) -> No
 
 
 async def delete_expired_photos(work_factory: UnitOfWorkFactory, storage: ObjectStore) -> None:
-    select_batch = select(Photo.key).where(Photo.expires_at <= func.now())
-    while True:
-        async with work_factory.begin() as work:
-            photo_keys = (await work.session.scalars(select_batch.limit(DELETION_BATCH_SIZE))).all()
-        if not photo_keys:
-            return
+    async def delete_photos(photo_keys: Sequence[UUID]) -> None:
         for photo_key in photo_keys:
             with suppress(FileNotFoundError):
                 await storage.delete_async(build_storage_path(photo_key))
         async with work_factory.begin() as work:
             await work.session.execute(delete(Photo).where(Photo.key.in_(photo_keys)))
+
+    await process_due_batches(
+        work_factory, EXPIRED_PHOTOS, delete_photos, batch_size=DELETION_BATCH_SIZE
+    )

@@ -9,12 +9,20 @@ from sqlalchemy import func, select
 
 from forkroll.chat.posting import MessageContent, post_message
 from forkroll.core.errors import NotFoundError
+from forkroll.core.retries import RowQueue, process_due_rows
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.access import GroupContext, lock_group
 from forkroll.polls.models import Poll
 from forkroll.polls.tally import choose_winner, tally_poll
 from forkroll.schemas.events import PollChangedEvent
 from forkroll.schemas.messages import MessageKind, SystemMessageType
+
+DUE_POLLS = RowQueue(
+    "poll_closing",
+    Poll.id,
+    Poll.closed_at.is_(None) & (Poll.closes_at <= func.now()),
+    Poll.closes_at,
+)
 
 
 async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | None) -> None:
@@ -35,16 +43,15 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
 
 
 async def close_due_polls(work_factory: UnitOfWorkFactory) -> None:
-    async with work_factory.begin() as work:
-        due_polls = await work.session.execute(
-            select(Poll.id, Poll.group_id).where(
-                Poll.closed_at.is_(None), Poll.closes_at <= func.now()
-            )
-        )
-    for poll_id, group_id in due_polls:
-        # The group can have been deleted since the first query.
+    async def close_poll(poll_id: UUID) -> None:
+        # The group can have been deleted since the poll was selected.
         with suppress(NotFoundError):
             async with work_factory.begin() as work:
+                group_id = await work.session.scalar(select(Poll.group_id).filter_by(id=poll_id))
+                if group_id is None:
+                    return
                 group = await lock_group(work, group_id)
                 poll = await work.session.get_one(Poll, poll_id)
                 await post_poll_result(group, poll, closer_id=None)
+
+    await process_due_rows(work_factory, DUE_POLLS, close_poll)
