@@ -8,6 +8,7 @@ from typing import Any
 
 import uvicorn
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
@@ -23,6 +24,7 @@ from forkroll.core.rate_limits import RateLimiter
 from forkroll.core.request_log import RequestLogMiddleware
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.dependencies import Dependencies
+from forkroll.feed.router import router as feed_router
 from forkroll.groups.joining_router import router as joining_router
 from forkroll.groups.router import router as groups_router
 from forkroll.health import router as health_router
@@ -41,12 +43,15 @@ from forkroll.workflows.account_router import router as account_workflows_router
 from forkroll.workflows.group_router import router as group_workflows_router
 
 MAX_BODY_BYTES = 128 * 1024
+# Higher levels take several times as long, and save a few percent.
+GZIP_LEVEL = 4
 MAX_SOCKET_FRAME_BYTES = 4 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 15
 # Longer than a proxy's usual 60, so that it never reuses a connection which the server is closing.
 KEEP_ALIVE_SECONDS = 75
 ROUTERS = (
     chat_router,
+    feed_router,
     restaurants_router,
     groups_router,
     group_workflows_router,
@@ -102,6 +107,7 @@ def create_api() -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(api)
+    api.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     api.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         api.include_router(router)

@@ -1,6 +1,7 @@
 """Imports every model, so that `Base.metadata` describes the whole database."""
 
 import forkroll.accounts.models
+import forkroll.changes.models
 import forkroll.chat.models
 import forkroll.cities.models
 import forkroll.core.retries

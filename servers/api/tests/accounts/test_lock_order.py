@@ -66,8 +66,13 @@ async def test_deletion_ends_a_membership_that_is_being_approved(server, group, 
         deletion = await transaction.start_blocked_request(non_member.delete_account())
 
     assert [await fetch_status(approval), await fetch_status(deletion)] == [204, 204]
-    assert await socket.drain_events("user:changed") == [
-        {"type": "user:changed", "userId": non_member.id, "displayName": None}
+    assert await socket.drain_events("member:removed") == [
+        {
+            "type": "member:removed",
+            "groupId": group.id,
+            "userId": non_member.id,
+            "isVoluntary": True,
+        }
     ]
 
 

@@ -72,5 +72,12 @@ async def test_reading_updates_the_users_other_devices(server, group, owner, mem
     await phone_socket.send_event("chat:open", groupId=group.id)
 
     assert await tablet_socket.drain_events() == [
-        {"type": "unread:changed", "groupId": group.id, "unreadCount": 0, "lastSequenceNumber": 2}
+        {
+            "type": "unread:changed",
+            "groupId": group.id,
+            "revision": (await group.find_card(owner))["revision"],
+            "unreadCount": 0,
+            "lastSequenceNumber": 2,
+            "readSequenceNumber": 2,
+        }
     ]

@@ -70,7 +70,7 @@ async def test_group_deletion_also_reaches_requesters(group, owner, request_path
 async def test_restaurant_removal_reaches_members(group, member, restaurant, record_events):
     events = await record_events(member.delete(group.build_restaurant_path(restaurant)))
 
-    assert events == [["restaurant:changed"], ["restaurant:changed"], []]
+    assert events == [["group:changed"], ["group:changed"], []]
 
 
 async def test_vote_reaches_members(group, member, record_events):
@@ -79,13 +79,13 @@ async def test_vote_reaches_members(group, member, record_events):
 
     events = await record_events(member.put(f"{poll_path}/votes", restaurantIds=option_ids))
 
-    assert events == [["poll:changed"], ["poll:changed"], []]
+    assert events == [["group:changed"], ["group:changed"], []]
 
 
 async def test_new_display_name_reaches_fellow_members(member, record_events):
     events = await record_events(member.patch("/account", displayName="健二"))
 
-    assert events == [["user:changed"], ["user:changed", "account:changed"], []]
+    assert events == [["group:changed"], ["group:changed", "account:changed"], []]
 
 
 async def test_account_deletion_reaches_fellow_members(server, group, owner, member):
@@ -94,6 +94,7 @@ async def test_account_deletion_reaches_fellow_members(server, group, owner, mem
     await member.delete_account()
 
     assert [event["type"] for event in await socket.drain_events()] == [
-        "user:changed",
+        "group:changed",
         "member:removed",
+        "group:changed",
     ]

@@ -37,6 +37,14 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/changes`,
+        params: {
+          after: queryArg.after,
+        },
+      }),
+    }),
     listRestaurants: build.query<ListRestaurantsApiResponse, ListRestaurantsApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants`,
@@ -47,6 +55,14 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants`,
         method: 'POST',
         body: queryArg.saveRestaurantRequest,
+      }),
+    }),
+    listRatings: build.query<ListRatingsApiResponse, ListRatingsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/ratings`,
+        params: {
+          digest: queryArg.digest,
+        },
       }),
     }),
     updateRestaurant: build.mutation<UpdateRestaurantApiResponse, UpdateRestaurantApiArg>({
@@ -383,6 +399,11 @@ export type DeleteMessageApiArg = {
   messageId: string;
   groupId: string;
 };
+export type ListChangesApiResponse = /** status 200 Successful Response */ ChangesResponse;
+export type ListChangesApiArg = {
+  groupId: string;
+  after: number;
+};
 export type ListRestaurantsApiResponse = /** status 200 Successful Response */ RestaurantResponse[];
 export type ListRestaurantsApiArg = {
   groupId: string;
@@ -391,6 +412,11 @@ export type SaveRestaurantApiResponse = /** status 201 Successful Response */ Re
 export type SaveRestaurantApiArg = {
   groupId: string;
   saveRestaurantRequest: SaveRestaurantRequest;
+};
+export type ListRatingsApiResponse = /** status 200 Successful Response */ RatingsResponse;
+export type ListRatingsApiArg = {
+  groupId: string;
+  digest?: string | null;
 };
 export type UpdateRestaurantApiResponse = /** status 200 Successful Response */ RestaurantResponse;
 export type UpdateRestaurantApiArg = {
@@ -750,6 +776,78 @@ export type SendPhotoRequest = {
   clientMessageId: string;
   photoKey: string;
 };
+export type CityResponse = {
+  id: string;
+  nameEn: string;
+  nameZh: string;
+  nameJa: string;
+  countryCode: string;
+  region: string;
+  lat: number;
+  lng: number;
+  /** An IANA name, such as `Asia/Tokyo`. */
+  timeZone: string;
+};
+export type GroupResponse = {
+  id: string;
+  name: string;
+  city: CityResponse;
+  ownerId: string;
+  isSearchable: boolean;
+  createdAt: string;
+  /** This response includes every change up to it. */
+  revision: number;
+  memberCount: number;
+  restaurantCount: number;
+  /** At most 100. */
+  unreadCount: number;
+  /** The last message that the caller has read, or 0. */
+  readSequenceNumber: number;
+  /** Always 0 for a member who is not the owner. */
+  pendingRequestCount: number;
+  latestMessage: MessageResponse | null;
+};
+export type MemberResponse = {
+  userId: string;
+  displayName: string;
+  isOwner: boolean;
+  joinedAt: string;
+};
+export type EntityChangesMemberResponse = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: MemberResponse[];
+  removedIds: string[];
+};
+export type EntityChangesMessageResponse = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: MessageResponse[];
+  removedIds: string[];
+};
+export type PollOptionResponse = {
+  restaurant: MessageRestaurant;
+  voteCount: number;
+  isVetoed: boolean;
+  isRemoved: boolean;
+  hasOwnVote: boolean;
+  hasOwnVeto: boolean;
+};
+export type PollResponse = {
+  id: string;
+  title: string | null;
+  closesAt: string;
+  isClosed: boolean;
+  /** Null while the poll is open, and if it closed with no option left. */
+  winnerId: string | null;
+  options: PollOptionResponse[];
+  /** The members with at least one vote. A veto is not counted, to keep it anonymous. */
+  voterCount: number;
+  canClose: boolean;
+};
+export type EntityChangesPollResponse = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: PollResponse[];
+  removedIds: string[];
+};
 export type RestaurantResponse = {
   id: string;
   placeId: string;
@@ -777,6 +875,33 @@ export type RestaurantResponse = {
   /** The caller's own note. */
   note: string | null;
 };
+export type EntityChangesRestaurantResponse = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: RestaurantResponse[];
+  removedIds: string[];
+};
+export type UserNameResponse = {
+  id: string;
+  displayName: string;
+};
+export type EntityChangesUserNameResponse = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: UserNameResponse[];
+  removedIds: string[];
+};
+export type ChangedEntities = {
+  members: EntityChangesMemberResponse | null;
+  messages: EntityChangesMessageResponse | null;
+  polls: EntityChangesPollResponse | null;
+  restaurants: EntityChangesRestaurantResponse | null;
+  users: EntityChangesUserNameResponse | null;
+};
+export type ChangesResponse = {
+  /** Its `revision` is the `after` of the next request. */
+  group: GroupResponse;
+  /** Null if the caller is too far behind, and must load its data again. */
+  entities: ChangedEntities | null;
+};
 export type PlaceInput = {
   placeId?: string | null;
   name: string;
@@ -797,6 +922,16 @@ export type SaveRestaurantRequest = {
   tags?: string[];
   note?: string;
 };
+export type RestaurantRatingResponse = {
+  id: string;
+  averageRating: number | null;
+  ratingCount: number;
+  note: string | null;
+};
+export type RatingsResponse = {
+  /** Those that have a rating or the caller's note. Null if `digest` matches. */
+  restaurants: RestaurantRatingResponse[] | null;
+};
 export type Coordinate = {
   lat: number;
   lng: number;
@@ -810,33 +945,6 @@ export type UpdateRestaurantRequest = {
 export type SetNoteRequest = {
   /** Empty text deletes the note. */
   text: string;
-};
-export type CityResponse = {
-  id: string;
-  nameEn: string;
-  nameZh: string;
-  nameJa: string;
-  countryCode: string;
-  region: string;
-  lat: number;
-  lng: number;
-  /** An IANA name, such as `Asia/Tokyo`. */
-  timeZone: string;
-};
-export type GroupResponse = {
-  id: string;
-  name: string;
-  city: CityResponse;
-  ownerId: string;
-  isSearchable: boolean;
-  createdAt: string;
-  memberCount: number;
-  restaurantCount: number;
-  /** At most 100. */
-  unreadCount: number;
-  /** Always 0 for a member who is not the owner. */
-  pendingRequestCount: number;
-  latestMessage: MessageResponse | null;
 };
 export type GroupRelation = 'none' | 'pending' | 'member';
 export type GroupPreviewResponse = {
@@ -865,12 +973,6 @@ export type UpdateGroupRequest = {
 };
 export type TransferOwnershipRequest = {
   userId: string;
-};
-export type MemberResponse = {
-  userId: string;
-  displayName: string;
-  isOwner: boolean;
-  joinedAt: string;
 };
 export type InviteResponse = {
   code: string;
@@ -964,26 +1066,6 @@ export type CreatePollRequest = {
   title?: string;
   durationMinutes?: number;
 };
-export type PollOptionResponse = {
-  restaurant: MessageRestaurant;
-  voteCount: number;
-  isVetoed: boolean;
-  isRemoved: boolean;
-  hasOwnVote: boolean;
-  hasOwnVeto: boolean;
-};
-export type PollResponse = {
-  id: string;
-  title: string | null;
-  closesAt: string;
-  isClosed: boolean;
-  /** Null while the poll is open, and if it closed with no option left. */
-  winnerId: string | null;
-  options: PollOptionResponse[];
-  /** The members with at least one vote. A veto is not counted, to keep it anonymous. */
-  voterCount: number;
-  canClose: boolean;
-};
 export type SetVotesRequest = {
   /** Every option that the caller accepts. It replaces their earlier votes. */
   restaurantIds: string[];
@@ -1022,17 +1104,15 @@ export type AcknowledgeNotificationsRequest = {
 export type MessageNewEvent = {
   type: 'message:new';
   message: MessageResponse;
-};
-export type MessageDeletedEvent = {
-  groupId: string;
-  type: 'message:deleted';
-  messageId: string;
+  revision: number;
 };
 export type UnreadChangedEvent = {
   groupId: string;
-  type: 'unread:changed';
-  unreadCount: number;
+  revision: number;
   lastSequenceNumber: number;
+  readSequenceNumber: number;
+  unreadCount: number;
+  type: 'unread:changed';
 };
 export type RequestNewEvent = {
   groupId: string;
@@ -1054,25 +1134,19 @@ export type MemberRemovedEvent = {
 export type GroupChangedEvent = {
   groupId: string;
   type: 'group:changed';
+  revision: number;
 };
 export type GroupDeletedEvent = {
   groupId: string;
   type: 'group:deleted';
 };
-export type RestaurantChangedEvent = {
+export type InviteChangedEvent = {
   groupId: string;
-  type: 'restaurant:changed';
-  restaurantId: string;
+  type: 'invite:changed';
 };
-export type PollChangedEvent = {
+export type NoteChangedEvent = {
   groupId: string;
-  type: 'poll:changed';
-  pollId: string;
-};
-export type UserChangedEvent = {
-  type: 'user:changed';
-  userId: string;
-  displayName: string | null;
+  type: 'note:changed';
 };
 export type AccountChangedEvent = {
   type: 'account:changed';
@@ -1086,7 +1160,10 @@ export type SessionRevokedEvent = {
 };
 export type ChatPosition = {
   groupId: string;
+  revision: number;
   lastSequenceNumber: number;
+  readSequenceNumber: number;
+  unreadCount: number;
 };
 export type HeartbeatEvent = {
   type: 'heartbeat';
@@ -1094,16 +1171,14 @@ export type HeartbeatEvent = {
 };
 export type ServerEvent =
   | MessageNewEvent
-  | MessageDeletedEvent
   | UnreadChangedEvent
   | RequestNewEvent
   | RequestDecidedEvent
   | MemberRemovedEvent
   | GroupChangedEvent
   | GroupDeletedEvent
-  | RestaurantChangedEvent
-  | PollChangedEvent
-  | UserChangedEvent
+  | InviteChangedEvent
+  | NoteChangedEvent
   | AccountChangedEvent
   | NotificationNewEvent
   | SessionRevokedEvent
@@ -1114,6 +1189,8 @@ export type PingEvent = {
 export type ChatOpenEvent = {
   groupId: string;
   type: 'chat:open';
+  /** The newest message that the client shows. By default, the newest one of the chat. */
+  sequenceNumber: number | null;
 };
 export type ChatReadEvent = {
   groupId: string;

@@ -2,10 +2,9 @@ import { selectUserId, signedOut } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
 import type { ServerEvent } from '../api/generatedApi';
 import { endMembership } from '../api/groupsApi';
-import { eraseMessageContent, renameMessageUser } from '../chat/chatHistory';
-import { eraseMessage, receiveMessage, renameSender } from '../chat/chatSync';
+import { receiveMessage, syncMessages } from '../chat/chatSync';
 import { cancelChatNotifications, receiveNotification } from '../notifications/notificationThunks';
-import { addLatestMessage, applyUnreadCount, updateLatestMessages } from './groupListUpdates';
+import { addLatestMessage, applyUnreadCount } from './groupListUpdates';
 import { recoverLostEvents } from './recovery';
 import { getGroupTags, refetchRequested, type CacheTags } from './refetch';
 
@@ -18,14 +17,6 @@ export function applyServerEvent(event: ServerEvent): AppThunk {
       case 'message:new':
         dispatch(addLatestMessage(event.message));
         void dispatch(receiveMessage(event.message));
-        break;
-      case 'message:deleted':
-        dispatch(
-          updateLatestMessages((message) =>
-            message.id === event.messageId ? eraseMessageContent(message) : message,
-          ),
-        );
-        void dispatch(eraseMessage(event));
         break;
       case 'unread:changed':
         dispatch(applyUnreadCount(event));
@@ -42,32 +33,14 @@ export function applyServerEvent(event: ServerEvent): AppThunk {
         refetchTags(...getGroupTags(event.groupId));
         break;
       case 'group:changed':
-        refetchTags(...getGroupTags(event.groupId));
+      case 'invite:changed':
+      case 'note:changed':
+        refetchTags('Visits', 'Reviews', ...getGroupTags(event.groupId));
+        void dispatch(syncMessages(event.groupId));
         break;
       case 'group:deleted':
         dispatch(endMembership(event.groupId, 'deleted'));
         refetchTags('GroupList');
-        break;
-      case 'restaurant:changed':
-        refetchTags(
-          'GroupList',
-          'Poll',
-          { type: 'RestaurantList', id: event.groupId },
-          { type: 'Visits', id: event.restaurantId },
-        );
-        break;
-      case 'poll:changed':
-        refetchTags({ type: 'Poll', id: event.pollId });
-        break;
-      case 'user:changed':
-        dispatch(
-          updateLatestMessages((message) =>
-            renameMessageUser(message, event.userId, event.displayName),
-          ),
-        );
-        void dispatch(renameSender(event));
-        // Deleting an account also deletes its reviews.
-        refetchTags('JoinRequests', 'Members', 'RestaurantList', 'Reviews');
         break;
       case 'account:changed':
         refetchTags('Account');

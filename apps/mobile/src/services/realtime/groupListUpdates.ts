@@ -60,7 +60,7 @@ export function applyUnreadCount({
   groupId,
   unreadCount,
   lastSequenceNumber,
-}: Omit<UnreadChangedEvent, 'type'>): AppThunk {
+}: Pick<UnreadChangedEvent, 'groupId' | 'unreadCount' | 'lastSequenceNumber'>): AppThunk {
   return (dispatch, getState) => {
     const isChatVisible = selectIsChatVisible(getState(), groupId);
 

@@ -4,9 +4,14 @@ import { shallowEqual } from 'react-redux';
 import type { Unsubscribe } from '../../device/types';
 import { selectIsConnected, selectVisibleChatGroupId } from '../../store/realtimeSlice';
 import type { AppDispatch, AppThunk, RootState } from '../../store/types';
-import type { ChatPosition, ClientEvent } from '../api/generatedApi';
+import type { ClientEvent } from '../api/generatedApi';
 import { selectGroup } from '../api/groupsApi';
 import { applyUnreadCount, getLastSequenceNumber } from './groupListUpdates';
+
+interface ChatPosition {
+  groupId: string;
+  lastSequenceNumber: number;
+}
 
 type SendEvent = (event: ClientEvent) => void;
 
@@ -26,7 +31,7 @@ function reportChange(
     if (!position) return sendEvent({ type: 'chat:close' });
     const { groupId, lastSequenceNumber } = position;
     if (groupId !== previous?.groupId) {
-      sendEvent({ type: 'chat:open', groupId });
+      sendEvent({ type: 'chat:open', groupId, sequenceNumber: lastSequenceNumber });
     } else if (lastSequenceNumber > previous.lastSequenceNumber) {
       sendEvent({ type: 'chat:read', groupId, sequenceNumber: lastSequenceNumber });
     }

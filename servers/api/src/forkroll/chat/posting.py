@@ -7,6 +7,8 @@ from sqlalchemy import ColumnElement, Uuid, and_, bindparam, false, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import advance_revisions
 from forkroll.chat.models import Message
 from forkroll.chat.queries import (
     build_message_response,
@@ -107,7 +109,10 @@ async def post_message(
         return original
 
     message = build_message_response(row)
-    group.broadcast_event(MessageNewEvent(message=message))
+    revisions = await advance_revisions(
+        group.session, [group.group_id], EntityType.MESSAGE, [message.id]
+    )
+    group.broadcast_event(MessageNewEvent(message=message, revision=revisions[group.group_id]))
     group.work.add_job(Job.DELIVER_NOTIFICATIONS)
     return message
 

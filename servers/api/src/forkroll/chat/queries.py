@@ -37,6 +37,20 @@ def select_last_sequence_number(group_id: SQLColumnExpression[UUID]) -> ScalarSe
     )
 
 
+def select_read_sequence_number() -> ColumnElement[int]:
+    """Finds the last message that the enclosing statement's `Membership` row has read."""
+    last_read_number = (
+        select(Message.sequence_number)
+        .where(
+            Message.group_id == Membership.group_id, Message.created_at <= Membership.last_read_at
+        )
+        .order_by(Message.created_at.desc())
+        .limit(1)
+        .correlate(Membership)
+    )
+    return func.coalesce(last_read_number.scalar_subquery(), 0)
+
+
 def select_unread_count() -> ScalarSelect[int]:
     """Counts the unread messages of the enclosing statement's `Membership` row."""
     unread_messages = (
@@ -45,6 +59,7 @@ def select_unread_count() -> ScalarSelect[int]:
             Message.group_id == Membership.group_id,
             Message.created_at > Membership.last_read_at,
             Message.sender_id.is_distinct_from(Membership.user_id),
+            ~Message.is_deleted,
         )
         .limit(MAX_UNREAD_COUNT)
         .correlate(Membership)

@@ -5,10 +5,23 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from forkroll.chat.models import Message
-from forkroll.chat.queries import select_last_sequence_number, select_unread_count
+from forkroll.chat.queries import (
+    select_last_sequence_number,
+    select_read_sequence_number,
+    select_unread_count,
+)
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.membership.models import Membership
+from forkroll.membership.models import Group, Membership
 from forkroll.schemas.events import UnreadChangedEvent
+
+# The fields of `ChatPosition`, for a statement that joins `Membership` and `Group`.
+POSITION_COLUMNS = (
+    Membership.group_id,
+    Group.revision,
+    select_last_sequence_number(Membership.group_id).label("last_sequence_number"),
+    select_read_sequence_number().label("read_sequence_number"),
+    select_unread_count().label("unread_count"),
+)
 
 
 async def mark_chat_read(
@@ -31,11 +44,7 @@ async def mark_chat_read(
     )
 
     result = await work.session.execute(
-        select(
-            Membership.group_id,
-            select_unread_count().label("unread_count"),
-            select_last_sequence_number(Membership.group_id).label("last_sequence_number"),
-        ).where(is_membership)
+        select(*POSITION_COLUMNS).join_from(Membership, Group).where(is_membership)
     )
     row = result.first()
     if row is not None:

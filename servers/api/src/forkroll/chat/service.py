@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
 from forkroll.chat.posting import MessageContent, find_original_message, post_message
 from forkroll.chat.schemas import SendPhotoRequest, SendTextRequest
@@ -10,7 +12,6 @@ from forkroll.membership.access import GroupAccess
 from forkroll.photos.models import Photo
 from forkroll.photos.service import attach_photo, discard_photos
 from forkroll.places.links.resolver import contains_map_link
-from forkroll.schemas.events import MessageDeletedEvent
 from forkroll.schemas.messages import MessageKind, MessagePhoto, MessageResponse
 
 DELETABLE_KINDS = {MessageKind.TEXT, MessageKind.PHOTO}
@@ -54,4 +55,4 @@ async def delete_message(access: GroupAccess, message_id: UUID) -> None:
     message.text = None
     message.has_map_link = False
     message.photo = None
-    access.broadcast_event(MessageDeletedEvent(group_id=access.group_id, message_id=message_id))
+    await record_change(access, EntityType.MESSAGE, message_id)

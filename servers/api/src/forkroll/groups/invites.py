@@ -7,7 +7,7 @@ from forkroll.groups.schemas import (
 )
 from forkroll.membership.access import GroupAccess
 from forkroll.membership.models import Group
-from forkroll.schemas.events import GroupChangedEvent
+from forkroll.schemas.events import InviteChangedEvent
 
 
 async def get_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
@@ -20,5 +20,5 @@ async def get_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
 async def regenerate_invite(access: GroupAccess, settings: Settings) -> InviteResponse:
     group = await access.session.get_one(Group, access.group_id)
     group.invite_code = generate_invite_code()
-    access.work.add_event([access.owner_id], GroupChangedEvent(group_id=group.id))
+    access.work.add_event([access.owner_id], InviteChangedEvent(group_id=group.id))
     return await get_invite(access, settings)

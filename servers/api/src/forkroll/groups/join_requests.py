@@ -6,6 +6,8 @@ from sqlalchemy import ColumnElement, func, select, update
 
 from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.posting import post_system_message
 from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
@@ -21,7 +23,7 @@ from forkroll.membership.access import (
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType
 from forkroll.notification_queue.service import queue_request_notification
-from forkroll.schemas.events import GroupChangedEvent, RequestDecidedEvent, RequestNewEvent
+from forkroll.schemas.events import RequestDecidedEvent, RequestNewEvent
 from forkroll.schemas.join_requests import JoinRequestSource, JoinRequestStatus
 from forkroll.schemas.messages import SystemMessageType
 
@@ -92,7 +94,7 @@ async def decide_request(
 async def approve_join_request(access: GroupAccess, request_id: UUID) -> None:
     request = await decide_request(access, JoinRequest.id == request_id, JoinRequestStatus.APPROVED)
     enforce_member_limit(access)
-    access.broadcast_event(GroupChangedEvent(group_id=access.group_id))
+    await record_change(access, EntityType.MEMBER, request.user_id)
     message = await post_system_message(
         access, SystemMessageType.MEMBER_JOINED, subject_id=request.user_id
     )

@@ -7,7 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from forkroll.chat.models import Message
-from forkroll.chat.queries import find_messages, select_last_sequence_number, select_unread_count
+from forkroll.chat.queries import (
+    find_messages,
+    select_last_sequence_number,
+    select_read_sequence_number,
+    select_unread_count,
+)
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.core.search_text import normalize_search_text
@@ -40,9 +45,11 @@ SELECT_GROUPS = (
         Group.owner_id,
         Group.is_searchable,
         Group.created_at,
+        Group.revision,
         MEMBER_COUNT,
         select_count(Restaurant.group_id == Group.id, IS_SAVED).label("restaurant_count"),
         select_unread_count().label("unread_count"),
+        select_read_sequence_number().label("read_sequence_number"),
         select_last_sequence_number(Group.id).label("last_sequence_number"),
         case(
             (
@@ -63,8 +70,8 @@ async def find_groups(
     session: AsyncSession, *membership_conditions: ColumnElement[bool]
 ) -> list[GroupResponse]:
     rows = (await session.execute(SELECT_GROUPS.where(*membership_conditions))).all()
-    # `unread_count` and `last_sequence_number` come from one snapshot, so the client can tell
-    # whether the count already includes a message that it receives as an event.
+    # `revision`, the counts and `last_sequence_number` come from one snapshot, so the client can
+    # tell whether the count already includes a message that it receives as an event.
     latest_positions = [(row.id, row.last_sequence_number) for row in rows]
     latest_messages = await find_messages(
         session, tuple_(Message.group_id, Message.sequence_number).in_(latest_positions)

@@ -5,12 +5,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from forkroll.accounts.models import User
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.posting import post_system_message
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.groups.schemas import MemberResponse
 from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.membership.models import Group, Membership
-from forkroll.schemas.events import GroupChangedEvent
 from forkroll.schemas.messages import SystemMessageType
 
 
@@ -37,5 +38,5 @@ async def transfer_ownership(access: GroupAccess, user_id: UUID) -> None:
     await access.session.execute(
         update(Group).where(Group.id == access.group_id).values(owner_id=user_id)
     )
+    await record_change(access, EntityType.MEMBER, access.owner_id, user_id)
     await post_system_message(access, SystemMessageType.OWNER_CHANGED, subject_id=user_id)
-    access.broadcast_event(GroupChangedEvent(group_id=access.group_id))

@@ -37,10 +37,14 @@ class GroupResponse(Schema):
     owner_id: UUID
     is_searchable: bool
     created_at: datetime
+    revision: int
+    """This response includes every change up to it."""
     member_count: int
     restaurant_count: int
     unread_count: int
     """At most 100."""
+    read_sequence_number: int
+    """The last message that the caller has read, or 0."""
     pending_request_count: int
     """Always 0 for a member who is not the owner."""
     latest_message: MessageResponse | None

@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy import exists, select, update
 
 from forkroll.accounts.locking import lock_user
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
 from forkroll.chat.posting import post_system_message
 from forkroll.cities.models import City
@@ -19,9 +21,8 @@ from forkroll.groups.schemas import (
     GroupResponse,
     UpdateGroupRequest,
 )
-from forkroll.membership.access import GroupAccess
+from forkroll.membership.access import GroupAccess, load_group
 from forkroll.membership.models import Group, Membership
-from forkroll.schemas.events import GroupChangedEvent
 from forkroll.schemas.messages import SystemMessageType
 
 
@@ -59,7 +60,7 @@ async def create_group(
         await work.session.execute(
             update(Group).where(Group.id == group.id, is_unused).values(values)
         )
-    work.add_event([user_id], GroupChangedEvent(group_id=group.id))
+    await record_change(await load_group(work, group.id), EntityType.GROUP, group.id)
     return await get_group(work.session, user_id, group.id)
 
 
@@ -72,5 +73,5 @@ async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> Grou
         group.search_name = normalize_search_text(request.name)
         await post_system_message(access, SystemMessageType.GROUP_RENAMED, text=request.name)
     await access.session.flush()
-    access.broadcast_event(GroupChangedEvent(group_id=group.id))
+    await record_change(access, EntityType.GROUP, group.id)
     return await get_group(access.session, access.user.id, group.id)

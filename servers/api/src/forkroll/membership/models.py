@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
@@ -23,6 +23,8 @@ class Group(Base):
     client_group_id: Mapped[UUID | None]
     invite_code: Mapped[str] = mapped_column(unique=True)
     is_searchable: Mapped[bool] = mapped_column(default=True)
+    # Counts the changes that members can see. Only `changes/recording.py` writes it.
+    revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[CreationTime]
 
 

@@ -7,6 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.posting import MessageContent, post_message
 from forkroll.core.errors import NotFoundError
 from forkroll.core.retries import RowQueue, process_due_rows
@@ -14,7 +16,6 @@ from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.access import GroupContext, lock_group
 from forkroll.polls.models import Poll
 from forkroll.polls.tally import choose_winner, tally_poll
-from forkroll.schemas.events import PollChangedEvent
 from forkroll.schemas.messages import MessageKind, SystemMessageType
 
 DUE_POLLS = RowQueue(
@@ -38,7 +39,7 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
         content.kind = MessageKind.SYSTEM
         content.system_type = SystemMessageType.POLL_CANCELLED
     poll.closed_at = datetime.now(UTC)
-    group.broadcast_event(PollChangedEvent(group_id=group.group_id, poll_id=poll.id))
+    await record_change(group, EntityType.POLL, poll.id)
     await post_message(group, closer_id, content)
 
 

@@ -6,6 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.posting import MessageContent, find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess
@@ -14,7 +16,6 @@ from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.schemas import CreatePollRequest, PollResponse
 from forkroll.polls.tally import tally_poll
 from forkroll.restaurants.models import IS_SAVED, Restaurant
-from forkroll.schemas.events import PollChangedEvent
 from forkroll.schemas.messages import MessageKind, MessageResponse
 
 
@@ -96,7 +97,7 @@ async def set_votes(access: GroupAccess, poll_id: UUID, restaurant_ids: set[UUID
         PollVote(poll_id=poll_id, user_id=access.user.id, restaurant_id=restaurant_id)
         for restaurant_id in restaurant_ids
     )
-    access.broadcast_event(PollChangedEvent(group_id=access.group_id, poll_id=poll_id))
+    await record_change(access, EntityType.POLL, poll_id)
     return await describe_poll(access, poll)
 
 
@@ -112,7 +113,7 @@ async def set_veto(access: GroupAccess, poll_id: UUID, restaurant_id: UUID | Non
     response = await describe_poll(access, poll)
     if restaurant_id is not None and not any(option.can_win for option in response.options):
         raise ConflictError(ErrorCode.LAST_OPTION_VETO, "The last option cannot be vetoed")
-    access.broadcast_event(PollChangedEvent(group_id=access.group_id, poll_id=poll_id))
+    await record_change(access, EntityType.POLL, poll_id)
     return response
 
 

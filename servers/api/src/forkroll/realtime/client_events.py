@@ -43,7 +43,7 @@ class ClientEventHandler:
                 self._heartbeat_batcher.add_item(self._outbox)
             case ChatOpenEvent():
                 await self.close_chat()
-                await self._open_chat(event.group_id)
+                await self._open_chat(event.group_id, event.sequence_number)
             case ChatReadEvent():
                 await self._mark_read(event.group_id, event.sequence_number)
             case ChatCloseEvent():
@@ -56,11 +56,11 @@ class ClientEventHandler:
                 self._work_factory.redis, group_id, self._outbox.user_id, self._socket_id
             )
 
-    async def _open_chat(self, group_id: UUID) -> None:
+    async def _open_chat(self, group_id: UUID, sequence_number: int | None) -> None:
         # Presence comes first, so that no message is both unread and unsilenced in between.
         self._open_group_id = group_id
         await self._renew_presence()
-        is_member = await self._mark_read(group_id, sequence_number=None)
+        is_member = await self._mark_read(group_id, sequence_number)
         if not is_member:
             await self.close_chat()
 

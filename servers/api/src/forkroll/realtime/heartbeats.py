@@ -7,11 +7,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 
 from forkroll.accounts.models import UserSession
-from forkroll.chat.queries import select_last_sequence_number
+from forkroll.chat.read_state import POSITION_COLUMNS
 from forkroll.core.batching import Batcher
 from forkroll.core.error_handlers import OUTAGE_ERRORS
 from forkroll.core.unit_of_work import UnitOfWorkFactory
-from forkroll.membership.models import Membership
+from forkroll.membership.models import Group, Membership
 from forkroll.realtime.hub import CloseCode, Outbox
 from forkroll.schemas.events import ChatPosition, HeartbeatEvent
 
@@ -20,12 +20,9 @@ logger = logging.getLogger(__name__)
 MIN_BATCH_INTERVAL_SECONDS = 0.1
 
 SELECT_CHAT_POSITIONS = (
-    select(
-        UserSession.id.label("session_id"),
-        Membership.group_id,
-        select_last_sequence_number(Membership.group_id).label("last_sequence_number"),
-    )
+    select(UserSession.id.label("session_id"), *POSITION_COLUMNS)
     .outerjoin_from(UserSession, Membership, Membership.user_id == UserSession.user_id)
+    .outerjoin(Group, Group.id == Membership.group_id)
     .where(
         UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))),
         UserSession.expires_at > func.now(),

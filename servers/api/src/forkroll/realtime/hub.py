@@ -4,9 +4,11 @@ import asyncio
 import logging
 from collections import deque
 from enum import IntEnum
+from typing import Any
 from uuid import UUID
 
 from redis import RedisError
+from redis.asyncio.client import PubSub
 
 from forkroll.core.events import Envelope, build_event_channel
 from forkroll.core.redis import RedisNamespace
@@ -66,6 +68,17 @@ class Outbox:
         return self._frames.popleft()
 
 
+async def receive_message(subscription: PubSub) -> dict[str, Any]:
+    """Returns the next message. An idle connection is pinged, so that message can be the pong."""
+    message = await subscription.get_message(timeout=SUBSCRIPTION_PING_INTERVAL_SECONDS)
+    if message is None:
+        await subscription.ping()
+        message = await subscription.get_message(timeout=SUBSCRIPTION_PING_INTERVAL_SECONDS)
+    if message is None:
+        raise RedisError("Redis did not answer a ping")
+    return dict(message)
+
+
 class SocketHub:
     def __init__(self, redis: RedisNamespace) -> None:
         self._redis = redis
@@ -115,20 +128,14 @@ class SocketHub:
                 outbox.close(CloseCode.TRY_AGAIN_LATER)
 
     async def _forward_events(self) -> None:
-        """Returns if Redis does not answer a ping."""
+        """Raises `RedisError` if the connection fails, or if Redis does not answer a ping."""
         async with self._redis.client.pubsub() as subscription:
             await subscription.subscribe(build_event_channel(self._redis))
-            is_ping_pending = False
             while True:
-                message = await subscription.get_message(timeout=SUBSCRIPTION_PING_INTERVAL_SECONDS)
-                if message is None:
-                    if is_ping_pending:
-                        return
-                    await subscription.ping()
-                elif message["type"] == "message":
+                message = await receive_message(subscription)
+                if message["type"] == "message":
                     self.route_envelope(Envelope.model_validate_json(message["data"]))
                 elif message["type"] == "subscribe":
                     # redis-py also subscribes again by itself, after it has lost the connection.
                     self._close_sockets()
                     self.is_subscribed = True
-                is_ping_pending = message is None

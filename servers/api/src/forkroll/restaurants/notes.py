@@ -11,7 +11,7 @@ from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import (
     RestaurantResponse,
 )
-from forkroll.schemas.events import RestaurantChangedEvent
+from forkroll.schemas.events import NoteChangedEvent
 
 
 async def write_note(access: GroupAccess, restaurant_id: UUID, text: str) -> None:
@@ -36,8 +36,5 @@ async def set_note(access: GroupAccess, restaurant_id: UUID, text: str) -> Resta
             )
         )
     # Only the writer's other devices learn that anything changed.
-    access.work.add_event(
-        [access.user.id],
-        RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id),
-    )
+    access.work.add_event([access.user.id], NoteChangedEvent(group_id=access.group_id))
     return await describe_restaurant(access, restaurant_id)

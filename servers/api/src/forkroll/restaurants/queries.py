@@ -4,9 +4,15 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Path
-from pydantic.alias_generators import to_camel
-from sqlalchemy import Boolean, Float, Text, Uuid, bindparam, func, select, true
-from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    Select,
+    SQLColumnExpression,
+    func,
+    select,
+    true,
+)
 
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
@@ -19,81 +25,62 @@ from forkroll.restaurants.visits.models import Visit
 RestaurantId = Annotated[UUID, Path(alias="restaurantId")]
 
 RATINGS = (
-    select(func.avg(Review.rating.cast(Float)).label("average"), func.count().label("review_count"))
+    select(
+        func.avg(Review.rating.cast(Float)).label("average_rating"),
+        func.count().label("rating_count"),
+    )
     .where(Review.restaurant_id == Restaurant.id)
     .lateral()
 )
-# Looks up the result of `GroupAccess.can_manage` for the saver.
-CAN_MANAGE = func.coalesce(
-    bindparam("can_manage_by_member_id", type_=JSONB)[
-        Restaurant.added_by_id.cast(Text)
-    ].as_boolean(),
-    bindparam("can_manage_for_non_member", type_=Boolean),
+LAST_VISITED_ON = select(func.max(Visit.visited_on)).where(Visit.restaurant_id == Restaurant.id)
+RESPONSE_COLUMNS = (
+    *Restaurant.__table__.columns,
+    select_display_name(Restaurant.added_by_id).label("added_by_name"),
+    LAST_VISITED_ON.label("last_visited_on"),
 )
-COLUMNS: dict[str, Any] = {
-    **Restaurant.__table__.columns,
-    # Pydantic's format, which the other routes return.
-    "created_at": func.to_char(Restaurant.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'),
-    "added_by_name": select_display_name(Restaurant.added_by_id),
-    "can_manage": CAN_MANAGE,
-    "average_rating": RATINGS.c.average,
-    "rating_count": RATINGS.c.review_count,
-    "last_visited_on": select(func.max(Visit.visited_on)).where(
-        Visit.restaurant_id == Restaurant.id
-    ),
-    "note": PersonalNote.text,
-}
-# One column for each field of `RestaurantResponse`, under its JSON name.
-RESTAURANT_ROWS = (
-    select(*(COLUMNS[name].label(to_camel(name)) for name in RestaurantResponse.model_fields))
-    .select_from(Restaurant)
-    .join(RATINGS, true())
-    .outerjoin(
-        PersonalNote,
-        (PersonalNote.restaurant_id == Restaurant.id)
-        & (PersonalNote.user_id == bindparam("viewer_id", type_=Uuid)),
+
+
+def select_restaurant_rows(
+    access: GroupAccess, *columns: SQLColumnExpression[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Selects `columns`, the rating and the caller's note of each saved restaurant."""
+    is_own_note = (PersonalNote.restaurant_id == Restaurant.id) & (
+        PersonalNote.user_id == access.user.id
     )
-    .where(Restaurant.group_id == bindparam("group_id"), IS_SAVED)
-    .subquery("restaurant")
-)
-SELECT_RESTAURANT = select(RESTAURANT_ROWS).where(
-    RESTAURANT_ROWS.c.id == bindparam("restaurant_id")
-)
-SELECT_RESTAURANTS_JSON = select(
-    func.json_agg(
-        aggregate_order_by(
-            RESTAURANT_ROWS.table_valued(), RESTAURANT_ROWS.c.createdAt.collate("C").desc()
+    return (
+        select(*columns, RATINGS, PersonalNote.text.label("note"))
+        .select_from(Restaurant)
+        .join(RATINGS, true())
+        .outerjoin(PersonalNote, is_own_note)
+        .where(Restaurant.group_id == access.group_id, IS_SAVED)
+    )
+
+
+async def list_restaurants(
+    access: GroupAccess, *conditions: ColumnElement[bool]
+) -> list[RestaurantResponse]:
+    """Returns the saved restaurants that meet `conditions`, newest first."""
+    result = await access.session.execute(
+        select_restaurant_rows(access, *RESPONSE_COLUMNS)
+        .where(*conditions)
+        .order_by(Restaurant.created_at.desc(), Restaurant.id)
+    )
+    # `Row._asdict()` is several times slower.
+    column_names = list(result.keys())
+    return [
+        RestaurantResponse(
+            **dict(zip(column_names, row, strict=True)),
+            can_manage=access.can_manage(row.added_by_id),
         )
-    ).cast(Text)
-)
-
-
-def build_viewer_parameters(access: GroupAccess) -> dict[str, object]:
-    return {
-        "group_id": access.group_id,
-        "viewer_id": access.user.id,
-        "can_manage_by_member_id": {
-            str(member_id): access.can_manage(member_id) for member_id in access.member_ids
-        },
-        "can_manage_for_non_member": access.can_manage(None),
-    }
-
-
-async def render_restaurant_list(access: GroupAccess) -> str:
-    """Returns a JSON array of `RestaurantResponse`, newest first.
-
-    PostgreSQL writes the JSON, which is several times faster than a Python object for each row.
-    """
-    parameters = build_viewer_parameters(access)
-    return await access.session.scalar(SELECT_RESTAURANTS_JSON, parameters) or "[]"
+        for row in result
+    ]
 
 
 async def describe_restaurant(access: GroupAccess, restaurant_id: UUID) -> RestaurantResponse:
     """Returns a restaurant that the current transaction has just written."""
     await access.session.flush()
-    parameters = {**build_viewer_parameters(access), "restaurant_id": restaurant_id}
-    result = await access.session.execute(SELECT_RESTAURANT, parameters)
-    return RestaurantResponse.model_validate(result.one())
+    [restaurant] = await list_restaurants(access, Restaurant.id == restaurant_id)
+    return restaurant
 
 
 async def require_restaurant(

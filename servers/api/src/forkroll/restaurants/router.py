@@ -1,9 +1,12 @@
-from fastapi import APIRouter, Response
+from uuid import UUID
+
+from fastapi import APIRouter
 
 from forkroll.membership.access import MemberAccess, MemberWriteAccess
-from forkroll.restaurants import notes, queries, service
+from forkroll.restaurants import notes, queries, ratings, service
 from forkroll.restaurants.queries import RestaurantId
 from forkroll.restaurants.schemas import (
+    RatingsResponse,
     RestaurantResponse,
     SaveRestaurantRequest,
     SetNoteRequest,
@@ -13,10 +16,16 @@ from forkroll.restaurants.schemas import (
 router = APIRouter(prefix="/groups/{groupId}/restaurants", tags=["restaurants"])
 
 
-@router.get("", response_model=list[RestaurantResponse])
-async def list_restaurants(access: MemberAccess) -> Response:
+@router.get("")
+async def list_restaurants(access: MemberAccess) -> list[RestaurantResponse]:
     """Returns the whole list, newest first, so that the app can filter it and show it offline."""
-    return Response(await queries.render_restaurant_list(access), media_type="application/json")
+    return await queries.list_restaurants(access)
+
+
+@router.get("/ratings")
+async def list_ratings(access: MemberAccess, digest: UUID | None = None) -> RatingsResponse:
+    """Returns every rating and the caller's notes, unless `digest` shows that it has them."""
+    return await ratings.list_ratings(access, digest)
 
 
 @router.post("", status_code=201)

@@ -115,3 +115,17 @@ class RestaurantResponse(Schema):
     last_visited_on: date | None
     note: str | None
     """The caller's own note."""
+
+
+class RestaurantRatingResponse(Schema):
+    """The fields of a `RestaurantResponse` that change without a revision."""
+
+    id: UUID
+    average_rating: float | None
+    rating_count: int
+    note: str | None
+
+
+class RatingsResponse(Schema):
+    restaurants: list[RestaurantRatingResponse] | None
+    """Those that have a rating or the caller's note. Null if `digest` matches."""

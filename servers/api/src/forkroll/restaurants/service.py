@@ -5,6 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.posting import post_system_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
 from forkroll.membership.access import GroupAccess
@@ -23,16 +25,9 @@ from forkroll.restaurants.schemas import (
     UpdateRestaurantRequest,
 )
 from forkroll.restaurants.tags import unify_group_tags
-from forkroll.schemas.events import RestaurantChangedEvent
 from forkroll.schemas.messages import MessageRestaurant, SystemMessageType
 
 MAX_RESTAURANTS_PER_GROUP = 2000
-
-
-def broadcast_restaurant_change(access: GroupAccess, restaurant_id: UUID) -> None:
-    access.broadcast_event(
-        RestaurantChangedEvent(group_id=access.group_id, restaurant_id=restaurant_id)
-    )
 
 
 def require_manager(access: GroupAccess, restaurant: Restaurant) -> None:
@@ -87,7 +82,7 @@ async def save_restaurant(
     if request.note:
         await write_note(access, restaurant.id, request.note)
     response = await describe_restaurant(access, restaurant.id)
-    broadcast_restaurant_change(access, restaurant.id)
+    await record_change(access, EntityType.RESTAURANT, restaurant.id)
     await post_system_message(
         access,
         SystemMessageType.RESTAURANT_SAVED,
@@ -117,7 +112,7 @@ async def update_restaurant(
         restaurant.lng = request.coordinate.lng
     if request.tags is not None:
         restaurant.tags = await unify_group_tags(access, request.tags, restaurant_id)
-    broadcast_restaurant_change(access, restaurant_id)
+    await record_change(access, EntityType.RESTAURANT, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
 
 
@@ -125,7 +120,7 @@ async def remove_restaurant(access: GroupAccess, restaurant_id: UUID) -> None:
     restaurant = await require_restaurant(access, restaurant_id)
     require_manager(access, restaurant)
     restaurant.removed_at = datetime.now(UTC)
-    broadcast_restaurant_change(access, restaurant_id)
+    await record_change(access, EntityType.RESTAURANT, restaurant_id)
 
 
 async def restore_restaurant(access: GroupAccess, restaurant_id: UUID) -> RestaurantResponse:
@@ -134,5 +129,5 @@ async def restore_restaurant(access: GroupAccess, restaurant_id: UUID) -> Restau
         require_manager(access, restaurant)
         await enforce_restaurant_limit(access)
         restaurant.removed_at = None
-        broadcast_restaurant_change(access, restaurant_id)
+        await record_change(access, EntityType.RESTAURANT, restaurant_id)
     return await describe_restaurant(access, restaurant_id)

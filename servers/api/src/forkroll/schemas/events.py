@@ -1,7 +1,7 @@
 """The JSON frames of the socket.
 
-Messages and unread counts travel in their events. The other events only name what changed, and the
-client fetches it, because those resources differ by viewer.
+A new message travels in its event. Every other change of a group only announces its revision, and
+the client fetches it from the change feed, because resources differ by viewer.
 """
 
 from typing import Literal
@@ -22,19 +22,21 @@ class GroupScopedEvent(Schema):
 class MessageNewEvent(Schema):
     type: Literal["message:new"] = "message:new"
     message: MessageResponse
+    revision: int
 
 
-class MessageDeletedEvent(GroupScopedEvent):
-    type: Literal["message:deleted"] = "message:deleted"
-    message_id: UUID
+class ChatPosition(Schema):
+    """A group's revision, and how far one member had read its chat at that revision."""
 
-
-class UnreadChangedEvent(GroupScopedEvent):
-    """`unreadCount` covers the messages up to `lastSequenceNumber`."""
-
-    type: Literal["unread:changed"] = "unread:changed"
-    unread_count: int
+    group_id: UUID
+    revision: int
     last_sequence_number: int
+    read_sequence_number: int
+    unread_count: int
+
+
+class UnreadChangedEvent(ChatPosition):
+    type: Literal["unread:changed"] = "unread:changed"
 
 
 class RequestNewEvent(GroupScopedEvent):
@@ -60,33 +62,26 @@ class MemberRemovedEvent(GroupScopedEvent):
 
 
 class GroupChangedEvent(GroupScopedEvent):
-    """The group was created, or its settings, owner, members, requests or invite changed."""
+    """The group was created, or has reached `revision`."""
 
     type: Literal["group:changed"] = "group:changed"
+    revision: int
+
+
+class InviteChangedEvent(GroupScopedEvent):
+    """Sent to the owner."""
+
+    type: Literal["invite:changed"] = "invite:changed"
 
 
 class GroupDeletedEvent(GroupScopedEvent):
     type: Literal["group:deleted"] = "group:deleted"
 
 
-class RestaurantChangedEvent(GroupScopedEvent):
-    """The restaurant was saved, edited, visited, removed or restored."""
+class NoteChangedEvent(GroupScopedEvent):
+    """Sent to the note's writer."""
 
-    type: Literal["restaurant:changed"] = "restaurant:changed"
-    restaurant_id: UUID
-
-
-class PollChangedEvent(GroupScopedEvent):
-    type: Literal["poll:changed"] = "poll:changed"
-    poll_id: UUID
-
-
-class UserChangedEvent(Schema):
-    """A fellow member changed their display name, or deleted their account if it is null."""
-
-    type: Literal["user:changed"] = "user:changed"
-    user_id: UUID
-    display_name: str | None
+    type: Literal["note:changed"] = "note:changed"
 
 
 class AccountChangedEvent(Schema):
@@ -102,11 +97,6 @@ class SessionRevokedEvent(Schema):
     """The socket closes after this event."""
 
     type: Literal["session:revoked"] = "session:revoked"
-
-
-class ChatPosition(Schema):
-    group_id: UUID
-    last_sequence_number: int
 
 
 class HeartbeatEvent(Schema):
@@ -126,6 +116,8 @@ class ChatOpenEvent(GroupScopedEvent):
     """Marks the chat read and silences its notifications. A socket has one open chat at most."""
 
     type: Literal["chat:open"]
+    sequence_number: SequenceNumber | None = None
+    """The newest message that the client shows. By default, the newest one of the chat."""
 
 
 class ChatReadEvent(GroupScopedEvent):
@@ -142,16 +134,14 @@ class ChatCloseEvent(Schema):
 ServerEvent = TypeAliasType(
     "ServerEvent",
     MessageNewEvent
-    | MessageDeletedEvent
     | UnreadChangedEvent
     | RequestNewEvent
     | RequestDecidedEvent
     | MemberRemovedEvent
     | GroupChangedEvent
     | GroupDeletedEvent
-    | RestaurantChangedEvent
-    | PollChangedEvent
-    | UserChangedEvent
+    | InviteChangedEvent
+    | NoteChangedEvent
     | AccountChangedEvent
     | NotificationNewEvent
     | SessionRevokedEvent

@@ -1,37 +1,23 @@
 """Deleting one's own account."""
 
+from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import delete, select
 
 from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
 from forkroll.accounts.passwords import verify_password
 from forkroll.accounts.registration import cancel_mail_links
 from forkroll.accounts.sessions import revoke_sessions
-from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
+from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.membership.access import GroupContext, load_group
-from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
-from forkroll.schemas.events import GroupChangedEvent
+from forkroll.groups.join_requests import decide_request
+from forkroll.membership.access import load_group
+from forkroll.membership.models import JoinRequest
+from forkroll.schemas.join_requests import JoinRequestStatus
 from forkroll.workflows.departure import end_membership
-from forkroll.workflows.profile import broadcast_display_name
-
-
-async def lock_related_groups(work: UnitOfWork, user_id: UUID) -> list[GroupContext]:
-    """Locks the groups that the user is in or asks to join. Omits any deleted meanwhile."""
-    related_ids = union(
-        select(Membership.group_id).where(Membership.user_id == user_id),
-        select(JoinRequest.group_id).where(JoinRequest.user_id == user_id, IS_PENDING),
-    )
-    # A fixed lock order prevents a deadlock between two deletions that share groups.
-    locked_ids = await work.session.scalars(
-        select(Group.id)
-        .where(Group.id.in_(related_ids))
-        .order_by(Group.id)
-        .with_for_update(key_share=True)
-    )
-    return [await load_group(work, group_id) for group_id in locked_ids]
+from forkroll.workflows.user_changes import lock_related_groups, record_user_change
 
 
 async def delete_account(work: UnitOfWork, user_id: UUID, password: str) -> None:
@@ -42,9 +28,10 @@ async def delete_account(work: UnitOfWork, user_id: UUID, password: str) -> None
         raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "The password is incorrect")
 
     await lock_user(work.session, user_id)
-    groups = await lock_related_groups(work, user_id)
-    await broadcast_display_name(work, user_id, None)
-    for group in groups:
+    group_ids = await lock_related_groups(work, user_id)
+    await record_user_change(work, user_id)
+    for group_id in group_ids:
+        group = await load_group(work, group_id)
         if group.owner_id == user_id:
             raise ConflictError(
                 ErrorCode.OWNS_GROUPS,
@@ -53,7 +40,11 @@ async def delete_account(work: UnitOfWork, user_id: UUID, password: str) -> None
         if user_id in group.member_ids:
             await end_membership(group, user_id, is_voluntary=True)
         else:
-            work.add_event([group.owner_id], GroupChangedEvent(group_id=group.group_id))
+            # A former member has no pending request.
+            with suppress(NotFoundError):
+                await decide_request(
+                    group, JoinRequest.user_id == user_id, JoinRequestStatus.CANCELLED
+                )
     # The cascade would wait for the mail worker while it holds the row that the worker needs.
     await cancel_mail_links(work, user_id)
     await work.session.execute(delete(User).where(User.id == user_id))

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.posting import post_system_message
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.groups.members import require_member
@@ -34,6 +36,7 @@ async def end_membership(group: GroupContext, user_id: UUID, *, is_voluntary: bo
         MemberRemovedEvent(group_id=group.group_id, user_id=user_id, is_voluntary=is_voluntary)
     )
     group.member_ids.remove(user_id)
+    await record_change(group, EntityType.MEMBER, user_id)
 
 
 async def leave_group(access: GroupAccess) -> None:

@@ -4,10 +4,11 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import RestaurantResponse
-from forkroll.restaurants.service import broadcast_restaurant_change
 from forkroll.restaurants.visits.models import Visit
 
 MAX_LISTED_VISIT_COUNT = 100
@@ -34,7 +35,7 @@ async def record_visit(
         .values(restaurant_id=restaurant_id, visited_on=visited_on)
         .on_conflict_do_nothing()
     )
-    broadcast_restaurant_change(access, restaurant_id)
+    await record_change(access, EntityType.RESTAURANT, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
 
 
@@ -45,5 +46,5 @@ async def delete_visit(
     await access.session.execute(
         delete(Visit).where(Visit.restaurant_id == restaurant_id, Visit.visited_on == visited_on)
     )
-    broadcast_restaurant_change(access, restaurant_id)
+    await record_change(access, EntityType.RESTAURANT, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
