@@ -16,6 +16,7 @@ from forkroll.photos.models import Photo
 from forkroll.photos.service import build_storage_path
 from forkroll.places.links.resolver import contains_map_link
 from forkroll.polls.models import Poll, PollVeto, PollVote
+from forkroll.polls.tally import count_ballots
 from forkroll.restaurants.models import Restaurant
 from forkroll.schemas.messages import (
     MessageKind,
@@ -105,6 +106,7 @@ class ChatBuilder:
 
         if poll.closes_at < datetime.now(UTC):
             poll.closed_at, poll.winner_id = poll.closes_at, poll.restaurant_ids[0]
+            poll.final_tally = (await count_ballots(self.session, poll)).model_dump(mode="json")
             result = self.add_message(poll.closes_at, sender_id=None)
             result.text, result.poll_id = poll.title, poll.id
             self.attach_pick(result, next(iter(content.votes)), PickDecision.MOST_VOTES)

@@ -11,45 +11,14 @@ from tests.support.clients import (
     read_error,
     read_json,
 )
-
-
-@pytest.fixture
-async def option_ids(group, member):
-    return await group.save_restaurants(member, 3)
-
-
-@pytest.fixture
-async def poll_path(group, member, option_ids):
-    return await group.create_poll(member, option_ids)
-
-
-async def cast_votes(user, poll_path, *restaurant_ids):
-    return await user.put(f"{poll_path}/votes", restaurantIds=restaurant_ids)
-
-
-async def cast_veto(user, poll_path, restaurant_id):
-    return await user.put(f"{poll_path}/veto", restaurantId=restaurant_id)
-
-
-async def list_option_values(user, poll_path, field):
-    return [option[field] for option in (await user.fetch_json(poll_path))["options"]]
-
-
-async def expire_poll(server, group):
-    await server.execute_sql(
-        "UPDATE polls SET closes_at = now() - interval '1 hour' WHERE group_id = :id", id=group.id
-    )
-
-
-async def list_results(group):
-    messages = await group.list_messages(group.owner)
-    return [message for message in messages if message["kind"] == "pick"]
-
-
-async def close_and_read_result(group, creator, poll_path):
-    await creator.post(f"{poll_path}/close")
-    [result] = await list_results(group)
-    return result["restaurant"]["id"], result["pickDecision"]
+from tests.support.polls import (
+    cast_veto,
+    cast_votes,
+    close_and_read_result,
+    expire_poll,
+    list_option_values,
+    list_results,
+)
 
 
 @pytest.mark.parametrize("indexes", [[0], [0, 0], [0, 1, 2, 3, 4, 5]])
@@ -64,9 +33,9 @@ async def test_poll_needs_2_to_5_distinct_options(group, member, indexes):
 
 
 @pytest.mark.parametrize(
-    ("minutes", "expected_status"), [(14, 422), (15, 200), (1440, 200), (1441, 422)]
+    ("minutes", "expected_status"), [(1, 422), (2, 200), (10080, 200), (10081, 422)]
 )
-async def test_deadline_is_15_minutes_to_a_day(group, member, option_ids, minutes, expected_status):
+async def test_deadline_is_2_minutes_to_7_days(group, member, option_ids, minutes, expected_status):
     response = await fetch_response(group.post_poll(member, option_ids, durationMinutes=minutes))
 
     assert response.status_code == expected_status

@@ -674,7 +674,8 @@ export type MessageRestaurant = {
   cuisine: string | null;
   tags: string[];
 };
-export type PickDecision = 'dice' | 'most_votes' | 'tie_break' | 'no_votes' | 'last_option';
+export type PickDecision =
+  'dice' | 'most_votes' | 'tie_break' | 'no_votes' | 'favorites_excluded' | 'last_option';
 export type MessageResponse = {
   id: string;
   groupId: string;
@@ -744,6 +745,7 @@ export type ErrorCode =
   | 'photo_dimensions_invalid'
   | 'no_candidates'
   | 'poll_not_found'
+  | 'poll_already_started'
   | 'poll_closed'
   | 'poll_creator_required'
   | 'poll_option_not_found'
@@ -835,6 +837,8 @@ export type PollResponse = {
   id: string;
   title: string | null;
   closesAt: string;
+  /** Every member has voted, so `closesAt` is the end of a short countdown. */
+  isClosingEarly: boolean;
   isClosed: boolean;
   /** Null while the poll is open, and if it closed with no option left. */
   winnerId: string | null;

@@ -45,6 +45,7 @@ class ErrorCode(StrEnum):
     PHOTO_DIMENSIONS_INVALID = auto()
     NO_CANDIDATES = auto()
     POLL_NOT_FOUND = auto()
+    POLL_ALREADY_STARTED = auto()
     POLL_CLOSED = auto()
     POLL_CREATOR_REQUIRED = auto()
     POLL_OPTION_NOT_FOUND = auto()

@@ -15,8 +15,9 @@ from forkroll.core.retries import RowQueue, process_due_rows
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.access import GroupContext, lock_group
 from forkroll.polls.models import Poll
-from forkroll.polls.tally import choose_winner, tally_poll
-from forkroll.schemas.messages import MessageKind, SystemMessageType
+from forkroll.polls.tally import choose_winner, count_ballots
+from forkroll.restaurants.models import Restaurant
+from forkroll.schemas.messages import MessageKind, MessageRestaurant, SystemMessageType
 
 DUE_POLLS = RowQueue(
     "poll_closing",
@@ -30,15 +31,17 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
     """Does nothing if the poll is closed. `poll` must have been read under the group's lock."""
     if poll.closed_at is not None:
         return
-    options, _ = await tally_poll(group.session, poll, viewer_id=None)
+    tally = await count_ballots(group.session, poll)
     content = MessageContent(kind=MessageKind.PICK, poll_id=poll.id, text=poll.title)
-    if winner := choose_winner(options, SystemRandom()):
-        content.restaurant, content.pick_decision = winner
-        poll.winner_id = content.restaurant.id
+    if winner := choose_winner(tally, SystemRandom()):
+        poll.winner_id, content.pick_decision = winner
+        restaurant = await group.session.get_one(Restaurant, poll.winner_id)
+        content.restaurant = MessageRestaurant.model_validate(restaurant)
     else:
         content.kind = MessageKind.SYSTEM
         content.system_type = SystemMessageType.POLL_CANCELLED
     poll.closed_at = datetime.now(UTC)
+    poll.final_tally = tally.model_dump(mode="json")
     await record_change(group, EntityType.POLL, poll.id)
     await post_message(group, closer_id, content)
 
@@ -52,7 +55,9 @@ async def close_due_polls(work_factory: UnitOfWorkFactory) -> None:
                 if group_id is None:
                     return
                 group = await lock_group(work, group_id)
-                poll = await work.session.get_one(Poll, poll_id)
-                await post_poll_result(group, poll, closer_id=None)
+                # A vote that was withdrawn meanwhile has cancelled the countdown.
+                select_poll = select(Poll).where(Poll.id == poll_id, DUE_POLLS.is_due)
+                if poll := await work.session.scalar(select_poll):
+                    await post_poll_result(group, poll, closer_id=None)
 
     await process_due_rows(work_factory, DUE_POLLS, close_poll)

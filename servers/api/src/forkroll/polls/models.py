@@ -1,7 +1,9 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
@@ -23,8 +25,12 @@ class Poll(Base):
     # The options, in display order.
     restaurant_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     closes_at: Mapped[datetime]
+    # Set while a countdown has replaced `closes_at`, which a withdrawn vote restores.
+    original_closes_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     winner_id: Mapped[UUID | None]
+    # The `Tally` at closing, which later changes of accounts and restaurants do not affect.
+    final_tally: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
 
 class PollVote(Base):

@@ -24,7 +24,7 @@ class CreatePollRequest(PostingRequest):
         AfterValidator(reject_repeated_ids),
     ]
     title: Annotated[Text, Field(max_length=60), SINGLE_LINE] = ""
-    duration_minutes: Annotated[int, Field(ge=15, le=24 * 60)] = 60
+    duration_minutes: Annotated[int, Field(ge=2, le=7 * 24 * 60)] = 60
 
 
 class SetVotesRequest(Schema):
@@ -45,15 +45,13 @@ class PollOptionResponse(Schema):
     has_own_vote: bool
     has_own_veto: bool
 
-    @property
-    def can_win(self) -> bool:
-        return not self.is_vetoed and not self.is_removed
-
 
 class PollResponse(Schema):
     id: UUID
     title: str | None
     closes_at: datetime
+    is_closing_early: bool
+    """Every member has voted, so `closesAt` is the end of a short countdown."""
     is_closed: bool
     winner_id: UUID | None
     """Null while the poll is open, and if it closed with no option left."""

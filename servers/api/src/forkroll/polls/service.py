@@ -4,23 +4,44 @@ from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, exists, select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
 from forkroll.chat.posting import MessageContent, find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
-from forkroll.membership.access import GroupAccess
+from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.polls.closing import post_poll_result
+from forkroll.polls.countdown import update_countdown
 from forkroll.polls.models import Poll, PollVeto, PollVote
-from forkroll.polls.schemas import CreatePollRequest, PollResponse
-from forkroll.polls.tally import tally_poll
+from forkroll.polls.schemas import CreatePollRequest, PollOptionResponse, PollResponse
+from forkroll.polls.tally import Tally, build_tally, count_ballots, select_option_counts
 from forkroll.restaurants.models import IS_SAVED, Restaurant
-from forkroll.schemas.messages import MessageKind, MessageResponse
+from forkroll.schemas.messages import MessageKind, MessageResponse, MessageRestaurant
+
+
+async def reject_edited_retry(
+    access: GroupAccess, request: CreatePollRequest, original: MessageResponse
+) -> None:
+    """Returning `original` for a different `request` would imply that the edits were applied."""
+    poll = await access.session.get(Poll, original.poll_id) if original.poll_id else None
+    if poll is not None:
+        duration = (poll.original_closes_at or poll.closes_at) - original.created_at
+        if (
+            poll.restaurant_ids == request.restaurant_ids
+            and poll.title == (request.title or None)
+            and round(duration / timedelta(minutes=1)) == request.duration_minutes
+        ):
+            return
+    raise ConflictError(
+        ErrorCode.POLL_ALREADY_STARTED,
+        f"clientMessageId {request.client_message_id} was already used with other values",
+    )
 
 
 async def create_poll(access: GroupAccess, request: CreatePollRequest) -> MessageResponse:
     if original := await find_original_message(access, request.client_message_id):
+        await reject_edited_retry(access, request, original)
         return original
     saved_ids = await access.session.scalars(
         select(Restaurant.id).where(
@@ -71,15 +92,43 @@ async def require_open_poll(access: GroupAccess, poll_id: UUID, option_ids: Iter
 
 
 async def describe_poll(access: GroupAccess, poll: Poll) -> PollResponse:
-    options, voter_count = await tally_poll(access.session, poll, access.user.id)
+    has_own_vote, has_own_veto = (
+        exists().where(
+            ballot.poll_id == poll.id,
+            ballot.user_id == access.user.id,
+            ballot.restaurant_id == Restaurant.id,
+        )
+        for ballot in (PollVote, PollVeto)
+    )
+    result = await access.session.execute(
+        select_option_counts(poll).add_columns(
+            Restaurant, has_own_vote.label("has_own_vote"), has_own_veto.label("has_own_veto")
+        )
+    )
+    if not (rows := result.all()):
+        # A read takes no lock, so the group can be deleted after `poll` was loaded.
+        raise NotFoundError(ErrorCode.POLL_NOT_FOUND, f"Poll {poll.id} was deleted")
+    tally = Tally.model_validate(poll.final_tally) if poll.final_tally else build_tally(rows)
+    options = [
+        PollOptionResponse(
+            restaurant=MessageRestaurant.model_validate(row.Restaurant),
+            vote_count=option.vote_count,
+            is_vetoed=option.is_vetoed,
+            is_removed=option.is_removed,
+            has_own_vote=row.has_own_vote,
+            has_own_veto=row.has_own_veto,
+        )
+        for option, row in zip(tally.options, rows, strict=True)
+    ]
     return PollResponse(
         id=poll.id,
         title=poll.title,
         closes_at=poll.closes_at,
+        is_closing_early=poll.closed_at is None and poll.original_closes_at is not None,
         is_closed=poll.closed_at is not None,
         winner_id=poll.winner_id,
         options=options,
-        voter_count=voter_count,
+        voter_count=tally.voter_count,
         can_close=poll.closed_at is None and access.can_manage(poll.creator_id),
     )
 
@@ -88,17 +137,33 @@ async def get_poll(access: GroupAccess, poll_id: UUID) -> PollResponse:
     return await describe_poll(access, await require_poll(access, poll_id))
 
 
+async def delete_votes(group: GroupContext, poll_id: UUID, user_id: UUID) -> None:
+    await group.session.execute(
+        delete(PollVote).where(PollVote.poll_id == poll_id, PollVote.user_id == user_id)
+    )
+
+
 async def set_votes(access: GroupAccess, poll_id: UUID, restaurant_ids: set[UUID]) -> PollResponse:
     poll = await require_open_poll(access, poll_id, restaurant_ids)
-    await access.session.execute(
-        delete(PollVote).where(PollVote.poll_id == poll_id, PollVote.user_id == access.user.id)
-    )
+    await delete_votes(access, poll_id, access.user.id)
     access.session.add_all(
         PollVote(poll_id=poll_id, user_id=access.user.id, restaurant_id=restaurant_id)
         for restaurant_id in restaurant_ids
     )
+    await update_countdown(access, poll)
     await record_change(access, EntityType.POLL, poll_id)
     return await describe_poll(access, poll)
+
+
+async def withdraw_votes(group: GroupContext, user_id: UUID) -> None:
+    """Deletes a former member's votes in open polls. `group.member_ids` must not hold `user_id`."""
+    open_polls = await group.session.scalars(
+        select(Poll).where(Poll.group_id == group.group_id, Poll.closed_at.is_(None))
+    )
+    for poll in open_polls:
+        await delete_votes(group, poll.id, user_id)
+        await update_countdown(group, poll)
+        await record_change(group, EntityType.POLL, poll.id)
 
 
 async def set_veto(access: GroupAccess, poll_id: UUID, restaurant_id: UUID | None) -> PollResponse:
@@ -110,11 +175,11 @@ async def set_veto(access: GroupAccess, poll_id: UUID, restaurant_id: UUID | Non
         access.session.add(
             PollVeto(poll_id=poll_id, user_id=access.user.id, restaurant_id=restaurant_id)
         )
-    response = await describe_poll(access, poll)
-    if restaurant_id is not None and not any(option.can_win for option in response.options):
-        raise ConflictError(ErrorCode.LAST_OPTION_VETO, "The last option cannot be vetoed")
+        tally = await count_ballots(access.session, poll)
+        if not any(option.can_win for option in tally.options):
+            raise ConflictError(ErrorCode.LAST_OPTION_VETO, "The last option cannot be vetoed")
     await record_change(access, EntityType.POLL, poll_id)
-    return response
+    return await describe_poll(access, poll)
 
 
 async def close_poll(access: GroupAccess, poll_id: UUID) -> PollResponse:

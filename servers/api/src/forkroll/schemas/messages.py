@@ -37,6 +37,8 @@ class PickDecision(StrEnum):
     MOST_VOTES = auto()
     TIE_BREAK = auto()
     NO_VOTES = auto()
+    # Every option with a vote was vetoed or removed.
+    FAVORITES_EXCLUDED = auto()
     LAST_OPTION = auto()
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
@@ -11,7 +11,7 @@ from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.groups.members import require_member
 from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.membership.models import Membership
-from forkroll.polls.models import Poll, PollVote
+from forkroll.polls.service import withdraw_votes
 from forkroll.schemas.events import MemberRemovedEvent
 from forkroll.schemas.messages import SystemMessageType
 
@@ -28,15 +28,12 @@ async def end_membership(group: GroupContext, user_id: UUID, *, is_voluntary: bo
             Membership.group_id == group.group_id, Membership.user_id == user_id
         )
     )
-    open_poll_ids = select(Poll.id).where(Poll.group_id == group.group_id, Poll.closed_at.is_(None))
-    await group.session.execute(
-        delete(PollVote).where(PollVote.user_id == user_id, PollVote.poll_id.in_(open_poll_ids))
-    )
     group.broadcast_event(
         MemberRemovedEvent(group_id=group.group_id, user_id=user_id, is_voluntary=is_voluntary)
     )
     group.member_ids.remove(user_id)
     await record_change(group, EntityType.MEMBER, user_id)
+    await withdraw_votes(group, user_id)
 
 
 async def leave_group(access: GroupAccess) -> None:

@@ -27,6 +27,7 @@ async function renderPoll() {
     id: 'poll-1',
     title: null,
     closesAt,
+    isClosingEarly: false,
     isClosed: false,
     winnerId: null,
     canClose: false,
