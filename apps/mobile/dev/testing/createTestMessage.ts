@@ -1,5 +1,6 @@
 import type { MessageResponse } from '../../src/services/api/generatedApi';
 
+/** Returns a text message, unless `overrides` holds another kind and its fields. */
 export function createTestMessage(
   sequenceNumber: number,
   overrides: Partial<MessageResponse> = {},
@@ -13,16 +14,9 @@ export function createTestMessage(
     senderName: 'Kenji',
     clientMessageId: null,
     kind: 'text',
-    systemType: null,
-    subjectId: null,
-    subjectName: null,
     text: `Text ${sequenceNumber}`,
     hasMapLink: false,
-    photo: null,
-    restaurant: null,
-    pollId: null,
-    pickDecision: null,
     isDeleted: false,
     ...overrides,
-  };
+  } as MessageResponse;
 }

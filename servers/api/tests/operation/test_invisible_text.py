@@ -36,3 +36,16 @@ async def test_direction_override_is_removed_from_a_name(owner):
 )
 async def test_joined_or_new_characters_stay_in_a_name(owner, name):
     assert read_json(await owner.patch("/account", displayName=name))["displayName"] == name
+
+
+@pytest.mark.parametrize("text", [*INVISIBLE_NAMES, "\u200b\n\u200d"], ids=ascii)
+async def test_invisible_message_is_refused(group, member, text):
+    response = await fetch_response(group.post_text(member, text))
+
+    assert response.json()["fields"] == [{"field": "text", "code": "string_too_short"}]
+
+
+async def test_visible_message_keeps_its_invisible_characters(group, member):
+    text = "\u200fשלום\u200b\n\nramen"
+
+    assert (await group.send_text(member, text))["text"] == text

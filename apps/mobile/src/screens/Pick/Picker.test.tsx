@@ -19,7 +19,7 @@ async function renderPicker(latencyMs = 0) {
     'GET /groups/group-1/restaurants': { data: [restaurant] },
     'POST /groups/group-1/picks': async () => {
       await new Promise((resolve) => setTimeout(resolve, latencyMs));
-      return { data: { groupId: 'group-1', sequenceNumber: 1, restaurant } };
+      return { data: { groupId: 'group-1', sequenceNumber: 1, kind: 'pick', restaurant } };
     },
   });
   renderWithProviders(<Picker groupId="group-1" />);

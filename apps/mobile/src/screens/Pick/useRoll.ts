@@ -52,7 +52,7 @@ export function useRoll(groupId: string, filter: RestaurantFilterControls): Roll
     const candidateIds = filter.isActive ? filter.matches.map(({ id }) => id) : null;
     const pickRequest = { clientMessageId: clientMessageId.current, candidateIds };
     const { data: message, error } = await pickRestaurant({ groupId, pickRequest });
-    const restaurant = message?.restaurant;
+    const restaurant = message?.kind === 'pick' && message.restaurant;
     if (restaurant) {
       clientMessageId.current = null;
       void dispatch(receiveMessage(message));

@@ -652,19 +652,23 @@ export type FindNearestCityApiResponse = /** status 200 Successful Response */ C
 export type FindNearestCityApiArg = {
   coordinate: Coordinate;
 };
-export type MessageKind = 'text' | 'photo' | 'pick' | 'poll' | 'system';
-export type SystemMessageType =
-  | 'member_joined'
-  | 'member_left'
-  | 'member_removed'
-  | 'owner_changed'
-  | 'group_renamed'
-  | 'restaurant_saved'
-  | 'poll_cancelled';
 export type MessagePhoto = {
   photoKey: string;
   width: number;
   height: number;
+};
+export type PhotoMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'photo';
+  /** Null once the message is deleted. */
+  photo: MessagePhoto | null;
 };
 export type MessageRestaurant = {
   id: string;
@@ -676,7 +680,7 @@ export type MessageRestaurant = {
 };
 export type PickDecision =
   'dice' | 'most_votes' | 'tie_break' | 'no_votes' | 'favorites_excluded' | 'last_option';
-export type MessageResponse = {
+export type PickMessage = {
   id: string;
   groupId: string;
   sequenceNumber: number;
@@ -684,19 +688,138 @@ export type MessageResponse = {
   senderId: string | null;
   senderName: string | null;
   clientMessageId: string | null;
-  kind: MessageKind;
-  systemType: SystemMessageType | null;
+  isDeleted: boolean;
+  kind: 'pick';
+  restaurant: MessageRestaurant;
+  pickDecision: PickDecision;
+  /** Null for a dice roll. */
+  pollId: string | null;
+  /** The poll's title. */
+  text: string | null;
+};
+export type PollMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'poll';
+  pollId: string;
+  /** The poll's title. */
+  text: string | null;
+};
+export type GroupRenamedMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'group_renamed';
+  /** The new name. */
+  text: string;
+};
+export type MemberChangeMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'member_joined' | 'member_left' | 'member_removed' | 'owner_changed';
+  /** The member whom the message is about. Null once their account is deleted. */
   subjectId: string | null;
   subjectName: string | null;
-  /** The message text, a poll's title, or the new name of a renamed group. */
+};
+export type PollCancelledMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'poll_cancelled';
+  pollId: string;
+  /** The poll's title. */
+  text: string | null;
+};
+export type RestaurantSavedMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'restaurant_saved';
+  restaurant: MessageRestaurant;
+};
+export type SystemMessage =
+  | ({
+      systemType: 'group_renamed';
+    } & GroupRenamedMessage)
+  | ({
+      systemType: 'member_joined';
+    } & MemberChangeMessage)
+  | ({
+      systemType: 'member_left';
+    } & MemberChangeMessage)
+  | ({
+      systemType: 'member_removed';
+    } & MemberChangeMessage)
+  | ({
+      systemType: 'owner_changed';
+    } & MemberChangeMessage)
+  | ({
+      systemType: 'poll_cancelled';
+    } & PollCancelledMessage)
+  | ({
+      systemType: 'restaurant_saved';
+    } & RestaurantSavedMessage);
+export type TextMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'text';
+  /** Null once the message is deleted. */
   text: string | null;
   hasMapLink: boolean;
-  photo: MessagePhoto | null;
-  restaurant: MessageRestaurant | null;
-  pollId: string | null;
-  pickDecision: PickDecision | null;
-  isDeleted: boolean;
 };
+export type MessageResponse =
+  | ({
+      kind: 'photo';
+    } & PhotoMessage)
+  | ({
+      kind: 'pick';
+    } & PickMessage)
+  | ({
+      kind: 'poll';
+    } & PollMessage)
+  | ({
+      kind: 'system';
+    } & SystemMessage)
+  | ({
+      kind: 'text';
+    } & TextMessage);
 export type MessageWindowResponse = {
   /** Oldest first. */
   messages: MessageResponse[];

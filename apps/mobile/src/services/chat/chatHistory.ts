@@ -35,7 +35,12 @@ export function findMessage(
 /** Only a deletion and the two names change after posting, and a deletion is final. */
 function isOutdated(cached: MessageResponse, fetched: MessageResponse): boolean {
   if (cached.isDeleted !== fetched.isDeleted) return fetched.isDeleted;
-  return cached.senderName !== fetched.senderName || cached.subjectName !== fetched.subjectName;
+  if (cached.senderName !== fetched.senderName) return true;
+  return (
+    'subjectName' in cached &&
+    'subjectName' in fetched &&
+    cached.subjectName !== fetched.subjectName
+  );
 }
 
 /** Returns the union of two runs or, if a gap separates them, the newer run. */
@@ -73,7 +78,10 @@ export function markMessageDeleted(history: ChatHistory, messageId: string): Cha
 
 export function eraseMessageContent(message: MessageResponse): MessageResponse {
   if (message.isDeleted) return message;
-  return { ...message, isDeleted: true, text: null, hasMapLink: false, photo: null };
+  if (message.kind === 'text')
+    return { ...message, isDeleted: true, text: null, hasMapLink: false };
+  if (message.kind === 'photo') return { ...message, isDeleted: true, photo: null };
+  return { ...message, isDeleted: true };
 }
 
 /** A null `displayName` means that the account was deleted. */
@@ -82,12 +90,13 @@ export function renameMessageUser(
   userId: string,
   displayName: string | null,
 ): MessageResponse {
-  if (message.senderId !== userId && message.subjectId !== userId) return message;
+  const isSubject = 'subjectId' in message && message.subjectId === userId;
+  if (message.senderId !== userId && !isSubject) return message;
   const id = displayName === null ? null : userId;
   return {
     ...message,
     ...(message.senderId === userId && { senderId: id, senderName: displayName }),
-    ...(message.subjectId === userId && { subjectId: id, subjectName: displayName }),
+    ...(isSubject && { subjectId: id, subjectName: displayName }),
   };
 }
 

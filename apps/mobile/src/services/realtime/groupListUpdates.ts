@@ -47,7 +47,11 @@ export function addLatestMessage(message: MessageResponse): AppThunk {
         group.latestMessage = message;
         if (isUnread) group.unreadCount = Math.min(group.unreadCount + 1, MAX_UNREAD_COUNT);
         // The former owner's screens must release their owner-only queries before the refetch.
-        if (message.systemType === 'owner_changed' && message.subjectId) {
+        if (
+          message.kind === 'system' &&
+          message.systemType === 'owner_changed' &&
+          message.subjectId
+        ) {
           group.ownerId = message.subjectId;
         }
         return newMessageCount > 1 ? 'stale' : undefined;

@@ -3,7 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, bindparam, false, func, select
+from pydantic_core import to_jsonable_python
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -17,61 +18,40 @@ from forkroll.chat.queries import (
     select_last_sequence_number,
 )
 from forkroll.core.database import fetch_row
-from forkroll.core.jobs import Job
-from forkroll.core.schemas import Schema
 from forkroll.membership.access import GroupAccess, GroupContext
-from forkroll.notification_queue.service import build_message_notification_insert
+from forkroll.notification_queue.service import queue_message_notification
 from forkroll.schemas.events import MessageNewEvent
 from forkroll.schemas.messages import (
-    MessageKind,
-    MessagePhoto,
+    MemberChangeContent,
+    MemberChangeType,
+    MessageContent,
     MessageResponse,
-    MessageRestaurant,
-    PickDecision,
-    SystemMessageType,
 )
-
-
-class MessageContent(Schema):
-    kind: MessageKind
-    client_message_id: UUID | None = None
-    system_type: SystemMessageType | None = None
-    subject_id: UUID | None = None
-    text: str | None = None
-    has_map_link: bool = False
-    photo: MessagePhoto | None = None
-    restaurant: MessageRestaurant | None = None
-    poll_id: UUID | None = None
-    pick_decision: PickDecision | None = None
-
 
 GROUP_ID = bindparam("locked_group_id", type_=Uuid)
 EARLIER_MESSAGE = aliased(Message)
+# Later than every earlier message, even if the clock has moved backward.
 NEXT_CREATED_AT = select(
     func.greatest(
         func.clock_timestamp(), func.max(EARLIER_MESSAGE.created_at) + timedelta(microseconds=1)
     )
 ).where(EARLIER_MESSAGE.group_id == GROUP_ID)
-NEW_MESSAGE = (
+# Each execution passes the other columns by name. The result is empty for a retry.
+INSERT_MESSAGE = (
     insert(Message)
     .values(
-        id=func.gen_random_uuid(),
         group_id=GROUP_ID,
         sequence_number=select_last_sequence_number(GROUP_ID) + 1,
         created_at=NEXT_CREATED_AT.scalar_subquery(),
-        is_deleted=false(),
-        **{name: bindparam(f"new_{name}") for name in ("sender_id", *MessageContent.model_fields)},
     )
     .on_conflict_do_nothing(index_elements=["sender_id", "group_id", "client_message_id"])
-    .returning(*Message.__table__.columns)
-    .cte("new_message")
+    .returning(
+        Message.__table__,
+        # SQLAlchemy does not correlate a subquery in RETURNING, so `column` omits the table.
+        select_display_name(column("sender_id")).label("sender_name"),
+        select_display_name(column("subject_id")).label("subject_name"),
+    )
 )
-# One statement writes the message and its notification, to hold the group's lock briefly.
-POST_MESSAGE = select(
-    NEW_MESSAGE,
-    select_display_name(NEW_MESSAGE.c.sender_id).label("sender_name"),
-    select_display_name(NEW_MESSAGE.c.subject_id).label("subject_name"),
-).add_cte(build_message_notification_insert(NEW_MESSAGE).cte("new_notification"))
 
 
 def match_client_message(
@@ -93,18 +73,21 @@ async def find_original_message(
 
 
 async def post_message(
-    group: GroupContext, sender_id: UUID | None, content: MessageContent
+    group: GroupContext,
+    sender_id: UUID | None,
+    content: MessageContent,
+    client_message_id: UUID | None = None,
 ) -> MessageResponse:
     """Requires the group's lock. A repeated `client_message_id` returns the original."""
-    values = {
-        **dict(content),
-        **content.model_dump(mode="json", include={"photo", "restaurant"}),
+    parameters = {
+        "locked_group_id": group.group_id,
         "sender_id": sender_id,
+        "client_message_id": client_message_id,
+        **{name: to_jsonable_python(value) for name, value in content},
     }
-    parameters = {f"new_{name}": value for name, value in values.items()}
-    row = await fetch_row(group.session, POST_MESSAGE, {GROUP_ID.key: group.group_id, **parameters})
+    row = await fetch_row(group.session, INSERT_MESSAGE, parameters)
     if row is None:
-        condition = match_client_message(group.group_id, sender_id, content.client_message_id)
+        condition = match_client_message(group.group_id, sender_id, client_message_id)
         [original] = await find_messages(group.session, condition)
         return original
 
@@ -113,23 +96,12 @@ async def post_message(
         group.session, [group.group_id], EntityType.MESSAGE, [message.id]
     )
     group.broadcast_event(MessageNewEvent(message=message, revision=revisions[group.group_id]))
-    group.work.add_job(Job.DELIVER_NOTIFICATIONS)
+    await queue_message_notification(group.work, message)
     return message
 
 
-async def post_system_message(
-    access: GroupAccess,
-    system_type: SystemMessageType,
-    *,
-    subject_id: UUID | None = None,
-    text: str | None = None,
-    restaurant: MessageRestaurant | None = None,
+async def post_member_change(
+    access: GroupAccess, system_type: MemberChangeType, subject_id: UUID
 ) -> MessageResponse:
-    content = MessageContent(
-        kind=MessageKind.SYSTEM,
-        system_type=system_type,
-        subject_id=subject_id,
-        text=text,
-        restaurant=restaurant,
-    )
+    content = MemberChangeContent(system_type=system_type, subject_id=subject_id)
     return await post_message(access, access.user.id, content)

@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Row, ScalarSelect, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -14,6 +15,7 @@ from forkroll.schemas.messages import MessageResponse
 
 # Badges show "99+" from here on, so counting further is wasted work.
 MAX_UNREAD_COUNT = 100
+MESSAGE_ADAPTER = TypeAdapter[MessageResponse](MessageResponse)
 
 
 def select_display_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSelect[str]:
@@ -70,7 +72,7 @@ def select_unread_count() -> ScalarSelect[int]:
 
 def build_message_response(row: Row[*tuple[Any, ...]]) -> MessageResponse:
     # Validating the row itself is ten times slower: each camelCase alias raises AttributeError.
-    return MessageResponse.model_validate(row._asdict())
+    return MESSAGE_ADAPTER.validate_python(row._asdict())
 
 
 async def find_messages(

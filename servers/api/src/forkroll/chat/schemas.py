@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from forkroll.core.schemas import Schema, Text
+from forkroll.core.schemas import MULTILINE, Schema, Text
 from forkroll.schemas.messages import MessageResponse
 
 
@@ -30,7 +30,7 @@ class PostingRequest(Schema):
 
 
 class SendTextRequest(PostingRequest):
-    text: Annotated[Text, Field(min_length=1, max_length=2000)]
+    text: Annotated[Text, Field(min_length=1, max_length=2000), MULTILINE]
 
 
 class SendPhotoRequest(PostingRequest):

@@ -5,38 +5,40 @@ from uuid import UUID
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
-from forkroll.chat.posting import MessageContent, find_original_message, post_message
+from forkroll.chat.posting import find_original_message, post_message
 from forkroll.chat.schemas import SendPhotoRequest, SendTextRequest
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess
 from forkroll.photos.models import Photo
 from forkroll.photos.service import attach_photo, discard_photos
 from forkroll.places.links.resolver import contains_map_link
-from forkroll.schemas.messages import MessageKind, MessagePhoto, MessageResponse
+from forkroll.schemas.messages import (
+    MessageKind,
+    MessagePhoto,
+    MessageResponse,
+    PhotoContent,
+    TextContent,
+)
 
 DELETABLE_KINDS = {MessageKind.TEXT, MessageKind.PHOTO}
 
 
 async def send_text(access: GroupAccess, request: SendTextRequest) -> MessageResponse:
-    content = MessageContent(
-        kind=MessageKind.TEXT,
-        client_message_id=request.client_message_id,
+    content = TextContent(
         text=request.text,
         has_map_link=contains_map_link(request.text),
     )
-    return await post_message(access, access.user.id, content)
+    return await post_message(access, access.user.id, content, request.client_message_id)
 
 
 async def send_photo(access: GroupAccess, request: SendPhotoRequest) -> MessageResponse:
     if original := await find_original_message(access, request.client_message_id):
         return original
     photo = await attach_photo(access, request.photo_key)
-    content = MessageContent(
-        kind=MessageKind.PHOTO,
-        client_message_id=request.client_message_id,
+    content = PhotoContent(
         photo=MessagePhoto(photo_key=photo.key, width=photo.width, height=photo.height),
     )
-    return await post_message(access, access.user.id, content)
+    return await post_message(access, access.user.id, content, request.client_message_id)
 
 
 async def delete_message(access: GroupAccess, message_id: UUID) -> None:

@@ -32,6 +32,8 @@ def build_text_normalizer(normalize: Callable[[str], str]) -> BeforeValidator:
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
 SINGLE_LINE = build_text_normalizer(clean_line)
+# Keeps the text as typed, unless it would draw nothing.
+MULTILINE = build_text_normalizer(lambda text: text if clean_line(text) else "")
 
 SearchQuery = Annotated[Text, Field(max_length=MAX_QUERY_LENGTH)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]

@@ -8,7 +8,7 @@ from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.posting import post_system_message
+from forkroll.chat.posting import post_member_change
 from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.invite_codes import normalize_invite_code
@@ -95,9 +95,7 @@ async def approve_join_request(access: GroupAccess, request_id: UUID) -> None:
     request = await decide_request(access, JoinRequest.id == request_id, JoinRequestStatus.APPROVED)
     enforce_member_limit(access)
     await record_change(access, EntityType.MEMBER, request.user_id)
-    message = await post_system_message(
-        access, SystemMessageType.MEMBER_JOINED, subject_id=request.user_id
-    )
+    message = await post_member_change(access, SystemMessageType.MEMBER_JOINED, request.user_id)
     # A new member can read the history, and none of it counts as unread.
     access.session.add(
         Membership(

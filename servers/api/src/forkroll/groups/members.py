@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 from forkroll.accounts.models import User
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.posting import post_system_message
+from forkroll.chat.posting import post_member_change
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.groups.schemas import MemberResponse
 from forkroll.membership.access import GroupAccess, GroupContext
@@ -39,4 +39,4 @@ async def transfer_ownership(access: GroupAccess, user_id: UUID) -> None:
         update(Group).where(Group.id == access.group_id).values(owner_id=user_id)
     )
     await record_change(access, EntityType.MEMBER, access.owner_id, user_id)
-    await post_system_message(access, SystemMessageType.OWNER_CHANGED, subject_id=user_id)
+    await post_member_change(access, SystemMessageType.OWNER_CHANGED, user_id)

@@ -8,7 +8,7 @@ from forkroll.accounts.locking import lock_user
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
-from forkroll.chat.posting import post_system_message
+from forkroll.chat.posting import post_message
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.core.search_text import normalize_search_text
@@ -23,7 +23,7 @@ from forkroll.groups.schemas import (
 )
 from forkroll.membership.access import GroupAccess, load_group
 from forkroll.membership.models import Group, Membership
-from forkroll.schemas.messages import SystemMessageType
+from forkroll.schemas.messages import GroupRenamedContent
 
 
 async def create_group(
@@ -71,7 +71,7 @@ async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> Grou
     if request.name is not None and request.name != group.name:
         group.name = request.name
         group.search_name = normalize_search_text(request.name)
-        await post_system_message(access, SystemMessageType.GROUP_RENAMED, text=request.name)
+        await post_message(access, access.user.id, GroupRenamedContent(text=request.name))
     await access.session.flush()
     await record_change(access, EntityType.GROUP, group.id)
     return await get_group(access.session, access.user.id, group.id)

@@ -1,39 +1,63 @@
 """Records, in an action's own transaction, that the action causes a notification."""
 
+from typing import assert_never
 from uuid import UUID
 
-from sqlalchemy import CTE, Insert, case, func, insert, literal, select
+from sqlalchemy import insert
 
 from forkroll.core.jobs import Job
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import JoinRequest
 from forkroll.notification_queue.models import NotificationType, QueuedNotification
-from forkroll.schemas.messages import MessageKind, SystemMessageType
+from forkroll.schemas.messages import (
+    GroupRenamedMessage,
+    MemberChangeMessage,
+    MessageResponse,
+    PhotoMessage,
+    PickMessage,
+    PollCancelledMessage,
+    PollMessage,
+    RestaurantSavedMessage,
+    SystemMessageType,
+    TextMessage,
+)
 from forkroll.schemas.notifications import NotificationChannel
 
-# Keyed by a message's system type if it has one, else by its kind. Other messages are silent.
-MESSAGE_CHANNELS = {
-    MessageKind.TEXT: NotificationChannel.MESSAGES,
-    MessageKind.PHOTO: NotificationChannel.MESSAGES,
-    MessageKind.PICK: NotificationChannel.ACTIVITY,
-    MessageKind.POLL: NotificationChannel.ACTIVITY,
-    SystemMessageType.RESTAURANT_SAVED: NotificationChannel.ACTIVITY,
-    SystemMessageType.MEMBER_JOINED: NotificationChannel.ACTIVITY,
-}
+INSERT_NOTIFICATION = insert(QueuedNotification)
 
 
-def build_message_notification_insert(messages: CTE) -> Insert:
-    """Returns a statement that queues a notification for each of `messages` that is not silent."""
-    channel = case(MESSAGE_CHANNELS, value=func.coalesce(messages.c.system_type, messages.c.kind))
-    values = {
-        "group_id": messages.c.group_id,
-        "channel": channel,
-        "type": literal(NotificationType.MESSAGE),
-        "message_id": messages.c.id,
-        "actor_id": messages.c.sender_id,
-    }
-    select_rows = select(*values.values()).where(channel.is_not(None))
-    return insert(QueuedNotification).from_select(list(values), select_rows)
+def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
+    """Returns None for a message that causes no notification."""
+    match message:
+        case TextMessage() | PhotoMessage():
+            return NotificationChannel.MESSAGES
+        case PickMessage() | PollMessage() | RestaurantSavedMessage():
+            return NotificationChannel.ACTIVITY
+        case MemberChangeMessage():
+            has_joined = message.system_type is SystemMessageType.MEMBER_JOINED
+            return NotificationChannel.ACTIVITY if has_joined else None
+        case GroupRenamedMessage() | PollCancelledMessage():
+            return None
+        case _:
+            assert_never(message)
+
+
+async def queue_message_notification(work: UnitOfWork, message: MessageResponse) -> None:
+    channel = get_message_channel(message)
+    if channel is None:
+        return
+    connection = await work.session.connection()
+    await connection.execute(
+        INSERT_NOTIFICATION,
+        {
+            "group_id": message.group_id,
+            "channel": channel,
+            "type": NotificationType.MESSAGE,
+            "message_id": message.id,
+            "actor_id": message.sender_id,
+        },
+    )
+    work.add_job(Job.DELIVER_NOTIFICATIONS)
 
 
 async def queue_request_notification(

@@ -1,8 +1,21 @@
 """The text of a notification."""
 
+from typing import assert_never
+
 from forkroll.core.i18n import Language, translate_text
 from forkroll.core.text import collapse_whitespace
-from forkroll.schemas.messages import MessageKind, MessageResponse, PickDecision
+from forkroll.schemas.messages import (
+    GroupRenamedMessage,
+    MemberChangeMessage,
+    MessageResponse,
+    PhotoMessage,
+    PickDecision,
+    PickMessage,
+    PollCancelledMessage,
+    PollMessage,
+    RestaurantSavedMessage,
+    TextMessage,
+)
 
 MAX_EXCERPT_LENGTH = 200
 
@@ -13,16 +26,28 @@ def build_excerpt(text: str) -> str:
 
 
 def describe_message(message: MessageResponse, language: Language) -> str:
-    if message.kind is MessageKind.PICK:
-        key = "dice_pick" if message.pick_decision is PickDecision.DICE else "poll_pick"
-    else:
-        key = message.system_type or message.kind
+    """Accepts the messages for which `get_message_channel` returns a channel."""
     deleted_user = translate_text(language, "notification.deleted_user")
-    return translate_text(
-        language,
-        f"notification.{key}",
-        sender=message.sender_name or deleted_user,
-        subject=message.subject_name or deleted_user,
-        restaurant=message.restaurant.name if message.restaurant else "",
-        text=build_excerpt(message.text or ""),
-    )
+
+    def translate_line(key: str, **values: str) -> str:
+        sender = message.sender_name or deleted_user
+        return translate_text(language, f"notification.{key}", sender=sender, **values)
+
+    match message:
+        case TextMessage():
+            return translate_line("text", text=build_excerpt(message.text or ""))
+        case PhotoMessage():
+            return translate_line("photo")
+        case PickMessage():
+            key = "dice_pick" if message.pick_decision is PickDecision.DICE else "poll_pick"
+            return translate_line(key, restaurant=message.restaurant.name)
+        case PollMessage():
+            return translate_line("poll")
+        case RestaurantSavedMessage():
+            return translate_line("restaurant_saved", restaurant=message.restaurant.name)
+        case MemberChangeMessage():
+            return translate_line(message.system_type, subject=message.subject_name or deleted_user)
+        case GroupRenamedMessage() | PollCancelledMessage():
+            raise ValueError(f"A {message.system_type} message has no notification text")
+        case _:
+            assert_never(message)

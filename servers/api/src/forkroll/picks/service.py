@@ -7,12 +7,18 @@ from uuid import UUID
 from sqlalchemy import select
 
 from forkroll.chat.models import Message
-from forkroll.chat.posting import MessageContent, find_original_message, post_message
+from forkroll.chat.posting import find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.membership.access import GroupAccess
 from forkroll.picks.schemas import PickRequest
 from forkroll.restaurants.models import IS_SAVED, Restaurant
-from forkroll.schemas.messages import MessageKind, MessageResponse, MessageRestaurant, PickDecision
+from forkroll.schemas.messages import (
+    MessageKind,
+    MessageResponse,
+    MessageRestaurant,
+    PickContent,
+    PickDecision,
+)
 
 
 def draw_restaurant(
@@ -46,10 +52,8 @@ async def pick_restaurant(access: GroupAccess, request: PickRequest) -> MessageR
     previous_id = await find_previous_pick(access)
     picked_id = draw_restaurant(list(candidate_ids), previous_id, SystemRandom())
     restaurant = await access.session.get_one(Restaurant, picked_id)
-    content = MessageContent(
-        kind=MessageKind.PICK,
-        client_message_id=request.client_message_id,
+    content = PickContent(
         restaurant=MessageRestaurant.model_validate(restaurant),
         pick_decision=PickDecision.DICE,
     )
-    return await post_message(access, access.user.id, content)
+    return await post_message(access, access.user.id, content, request.client_message_id)

@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.posting import MessageContent, post_message
+from forkroll.chat.posting import post_message
 from forkroll.core.errors import NotFoundError
 from forkroll.core.retries import RowQueue, process_due_rows
 from forkroll.core.unit_of_work import UnitOfWorkFactory
@@ -17,7 +17,11 @@ from forkroll.membership.access import GroupContext, lock_group
 from forkroll.polls.models import Poll
 from forkroll.polls.tally import choose_winner, count_ballots
 from forkroll.restaurants.models import Restaurant
-from forkroll.schemas.messages import MessageKind, MessageRestaurant, SystemMessageType
+from forkroll.schemas.messages import (
+    MessageRestaurant,
+    PickContent,
+    PollCancelledContent,
+)
 
 DUE_POLLS = RowQueue(
     "poll_closing",
@@ -32,14 +36,18 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
     if poll.closed_at is not None:
         return
     tally = await count_ballots(group.session, poll)
-    content = MessageContent(kind=MessageKind.PICK, poll_id=poll.id, text=poll.title)
+    content: PickContent | PollCancelledContent
     if winner := choose_winner(tally, SystemRandom()):
-        poll.winner_id, content.pick_decision = winner
+        poll.winner_id, decision = winner
         restaurant = await group.session.get_one(Restaurant, poll.winner_id)
-        content.restaurant = MessageRestaurant.model_validate(restaurant)
+        content = PickContent(
+            restaurant=MessageRestaurant.model_validate(restaurant),
+            pick_decision=decision,
+            poll_id=poll.id,
+            text=poll.title,
+        )
     else:
-        content.kind = MessageKind.SYSTEM
-        content.system_type = SystemMessageType.POLL_CANCELLED
+        content = PollCancelledContent(poll_id=poll.id, text=poll.title)
     poll.closed_at = datetime.now(UTC)
     poll.final_tally = tally.model_dump(mode="json")
     await record_change(group, EntityType.POLL, poll.id)

@@ -8,7 +8,7 @@ from sqlalchemy import delete, exists, select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.posting import MessageContent, find_original_message, post_message
+from forkroll.chat.posting import find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.polls.closing import post_poll_result
@@ -17,15 +17,20 @@ from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.schemas import CreatePollRequest, PollOptionResponse, PollResponse
 from forkroll.polls.tally import Tally, build_tally, count_ballots, select_option_counts
 from forkroll.restaurants.models import IS_SAVED, Restaurant
-from forkroll.schemas.messages import MessageKind, MessageResponse, MessageRestaurant
+from forkroll.schemas.messages import (
+    MessageResponse,
+    MessageRestaurant,
+    PollContent,
+    PollMessage,
+)
 
 
 async def reject_edited_retry(
     access: GroupAccess, request: CreatePollRequest, original: MessageResponse
 ) -> None:
     """Returning `original` for a different `request` would imply that the edits were applied."""
-    poll = await access.session.get(Poll, original.poll_id) if original.poll_id else None
-    if poll is not None:
+    if isinstance(original, PollMessage):
+        poll = await access.session.get_one(Poll, original.poll_id)
         duration = (poll.original_closes_at or poll.closes_at) - original.created_at
         if (
             poll.restaurant_ids == request.restaurant_ids
@@ -63,13 +68,11 @@ async def create_poll(access: GroupAccess, request: CreatePollRequest) -> Messag
     )
     access.session.add(poll)
     await access.session.flush()
-    content = MessageContent(
-        kind=MessageKind.POLL,
-        client_message_id=request.client_message_id,
+    content = PollContent(
         poll_id=poll.id,
         text=poll.title,
     )
-    return await post_message(access, access.user.id, content)
+    return await post_message(access, access.user.id, content, request.client_message_id)
 
 
 async def require_poll(access: GroupAccess, poll_id: UUID) -> Poll:

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.posting import post_system_message
+from forkroll.chat.posting import post_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError
 from forkroll.membership.access import GroupAccess
 from forkroll.places.areas import parse_area
@@ -25,7 +25,7 @@ from forkroll.restaurants.schemas import (
     UpdateRestaurantRequest,
 )
 from forkroll.restaurants.tags import unify_group_tags
-from forkroll.schemas.messages import MessageRestaurant, SystemMessageType
+from forkroll.schemas.messages import MessageRestaurant, RestaurantSavedContent
 
 MAX_RESTAURANTS_PER_GROUP = 2000
 
@@ -83,11 +83,8 @@ async def save_restaurant(
         await write_note(access, restaurant.id, request.note)
     response = await describe_restaurant(access, restaurant.id)
     await record_change(access, EntityType.RESTAURANT, restaurant.id)
-    await post_system_message(
-        access,
-        SystemMessageType.RESTAURANT_SAVED,
-        restaurant=MessageRestaurant.model_validate(response),
-    )
+    content = RestaurantSavedContent(restaurant=MessageRestaurant.model_validate(response))
+    await post_message(access, access.user.id, content)
     return response
 
 

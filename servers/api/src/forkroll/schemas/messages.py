@@ -1,11 +1,16 @@
-"""A chat message, as responses and events carry it."""
+"""A chat message: a union on `kind`, and on `systemType` within the system kind.
+
+A `Content` class holds what its author posts. The matching `Message` class adds `MessageBase`, and
+is what responses and events carry. Each content field is the `messages` column of the same name.
+"""
 
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
+from typing_extensions import TypeAliasType
 
 from forkroll.core.schemas import Schema
 
@@ -59,7 +64,7 @@ class MessageRestaurant(Schema):
     tags: list[str]
 
 
-class MessageResponse(Schema):
+class MessageBase(Schema):
     id: UUID
     group_id: UUID
     sequence_number: int
@@ -67,15 +72,128 @@ class MessageResponse(Schema):
     sender_id: UUID | None
     sender_name: str | None
     client_message_id: UUID | None
-    kind: MessageKind
-    system_type: SystemMessageType | None
-    subject_id: UUID | None
-    subject_name: str | None
-    text: str | None
-    """The message text, a poll's title, or the new name of a renamed group."""
-    has_map_link: bool
-    photo: MessagePhoto | None
-    restaurant: MessageRestaurant | None
-    poll_id: UUID | None
-    pick_decision: PickDecision | None
     is_deleted: bool
+
+
+class TextContent(Schema):
+    kind: Literal[MessageKind.TEXT] = MessageKind.TEXT
+    text: str | None
+    """Null once the message is deleted."""
+    has_map_link: bool
+
+
+class TextMessage(TextContent, MessageBase):
+    pass
+
+
+class PhotoContent(Schema):
+    kind: Literal[MessageKind.PHOTO] = MessageKind.PHOTO
+    photo: MessagePhoto | None
+    """Null once the message is deleted."""
+
+
+class PhotoMessage(PhotoContent, MessageBase):
+    pass
+
+
+class PickContent(Schema):
+    kind: Literal[MessageKind.PICK] = MessageKind.PICK
+    restaurant: MessageRestaurant
+    pick_decision: PickDecision
+    poll_id: UUID | None = None
+    """Null for a dice roll."""
+    text: str | None = None
+    """The poll's title."""
+
+
+class PickMessage(PickContent, MessageBase):
+    pass
+
+
+class PollContent(Schema):
+    kind: Literal[MessageKind.POLL] = MessageKind.POLL
+    poll_id: UUID
+    text: str | None
+    """The poll's title."""
+
+
+class PollMessage(PollContent, MessageBase):
+    pass
+
+
+class SystemContent(Schema):
+    kind: Literal[MessageKind.SYSTEM] = MessageKind.SYSTEM
+
+
+MemberChangeType = Literal[
+    SystemMessageType.MEMBER_JOINED,
+    SystemMessageType.MEMBER_LEFT,
+    SystemMessageType.MEMBER_REMOVED,
+    SystemMessageType.OWNER_CHANGED,
+]
+
+
+class MemberChangeContent(SystemContent):
+    system_type: MemberChangeType
+    subject_id: UUID | None
+    """The member whom the message is about. Null once their account is deleted."""
+
+
+class MemberChangeMessage(MemberChangeContent, MessageBase):
+    subject_name: str | None
+
+
+class GroupRenamedContent(SystemContent):
+    system_type: Literal[SystemMessageType.GROUP_RENAMED] = SystemMessageType.GROUP_RENAMED
+    text: str
+    """The new name."""
+
+
+class GroupRenamedMessage(GroupRenamedContent, MessageBase):
+    pass
+
+
+class RestaurantSavedContent(SystemContent):
+    system_type: Literal[SystemMessageType.RESTAURANT_SAVED] = SystemMessageType.RESTAURANT_SAVED
+    restaurant: MessageRestaurant
+
+
+class RestaurantSavedMessage(RestaurantSavedContent, MessageBase):
+    pass
+
+
+class PollCancelledContent(SystemContent):
+    system_type: Literal[SystemMessageType.POLL_CANCELLED] = SystemMessageType.POLL_CANCELLED
+    poll_id: UUID
+    text: str | None
+    """The poll's title."""
+
+
+class PollCancelledMessage(PollCancelledContent, MessageBase):
+    pass
+
+
+MessageContent = (
+    TextContent
+    | PhotoContent
+    | PickContent
+    | PollContent
+    | MemberChangeContent
+    | GroupRenamedContent
+    | RestaurantSavedContent
+    | PollCancelledContent
+)
+SystemMessage = TypeAliasType(
+    "SystemMessage",
+    Annotated[
+        MemberChangeMessage | GroupRenamedMessage | RestaurantSavedMessage | PollCancelledMessage,
+        Field(discriminator="system_type"),
+    ],
+)
+MessageResponse = TypeAliasType(
+    "MessageResponse",
+    Annotated[
+        TextMessage | PhotoMessage | PickMessage | PollMessage | SystemMessage,
+        Field(discriminator="kind"),
+    ],
+)

@@ -6,7 +6,7 @@ from sqlalchemy import delete
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.posting import post_system_message
+from forkroll.chat.posting import post_member_change
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.groups.members import require_member
 from forkroll.membership.access import GroupAccess, GroupContext
@@ -38,9 +38,9 @@ async def end_membership(group: GroupContext, user_id: UUID, *, is_voluntary: bo
 
 async def leave_group(access: GroupAccess) -> None:
     await end_membership(access, access.user.id, is_voluntary=True)
-    await post_system_message(access, SystemMessageType.MEMBER_LEFT, subject_id=access.user.id)
+    await post_member_change(access, SystemMessageType.MEMBER_LEFT, access.user.id)
 
 
 async def remove_member(access: GroupAccess, user_id: UUID) -> None:
     await end_membership(access, user_id, is_voluntary=False)
-    await post_system_message(access, SystemMessageType.MEMBER_REMOVED, subject_id=user_id)
+    await post_member_change(access, SystemMessageType.MEMBER_REMOVED, user_id)

@@ -15,7 +15,7 @@ import { Text } from '../../../components/Text';
 import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
 import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
-import type { MessageResponse, MessageRestaurant } from '../../../services/api/generatedApi';
+import type { PickMessage } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { getFullName } from '../../../utils/restaurantName';
@@ -24,23 +24,20 @@ import { VisitButton } from './VisitButton';
 
 const FRAME_WIDTH = 3;
 
-interface PickCardProps {
-  message: MessageResponse;
-  /** The message's copy. The note and the rating come from the viewer's own restaurant list. */
-  restaurant: MessageRestaurant;
-}
-
-export function PickCard({ message, restaurant: snapshot }: PickCardProps): ReactElement {
+/** The message holds a copy of the restaurant. The note and rating come from the viewer's list. */
+export function PickCard({ message }: { message: PickMessage }): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { gradients, radii } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { groupId, pickDecision } = message;
+  const { groupId, pickDecision, restaurant: snapshot } = message;
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
   const subtitle = useRestaurantSubtitle(groupId)(restaurant);
   const rating = saved?.averageRating ?? null;
-  const decision = pickDecision && pickDecision !== 'dice' ? t(`decision.${pickDecision}`) : null;
+  // A decision that is newer than the app has no text.
+  const decision =
+    pickDecision === 'dice' ? null : t(`decision.${pickDecision}`, { defaultValue: '' });
   const ratingLabel = rating !== null && t('common:ratingLabel', { rating: rating.toFixed(1) });
 
   return (
@@ -72,7 +69,7 @@ export function PickCard({ message, restaurant: snapshot }: PickCardProps): Reac
                 {subtitle}
               </Text>
             </View>
-            {decision && (
+            {Boolean(decision) && (
               <Text variant="captionStrong" color="primary">
                 {decision}
               </Text>
@@ -86,7 +83,7 @@ export function PickCard({ message, restaurant: snapshot }: PickCardProps): Reac
   );
 }
 
-function PickHeader({ message }: { message: MessageResponse }): ReactElement {
+function PickHeader({ message }: { message: PickMessage }): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { formatTime } = useDateFormatter();
   const styles = useStyles();

@@ -20,11 +20,10 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ message, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation('chat');
+  const photo = message?.kind === 'photo' ? message.photo : null;
   return (
-    <MediaOverlay isVisible={Boolean(message?.photo)} label={t('photo.label')} onClose={onClose}>
-      {message?.photo && (
-        <ViewerContent message={message} photo={message.photo} onClose={onClose} />
-      )}
+    <MediaOverlay isVisible={photo !== null} label={t('photo.label')} onClose={onClose}>
+      {message && photo && <ViewerContent message={message} photo={photo} onClose={onClose} />}
     </MediaOverlay>
   );
 }

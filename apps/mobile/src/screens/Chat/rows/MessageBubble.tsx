@@ -5,14 +5,16 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
-import type { MessageResponse } from '../../../services/api/generatedApi';
+import type { PhotoMessage, TextMessage } from '../../../services/api/generatedApi';
 import { PhotoBubble } from '../photos/PhotoBubble';
 import { useBubbleStyles } from './bubbleStyles';
 import type { RowHandlers } from './MessageRow';
 import { TextBubble } from './TextBubble';
 
+export type BubbleMessage = TextMessage | PhotoMessage;
+
 interface MessageBubbleProps {
-  message: MessageResponse;
+  message: BubbleMessage;
   isOwn: boolean;
   handlers: RowHandlers;
 }
@@ -21,14 +23,14 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useBubbleStyles();
-  const { groupId, photo, text } = message;
+  const text = message.kind === 'text' ? message.text : null;
   const showActions = (): void => handlers.showActions({ text, message });
 
-  if (photo) {
+  if (message.kind === 'photo' && message.photo) {
     return (
       <PhotoBubble
-        groupId={groupId}
-        photo={photo}
+        groupId={message.groupId}
+        photo={message.photo}
         onPress={() => handlers.viewPhoto(message.sequenceNumber)}
         onLongPress={isOwn ? showActions : undefined}
       />
@@ -51,7 +53,7 @@ export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps):
         onLinkPress={handlers.openLink}
         onLongPress={showActions}
       />
-      {message.hasMapLink && (
+      {message.kind === 'text' && message.hasMapLink && (
         <Button
           label={t('message.saveToGroup')}
           icon={faBookmark}

@@ -6,11 +6,12 @@ import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { MessageResponse } from '../../../services/api/generatedApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
+import { handleNewerVariant } from '../../../utils/handleNewerVariant';
 import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { PickCard } from '../cards/PickCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import { PollCard } from '../poll/PollCard';
-import { MessageBubble } from './MessageBubble';
+import { MessageBubble, type BubbleMessage } from './MessageBubble';
 import { OwnLayout, ReceivedLayout, WideLayout } from './MessageLayouts';
 
 export interface ActionTarget {
@@ -33,53 +34,59 @@ interface MessageRowProps {
   handlers: RowHandlers;
 }
 
-export const MessageRow = memo(function MessageRow({
+// The keys keep a recycled row from passing its request state to another card.
+export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
+  const { message } = props;
+  const { groupId } = message;
+
+  switch (message.kind) {
+    case 'text':
+    case 'photo':
+      return <BubbleRow {...props} message={message} />;
+    case 'pick':
+      return (
+        <WideLayout message={message}>
+          <PickCard key={message.id} message={message} />
+        </WideLayout>
+      );
+    case 'poll':
+      return (
+        <WideLayout message={message} action="startedVote">
+          <PollCard
+            key={message.id}
+            groupId={groupId}
+            pollId={message.pollId}
+            title={message.text}
+          />
+        </WideLayout>
+      );
+    case 'system':
+      return message.systemType === 'restaurant_saved' ? (
+        <ReceivedLayout message={message} action="savedPlace">
+          <SavedRestaurantCard groupId={groupId} restaurant={message.restaurant} />
+        </ReceivedLayout>
+      ) : (
+        <SummaryRow message={message} />
+      );
+    default:
+      return handleNewerVariant(message, <SummaryRow message={message} />);
+  }
+});
+
+function BubbleRow({
   message,
   startsCluster,
   endsCluster,
   handlers,
-}: MessageRowProps): ReactElement {
+}: MessageRowProps & { message: BubbleMessage }): ReactElement {
   const { formatTime } = useDateFormatter();
-  const summarizeMessage = useMessageSummary();
   const isOwn = useAppSelector(selectUserId) === message.senderId;
-  const { groupId, kind, pollId, restaurant } = message;
-  const time = formatTime(message.createdAt);
-
-  // The keys keep a recycled row from passing its request state to another card.
-  if (kind === 'pick' && restaurant) {
-    return (
-      <WideLayout message={message}>
-        <PickCard key={message.id} message={message} restaurant={restaurant} />
-      </WideLayout>
-    );
-  }
-  if (kind === 'poll' && pollId) {
-    return (
-      <WideLayout message={message} action="startedVote">
-        <PollCard key={pollId} groupId={groupId} pollId={pollId} title={message.text} />
-      </WideLayout>
-    );
-  }
-  if (restaurant) {
-    return (
-      <ReceivedLayout message={message} action="savedPlace">
-        <SavedRestaurantCard groupId={groupId} restaurant={restaurant} />
-      </ReceivedLayout>
-    );
-  }
-  if (kind === 'system') {
-    return (
-      <WideLayout message={message}>
-        <Text variant="caption" color="textSecondary" align="center">
-          {joinDetails([summarizeMessage(message), preventLineBreaks(time)])}
-        </Text>
-      </WideLayout>
-    );
-  }
-
   const bubble = <MessageBubble message={message} isOwn={isOwn} handlers={handlers} />;
   return isOwn ? (
-    <OwnLayout startsCluster={startsCluster} caption={endsCluster ? time : undefined}>
+    <OwnLayout
+      startsCluster={startsCluster}
+      caption={endsCluster ? formatTime(message.createdAt) : undefined}
+    >
       {bubble}
     </OwnLayout>
   ) : (
@@ -87,4 +94,16 @@ export const MessageRow = memo(function MessageRow({
       {bubble}
     </ReceivedLayout>
   );
-});
+}
+
+function SummaryRow({ message }: { message: MessageResponse }): ReactElement {
+  const { formatTime } = useDateFormatter();
+  const summarizeMessage = useMessageSummary();
+  return (
+    <WideLayout message={message}>
+      <Text variant="caption" color="textSecondary" align="center">
+        {joinDetails([summarizeMessage(message), preventLineBreaks(formatTime(message.createdAt))])}
+      </Text>
+    </WideLayout>
+  );
+}
