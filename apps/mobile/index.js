@@ -5,14 +5,14 @@ import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { createNativeDevice, defineBackgroundFetch, parseApiUrl } from './src/device/native';
+import { createNativeDevice, parseApiUrl } from './src/device/native';
 import { fetchNotificationsInBackground } from './src/services/notifications/fetchNotificationsInBackground';
 
 const device = createNativeDevice({
   sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
   googleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY,
+  backgroundTask: () => fetchNotificationsInBackground({ device, apiUrl }),
 });
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__);
 
-defineBackgroundFetch(() => fetchNotificationsInBackground({ device, apiUrl }));
 registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);

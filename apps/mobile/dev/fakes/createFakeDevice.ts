@@ -11,6 +11,8 @@ import { createMemoryPlatform, type FakePlatform } from './fakePlatform';
 
 export interface FakeDeviceControls extends FakeDeviceStore {
   openDeepLink(url: string): void;
+  /** Shares `text` with the app, as another app's share sheet does. */
+  shareIntoApp(text: string): void;
   pressNotification(id: string): void;
 }
 
@@ -29,6 +31,7 @@ export function createFakeDevice(
   const store = createFakeDeviceStore(initialState);
   const deepLinks = createEmitter<string>();
   const { notifications, pressNotification } = createFakeNotifications(store);
+  const incomingTexts = createEmitter<string>();
   const { launchUrl } = store.getState();
   store.setState({ launchUrl: null, launchNotificationData: null });
 
@@ -71,7 +74,15 @@ export function createFakeDevice(
       resizePhoto: platform.resizePhoto,
     },
     map: createFakeMap(store),
-    share: { shareText: async (text) => recordCall('sharedTexts', text) },
+    share: {
+      shareText: async (text) => recordCall('sharedTexts', text),
+      subscribeToIncomingText: (listener) => {
+        const { launchSharedText } = store.getState();
+        store.setState({ launchSharedText: null });
+        if (launchSharedText) listener(launchSharedText);
+        return incomingTexts.subscribe(listener);
+      },
+    },
     files: {
       pickFile: async () => store.getState().chosenFile,
       writeTextFile: async ({ text, ...file }) => ({
@@ -81,8 +92,21 @@ export function createFakeDevice(
       shareTextFile: async (file) =>
         store.setState({ sharedFiles: [...store.getState().sharedFiles, file] }),
       createFormData: platform.createFormData,
+      // The fake's files are data URIs.
+      deleteTemporaryFiles: () => undefined,
     },
     notifications,
+    reminders: {
+      ...createFakePermission(store, 'exactAlarmPermission'),
+      setChannelName: async () => undefined,
+      setReminders: async (reminders) =>
+        store.setState({ reminders: reminders.filter(({ timestamp }) => timestamp > Date.now()) }),
+    },
+    foregroundService: {
+      isAvailable: store.getState().isForegroundServiceAvailable,
+      startService: async () => store.setState({ isForegroundServiceRunning: true }),
+      stopService: async () => store.setState({ isForegroundServiceRunning: false }),
+    },
     appearance: { setAppearance: (appearance) => store.setState({ appearance }) },
     glyphs: {
       applyLanguageSetting: (languageSetting) => store.setState({ languageSetting }),
@@ -90,5 +114,5 @@ export function createFakeDevice(
     },
     crashReporter: { reportError: (error) => recordCall('reportedErrors', String(error)) },
   };
-  return { device, controls: { ...store, openDeepLink: deepLinks.emit, pressNotification } };
+  return { device, controls: { ...store, openDeepLink: deepLinks.emit, shareIntoApp: incomingTexts.emit, pressNotification } };
 }

@@ -5,6 +5,7 @@ import type {
   NotificationData,
   PermissionStatus,
   PickedFile,
+  Reminder,
   TextFile,
 } from '../../src/device/types';
 import type { LanguageSetting } from '../../src/i18n/language';
@@ -16,7 +17,8 @@ export interface FakeDeviceState {
   locationPermission: PermissionStatus;
   cameraPermission: PermissionStatus;
   notificationPermission: PermissionStatus;
-  /** The result of requesting an `undetermined` permission. Other statuses do not change. */
+  exactAlarmPermission: PermissionStatus;
+  /** The result of requesting an `undetermined` or `denied` permission. */
   permissionPromptResult: Exclude<PermissionStatus, 'undetermined'>;
   /** Null makes the location lookup fail. */
   coordinate: Coordinate | null;
@@ -29,23 +31,29 @@ export interface FakeDeviceState {
   /** Returned by the file picker. Null cancels it. */
   chosenFile: PickedFile | null;
   isMapAvailable: boolean;
+  /** True on Android. */
+  isForegroundServiceAvailable: boolean;
   /** The font for every language. A browser needs none: it selects glyphs by `lang`. */
   fontFamily?: string;
   /** `openUrl` resolves to false for any other scheme, as it does without the matching app. */
   supportedUrlSchemes: string[];
   /** The deep link that starts the next launch. */
   launchUrl: string | null;
+  /** The text from another app's share sheet that starts the next launch. */
+  launchSharedText: string | null;
   /** The data of the notification press that starts the next launch. */
   launchNotificationData: NotificationData | null;
   /** Whether the preview draws notifications, opened URLs and shared texts over the app. */
   areBannersVisible: boolean;
 
   notifications: LocalNotification[];
+  reminders: Reminder[];
   openedUrls: string[];
   sharedTexts: string[];
   sharedFiles: TextFile[];
   reportedErrors: string[];
   isBackgroundFetchEnabled: boolean;
+  isForegroundServiceRunning: boolean;
   appearance: Appearance;
   languageSetting: LanguageSetting;
 }
@@ -64,6 +72,7 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   locationPermission: 'granted',
   cameraPermission: 'undetermined',
   notificationPermission: 'granted',
+  exactAlarmPermission: 'granted',
   permissionPromptResult: 'granted',
   coordinate: SAMPLE_COORDINATES.shibuya,
   isCameraAvailable: true,
@@ -72,16 +81,20 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   isGalleryCancelled: false,
   chosenFile: null,
   isMapAvailable: true,
+  isForegroundServiceAvailable: true,
   supportedUrlSchemes: ['http', 'https', 'mailto'],
   launchUrl: null,
+  launchSharedText: null,
   launchNotificationData: null,
   areBannersVisible: true,
   notifications: [],
+  reminders: [],
   openedUrls: [],
   sharedTexts: [],
   sharedFiles: [],
   reportedErrors: [],
   isBackgroundFetchEnabled: false,
+  isForegroundServiceRunning: false,
   appearance: 'system',
   languageSetting: 'system',
 };

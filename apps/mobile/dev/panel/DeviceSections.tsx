@@ -21,6 +21,7 @@ const PERMISSION_LABELS: [PermissionKey, string][] = [
   ['locationPermission', 'Location'],
   ['cameraPermission', 'Camera'],
   ['notificationPermission', 'Notifications'],
+  ['exactAlarmPermission', 'Exact alarms'],
 ];
 const LOCATIONS = {
   'Shibuya, Tokyo': SAMPLE_COORDINATES.shibuya,
@@ -118,7 +119,7 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
         <CopyRow title="Shared file" text={state.sharedFiles.at(-1)?.text} />
       </Section>
       <Section title="Notifications and other apps">
-        <p>Displayed notifications, and the last opened URL and shared text.</p>
+        <p>Displayed notifications, scheduled reminders, and the last opened URL and shared text.</p>
         {state.notifications.map(({ id, title, body }) => (
           <ActionRow
             key={id}
@@ -126,6 +127,9 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
             detail={body}
             actions={{ Open: () => controls.pressNotification(id) }}
           />
+        ))}
+        {state.reminders.map(({ id, title, body, timestamp }) => (
+          <ActionRow key={id} title={`${new Date(timestamp).toLocaleString()}: ${title}`} detail={body} actions={{}} />
         ))}
         <CopyRow title="Opened URL" text={state.openedUrls.at(-1)} />
         <CopyRow title="Shared text" text={state.sharedTexts.at(-1)} />

@@ -28,9 +28,9 @@ export function CameraPermissionGate({
   fallback,
   children,
 }: CameraPermissionGateProps): ReactNode {
-  const { t } = useTranslation(['groups', 'common']);
-  const { camera, linking } = useDevice();
-  const { status, requestPermission } = usePermission(camera);
+  const { t } = useTranslation('groups');
+  const { camera } = useDevice();
+  const { status, requestPermission, grantAction } = usePermission(camera);
 
   useEffect(() => {
     if (status === 'undetermined') void requestPermission();
@@ -43,7 +43,7 @@ export function CameraPermissionGate({
       {(status === 'denied' || status === 'blocked') && (
         <FullHeightScrollView>
           <EmptyState icon={faCamera} hue="purple" title={t('camera.denied')} message={message}>
-            <Button label={t('common:openSettings')} onPress={() => linking.openSettings()} />
+            <Button {...grantAction} />
             {fallback}
           </EmptyState>
         </FullHeightScrollView>

@@ -66,8 +66,6 @@ export interface QrScannerProps extends CameraViewProps {
   onScan(text: string): void;
 }
 
-export type QrScanHandlers = Pick<QrScannerProps, 'onScan' | 'onError'>;
-
 export interface PhotoCameraHandle {
   capturePhoto(): Promise<LocalPhoto>;
 }
@@ -120,7 +118,7 @@ export interface MapViewProps {
 }
 
 export interface MapAdapter {
-  /** False on Android without a Google Maps key, where mounting `MapView` would crash. */
+  /** False on Android without a Google Maps key or Google Play services, where `MapView` fails. */
   isAvailable: boolean;
   MapView: ComponentType<MapViewProps>;
 }
@@ -128,6 +126,8 @@ export interface MapAdapter {
 export interface ShareAdapter {
   /** Opens the share sheet. Resolves also when the user cancels. */
   shareText(text: string): Promise<void>;
+  /** Reports each text that another app shares with this one once, also one that launched it. */
+  subscribeToIncomingText(listener: (text: string) => void): Unsubscribe;
 }
 
 export interface LocalFile {
@@ -154,19 +154,24 @@ export interface FilesAdapter {
   shareTextFile(file: TextFile): Promise<void>;
   /** Returns a multipart body with `file` in the field `fieldName`. Its name is percent-encoded. */
   createFormData(fieldName: string, file: LocalFile): Promise<FormData>;
+  /** Deletes the copies of picked files, and the files written for uploading or sharing. */
+  deleteTemporaryFiles(): void;
 }
 
 export type NotificationChannelId = 'activity' | 'requests' | 'messages';
 
 export type NotificationData = Record<string, string>;
 
-export interface LocalNotification {
+export interface NotificationContent {
   /** A notification replaces a displayed one with the same id. */
   id: string;
-  channelId: NotificationChannelId;
   title: string;
   body: string;
   data: NotificationData;
+}
+
+export interface LocalNotification extends NotificationContent {
+  channelId: NotificationChannelId;
 }
 
 export interface NotificationsAdapter extends PermissionAdapter {
@@ -180,6 +185,31 @@ export interface NotificationsAdapter extends PermissionAdapter {
   subscribeToPresses(listener: (data: NotificationData) => void): Unsubscribe;
   /** Starts or stops the periodic background task that fetches undelivered notifications. */
   setBackgroundFetchEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export interface Reminder extends NotificationContent {
+  /** Milliseconds since the epoch. A reminder with another time needs another `id`. */
+  timestamp: number;
+}
+
+/**
+ * The system displays reminders while the app is closed, and `subscribeToPresses` reports their
+ * presses. The permission is Android's for exact alarms, without which they can be late.
+ */
+export interface RemindersAdapter extends PermissionAdapter {
+  /** Creates or renames the Android channel. Call it before the first reminder is due. */
+  setChannelName(name: string): Promise<void>;
+  /** Replaces every scheduled reminder. Past ones are ignored, and the earliest 50 are kept. */
+  setReminders(reminders: Reminder[]): Promise<void>;
+}
+
+/** Keeps the process and its timers running in the background, under an ongoing notification. */
+export interface ForegroundServiceAdapter {
+  /** True on Android only. */
+  isAvailable: boolean;
+  /** Requires the app to be in the foreground. A second call updates the text. */
+  startService(text: { title: string; body: string }): Promise<void>;
+  stopService(): Promise<void>;
 }
 
 export interface AppearanceAdapter {
@@ -210,6 +240,8 @@ export interface Device {
   share: ShareAdapter;
   files: FilesAdapter;
   notifications: NotificationsAdapter;
+  reminders: RemindersAdapter;
+  foregroundService: ForegroundServiceAdapter;
   appearance: AppearanceAdapter;
   glyphs: GlyphsAdapter;
   crashReporter: CrashReporterAdapter;

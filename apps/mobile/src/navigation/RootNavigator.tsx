@@ -45,6 +45,9 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         screenOptions={({ route }) => ({
           headerShown: false,
+          // From iOS 26 the default back swipe covers the screen, and would take the die's flick,
+          // a map's pan and a row's swipe.
+          fullScreenGestureEnabled: false,
           animation: SLIDE_UP_ROUTES.has(route.name) ? 'slide_from_bottom' : 'default',
         })}
       >

@@ -33,10 +33,9 @@ export function useLocateUser(): UserLocator {
   }
 
   async function locateUser(): Promise<boolean> {
-    if ((await location.requestPermission()) !== 'granted') {
-      await explainDenial();
-      return false;
-    }
+    const permission = await location.requestPermission();
+    if (permission === 'blocked') await explainDenial();
+    if (permission !== 'granted') return false;
     setIsLocating(true);
     const coordinate = await location.getCoordinate().catch(() => null);
     setIsLocating(false);

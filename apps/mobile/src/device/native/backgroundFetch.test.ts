@@ -1,43 +1,60 @@
-import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
-import { defineTask } from 'expo-task-manager';
+import BackgroundFetch from 'react-native-background-fetch';
 
-import { defineBackgroundFetch, setBackgroundFetchEnabled } from './backgroundFetch';
+import { defineBackgroundFetch } from './backgroundFetch';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(),
-  unregisterTaskAsync: jest.fn(),
+jest.mock('react-native-background-fetch', () => ({
+  STATUS_DENIED: 1,
+  STATUS_AVAILABLE: 2,
+  configure: jest.fn(),
+  finish: jest.fn(),
+  registerHeadlessTask: jest.fn(),
+  status: jest.fn(),
+  stop: jest.fn(),
 }));
 
-function defineFetch(task = async () => {}) {
+const task = jest.fn();
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  task.mockResolvedValue();
+  BackgroundFetch.status.mockResolvedValue(BackgroundFetch.STATUS_AVAILABLE);
+});
+
+test('an event runs the task once it is enabled', async () => {
+  await defineBackgroundFetch(task)(true);
+
+  await BackgroundFetch.configure.mock.lastCall[1]('task-1');
+
+  expect(task).toHaveBeenCalledTimes(1);
+});
+
+test('a failed task still reports that it has finished', async () => {
+  task.mockRejectedValue(new Error('Network error'));
   defineBackgroundFetch(task);
-  const [taskName, runTask] = defineTask.mock.lastCall;
-  return { taskName, runTask };
-}
 
-test('a completed fetch reports success', async () => {
-  expect(await defineFetch().runTask()).toBe(BackgroundTaskResult.Success);
+  await BackgroundFetch.registerHeadlessTask.mock.lastCall[0]({ taskId: 'task-1' });
+
+  expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-1');
 });
 
-test('a rejected fetch reports failure', async () => {
-  const { runTask } = defineFetch(() => Promise.reject(new Error('Network error')));
+test('a timeout does not run the task again', async () => {
+  defineBackgroundFetch(task);
 
-  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+  await BackgroundFetch.registerHeadlessTask.mock.lastCall[0]({ taskId: 'task-1', timeout: true });
+
+  expect(task).not.toHaveBeenCalled();
 });
 
-test('enabling registers the defined task', async () => {
-  const { taskName } = defineFetch();
+test('nothing is scheduled while Background App Refresh is off', async () => {
+  BackgroundFetch.status.mockResolvedValue(BackgroundFetch.STATUS_DENIED);
 
-  await setBackgroundFetchEnabled(true);
+  await defineBackgroundFetch(task)(true);
 
-  expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
+  expect(BackgroundFetch.configure).not.toHaveBeenCalled();
 });
 
-test('disabling unregisters the defined task', async () => {
-  const { taskName } = defineFetch();
+test('disabling stops the schedule', async () => {
+  await defineBackgroundFetch(task)(false);
 
-  await setBackgroundFetchEnabled(false);
-
-  expect(unregisterTaskAsync).toHaveBeenCalledWith(taskName);
+  expect(BackgroundFetch.stop).toHaveBeenCalledTimes(1);
 });

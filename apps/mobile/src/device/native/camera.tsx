@@ -3,17 +3,12 @@ import { Platform } from 'react-native';
 import { check, PERMISSIONS, request } from 'react-native-permissions';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 
-import type { CameraAdapter, PhotoCameraProps, QrScannerProps } from '../types';
+import type { CameraAdapter, PhotoCameraProps } from '../types';
 import { createPermissionAdapter } from './permissions';
-import { useQrOutput } from './useQrOutput';
+import { QrScanner } from './QrScanner';
 
 const CAMERA_PERMISSION =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
-
-function QrScanner({ onScan, ...viewProps }: QrScannerProps): ReactElement {
-  const output = useQrOutput({ onScan, onError: viewProps.onError });
-  return <Camera {...viewProps} device="back" outputs={[output]} />;
-}
 
 function PhotoCamera({ position, ref, ...viewProps }: PhotoCameraProps): ReactElement {
   const output = usePhotoOutput({ containerFormat: 'jpeg' });

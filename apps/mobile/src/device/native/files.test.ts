@@ -41,3 +41,11 @@ test('the form data refers to the file by URI', async () => {
 
   expect(append).toHaveBeenCalledWith('file', { uri: LIST.uri, name: LIST.name, type: 'text/csv' });
 });
+
+test('deletes the files that it wrote', async () => {
+  const { uri } = await files.writeTextFile({ name: 'Lunch.csv', mimeType: 'text/csv', text: '' });
+
+  files.deleteTemporaryFiles();
+
+  expect(new File(uri).exists).toBe(false);
+});

@@ -1,11 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { v4 as createUuid } from 'uuid';
 
 import type { FilesAdapter, LocalFile, TextFile } from '../types';
 
 const TEXT_FILE_DIRECTORY_NAME = 'TextFiles';
+/** The document picker copies the chosen file to its own directory in the cache. */
+const TEMPORARY_DIRECTORY_NAMES = [TEXT_FILE_DIRECTORY_NAME, 'DocumentPicker'];
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 /** A name can hold a group's name. These characters are special in a path or in a file URI. */
 const RESERVED_CHARACTERS = /[\\/:*?"<>|#%]/g;
@@ -41,5 +43,12 @@ export const files: FilesAdapter = {
     const formData = new FormData();
     formData.append(fieldName, filePart as unknown as Blob);
     return formData;
+  },
+
+  deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import { Platform, View } from 'react-native';
 import NativeMapView from 'react-native-maps';
 
@@ -6,6 +7,7 @@ import { convertToMapDatum } from '../../utils/datum';
 import googleMapStyles from './googleMapStyles.json';
 import { createMapAdapter } from './map';
 
+jest.mock('expo', () => ({ requireNativeModule: jest.fn(() => ({ isAvailable: () => true })) }));
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual('react');
   class MapView extends Component {
@@ -47,6 +49,12 @@ function renderReadyMap(pinIds) {
 
 test('without a Google Maps key the map is available only on iOS', () => {
   expect(createMapAdapter('').isAvailable).toBe(Platform.OS === 'ios');
+});
+
+test('without Google Play services the map is available only on iOS', () => {
+  requireNativeModule.mockReturnValueOnce({ isAvailable: () => false });
+
+  expect(createMapAdapter('key').isAvailable).toBe(Platform.OS === 'ios');
 });
 
 test('with a Google Maps key the map is available', () => {

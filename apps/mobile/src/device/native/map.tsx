@@ -1,3 +1,4 @@
+import { requireNativeModule } from 'expo';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { type MapPressEvent, Marker } from 'react-native-maps';
@@ -88,7 +89,16 @@ function MapView({
   );
 }
 
+/** Implemented in modules/play-services, for Android only. */
+interface PlayServicesModule {
+  isAvailable(): boolean;
+}
+
+function canDrawGoogleMaps(apiKey: string | undefined): boolean {
+  return Boolean(apiKey) && requireNativeModule<PlayServicesModule>('PlayServices').isAvailable();
+}
+
 /** iOS draws Apple Maps, which needs no key. */
 export function createMapAdapter(googleMapsApiKey: string | undefined): MapAdapter {
-  return { isAvailable: Platform.OS === 'ios' || Boolean(googleMapsApiKey), MapView };
+  return { isAvailable: Platform.OS === 'ios' || canDrawGoogleMaps(googleMapsApiKey), MapView };
 }

@@ -22,7 +22,7 @@ jest.mock('@notifee/react-native', () => ({
     onBackgroundEvent: jest.fn(),
   },
 }));
-jest.mock('./backgroundFetch', () => ({}));
+jest.mock('./backgroundFetch', () => ({ defineBackgroundFetch: jest.fn() }));
 
 const DATA = { groupId: 'group-1' };
 const listener = jest.fn();

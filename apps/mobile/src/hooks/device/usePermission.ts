@@ -1,17 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { useDevice } from '../../device/DeviceContext';
 import type { PermissionAdapter, PermissionStatus } from '../../device/types';
 
 export interface Permission {
   /** Null until the first read. */
   status: PermissionStatus | null;
   requestPermission: () => Promise<void>;
+  /** The control that gets a missing permission: by a prompt if possible, else in the settings. */
+  grantAction: { label: string; onPress(): Promise<void> };
 }
 
 /** Reads the status again when the user returns to the screen, also from the system settings. */
 export function usePermission(adapter: PermissionAdapter): Permission {
+  const { t } = useTranslation(['settings', 'common']);
+  const { linking } = useDevice();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useFocusEffect(
@@ -27,5 +33,14 @@ export function usePermission(adapter: PermissionAdapter): Permission {
     async () => setStatus(await adapter.requestPermission()),
     [adapter],
   );
-  return { status, requestPermission };
+
+  // On Android only a request tells whether the permission is still blocked.
+  async function grantPermission(): Promise<void> {
+    const newStatus = await adapter.requestPermission();
+    setStatus(newStatus);
+    if (status === 'blocked' && newStatus === 'blocked') await linking.openSettings();
+  }
+
+  const label = status === 'blocked' ? t('common:openSettings') : t('permission.allow');
+  return { status, requestPermission, grantAction: { label, onPress: grantPermission } };
 }

@@ -1,0 +1,27 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { SYSTEM_SETTINGS_URL } from '../../../dev/fakes/fakeDeviceState';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
+import { useDevice } from '../../device/DeviceContext';
+import { PermissionAlert } from './PermissionAlert';
+
+function LocationAlert() {
+  return <PermissionAlert adapter={useDevice().location} message="Location is off" />;
+}
+
+test('a denied permission is requested again', async () => {
+  const { controls } = renderWithProviders(<LocationAlert />, { deviceState: { locationPermission: 'denied' } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Allow' }));
+
+  await waitFor(() => expect(screen.queryByText('Location is off')).toBeNull());
+  expect(controls.getState().openedUrls).toEqual([]);
+});
+
+test('a blocked permission opens the settings', async () => {
+  const { controls } = renderWithProviders(<LocationAlert />, { deviceState: { locationPermission: 'blocked' } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+
+  await waitFor(() => expect(controls.getState().openedUrls).toEqual([SYSTEM_SETTINGS_URL]));
+});
