@@ -114,5 +114,13 @@ export function createFakeDevice(
     },
     crashReporter: { reportError: (error) => recordCall('reportedErrors', String(error)) },
   };
-  return { device, controls: { ...store, openDeepLink: deepLinks.emit, shareIntoApp: incomingTexts.emit, pressNotification } };
+  return {
+    device,
+    controls: {
+      ...store,
+      openDeepLink: deepLinks.emit,
+      shareIntoApp: incomingTexts.emit,
+      pressNotification,
+    },
+  };
 }

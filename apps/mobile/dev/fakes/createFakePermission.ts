@@ -1,7 +1,8 @@
 import type { PermissionAdapter } from '../../src/device/types';
 import type { FakeDeviceStore } from './fakeDeviceStore';
 
-export type PermissionKey = 'locationPermission' | 'cameraPermission' | 'notificationPermission' | 'exactAlarmPermission';
+export type PermissionKey =
+  'locationPermission' | 'cameraPermission' | 'notificationPermission' | 'exactAlarmPermission';
 
 export function createFakePermission(
   store: FakeDeviceStore,

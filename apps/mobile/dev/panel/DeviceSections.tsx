@@ -119,7 +119,9 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
         <CopyRow title="Shared file" text={state.sharedFiles.at(-1)?.text} />
       </Section>
       <Section title="Notifications and other apps">
-        <p>Displayed notifications, scheduled reminders, and the last opened URL and shared text.</p>
+        <p>
+          Displayed notifications, scheduled reminders, and the last opened URL and shared text.
+        </p>
         {state.notifications.map(({ id, title, body }) => (
           <ActionRow
             key={id}
@@ -129,7 +131,12 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
           />
         ))}
         {state.reminders.map(({ id, title, body, timestamp }) => (
-          <ActionRow key={id} title={`${new Date(timestamp).toLocaleString()}: ${title}`} detail={body} actions={{}} />
+          <ActionRow
+            key={id}
+            title={`${new Date(timestamp).toLocaleString()}: ${title}`}
+            detail={body}
+            actions={{}}
+          />
         ))}
         <CopyRow title="Opened URL" text={state.openedUrls.at(-1)} />
         <CopyRow title="Shared text" text={state.sharedTexts.at(-1)} />

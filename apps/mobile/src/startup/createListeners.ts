@@ -48,10 +48,11 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
     },
   });
 
-  // The image cache holds only chat photos, which the next account must not be able to read.
+  // The next account must not be able to read this one's photos and exports.
   startListening({
     actionCreator: signedOut,
     effect: async () => {
+      dependencies.device.files.deleteTemporaryFiles();
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   });

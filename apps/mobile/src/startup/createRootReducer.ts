@@ -7,6 +7,7 @@ import { chatActivitySlice } from '../store/chatActivitySlice';
 import { citySlice } from '../store/citySlice';
 import { connectivitySlice } from '../store/connectivitySlice';
 import { draftsSlice } from '../store/draftsSlice';
+import { instantNotificationsSlice } from '../store/instantNotificationsSlice';
 import { outboxSlice } from '../store/outboxSlice';
 import { pendingInviteSlice } from '../store/pendingInviteSlice';
 import { pendingLoginSlice } from '../store/pendingLoginSlice';
@@ -40,6 +41,10 @@ export function createRootReducer(storage: StorageAdapter) {
     city: addSlice(citySlice, { owner: 'account', isPersisted: true }),
     connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
     drafts: addSlice(draftsSlice, { owner: 'account', isPersisted: true }),
+    instantNotifications: addSlice(instantNotificationsSlice, {
+      owner: 'account',
+      isPersisted: true,
+    }),
     outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
     pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),

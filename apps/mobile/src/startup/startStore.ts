@@ -31,6 +31,7 @@ function subscribeToDevice(store: AppStore, device: Device): Unsubscribe {
  * device's connectivity. Resolves when the state is ready for the first render.
  */
 export async function startStore(store: AppStore, device: Device): Promise<Unsubscribe> {
+  device.files.deleteTemporaryFiles();
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
   const stopCachePersistence = await startCachePersistence(store, device);
   const unsubscribeFromDevice = subscribeToDevice(store, device);

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { i18n } from '../i18n/i18n';
 import { LANGUAGES } from '../i18n/language';
-import { formatInviteCode, parseInviteCode } from './inviteCode';
+import { formatInviteCode, isInviteDeepLink, parseInviteCode } from './inviteCode';
 
 const OPTIONS = { seed: 1 };
 const FULL_WIDTH_OFFSET = 0xfee0;
@@ -84,4 +84,13 @@ test.each([
   'WIFI:S:K7PM4XQ2;;',
 ])('%j has no code', (text) => {
   expect(parseInviteCode(text)).toBeNull();
+});
+
+test.each([
+  ['forkroll://join/K7PM4XQ2', true],
+  ['https://forkroll.example/join/K7PM4XQ2', true],
+  ['forkroll://expo-sharing', false],
+  ['https://forkroll.example/meal/abc', false],
+])('whether %s is an invite', (url, expected) => {
+  expect(isInviteDeepLink(url)).toBe(expected);
 });

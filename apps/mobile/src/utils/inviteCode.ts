@@ -1,6 +1,7 @@
 /** The server's alphabet, which omits the look-alikes 0, O, 1, I and L. */
 const CODE_PATTERN = /^[2-9A-HJKMNP-Z]{8}$/;
-const DEEP_LINK_PREFIX = 'forkroll://join';
+/** The app's own scheme, or the server's link, which the system hands to an installed app. */
+const DEEP_LINK_PATTERN = /^(forkroll:\/|https?:\/\/[^/]+)\/join/i;
 const LINK_PATTERN = /(?:FORKROLL:\/|HTTPS?:\/\/\S+?)\/JOIN\/([0-9A-Z]+)/g;
 const SEPARATORS = /[\s\u200b-\u200f\u2010-\u2015\u2060\u2212\u30fc-]/g;
 
@@ -20,7 +21,7 @@ export function parseInviteCode(text: string): string | null {
 }
 
 export function isInviteDeepLink(url: string): boolean {
-  return url.toLowerCase().startsWith(DEEP_LINK_PREFIX);
+  return DEEP_LINK_PATTERN.test(url);
 }
 
 /** Splits the code into two halves for reading aloud, as in "K7PM 4XQ2". */

@@ -15,7 +15,11 @@ export function createForegroundServiceAdapter(): ForegroundServiceAdapter {
     isAvailable: Platform.OS === 'android',
 
     async startService({ title, body }) {
-      await notifee.createChannel({ id: SERVICE_ID, name: title, importance: AndroidImportance.LOW });
+      await notifee.createChannel({
+        id: SERVICE_ID,
+        name: title,
+        importance: AndroidImportance.LOW,
+      });
       await notifee.displayNotification({
         id: SERVICE_ID,
         title,

@@ -25,7 +25,11 @@ interface NativeDeviceOptions {
   backgroundTask(): Promise<void>;
 }
 
-export function createNativeDevice({ sentryDsn, googleMapsApiKey, backgroundTask }: NativeDeviceOptions): Device {
+export function createNativeDevice({
+  sentryDsn,
+  googleMapsApiKey,
+  backgroundTask,
+}: NativeDeviceOptions): Device {
   return {
     // First, so that a failure in another adapter is reported.
     crashReporter: createCrashReporter(sentryDsn),

@@ -16,7 +16,9 @@ async function displayNotification(notification: LocalNotification): Promise<voi
 }
 
 /** Call this at the top level of the entry point, where Notifee expects its background handler. */
-export function createNotificationsAdapter(backgroundTask: () => Promise<void>): NotificationsAdapter {
+export function createNotificationsAdapter(
+  backgroundTask: () => Promise<void>,
+): NotificationsAdapter {
   return {
     ...createPermissionAdapter({
       name: 'notifications',

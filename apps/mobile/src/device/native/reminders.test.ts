@@ -74,5 +74,7 @@ test('a request opens the alarm settings on Android only', async () => {
 
   await reminders.requestPermission();
 
-  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });

@@ -37,7 +37,9 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 
   // Without the permission, Notifee would drop an exact alarm silently.
   const isExact = (await getPermission()) === 'granted';
-  const type = isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const type = isExact
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   for (const reminder of upcoming) {
     await notifee.createTriggerNotification(buildNotification(reminder, CHANNEL_ID), {
       type: TriggerType.TIMESTAMP,

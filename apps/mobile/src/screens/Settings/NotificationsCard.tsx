@@ -1,3 +1,4 @@
+import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
@@ -8,6 +9,11 @@ import { Card } from '../../components/Card';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useDevice } from '../../device/DeviceContext';
 import type { AccountResponse } from '../../services/api/generatedApi';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  instantNotificationsToggled,
+  selectHasInstantNotifications,
+} from '../../store/instantNotificationsSlice';
 import { PermissionAlert } from './PermissionAlert';
 import { useUpdateSettings } from './useUpdateSettings';
 
@@ -19,7 +25,9 @@ const TOGGLES = [
 
 export function NotificationsCard({ user }: { user: AccountResponse }): ReactElement {
   const { t } = useTranslation('settings');
-  const { notifications } = useDevice();
+  const { notifications, reminders, foregroundService } = useDevice();
+  const dispatch = useAppDispatch();
+  const hasInstantNotifications = useAppSelector(selectHasInstantNotifications);
   const updateSettings = useUpdateSettings();
 
   return (
@@ -35,6 +43,17 @@ export function NotificationsCard({ user }: { user: AccountResponse }): ReactEle
           onToggle={(isOn) => updateSettings({ [field]: isOn })}
         />
       ))}
+      {foregroundService.isAvailable && (
+        <SettingsRow
+          label={t('notifications.instant')}
+          description={t('notifications.instantDescription')}
+          icon={faBolt}
+          hue="purple"
+          isOn={hasInstantNotifications}
+          onToggle={(isOn) => dispatch(instantNotificationsToggled(isOn))}
+        />
+      )}
+      <PermissionAlert adapter={reminders} message={t('notifications.inexactReminders')} />
     </Card>
   );
 }

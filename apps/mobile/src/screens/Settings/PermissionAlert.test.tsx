@@ -10,7 +10,9 @@ function LocationAlert() {
 }
 
 test('a denied permission is requested again', async () => {
-  const { controls } = renderWithProviders(<LocationAlert />, { deviceState: { locationPermission: 'denied' } });
+  const { controls } = renderWithProviders(<LocationAlert />, {
+    deviceState: { locationPermission: 'denied' },
+  });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Allow' }));
 
@@ -19,7 +21,9 @@ test('a denied permission is requested again', async () => {
 });
 
 test('a blocked permission opens the settings', async () => {
-  const { controls } = renderWithProviders(<LocationAlert />, { deviceState: { locationPermission: 'blocked' } });
+  const { controls } = renderWithProviders(<LocationAlert />, {
+    deviceState: { locationPermission: 'blocked' },
+  });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
 

@@ -13,6 +13,7 @@ export function addNotificationListeners(startListening: StartListening): void {
     effect: async (_action, { extra: { device } }) => {
       await Promise.all([
         clearNotifications(device),
+        device.reminders.setReminders([]),
         device.notifications.setBackgroundFetchEnabled(false),
       ]);
     },

@@ -8,6 +8,7 @@ import { selectIsConnected } from '../../store/realtimeSlice';
 import { groupsApi } from '../api/groupsApi';
 import { syncNotifications } from './notificationThunks';
 import { openNotificationTarget } from './openNotificationTarget';
+import { useInstantNotifications } from './useInstantNotifications';
 
 export const REGISTRATION_RETRY_DELAY_MS = 30_000;
 
@@ -69,5 +70,6 @@ export function useNotifications(): void {
   useChannelNames();
   useNotificationSync();
   usePermissionPrompt();
+  useInstantNotifications();
   useEffect(() => notifications.subscribeToPresses(openNotificationTarget), [notifications]);
 }

@@ -9,6 +9,10 @@ export const MIN_RETRY_DELAY_MS = 1_000;
 export const MAX_RETRY_DELAY_MS = 30_000;
 export const SESSION_EXPIRED_CLOSE_CODE = 4401;
 
+export function buildSocketUrl(apiUrl: string): string {
+  return `${apiUrl.replace(/^http/, 'ws')}/socket`;
+}
+
 export interface SocketClientOptions {
   createSocket(): WebSocket;
   /** A connection starts with its first heartbeat, which follows this call as an event. */

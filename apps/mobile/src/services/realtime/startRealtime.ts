@@ -7,7 +7,7 @@ import { selectAccessToken, signedOut } from '../../store/sessionSlice';
 import type { AppStore } from '../../store/types';
 import { applyServerEvent } from './applyServerEvent';
 import { refetchAfterConnection } from './recovery';
-import { SocketClient } from './SocketClient';
+import { buildSocketUrl, SocketClient } from './SocketClient';
 import { startPresenceReports } from './startPresenceReports';
 
 /**
@@ -17,7 +17,7 @@ import { startPresenceReports } from './startPresenceReports';
 export function startRealtime(store: AppStore, accessToken: string): Unsubscribe {
   const { dispatch, getState } = store;
   const { device, apiUrl } = dispatch((_dispatch, _getState, dependencies) => dependencies);
-  const socketUrl = `${apiUrl.replace(/^http/, 'ws')}/socket`;
+  const socketUrl = buildSocketUrl(apiUrl);
   const isCurrentSession = (): boolean => selectAccessToken(getState()) === accessToken;
   let isNewConnection = false;
 
