@@ -8,8 +8,11 @@ export function createCity(name: string): CityResponse {
     nameJa: name,
     countryCode: 'JP',
     region: name,
+    regionZh: name,
+    regionJa: name,
     lat: 35,
     lng: 139,
     timeZone: 'Asia/Tokyo',
+    holidays: [],
   };
 }

@@ -2,8 +2,9 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from forkroll.cities.borders import list_country_codes
 from forkroll.cities.service import SUGGESTED_GEONAME_IDS, search_cities
-from forkroll.cities.table import list_neighbors, load_cities, locate_city
+from forkroll.cities.table import list_cities_in, list_neighbors, locate_city
 
 
 @pytest.mark.parametrize(
@@ -22,6 +23,9 @@ from forkroll.cities.table import list_neighbors, load_cities, locate_city
         ("zurich", "Zürich"),
         ("xian", "Xi'an"),
         ("ＯＳＡＫＡ", "Osaka"),
+        ("Saigon", "Ho Chi Minh City"),
+        ("Cologne", "Köln"),
+        ("München", "Munich"),
         ("Vancouver, BC", "Vancouver"),
     ],
 )
@@ -63,10 +67,60 @@ def test_point_belongs_to_its_metropolis(lat, lng, expected_name):
 @settings(max_examples=25)
 @given(st.floats(-90, 90), st.floats(-180, 180))
 def test_cell_cache_agrees_with_a_full_scan(lat, lng):
-    expected = min(load_cities(), key=lambda city: city.compute_scaled_distance(lat, lng))
+    cities = list_cities_in(list_country_codes(lat, lng))
+    expected = min(cities, key=lambda city: city.compute_scaled_distance(lat, lng))
     assert locate_city(lat, lng) == expected
 
 
 def test_kawasaki_is_a_neighbor_of_tokyo():
     tokyo = search_cities("Tokyo")[0]
     assert "Kawasaki" in [city.name_en for city in list_neighbors(tokyo.id, tokyo.lat, tokyo.lng)]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("昆山", "Kunshan"),
+        ("江阴", "Jiangyin"),
+        ("许昌", "Xuchang"),
+        ("新乡", "Xinxiang"),
+        ("湖州", "Huzhou"),
+        ("襄阳", "Xiangyang"),
+        ("淮安", "Huai'an"),
+        ("Washington DC", "Washington"),
+        ("Washington, D.C.", "Washington"),
+        ("Bangalore", "Bengaluru"),
+        ("Bombay", "Mumbai"),
+        ("Brooklyn", "New York"),
+        ("Kowloon", "Hong Kong"),
+        ("Valletta", "Valletta"),
+    ],
+)
+def test_search_finds_a_city_by_its_usual_name_or_a_district(query, expected_name):
+    assert search_cities(query)[0].name_en == expected_name
+
+
+def test_city_precedes_a_larger_one_that_has_a_district_of_its_name():
+    assert search_cities("Cambridge")[0].name_en == "Cambridge"
+
+
+@pytest.mark.parametrize(
+    ("lat", "lng", "expected_code"),
+    [
+        pytest.param(22.45, 114.165, "HK", id="Tai Po"),
+        pytest.param(1.437, 103.786, "SG", id="Woodlands"),
+        pytest.param(22.2167, 113.5430, "CN", id="Gongbei"),
+        pytest.param(42.3149, -83.0364, "CA", id="Windsor"),
+        pytest.param(32.5556, -117.0470, "US", id="San Ysidro"),
+        pytest.param(48.5730, 7.8150, "DE", id="Kehl"),
+        pytest.param(43.7384, 7.4246, "MC", id="Monaco"),
+        pytest.param(21.0285, 105.8542, "VN", id="Hanoi, in the time zone of Bangkok"),
+        pytest.param(42.6629, 21.1655, "XK", id="Pristina, in the time zone of Belgrade"),
+    ],
+)
+def test_city_is_in_the_country_of_the_point(lat, lng, expected_code):
+    assert locate_city(lat, lng).country_code == expected_code
+
+
+def test_point_at_sea_gets_the_nearest_city():
+    assert locate_city(33.0, 137.0).country_code == "JP"

@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 
 import { useSearchText } from '../../hooks/form/useSearchText';
 import { useCityName } from '../../hooks/group/useCityName';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useSearchCitiesQuery } from '../../services/api/citiesApi';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
@@ -57,6 +58,7 @@ function CityList({ selectedCity, onSelect }: CityListProps): ReactElement {
   const { t } = useTranslation('cities');
   const { t: translateCountry } = useTranslation('countries');
   const styles = useStyles();
+  const language = useLanguage();
   const getCityName = useCityName();
   const { text, setText, query } = useSearchText(LIMITS.searchCities.query);
   const citiesQuery = useSearchCitiesQuery({ query });
@@ -69,7 +71,7 @@ function CityList({ selectedCity, onSelect }: CityListProps): ReactElement {
     const subtitle = joinDetails([
       isLocated && t('picker.located'),
       name !== city.nameEn && city.nameEn,
-      describeCityArea(city, citiesQuery.data ?? [], translateCountry),
+      describeCityArea(city, citiesQuery.data ?? [], translateCountry, language),
     ]);
     return (
       <ListRow

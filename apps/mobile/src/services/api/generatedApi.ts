@@ -907,11 +907,16 @@ export type CityResponse = {
   nameZh: string;
   nameJa: string;
   countryCode: string;
+  /** In English. */
   region: string;
+  regionZh: string;
+  regionJa: string;
   lat: number;
   lng: number;
   /** An IANA name, such as `Asia/Tokyo`. */
   timeZone: string;
+  /** The country's public holidays in the next three months, for evaluating opening hours. */
+  holidays: string[];
 };
 export type GroupResponse = {
   id: string;

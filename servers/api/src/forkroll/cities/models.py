@@ -14,6 +14,8 @@ class City(Base):
     name_ja: Mapped[str]
     country_code: Mapped[str]
     region: Mapped[str]
+    region_zh: Mapped[str]
+    region_ja: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]
     population: Mapped[int]

@@ -1,5 +1,5 @@
 from functools import cache
-from itertools import islice
+from operator import itemgetter
 
 from forkroll.cities.table import CityRecord, compute_city_id, load_cities
 from forkroll.core.search_text import compact_search_text
@@ -31,7 +31,7 @@ SUGGESTED_GEONAME_IDS = {
     "Paris": 2988507,
 }
 
-# Names that people type and the table lacks: kana readings, local spellings and abbreviations.
+# Names that people type and the table lacks: kana readings and abbreviations.
 ALIASES_BY_GEONAME_ID = {
     1850147: "とうきょう 東京都",
     1848354: "よこはま",
@@ -48,12 +48,9 @@ ALIASES_BY_GEONAME_ID = {
     1819729: "ホンコン HK",
     1668341: "タイペイ",
     1835848: "서울",
-    1566083: "Saigon",
     5128581: "NYC NewYorkCity",
     5368361: "LA",
     5391959: "SF 三藩市",
-    2886242: "Cologne",
-    2867714: "München",
 }
 
 
@@ -78,7 +75,7 @@ def list_suggested_cities() -> list[CityRecord]:
 
 
 def search_cities(query: str) -> list[CityRecord]:
-    """Returns prefix matches before other matches, each by population."""
+    """Returns prefixes of names and whole aliases before other matches, each by population."""
     if not query.strip():
         return list_suggested_cities()
     # "Vancouver, BC" and "上海市" name a city that the table lists without the suffix.
@@ -86,9 +83,18 @@ def search_cities(query: str) -> list[CityRecord]:
     key = key.removesuffix("市") or key
     if not key:
         return []
-    matches = [(names, city) for names, city in _index_names() if key in names]
-    matches.sort(key=lambda match: f" {key}" not in match[0])
-    return [city for _, city in islice(matches, MAX_RESULT_COUNT)]
+    index = _index_names()
+    # "Brooklyn" means New York, but "Cambridge" does not mean Boston.
+    is_city_name = any(f" {key} " in names for names, _ in index)
+    matches = []
+    for names, city in index:
+        aliases = f" {city.aliases} "
+        if f" {key}" in names or (not is_city_name and f" {key} " in aliases):
+            matches.append((0, city))
+        elif key in names or f" {key}" in aliases:
+            matches.append((1, city))
+    matches.sort(key=itemgetter(0))
+    return [city for _, city in matches[:MAX_RESULT_COUNT]]
 
 
 @cache

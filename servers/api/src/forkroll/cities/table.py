@@ -11,6 +11,7 @@ from functools import cache, lru_cache
 from importlib.resources import files
 from uuid import NAMESPACE_URL, UUID, uuid5
 
+from forkroll.cities.borders import list_country_codes
 from forkroll.core.geo import compute_distance_meters
 
 NEIGHBOR_RADIUS_METERS = 40_000
@@ -29,10 +30,14 @@ class CityRecord:
     name_ja: str
     country_code: str
     region: str
+    region_zh: str
+    region_ja: str
     lat: float
     lng: float
     population: int
     time_zone: str
+    aliases: str
+    """Other names and the names of districts, as search keys between spaces."""
 
     def compute_scaled_distance(self, lat: float, lng: float, offset_meters: float = 0) -> float:
         """Returns the distance relative to the city's radius, which grows as √population."""
@@ -57,23 +62,35 @@ def load_cities() -> tuple[CityRecord, ...]:
             name_ja=row["name_ja"],
             country_code=row["country_code"],
             region=row["region"],
+            region_zh=row["region_zh"],
+            region_ja=row["region_ja"],
             lat=float(row["lat"]),
             lng=float(row["lng"]),
             population=int(row["population"]),
             time_zone=row["time_zone"],
+            aliases=row["aliases"],
         )
         for row in csv.DictReader(table.splitlines())
     )
     return tuple(sorted(cities, key=lambda city: -city.population))
 
 
+@cache
+def list_cities_in(country_codes: tuple[str, ...]) -> tuple[CityRecord, ...]:
+    """Returns every city if those countries have none."""
+    cities = load_cities()
+    return tuple(city for city in cities if city.country_code in country_codes) or cities
+
+
 @lru_cache(maxsize=4096)
-def _list_cell_candidates(row: int, column: int) -> tuple[CityRecord, ...]:
+def _list_cell_candidates(
+    row: int, column: int, country_codes: tuple[str, ...]
+) -> tuple[CityRecord, ...]:
     """Returns the cities that `locate_city` can return for some point of the cell."""
     lat, lng = row / _CELLS_PER_DEGREE, column / _CELLS_PER_DEGREE
     upper_bound = math.inf
     candidates = []
-    for city in load_cities():
+    for city in list_cities_in(country_codes):
         if city.compute_scaled_distance(lat, lng, -_CELL_RADIUS_METERS) <= upper_bound:
             candidates.append(city)
             upper_bound = min(
@@ -83,9 +100,12 @@ def _list_cell_candidates(row: int, column: int) -> tuple[CityRecord, ...]:
 
 
 def locate_city(lat: float, lng: float) -> CityRecord:
-    """Returns the city that a point belongs to. Plain distance would often give a suburb."""
+    """Returns the city that a point belongs to, within its own country or territory.
+
+    Plain distance would often give a suburb.
+    """
     candidates = _list_cell_candidates(
-        round(lat * _CELLS_PER_DEGREE), round(lng * _CELLS_PER_DEGREE)
+        round(lat * _CELLS_PER_DEGREE), round(lng * _CELLS_PER_DEGREE), list_country_codes(lat, lng)
     )
     return min(candidates, key=lambda city: city.compute_scaled_distance(lat, lng))
 
