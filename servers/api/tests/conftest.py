@@ -10,8 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.database import create_scratch_database, delete_redis_keys
 from forkroll.accounts.passwords import PASSWORD_CONTEXT
+from forkroll.core.rate_limits import RateLimiter
 from forkroll.dependencies import create_dependencies
 from forkroll.places.catalog import CatalogPlaceProvider
+from tests.support.clients import create_id
 from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
 from tests.support.server import start_server
 
@@ -76,6 +78,16 @@ def use_real_catalog(server):
     server.app.state.dependencies = replace(server.dependencies, place_provider=provider)
     yield
     server.app.state.dependencies = server.dependencies
+
+
+@pytest.fixture
+def use_production_limits(server):
+    redis = server.dependencies.redis
+    own_namespace = replace(redis, prefix=redis.build_key(create_id()))
+    test_limiter = server.app.state.rate_limiter
+    server.app.state.rate_limiter = RateLimiter(own_namespace, multiplier=1)
+    yield
+    server.app.state.rate_limiter = test_limiter
 
 
 @pytest.fixture

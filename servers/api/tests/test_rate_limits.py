@@ -1,22 +1,11 @@
-from dataclasses import replace
-
 import pytest
 
 from forkroll.core import rate_limits
-from forkroll.core.rate_limits import RateLimiter
-from tests.support.clients import create_id, fetch_response, fetch_status, read_error
+from tests.support.clients import fetch_response, fetch_status, read_error
 from tests.support.mail import request_mail, sign_up
 from tests.support.server import create_email
 
-
-@pytest.fixture(autouse=True)
-def use_production_limits(server):
-    redis = server.dependencies.redis
-    own_namespace = replace(redis, prefix=redis.build_key(create_id()))
-    test_limiter = server.app.state.rate_limiter
-    server.app.state.rate_limiter = RateLimiter(own_namespace, multiplier=1)
-    yield
-    server.app.state.rate_limiter = test_limiter
+pytestmark = pytest.mark.usefixtures("use_production_limits")
 
 
 async def exceed_limit(limit, send_request):
@@ -29,7 +18,8 @@ async def exceed_limit(limit, send_request):
 async def test_logins_are_limited(server, owner):
     response = await fetch_response(
         exceed_limit(
-            rate_limits.LOGINS_PER_CLIENT_AND_EMAIL, lambda: server.log_in(owner.email, "a guess")
+            rate_limits.FAILED_LOGINS_PER_CLIENT_AND_EMAIL,
+            lambda: server.log_in(owner.email, "a guess"),
         )
     )
 
@@ -59,7 +49,9 @@ async def test_clients_behind_a_trusted_proxy_are_limited_separately(server, own
             "/auth/login", json=body, headers={"X-Forwarded-For": client_address}
         )
 
-    await exceed_limit(rate_limits.LOGINS_PER_CLIENT_AND_EMAIL, lambda: log_in_from("192.0.2.1"))
+    await exceed_limit(
+        rate_limits.FAILED_LOGINS_PER_CLIENT_AND_EMAIL, lambda: log_in_from("192.0.2.1")
+    )
 
     assert await fetch_status(log_in_from("192.0.2.2")) == 401
     # The proxy appends the real address to whatever the client sent.
@@ -90,7 +82,7 @@ async def test_join_requests_are_limited(group, non_member):
 async def test_password_checks_are_limited(non_member):
     response = await fetch_response(
         exceed_limit(
-            rate_limits.PASSWORD_CHECKS_PER_USER,
+            rate_limits.FAILED_PASSWORD_CHECKS_PER_USER,
             lambda: non_member.delete_account("a guess"),
         )
     )

@@ -5,6 +5,7 @@ export function createTestUser(overrides: Partial<AccountResponse> = {}): Accoun
   return {
     id: TEST_CREDENTIALS.userId,
     email: 'mei@example.com',
+    pendingEmail: null,
     displayName: 'Mei',
     language: 'system',
     notifyActivity: true,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.clients import fetch_error
+from tests.support.clients import fetch_error, fetch_response
 from tests.support.mail import request_mail
 
 
@@ -99,3 +99,13 @@ async def test_deletion_removes_the_users_rows(server, group, member, restaurant
     await member.delete_account()
 
     assert await server.execute_sql(select_rows, id=member.id) == []
+
+
+@pytest.mark.parametrize(
+    "name",
+    ["Deleted user", "ＤＥＬＥＴＥＤ  User.", "已注销用户", "已註銷用戶", "退会したユーザー"],
+)
+async def test_name_of_a_deleted_account_is_refused(member, name):
+    response = await fetch_response(member.patch("/account", displayName=name))
+
+    assert response.json()["fields"] == [{"field": "displayName", "code": "reserved_name"}]

@@ -21,7 +21,7 @@ async def open_link(server, mail, method="GET"):
 
 async def submit_link_form(server, mail, **fields):
     link = read_link(mail)
-    return await server.http.post(link.path, data={**link.params, **fields})
+    return await server.http.post(link.path, params=link.params, data={**link.params, **fields})
 
 
 async def sign_up(server, email, **overrides):

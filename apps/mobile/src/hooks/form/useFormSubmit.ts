@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { toApiError, type ApiError } from '../../services/api/apiError';
 import { useErrorMessage } from '../request/useErrorMessage';
 
-function getFieldErrorKey(code: string): 'fields.tooLong' | 'fields.tooShort' | 'fields.invalid' {
+type FieldErrorKey = `fields.${'reservedName' | 'tooLong' | 'tooShort' | 'invalid'}`;
+
+function getFieldErrorKey(code: string): FieldErrorKey {
+  if (code === 'reserved_name') return 'fields.reservedName';
   if (code.endsWith('too_long')) return 'fields.tooLong';
   return code.endsWith('too_short') ? 'fields.tooShort' : 'fields.invalid';
 }

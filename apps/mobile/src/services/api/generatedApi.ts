@@ -341,6 +341,26 @@ const injectedRtkApi = api.injectEndpoints({
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
       query: () => ({ url: `/auth/logout`, method: 'POST' }),
     }),
+    logOutOtherDevices: build.mutation<LogOutOtherDevicesApiResponse, LogOutOtherDevicesApiArg>({
+      query: () => ({ url: `/account/other-sessions`, method: 'DELETE' }),
+    }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/account/password`,
+        method: 'PUT',
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    requestEmailChange: build.mutation<RequestEmailChangeApiResponse, RequestEmailChangeApiArg>({
+      query: (queryArg) => ({
+        url: `/account/pending-email`,
+        method: 'PUT',
+        body: queryArg.changeEmailRequest,
+      }),
+    }),
+    cancelEmailChange: build.mutation<CancelEmailChangeApiResponse, CancelEmailChangeApiArg>({
+      query: () => ({ url: `/account/pending-email`, method: 'DELETE' }),
+    }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/account` }),
     }),
@@ -634,6 +654,18 @@ export type LogInApiArg = {
 };
 export type LogOutApiResponse = unknown;
 export type LogOutApiArg = void;
+export type LogOutOtherDevicesApiResponse = unknown;
+export type LogOutOtherDevicesApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type RequestEmailChangeApiResponse = /** status 200 Successful Response */ AccountResponse;
+export type RequestEmailChangeApiArg = {
+  changeEmailRequest: ChangeEmailRequest;
+};
+export type CancelEmailChangeApiResponse = /** status 200 Successful Response */ AccountResponse;
+export type CancelEmailChangeApiArg = void;
 export type GetAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
 export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
@@ -841,6 +873,7 @@ export type ErrorCode =
   | 'invalid_credentials'
   | 'email_not_verified'
   | 'wrong_password'
+  | 'email_unchanged'
   | 'owns_groups'
   | 'city_not_found'
   | 'group_not_found'
@@ -1354,6 +1387,8 @@ export type LanguageSetting = 'system' | 'en' | 'zh' | 'ja';
 export type AccountResponse = {
   id: string;
   email: string;
+  /** The address that replaces `email` once the link sent to it is used. */
+  pendingEmail: string | null;
   displayName: string;
   language: LanguageSetting;
   notifyActivity: boolean;
@@ -1368,6 +1403,19 @@ export type LoginResponse = {
 };
 export type LoginRequest = {
   email: string;
+  password: string;
+  /** For the new verification mail, which is sent if the last link has expired. */
+  language?: Language;
+};
+export type ChangePasswordRequest = {
+  password: string;
+  newPassword: string;
+  language: Language;
+};
+export type ChangeEmailRequest = {
+  email: string;
+  /** The app's current language, used unless the account has a language setting. */
+  language: Language;
   password: string;
 };
 export type UpdateAccountRequest = {

@@ -10,8 +10,9 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from forkroll.accounts.mail_queue import TOKEN_PURPOSES
 from forkroll.accounts.mail_tokens import issue_token
-from forkroll.accounts.models import MailKind, QueuedMail, TokenPurpose, User
+from forkroll.accounts.models import MailKind, QueuedMail, User
 from forkroll.config import Settings
 from forkroll.core.i18n import translate_text
 from forkroll.core.mail import Mailer, RecipientRejectedError, contains_encoded_word
@@ -25,23 +26,31 @@ CLAIM_DURATION = timedelta(seconds=PROCESSING_TIMEOUT_SECONDS)
 MAIL_QUEUE = RowQueue(
     "mail", QueuedMail.id, QueuedMail.next_attempt_at <= func.now(), QueuedMail.next_attempt_at
 )
-PAGE_PATHS = {
-    TokenPurpose.VERIFY_EMAIL: "/auth/verify",
-    TokenPurpose.RESET_PASSWORD: "/auth/reset-password",
-}
-TOKEN_PURPOSES = {
-    MailKind.VERIFY_EMAIL: TokenPurpose.VERIFY_EMAIL,
-    MailKind.RESET_PASSWORD: TokenPurpose.RESET_PASSWORD,
-    MailKind.ALREADY_REGISTERED: TokenPurpose.RESET_PASSWORD,
+LINK_PATHS = {
+    MailKind.VERIFY_EMAIL: "/auth/verify",
+    MailKind.RESET_PASSWORD: "/auth/reset-password",
+    MailKind.ALREADY_REGISTERED: "/auth/reset-password",
+    MailKind.CHANGE_EMAIL: "/auth/change-email",
+    MailKind.DELETE_ACCOUNT: "/auth/delete-account",
+    MailKind.EMAIL_CHANGED: "/support",
+    MailKind.PASSWORD_CHANGED: "/support",
 }
 
 
-def build_message(settings: Settings, mail: QueuedMail, recipient: str, token: str) -> EmailMessage:
+def issue_link(session: AsyncSession, settings: Settings, mail: QueuedMail) -> str:
+    parameters: dict[str, str] = {}
+    if purpose := TOKEN_PURPOSES.get(mail.kind):
+        parameters["token"] = issue_token(session, mail.user_id, purpose)
+    parameters["language"] = mail.language
+    return f"{settings.public_url}{LINK_PATHS[mail.kind]}?{urlencode(parameters)}"
+
+
+def build_message(
+    settings: Settings, mail: QueuedMail, recipient: str, link_url: str
+) -> EmailMessage:
     """The mail omits the display name, which anyone can choose for an unverified address."""
     if contains_encoded_word(recipient):
         raise RecipientRejectedError("The address contains an encoded word")
-    query = urlencode({"token": token, "language": mail.language})
-    link_url = f"{settings.public_url}{PAGE_PATHS[TOKEN_PURPOSES[mail.kind]]}?{query}"
     text = {
         name: translate_text(mail.language, f"{mail.kind}_mail.{name}")
         for name in ("subject", "body", "button", "footer")
@@ -63,8 +72,8 @@ async def claim_mail(
 ) -> EmailMessage | None:
     """Returns None if another worker has the mail. A claim expires, so a crash loses no mail."""
     result = await session.execute(
-        select(QueuedMail, User.email)
-        .join(User)
+        select(QueuedMail, func.coalesce(QueuedMail.recipient, User.email))
+        .join_from(QueuedMail, User)
         .where(QueuedMail.id == mail_id, MAIL_QUEUE.is_due)
         .with_for_update(of=QueuedMail, skip_locked=True)
     )
@@ -73,8 +82,7 @@ async def claim_mail(
         return None
     mail, recipient = row
     mail.next_attempt_at = datetime.now(UTC) + CLAIM_DURATION
-    token = issue_token(session, mail.user_id, TOKEN_PURPOSES[mail.kind])
-    return build_message(settings, mail, recipient, token)
+    return build_message(settings, mail, recipient, issue_link(session, settings, mail))
 
 
 async def deliver_mail(work_factory: UnitOfWorkFactory, settings: Settings, mailer: Mailer) -> None:

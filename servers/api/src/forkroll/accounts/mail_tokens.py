@@ -3,6 +3,7 @@
 import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -13,7 +14,21 @@ from forkroll.accounts.models import MailToken, TokenPurpose, User
 TOKEN_LIFETIMES = {
     TokenPurpose.VERIFY_EMAIL: timedelta(hours=24),
     TokenPurpose.RESET_PASSWORD: timedelta(hours=1),
+    TokenPurpose.CHANGE_EMAIL: timedelta(hours=24),
+    TokenPurpose.DELETE_ACCOUNT: timedelta(hours=1),
 }
+
+
+class TokenStatus(StrEnum):
+    VALID = auto()
+    USED = auto()
+    INVALID = auto()
+
+
+def get_token_status(mail_token: MailToken | None) -> TokenStatus:
+    if mail_token is None:
+        return TokenStatus.INVALID
+    return TokenStatus.USED if mail_token.is_used else TokenStatus.VALID
 
 
 def hash_token(token: str) -> str:
@@ -34,11 +49,13 @@ def issue_token(session: AsyncSession, user_id: UUID, purpose: TokenPurpose) -> 
 async def find_token(session: AsyncSession, token: str, purpose: TokenPurpose) -> MailToken | None:
     """Returns the unexpired token, used or not."""
     return await session.scalar(
-        select(MailToken).where(
+        select(MailToken)
+        .where(
             MailToken.token_hash == hash_token(token),
             MailToken.purpose == purpose,
             MailToken.expires_at > func.now(),
         )
+        .execution_options(populate_existing=True)
     )
 
 

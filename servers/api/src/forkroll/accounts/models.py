@@ -23,11 +23,17 @@ class MailKind(StrEnum):
     VERIFY_EMAIL = auto()
     RESET_PASSWORD = auto()
     ALREADY_REGISTERED = auto()
+    CHANGE_EMAIL = auto()
+    DELETE_ACCOUNT = auto()
+    EMAIL_CHANGED = auto()
+    PASSWORD_CHANGED = auto()
 
 
 class TokenPurpose(StrEnum):
     VERIFY_EMAIL = auto()
     RESET_PASSWORD = auto()
+    CHANGE_EMAIL = auto()
+    DELETE_ACCOUNT = auto()
 
 
 class User(Base):
@@ -35,7 +41,12 @@ class User(Base):
 
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
+    # The address that replaces `email` once its link is used.
+    pending_email: Mapped[str | None]
     password_hash: Mapped[str]
+    # From the last sign-up with this address after its verification. It grants nothing: a login
+    # with it gets the answer of an unverified account, which hides that the address is registered.
+    decoy_password_hash: Mapped[str | None]
     is_verified: Mapped[bool] = mapped_column(default=False)
     display_name: Mapped[str]
     language: Mapped[LanguageSetting] = mapped_column(default=LanguageSetting.SYSTEM)
@@ -75,6 +86,8 @@ class QueuedMail(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     kind: Mapped[MailKind]
     language: Mapped[Language]
+    # Null sends the mail to the address that the user has at that time.
+    recipient: Mapped[str | None]
     # A worker that is sending the mail moves this forward, so that no other worker sends it.
     next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
     created_at: Mapped[CreationTime]

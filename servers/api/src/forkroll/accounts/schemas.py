@@ -7,9 +7,10 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from forkroll.accounts.models import LanguageSetting
-from forkroll.core.i18n import Language
+from forkroll.core.i18n import Language, translate_text
 from forkroll.core.mail import contains_encoded_word
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.core.search_text import compact_search_text
 from forkroll.core.text import normalize_width
 
 MIN_PASSWORD_LENGTH = 8
@@ -28,8 +29,20 @@ def normalize_email(email: str) -> str:
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
+def refuse_reserved_name(name: str) -> str:
+    """The app shows a deleted account under a name of its own, in any of its languages."""
+    reserved_names = [
+        translate_text(language, "notification.deleted_user") for language in Language
+    ]
+    if compact_search_text(name) in map(compact_search_text, reserved_names):
+        raise PydanticCustomError("reserved_name", "The name stands for a deleted account")
+    return name
+
+
 Email = Annotated[Text, Field(min_length=1, max_length=254), AfterValidator(normalize_email)]
-DisplayName = Annotated[Text, Field(min_length=1, max_length=30), SINGLE_LINE]
+DisplayName = Annotated[
+    Text, Field(min_length=1, max_length=30), AfterValidator(refuse_reserved_name), SINGLE_LINE
+]
 # Unlike `Text`, a password keeps its surrounding spaces.
 Password = Annotated[
     str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, pattern=r"^[^\x00]*$")
@@ -51,11 +64,25 @@ class SignUpRequest(MailRequest):
 class LoginRequest(Schema):
     email: Email
     password: Password
+    language: Language = Language.EN
+    """For the new verification mail, which is sent if the last link has expired."""
+
+
+class ChangePasswordRequest(Schema):
+    password: Password
+    new_password: NewPassword
+    language: Language
+
+
+class ChangeEmailRequest(MailRequest):
+    password: Password
 
 
 class AccountResponse(Schema):
     id: UUID
     email: str
+    pending_email: str | None
+    """The address that replaces `email` once the link sent to it is used."""
     display_name: str
     language: LanguageSetting
     notify_activity: bool

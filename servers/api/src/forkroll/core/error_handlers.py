@@ -1,6 +1,8 @@
 """Converts exceptions to `ErrorResponse` bodies."""
 
 import logging
+from collections.abc import Awaitable, Callable
+from typing import Any
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -10,12 +12,15 @@ from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from forkroll.core.errors import ApiError, ErrorCode, ErrorResponse, FieldError
+from forkroll.core.pages import is_page_request, render_error_page
 
 logger = logging.getLogger(__name__)
 
 OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError, RedisError, StorageError)
 ERROR_CODES_BY_STATUS = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.BODY_TOO_LARGE}
 MAX_FIELD_ERROR_COUNT = 20
+
+ErrorHandler = Callable[[Request, Any], Awaitable[Response]]
 
 
 def build_error_response(status_code: int, body: ErrorResponse) -> Response:
@@ -81,11 +86,19 @@ async def handle_unexpected_error(request: Request, error: Exception) -> Respons
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    app.exception_handler(ApiError)(handle_api_error)
-    app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(HTTPException)(handle_http_error)
-    app.exception_handler(exc.IntegrityError)(handle_integrity_error)
-    app.exception_handler(exc.NoResultFound)(handle_missing_row)
-    app.exception_handler(Exception)(handle_unexpected_error)
+    def add_handler(error_class: type[Exception], handle_error: ErrorHandler) -> None:
+        @app.exception_handler(error_class)
+        async def respond_to_error(request: Request, error: Exception) -> Response:
+            response = await handle_error(request, error)
+            if is_page_request(request):
+                return await render_error_page(request, response.status_code)
+            return response
+
+    add_handler(ApiError, handle_api_error)
+    add_handler(RequestValidationError, handle_validation_error)
+    add_handler(HTTPException, handle_http_error)
+    add_handler(exc.IntegrityError, handle_integrity_error)
+    add_handler(exc.NoResultFound, handle_missing_row)
+    add_handler(Exception, handle_unexpected_error)
     for error_class in OUTAGE_ERRORS:
-        app.exception_handler(error_class)(handle_outage)
+        add_handler(error_class, handle_outage)

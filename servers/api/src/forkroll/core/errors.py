@@ -18,6 +18,7 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     EMAIL_NOT_VERIFIED = auto()
     WRONG_PASSWORD = auto()
+    EMAIL_UNCHANGED = auto()
     OWNS_GROUPS = auto()
     CITY_NOT_FOUND = auto()
     GROUP_NOT_FOUND = auto()

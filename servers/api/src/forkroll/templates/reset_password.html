@@ -2,9 +2,8 @@
 {% block title %}{{ t("reset_password_page.title") }}{% endblock %}
 {% block content %}
 <p>{{ t("reset_password_page.body") }}</p>
-<form method="post" action="reset-password">
+<form method="post">
   <input type="hidden" name="token" value="{{ token }}" />
-  <input type="hidden" name="language" value="{{ language }}" />
   <label for="password">{{ t("reset_password_page.label") }}</label>
   <input
     id="password"

@@ -3,14 +3,13 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from forkroll.accounts.locking import lock_user
+from forkroll.accounts.mail_queue import cancel_mail_links
 from forkroll.accounts.models import User
-from forkroll.accounts.passwords import verify_password
-from forkroll.accounts.registration import cancel_mail_links
 from forkroll.accounts.sessions import revoke_sessions
-from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.join_requests import decide_request
 from forkroll.membership.access import load_group
@@ -20,13 +19,8 @@ from forkroll.workflows.departure import end_membership
 from forkroll.workflows.user_changes import lock_related_groups, record_user_change
 
 
-async def delete_account(work: UnitOfWork, user_id: UUID, password: str) -> None:
+async def delete_account(work: UnitOfWork, user_id: UUID) -> None:
     """Foreign keys delete the user's own rows, and set null on messages and restaurants."""
-    password_hash = await work.session.scalar(select(User.password_hash).where(User.id == user_id))
-    await work.commit()
-    if not await verify_password(password, password_hash):
-        raise ForbiddenError(ErrorCode.WRONG_PASSWORD, "The password is incorrect")
-
     await lock_user(work.session, user_id)
     group_ids = await lock_related_groups(work, user_id)
     await record_user_change(work, user_id)

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from forkroll.accounts.authentication import CurrentUser
+from forkroll.accounts.password_limits import confirm_password
 from forkroll.accounts.schemas import AccountResponse, DeleteAccountRequest, UpdateAccountRequest
-from forkroll.core import rate_limits
 from forkroll.core.injection import Limiter, Work
 from forkroll.workflows import account_deletion, profile
 
@@ -25,5 +25,5 @@ async def update_account(
 async def delete_account(
     work: Work, user: CurrentUser, limiter: Limiter, body: DeleteAccountRequest
 ) -> None:
-    await limiter.enforce_limit(rate_limits.PASSWORD_CHECKS_PER_USER, user.id)
-    await account_deletion.delete_account(work, user.id, body.password)
+    await confirm_password(work, limiter, user.id, body.password)
+    await account_deletion.delete_account(work, user.id)
