@@ -1,15 +1,26 @@
-"""Validates an upload and re-encodes it."""
+"""Validates an upload and re-encodes it, within a fixed budget of memory and threads."""
 
+import asyncio
+import mmap
 import struct
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
 from PIL import ExifTags, Image
 
-from forkroll.core.errors import ErrorCode, UnprocessableError
+from forkroll.core.errors import ErrorCode, UnavailableError, UnprocessableError
 
 MAX_UPLOAD_SIDE_PIXELS = 8192
+# A sample is one channel of one pixel. Decoding a progressive JPEG buffers every sample, even for
+# a reduced output, so the largest photo needs 400 MB.
+MAX_SAMPLE_COUNT = 3 * MAX_UPLOAD_SIDE_PIXELS**2
+MAX_SMALL_SAMPLE_COUNT = 3 * 2048**2
+DECODER_BYTES_PER_SAMPLE = 2
+# The decoder passes over the whole image for each scan. Encoders write about ten.
+MAX_SCAN_COUNT = 200
+START_OF_SCAN_MARKER = b"\xff\xda"
 STORED_SIZE_PIXELS = (1600, 1600)
 STORED_JPEG_QUALITY = 80
 # `ImageOps.exif_transpose` also serializes the other tags again, which raises on a malformed one.
@@ -23,6 +34,11 @@ TRANSPOSITIONS_BY_ORIENTATION = {
     8: Image.Transpose.ROTATE_90,
 }
 
+# One thread each bounds the memory, and leaves the default executor to password hashing. The app
+# scales its photos before it uploads them, so they never wait for a large image.
+SMALL_IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="small-images")
+LARGE_IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="large-images")
+
 
 @dataclass(frozen=True)
 class EncodedImage:
@@ -35,8 +51,40 @@ def build_dimensions_error() -> UnprocessableError:
     return UnprocessableError(
         ErrorCode.PHOTO_DIMENSIONS_INVALID,
         f"The photo's width and height must be at most {MAX_UPLOAD_SIDE_PIXELS} pixels, "
-        "and at least 1 pixel after scaling",
+        f"and at least 1 pixel after scaling, with at most {MAX_SAMPLE_COUNT} samples",
     )
+
+
+def build_not_jpeg_error() -> UnprocessableError:
+    return UnprocessableError(
+        ErrorCode.PHOTO_NOT_JPEG,
+        f"The file is not a complete JPEG image of at most {MAX_SCAN_COUNT} scans",
+    )
+
+
+def validate_jpeg(upload: BinaryIO) -> int:
+    """Checks the limits without decoding the image, and returns its number of samples."""
+    upload.seek(0)
+    if upload.read().count(START_OF_SCAN_MARKER) > MAX_SCAN_COUNT:
+        raise build_not_jpeg_error()
+    try:
+        with Image.open(upload, formats=["JPEG"]) as source:
+            sample_count = source.width * source.height * len(source.getbands())
+    except Image.DecompressionBombError as error:
+        raise build_dimensions_error() from error
+    except OSError as error:
+        raise build_not_jpeg_error() from error
+    if max(source.size) > MAX_UPLOAD_SIDE_PIXELS or sample_count > MAX_SAMPLE_COUNT:
+        raise build_dimensions_error()
+    return sample_count
+
+
+def can_allocate_memory(byte_count: int) -> bool:
+    try:
+        mmap.mmap(-1, byte_count, flags=mmap.MAP_PRIVATE).close()
+    except OSError:
+        return False
+    return True
 
 
 def read_transposition(image: Image.Image) -> Image.Transpose | None:
@@ -48,28 +96,42 @@ def read_transposition(image: Image.Image) -> Image.Transpose | None:
     return TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
 
 
+def decode_jpeg(upload: BinaryIO) -> tuple[Image.Image, bytes | None]:
+    """Returns the image, upright and scaled, and its color profile."""
+    with Image.open(upload, formats=["JPEG"]) as source:
+        # With a gap of 1, the decoder itself reduces the image as far as it can.
+        source.thumbnail(STORED_SIZE_PIXELS, reducing_gap=1)
+        if 0 in source.size:
+            raise build_dimensions_error()
+        color_profile = source.info.get("icc_profile") if source.mode == "RGB" else None
+        transposition = read_transposition(source)
+        image = source.convert("RGB")
+    return image if transposition is None else image.transpose(transposition), color_profile
+
+
 def reencode_jpeg(upload: BinaryIO) -> EncodedImage:
     """Returns the image upright and with no metadata except its color profile."""
+    decoder_bytes = validate_jpeg(upload) * DECODER_BYTES_PER_SAMPLE
     try:
-        with Image.open(upload, formats=["JPEG"]) as source:
-            if max(source.size) > MAX_UPLOAD_SIDE_PIXELS:
-                raise build_dimensions_error()
-            source.thumbnail(STORED_SIZE_PIXELS)
-            if 0 in source.size:
-                raise build_dimensions_error()
-            color_profile = source.info.get("icc_profile") if source.mode == "RGB" else None
-            transposition = read_transposition(source)
-            image = source.convert("RGB")
-    except Image.DecompressionBombError as error:
-        raise build_dimensions_error() from error
-    except OSError as error:
-        raise UnprocessableError(
-            ErrorCode.PHOTO_NOT_JPEG, "The file is not a complete JPEG image"
+        image, color_profile = decode_jpeg(upload)
+    except (OSError, MemoryError) as error:
+        # Pillow reports a failed allocation in libjpeg as a broken data stream.
+        if isinstance(error, OSError) and can_allocate_memory(decoder_bytes):
+            raise build_not_jpeg_error() from error
+        raise UnavailableError(
+            ErrorCode.SERVICE_UNAVAILABLE, "The server lacks the memory to decode the photo"
         ) from error
 
-    if transposition is not None:
-        image = image.transpose(transposition)
     image.info.clear()
     output = BytesIO()
     image.save(output, "JPEG", quality=STORED_JPEG_QUALITY, icc_profile=color_profile)
     return EncodedImage(output.getvalue(), image.width, image.height)
+
+
+async def process_upload(upload: BinaryIO) -> EncodedImage:
+    """Runs `reencode_jpeg` in the executor for the image's size."""
+    loop = asyncio.get_running_loop()
+    sample_count = await loop.run_in_executor(SMALL_IMAGE_EXECUTOR, validate_jpeg, upload)
+    is_small = sample_count <= MAX_SMALL_SAMPLE_COUNT
+    executor = SMALL_IMAGE_EXECUTOR if is_small else LARGE_IMAGE_EXECUTOR
+    return await loop.run_in_executor(executor, reencode_jpeg, upload)

@@ -1,6 +1,5 @@
 """The lifecycle of a stored photo: uploaded, attached to a message, discarded and deleted."""
 
-from asyncio import to_thread
 from collections.abc import Sequence
 from contextlib import suppress
 from datetime import UTC, datetime, timedelta
@@ -15,7 +14,7 @@ from forkroll.core.jobs import Job
 from forkroll.core.retries import RowQueue, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
 from forkroll.membership.access import GroupAccess
-from forkroll.photos.images import reencode_jpeg
+from forkroll.photos.images import process_upload
 from forkroll.photos.models import Photo
 from forkroll.schemas.messages import MessagePhoto
 
@@ -39,7 +38,7 @@ async def upload_photo(access: GroupAccess, storage: ObjectStore, file: UploadFi
     if (file.size or 0) > MAX_UPLOAD_BYTES:
         raise TooLargeError(ErrorCode.PHOTO_TOO_LARGE, f"The file exceeds {MAX_UPLOAD_BYTES} bytes")
     await access.work.commit()
-    image = await to_thread(reencode_jpeg, file.file)
+    image = await process_upload(file.file)
 
     # The row is committed before the file exists, so the cleanup job knows every file.
     photo = Photo(
