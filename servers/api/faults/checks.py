@@ -8,7 +8,7 @@ from faults.workload import Workload
 from harness.chat_client import ChatClient
 from harness.waiting import wait_until
 
-MAX_RESPONSE_SECONDS = 6
+MAX_RESPONSE_SECONDS = 5
 EXPECTED_STATUSES = {200, 201, 204, 409, 503}
 
 

@@ -5,8 +5,8 @@ import signal
 import socket
 import subprocess
 import sys
-from collections.abc import Mapping, Sequence
-from contextlib import suppress
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import contextmanager, suppress
 from pathlib import Path
 from typing import Self
 
@@ -21,6 +21,12 @@ FORKROLL_PATH = str(Path(sys.executable).with_name("forkroll"))
 def find_free_port() -> int:
     with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         return listener.getsockname()[1]
+
+
+def send_signal(process_ids: Sequence[int], signal_number: signal.Signals) -> None:
+    for process_id in process_ids:
+        with suppress(ProcessLookupError):
+            os.kill(process_id, signal_number)
 
 
 class ManagedProcess:
@@ -54,6 +60,24 @@ class ManagedProcess:
             os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
+    def read_rss_kibibytes(self) -> int:
+        return int(subprocess.check_output(["ps", "-o", "rss=", "-p", str(self.process.pid)]))
+
+    def list_child_ids(self) -> list[int]:
+        command = ["pgrep", "-P", str(self.process.pid)]
+        return list(map(int, subprocess.run(command, capture_output=True).stdout.split()))
+
+    @contextmanager
+    def pause(self) -> Iterator[None]:
+        """Also stops the children, which in PostgreSQL have process groups of their own."""
+        self.process.send_signal(signal.SIGSTOP)
+        process_ids = [self.process.pid, *self.list_child_ids()]
+        try:
+            send_signal(process_ids, signal.SIGSTOP)
+            yield
+        finally:
+            send_signal(process_ids, signal.SIGCONT)
+
     def __enter__(self) -> Self:
         self.start()
         return self
@@ -79,12 +103,12 @@ def create_command_process(settings: Settings, log_directory: Path, command: str
 
 
 class ApiProcess(ManagedProcess):
-    def __init__(self, settings: Settings, log_directory: Path) -> None:
+    def __init__(self, settings: Settings, log_directory: Path, *options: str) -> None:
         self.port = find_free_port()
         self.url = f"http://{LOOPBACK_HOST}:{self.port}"
         self.socket_url = f"ws://{LOOPBACK_HOST}:{self.port}/socket"
         super().__init__(
-            [FORKROLL_PATH, "serve", f"--port={self.port}"],
+            [FORKROLL_PATH, "serve", f"--port={self.port}", *options],
             log_directory / f"api-{self.port}.log",
             build_environment(settings),
         )

@@ -10,9 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.database import create_scratch_database, delete_redis_keys
 from forkroll.accounts.passwords import PASSWORD_CONTEXT
+from forkroll.core import database
 from forkroll.core.rate_limits import RateLimiter
 from forkroll.dependencies import create_dependencies
 from forkroll.places.catalog import CatalogPlaceProvider
+from harness.waiting import TIMEOUT_SECONDS
 from tests.support.clients import create_id
 from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
 from tests.support.server import start_server
@@ -27,6 +29,8 @@ hypothesis_settings.register_profile(
 )
 hypothesis_settings.load_profile("seeded")
 PASSWORD_CONTEXT.update(bcrypt_sha256__rounds=4)
+# On a loaded machine, a test can hold a lock for longer than the production timeout.
+database.LOCK_TIMEOUT_SECONDS = TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="session")

@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 from typing import Any
+from weakref import WeakValueDictionary
 
 import uvicorn
 from fastapi import FastAPI
@@ -120,6 +121,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app.state.settings = settings
     app.state.dependencies = dependencies
     app.state.job_batcher = job_batcher
+    app.state.group_write_queues = WeakValueDictionary()
     app.state.socket_hub = SocketHub(dependencies.redis)
     app.state.rate_limiter = RateLimiter(dependencies.redis, settings.rate_limit_multiplier)
     app.state.work_factory = UnitOfWorkFactory(

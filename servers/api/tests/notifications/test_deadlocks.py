@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.clients import fetch_status
 from tests.support.locks import hold_locks
 
 LOCK_NOTIFICATION = "SELECT FROM device_notifications WHERE id = :id FOR UPDATE"
@@ -27,5 +28,5 @@ async def test_acknowledgement_does_not_deadlock_with_delivery(
         )
         await delivery.execute_sql(f"{LOCK_NOTIFICATION} NOWAIT", id=second_id)
 
-    assert (await acknowledgement).status_code == 204
+    assert await fetch_status(acknowledgement) == 204
     assert await owner.fetch_json("/notifications") == []

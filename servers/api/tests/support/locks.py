@@ -23,13 +23,15 @@ class OpenTransaction:
         await self.connection.execute(text(statement), parameters)
 
     async def start_blocked_request(self, request):
-        """Returns the task of `request` once it waits for a lock."""
+        """Returns the task of `request` once it waits for a lock or in a write queue."""
         task = asyncio.create_task(request)
         self.tasks.append(task)
 
         async def is_blocked():
             [(waiting_count,)] = await self.server.execute_sql(COUNT_WAITING_BACKENDS)
-            return task.done() or waiting_count >= len(self.tasks)
+            queues = self.server.app.state.group_write_queues.values()
+            queued_count = sum(queue.waiting_count for queue in queues)
+            return task.done() or waiting_count + queued_count >= len(self.tasks)
 
         await wait_until(is_blocked)
         return task

@@ -6,14 +6,29 @@ from collections.abc import Mapping
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Enum, Executable, MetaData, Row, Text, func, make_url
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    Row,
+    Text,
+    event,
+    exc,
+    func,
+    make_url,
+)
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from forkroll.config import DatabaseSettings
+from forkroll.core.stall_detection import StallDetector
 
-CONNECT_TIMEOUT_SECONDS = 3
-POOL_TIMEOUT_SECONDS = 5
+CONNECT_TIMEOUT_SECONDS = 2
+LOCK_TIMEOUT_SECONDS = 2
+POOL_TIMEOUT_SECONDS = 4
 
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 CreationTime = Annotated[datetime, mapped_column(server_default=func.now())]
@@ -47,16 +62,29 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def convert_disconnection(context: ExceptionContext) -> Exception | None:
+    """Reports a session that the server ended as an outage, whichever error class psycopg chose."""
+    if context.is_disconnect and isinstance(context.sqlalchemy_exception, exc.InternalError):
+        return exc.OperationalError(None, None, context.original_exception)
+    return None
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
+        },
         # Parameters hold notes and message text, which must not reach exception messages.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "handle_error", convert_disconnection)
+    StallDetector(settings.database_url, CONNECT_TIMEOUT_SECONDS).attach_to_engine(engine)
+    return engine
 
 
 async def fetch_row(

@@ -21,7 +21,7 @@ from forkroll.groups.schemas import (
     JoinRequestResponse,
     TypedInviteCode,
 )
-from forkroll.membership.access import GroupId, OwnerAccess, OwnerWriteAccess
+from forkroll.membership.access import GROUP_WRITE_QUEUE, GroupId, OwnerAccess, OwnerWriteAccess
 
 router = APIRouter(tags=["joining"])
 
@@ -74,7 +74,7 @@ async def regenerate_invite(access: OwnerWriteAccess, settings: AppSettings) -> 
     return await invites.regenerate_invite(access, settings)
 
 
-@router.post("/groups/{groupId}/join-request", status_code=204)
+@router.post("/groups/{groupId}/join-request", status_code=204, dependencies=[GROUP_WRITE_QUEUE])
 async def create_join_request(
     work: Work,
     user: CurrentUser,
@@ -86,7 +86,7 @@ async def create_join_request(
     await join_requests.create_join_request(work, user.id, group_id, body.invite_code)
 
 
-@router.delete("/groups/{groupId}/join-request", status_code=204)
+@router.delete("/groups/{groupId}/join-request", status_code=204, dependencies=[GROUP_WRITE_QUEUE])
 async def cancel_join_request(work: Work, user: CurrentUser, group_id: GroupId) -> None:
     await join_requests.cancel_join_request(work, user.id, group_id)
 

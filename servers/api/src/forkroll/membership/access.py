@@ -4,11 +4,12 @@ A write locks the group row first and reads the members after that. This one rul
 ownership transfer, leaving, duplicate saves, picks, polls and message order.
 """
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path
+from fastapi import Depends, Path, Request
 from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,12 +19,17 @@ from forkroll.core.database import fetch_row
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.core.injection import Work
 from forkroll.core.unit_of_work import UnitOfWork
+from forkroll.core.write_queue import WriteQueue
 from forkroll.membership.models import Group, Membership
 
 GroupId = Annotated[UUID, Path(alias="groupId")]
 
+# If the lock's holder is paused or cut off, PostgreSQL ends its transaction after this idle time.
+SET_IDLE_TIMEOUT = func.set_config("idle_in_transaction_session_timeout", "4s", True)
 LOCK_GROUP = (
-    select(Group.id).where(Group.id == bindparam("group_id")).with_for_update(key_share=True)
+    select(Group.id, SET_IDLE_TIMEOUT)
+    .where(Group.id == bindparam("group_id"))
+    .with_for_update(key_share=True)
 )
 SELECT_GROUP_MEMBERS = (
     select(Group.owner_id, Group.city_id, func.array_agg(Membership.user_id).label("member_ids"))
@@ -94,11 +100,28 @@ def require_ownership(access: GroupAccess) -> GroupAccess:
     return access
 
 
+async def queue_group_write(request: Request, group_id: GroupId, work: Work) -> AsyncIterator[None]:
+    """Lets one write per group use the connection pool, so that a busy group slows no other."""
+    queue = request.app.state.group_write_queues.setdefault(group_id, WriteQueue())
+    if work.session.in_transaction():
+        # An earlier dependency of the route holds a connection, which must not wait with it.
+        await work.commit()
+    async with queue.admit_write():
+        yield
+        await work.commit()
+
+
+GROUP_WRITE_QUEUE = Depends(queue_group_write, scope="function")
+"""The first dependency of each route that calls `lock_group`."""
+
+
 async def authorize_member(group_id: GroupId, work: Work, user: CurrentUser) -> GroupAccess:
     return require_membership(await load_group(work, group_id), user)
 
 
-async def authorize_member_write(group_id: GroupId, work: Work, user: CurrentUser) -> GroupAccess:
+async def authorize_member_write(
+    _: Annotated[None, GROUP_WRITE_QUEUE], group_id: GroupId, work: Work, user: CurrentUser
+) -> GroupAccess:
     return require_membership(await lock_group(work, group_id), user)
 
 
