@@ -1,9 +1,12 @@
 import pytest
 
 from forkroll.cities.models import City
+from forkroll.places.catalog import CatalogPlaceProvider
 from forkroll.places.records import PlaceRecord
 from forkroll.places.store import store_places
 from harness.cities import TOKYO_ID
+
+PROVIDER = CatalogPlaceProvider()
 
 
 @pytest.fixture
@@ -23,3 +26,19 @@ def add_places(session):
         return await session.run_sync(store_places, records)
 
     return add_places
+
+
+@pytest.fixture
+def search_places(session, tokyo):
+    async def search_places(query, city=tokyo, **options):
+        return await PROVIDER.search_places(session, query, city, **options)
+
+    return search_places
+
+
+@pytest.fixture
+def search_names(search_places):
+    async def search_names(query, **options):
+        return [place.name for place in (await search_places(query, **options)).places]
+
+    return search_names

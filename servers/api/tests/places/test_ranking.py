@@ -3,15 +3,11 @@ from string import ascii_lowercase
 from hypothesis import given
 from hypothesis import strategies as st
 
+from forkroll.cities.table import locate_city
 from forkroll.places.query import list_prefixes, list_typo_prefixes, parse_query
 from forkroll.places.ranking import MatchRank, rank_match
 from forkroll.places.records import PlaceRecord
-from forkroll.places.terms import (
-    build_search_names,
-    build_search_text,
-    build_terms,
-    compute_signature,
-)
+from forkroll.places.terms import build_search_entry, compute_signature
 
 LATIN_WORD = st.text(ascii_lowercase, min_size=5, max_size=12)
 WORDS = st.lists(
@@ -19,20 +15,18 @@ WORDS = st.lists(
 )
 
 
-def build_record(name):
-    return PlaceRecord(place_id="test:1", name=name, lat=0, lng=0)
+def build_entry(name):
+    record = PlaceRecord(place_id="test:1", name=name, lat=0, lng=0)
+    return build_search_entry(record, locate_city(0, 0))
 
 
 def rank_name(text, name):
-    record = build_record(name)
-    names = build_search_names(record)
-    return rank_match(parse_query(text), names, build_search_text(record, names))
+    entry = build_entry(name)
+    return rank_match(parse_query(text), entry.names, entry.text, entry.readings)
 
 
 def is_reachable(prefixes, name):
-    record = build_record(name)
-    terms = build_terms(record, build_search_names(record))
-    return any(term.startswith(prefix) for term in terms for prefix in prefixes)
+    return any(term.startswith(prefix) for term in build_entry(name).terms for prefix in prefixes)
 
 
 @st.composite

@@ -46,7 +46,7 @@ class RecordingPushGateway:
 class FakePlaceProvider:
     resolve_references = staticmethod(resolve_references)
 
-    async def search_places(self, session, query, city):
+    async def search_places(self, session, query, city, position, offset):
         places = [KNOWN_PLACE] if query in KNOWN_PLACE.name else []
         return PlaceSearchResponse(places=places, has_catalog=True, attributions=[])
 

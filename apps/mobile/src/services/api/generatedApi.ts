@@ -190,8 +190,12 @@ const injectedRtkApi = api.injectEndpoints({
     searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/places`,
+        headers: {
+          'Coarse-Position': queryArg['Coarse-Position'],
+        },
         params: {
           query: queryArg.query,
+          offset: queryArg.offset,
         },
       }),
     }),
@@ -538,6 +542,9 @@ export type SearchPlacesApiResponse = /** status 200 Successful Response */ Plac
 export type SearchPlacesApiArg = {
   groupId: string;
   query: string;
+  offset?: number;
+  /** `lat,lng` with at most two decimals. Access logs record URLs, not headers. */
+  'Coarse-Position'?: string | null;
 };
 export type ResolveLinkApiResponse = /** status 200 Successful Response */ ResolvedPlace;
 export type ResolveLinkApiArg = {
@@ -1168,6 +1175,11 @@ export type PlaceResponse = {
   branch: string | null;
   address: string | null;
   area: string | null;
+  /** `area` in Latin letters, if it is in Japanese or Chinese. */
+  areaEn: string | null;
+  /** The nearest station, or else the street. */
+  landmark: string | null;
+  landmarkEn: string | null;
   cuisine: string | null;
   lat: number | null;
   lng: number | null;
@@ -1180,6 +1192,10 @@ export type PlaceSearchResponse = {
   /** False if no place has been imported for the city. */
   hasCatalog: boolean;
   attributions: string[];
+  /** No place has every word of the query, so these have only some. */
+  isPartial: boolean;
+  /** Null on the last page. */
+  nextOffset: number | null;
 };
 export type ResolvedPlace = {
   /** Null if the place is not in the catalog. */
@@ -1192,6 +1208,11 @@ export type ResolvedPlace = {
   branch: string | null;
   address: string | null;
   area: string | null;
+  /** `area` in Latin letters, if it is in Japanese or Chinese. */
+  areaEn: string | null;
+  /** The nearest station, or else the street. */
+  landmark: string | null;
+  landmarkEn: string | null;
   cuisine: string | null;
   lat: number | null;
   lng: number | null;

@@ -1,18 +1,19 @@
-"""Fetches places by term prefix. The limits bound the work, whatever the size of the catalog."""
+"""Fetches places by their terms. The limits bound the work, whatever the size of the catalog."""
 
+import math
 from collections.abc import Sequence
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, column, text
+from sqlalchemy import BigInteger, TextualSelect, bindparam, column, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.core.database import fetch_row
-from forkroll.places.terms import compute_signature
+from forkroll.places.links.model import Coordinate
+from forkroll.places.terms import LAST_CHARACTER, compute_signature, format_name_term
 
-MAX_SCANNED_PER_PREFIX = 500
-MAX_MATCHES_PER_PREFIX = 20
-MAX_CANDIDATE_COUNT = 45
+MAX_BRANCH_COUNT = 2_000
 # Swapping two characters changes three character pairs; other edits change fewer.
 MAX_PAIRS_PER_TYPO = 3
 
@@ -29,95 +30,171 @@ class Candidate(NamedTuple):
     branch: str | None
     address: str | None
     area: str | None
+    landmark: str | None
+    landmark_en: str | None
     cuisine: str | None
     lat: float
     lng: float
     search_names: list[str]
+    search_readings: str
     search_text: str
 
 
-# Each LIMIT also stops the planner from reordering the loops, so cities and prefixes are tried in
-# the given order. The scalar subqueries hide the array lengths, so one cached plan serves every
-# query. Lists are passed as text, which the driver encodes several times faster.
-# chr(1114111) is the last code point.
-CANDIDATES_SQL = text(f"""
-    SELECT DISTINCT ON (row_id) {", ".join(Candidate._fields)}
-    FROM (
-        SELECT city_matches.*
-        FROM unnest((SELECT string_to_array(:city_ids, ' ')::uuid[])) AS city (id)
-        CROSS JOIN LATERAL (
-            SELECT prefix_matches.*
-            FROM unnest((SELECT string_to_array(:prefixes, ' '))) AS probe (prefix)
-            CROSS JOIN LATERAL (
-                SELECT place.*
-                FROM (
-                    SELECT place_row_id, signature FROM place_terms
-                    WHERE city_id = city.id AND term >= prefix AND term < prefix || chr(1114111)
-                    ORDER BY term LIMIT {MAX_SCANNED_PER_PREFIX}
-                ) AS terms
-                CROSS JOIN LATERAL (
-                    SELECT * FROM places WHERE row_id = place_row_id LIMIT 1
-                ) AS place
-                WHERE (
-                        bit_count((:signature & ~signature)::bit(64)) <= :max_missing_bits
-                        OR :other_signature & ~signature = 0
-                    )
-                    AND search_text LIKE ALL ((SELECT string_to_array(:all_patterns, ' '))::text[])
-                    AND search_text LIKE ANY ((SELECT string_to_array(:any_patterns, ' '))::text[])
-                LIMIT {MAX_MATCHES_PER_PREFIX}
-            ) AS prefix_matches
-            LIMIT {MAX_CANDIDATE_COUNT}
-        ) AS city_matches
-        LIMIT {MAX_CANDIDATE_COUNT}
-    ) AS matches
-""")
-# Declared columns let SQLAlchemy cache the result's metadata.
-SELECT_CANDIDATES = CANDIDATES_SQL.bindparams(
-    bindparam("signature", type_=BigInteger), bindparam("other_signature", type_=BigInteger)
-).columns(*map(column, Candidate._fields))
+class Limits(NamedTuple):
+    """A probe is one term or prefix in one city."""
 
-SELECT_HAS_PLACES = text("""
+    terms_per_probe: int
+    places_per_probe: int
+    places: int
+
+
+class Lookup(NamedTuple):
+    """The places to fetch. Strings are normalized, so they contain no space."""
+
+    city_ids: Sequence[UUID]
+    terms: Sequence[str] = ()
+    prefixes: Sequence[str] = ()
+    required_words: Sequence[str] = ()
+    """Substrings of `search_text`."""
+    allows_typo: bool = False
+    """Admits places whose signature is one typo away from `required_words`."""
+    cuisine_word: str = ""
+    cuisine_term: str = ""
+    """`search_text` contains either this or `cuisine_word`."""
+
+
+# Lists are bound as space-separated text, which the driver encodes several times faster than an
+# array. A subquery hides each list's length from the planner, so one cached plan serves all.
+def _format_list(parameter: str, item_type: str = "text") -> str:
+    return f"CAST((SELECT string_to_array(:{parameter}, ' ')) AS {item_type}[])"
+
+
+def _declare_candidates(sql: str, *big_integers: str) -> TextualSelect:
+    """Declared columns let SQLAlchemy cache the result's metadata."""
+    parameters = [bindparam(name, type_=BigInteger) for name in big_integers]
+    return text(sql).bindparams(*parameters).columns(*map(column, Candidate._fields))
+
+
+@cache
+def _build_lookup_statement(limits: Limits) -> TextualSelect:
+    """Each LIMIT also fixes the join order, so cities and probes are tried in the given order."""
+    probes = f"""
+        SELECT term AS first_term, term AS last_term FROM unnest({_format_list("terms")}) AS term
+        UNION ALL
+        SELECT prefix, prefix || '{LAST_CHARACTER}'
+        FROM unnest({_format_list("prefixes")}) AS prefix
+    """
+    probed_terms = f"""
+        SELECT place_row_id, signature FROM place_terms
+        WHERE city_id = searched_city_id AND term BETWEEN first_term AND last_term
+        ORDER BY term LIMIT {limits.terms_per_probe}
+    """
+    # The signature rules out most places before their rows are read.
+    probed_places = f"""
+        SELECT place.* FROM ({probed_terms}) AS terms
+        CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
+        WHERE bit_count(CAST(:word_signature & ~signature AS bit(64))) <= :max_missing_bits
+            AND (:label_signature & ~signature = 0 OR :cuisine_signature & ~signature = 0)
+            AND search_text LIKE ALL ({_format_list("word_patterns")})
+            AND (search_text LIKE :label_pattern OR search_text LIKE :cuisine_pattern)
+        LIMIT {limits.places_per_probe}
+    """
+    city_places = f"""
+        SELECT probed_places.* FROM ({probes}) AS probes
+        CROSS JOIN LATERAL ({probed_places}) AS probed_places LIMIT {limits.places}
+    """
+    places = f"""
+        SELECT city_places.* FROM unnest({_format_list("city_ids", "uuid")}) AS searched_city_id
+        CROSS JOIN LATERAL ({city_places}) AS city_places LIMIT {limits.places}
+    """
+    return _declare_candidates(
+        f"SELECT DISTINCT ON (row_id) {', '.join(Candidate._fields)} FROM ({places}) AS places",
+        *("word_signature", "label_signature", "cuisine_signature"),
+    )
+
+
+SELECT_BRANCHES = _declare_candidates(f"""
+    SELECT {", ".join(f"place.{name}" for name in Candidate._fields)}
+    FROM unnest({_format_list("city_ids", "uuid")}) AS searched_city_id
+    CROSS JOIN LATERAL (
+        SELECT place_row_id FROM place_terms
+        WHERE city_id = searched_city_id AND term = :name_term LIMIT {MAX_BRANCH_COUNT}
+    ) AS terms
+    CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
+    ORDER BY
+        search_text LIKE ALL ({_format_list("word_patterns")}) DESC,
+        point(lat, lng * :lng_scale) <-> point(:lat, :scaled_lng)
+    LIMIT :branch_count
+""")
+
+SELECT_HAS_PLACES = text(f"""
     SELECT EXISTS (
-        SELECT FROM unnest(string_to_array(:city_ids, ' ')::uuid[]) AS city (id)
+        SELECT FROM unnest({_format_list("city_ids", "uuid")}) AS searched_city_id
         CROSS JOIN LATERAL (
-            SELECT FROM place_terms WHERE city_id = city.id ORDER BY term LIMIT 1
+            SELECT FROM place_terms WHERE city_id = searched_city_id ORDER BY term LIMIT 1
         ) AS first_term
     )
 """).columns(column("has_places"))
 
 
-class TextFilter(NamedTuple):
-    """What a candidate's `search_text` must contain. It can admit places that do not match."""
-
-    words: Sequence[str] = ()
-    alternatives: tuple[str, str] = ("", "")
-    allows_typo: bool = False
+def _join_ids(city_ids: Sequence[UUID]) -> str:
+    return " ".join(city_id.hex for city_id in city_ids)
 
 
-def _format_patterns(substrings: Sequence[str]) -> str:
-    return " ".join(f"%{substring}%" for substring in substrings) or "%"
+def _join_patterns(substrings: Sequence[str]) -> str:
+    return " ".join(f"%{substring}%" for substring in substrings)
 
 
-async def fetch_candidates(
-    session: AsyncSession, city_ids: Sequence[UUID], prefixes: Sequence[str], required: TextFilter
+async def _fetch_rows(
+    session: AsyncSession, statement: TextualSelect, parameters: dict[str, Any]
 ) -> list[Candidate]:
-    """Returns distinct places. Every string must be normalized, so that it has no space or `%`."""
     connection = await session.connection()
-    rows = await connection.execute(
-        SELECT_CANDIDATES,
-        {
-            "city_ids": " ".join(map(str, city_ids)),
-            "prefixes": " ".join(prefixes),
-            "signature": compute_signature(*required.words, required.alternatives[0]),
-            "other_signature": compute_signature(*required.words, required.alternatives[1]),
-            "max_missing_bits": MAX_PAIRS_PER_TYPO if required.allows_typo else 0,
-            "all_patterns": _format_patterns(() if required.allows_typo else required.words),
-            "any_patterns": _format_patterns(required.alternatives),
-        },
-    )
+    rows = await connection.execute(statement, parameters)
     return list(map(Candidate._make, rows.all()))
 
 
+async def fetch_candidates(
+    session: AsyncSession, lookup: Lookup, limits: Limits
+) -> list[Candidate]:
+    """Returns distinct places, which can include some that do not match the query."""
+    parameters = {
+        "city_ids": _join_ids(lookup.city_ids),
+        "terms": " ".join(lookup.terms),
+        "prefixes": " ".join(lookup.prefixes),
+        "word_signature": compute_signature(*lookup.required_words),
+        "word_patterns": "" if lookup.allows_typo else _join_patterns(lookup.required_words),
+        "max_missing_bits": MAX_PAIRS_PER_TYPO if lookup.allows_typo else 0,
+        "label_signature": compute_signature(lookup.cuisine_word),
+        "label_pattern": f"%{lookup.cuisine_word}%",
+        "cuisine_signature": compute_signature(lookup.cuisine_term),
+        "cuisine_pattern": f"%{lookup.cuisine_term}%",
+    }
+    return await _fetch_rows(session, _build_lookup_statement(limits), parameters)
+
+
+async def fetch_nearest_branches(
+    session: AsyncSession,
+    search_name: str,
+    *,
+    city_ids: Sequence[UUID],
+    origin: Coordinate,
+    preferred_words: Sequence[str],
+    branch_count: int,
+) -> list[Candidate]:
+    """Returns places named `search_name`: those with all `preferred_words`, then the nearest."""
+    lng_scale = math.cos(math.radians(origin.lat))
+    parameters = {
+        "city_ids": _join_ids(city_ids),
+        "name_term": format_name_term(search_name.replace(" ", "")),
+        "word_patterns": _join_patterns(preferred_words),
+        "lat": origin.lat,
+        "scaled_lng": origin.lng * lng_scale,
+        "lng_scale": lng_scale,
+        "branch_count": branch_count,
+    }
+    return await _fetch_rows(session, SELECT_BRANCHES, parameters)
+
+
 async def has_places(session: AsyncSession, city_ids: Sequence[UUID]) -> bool:
-    row = await fetch_row(session, SELECT_HAS_PLACES, {"city_ids": " ".join(map(str, city_ids))})
+    row = await fetch_row(session, SELECT_HAS_PLACES, {"city_ids": _join_ids(city_ids)})
     return row is not None and row.has_places

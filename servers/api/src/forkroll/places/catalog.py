@@ -10,6 +10,7 @@ from forkroll.places.links.model import Coordinate
 from forkroll.places.links.resolver import resolve_link
 from forkroll.places.references import PlaceReference
 from forkroll.places.resolving import resolve_references
+from forkroll.places.romanization import romanize_area
 from forkroll.places.schemas import PlaceResponse, PlaceSearchResponse, ResolvedPlace
 from forkroll.places.search import search_catalog
 
@@ -25,13 +26,23 @@ class CatalogPlaceProvider:
         self._client = httpx.AsyncClient(transport=transport)
 
     async def search_places(
-        self, session: AsyncSession, query: str, city: City
+        self,
+        session: AsyncSession,
+        query: str,
+        city: City,
+        position: Coordinate | None = None,
+        offset: int = 0,
     ) -> PlaceSearchResponse:
-        places, has_catalog = await search_catalog(session, query, city)
-        sources = sorted({place.place_id.partition(":")[0] for place in places})
+        page = await search_catalog(session, query, city, position, offset)
+        sources = sorted({place.place_id.partition(":")[0] for place in page.places})
         return PlaceSearchResponse(
-            places=[PlaceResponse.model_validate(place._asdict()) for place in places],
-            has_catalog=has_catalog,
+            places=[
+                PlaceResponse(**place._asdict(), area_en=romanize_area(place.area, place.city_id))
+                for place in page.places
+            ],
+            has_catalog=page.has_catalog,
+            is_partial=page.is_partial,
+            next_offset=offset + len(page.places) if page.has_more else None,
             attributions=[
                 text for source in sources for text in ATTRIBUTIONS_BY_SOURCE.get(source, [])
             ],

@@ -15,9 +15,16 @@ _SEPARATOR = re.compile(r"[;,/、，；]")
 _VENUE_SUFFIX = re.compile(r"_(restaurant|shop|food|cuisine)$")
 _KEY = re.compile(r"[a-z][a-z_]{1,39}")
 
+# Search treats a diet as a cuisine. The table has the vegetarian and vegan ones.
+_DIET_ROWS = [
+    {"key": "halal", "labels": "清真;ハラール;ハラル"},
+    {"key": "kosher", "labels": "犹太洁食;コーシャ"},
+    {"key": "gluten_free", "labels": "无麸质;グルテンフリー"},
+]
+
 KEYS_BY_LABEL = {
     compact_search_text(label): row["key"]
-    for row in _ROWS
+    for row in [*_ROWS, *_DIET_ROWS]
     for label in [row["key"], *row["labels"].split(";")]
 }
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, PrimaryKeyConstraint, Text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, PrimaryKeyConstraint, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.cities.models import City
@@ -11,7 +11,6 @@ class Place(Base):
     """An imported place. What users type or paste never enters this table."""
 
     __tablename__ = "places"
-    __table_args__ = (Index(None, "lat", "lng"),)
 
     row_id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     place_id: Mapped[str] = mapped_column(unique=True)
@@ -23,6 +22,8 @@ class Place(Base):
     branch: Mapped[str | None]
     address: Mapped[str | None]
     area: Mapped[str | None]
+    landmark: Mapped[str | None]
+    landmark_en: Mapped[str | None]
     cuisine: Mapped[str | None]
     lat: Mapped[float]
     lng: Mapped[float]
@@ -32,6 +33,8 @@ class Place(Base):
     diets: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
     # Every name and alias, as normalized words between single spaces.
     search_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # The Latin reading of each Japanese or Chinese name; a space separates two readings.
+    search_readings: Mapped[str] = mapped_column(server_default="")
     # Everything that a word of a query can match; see `terms.py`.
     search_text: Mapped[str]
 

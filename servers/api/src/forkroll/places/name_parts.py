@@ -9,6 +9,10 @@ from forkroll.core.search_text import contains_cjk
 from forkroll.places.cuisines import KEYS_BY_LABEL
 
 BRANCH_SUFFIX = "店"
+VENUE_WORDS = {
+    *("bistro", "brasserie", "cuisine", "dining", "food", "house", "kitchen", "shop"),
+    *("料理", "食堂", "酒场", "酒家", "饭店", "美食"),
+}
 MAX_WORD_COUNT = 10
 MAX_AFFIX_LENGTH = 12
 # One CJK character has three bytes, so this requires two of them, or four Latin letters.
@@ -25,7 +29,8 @@ def split_branch(words: Sequence[str]) -> tuple[list[str], str]:
 
 def is_distinctive(text: str) -> bool:
     """Whether `text` can identify a restaurant, unlike "Cafe" or "The"."""
-    return len(text.encode()) >= MIN_DISTINCTIVE_BYTE_COUNT and text not in KEYS_BY_LABEL
+    is_generic = text in KEYS_BY_LABEL or text in VENUE_WORDS
+    return len(text.encode()) >= MIN_DISTINCTIVE_BYTE_COUNT and not is_generic
 
 
 def list_word_runs(words: Sequence[str]) -> list[str]:

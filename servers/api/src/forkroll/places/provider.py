@@ -6,14 +6,22 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
+from forkroll.places.links.model import Coordinate
 from forkroll.places.references import PlaceReference
 from forkroll.places.schemas import PlaceSearchResponse, ResolvedPlace
 
 
 class PlaceProvider(Protocol):
     async def search_places(
-        self, session: AsyncSession, query: str, city: City
-    ) -> PlaceSearchResponse: ...
+        self,
+        session: AsyncSession,
+        query: str,
+        city: City,
+        position: Coordinate | None,
+        offset: int,
+    ) -> PlaceSearchResponse:
+        """`position` is the user's. It only orders the results, and is never stored or logged."""
+        ...
 
     async def resolve_link(self, session: AsyncSession, text: str, city: City) -> ResolvedPlace:
         """Raises `UnreadableLinkError` or `LinkUnavailableError`.

@@ -1,11 +1,19 @@
 """Turns typed text into the term prefixes to look up."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import takewhile
 from string import ascii_lowercase
 
 from forkroll.core.search_text import contains_cjk, split_search_words
 from forkroll.places.cuisines import KEYS_BY_LABEL
+from forkroll.places.name_parts import (
+    BRANCH_SUFFIX,
+    is_distinctive,
+    list_name_parts,
+    list_word_runs,
+    split_branch,
+)
 from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START, format_cuisine_term
 
 # Shorter text is one edit away from too many names.
@@ -14,8 +22,10 @@ MIN_CJK_TYPO_LENGTH = 3
 # Before a later typo, the correct text is long enough to be a selective prefix by itself.
 EDITED_POSITION_COUNT = 5
 MAX_PROBED_WORD_COUNT = 4
-# They join a cuisine to an area, and names spell "and" as "&", which is punctuation.
-CONNECTING_WORDS = {"and", "in", "near"}
+MAX_NAME_PART_COUNT = 80
+BRANCH_AREA_LENGTH = 2
+# They accompany a cuisine, and names spell "and" as "&", which is punctuation.
+OPTIONAL_WORDS = {"and", "food", "in", "near"}
 POSSESSIVE_PARTICLES = "の的"
 
 
@@ -25,11 +35,40 @@ class PlaceQuery:
     """The whole normalized text, without spaces."""
     words: tuple[str, ...]
     """Each must occur in a place's `search_text`, itself or as the cuisine that it names."""
+    typed_words: tuple[str, ...]
 
-    @property
+    @cached_property
     def plain_words(self) -> list[str]:
         """The words that name no cuisine."""
         return [word for word in self.words if word not in KEYS_BY_LABEL]
+
+    @cached_property
+    def may_have_typo(self) -> bool:
+        """A known cuisine or diet is spelled as meant: "halal" is not a typo of "hall"."""
+        return allows_typo(self.phrase) and bool(self.plain_words)
+
+    @cached_property
+    def name_parts(self) -> list[str]:
+        """What the restaurant's own name can be, if the query has further words."""
+        parts = list_name_parts(split_branch(self.typed_words)[0])
+        return [part for part in parts if part != self.phrase][:MAX_NAME_PART_COUNT]
+
+    @cached_property
+    def word_runs(self) -> set[str]:
+        """The parts that may occur within a longer name. A third, last word is often the area."""
+        words, _ = split_branch(self.typed_words)
+        return set(list_word_runs(words)) - set(words[2:][-1:])
+
+    @cached_property
+    def hint_words(self) -> list[str]:
+        """The words that can tell namesakes apart. A branch's name usually starts with its area."""
+        _, branch = split_branch(self.typed_words)
+        return list(dict.fromkeys(filter(None, [*self.plain_words, branch[:BRANCH_AREA_LENGTH]])))
+
+    def list_hints_outside(self, search_name: str) -> list[str]:
+        """Returns the last hint word that is not in the name, which is usually the area."""
+        compact_name = search_name.replace(" ", "")
+        return [word for word in self.hint_words if word not in compact_name][-1:]
 
 
 def get_cuisine_term(word: str) -> str:
@@ -57,10 +96,13 @@ def parse_query(text: str) -> PlaceQuery:
     for word in typed_words:
         if words and words[-1] + word in KEYS_BY_LABEL:
             words[-1] += word
+        elif words and len(word) > BRANCH_AREA_LENGTH and word not in KEYS_BY_LABEL:
+            # 渋谷店 also finds a branch that has only 渋谷 as its area.
+            words += _split_trailing_cuisine(word.removesuffix(BRANCH_SUFFIX))
         else:
             words += _split_trailing_cuisine(word)
-    required_words = [word for word in words if word not in CONNECTING_WORDS] or words
-    return PlaceQuery("".join(typed_words), tuple(required_words))
+    required_words = [word for word in words if word not in OPTIONAL_WORDS] or words
+    return PlaceQuery("".join(typed_words), tuple(required_words), tuple(typed_words))
 
 
 def _select_key_words(query: PlaceQuery) -> list[str]:
@@ -112,6 +154,9 @@ def list_typo_prefixes(query: PlaceQuery) -> list[str]:
             part for index in range(1, len(phrase)) for part in (phrase[:index], phrase[index:])
         ]
     parts.sort(key=lambda part: len(part.encode()), reverse=True)
+    if sum(map(is_distinctive, words)) > 1:
+        # One typo leaves one of these words intact, and its prefix finds the place.
+        return _truncate_prefixes(parts)
     # Leading words that name a cuisine are spelled correctly.
     edited_text = phrase.removeprefix("".join(takewhile(KEYS_BY_LABEL.__contains__, query.words)))
     return _truncate_prefixes(

@@ -5,6 +5,7 @@ from enum import IntEnum, auto
 
 from rapidfuzz.distance import OSA
 
+from forkroll.places.cuisines import KEYS_BY_LABEL
 from forkroll.places.query import PlaceQuery, allows_typo, get_cuisine_term
 from forkroll.places.terms import list_suffixes
 
@@ -16,8 +17,12 @@ class MatchRank(IntEnum):
     NAME_PREFIX = auto()
     NAME_SUBSTRING = auto()
     NAME_WORDS = auto()
+    EXACT_READING = auto()
+    READING_PREFIX = auto()
     NAME_AND_DETAILS = auto()
     DETAILS = auto()
+    CUISINE_AS_TEXT = auto()
+    """A cuisine's word occurs only in a reading or an address: "sushi" is the pinyin of 素食."""
     MISSPELLED_NAME = auto()
     MISSPELLED_PREFIX = auto()
     MISSPELLED_WORD = auto()
@@ -57,35 +62,61 @@ def _joins_name_and_detail(phrase: str, name: str, search_text: str) -> bool:
     return phrase.endswith(name) and f" {phrase.removesuffix(name)}" in search_text
 
 
-def rank_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> MatchRank | None:
-    """`names` and `search_text` are a place's columns. Returns None if it does not match."""
+def _rank_name_match(query: PlaceQuery, names: Sequence[str], readings: str) -> MatchRank | None:
+    """`names` have no spaces."""
+    phrase = query.phrase
+    if phrase in names:
+        return MatchRank.EXACT_NAME
+    all_names = f" {' '.join(names)}"
+    if f" {phrase}" in all_names:
+        return MatchRank.NAME_PREFIX
+    if phrase in all_names:
+        return MatchRank.NAME_SUBSTRING
+    if all(word in all_names for word in query.words):
+        return MatchRank.NAME_WORDS
+    if phrase not in KEYS_BY_LABEL and f" {phrase}" in f" {readings}":
+        return MatchRank.EXACT_READING if phrase in readings.split() else MatchRank.READING_PREFIX
+    return None
+
+
+def _rank_detail_match(query: PlaceQuery, names: Sequence[str], search_text: str) -> MatchRank:
+    name_words = " ".join(names).split()
+    for word in query.words:
+        is_missing_cuisine = word in KEYS_BY_LABEL and get_cuisine_term(word) not in search_text
+        if is_missing_cuisine and word not in "".join(name_words):
+            return MatchRank.CUISINE_AS_TEXT
+    has_name_word = any(word in name_words for word in query.words)
+    return MatchRank.NAME_AND_DETAILS if has_name_word else MatchRank.DETAILS
+
+
+def _rank_misspelling(
+    query: PlaceQuery, names: Sequence[str], readings: str, missing_words: list[str]
+) -> MatchRank | None:
     phrase = query.phrase
     compact_names = [name.replace(" ", "") for name in names]
-    if phrase in compact_names:
-        return MatchRank.EXACT_NAME
-    if any(name.startswith(phrase) for name in compact_names):
-        return MatchRank.NAME_PREFIX
-    if any(phrase in name for name in compact_names):
-        return MatchRank.NAME_SUBSTRING
-    if all(any(word in name for name in compact_names) for word in query.words):
-        return MatchRank.NAME_WORDS
-    missing_words = [word for word in query.words if not _matches_word(word, search_text)]
-    if any(_joins_name_and_detail(phrase, name, search_text) for name in compact_names):
-        return MatchRank.NAME_AND_DETAILS
-    if not missing_words or get_cuisine_term(phrase) in search_text:
-        has_name_word = any(word in name.split() for word in query.words for name in names)
-        return MatchRank.NAME_AND_DETAILS if has_name_word else MatchRank.DETAILS
-    if not allows_typo(phrase):
-        return None
-    if any(_is_one_edit_away(phrase, name) for name in compact_names):
+    if any(_is_one_edit_away(phrase, name) for name in [*compact_names, *readings.split()]):
         return MatchRank.MISSPELLED_NAME
     if any(_starts_with_typo(name, phrase) for name in compact_names):
         return MatchRank.MISSPELLED_PREFIX
-    has_one_wrong_word = len(missing_words) == 1 < len(query.words) and allows_typo(
-        missing_words[0]
-    )
-    if _contains_with_typo(names, phrase) or (
-        has_one_wrong_word and _contains_with_typo(names, missing_words[0])
-    ):
+    if _contains_with_typo(names, phrase):
         return MatchRank.MISSPELLED_WORD
+    if len(missing_words) == 1 < len(query.words):
+        [word] = missing_words
+        if allows_typo(word) and word in query.plain_words and _contains_with_typo(names, word):
+            return MatchRank.MISSPELLED_WORD
     return None
+
+
+def rank_match(
+    query: PlaceQuery, names: Sequence[str], search_text: str, readings: str
+) -> MatchRank | None:
+    """The last three arguments are a place's search columns. Returns None if it does not match."""
+    compact_names = [name.replace(" ", "") for name in names]
+    if rank := _rank_name_match(query, compact_names, readings):
+        return rank
+    if any(_joins_name_and_detail(query.phrase, name, search_text) for name in compact_names):
+        return MatchRank.NAME_AND_DETAILS
+    missing_words = [word for word in query.words if not _matches_word(word, search_text)]
+    if not missing_words or get_cuisine_term(query.phrase) in search_text:
+        return _rank_detail_match(query, names, search_text)
+    return _rank_misspelling(query, names, readings, missing_words) if query.may_have_typo else None

@@ -18,6 +18,10 @@ class PlaceRecord:
     branch: str | None = None
     address: str | None = None
     area: str | None = None
+    landmark: str | None = None
+    """The nearest station, or else the street."""
+    landmark_en: str | None = None
+    """Only if `landmark` is not in Latin letters."""
     cuisines: tuple[str, ...] = ()
     """Keys in the style of OpenStreetMap's `cuisine` tag; the first one is shown."""
     hours: str | None = None

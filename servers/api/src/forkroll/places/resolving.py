@@ -9,10 +9,11 @@ from forkroll.places.areas import parse_area
 from forkroll.places.matching import match_references
 from forkroll.places.models import Place
 from forkroll.places.references import PlaceReference
+from forkroll.places.romanization import romanize_area_at
 from forkroll.places.schemas import MAX_LINK_TEXT_LENGTH, PlaceResponse, ResolvedPlace
 
 
-def _describe_place(reference: PlaceReference, place: Place | None) -> PlaceResponse:
+def _describe_place(reference: PlaceReference, place: Place | None, city: City) -> PlaceResponse:
     link = reference.link
     if place:
         response = PlaceResponse.model_validate(place)
@@ -23,6 +24,7 @@ def _describe_place(reference: PlaceReference, place: Place | None) -> PlaceResp
     # A map service's address is more complete than most in the catalog.
     response.address = reference.address or response.address
     response.area = response.area or parse_area(reference.address or "")
+    response.area_en = romanize_area_at(response.area, response.lat, response.lng, city.id)
     if link:
         # Percent-encoding can make a URL longer than the text that held it.
         response.source_url = link.url if len(link.url) <= MAX_LINK_TEXT_LENGTH else None
@@ -38,10 +40,10 @@ async def resolve_references(
     matches = await match_references(session, references, city)
     return [
         ResolvedPlace(
-            **dict(_describe_place(reference, match.place)),
+            **dict(_describe_place(reference, match.place, city)),
             suggestions=[
                 # Suggestions keep their own addresses, which tell them apart.
-                _describe_place(PlaceReference(link=reference.link), place)
+                _describe_place(PlaceReference(link=reference.link), place, city)
                 for place in match.suggestions
             ],
         )

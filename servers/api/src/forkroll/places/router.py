@@ -1,4 +1,6 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Query
 
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, UnavailableError, UnprocessableError
@@ -6,19 +8,38 @@ from forkroll.core.injection import Limiter
 from forkroll.core.rate_limits import LINK_LOOKUPS_PER_USER
 from forkroll.core.schemas import SearchQuery
 from forkroll.membership.access import MemberAccess
-from forkroll.places.links.model import LinkUnavailableError, UnreadableLinkError
+from forkroll.places.links.model import Coordinate, LinkUnavailableError, UnreadableLinkError
 from forkroll.places.provider import AppPlaceProvider
-from forkroll.places.schemas import PlaceSearchResponse, ResolvedPlace, ResolveLinkRequest
+from forkroll.places.schemas import (
+    MAX_SEARCH_OFFSET,
+    PlaceSearchResponse,
+    ResolvedPlace,
+    ResolveLinkRequest,
+)
 
 router = APIRouter(prefix="/groups/{groupId}/places", tags=["places"])
+
+CoarsePosition = Annotated[
+    str | None,
+    Header(
+        alias="Coarse-Position",
+        pattern=r"^-?[0-8]?[0-9](\.[0-9]{1,2})?,-?(1[0-7][0-9]|[0-9]{1,2}|180)(\.[0-9]{1,2})?$",
+        description="`lat,lng` with at most two decimals. Access logs record URLs, not headers.",
+    ),
+]
 
 
 @router.get("")
 async def search_places(
-    access: MemberAccess, place_provider: AppPlaceProvider, query: SearchQuery
+    access: MemberAccess,
+    place_provider: AppPlaceProvider,
+    query: SearchQuery,
+    offset: Annotated[int, Query(ge=0, le=MAX_SEARCH_OFFSET)] = 0,
+    coarse_position: CoarsePosition = None,
 ) -> PlaceSearchResponse:
     city = await access.session.get_one(City, access.city_id)
-    return await place_provider.search_places(access.session, query, city)
+    position = Coordinate(*map(float, coarse_position.split(","))) if coarse_position else None
+    return await place_provider.search_places(access.session, query, city, position, offset)
 
 
 @router.post("/resolve-link")

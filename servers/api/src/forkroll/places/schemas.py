@@ -8,6 +8,8 @@ MAX_NAME_LENGTH = 200
 MAX_ADDRESS_LENGTH = 300
 MAX_LINK_TEXT_LENGTH = 4000
 MAX_IDENTIFIER_LENGTH = 300
+SEARCH_PAGE_SIZE = 20
+MAX_SEARCH_OFFSET = 2_000
 
 
 class PlaceResponse(Schema):
@@ -23,6 +25,11 @@ class PlaceResponse(Schema):
     branch: str | None = None
     address: str | None = None
     area: str | None = None
+    area_en: str | None = None
+    """`area` in Latin letters, if it is in Japanese or Chinese."""
+    landmark: str | None = None
+    """The nearest station, or else the street."""
+    landmark_en: str | None = None
     cuisine: str | None = None
     lat: float | None = None
     lng: float | None = None
@@ -41,6 +48,10 @@ class PlaceSearchResponse(Schema):
     has_catalog: bool
     """False if no place has been imported for the city."""
     attributions: list[str]
+    is_partial: bool = False
+    """No place has every word of the query, so these have only some."""
+    next_offset: int | None = None
+    """Null on the last page."""
 
 
 class ResolveLinkRequest(Schema):

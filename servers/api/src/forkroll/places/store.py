@@ -8,16 +8,11 @@ from itertools import islice
 from sqlalchemy import Connection, delete, insert, select, text
 from sqlalchemy.orm import Session
 
-from forkroll.cities.table import locate_city
+from forkroll.cities.table import CityRecord, locate_city
 from forkroll.places.models import Place
 from forkroll.places.records import PlaceRecord
 from forkroll.places.schemas import MAX_ADDRESS_LENGTH
-from forkroll.places.terms import (
-    build_search_names,
-    build_search_text,
-    build_terms,
-    compute_signature,
-)
+from forkroll.places.terms import SearchEntry, build_search_entry, compute_signature
 
 BATCH_SIZE = 2_000
 
@@ -36,10 +31,10 @@ class StoreOutcome(StrEnum):
     UNCHANGED = auto()
 
 
-def _build_row(record: PlaceRecord, search_names: list[str]) -> dict[str, object]:
+def _build_row(record: PlaceRecord, city: CityRecord, entry: SearchEntry) -> dict[str, object]:
     return {
         "place_id": record.place_id,
-        "city_id": locate_city(record.lat, record.lng).id,
+        "city_id": city.id,
         "name": record.name,
         "name_en": record.name_en,
         "name_zh": record.name_zh,
@@ -47,6 +42,8 @@ def _build_row(record: PlaceRecord, search_names: list[str]) -> dict[str, object
         "branch": record.branch,
         "address": record.address and record.address[:MAX_ADDRESS_LENGTH],
         "area": record.area,
+        "landmark": record.landmark,
+        "landmark_en": record.landmark_en,
         "cuisine": next(iter(record.cuisines), None),
         "lat": record.lat,
         "lng": record.lng,
@@ -54,8 +51,9 @@ def _build_row(record: PlaceRecord, search_names: list[str]) -> dict[str, object
         "phone": record.phone,
         "website": record.website,
         "diets": list(record.diets) or None,
-        "search_names": search_names,
-        "search_text": build_search_text(record, search_names),
+        "search_names": entry.names,
+        "search_readings": entry.readings,
+        "search_text": entry.text,
     }
 
 
@@ -66,15 +64,16 @@ def _store_batch(database: Connection | Session, batch: list[PlaceRecord]) -> li
     rows = []
     terms = []
     for record in batch:
-        search_names = build_search_names(record)
-        row = _build_row(record, search_names)
+        city = locate_city(record.lat, record.lng)
+        entry = build_search_entry(record, city)
+        row = _build_row(record, city, entry)
         stored_row = stored_rows.get(record.place_id)
         if stored_row and all(stored_row[column] == value for column, value in row.items()):
             outcomes.append(StoreOutcome.UNCHANGED)
             continue
         outcomes.append(StoreOutcome.UPDATED if stored_row else StoreOutcome.ADDED)
         rows.append(row)
-        terms.append(" ".join(build_terms(record, search_names)))
+        terms.append(" ".join(entry.terms))
     if rows:
         place_ids = [row["place_id"] for row in rows]
         signatures = [compute_signature(*str(row["search_text"]).split()) for row in rows]

@@ -3,16 +3,23 @@
 A term is the rest of a name, without spaces, from each position where a query can begin: every
 word, and every character of a script that is written without spaces. "Blue Door 食堂" gives
 `bluedoor食堂`, `door食堂`, `食堂` and `堂`, plus `^bluedoor食堂` to find prefix matches first.
+A Latin reading has terms as a name does, and an area or a cuisine is one term.
 """
 
 import re
+from collections.abc import Iterable
 from itertools import pairwise
+from typing import NamedTuple
 from zlib import crc32
 
+from forkroll.cities.table import CityRecord
 from forkroll.core.search_text import compact_search_text, split_search_words
+from forkroll.places.brands import list_brand_names
+from forkroll.places.readings import list_area_readings, list_name_readings
 from forkroll.places.records import PlaceRecord
 
 MAX_TERM_LENGTH = 16
+MIN_READING_LENGTH = 5
 NAME_START = "^"
 # It sorts after every other character, so `prefix + LAST_CHARACTER` ends the range of a prefix.
 LAST_CHARACTER = chr(0x10FFFF)
@@ -45,30 +52,51 @@ def compute_signature(*texts: str) -> int:
     return signature
 
 
-def build_search_names(record: PlaceRecord) -> list[str]:
-    names = (record.name, record.name_en, record.name_zh, record.name_ja, *record.aliases)
+class SearchEntry(NamedTuple):
+    """A place's search columns and terms."""
+
+    names: list[str]
+    readings: str
+    text: str
+    terms: set[str]
+
+
+def _normalize_names(names: Iterable[str | None]) -> list[str]:
     normalized_names = (" ".join(split_search_words(name)) for name in names if name)
     return list(dict.fromkeys(filter(None, normalized_names)))
 
 
-def build_search_text(record: PlaceRecord, search_names: list[str]) -> str:
-    details = filter(None, (record.branch, record.area, record.address))
-    return " ".join(
-        [
-            *(name.replace(" ", "") for name in search_names),
-            *map(compact_search_text, details),
-            *map(format_cuisine_term, record.cuisines),
-        ]
-    )
+def _build_name_terms(names: list[str], readings: list[str], branch: str) -> set[str]:
+    suffixes = [suffix for name in names for suffix in list_suffixes(name)]
+    for reading in readings:
+        # A final syllable by itself would match a great many unrelated names.
+        reading_suffixes = list_suffixes(reading)
+        suffixes += [suffix for suffix in reading_suffixes if len(suffix) >= MIN_READING_LENGTH]
+    if branch and names:
+        suffixes.append(names[0].replace(" ", "") + branch)
+    name_terms = {format_name_term(name.replace(" ", "")) for name in [*names, *readings]}
+    return name_terms | {suffix[:MAX_TERM_LENGTH] for suffix in suffixes}
 
 
-def build_terms(record: PlaceRecord, search_names: list[str]) -> set[str]:
+def build_search_entry(record: PlaceRecord, city: CityRecord) -> SearchEntry:
+    own_names = (record.name, record.name_en, record.name_zh, record.name_ja, *record.aliases)
+    names = _normalize_names(own_names)
+    names = _normalize_names([*names, *list_brand_names(names)])
+    compact_names = [name.replace(" ", "") for name in names]
+    readings = list_name_readings(record, names, city)
+    compact_readings = [reading.replace(" ", "") for reading in readings]
+
     branch = compact_search_text(record.branch or "")
-    suffixes = {branch, compact_search_text(record.area or "")}
-    terms = set(map(format_cuisine_term, record.cuisines))
-    for name in search_names:
-        suffixes.update(list_suffixes(name))
-        terms.add(format_name_term(name.replace(" ", "")))
-    if branch and search_names:
-        suffixes.add(search_names[0].replace(" ", "") + branch)
-    return terms | {suffix[:MAX_TERM_LENGTH] for suffix in suffixes if suffix}
+    areas = [compact_search_text(area) for area in (record.area, record.landmark) if area]
+    areas += list_area_readings(record, city)
+    cuisine_terms = list(map(format_cuisine_term, (*record.cuisines, *record.diets)))
+    address = compact_search_text(record.address or "")
+
+    texts = [*compact_names, *compact_readings, branch, *areas, address, *cuisine_terms]
+    area_terms = {area[:MAX_TERM_LENGTH] for area in (branch, *areas) if area}
+    return SearchEntry(
+        names=names,
+        readings=" ".join(compact_readings),
+        text=" ".join(dict.fromkeys(filter(None, texts))),
+        terms=_build_name_terms(names, readings, branch) | area_terms | set(cuisine_terms),
+    )

@@ -86,3 +86,26 @@ def test_missing_address_names_a_nearby_building():
 
 def test_own_address_is_kept():
     assert complete_record((LandmarkKind.BUILDING, "灯駅", 100), address="芝1-2").address == "芝1-2"
+
+
+def test_landmark_is_the_station_rather_than_a_nearer_street():
+    record = complete_record(
+        (LandmarkKind.STATION, "品川", 400), (LandmarkKind.STREET, "灯通り", 9)
+    )
+    assert (record.landmark, record.landmark_en) == ("品川駅", "Shinagawa Station")
+
+
+def test_landmark_is_the_street_if_no_station_is_near():
+    record = complete_record(
+        (LandmarkKind.STATION, "品川", 900), (LandmarkKind.STREET, "Elm St", 9)
+    )
+    assert (record.landmark, record.landmark_en) == ("Elm St", None)
+
+
+def test_station_keeps_its_own_english_name():
+    index = LandmarkIndex()
+    tags = {"railway": "station", "name": "新橋", "name:en": "Shimbashi"}
+    for landmark in convert_element("node/1", tags, Coordinate(LAT, LNG)):
+        index.add_landmark(landmark)
+    record = PlaceRecord(place_id="test:1", name="Lantern", lat=LAT, lng=LNG)
+    assert index.complete_record(record).landmark_en == "Shimbashi Station"

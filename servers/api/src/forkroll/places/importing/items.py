@@ -27,6 +27,7 @@ class LandmarkKind(Enum):
     NEIGHBORHOOD = "a place=neighbourhood or quarter node"
     SUBURB = "a place=suburb, village or town node"
     STREET = "the street in a neighbor's address"
+    STATION = "a railway station"
     BUILDING = "a station, mall, hotel or similar"
 
 
@@ -38,6 +39,7 @@ class Landmark:
     name: str
     lat: float
     lng: float
+    name_en: str | None = None
 
 
 SourceItem = PlaceRecord | Landmark | SkipReason

@@ -125,7 +125,9 @@ def _list_landmarks(tags: Tags, location: Coordinate) -> Iterator[Landmark]:
     for (key, value), kind in _LANDMARK_KINDS.items():
         if tags.get(key) == value and (name := tags.get("name")):
             names[kind] = strip_chome(name) if key == "place" and contains_cjk(name) else name
-    return (Landmark(kind, name, *location) for kind, name in names.items() if name)
+    yield from (Landmark(kind, name, *location) for kind, name in names.items() if name)
+    if tags.get("railway") == "station" and "name" in tags:
+        yield Landmark(LandmarkKind.STATION, tags["name"], *location, tags.get("name:en"))
 
 
 def convert_element(
