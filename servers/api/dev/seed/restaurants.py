@@ -10,7 +10,6 @@ from dev.seed.content import GroupContent, RestaurantContent
 from forkroll.accounts.models import User
 from forkroll.core.database import Base
 from forkroll.membership.models import Group
-from forkroll.restaurants.duplicates import build_comparison_key
 from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.visits.models import Visit
@@ -69,7 +68,6 @@ async def seed_restaurants(
             city_id=group.city_id,
             place_id=place.place_id,
             name=place.name,
-            search_name=build_comparison_key(place.name),
             name_en=place.name_en,
             address=place.address,
             area=place.area,

@@ -39,6 +39,7 @@ from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
 from forkroll.restaurants.reviews.router import router as reviews_router
 from forkroll.restaurants.router import router as restaurants_router
+from forkroll.restaurants.router import saved_places_router
 from forkroll.restaurants.visits.router import router as visits_router
 from forkroll.workflows.account_router import router as account_workflows_router
 from forkroll.workflows.group_router import router as group_workflows_router
@@ -54,6 +55,7 @@ ROUTERS = (
     chat_router,
     feed_router,
     restaurants_router,
+    saved_places_router,
     groups_router,
     group_workflows_router,
     joining_router,

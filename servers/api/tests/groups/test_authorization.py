@@ -38,6 +38,7 @@ EXPECTED_STATUSES = {
     "GET /changes": allow_members(200),
     "GET /restaurants": allow_members(200),
     "GET /restaurants/ratings": allow_members(200),
+    "GET /restaurants/removed": allow_members(200),
     "POST /restaurants": allow_members(201),
     "PATCH /restaurants/{restaurantId}": allow_members(200),
     "DELETE /restaurants/{restaurantId}": allow_owner(204),

@@ -65,6 +65,14 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listRemovedRestaurants: build.query<
+      ListRemovedRestaurantsApiResponse,
+      ListRemovedRestaurantsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/removed`,
+      }),
+    }),
     updateRestaurant: build.mutation<UpdateRestaurantApiResponse, UpdateRestaurantApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}`,
@@ -90,6 +98,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'PUT',
         body: queryArg.setNoteRequest,
       }),
+    }),
+    listSavedPlaces: build.query<ListSavedPlacesApiResponse, ListSavedPlacesApiArg>({
+      query: () => ({ url: `/saved-places` }),
     }),
     listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
       query: () => ({ url: `/groups` }),
@@ -233,12 +244,18 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits/${encodeURIComponent(String(queryArg.visitedOn))}`,
         method: 'PUT',
+        params: {
+          recordingId: queryArg.recordingId,
+        },
       }),
     }),
     deleteVisit: build.mutation<DeleteVisitApiResponse, DeleteVisitApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits/${encodeURIComponent(String(queryArg.visitedOn))}`,
         method: 'DELETE',
+        params: {
+          recordingId: queryArg.recordingId,
+        },
       }),
     }),
     pickRestaurant: build.mutation<PickRestaurantApiResponse, PickRestaurantApiArg>({
@@ -442,6 +459,11 @@ export type ListRatingsApiArg = {
   groupId: string;
   digest?: string | null;
 };
+export type ListRemovedRestaurantsApiResponse =
+  /** status 200 Successful Response */ RemovedRestaurantResponse[];
+export type ListRemovedRestaurantsApiArg = {
+  groupId: string;
+};
 export type UpdateRestaurantApiResponse = /** status 200 Successful Response */ RestaurantResponse;
 export type UpdateRestaurantApiArg = {
   restaurantId: string;
@@ -464,6 +486,8 @@ export type SetNoteApiArg = {
   groupId: string;
   setNoteRequest: SetNoteRequest;
 };
+export type ListSavedPlacesApiResponse = /** status 200 Successful Response */ SavedPlacesResponse;
+export type ListSavedPlacesApiArg = void;
 export type ListGroupsApiResponse = /** status 200 Successful Response */ GroupListResponse;
 export type ListGroupsApiArg = void;
 export type CreateGroupApiResponse = /** status 201 Successful Response */ GroupResponse;
@@ -577,12 +601,14 @@ export type RecordVisitApiArg = {
   restaurantId: string;
   visitedOn: string;
   groupId: string;
+  recordingId?: string | null;
 };
 export type DeleteVisitApiResponse = /** status 200 Successful Response */ RestaurantResponse;
 export type DeleteVisitApiArg = {
   restaurantId: string;
   visitedOn: string;
   groupId: string;
+  recordingId?: string | null;
 };
 export type PickRestaurantApiResponse = /** status 200 Successful Response */ MessageResponse;
 export type PickRestaurantApiArg = {
@@ -900,6 +926,7 @@ export type ErrorCode =
   | 'restaurant_already_saved'
   | 'restaurant_limit_reached'
   | 'saver_required'
+  | 'tag_limit_reached'
   | 'message_not_found'
   | 'sender_required'
   | 'photo_not_found'
@@ -925,6 +952,8 @@ export type ErrorResponse = {
   fields: FieldError[] | null;
   retryAfterSeconds: number | null;
   restaurantId: string | null;
+  /** Whether the place is certainly that restaurant. If not, `isDifferentPlace` saves it. */
+  isCertain: boolean | null;
 };
 export type SendTextRequest = {
   /** A retry with the same value returns the original message. */
@@ -1093,6 +1122,8 @@ export type SaveRestaurantRequest = {
   place: PlaceInput;
   tags?: string[];
   note?: string;
+  /** Saves the place although it resembles a saved one. A certain duplicate is still refused. */
+  isDifferentPlace?: boolean;
 };
 export type RestaurantRatingResponse = {
   id: string;
@@ -1104,19 +1135,42 @@ export type RatingsResponse = {
   /** Those that have a rating or the caller's note. Null if `digest` matches. */
   restaurants: RestaurantRatingResponse[] | null;
 };
+export type RemovedRestaurantResponse = {
+  id: string;
+  name: string;
+  branch: string | null;
+  area: string | null;
+  cuisine: string | null;
+  tags: string[];
+  removedAt: string;
+  /** Whether the caller can restore it. Any member can save the place again. */
+  canManage: boolean;
+};
 export type Coordinate = {
   lat: number;
   lng: number;
 };
 export type UpdateRestaurantRequest = {
+  /** Another name clears the translated names that the request does not set. */
   name?: string | null;
+  nameEn?: string | null;
+  nameZh?: string | null;
+  nameJa?: string | null;
+  branch?: string | null;
   address?: string | null;
+  area?: string | null;
   coordinate?: Coordinate | null;
   tags?: string[] | null;
+  /** The tags that the user started from. With them, another member's edit is kept. */
+  previousTags?: string[] | null;
 };
 export type SetNoteRequest = {
   /** Empty text deletes the note. */
   text: string;
+};
+export type SavedPlacesResponse = {
+  /** For each place that several of the caller's groups have saved, the ids of its entries. */
+  sameRestaurantIds: string[][];
 };
 export type GroupRelation = 'none' | 'pending' | 'member';
 export type GroupPreviewResponse = {

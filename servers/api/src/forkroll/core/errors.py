@@ -38,6 +38,7 @@ class ErrorCode(StrEnum):
     RESTAURANT_ALREADY_SAVED = auto()
     RESTAURANT_LIMIT_REACHED = auto()
     SAVER_REQUIRED = auto()
+    TAG_LIMIT_REACHED = auto()
     MESSAGE_NOT_FOUND = auto()
     SENDER_REQUIRED = auto()
     PHOTO_NOT_FOUND = auto()
@@ -66,6 +67,8 @@ class ErrorResponse(Schema):
     fields: list[FieldError] | None = None
     retry_after_seconds: int | None = None
     restaurant_id: UUID | None = None
+    is_certain: bool | None = None
+    """Whether the place is certainly that restaurant. If not, `isDifferentPlace` saves it."""
 
 
 class ApiError(Exception):
@@ -80,6 +83,7 @@ class ApiError(Exception):
         *,
         retry_after_seconds: int | None = None,
         restaurant_id: UUID | None = None,
+        is_certain: bool | None = None,
     ) -> None:
         super().__init__(message)
         self.body = ErrorResponse(
@@ -87,6 +91,7 @@ class ApiError(Exception):
             message=message,
             retry_after_seconds=retry_after_seconds,
             restaurant_id=restaurant_id,
+            is_certain=is_certain,
         )
 
 

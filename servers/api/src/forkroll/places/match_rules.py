@@ -3,7 +3,6 @@
 A wrong match would save another branch, so every doubtful place is only a suggestion.
 """
 
-import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from enum import IntEnum, auto
@@ -12,7 +11,6 @@ from uuid import UUID
 
 from forkroll.core.geo import compute_distance_meters
 from forkroll.core.search_text import compact_search_text, split_search_words
-from forkroll.core.text import normalize_width
 from forkroll.places.links.model import Coordinate
 from forkroll.places.models import Place
 from forkroll.places.name_parts import (
@@ -22,6 +20,7 @@ from forkroll.places.name_parts import (
     split_branch,
 )
 from forkroll.places.references import PlaceReference
+from forkroll.places.street_numbers import compare_street_numbers, parse_address_numbers
 
 SAME_NAME_RADIUS_METERS = 100
 SIMILAR_NAME_RADIUS_METERS = 60
@@ -30,9 +29,6 @@ ESTIMATE_RADIUS_METERS = 100
 # The largest error measured for a feature id is 13 km.
 MAX_ESTIMATE_ERROR_METERS = 15_000
 MAX_SUGGESTION_COUNT = 3
-
-_POSTAL_CODE = re.compile(r"〒? ?(?<![\d-])\d{3}-\d{4}|^\d{3,6}(?=[\u4e00-\u9fff])")
-_STREET_NUMBER = re.compile(r"\d+(?:(?:[-−]|丁目|番地?)\d+)*(?!\d|st|nd|rd|th)")
 
 
 @dataclass(frozen=True)
@@ -115,13 +111,8 @@ def _suggest_places(namesakes: Sequence[Namesake]) -> PlaceMatch:
 
 def _compare_street_numbers(address: str | None, place: Place) -> bool | None:
     """Returns None if either address has no number."""
-    if not address or not place.address:
-        return None
-    numbers = re.findall(r"\d+", _POSTAL_CODE.sub("", normalize_width(address)))
-    street_number = _STREET_NUMBER.search(_POSTAL_CODE.sub("", normalize_width(place.address)))
-    if street_number is None or not numbers:
-        return None
-    return set(re.findall(r"\d+", street_number[0])) <= set(numbers)
+    numbers = parse_address_numbers(address or ""), parse_address_numbers(place.address or "")
+    return compare_street_numbers(*numbers)
 
 
 def _is_confirmed(name: ListedName, address: str | None, place: Place) -> bool:

@@ -1,62 +1,87 @@
-"""Decides whether a place is one that the group already has."""
+"""Finds the entries that a group, or several of a user's groups, have for one place."""
 
-import hashlib
+import asyncio
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.core.geo import compute_distance_meters
-from forkroll.core.search_text import compact_search_text
 from forkroll.membership.access import GroupAccess
-from forkroll.restaurants.models import Restaurant
-from forkroll.restaurants.schemas import PlaceInput
+from forkroll.membership.models import Group, Membership
+from forkroll.restaurants.identity.comparison import (
+    PlaceDescription,
+    build_place_keys,
+    compare_places,
+)
+from forkroll.restaurants.identity.index import PlaceIndex
+from forkroll.restaurants.models import IS_SAVED, Restaurant
 
-MAX_DUPLICATE_DISTANCE_METERS = 50
-
-
-def build_comparison_key(text: str | None) -> str:
-    """Text with no letter or digit, such as an emoji, is its own key."""
-    return compact_search_text(text or "") or text or ""
-
-
-def derive_place_id(place: PlaceInput) -> str:
-    if place.place_id is not None:
-        return place.place_id
-    if place.link_id is not None:
-        return f"link:{place.link_id}"
-    if place.lat is not None:
-        location = f"{place.lat:.4f},{place.lng:.4f}"
-    else:
-        location = build_comparison_key(place.address)
-    digest = hashlib.sha256(f"{build_comparison_key(place.name)}@{location}".encode())
-    return f"custom:{digest.hexdigest()[:32]}"
+DESCRIPTION_COLUMNS = [Restaurant.__table__.columns[name] for name in PlaceDescription._fields]
 
 
-def has_same_identifier(restaurant: Restaurant, place: PlaceInput) -> bool:
-    has_same_link = place.link_id is not None and restaurant.link_id == place.link_id
-    return has_same_link or restaurant.place_id == derive_place_id(place)
+class Entry(NamedTuple):
+    id: UUID
+    group_id: UUID
+    city_id: UUID
+    is_saved: bool
+    place: PlaceDescription
 
 
-def has_same_location(restaurant: Restaurant, place: PlaceInput) -> bool:
-    if restaurant.lat is None or restaurant.lng is None or place.lat is None or place.lng is None:
-        address_key = build_comparison_key(place.address)
-        return address_key != "" and address_key == build_comparison_key(restaurant.address)
-    distance = compute_distance_meters(restaurant.lat, restaurant.lng, place.lat, place.lng)
-    return distance <= MAX_DUPLICATE_DISTANCE_METERS
+class GroupPlaces(NamedTuple):
+    """The ids of a group's restaurants, by place."""
+
+    saved: PlaceIndex[UUID]
+    removed: PlaceIndex[UUID]
 
 
-async def find_existing_restaurant(access: GroupAccess, place: PlaceInput) -> Restaurant | None:
-    """Returns the entry for `place`, and prefers a saved entry to a removed one."""
-    is_similar = (Restaurant.place_id == derive_place_id(place)) | (
-        Restaurant.search_name == build_comparison_key(place.name)
+async def _list_entries(session: AsyncSession, condition: ColumnElement[bool]) -> list[Entry]:
+    rows = await session.execute(
+        select(Restaurant.id, Restaurant.group_id, Group.city_id, IS_SAVED, *DESCRIPTION_COLUMNS)
+        .join(Group)
+        .where(condition)
+        .order_by(Restaurant.created_at)
     )
-    if place.link_id is not None:
-        is_similar |= Restaurant.link_id == place.link_id
-    candidates = await access.session.scalars(
-        select(Restaurant)
-        .where(Restaurant.group_id == access.group_id, is_similar)
-        .order_by(Restaurant.removed_at.desc().nulls_first())
+    return [
+        Entry(restaurant_id, group_id, city_id, is_saved, PlaceDescription(*description))
+        for restaurant_id, group_id, city_id, is_saved, *description in rows
+    ]
+
+
+async def load_group_places(access: GroupAccess) -> GroupPlaces:
+    places = GroupPlaces(PlaceIndex(), PlaceIndex())
+    for entry in await _list_entries(access.session, Restaurant.group_id == access.group_id):
+        (places.saved if entry.is_saved else places.removed).add_place(entry.id, entry.place)
+    return places
+
+
+def _can_join(entry: Entry, cluster: list[Entry]) -> bool:
+    """Two entries of one group are different places, because its members said so."""
+    keys = build_place_keys(entry.place)
+    return all(
+        other.group_id != entry.group_id and compare_places(keys, build_place_keys(other.place))
+        for other in cluster
     )
-    for restaurant in candidates:
-        if has_same_identifier(restaurant, place) or has_same_location(restaurant, place):
-            return restaurant
-    return None
+
+
+def _cluster_entries(entries: Sequence[Entry]) -> list[list[UUID]]:
+    clusters: list[list[Entry]] = []
+    indexes_by_city: defaultdict[UUID, PlaceIndex[list[Entry]]] = defaultdict(PlaceIndex)
+    for entry in entries:
+        index = indexes_by_city[entry.city_id]
+        candidates = (match.item for match in index.list_matches(entry.place))
+        cluster = next((cluster for cluster in candidates if _can_join(entry, cluster)), [])
+        if not cluster:
+            clusters.append(cluster)
+        cluster.append(entry)
+        index.add_place(cluster, entry.place)
+    return [[entry.id for entry in cluster] for cluster in clusters if len(cluster) > 1]
+
+
+async def list_same_restaurant_ids(session: AsyncSession, user_id: UUID) -> list[list[UUID]]:
+    """Returns the ids of each place that several of the user's groups in one city have saved."""
+    group_ids = select(Membership.group_id).where(Membership.user_id == user_id)
+    entries = await _list_entries(session, Restaurant.group_id.in_(group_ids) & IS_SAVED)
+    return await asyncio.to_thread(_cluster_entries, entries)

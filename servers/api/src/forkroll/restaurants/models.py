@@ -25,7 +25,6 @@ class Restaurant(Base):
     place_id: Mapped[str]
     link_id: Mapped[str | None]
     name: Mapped[str]
-    search_name: Mapped[str]
     name_en: Mapped[str | None]
     name_zh: Mapped[str | None]
     name_ja: Mapped[str | None]

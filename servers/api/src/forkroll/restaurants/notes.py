@@ -14,21 +14,26 @@ from forkroll.restaurants.schemas import (
 from forkroll.schemas.events import NoteChangedEvent
 
 
-async def write_note(access: GroupAccess, restaurant_id: UUID, text: str) -> None:
+async def write_notes(access: GroupAccess, texts_by_restaurant_id: dict[UUID, str]) -> None:
+    if not texts_by_restaurant_id:
+        return
+    statement = insert(PersonalNote)
     await access.session.execute(
-        insert(PersonalNote)
-        .values(user_id=access.user.id, restaurant_id=restaurant_id, text=text)
-        .on_conflict_do_update(
+        statement.on_conflict_do_update(
             index_elements=[PersonalNote.user_id, PersonalNote.restaurant_id],
-            set_={"text": text, "updated_at": func.now()},
-        )
+            set_={"text": statement.excluded.text, "updated_at": func.now()},
+        ),
+        [
+            {"user_id": access.user.id, "restaurant_id": restaurant_id, "text": text}
+            for restaurant_id, text in texts_by_restaurant_id.items()
+        ],
     )
 
 
 async def set_note(access: GroupAccess, restaurant_id: UUID, text: str) -> RestaurantResponse:
     await require_restaurant(access, restaurant_id)
     if text:
-        await write_note(access, restaurant_id, text)
+        await write_notes(access, {restaurant_id: text})
     else:
         await access.session.execute(
             delete(PersonalNote).where(

@@ -2,18 +2,30 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from forkroll.accounts.authentication import CurrentUser
+from forkroll.core.injection import Work
 from forkroll.membership.access import MemberAccess, MemberWriteAccess
-from forkroll.restaurants import notes, queries, ratings, service
+from forkroll.restaurants import duplicates, notes, queries, ratings, saving, service
 from forkroll.restaurants.queries import RestaurantId
 from forkroll.restaurants.schemas import (
     RatingsResponse,
+    RemovedRestaurantResponse,
     RestaurantResponse,
+    SavedPlacesResponse,
     SaveRestaurantRequest,
     SetNoteRequest,
     UpdateRestaurantRequest,
 )
 
 router = APIRouter(prefix="/groups/{groupId}/restaurants", tags=["restaurants"])
+saved_places_router = APIRouter(tags=["restaurants"])
+
+
+@saved_places_router.get("/saved-places")
+async def list_saved_places(work: Work, user: CurrentUser) -> SavedPlacesResponse:
+    """Tells which restaurants of the caller's groups are one place, by the rule for duplicates."""
+    same_restaurant_ids = await duplicates.list_same_restaurant_ids(work.session, user.id)
+    return SavedPlacesResponse(same_restaurant_ids=same_restaurant_ids)
 
 
 @router.get("")
@@ -28,11 +40,17 @@ async def list_ratings(access: MemberAccess, digest: UUID | None = None) -> Rati
     return await ratings.list_ratings(access, digest)
 
 
+@router.get("/removed")
+async def list_removed_restaurants(access: MemberAccess) -> list[RemovedRestaurantResponse]:
+    """Returns the latest 2,000 removals, latest first."""
+    return await service.list_removed_restaurants(access)
+
+
 @router.post("", status_code=201)
 async def save_restaurant(
     access: MemberWriteAccess, body: SaveRestaurantRequest
 ) -> RestaurantResponse:
-    return await service.save_restaurant(access, body)
+    return await saving.save_restaurant(access, body)
 
 
 @router.patch("/{restaurantId}")

@@ -1,8 +1,9 @@
+import re
 from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, model_validator
 
 from forkroll.core.schemas import (
     SINGLE_LINE,
@@ -23,6 +24,23 @@ from forkroll.places.schemas import (
     MAX_NAME_LENGTH,
 )
 
+MAX_NOTE_LENGTH = 300
+MAX_TAG_LENGTH = 24
+MAX_TAG_COUNT = 10
+# A comma between digits, as in "1,000円", separates nothing.
+_TAG_SEPARATOR = re.compile(r"(?<!\d)[,，]|[,，](?!\d)|[、､]")
+
+
+def split_tags(text: str) -> list[str]:
+    return [tag.strip() for tag in _TAG_SEPARATOR.split(text) if tag.strip()]
+
+
+def split_typed_tags(value: object) -> object:
+    """Leaves a value that is no list of text, and a blank tag, for the validation to refuse."""
+    if not isinstance(value, list) or not all(isinstance(text, str) for text in value):
+        return value
+    return [tag for text in value for tag in split_tags(text) or [""]]
+
 
 def require_map_link(text: str) -> str:
     """Other members open this URL, so it cannot be an arbitrary one."""
@@ -33,16 +51,20 @@ def require_map_link(text: str) -> str:
 
 
 Name = Annotated[Text, Field(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]
+ClearableName = Annotated[Text, Field(max_length=MAX_NAME_LENGTH), SINGLE_LINE]
 Address = Annotated[Text, Field(max_length=MAX_ADDRESS_LENGTH), SINGLE_LINE]
 Identifier = Annotated[Text, Field(min_length=1, max_length=MAX_IDENTIFIER_LENGTH)]
 SourceUrl = Annotated[
     Text, Field(max_length=MAX_LINK_TEXT_LENGTH), AfterValidator(require_map_link)
 ]
-NoteText = Annotated[Text, Field(max_length=300)]
+NoteText = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
 Tag = Annotated[
-    Text, Field(min_length=1, max_length=24), SINGLE_LINE, build_text_normalizer(normalize_width)
+    Text,
+    Field(min_length=1, max_length=MAX_TAG_LENGTH),
+    SINGLE_LINE,
+    build_text_normalizer(normalize_width),
 ]
-Tags = Annotated[list[Tag], Field(max_length=10)]
+Tags = Annotated[list[Tag], Field(max_length=MAX_TAG_COUNT), BeforeValidator(split_typed_tags)]
 
 
 class PlaceInput(Schema):
@@ -73,15 +95,25 @@ class SaveRestaurantRequest(Schema):
     place: PlaceInput
     tags: Tags = Field(default_factory=list)
     note: NoteText = ""
+    is_different_place: bool = False
+    """Saves the place although it resembles a saved one. A certain duplicate is still refused."""
 
 
 class UpdateRestaurantRequest(Schema):
-    """A field that is absent or null keeps its value. An empty address clears it."""
+    """A field that is absent or null keeps its value. Empty text clears it."""
 
     name: Name | None = None
+    """Another name clears the translated names that the request does not set."""
+    name_en: ClearableName | None = None
+    name_zh: ClearableName | None = None
+    name_ja: ClearableName | None = None
+    branch: ClearableName | None = None
     address: Address | None = None
+    area: ClearableName | None = None
     coordinate: Coordinate | None = None
     tags: Tags | None = None
+    previous_tags: Annotated[list[Text], Field(max_length=MAX_TAG_COUNT)] | None = None
+    """The tags that the user started from. With them, another member's edit is kept."""
 
 
 class SetNoteRequest(Schema):
@@ -115,6 +147,23 @@ class RestaurantResponse(Schema):
     last_visited_on: date | None
     note: str | None
     """The caller's own note."""
+
+
+class RemovedRestaurantResponse(Schema):
+    id: UUID
+    name: str
+    branch: str | None
+    area: str | None
+    cuisine: str | None
+    tags: list[str]
+    removed_at: datetime
+    can_manage: bool
+    """Whether the caller can restore it. Any member can save the place again."""
+
+
+class SavedPlacesResponse(Schema):
+    same_restaurant_ids: list[list[UUID]]
+    """For each place that several of the caller's groups have saved, the ids of its entries."""
 
 
 class RestaurantRatingResponse(Schema):

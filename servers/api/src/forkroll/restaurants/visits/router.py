@@ -1,7 +1,8 @@
 from datetime import date, datetime, timedelta, timezone
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Query
 from pydantic import AfterValidator
 
 from forkroll.membership.access import MemberAccess, MemberWriteAccess
@@ -22,6 +23,7 @@ def reject_future_date(visited_on: date) -> date:
 
 
 VisitedOn = Annotated[date, Path(alias="visitedOn"), AfterValidator(reject_future_date)]
+RecordingId = Annotated[UUID | None, Query(alias="recordingId")]
 
 
 @router.get("")
@@ -32,13 +34,20 @@ async def list_visits(access: MemberAccess, restaurant_id: RestaurantId) -> list
 
 @router.put("/{visitedOn}")
 async def record_visit(
-    access: MemberWriteAccess, restaurant_id: RestaurantId, visited_on: VisitedOn
+    access: MemberWriteAccess,
+    restaurant_id: RestaurantId,
+    visited_on: VisitedOn,
+    recording_id: RecordingId = None,
 ) -> RestaurantResponse:
-    return await service.record_visit(access, restaurant_id, visited_on)
+    return await service.record_visit(access, restaurant_id, visited_on, recording_id)
 
 
 @router.delete("/{visitedOn}")
 async def delete_visit(
-    access: MemberWriteAccess, restaurant_id: RestaurantId, visited_on: VisitedOn
+    access: MemberWriteAccess,
+    restaurant_id: RestaurantId,
+    visited_on: VisitedOn,
+    recording_id: RecordingId = None,
 ) -> RestaurantResponse:
-    return await service.delete_visit(access, restaurant_id, visited_on)
+    """With the random `recordingId` of an earlier PUT, undoes only that request."""
+    return await service.delete_visit(access, restaurant_id, visited_on, recording_id)

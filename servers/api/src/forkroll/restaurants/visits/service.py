@@ -1,8 +1,7 @@
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
@@ -12,6 +11,7 @@ from forkroll.restaurants.schemas import RestaurantResponse
 from forkroll.restaurants.visits.models import Visit
 
 MAX_LISTED_VISIT_COUNT = 100
+MAX_RECORDING_COUNT = 20
 
 
 async def list_visits(access: GroupAccess, restaurant_id: UUID) -> list[date]:
@@ -25,26 +25,34 @@ async def list_visits(access: GroupAccess, restaurant_id: UUID) -> list[date]:
     return list(visit_dates)
 
 
+async def find_visit(access: GroupAccess, restaurant_id: UUID, visited_on: date) -> Visit | None:
+    await require_restaurant(access, restaurant_id)
+    return await access.session.scalar(
+        select(Visit).where(Visit.restaurant_id == restaurant_id, Visit.visited_on == visited_on)
+    )
+
+
 async def record_visit(
-    access: GroupAccess, restaurant_id: UUID, visited_on: date
+    access: GroupAccess, restaurant_id: UUID, visited_on: date, recording_id: UUID | None
 ) -> RestaurantResponse:
     """Several members who record the same day record one visit."""
-    await require_restaurant(access, restaurant_id)
-    await access.session.execute(
-        insert(Visit)
-        .values(restaurant_id=restaurant_id, visited_on=visited_on)
-        .on_conflict_do_nothing()
-    )
+    visit = await find_visit(access, restaurant_id, visited_on)
+    if visit is None:
+        visit = Visit(restaurant_id=restaurant_id, visited_on=visited_on, recording_ids=[])
+        access.session.add(visit)
+    recording_ids = dict.fromkeys([*visit.recording_ids, recording_id or uuid4()])
+    visit.recording_ids = list(recording_ids)[-MAX_RECORDING_COUNT:]
     await record_change(access, EntityType.RESTAURANT, restaurant_id)
     return await describe_restaurant(access, restaurant_id)
 
 
 async def delete_visit(
-    access: GroupAccess, restaurant_id: UUID, visited_on: date
+    access: GroupAccess, restaurant_id: UUID, visited_on: date, recording_id: UUID | None
 ) -> RestaurantResponse:
-    await require_restaurant(access, restaurant_id)
-    await access.session.execute(
-        delete(Visit).where(Visit.restaurant_id == restaurant_id, Visit.visited_on == visited_on)
-    )
-    await record_change(access, EntityType.RESTAURANT, restaurant_id)
+    """With `recording_id`, the visit stays while it has another recording."""
+    if visit := await find_visit(access, restaurant_id, visited_on):
+        visit.recording_ids = [other for other in visit.recording_ids if other != recording_id]
+        if recording_id is None or not visit.recording_ids:
+            await access.session.delete(visit)
+            await record_change(access, EntityType.RESTAURANT, restaurant_id)
     return await describe_restaurant(access, restaurant_id)

@@ -1,0 +1,84 @@
+"""Finds a place's duplicates among thousands without comparing every pair."""
+
+from collections import defaultdict
+from collections.abc import Hashable
+from dataclasses import dataclass
+from itertools import product
+from typing import Generic, TypeVar
+
+from forkroll.restaurants.identity.comparison import (
+    Likelihood,
+    PlaceDescription,
+    PlaceKeys,
+    build_place_keys,
+    compare_places,
+)
+
+Item = TypeVar("Item")
+
+# About 220 m of latitude, and more than 50 m of longitude in every city.
+CELL_DEGREES = 0.002
+# Bounds the work for a chain with hundreds of branches. A branch that matches by its id, pin or
+# address is also in a small bucket.
+MAX_BUCKET_SIZE = 25
+
+
+@dataclass(frozen=True)
+class Match(Generic[Item]):
+    item: Item
+    likelihood: Likelihood
+
+
+def _list_cells(keys: PlaceKeys, offsets: tuple[int, ...]) -> list[Hashable]:
+    if keys.coordinate is None:
+        return []
+    row, column = (int(degrees // CELL_DEGREES) for degrees in keys.coordinate)
+    return [(row + north, column + east) for north, east in product(offsets, repeat=2)]
+
+
+def _list_exact_buckets(keys: PlaceKeys) -> list[Hashable]:
+    identifiers = filter(None, [keys.place.place_id, keys.place.link_id])
+    return [keys.content, *identifiers]
+
+
+class PlaceIndex(Generic[Item]):
+    """Holds items, each with the description of its place."""
+
+    def __init__(self) -> None:
+        self._entries: list[tuple[Item, PlaceKeys]] = []
+        self._buckets: defaultdict[Hashable, list[int]] = defaultdict(list)
+
+    def add_place(self, item: Item, place: PlaceDescription) -> None:
+        keys = build_place_keys(place)
+        # None stands for any location.
+        locations = [None, keys.numbers.street_number, *_list_cells(keys, (0,))]
+        buckets = [
+            *_list_exact_buckets(keys),
+            *product(["name"], keys.names, locations),
+            *product(["stem"], keys.remainders_by_stem, locations),
+        ]
+        for bucket in buckets:
+            self._buckets[bucket].append(len(self._entries))
+        self._entries.append((item, keys))
+
+    def list_matches(self, place: PlaceDescription) -> list[Match[Item]]:
+        """Returns the most likely match first, and equally likely ones in the order added."""
+        keys = build_place_keys(place)
+        locations = [None, keys.numbers.street_number, *_list_cells(keys, (-1, 0, 1))]
+        buckets = [
+            *_list_exact_buckets(keys),
+            *product(["name"], [*keys.names, *keys.remainders_by_stem], locations),
+            *product(["stem"], keys.names, locations),
+        ]
+        indexes = {
+            index for bucket in buckets for index in self._buckets.get(bucket, [])[:MAX_BUCKET_SIZE]
+        }
+        matches = [
+            Match(item, likelihood)
+            for item, other_keys in (self._entries[index] for index in sorted(indexes))
+            if (likelihood := compare_places(keys, other_keys))
+        ]
+        return sorted(matches, key=lambda match: match.likelihood, reverse=True)
+
+    def find_match(self, place: PlaceDescription) -> Match[Item] | None:
+        return next(iter(self.list_matches(place)), None) if self._entries else None

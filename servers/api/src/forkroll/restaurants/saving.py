@@ -1,0 +1,127 @@
+"""Saving one restaurant or many, and bringing a removed one back in place of a new row."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
+from forkroll.chat.posting import post_message
+from forkroll.core.errors import ConflictError, ErrorCode
+from forkroll.membership.access import GroupAccess
+from forkroll.places.areas import parse_area
+from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
+from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
+from forkroll.restaurants.identity.index import Match
+from forkroll.restaurants.models import Restaurant
+from forkroll.restaurants.notes import write_notes
+from forkroll.restaurants.queries import describe_restaurant
+from forkroll.restaurants.schemas import (
+    MAX_TAG_COUNT,
+    PlaceInput,
+    RestaurantResponse,
+    SaveRestaurantRequest,
+)
+from forkroll.restaurants.service import enforce_restaurant_limit
+from forkroll.restaurants.tags import load_tag_spellings
+from forkroll.schemas.messages import MessageRestaurant, RestaurantSavedContent
+
+# What saving a removed place adds to its entry, if the entry lacks it.
+COMPLETED_FIELDS = ("address", "area", "cuisine", "lat", "lng", "link_id", "source_url")
+
+
+def find_duplicate(places: GroupPlaces, request: SaveRestaurantRequest) -> Match[UUID] | None:
+    """Returns the saved entry that prevents saving `request`."""
+    match = places.saved.find_match(PlaceDescription.from_attributes(request.place))
+    if match and request.is_different_place and match.likelihood < Likelihood.CERTAIN:
+        return None
+    return match
+
+
+def _match_removed(places: GroupPlaces, request: SaveRestaurantRequest) -> Match[UUID] | None:
+    match = places.removed.find_match(PlaceDescription.from_attributes(request.place))
+    min_likelihood = Likelihood.CERTAIN if request.is_different_place else Likelihood.LIKELY
+    return match if match and match.likelihood >= min_likelihood else None
+
+
+async def _load_restaurants(access: GroupAccess, ids: list[UUID]) -> dict[UUID, Restaurant]:
+    if not ids:
+        return {}
+    rows = await access.session.scalars(select(Restaurant).where(Restaurant.id.in_(ids)))
+    return {restaurant.id: restaurant for restaurant in rows}
+
+
+def _build_restaurant(access: GroupAccess, place: PlaceInput, created_at: datetime) -> Restaurant:
+    restaurant_id = uuid4()
+    values = {name: None if value == "" else value for name, value in place}
+    # An id that derived from the name would still claim that name after a renaming.
+    own_place_id = f"link:{place.link_id}" if place.link_id else f"custom:{restaurant_id.hex}"
+    values["place_id"] = place.place_id or own_place_id
+    values["area"] = place.area or parse_area(place.address or "")
+    return Restaurant(
+        **values,
+        id=restaurant_id,
+        group_id=access.group_id,
+        city_id=access.city_id,
+        tags=[],
+        added_by_id=access.user.id,
+        created_at=created_at,
+    )
+
+
+def _restore_entry(removed: Restaurant, new: Restaurant) -> Restaurant:
+    """Keeps the entry's saver and whatever members have corrected."""
+    for name in COMPLETED_FIELDS:
+        if getattr(removed, name) is None:
+            setattr(removed, name, getattr(new, name))
+    removed.removed_at = None
+    return removed
+
+
+async def store_restaurants(
+    access: GroupAccess, places: GroupPlaces, requests: Sequence[SaveRestaurantRequest]
+) -> list[Restaurant]:
+    """Saves `requests`, none of which is a duplicate, in a constant number of statements."""
+    await enforce_restaurant_limit(access, len(requests))
+    matches = [_match_removed(places, request) for request in requests]
+    removed_by_id = await _load_restaurants(access, [match.item for match in matches if match])
+    spellings = await load_tag_spellings(access)
+
+    now = datetime.now(UTC)
+    restaurants: dict[UUID, Restaurant] = {}
+    notes = {}
+    for index, (request, match) in enumerate(zip(requests, matches, strict=True)):
+        # The list is newest first, so earlier times keep the order of `requests`.
+        restaurant = _build_restaurant(access, request.place, now - timedelta(microseconds=index))
+        # Several branches can resemble one removed entry, and only the first takes it.
+        if match and (match.item not in restaurants or match.likelihood is Likelihood.CERTAIN):
+            restaurant = _restore_entry(removed_by_id[match.item], restaurant)
+        restaurant.tags = spellings.unify_tags(restaurant.tags + request.tags)[:MAX_TAG_COUNT]
+        restaurants[restaurant.id] = restaurant
+        if request.note:
+            notes[restaurant.id] = request.note
+    access.session.add_all(restaurants.values())
+    await access.session.flush()
+    await write_notes(access, notes)
+    await record_change(access, EntityType.RESTAURANT, *restaurants)
+    return list(restaurants.values())
+
+
+async def save_restaurant(
+    access: GroupAccess, request: SaveRestaurantRequest
+) -> RestaurantResponse:
+    places = await load_group_places(access)
+    if duplicate := find_duplicate(places, request):
+        raise ConflictError(
+            ErrorCode.RESTAURANT_ALREADY_SAVED,
+            "Already saved in this group",
+            restaurant_id=duplicate.item,
+            is_certain=duplicate.likelihood is Likelihood.CERTAIN,
+        )
+    [restaurant] = await store_restaurants(access, places, [request])
+    response = await describe_restaurant(access, restaurant.id)
+    content = RestaurantSavedContent(restaurant=MessageRestaurant.model_validate(response))
+    await post_message(access, access.user.id, content)
+    return response
