@@ -42,7 +42,7 @@ def import_catalog(directory: Path) -> Iterator[Settings]:
     if not paths:
         raise typer.BadParameter(f"{directory} has no place file")
     with create_scratch_database() as settings:
-        run_import(settings.database_url, paths, replace=False)
+        run_import(settings.database_url, paths)
         yield settings
 
 

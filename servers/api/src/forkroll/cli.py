@@ -45,12 +45,23 @@ def migrate_database() -> None:
 @app.command("import-places")
 def import_places(
     files: Annotated[list[Path], typer.Argument(exists=True, dir_okay=False)],
-    replace: Annotated[bool, typer.Option(help="Also delete every place not in FILES.")] = False,
+    replace_area: Annotated[
+        bool, typer.Option("--replace-area", help="Delete other places in the area of FILES.")
+    ] = False,
+    replace_bbox: Annotated[
+        str | None, typer.Option(metavar="S,W,N,E", help="Delete other places in this box.")
+    ] = None,
+    replace: Annotated[
+        bool, typer.Option("--replace", help="Delete other places everywhere.")
+    ] = False,
+    is_confirmed: Annotated[bool, typer.Option("--yes", help="Delete without asking.")] = False,
 ) -> None:
     """Add the restaurants in OpenStreetMap or Overture FILES to the catalog."""
-    from forkroll.places.importing.command import run_import
+    from forkroll.places.importing.command import run_import, select_region
 
-    run_import(load_settings(DatabaseSettings).database_url, files, replace=replace)
+    region = select_region(replace_area=replace_area, replace_bbox=replace_bbox, replace=replace)
+    settings = load_settings(DatabaseSettings)
+    run_import(settings.database_url, files, region, is_confirmed=is_confirmed)
 
 
 @app.command("serve")

@@ -3,10 +3,8 @@ import subprocess
 import sys
 
 import pytest
-from sqlalchemy import delete, select
-from typer.testing import CliRunner
+from sqlalchemy import select
 
-from forkroll.cli import app
 from forkroll.places.models import Place
 
 
@@ -16,19 +14,11 @@ def build_node(node_id, name, **tags):
 
 
 @pytest.fixture
-async def import_files(settings, session, tmp_path):
-    """Each argument is the elements of one Overpass file. The command commits."""
-
-    def import_files(*files, options=()):
-        paths = [tmp_path / f"{index}.json" for index in range(len(files))]
-        for path, elements in zip(paths, files, strict=True):
-            path.write_text(json.dumps({"elements": elements}))
-        arguments = ["import-places", *options, *map(str, paths)]
-        return CliRunner().invoke(app, arguments, env={"DATABASE_URL": settings.database_url})
-
-    yield import_files
-    await session.execute(delete(Place))
-    await session.commit()
+def import_files(import_texts):
+    """Each argument is the elements of one Overpass file."""
+    return lambda *files, options=(): import_texts(
+        *(json.dumps({"elements": elements}) for elements in files), options=options
+    )
 
 
 async def list_names(session):
@@ -38,7 +28,7 @@ async def list_names(session):
 async def test_report_counts_places_and_skips_by_reason(import_files):
     result = import_files([build_node(1, "Lantern"), build_node(1, "Lantern"), build_node(2, "")])
     assert result.stdout.endswith(
-        "0.json: 1 places; skipped: 1 duplicate, 1 no name\n1 added, 0 updated, 0 unchanged\n"
+        "0: 1 places; skipped: 1 duplicate, 1 no name\n1 added, 0 updated, 0 unchanged, 0 deleted\n"
     )
 
 
@@ -53,7 +43,7 @@ async def test_bad_file_leaves_the_catalog_unchanged(import_files, session):
     import_files([build_node(1, "Lantern")])
     result = import_files([build_node(2, "Koharu")], [{"type": "node"}], options=["--replace"])
     assert (result.exit_code, await list_names(session)) == (1, ["Lantern"])
-    assert "1.json: invalid id" in result.stderr
+    assert "1: invalid id" in result.stderr
 
 
 async def test_file_without_places_is_refused(import_files):

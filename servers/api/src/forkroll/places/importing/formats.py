@@ -4,6 +4,8 @@ import bz2
 import gzip
 import re
 from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from itertools import chain
 from pathlib import Path
 from typing import IO, cast
 
@@ -11,32 +13,34 @@ import ijson
 from pydantic import ValidationError
 from shapely.errors import ShapelyError
 
-from forkroll.places.importing.items import PlaceFileError, SourceItem, check_overpass_remark
+from forkroll.places.importing.items import PlaceFileError, SourceItem
 from forkroll.places.importing.json_files import StreamOpener, read_json_file
 from forkroll.places.importing.osm_elements import read_osm_file
+from forkroll.places.importing.osm_xml import Deletion, scan_osm_xml
 from forkroll.places.importing.osmium_file import OsmiumFile
 from forkroll.places.importing.overture_file import read_overture_file
 
 _HEAD_SIZE = 1024
-_XML_REMARK = re.compile(rb"<remark>(.*)</remark>")
+# As Overpass writes it in JSON and XML, and overpass-turbo in GeoJSON.
+_HEADER_TIMESTAMP = re.compile(rb'(?:osm_base"?|"timestamp")[=:] ?"(\d{4}-[\dT:-]+Z)"')
 _UTF8_BOM = b"\xef\xbb\xbf"
 _COMPRESSIONS: dict[bytes, tuple[str, Callable[[Path, str], object]]] = {
     b"\x1f\x8b": (".gz", gzip.open),
     b"BZ": (".bz2", bz2.open),
 }
 # osmium raises RuntimeError; pyarrow's errors derive from ValueError and OSError.
-_READ_ERRORS = (OSError, EOFError, RuntimeError, ValueError, ijson.JSONError, ShapelyError)
+_READ_ERRORS = (
+    OSError,
+    EOFError,
+    RuntimeError,
+    ValueError,
+    ijson.JSONError,
+    ShapelyError,
+)
 
 
-def _check_xml_remarks(open_stream: StreamOpener) -> None:
-    """osmium ignores the element, which Overpass writes on a line of its own."""
-    with open_stream() as stream:
-        for line in stream:
-            if remark := _XML_REMARK.search(line):
-                check_overpass_remark(remark[1].decode())
-
-
-def _read_items(path: Path) -> Iterator[SourceItem]:
+def _open_file(path: Path) -> tuple[str, StreamOpener]:
+    """Returns the extension of the file's compression, and a function that decompresses it."""
     with path.open("rb") as file:
         extension, open_file = _COMPRESSIONS.get(file.read(2), ("", open))
 
@@ -46,16 +50,30 @@ def _read_items(path: Path) -> Iterator[SourceItem]:
             stream.seek(0)
         return stream
 
+    return extension, open_stream
+
+
+def _read_head(open_stream: StreamOpener) -> bytes:
     with open_stream() as stream:
-        head = stream.read(_HEAD_SIZE).lstrip()
+        return stream.read(_HEAD_SIZE).lstrip()
+
+
+def _is_pbf(head: bytes) -> bool:
+    return b"OSMHeader" in head[:16]
+
+
+def _read_items(path: Path) -> Iterator[SourceItem | Deletion]:
+    extension, open_stream = _open_file(path)
+    head = _read_head(open_stream)
     if head.startswith(b"PAR1"):
         return read_overture_file(path)
-    if b"OSMHeader" in head[:16]:
+    if _is_pbf(head):
         return read_osm_file(OsmiumFile(path, "pbf"))
     if head.startswith(b"<"):
-        if b"Overpass API" in head:
-            _check_xml_remarks(open_stream)
-        return read_osm_file(OsmiumFile(path, f"osm{extension}"))
+        with open_stream() as stream:
+            deletions = scan_osm_xml(stream)
+        file = OsmiumFile(path, f"osm{extension}", deletions)
+        return chain(read_osm_file(file), deletions.values())
     if head.startswith(b"{"):
         return read_json_file(open_stream)
     raise PlaceFileError(
@@ -64,10 +82,10 @@ def _read_items(path: Path) -> Iterator[SourceItem]:
     )
 
 
-def read_place_file(path: Path) -> Iterator[SourceItem]:
-    """Raises `PlaceFileError`, naming `path` and the cause, for any defect of the file."""
+@contextmanager
+def _report_defects(path: Path) -> Iterator[None]:
     try:
-        yield from _read_items(path)
+        yield
     except ValidationError as error:
         problem = error.errors()[0]
         field = ".".join(map(str, problem["loc"])) or "record"
@@ -75,3 +93,18 @@ def read_place_file(path: Path) -> Iterator[SourceItem]:
         raise PlaceFileError(f"{path}: {cause}") from error
     except (PlaceFileError, *_READ_ERRORS) as error:
         raise PlaceFileError(f"{path}: {str(error).strip()}") from error
+
+
+def read_file_timestamp(path: Path) -> str | None:
+    """Returns the ISO 8601 time of the data, if the file's header states it."""
+    with _report_defects(path):
+        head = _read_head(_open_file(path)[1])
+        if _is_pbf(head):
+            return OsmiumFile(path, "pbf").read_timestamp()
+    return match[1].decode() if (match := _HEADER_TIMESTAMP.search(head)) else None
+
+
+def read_place_file(path: Path) -> Iterator[SourceItem | Deletion]:
+    """Raises `PlaceFileError`, naming `path` and the cause, for any defect of the file."""
+    with _report_defects(path):
+        yield from _read_items(path)

@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterator
 from typing import IO, Literal
 
 import ijson
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from shapely.errors import ShapelyError
 from shapely.geometry import shape
 
@@ -17,6 +17,7 @@ from forkroll.places.links.model import Coordinate
 StreamOpener = Callable[[], IO[bytes]]
 
 _OSM_ID = re.compile(r"(node|way|relation)/\d+")
+_VERSION: TypeAdapter[int | None] = TypeAdapter(int | None)
 
 
 class _Point(BaseModel):
@@ -44,6 +45,8 @@ class _Member(_Geometry):
 class _Element(_Geometry):
     type: Literal["node", "way", "relation", "area", "count"]
     id: int
+    version: int | None = None
+    visible: bool = True
     tags: dict[str, object] = {}
     nodes: list[int] = []
     members: list[_Member] = []
@@ -71,7 +74,7 @@ class _OverpassFile:
         for remark in _read_values(self._open_stream, "remark"):
             check_overpass_remark(str(remark))
         for element in self._read_elements():
-            if is_relevant(element.tags):
+            if element.visible and is_relevant(element.tags):
                 members = element.members
                 yield OsmElement(
                     f"{element.type}/{element.id}",
@@ -79,6 +82,7 @@ class _OverpassFile:
                     [point for part in [element, *members] for point in part.list_points()],
                     element.nodes + [member.ref for member in members if member.type == "node"],
                     [member.ref for member in members if member.type == "way"],
+                    element.version,
                 )
 
     def read_way_nodes(self, way_ids: set[int]) -> dict[int, list[int]]:
@@ -120,7 +124,8 @@ def _read_features(open_stream: StreamOpener) -> Iterator[SourceItem]:
                 f"features[{index}] has the id {osm_id!r}; expected an OpenStreetMap id such as "
                 "'node/1' in `id` or `properties.@id`, as overpass-turbo exports it"
             )
-        yield from convert_element(osm_id, tags, _locate_feature(osm_id, feature))
+        version = _VERSION.validate_python(tags.get("@version"))
+        yield from convert_element(osm_id, tags, _locate_feature(osm_id, feature), version)
 
 
 def read_json_file(open_stream: StreamOpener) -> Iterator[SourceItem]:

@@ -17,6 +17,7 @@ class OsmElement:
     """The geometry that the element itself carries, if any."""
     node_ids: Sequence[int] = ()
     way_ids: Sequence[int] = ()
+    version: int | None = None
 
 
 class OsmFile(Protocol):
@@ -37,12 +38,21 @@ def compute_center(points: Sequence[Coordinate]) -> Coordinate | None:
     return Coordinate(round((min(lats) + max(lats)) / 2, 7), round((min(lngs) + max(lngs)) / 2, 7))
 
 
+def _convert_located(element: OsmElement, points: Sequence[Coordinate]) -> Iterator[SourceItem]:
+    center = compute_center(points)
+    osm_id = element.osm_id
+    # An editor numbers the elements that it has not uploaded from -1, in every file.
+    if center and "/-" in osm_id:
+        osm_id += f"@{center.lat},{center.lng}"
+    return convert_element(osm_id, element.tags, center, element.version)
+
+
 def read_osm_file(file: OsmFile) -> Iterator[SourceItem]:
     """Holds only the relevant ways and relations in memory, in whatever order the file has them."""
     unlocated = []
     for element in file.read_relevant_elements():
         if element.points:
-            yield from convert_element(element.osm_id, element.tags, compute_center(element.points))
+            yield from _convert_located(element, element.points)
         else:
             unlocated.append(element)
 
@@ -59,4 +69,4 @@ def read_osm_file(file: OsmFile) -> Iterator[SourceItem]:
     for element in unlocated:
         # An extract lacks the nodes outside its boundary; the remaining ones locate the way.
         points = [locations[node_id] for node_id in list_node_ids(element) if node_id in locations]
-        yield from convert_element(element.osm_id, element.tags, compute_center(points))
+        yield from _convert_located(element, points)

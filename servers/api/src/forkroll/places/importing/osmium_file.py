@@ -1,12 +1,13 @@
 """Reads OpenStreetMap PBF and XML."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Container, Iterable, Iterator
 from contextlib import suppress
+from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import osmium
-from osmium.osm import NODE, WAY, Location, Node, Relation, Way
+from osmium.osm import NODE, NOTHING, WAY, Location, Node, Relation, Way
 
 from forkroll.places.importing.osm_elements import OsmElement
 from forkroll.places.importing.osm_tags import RELEVANT_TAGS
@@ -17,34 +18,61 @@ def _list_points(locations: Iterable[Location]) -> list[Coordinate]:
     return [Coordinate(location.lat, location.lon) for location in locations if location.valid()]
 
 
+def _convert_entity(entity: Node | Way | Relation) -> OsmElement:
+    # osmium reports a missing version as 0.
+    create_element = partial(OsmElement, tags=dict(entity.tags), version=entity.version or None)
+    if isinstance(entity, Node):
+        return create_element(f"node/{entity.id}", points=_list_points([entity.location]))
+    if isinstance(entity, Way):
+        return create_element(
+            f"way/{entity.id}",
+            points=_list_points(node.location for node in entity.nodes),
+            node_ids=[node.ref for node in entity.nodes],
+        )
+    return create_element(
+        f"relation/{entity.id}",
+        node_ids=[member.ref for member in entity.members if member.type == "n"],
+        way_ids=[member.ref for member in entity.members if member.type == "w"],
+    )
+
+
 class OsmiumFile:
-    def __init__(self, path: Path, file_format: str) -> None:
+    """osmium's id filter and location index reject the negative ids of an editor's new elements."""
+
+    def __init__(self, path: Path, file_format: str, deleted_ids: Container[str] = ()) -> None:
         self._file = osmium.io.File(path, file_format)
+        self._deleted_ids = deleted_ids
+
+    def read_timestamp(self) -> str | None:
+        with osmium.io.Reader(self._file, NOTHING) as reader:
+            return reader.header().get("osmosis_replication_timestamp") or None
 
     def read_relevant_elements(self) -> Iterator[OsmElement]:
         tag_filter = osmium.filter.TagFilter(*RELEVANT_TAGS)
         for entity in osmium.FileProcessor(self._file).with_filter(tag_filter):
-            tags = dict(entity.tags)
-            if isinstance(entity, Node):
-                yield OsmElement(f"node/{entity.id}", tags, _list_points([entity.location]))
-            elif isinstance(entity, Way):
-                points = _list_points(node.location for node in entity.nodes)
-                yield OsmElement(
-                    f"way/{entity.id}", tags, points, [node.ref for node in entity.nodes]
-                )
-            elif isinstance(entity, Relation):
-                yield OsmElement(
-                    f"relation/{entity.id}",
-                    tags,
-                    node_ids=[member.ref for member in entity.members if member.type == "n"],
-                    way_ids=[member.ref for member in entity.members if member.type == "w"],
-                )
+            if isinstance(entity, Node | Way | Relation) and entity.visible:
+                element = _convert_entity(entity)
+                if element.osm_id not in self._deleted_ids:
+                    yield element
 
     def read_way_nodes(self, way_ids: set[int]) -> dict[int, list[int]]:
-        ways = osmium.FileProcessor(self._file, WAY).with_filter(osmium.filter.IdFilter(way_ids))
-        return {way.id: [node.ref for node in way.nodes] for way in ways if isinstance(way, Way)}
+        ways = osmium.FileProcessor(self._file, WAY)
+        if min(way_ids) >= 0:
+            ways = ways.with_filter(osmium.filter.IdFilter(way_ids))
+        return {
+            way.id: [node.ref for node in way.nodes]
+            for way in ways
+            if isinstance(way, Way) and way.id in way_ids
+        }
 
     def read_node_locations(self, node_ids: set[int]) -> dict[int, Coordinate]:
+        if min(node_ids) < 0:
+            return {
+                node.id: point
+                for node in osmium.FileProcessor(self._file, NODE)
+                if isinstance(node, Node) and node.id in node_ids
+                for point in _list_points([node.location])
+            }
         # IdFilter is a bitmap over the id range, which takes 1.5 GB for node ids, so every
         # location goes to a disk-backed index instead.
         with TemporaryDirectory() as directory:
