@@ -5,7 +5,9 @@ import { Provider } from 'react-redux';
 
 import { AppProviders } from '../../src/AppProviders';
 import { DeviceContext } from '../../src/device/DeviceContext';
+import { ApiUrlContext } from '../../src/services/api/ApiUrlContext';
 import { createTestStore, type TestStore, type TestStoreOptions } from './createTestStore';
+import { TEST_API_URL } from './mockApi';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,16 +26,18 @@ export function renderWithProviders(
   function Wrapper({ children }: PropsWithChildren): ReactElement {
     return (
       <DeviceContext value={testStore.device}>
-        <Provider store={testStore.store}>
-          <AppProviders>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Test">{() => children}</Stack.Screen>
-              {Object.entries(otherScreens).map(([name, component]) => (
-                <Stack.Screen key={name} name={name} component={component} />
-              ))}
-            </Stack.Navigator>
-          </AppProviders>
-        </Provider>
+        <ApiUrlContext value={TEST_API_URL}>
+          <Provider store={testStore.store}>
+            <AppProviders>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="Test">{() => children}</Stack.Screen>
+                {Object.entries(otherScreens).map(([name, component]) => (
+                  <Stack.Screen key={name} name={name} component={component} />
+                ))}
+              </Stack.Navigator>
+            </AppProviders>
+          </Provider>
+        </ApiUrlContext>
       </DeviceContext>
     );
   }

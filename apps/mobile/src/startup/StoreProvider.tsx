@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { ApiUrlContext } from '../services/api/ApiUrlContext';
 import type { AppStore, StoreDependencies } from '../store/types';
 import { createStore } from './createStore';
 import { startStore } from './startStore';
@@ -20,5 +21,11 @@ export function StoreProvider({
     return () => void started.then((stopStore) => stopStore());
   }, [device, apiUrl]);
 
-  return restoredStore && <Provider store={restoredStore}>{children}</Provider>;
+  return (
+    restoredStore && (
+      <ApiUrlContext value={apiUrl}>
+        <Provider store={restoredStore}>{children}</Provider>
+      </ApiUrlContext>
+    )
+  );
 }

@@ -5,7 +5,7 @@ import { createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestMessage } from '../../../dev/testing/createTestMessage';
 import { createTestStore, TEST_CREDENTIALS } from '../../../dev/testing/createTestStore';
 import { createSocketFactory } from '../../../dev/testing/FakeSocket';
-import { delayResponse, mockApi } from '../../../dev/testing/mockApi';
+import { delayResponse, mockApi, TEST_API_URL } from '../../../dev/testing/mockApi';
 import { chatHidden, chatShown } from '../../store/realtimeSlice';
 import { selectIsSignedIn, signedIn } from '../../store/sessionSlice';
 import type { MessageResponse, ServerEvent } from '../api/generatedApi';
@@ -60,7 +60,7 @@ async function connectApp() {
   const { sockets, createSocket } = createSocketFactory();
   device.network.createSocket = createSocket;
   const groupsQuery = store.dispatch(groupsApi.endpoints.listGroups.initiate());
-  startRealtime(store, TEST_CREDENTIALS.accessToken);
+  startRealtime(store, { device, apiUrl: TEST_API_URL }, TEST_CREDENTIALS.accessToken);
   const emitEvent = (event: ServerEvent) => sockets.at(-1)!.emitEvent(event);
   emitEvent(server.getHeartbeat());
   await waitForRefetch();

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../../device/types';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { connectionChanged } from '../../store/realtimeSlice';
 import { selectAccessToken, signedOut } from '../../store/sessionSlice';
-import type { AppStore } from '../../store/types';
+import type { AppStore, StoreDependencies } from '../../store/types';
 import { applyServerEvent } from './applyServerEvent';
 import { refetchAfterConnection } from './recovery';
 import { buildSocketUrl, SocketClient } from './SocketClient';
@@ -14,9 +14,12 @@ import { startPresenceReports } from './startPresenceReports';
  * Keeps the session's socket connected while the device is online. The app does not close it in
  * the background, because it also delivers notifications.
  */
-export function startRealtime(store: AppStore, accessToken: string): Unsubscribe {
+export function startRealtime(
+  store: AppStore,
+  { device, apiUrl }: StoreDependencies,
+  accessToken: string,
+): Unsubscribe {
   const { dispatch, getState } = store;
-  const { device, apiUrl } = dispatch((_dispatch, _getState, dependencies) => dependencies);
   const socketUrl = buildSocketUrl(apiUrl);
   const isCurrentSession = (): boolean => selectAccessToken(getState()) === accessToken;
   let isNewConnection = false;

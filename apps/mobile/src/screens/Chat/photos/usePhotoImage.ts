@@ -1,6 +1,7 @@
 import type { ImageProps } from 'expo-image';
 import { useState } from 'react';
 
+import { useApiUrl } from '../../../services/api/ApiUrlContext';
 import { messagesApi } from '../../../services/api/messagesApi';
 import { selectLocalPhotoUri } from '../../../store/chatActivitySlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -16,7 +17,7 @@ export interface PhotoImage {
 /** Reads the group's signature without a request. `ChatTab` keeps it current. */
 export function usePhotoImage(groupId: string, photoKey: string): PhotoImage {
   const dispatch = useAppDispatch();
-  const [apiUrl] = useState(() => dispatch((_dispatch, _getState, extra) => extra.apiUrl));
+  const apiUrl = useApiUrl();
   const localUri = useAppSelector((state) => selectLocalPhotoUri(state, photoKey));
   const { signature, isAccessFailed } = getPhotoAccess.useQueryState(
     { groupId },
