@@ -120,6 +120,18 @@ test('a window above the page size arrives in pages', async ({ openApp }) => {
   await expect.poll(() => pageSizes).toEqual([31]);
 });
 
+test('scrolling up in a quiet chat loads older messages', async ({ openApp }) => {
+  const { mei, kenji, group } = await createTwoMemberGroup();
+  await sendMessage(kenji, group, 'Old');
+  await backdateMessages(group, 60);
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Chat');
+
+  await page.getByText("It's been quiet").hover();
+  await page.mouse.wheel(0, -200);
+  await expect(getBubble(page, 'Old')).toBeVisible();
+});
+
 /** Loads the 5-day-old message "Old", then opens the chat again after an offline cold start. */
 async function reopenChatOffline(openApp) {
   const { mei, kenji, group } = await createTwoMemberGroup();

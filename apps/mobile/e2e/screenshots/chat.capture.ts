@@ -53,6 +53,25 @@ test('conversation', async ({ openApp, t }) => {
   await captureScreen(page, 'offline');
 });
 
+test('a message that is newer than the app', async ({ openApp, t }) => {
+  const { mei, kenji, group } = await createTwoMemberGroup();
+  await sendMessage(kenji, group, 'Are we still on for tonight?');
+  await sendMessage(kenji, group, 'Newer kind');
+  const { page } = await openApp(mei, {
+    async beforeLaunch(launching) {
+      await launching.page.route('**/groups/*/messages', async (route) => {
+        const response = await route.fetch();
+        const json = await response.json();
+        json.messages.at(-1).kind = 'future_kind';
+        await route.fulfill({ response, json });
+      });
+    },
+  });
+  await openChat(page, t, group);
+  await expect(page.getByText(t('chat:message.unsupported'))).toBeVisible();
+  await captureScreen(page, 'unsupported');
+});
+
 test('sending and deleting', async ({ openApp, t }) => {
   const mei = await createUser('Mei');
   const member = await createUser('Maximiliane Featherstonehaugh');

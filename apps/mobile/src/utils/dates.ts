@@ -37,17 +37,18 @@ export function getLocalDate(daysAgo = 0): string {
   return formatLocalDate(moment().subtract(daysAgo, 'days').toISOString());
 }
 
-function countDaysSince(timestamp: Timestamp): number {
-  return moment().startOf('day').diff(moment(timestamp).startOf('day'), 'days');
-}
-
-function isInCurrentYear(timestamp: Timestamp): boolean {
-  return moment().isSame(timestamp, 'year');
-}
-
-export function createDateFormatter(language: Language): DateFormatter {
+/** `today` is the date from which labels such as "Yesterday" count. */
+export function createDateFormatter(language: Language, today = getLocalDate()): DateFormatter {
   const t = i18n.getFixedT(language, 'common');
   const patterns = PATTERNS[language];
+
+  function countDaysSince(timestamp: Timestamp): number {
+    return moment(today).diff(moment(timestamp).startOf('day'), 'days');
+  }
+
+  function isInCurrentYear(timestamp: Timestamp): boolean {
+    return moment(today).isSame(timestamp, 'year');
+  }
 
   function localizeTimestamp(timestamp: Timestamp): Moment {
     return moment(timestamp).locale(MOMENT_LOCALES[language]);

@@ -4,6 +4,8 @@ const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const HAN_CHARACTERS = /[\u4e00-\u9fff]/g;
+/** The listed letters and symbols are Hangul fillers, empty Braille and the object placeholder. */
+const BLANK_TEXT = /^[\s\p{Cc}\p{Cf}\p{Me}\p{Mn}\u115f\u1160\u3164\uffa0\u2800\ufffc]*$/u;
 const SIMPLIFIED_FORMS = new Map(
   Array.from(hanVariants.variants, (variant, index) => [variant, hanVariants.simplified[index]]),
 );
@@ -11,6 +13,11 @@ const SIMPLIFIED_FORMS = new Map(
 /** Counts code points after trimming, as the server does. `length` counts an emoji twice. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
+}
+
+/** Returns whether `text` would draw nothing. The server treats such text as empty. */
+export function isBlank(text: string): boolean {
+  return BLANK_TEXT.test(text);
 }
 
 /**

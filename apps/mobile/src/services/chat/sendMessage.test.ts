@@ -71,6 +71,45 @@ test('a second text waits for the first, so that they keep their order', async (
   expect(getTexts()).toEqual(['First', 'Second']);
 });
 
+test('a text waits for a photo that is uploading', async () => {
+  const { server, dispatch } = await setUpChat();
+  const uploadResponse = server.routes[`POST ${UPLOAD_PATH}`];
+  server.routes[`POST ${UPLOAD_PATH}`] = () => delayResponse(uploadResponse, 500);
+  await dispatch(sendPhoto(groupId, PHOTO));
+  dispatch(sendText(groupId, 'Look at this'));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  const postedPaths = server.requests
+    .filter(({ method }) => method === 'post')
+    .map(({ url }) => url);
+  expect(postedPaths).toEqual([UPLOAD_PATH, `${MESSAGES_PATH}/photo`, MESSAGES_PATH]);
+});
+
+test.each([
+  ['fails with a photo that can be retried', { status: 503 }, 0],
+  ['is sent after a photo that the server refused', { status: 422, code: 'invalid_request' }, 1],
+])('a waiting text %s', async (_name, { status, code = 'service_unavailable' }, expectedCount) => {
+  const { server, dispatch, countRequests } = await setUpChat();
+  server.routes[`POST ${UPLOAD_PATH}`] = () => delayResponse({ status, data: { code } }, 500);
+  await dispatch(sendPhoto(groupId, PHOTO));
+  dispatch(sendText(groupId, 'Look at this'));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(countRequests(MESSAGES_PATH)).toBe(expectedCount);
+});
+
+test('a text that is written after a failure is sent', async () => {
+  const { dispatch, failRoute, getTexts } = await setUpChat();
+  const restoreRoute = failRoute(TEXT_ROUTE);
+  dispatch(sendText(groupId, 'First'));
+  await flushRequests();
+  restoreRoute();
+  dispatch(sendText(groupId, 'Second'));
+  await flushRequests();
+
+  expect(getTexts()).toEqual(['Second']);
+});
+
 test('a failed text is not sent again after a reconnection', async () => {
   const { controls, dispatch, failRoute, getStatus, countRequests } = await setUpChat();
   const restoreRoute = failRoute(TEXT_ROUTE);

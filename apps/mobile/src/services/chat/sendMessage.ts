@@ -10,11 +10,13 @@ import {
   outgoingMessageAdded,
   outgoingMessageUpdated,
   selectOutgoingMessage,
+  selectOutgoingMessages,
   type OutgoingContent,
   type OutgoingMessage,
 } from '../../store/outboxSlice';
 import { selectUserId } from '../../store/sessionSlice';
-import type { AppThunk } from '../../store/types';
+import type { AppThunk, RootState } from '../../store/types';
+import { createTaskQueue, type EnqueueTask } from '../../utils/createTaskQueue';
 import { toApiError, type ApiError } from '../api/apiError';
 import type { MessageResponse } from '../api/generatedApi';
 import { messagesApi } from '../api/messagesApi';
@@ -25,8 +27,8 @@ const UNTRACKED = { track: false };
 
 const { endpoints } = messagesApi;
 
-/** Each group's last text request. The next text waits for it, so that texts keep their order. */
-const textRequests = new Map<string, Promise<unknown>>();
+/** Each group sends one message at a time, so that its messages keep their order. */
+const queuesByGroupId = new Map<string, EnqueueTask>();
 
 export function sendText(groupId: string, text: string): AppThunk {
   return addOutgoingMessage(groupId, { kind: 'text', text: text.trim() });
@@ -59,37 +61,50 @@ export function attemptSend(clientMessageId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const outgoing = selectOutgoingMessage(getState(), clientMessageId);
     if (!outgoing || selectSendAttempt(getState(), clientMessageId)?.status === 'sending') return;
+    const { groupId, content } = outgoing;
+    const precedingIds = selectOutgoingMessages(getState(), groupId)
+      .map((message) => message.clientMessageId)
+      .filter((id) => selectSendAttempt(getState(), id)?.status === 'sending');
     dispatch(reportProgress(clientMessageId, 0));
 
-    const { content } = outgoing;
-    try {
-      const message = await dispatch(
-        content.kind === 'text' ? postText(outgoing, content.text) : postPhoto(outgoing, content),
-      );
-      await dispatch(confirmMessage(clientMessageId, message));
-    } catch (error) {
-      dispatch(reportFailure(clientMessageId, toApiError(error)));
-    }
+    const message = await getGroupQueue(groupId)(async () => {
+      // A sign-out, or leaving the group, empties the outbox.
+      if (!selectOutgoingMessage(getState(), clientMessageId)) return null;
+      try {
+        const precedingError = findTransientError(getState(), precedingIds);
+        if (precedingError) throw precedingError;
+        return await dispatch(
+          content.kind === 'text' ? postText(outgoing, content.text) : postPhoto(outgoing, content),
+        );
+      } catch (error) {
+        dispatch(reportFailure(clientMessageId, toApiError(error)));
+        return null;
+      }
+    });
+    if (message) await dispatch(confirmMessage(clientMessageId, message));
   };
+}
+
+function getGroupQueue(groupId: string): EnqueueTask {
+  const enqueueTask = queuesByGroupId.get(groupId) ?? createTaskQueue();
+  queuesByGroupId.set(groupId, enqueueTask);
+  return enqueueTask;
+}
+
+/** A network or server error also fails the waiting messages, so that retries keep the order. */
+function findTransientError(state: RootState, clientMessageIds: string[]): ApiError | undefined {
+  return clientMessageIds
+    .map((id) => selectSendAttempt(state, id))
+    .flatMap((attempt) => (attempt?.status === 'failed' ? [attempt.error] : []))
+    .find(({ status }) => status === null || status >= 500);
 }
 
 function postText(
   { groupId, clientMessageId }: OutgoingMessage,
   text: string,
 ): AppThunk<Promise<MessageResponse>> {
-  return async (dispatch) => {
-    const arg = { groupId, sendTextRequest: { clientMessageId, text } };
-    // A failure also fails the texts that wait behind it.
-    const request = Promise.resolve(textRequests.get(groupId)).then(() =>
-      dispatch(endpoints.sendText.initiate(arg, UNTRACKED)).unwrap(),
-    );
-    textRequests.set(groupId, request);
-    try {
-      return await request;
-    } finally {
-      if (textRequests.get(groupId) === request) textRequests.delete(groupId);
-    }
-  };
+  const arg = { groupId, sendTextRequest: { clientMessageId, text } };
+  return (dispatch) => dispatch(endpoints.sendText.initiate(arg, UNTRACKED)).unwrap();
 }
 
 function postPhoto(

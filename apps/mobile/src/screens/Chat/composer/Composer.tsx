@@ -15,7 +15,7 @@ import { sendText } from '../../../services/chat/sendMessage';
 import { draftChanged, selectDraft } from '../../../store/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { countCharacters } from '../../../utils/text';
+import { countCharacters, isBlank } from '../../../utils/text';
 import { useOnlineGuard } from '../useOnlineGuard';
 import { AttachmentButton } from './AttachmentButton';
 
@@ -59,7 +59,7 @@ export function Composer({ groupId, onSent }: ComposerProps): ReactElement {
           icon={faArrowUp}
           label={t('composer.send')}
           variant="primary"
-          isDisabled={characterCount === 0 || characterCount > MAX_LENGTH}
+          isDisabled={isBlank(draft) || characterCount > MAX_LENGTH}
           onPress={submitDraft}
         />
       </View>

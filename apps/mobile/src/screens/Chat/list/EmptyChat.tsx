@@ -1,13 +1,18 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { FullHeightScrollView } from '../../../components/FullHeightScrollView';
 import { InviteFriendsButton } from '../../../components/group/InviteFriendsButton';
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { EarlierMessagesButton } from './HistoryHeader';
+import { useChatScroll } from './useChatScroll';
 import type { VisibleMessages } from './useVisibleMessages';
+
+const SCROLL_POINTS = 100;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface EmptyChatProps {
   group: GroupResponse;
@@ -16,20 +21,46 @@ interface EmptyChatProps {
 
 export function EmptyChat({ group, visibleMessages }: EmptyChatProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { hasEarlier } = visibleMessages;
+  if (visibleMessages.hasEarlier) return <QuietChat visibleMessages={visibleMessages} />;
   return (
     <FullHeightScrollView>
       <EmptyState
         icon={faComments}
-        title={t(hasEarlier ? 'history.quietTitle' : 'history.emptyTitle')}
-        message={t(hasEarlier ? 'history.quietMessage' : 'history.emptyMessage')}
+        title={t('history.emptyTitle')}
+        message={t('history.emptyMessage')}
       >
-        {hasEarlier ? (
-          <EarlierMessagesButton visibleMessages={visibleMessages} />
-        ) : (
-          <InviteFriendsButton group={group} />
-        )}
+        <InviteFriendsButton group={group} />
       </EmptyState>
     </FullHeightScrollView>
+  );
+}
+
+/** Its content is taller than the screen, so that scrolling up shows the earlier messages. */
+function QuietChat({ visibleMessages }: Pick<EmptyChatProps, 'visibleMessages'>): ReactElement {
+  const { t } = useTranslation('chat');
+  const scrollRef = useRef<ScrollView>(null);
+  const [height, setHeight] = useState(0);
+  const { onScroll, onScrollEndDrag } = useChatScroll({ newestSequenceNumber: 0, visibleMessages });
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={onScroll}
+      onScrollEndDrag={onScrollEndDrag}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ y: SCROLL_POINTS, animated: false })}
+      contentContainerStyle={{ minHeight: height + SCROLL_POINTS, paddingTop: SCROLL_POINTS }}
+    >
+      <EmptyState
+        icon={faComments}
+        title={t('history.quietTitle')}
+        message={t('history.quietMessage')}
+      >
+        <EarlierMessagesButton visibleMessages={visibleMessages} />
+      </EmptyState>
+    </ScrollView>
   );
 }

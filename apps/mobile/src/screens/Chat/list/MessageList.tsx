@@ -52,12 +52,9 @@ export function MessageList({
   );
 
   const newestSequenceNumber = getNewestSequenceNumber(history);
-  const { seenSequenceNumber, onScroll } = useChatScroll({
+  const { seenSequenceNumber, onScroll, onScrollEndDrag } = useChatScroll({
     newestSequenceNumber,
-    // After a failure only the button retries, or each scroll event would send a request.
-    onScrolledToTop: () => {
-      if (!visibleMessages.hasEarlierFailed) visibleMessages.showEarlier();
-    },
+    visibleMessages,
   });
 
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
@@ -92,6 +89,7 @@ export function MessageList({
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
+        onScrollEndDrag={onScrollEndDrag}
         onLoad={() => followEnd(false)}
         // A detached list runs no animation.
         onContentSizeChange={() => followEnd(isVisible)}

@@ -1,20 +1,27 @@
 import { useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
+import type { VisibleMessages } from './useVisibleMessages';
+
 const TOP_THRESHOLD_POINTS = 60;
 const END_THRESHOLD_POINTS = 32;
 /** Absorbs the rounding of offsets. */
 const MIN_SCROLL_POINTS = 1;
+/** Without it, each scroll event after a failure would send a request. */
+const RETRY_INTERVAL_MS = 2000;
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface ChatScrollOptions {
   newestSequenceNumber: number;
-  onScrolledToTop(): void;
+  visibleMessages: VisibleMessages;
 }
 
 export interface ChatScroll {
   /** The newest message when the reader scrolled away from the end, or null while following it. */
   seenSequenceNumber: number | null;
-  onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+  onScroll(event: ScrollEvent): void;
+  onScrollEndDrag(event: ScrollEvent): void;
 }
 
 /**
@@ -23,12 +30,20 @@ export interface ChatScroll {
  */
 export function useChatScroll({
   newestSequenceNumber,
-  onScrolledToTop,
+  visibleMessages,
 }: ChatScrollOptions): ChatScroll {
   const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
   const previous = useRef({ offset: 0, distanceToEnd: 0 });
+  const lastAttemptTime = useRef(0);
 
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+  function showEarlier(): void {
+    const elapsedMs = Date.now() - lastAttemptTime.current;
+    if (visibleMessages.hasEarlierFailed && elapsedMs < RETRY_INTERVAL_MS) return;
+    lastAttemptTime.current = Date.now();
+    visibleMessages.showEarlier();
+  }
+
+  function onScroll({ nativeEvent }: ScrollEvent): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const offset = contentOffset.y;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - offset;
@@ -43,8 +58,13 @@ export function useChatScroll({
     } else if (isScrollingUp) {
       setSeenSequenceNumber(seenSequenceNumber ?? newestSequenceNumber);
     }
-    if (isScrollingUp && offset < TOP_THRESHOLD_POINTS) onScrolledToTop();
+    if (isScrollingUp && offset < TOP_THRESHOLD_POINTS) showEarlier();
   }
 
-  return { seenSequenceNumber, onScroll };
+  /** Android sends no scroll event for a drag that starts at the top, where a failure leaves it. */
+  function onScrollEndDrag({ nativeEvent }: ScrollEvent): void {
+    if (visibleMessages.hasEarlierFailed && nativeEvent.contentOffset.y <= 0) showEarlier();
+  }
+
+  return { seenSequenceNumber, onScroll, onScrollEndDrag };
 }
