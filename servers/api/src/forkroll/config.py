@@ -23,6 +23,11 @@ class Settings(DatabaseSettings):
     storage_url: str = Field(default="file:///var/lib/forkroll", repr=False)
     ios_install_url: str | None = None
     android_install_url: str | None = None
+    apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
+    # SHA-256 fingerprints as keytool prints them, separated by commas.
+    android_certificate_fingerprints: str | None = Field(
+        default=None, pattern=r"^(([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}[, ]*)+$"
+    )
     sentry_dsn: str | None = Field(default=None, repr=False)
     rate_limit_multiplier: int = Field(default=1, ge=1)
 
