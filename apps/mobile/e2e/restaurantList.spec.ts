@@ -1,4 +1,4 @@
-import { callApi, createGroup, saveRestaurant, sendMessage } from './support/api';
+import { callApi, createGroup, createUser, saveRestaurant, sendMessage } from './support/api';
 import { setReview } from './support/detail';
 import { openGroup } from './support/groups';
 import {
@@ -178,6 +178,20 @@ test('a pin on the map opens a card that leads to the restaurant', async ({ open
   await getRow(page, SHIOSAI).click();
 
   await expect(page.getByRole('heading', { name: SHIOSAI })).toBeVisible();
+});
+
+test('a cluster of places in one building opens a card for each', async ({ openApp }) => {
+  const mei = await createUser();
+  const group = await createGroup(mei);
+  const names = ['Basement Bar', 'Rooftop Grill'];
+  for (const name of names) await savePlace(mei, group, { name, lat: 35.72, lng: 139.8 });
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  await page.getByRole('button', { name: 'Show map' }).click();
+  await page.getByRole('button', { name: '2 places', exact: true }).click();
+
+  await expect.poll(async () => (await getRowNames(page)).sort()).toEqual(names);
 });
 
 test('the map says how many places have no pin', async ({ openApp }) => {

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import type { Coordinate, MapViewProps } from '../../src/device/types';
@@ -12,10 +12,13 @@ interface SchematicMapProps extends MapViewProps {
 }
 
 export function SchematicMap(props: SchematicMapProps): ReactElement {
-  const { pins, isInteractive, userCoordinate, onPinPress, onMapPress } = props;
+  const { pins, region, isInteractive, userCoordinate, onPinPress, onMapPress, onRegionChange } =
+    props;
   const mapRef = useRef<View>(null);
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const projection = createMapProjection(useFramedCoordinates(props), size);
+  const [size, setSize] = useState<Size>({ width: 1, height: 1 });
+  const projection = useMemo(() => createMapProjection(region, size), [region, size]);
+
+  useEffect(() => onRegionChange?.(projection.visibleRegion), [projection, onRegionChange]);
 
   function handleMapPress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     mapRef.current?.measureInWindow((left, top) =>
@@ -28,7 +31,7 @@ export function SchematicMap(props: SchematicMapProps): ReactElement {
       ref={mapRef}
       testID="fake-map"
       style={[styles.map, props.style, !isInteractive && styles.inert]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)}
     >
       <Pressable
         testID="fake-map-background"
@@ -44,7 +47,7 @@ export function SchematicMap(props: SchematicMapProps): ReactElement {
         </Marker>
       )}
       {pins.map((pin) => (
-        <Marker key={pin.id} point={projection.toPoint(pin.coordinate)} zIndex={pin.zIndex}>
+        <Marker key={pin.id} point={projection.toPoint(pin.coordinate)}>
           {isInteractive && onPinPress ? (
             <Pressable
               role="button"
@@ -64,23 +67,13 @@ export function SchematicMap(props: SchematicMapProps): ReactElement {
   );
 }
 
-/** The framing changes only with the pin ids, so that a moved pin does not recenter the map. */
-function useFramedCoordinates({ pins, defaultCenter }: MapViewProps): Coordinate[] {
-  const pinIds = pins.map(({ id }) => id).join();
-  const coordinates = pins.map(({ coordinate }) => coordinate);
-  const [framing, setFraming] = useState({ pinIds, coordinates });
-  if (framing.pinIds !== pinIds) setFraming({ pinIds, coordinates });
-  return framing.coordinates.length > 0 ? framing.coordinates : [defaultCenter];
-}
-
 interface MarkerProps {
   point: Point;
-  zIndex?: number;
   children: ReactNode;
 }
 
-function Marker({ point, zIndex, children }: MarkerProps): ReactElement {
-  return <View style={[styles.marker, { left: point.x, top: point.y, zIndex }]}>{children}</View>;
+function Marker({ point, children }: MarkerProps): ReactElement {
+  return <View style={[styles.marker, { left: point.x, top: point.y }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

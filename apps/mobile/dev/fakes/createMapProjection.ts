@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../src/device/types';
+import type { Coordinate, MapRegion } from '../../src/device/types';
 
 export interface Point {
   x: number;
@@ -11,37 +11,25 @@ export interface Size {
 }
 
 interface MapProjection {
+  visibleRegion: MapRegion;
   toPoint(coordinate: Coordinate): Point;
   toCoordinate(point: Point): Coordinate;
 }
 
-const EDGE_PADDING = 40;
-const MIN_SPAN_DEGREES = 0.005;
-
-/** Returns an equirectangular projection that fits `coordinates` (at least one) into `size`. */
-export function createMapProjection(coordinates: Coordinate[], size: Size): MapProjection {
-  const latitudes = getRange(coordinates.map(({ lat }) => lat));
-  const longitudes = getRange(coordinates.map(({ lng }) => lng));
-  const longitudeRatio = Math.cos((latitudes.center * Math.PI) / 180);
-  const yScale = Math.min(
-    Math.max(size.height - 2 * EDGE_PADDING, 1) / latitudes.span,
-    Math.max(size.width - 2 * EDGE_PADDING, 1) / (longitudes.span * longitudeRatio),
-  );
+/** Returns an equirectangular projection that fits `region` into `size`. */
+export function createMapProjection(region: MapRegion, { width, height }: Size): MapProjection {
+  const longitudeRatio = Math.cos((region.lat * Math.PI) / 180);
+  const yScale = Math.min(height / region.latSpan, width / (region.lngSpan * longitudeRatio));
   const xScale = yScale * longitudeRatio;
   return {
+    visibleRegion: { ...region, latSpan: height / yScale, lngSpan: width / xScale },
     toPoint: ({ lat, lng }) => ({
-      x: size.width / 2 + (lng - longitudes.center) * xScale,
-      y: size.height / 2 - (lat - latitudes.center) * yScale,
+      x: width / 2 + (lng - region.lng) * xScale,
+      y: height / 2 - (lat - region.lat) * yScale,
     }),
     toCoordinate: ({ x, y }) => ({
-      lat: latitudes.center - (y - size.height / 2) / yScale,
-      lng: longitudes.center + (x - size.width / 2) / xScale,
+      lat: region.lat - (y - height / 2) / yScale,
+      lng: region.lng + (x - width / 2) / xScale,
     }),
   };
-}
-
-function getRange(values: number[]): { center: number; span: number } {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  return { center: (min + max) / 2, span: Math.max(max - min, MIN_SPAN_DEGREES) };
 }

@@ -45,8 +45,14 @@ test('list, filters and map', async ({ openApp, t }) => {
 
   await savePlace(users.mei, groups['Friday Ramen Club'], { name: 'Pop-up Tacos' });
   await getButton('restaurants:map.show').click();
-  await page.getByRole('button', { name: '蜀香楼', exact: true }).dispatchEvent('click');
   await captureScreen(page, 'map');
+  const markers = page.getByTestId('fake-map').getByRole('button');
+  await markers.filter({ hasText: /^\d+$/ }).first().click();
+  await markers
+    .filter({ hasText: /[^\d]{2}/ })
+    .first()
+    .click();
+  await captureScreen(page, 'map-zoomed');
 
   await phone.setDeviceState({ locationPermission: 'blocked' });
   await getButton('restaurants:filter.nearby').click();

@@ -100,20 +100,25 @@ export interface MapPin {
   accessibilityLabel: string;
   /** Drawn centered on `coordinate`. */
   marker: ReactElement;
-  /** A pin with a greater value covers the others. */
-  zIndex?: number;
+}
+
+/** The spans are in degrees. */
+export interface MapRegion extends Coordinate {
+  latSpan: number;
+  lngSpan: number;
 }
 
 export interface MapViewProps {
-  /** The map frames these pins, and frames them again when their ids change. */
   pins: MapPin[];
-  /** Shown when `pins` is empty. */
-  defaultCenter: Coordinate;
+  /** The map shows at least this region at first, and again whenever it gets another object. */
+  region: MapRegion;
   colorScheme: 'light' | 'dark';
   isInteractive: boolean;
   showsUserLocation?: boolean;
   onPinPress?(pinId: string): void;
   onMapPress?(coordinate: Coordinate): void;
+  /** Reports the visible region after it has changed. */
+  onRegionChange?(region: MapRegion): void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -15,6 +15,11 @@ export function getCoordinate({ lat = null, lng = null }: OptionalCoordinate): C
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+/** Skips the places without a pin. */
+export function listCoordinates(places: readonly OptionalCoordinate[]): Coordinate[] {
+  return places.flatMap((place) => getCoordinate(place) ?? []);
+}
+
 /** Returns the great-circle distance, or null if `origin` is null or `place` has no pin. */
 export function computeDistanceMeters(
   origin: Coordinate | null,

@@ -1,5 +1,5 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -8,7 +8,8 @@ import type { Coordinate } from '../../device/types';
 import type { CityResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
-import { getCoordinate, type OptionalCoordinate } from '../../utils/distance';
+import { getCoordinate, listCoordinates, type OptionalCoordinate } from '../../utils/distance';
+import { computeRegion } from '../../utils/mapRegion';
 import type { TaggedRestaurant } from '../../utils/tags';
 import { IconTile } from '../IconTile';
 import { MapMarker } from '../MapMarker';
@@ -30,6 +31,12 @@ export function PlaceMap({ place, city, onMapPress, style }: PlaceMapProps): Rea
   const styles = useStyles();
   const { map } = useDevice();
   const coordinate = getCoordinate(place);
+  const { lat, lng } = place;
+  const region = useMemo(
+    () => computeRegion(listCoordinates([{ lat, lng }]), city),
+    [lat, lng, city],
+  );
+  const [firstRegion] = useState(region);
 
   if (!map.isAvailable || !(coordinate || onMapPress)) {
     return (
@@ -42,14 +49,15 @@ export function PlaceMap({ place, city, onMapPress, style }: PlaceMapProps): Rea
     );
   }
 
-  // The map frames a pin again when its id changes, which would undo the zoom while it is placed.
-  const id = onMapPress ? 'editable' : `${place.lat},${place.lng}`;
   const marker = <MapMarker restaurant={place} />;
   return (
     <View style={[styles.frame, style]}>
       <map.MapView
-        pins={coordinate ? [{ id, coordinate, accessibilityLabel: place.name, marker }] : []}
-        defaultCenter={city}
+        pins={
+          coordinate ? [{ id: 'place', coordinate, accessibilityLabel: place.name, marker }] : []
+        }
+        // A static map follows its pin. One on which a pin is placed keeps the user's zoom.
+        region={onMapPress ? firstRegion : region}
         colorScheme={colorScheme}
         isInteractive={onMapPress !== undefined}
         onMapPress={onMapPress}

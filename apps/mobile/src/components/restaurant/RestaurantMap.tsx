@@ -1,24 +1,28 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../device/DeviceContext';
+import type { MapPin } from '../../device/types';
 import type { CityResponse, RestaurantResponse } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
-import { getCoordinate } from '../../utils/distance';
-import { joinDetails } from '../../utils/text';
+import { listCoordinates } from '../../utils/distance';
+import type { MapCluster } from '../../utils/mapClusters';
 import { Card } from '../Card';
-import { MapMarker } from '../MapMarker';
+import { IconButton } from '../IconButton';
+import { ClusterMarker, MapMarker } from '../MapMarker';
+import { Separator } from '../Separator';
 import { Text } from '../Text';
+import { useMapClusters } from './useMapClusters';
 
-/** Every marker is a mounted native view, so their number is bounded like that of list rows. */
-const MAX_PIN_COUNT = 200;
+/** From this zoom level, at which streets have names, pins have them too. */
+const MIN_NAME_ZOOM = 14.5;
 
 interface RestaurantMapProps<Restaurant> {
-  /** If there are too many pins, the first ones show. */
   restaurants: readonly Restaurant[];
   city: CityResponse;
   /** Renders the content of a selected pin's card. Without it, the map is a static preview. */
@@ -39,49 +43,78 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
   const styles = useStyles();
   const { MapView } = useDevice().map;
   const hasUserCoordinate = useAppSelector((state) => selectUserCoordinate(state) !== null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { clusters, zoom, region, isZoomedIn, zoomTo, setVisibleRegion } = useMapClusters(
+    restaurants,
+    city,
+  );
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
   const isInteractive = renderCard !== undefined;
-  const selectedRestaurant = restaurants.find(({ id }) => id === selectedId);
+  const selectedRestaurants = restaurants.filter(({ id }) => selectedIds.includes(id));
+  const unpinnedCount = isInteractive
+    ? restaurants.length - listCoordinates(restaurants).length
+    : 0;
 
-  const allPins = restaurants.flatMap((restaurant) => {
-    const { id, name } = restaurant;
-    const coordinate = getCoordinate(restaurant);
-    const isSelected = id === selectedId;
-    const marker = <MapMarker restaurant={restaurant} isSelected={isSelected} />;
-    const zIndex = isSelected ? 1 : 0;
-    return coordinate ? [{ id, coordinate, accessibilityLabel: name, marker, zIndex }] : [];
-  });
-  const pins = allPins.slice(0, MAX_PIN_COUNT);
-  const unpinnedCount = restaurants.length - allPins.length;
-  const notice = joinDetails([
-    pins.length < allPins.length &&
-      t('map.limited', { shownCount: pins.length, pinnedCount: allPins.length }),
-    unpinnedCount > 0 && t('map.unpinned', { count: unpinnedCount }),
-  ]);
+  function createPin({ id, coordinate, places }: MapCluster<Restaurant>): MapPin {
+    const count = places.length;
+    if (count > 1) {
+      const accessibilityLabel = t('map.cluster', { count });
+      return { id, coordinate, accessibilityLabel, marker: <ClusterMarker count={count} /> };
+    }
+    const [restaurant] = places;
+    const label = isInteractive && zoom >= MIN_NAME_ZOOM ? restaurant.name : undefined;
+    const marker = (
+      <MapMarker restaurant={restaurant} label={label} isSelected={selectedIds.includes(id)} />
+    );
+    return { id, coordinate, accessibilityLabel: restaurant.name, marker };
+  }
+
+  function handlePinPress(pinId: string): void {
+    const cluster = clusters.find(({ id }) => id === pinId);
+    if (cluster?.isExpandable) zoomTo(cluster);
+    else setSelectedIds(cluster?.places.map(({ id }) => id) ?? []);
+  }
 
   return (
     <View style={styles.container}>
       <MapView
-        pins={pins}
-        defaultCenter={city}
+        pins={clusters.map(createPin)}
+        region={region}
         colorScheme={colorScheme}
         isInteractive={isInteractive}
         showsUserLocation={isInteractive && hasUserCoordinate}
-        onPinPress={setSelectedId}
-        onMapPress={() => setSelectedId(null)}
+        onPinPress={handlePinPress}
+        onMapPress={() => setSelectedIds([])}
+        onRegionChange={setVisibleRegion}
         style={StyleSheet.absoluteFill}
       />
-      {notice !== '' && (
+      {unpinnedCount > 0 && (
         <View style={styles.notice}>
           <Text variant="captionStrong" color="onFill" align="center">
-            {notice}
+            {t('map.unpinned', { count: unpinnedCount })}
           </Text>
         </View>
       )}
-      {selectedRestaurant && (
+      {isZoomedIn && (
+        <View style={styles.zoomOut}>
+          <IconButton
+            icon={faExpand}
+            label={t('map.showAll')}
+            variant="floating"
+            onPress={() => zoomTo(null)}
+          />
+        </View>
+      )}
+      {selectedRestaurants.length > 0 && (
         <Card variant="outlined" isPadded={false} style={[styles.card, { bottom: bottomInset }]}>
-          {renderCard?.(selectedRestaurant)}
+          <ScrollView>
+            {selectedRestaurants.map((restaurant, index) => (
+              <Fragment key={restaurant.id}>
+                {index > 0 && <Separator />}
+                {renderCard?.(restaurant)}
+              </Fragment>
+            ))}
+          </ScrollView>
         </Card>
       )}
     </View>
@@ -100,7 +133,9 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.inverseSurface,
     pointerEvents: 'none',
   },
+  zoomOut: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   card: {
+    maxHeight: '60%',
     position: 'absolute',
     left: 0,
     right: 0,

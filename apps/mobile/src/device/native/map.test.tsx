@@ -3,7 +3,7 @@ import { requireNativeModule } from 'expo';
 import { Platform, View } from 'react-native';
 import NativeMapView from 'react-native-maps';
 
-import { convertToMapDatum } from '../../utils/datum';
+import * as datum from '../../utils/datum';
 import googleMapStyles from './googleMapStyles.json';
 import { createMapAdapter } from './map';
 
@@ -22,7 +22,8 @@ jest.mock('react-native-maps', () => {
 const { MapView } = createMapAdapter('key');
 const { animateToRegion } = NativeMapView.prototype;
 const BEIJING = { lat: 39.915, lng: 116.404 };
-const BEIJING_GCJ02 = convertToMapDatum(BEIJING);
+const BEIJING_GCJ02 = datum.convertToMapDatum(BEIJING);
+const REGION = { ...BEIJING, latSpan: 0.1, lngSpan: 0.1 };
 const NATIVE_COORDINATE = { latitude: BEIJING_GCJ02.lat, longitude: BEIJING_GCJ02.lng };
 
 function createMap(pinIds, props) {
@@ -32,9 +33,7 @@ function createMap(pinIds, props) {
     accessibilityLabel: id,
     marker: <View />,
   }));
-  return (
-    <MapView pins={pins} defaultCenter={BEIJING} colorScheme="light" isInteractive {...props} />
-  );
+  return <MapView pins={pins} region={REGION} colorScheme="light" isInteractive {...props} />;
 }
 
 function fireMapEvent(eventName, nativeEvent) {
@@ -96,18 +95,50 @@ test('a press on a pin is not a press on the map', () => {
   expect(handlers.onMapPress).not.toHaveBeenCalled();
 });
 
-test('frames the pins again when their ids change', () => {
+test('moves to a new region', () => {
   renderReadyMap(['a']);
 
-  screen.rerender(createMap(['a', 'b']));
+  screen.rerender(createMap(['a'], { region: { ...REGION } }));
 
   expect(animateToRegion).toHaveBeenCalledWith(expect.objectContaining(NATIVE_COORDINATE));
 });
 
-test('keeps the viewport when the pins are only reordered', () => {
+test('keeps the viewport when only the pins change', () => {
   renderReadyMap(['a', 'b']);
 
-  screen.rerender(createMap(['b', 'a']));
+  screen.rerender(createMap(['c', 'a']));
 
   expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+test('markers keep their order when the pins are reordered', () => {
+  render(createMap(['b', 'a']));
+
+  const labels = screen.getAllByLabelText(/^[ab]$/).map(({ props }) => props.accessibilityLabel);
+
+  expect(labels).toEqual(['a', 'b']);
+});
+
+test('a render converts no coordinate again', () => {
+  renderReadyMap(['a', 'b']);
+  const convert = jest.spyOn(datum, 'convertToMapDatum');
+
+  screen.rerender(createMap(['a', 'b']));
+
+  expect(convert).not.toHaveBeenCalled();
+});
+
+test('reports the visible region in mainland China in WGS-84', () => {
+  const onRegionChange = jest.fn();
+  render(createMap([], { onRegionChange }));
+
+  const visibleRegion = { ...NATIVE_COORDINATE, latitudeDelta: 2, longitudeDelta: 1 };
+  fireEvent(screen.UNSAFE_getByType(NativeMapView), 'regionChangeComplete', visibleRegion);
+
+  expect(onRegionChange).toHaveBeenCalledWith({
+    lat: expect.closeTo(BEIJING.lat, 5),
+    lng: expect.closeTo(BEIJING.lng, 5),
+    latSpan: 2,
+    lngSpan: 1,
+  });
 });

@@ -1,54 +1,80 @@
 import { requireNativeModule } from 'expo';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import NativeMapView, { type MapPressEvent, Marker } from 'react-native-maps';
+import NativeMapView, {
+  type LatLng,
+  type MapPressEvent,
+  Marker,
+  type Region,
+} from 'react-native-maps';
 
 import { convertFromMapDatum, convertToMapDatum } from '../../utils/datum';
-import type { MapAdapter, MapViewProps } from '../types';
+import type { Coordinate, MapAdapter, MapPin, MapViewProps } from '../types';
 import googleMapStyles from './googleMapStyles.json';
-import { computeRegion } from './mapRegion';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+function convertToNative(coordinate: Coordinate): LatLng {
+  const { lat, lng } = convertToMapDatum(coordinate);
+  return { latitude: lat, longitude: lng };
+}
+
+function PinMarker({ pin, onPress }: { pin: MapPin; onPress(): void }): ReactElement {
+  const { lat, lng } = pin.coordinate;
+  const coordinate = useMemo(() => convertToNative({ lat, lng }), [lat, lng]);
+  return (
+    <Marker
+      coordinate={coordinate}
+      anchor={CENTER_ANCHOR}
+      accessibilityRole="button"
+      accessibilityLabel={pin.accessibilityLabel}
+      onPress={onPress}
+    >
+      {pin.marker}
+    </Marker>
+  );
+}
+
 function MapView({
   pins,
-  defaultCenter,
+  region,
   colorScheme,
   isInteractive,
   showsUserLocation,
   onPinPress,
   onMapPress,
+  onRegionChange,
   style,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const mapPins = pins.map((pin) => ({
-    ...pin,
-    coordinate: convertToMapDatum(pin.coordinate),
-  }));
-  const region = computeRegion(
-    mapPins.map((pin) => pin.coordinate),
-    convertToMapDatum(defaultCenter),
+  const nativeRegion = useMemo(
+    () => ({
+      ...convertToNative(region),
+      latitudeDelta: region.latSpan,
+      longitudeDelta: region.lngSpan,
+    }),
+    [region],
   );
+  // Fabric removes and reinserts a marker whose index or `zIndex` changes, so neither may.
+  const orderedPins = [...pins].sort((first, second) => (first.id < second.id ? -1 : 1));
 
-  // Sorted, so that reordering the same pins does not undo the user's pan and zoom.
-  const pinIds = pins
-    .map((pin) => pin.id)
-    .sort()
-    .join();
-  const showRegion = useEffectEvent(() => mapRef.current?.animateToRegion(region));
   useEffect(() => {
-    if (isReady) {
-      showRegion();
-    }
-  }, [isReady, pinIds]);
+    if (isReady) mapRef.current?.animateToRegion(nativeRegion);
+  }, [isReady, nativeRegion]);
+
+  function convertFromNative({ latitude, longitude }: LatLng): Coordinate {
+    return convertFromMapDatum({ lat: latitude, lng: longitude }, region);
+  }
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
     // A press on a marker also reaches the map.
-    if (action !== 'marker-press') {
-      const mapCoordinate = { lat: coordinate.latitude, lng: coordinate.longitude };
-      onMapPress?.(convertFromMapDatum(mapCoordinate, defaultCenter));
-    }
+    if (action !== 'marker-press') onMapPress?.(convertFromNative(coordinate));
+  }
+
+  function handleRegionChange(visibleRegion: Region): void {
+    const { latitudeDelta: latSpan, longitudeDelta: lngSpan } = visibleRegion;
+    onRegionChange?.({ ...convertFromNative(visibleRegion), latSpan, lngSpan });
   }
 
   return (
@@ -58,7 +84,7 @@ function MapView({
         key={colorScheme}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
-        initialRegion={region}
+        initialRegion={nativeRegion}
         userInterfaceStyle={colorScheme}
         customMapStyle={googleMapStyles[colorScheme]}
         showsPointsOfInterests={false}
@@ -70,19 +96,10 @@ function MapView({
         rotateEnabled={false}
         onMapReady={() => setIsReady(true)}
         onPress={handlePress}
+        onRegionChangeComplete={handleRegionChange}
       >
-        {mapPins.map(({ id, coordinate, accessibilityLabel, marker, zIndex }) => (
-          <Marker
-            key={id}
-            coordinate={{ latitude: coordinate.lat, longitude: coordinate.lng }}
-            zIndex={zIndex}
-            anchor={CENTER_ANCHOR}
-            accessibilityRole="button"
-            accessibilityLabel={accessibilityLabel}
-            onPress={() => onPinPress?.(id)}
-          >
-            {marker}
-          </Marker>
+        {orderedPins.map((pin) => (
+          <PinMarker key={pin.id} pin={pin} onPress={() => onPinPress?.(pin.id)} />
         ))}
       </NativeMapView>
     </View>

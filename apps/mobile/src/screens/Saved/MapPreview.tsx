@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -6,8 +6,8 @@ import { PressableArea } from '../../components/PressableArea';
 import { RestaurantMap } from '../../components/restaurant/RestaurantMap';
 import { useDevice } from '../../device/DeviceContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getCoordinate } from '../../utils/distance';
 import type { SavedCity } from './savedPlaces';
-import { selectSpacedPlaces } from './selectSpacedPlaces';
 
 export const MAP_PREVIEW_HEIGHT_RATIO = 0.25;
 
@@ -20,13 +20,12 @@ export function MapPreview({ city, places, onExpand }: MapPreviewProps): ReactEl
   const styles = useStyles();
   const { map } = useDevice();
   const height = useWindowDimensions().height * MAP_PREVIEW_HEIGHT_RATIO;
-  const previewPlaces = useMemo(() => selectSpacedPlaces(places), [places]);
-  if (!map.isAvailable || previewPlaces.length === 0) return null;
+  if (!map.isAvailable || !places.some(getCoordinate)) return null;
 
   return (
     <PressableArea label={t('expandMap')} onPress={onExpand} style={[styles.frame, { height }]}>
       <View aria-hidden style={styles.map}>
-        <RestaurantMap restaurants={previewPlaces} city={city} />
+        <RestaurantMap restaurants={places} city={city} />
       </View>
     </PressableArea>
   );

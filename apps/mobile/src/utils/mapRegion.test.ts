@@ -3,15 +3,15 @@ import { computeRegion } from './mapRegion';
 const TOKYO = { lat: 35.68, lng: 139.77 };
 
 test('centers on the default when there are no coordinates', () => {
-  expect(computeRegion([], TOKYO)).toMatchObject({ latitude: 35.68, longitude: 139.77 });
+  expect(computeRegion([], TOKYO)).toMatchObject({ lat: 35.68, lng: 139.77 });
 });
 
 test('shows the surrounding streets of a single coordinate', () => {
   expect(computeRegion([{ lat: 1, lng: 2 }], TOKYO)).toEqual({
-    latitude: 1,
-    longitude: 2,
-    latitudeDelta: 0.006,
-    longitudeDelta: 0.006,
+    lat: 1,
+    lng: 2,
+    latSpan: 0.006,
+    lngSpan: 0.006,
   });
 });
 
@@ -24,7 +24,7 @@ test('leaves a margin around several coordinates', () => {
     TOKYO,
   );
 
-  expect(region).toEqual({ latitude: 11, longitude: 22, latitudeDelta: 3, longitudeDelta: 6 });
+  expect(region).toEqual({ lat: 11, lng: 22, latSpan: 3, lngSpan: 6 });
 });
 
 test('limits the span to the globe', () => {
@@ -36,5 +36,5 @@ test('limits the span to the globe', () => {
     TOKYO,
   );
 
-  expect(region).toMatchObject({ latitudeDelta: 180, longitudeDelta: 359 });
+  expect(region).toMatchObject({ latSpan: 180, lngSpan: 359 });
 });
