@@ -15,6 +15,7 @@ from pydantic.alias_generators import to_camel
 
 from forkroll.accounts.pages import router as account_pages_router
 from forkroll.accounts.router import router as accounts_router
+from forkroll.app_links import router as app_links_router
 from forkroll.chat.router import router as chat_router
 from forkroll.cities.router import router as cities_router
 from forkroll.config import Settings
@@ -71,6 +72,7 @@ ROUTERS = (
     account_workflows_router,
     account_pages_router,
     cities_router,
+    app_links_router,
     health_router,
 )
 
