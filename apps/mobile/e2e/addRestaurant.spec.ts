@@ -247,3 +247,27 @@ test('a discarded note does not carry over to the next result', async ({ scenari
   await getPlaceRow(page, 'Vegan Ramen Mori').click();
   await expect(getField(page, 'Your note')).toBeEmpty();
 });
+
+test('search lists every branch of a chain, the nearest first', async ({ scenario: { page } }) => {
+  await searchPlaces(page, 'hidamari');
+  await getButton(page, 'Show more').click();
+  await expect(getPlaceRow(page, 'ひだまり茶房')).toHaveCount(24);
+  await expect(getPlaceRow(page, 'ひだまり茶房').first()).toContainText('Shibuya Station');
+});
+
+test('search sends only a coarse position, in a header', async ({ scenario: { page } }) => {
+  const searchRequest = page.waitForRequest(/places\?query=hidamari$/);
+  await searchPlaces(page, 'hidamari');
+  expect(await (await searchRequest).headerValue('Coarse-Position')).toBe('35.66,139.70');
+});
+
+test('a suggestion gives a link the pin of a catalog place', async ({ scenario }) => {
+  const { mei, group, page, pressSave } = scenario;
+  await getField(page, 'Map link').fill(LINKS.nearNamesake);
+  await getPlaceRow(page, 'Forno Piccolo').click();
+  await pressSave();
+  await expect(getToast(page, 'Saved Forno Piccolo')).toBeVisible();
+  expect(await listRestaurants(mei, group)).toMatchObject([
+    { lat: 35.64624, sourceUrl: LINKS.nearNamesake },
+  ]);
+});

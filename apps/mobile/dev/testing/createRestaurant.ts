@@ -11,6 +11,7 @@ export function createRestaurant(fields: Partial<RestaurantResponse> = {}): Rest
     branch: null,
     address: null,
     area: null,
+    areaEn: null,
     cuisine: null,
     lat: null,
     lng: null,

@@ -13,9 +13,9 @@ function splitWords(text: string): string[] {
 
 /** Omits spaces, so that "hotpot" finds "Hot Pot". Line breaks stop a match across two fields. */
 function createSearchKey(restaurant: RestaurantResponse): string {
-  const { name, nameEn, nameZh, nameJa, branch, area, address, note } = restaurant;
+  const { name, nameEn, nameZh, nameJa, branch, area, areaEn, address, note } = restaurant;
   const tagLabels = getRestaurantTags(restaurant).flatMap(getTagLabels);
-  return [name, nameEn, nameZh, nameJa, branch, area, address, note, ...tagLabels]
+  return [name, nameEn, nameZh, nameJa, branch, area, areaEn, address, note, ...tagLabels]
     .map((field) => (field ? splitWords(field).join('') : ''))
     .join('\n');
 }

@@ -7,6 +7,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.catalog import load_places_by_city
+from dev.seed.chain import list_chain_branches
 from dev.seed.chat import seed_chat
 from dev.seed.content import GroupContent, load_group_contents
 from dev.seed.groups import seed_group
@@ -41,7 +42,9 @@ async def seed_empty_database(settings: Settings) -> None:
     engine = create_engine(settings)
     async with AsyncSession(engine) as session, session.begin():
         if not await session.scalar(select(exists(User.id))):
-            await session.run_sync(store_places, chain(*load_places_by_city().values()))
+            await session.run_sync(
+                store_places, chain(*load_places_by_city().values(), list_chain_branches())
+            )
             storage = create_file_storage(settings.storage_url)
             await seed_users_and_groups(session, storage, load_group_contents())
     await engine.dispose()

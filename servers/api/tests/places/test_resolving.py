@@ -33,6 +33,10 @@ async def test_distant_namesake_gives_no_pin_or_suggestion(add_places, resolve_r
     assert (place.place_id, place.lat, place.suggestions) == (None, None, [])
 
 
+async def test_place_in_a_distant_city_has_that_city_as_its_area(resolve_reference):
+    assert (await resolve_reference(build_reference("Lantern", PERTH))).area == "Perth"
+
+
 def test_feature_id_identifies_the_city():
     assert build_reference("Lantern", PERTH).locate_city().name_en == "Perth"
 

@@ -3,22 +3,24 @@ import { getRestaurantTags, type TaggedRestaurant, useTagLabel } from '../../uti
 import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { useCityName } from '../group/useCityName';
 import { useGroup } from '../group/useGroup';
+import { type PlaceArea, useAreaName } from './useAreaName';
 import { type PlaceNames, useTranslatedName } from './useTranslatedName';
 
 type SubtitleFormatter = (
-  restaurant: TaggedRestaurant & PlaceNames & OptionalCoordinate & { area?: string | null },
+  restaurant: TaggedRestaurant & PlaceNames & OptionalCoordinate & PlaceArea,
   maxTagCount?: number,
 ) => string;
 
 /** Returns a function that gives "Ebisu · Ramen". Without an area, it names the group's city. */
 export function useAreaAndTags(groupId: string): SubtitleFormatter {
+  const getAreaName = useAreaName();
   const getCityName = useCityName();
   const getTagLabel = useTagLabel();
   const city = useGroup(groupId)?.city;
 
   return (restaurant, maxTagCount = 1) =>
     joinDetails([
-      restaurant.area ?? (city && !isOutsideCity(restaurant, city) && getCityName(city)),
+      getAreaName(restaurant) ?? (city && !isOutsideCity(restaurant, city) && getCityName(city)),
       ...getRestaurantTags(restaurant)
         .slice(0, maxTagCount)
         .map(getTagLabel)

@@ -23,6 +23,7 @@ import { containsUrl } from './containsUrl';
 import { DraftFields } from './DraftFields';
 import { LinkField } from './LinkField';
 import { LinkStatus } from './LinkStatus';
+import { PlaceSuggestions } from './PlaceSuggestions';
 import { createDraft, type DraftPlace } from './restaurantDraft';
 import { SearchResults } from './SearchResults';
 import { useDuplicateAlert } from './useDuplicateAlert';
@@ -141,7 +142,11 @@ export function AddRestaurantForm({
       )}
       {place && (
         <FormProvider {...form}>
-          <DraftFields group={group} place={place} />
+          <DraftFields group={group} place={place}>
+            {!selectedPlace && linkedPlace && (
+              <PlaceSuggestions places={linkedPlace.suggestions} onSelect={selectPlace} />
+            )}
+          </DraftFields>
         </FormProvider>
       )}
       {!place && mode === 'link' && (

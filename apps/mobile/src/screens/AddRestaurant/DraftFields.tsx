@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { TagEditor } from '../../components/restaurant/TagEditor';
 import { Text } from '../../components/Text';
 import { useTextRules } from '../../hooks/form/useTextRules';
 import { useCityName } from '../../hooks/group/useCityName';
+import { useAreaName } from '../../hooks/restaurant/useAreaName';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -26,12 +27,15 @@ const NOTE_LIMITS = LIMITS.SaveRestaurantRequest.note;
 interface DraftFieldsProps {
   group: GroupResponse;
   place: DraftPlace;
+  /** Shown between the place and the note. */
+  children?: ReactNode;
 }
 
 /** The preview of `place`, or its fields if it has no name, followed by the note and the tags. */
-export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
+export function DraftFields({ group, place, children }: DraftFieldsProps): ReactElement {
   const { t } = useTranslation(['addRestaurant', 'restaurantDetail', 'restaurants', 'common']);
   const styles = useStyles();
+  const getAreaName = useAreaName();
   const getCityName = useCityName();
   const getTagLabel = useTagLabel();
   const createRules = useTextRules();
@@ -61,13 +65,17 @@ export function DraftFields({ group, place }: DraftFieldsProps): ReactElement {
             <PlaceHeading
               place={place}
               variant="cardTitle"
-              details={joinDetails([cuisine && getTagLabel(cuisine), place.address ?? place.area])}
+              details={joinDetails([
+                cuisine && getTagLabel(cuisine),
+                place.address ?? getAreaName(place),
+              ])}
             />
           </View>
         </Card>
       ) : (
         <PlaceFields city={city} restaurant={taggedPlace} />
       )}
+      {children}
       <FormTextField
         control={control}
         name="note"

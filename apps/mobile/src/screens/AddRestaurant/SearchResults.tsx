@@ -12,7 +12,6 @@ import { InlineAlert } from '../../components/InlineAlert';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
-import { useDebouncedValue } from '../../hooks/form/useDebouncedValue';
 import { useCityName } from '../../hooks/group/useCityName';
 import { useErrorMessage } from '../../hooks/request/useErrorMessage';
 import type {
@@ -20,15 +19,11 @@ import type {
   PlaceResponse,
   RestaurantResponse,
 } from '../../services/api/generatedApi';
-import { LIMITS } from '../../services/api/generatedLimits';
-import { useSearchPlacesQuery } from '../../services/api/placesApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { countCharacters } from '../../utils/text';
-import { isAmbiguousPlace } from './isAmbiguousPlace';
+import { isBranch } from './branches';
 import { PlaceRow } from './PlaceRow';
-
-const SEARCH_DELAY_MS = 200;
-const MAX_QUERY_LENGTH = LIMITS.searchPlaces.query.maxLength;
+import { MAX_QUERY_LENGTH, usePlaceSearch } from './usePlaceSearch';
 
 interface SearchResultsProps {
   group: GroupResponse;
@@ -53,13 +48,8 @@ export function SearchResults({
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const city = useCityName()(group.city);
-  const sentQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
-  // An empty query returns no places, but tells whether the city has a catalog.
-  const { data, error, isFetching, refetch } = useSearchPlacesQuery(
-    { groupId: group.id, query: sentQuery },
-    { skip: countCharacters(sentQuery) > MAX_QUERY_LENGTH },
-  );
-  const isPending = isFetching || sentQuery !== query;
+  const search = usePlaceSearch(group, query);
+  const { places, isPending, nextPage } = search;
 
   function renderNoPlaces(title: string, message: string): ReactElement {
     return (
@@ -70,7 +60,7 @@ export function SearchResults({
     );
   }
 
-  if (data?.hasCatalog === false) {
+  if (!search.hasCatalog) {
     return renderNoPlaces(t('search.noCatalogTitle', { city }), t('search.noCatalogMessage'));
   }
   if (query === '') {
@@ -87,11 +77,11 @@ export function SearchResults({
   if (countCharacters(query) > MAX_QUERY_LENGTH) {
     return <InlineAlert message={t('common:tooLong', { max: MAX_QUERY_LENGTH })} />;
   }
-  if (error) {
-    const message = getErrorMessage(error);
-    return <ErrorState message={message} isRetrying={isFetching} onRetry={() => void refetch()} />;
+  if (search.error) {
+    const message = getErrorMessage(search.error);
+    return <ErrorState message={message} isRetrying={isPending} onRetry={search.retry} />;
   }
-  if (!data?.places.length) {
+  if (places.length === 0) {
     if (!isPending) return renderNoPlaces(t('search.noResultTitle'), t('search.noResultMessage'));
     return (
       <View style={styles.fullWidth}>
@@ -102,26 +92,36 @@ export function SearchResults({
 
   return (
     <>
+      {search.isPartial && <InlineAlert tone="info" message={t('search.partial')} />}
       <View>
         <SectionTitle title={t('search.scope', { city })} />
-        {data.places.map((place) => {
+        {places.map((place) => {
           const saved = savedRestaurants.find(({ placeId }) => placeId === place.placeId);
           return (
             <PlaceRow
               key={place.placeId}
               place={place}
-              isAmbiguous={isAmbiguousPlace(place, data.places)}
+              hasLocation={isBranch(place, places)}
+              origin={search.origin}
               isSaved={saved !== undefined}
               onPress={() => (saved ? onSelectSaved(saved) : onSelect(place))}
-              style={styles.fullWidth}
             />
           );
         })}
       </View>
+      {nextPage?.error !== undefined && <InlineAlert message={getErrorMessage(nextPage.error)} />}
+      {nextPage && (
+        <Button
+          label={t('search.showMore')}
+          variant="neutral"
+          isLoading={nextPage.isLoading}
+          onPress={nextPage.load}
+        />
+      )}
       <Button label={t('search.notListed')} icon={faPen} variant="tinted" onPress={onAddManually} />
-      {data.attributions.length > 0 && (
+      {search.attributions.length > 0 && (
         <Text variant="micro" color="textSecondary" align="center">
-          {data.attributions.join(', ')}
+          {search.attributions.join(', ')}
         </Text>
       )}
     </>

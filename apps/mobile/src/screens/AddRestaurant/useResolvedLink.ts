@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import { useDebouncedValue } from '../../hooks/form/useDebouncedValue';
-import type { PlaceResponse } from '../../services/api/generatedApi';
+import type { ResolvedPlace } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useResolveLinkQuery } from '../../services/api/placesApi';
 import { countCharacters } from '../../utils/text';
@@ -11,7 +11,7 @@ export const MAX_LINK_TEXT_LENGTH = LIMITS.ResolveLinkRequest.text.maxLength;
 
 export type LinkState =
   | { status: 'empty' | 'tooLong' | 'pending' }
-  | { status: 'resolved'; place: PlaceResponse }
+  | { status: 'resolved'; place: ResolvedPlace }
   | { status: 'failed'; error: unknown; retry(): void };
 
 /** Resolves `linkText` once it stops changing. The state never describes an earlier text. */

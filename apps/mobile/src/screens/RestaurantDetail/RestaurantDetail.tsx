@@ -9,6 +9,7 @@ import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { Screen } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
+import { useAreaName } from '../../hooks/restaurant/useAreaName';
 import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
@@ -39,6 +40,7 @@ export function RestaurantDetail({
 }: RestaurantDetailProps): ReactElement {
   const { t } = useTranslation(['restaurantDetail', 'common']);
   const styles = useStyles();
+  const getAreaName = useAreaName();
   const insets = useSafeAreaInsets();
   const userId = useAppSelector(selectUserId);
   const target = { groupId: group.id, restaurantId: restaurant.id };
@@ -75,7 +77,7 @@ export function RestaurantDetail({
           <PlaceHeading
             place={restaurant}
             variant="title"
-            details={joinDetails([restaurant.address ?? restaurant.area, savedBy])}
+            details={joinDetails([restaurant.address ?? getAreaName(restaurant), savedBy])}
           />
           <MapActions {...sectionProps} />
           {restaurant.lat === null && <MissingPinButton {...sectionProps} />}

@@ -740,6 +740,7 @@ export type MessageRestaurant = {
   name: string;
   branch: string | null;
   area: string | null;
+  areaEn: string | null;
   cuisine: string | null;
   tags: string[];
 };
@@ -1060,6 +1061,8 @@ export type RestaurantResponse = {
   address: string | null;
   /** If null, the app shows the name of the group's city in the user's language. */
   area: string | null;
+  /** `area` in Latin letters, if it is in Japanese or Chinese. */
+  areaEn: string | null;
   cuisine: string | null;
   lat: number | null;
   lng: number | null;

@@ -11,6 +11,13 @@ from forkroll.places.models import Place
 from forkroll.places.references import PlaceReference
 from forkroll.places.romanization import romanize_area_at
 from forkroll.places.schemas import MAX_LINK_TEXT_LENGTH, PlaceResponse, ResolvedPlace
+from forkroll.places.search import list_searched_city_ids
+
+
+def _get_distant_city_name(reference: PlaceReference, city: City) -> str | None:
+    other_city = reference.locate_city()
+    is_distant = other_city and other_city.id not in list_searched_city_ids(city)
+    return other_city.name_en if other_city and is_distant else None
 
 
 def _describe_place(reference: PlaceReference, place: Place | None, city: City) -> PlaceResponse:
@@ -24,6 +31,9 @@ def _describe_place(reference: PlaceReference, place: Place | None, city: City) 
     # A map service's address is more complete than most in the catalog.
     response.address = reference.address or response.address
     response.area = response.area or parse_area(reference.address or "")
+    if response.area is None and response.lat is None:
+        # Without an area, the app would name the group's city.
+        response.area = _get_distant_city_name(reference, city)
     response.area_en = romanize_area_at(response.area, response.lat, response.lng, city.id)
     if link:
         # Percent-encoding can make a URL longer than the text that held it.

@@ -8,6 +8,7 @@ from forkroll.accounts.models import User
 from forkroll.cities.models import City
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
 from forkroll.membership.models import Group
+from forkroll.places.romanization import romanize_area_at
 
 
 class Restaurant(Base):
@@ -42,6 +43,10 @@ class Restaurant(Base):
     created_at: Mapped[CreationTime]
     # Removal keeps the row, because other members' notes and reviews depend on it.
     removed_at: Mapped[datetime | None]
+
+    @property
+    def area_en(self) -> str | None:
+        return romanize_area_at(self.area, self.lat, self.lng, self.city_id)
 
 
 IS_SAVED = Restaurant.removed_at.is_(None)

@@ -17,6 +17,7 @@ from sqlalchemy import (
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.membership.access import GroupAccess
+from forkroll.places.romanization import romanize_area_at
 from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.schemas import RestaurantResponse
@@ -70,6 +71,7 @@ async def list_restaurants(
     return [
         RestaurantResponse(
             **dict(zip(column_names, row, strict=True)),
+            area_en=romanize_area_at(row.area, row.lat, row.lng, row.city_id),
             can_manage=access.can_manage(row.added_by_id),
         )
         for row in result

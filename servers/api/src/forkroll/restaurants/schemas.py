@@ -132,6 +132,8 @@ class RestaurantResponse(Schema):
     address: str | None
     area: str | None
     """If null, the app shows the name of the group's city in the user's language."""
+    area_en: str | None
+    """`area` in Latin letters, if it is in Japanese or Chinese."""
     cuisine: str | None
     lat: float | None
     lng: float | None

@@ -60,6 +60,7 @@ class MessageRestaurant(Schema):
     name: str
     branch: str | None = None
     area: str | None
+    area_en: str | None = None
     cuisine: str | None
     tags: list[str]
 
