@@ -38,6 +38,7 @@ from forkroll.polls.router import router as polls_router
 from forkroll.realtime.heartbeats import create_heartbeat_batcher
 from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
+from forkroll.restaurants.facts.router import router as facts_router
 from forkroll.restaurants.reviews.router import router as reviews_router
 from forkroll.restaurants.router import router as restaurants_router
 from forkroll.restaurants.router import saved_places_router
@@ -56,6 +57,7 @@ ROUTERS = (
     chat_router,
     feed_router,
     restaurants_router,
+    facts_router,
     saved_places_router,
     groups_router,
     group_workflows_router,

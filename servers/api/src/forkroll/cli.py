@@ -1,5 +1,6 @@
 """The `forkroll` command. Each command imports what it needs, to keep the others small."""
 
+import asyncio
 import json
 import sys
 from pathlib import Path
@@ -58,10 +59,13 @@ def import_places(
 ) -> None:
     """Add the restaurants in OpenStreetMap or Overture FILES to the catalog."""
     from forkroll.places.importing.command import run_import, select_region
+    from forkroll.restaurants.facts.catalog import refresh_saved_facts
 
     region = select_region(replace_area=replace_area, replace_bbox=replace_bbox, replace=replace)
     settings = load_settings(DatabaseSettings)
     run_import(settings.database_url, files, region, is_confirmed=is_confirmed)
+    changed_count = asyncio.run(refresh_saved_facts(settings.database_url))
+    typer.echo(f"{changed_count} saved restaurants got new hours, contact details or diets")
 
 
 @app.command("serve")

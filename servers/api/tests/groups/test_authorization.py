@@ -43,6 +43,7 @@ EXPECTED_STATUSES = {
     "PATCH /restaurants/{restaurantId}": allow_members(200),
     "DELETE /restaurants/{restaurantId}": allow_owner(204),
     "POST /restaurants/{restaurantId}/restore": allow_members(200),
+    "PATCH /restaurants/{restaurantId}/facts": allow_members(200),
     "PUT /restaurants/{restaurantId}/note": allow_members(200),
     "GET /restaurants/{restaurantId}/reviews": allow_members(200),
     "PUT /restaurants/{restaurantId}/review": allow_members(204),

@@ -99,6 +99,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.setNoteRequest,
       }),
     }),
+    updateFacts: build.mutation<UpdateFactsApiResponse, UpdateFactsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/facts`,
+        method: 'PATCH',
+        body: queryArg.updateFactsRequest,
+      }),
+    }),
     listSavedPlaces: build.query<ListSavedPlacesApiResponse, ListSavedPlacesApiArg>({
       query: () => ({ url: `/saved-places` }),
     }),
@@ -485,6 +492,12 @@ export type SetNoteApiArg = {
   restaurantId: string;
   groupId: string;
   setNoteRequest: SetNoteRequest;
+};
+export type UpdateFactsApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type UpdateFactsApiArg = {
+  restaurantId: string;
+  groupId: string;
+  updateFactsRequest: UpdateFactsRequest;
 };
 export type ListSavedPlacesApiResponse = /** status 200 Successful Response */ SavedPlacesResponse;
 export type ListSavedPlacesApiArg = void;
@@ -1050,7 +1063,20 @@ export type EntityChangesPollResponse = {
   updated: PollResponse[];
   removedIds: string[];
 };
+export type Diet = 'vegetarian' | 'vegan' | 'halal' | 'kosher' | 'gluten_free';
 export type RestaurantResponse = {
+  /** From 1, the cheapest, to 4. */
+  priceBand?: number | null;
+  /** Monday to Sunday, then optionally public holidays, between semicolons.
+    
+    A day is `off`, `?` (unknown), `=` (as the previous one), or shifts in the city's time zone
+    such as `1130-1400,1800-2600`. */
+  hours?: string | null;
+  phone?: string | null;
+  website?: string | null;
+  diets?: Diet[] | null;
+  /** The saver's advice, which every member sees. */
+  tip?: string | null;
   id: string;
   placeId: string;
   name: string;
@@ -1120,6 +1146,7 @@ export type PlaceInput = {
   lng?: number | null;
   sourceUrl?: string | null;
   linkId?: string | null;
+  priceBand?: number | null;
 };
 export type SaveRestaurantRequest = {
   place: PlaceInput;
@@ -1171,6 +1198,16 @@ export type SetNoteRequest = {
   /** Empty text deletes the note. */
   text: string;
 };
+export type UpdateFactsRequest = {
+  priceBand?: number | null;
+  /** As in `RestaurantResponse`. */
+  hours?: string | null;
+  phone?: string | null;
+  website?: string | null;
+  diets?: Diet[] | null;
+  /** Only the saver can write it. */
+  tip?: string | null;
+};
 export type SavedPlacesResponse = {
   /** For each place that several of the caller's groups have saved, the ids of its entries. */
   sameRestaurantIds: string[][];
@@ -1199,6 +1236,7 @@ export type CreateGroupRequest = {
 export type UpdateGroupRequest = {
   name?: string | null;
   isSearchable?: boolean | null;
+  cityId?: string | null;
 };
 export type TransferOwnershipRequest = {
   userId: string;

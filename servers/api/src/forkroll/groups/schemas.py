@@ -71,6 +71,7 @@ class UpdateGroupRequest(Schema):
 
     name: GroupName | None = None
     is_searchable: bool | None = None
+    city_id: UUID | None = None
 
 
 class TransferOwnershipRequest(Schema):

@@ -23,14 +23,19 @@ from forkroll.groups.schemas import (
 )
 from forkroll.membership.access import GroupAccess, load_group
 from forkroll.membership.models import Group, Membership
+from forkroll.restaurants.models import Restaurant
 from forkroll.schemas.messages import GroupRenamedContent
+
+
+async def require_city(work: UnitOfWork, city_id: UUID) -> None:
+    if await work.session.get(City, city_id) is None:
+        raise NotFoundError(ErrorCode.CITY_NOT_FOUND, f"City {city_id} was not found")
 
 
 async def create_group(
     work: UnitOfWork, user_id: UUID, request: CreateGroupRequest
 ) -> GroupResponse:
-    if await work.session.get(City, request.city_id) is None:
-        raise NotFoundError(ErrorCode.CITY_NOT_FOUND, f"City {request.city_id} was not found")
+    await require_city(work, request.city_id)
     await lock_user(work.session, user_id)
     values = {
         "name": request.name,
@@ -68,6 +73,12 @@ async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> Grou
     group = await access.session.get_one(Group, access.group_id)
     if request.is_searchable is not None:
         group.is_searchable = request.is_searchable
+    if request.city_id is not None:
+        await require_city(access.work, request.city_id)
+        group.city_id = request.city_id
+        await access.session.execute(
+            update(Restaurant).where(Restaurant.group_id == group.id).values(city_id=group.city_id)
+        )
     if request.name is not None and request.name != group.name:
         group.name = request.name
         group.search_name = normalize_search_text(request.name)

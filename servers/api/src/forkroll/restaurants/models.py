@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, SmallInteger, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
@@ -37,6 +37,14 @@ class Restaurant(Base):
     lng: Mapped[float | None]
     source_url: Mapped[str | None]
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    price_band: Mapped[int | None] = mapped_column(SmallInteger)
+    hours: Mapped[str | None]
+    phone: Mapped[str | None]
+    website: Mapped[str | None]
+    diets: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+    tip: Mapped[str | None]
+    # The names of the columns that a member has set or cleared. The catalog leaves them alone.
+    edited_facts: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, server_default="{}")
     added_by_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(User.id, ondelete="SET NULL"), index=True
     )

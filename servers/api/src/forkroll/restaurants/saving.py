@@ -13,6 +13,7 @@ from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.membership.access import GroupAccess
 from forkroll.places.areas import parse_area
 from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
+from forkroll.restaurants.facts.catalog import copy_catalog_facts
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import Match
 from forkroll.restaurants.models import Restaurant
@@ -104,6 +105,7 @@ async def store_restaurants(
             notes[restaurant.id] = request.note
     access.session.add_all(restaurants.values())
     await access.session.flush()
+    await copy_catalog_facts(access.session, Restaurant.id.in_(restaurants))
     await write_notes(access, notes)
     await record_change(access, EntityType.RESTAURANT, *restaurants)
     return list(restaurants.values())

@@ -23,6 +23,7 @@ from forkroll.places.schemas import (
     MAX_LINK_TEXT_LENGTH,
     MAX_NAME_LENGTH,
 )
+from forkroll.restaurants.facts.schemas import PriceBand, RestaurantFacts
 
 MAX_NOTE_LENGTH = 300
 MAX_TAG_LENGTH = 24
@@ -83,6 +84,7 @@ class PlaceInput(Schema):
     lng: Longitude | None = None
     source_url: SourceUrl | None = None
     link_id: Identifier | None = None
+    price_band: PriceBand | None = None
 
     @model_validator(mode="after")
     def require_whole_coordinate(self) -> Self:
@@ -121,7 +123,7 @@ class SetNoteRequest(Schema):
     """Empty text deletes the note."""
 
 
-class RestaurantResponse(Schema):
+class RestaurantResponse(RestaurantFacts):
     id: UUID
     place_id: str
     name: str

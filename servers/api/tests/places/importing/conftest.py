@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import delete
 from typer.testing import CliRunner
@@ -14,12 +16,16 @@ async def import_texts(settings, session, tmp_path):
         paths = [tmp_path / str(index) for index in range(len(texts))]
         for path, text in zip(paths, texts, strict=True):
             path.write_text(text)
-        return CliRunner().invoke(
-            app,
-            ["import-places", *options, *map(str, paths)],
-            input=answer,
-            env={"DATABASE_URL": settings.database_url},
-        )
+        # The command starts an event loop, so it cannot run on the thread of the test's loop.
+        with ThreadPoolExecutor() as executor:
+            return executor.submit(
+                CliRunner().invoke,
+                app,
+                ["import-places", *options, *map(str, paths)],
+                input=answer,
+                env={"DATABASE_URL": settings.database_url},
+                catch_exceptions=False,
+            ).result()
 
     yield import_texts
     await session.execute(delete(Place))

@@ -27,9 +27,9 @@ async def list_names(session):
 
 async def test_report_counts_places_and_skips_by_reason(import_files):
     result = import_files([build_node(1, "Lantern"), build_node(1, "Lantern"), build_node(2, "")])
-    assert result.stdout.endswith(
-        "0: 1 places; skipped: 1 duplicate, 1 no name\n1 added, 0 updated, 0 unchanged, 0 deleted\n"
-    )
+    file_line, total_line, *_ = result.stdout.splitlines()
+    assert file_line.endswith("0: 1 places; skipped: 1 duplicate, 1 no name")
+    assert total_line == "1 added, 0 updated, 0 unchanged, 0 deleted"
 
 
 async def test_repeated_import_updates_in_place(import_files, session):
