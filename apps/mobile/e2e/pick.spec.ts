@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { getButton } from './support/account';
 import { saveRestaurant, type TestGroup } from './support/api';
 import { createTwoMemberGroup, getMessageList, listStoredMessages } from './support/chat';
-import { getPickedName } from './support/deciding';
-import { openGroup } from './support/groups';
+import { createPick, getPickedName } from './support/deciding';
+import { openGroup, pressDialogButton } from './support/groups';
 import { expect, test } from './support/test';
 
 const NAMES = ['Forno Piccolo', 'Green Table', '麺屋 こはる'];
@@ -116,7 +116,7 @@ test('a visit removes a restaurant from the "Not tried yet" candidates', async (
   await getButton(page, 'Back').click();
 
   await expect(page.getByRole('button', { name: /Not tried yet 1/ })).toBeVisible();
-  const roll = await recordRoll(page, () => getButton(page, 'Re-roll').click());
+  const roll = await recordRoll(page, () => getButton(page, 'Roll').click());
   expect(roll.candidateIds).toHaveLength(1);
   expect(roll.name).not.toBe(firstRoll.name);
 });
@@ -145,4 +145,33 @@ test('Retry after a lost response shows the pick that was posted', async ({ open
 
   const messages = await listStoredMessages(mei, group);
   expect(messages.map(({ restaurant }) => restaurant?.name)).toEqual([name]);
+});
+
+test("a filter and the list's search can be set before the first roll", async ({ openApp }) => {
+  const { mei, group } = await createScenario();
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+  await page.getByLabel('Search restaurants').fill('koharu');
+  await getButton(page, 'More ways to decide').click();
+  await pressDialogButton(page, 'More ways to decide', 'Filter, then roll');
+  await expect(getButton(page, 'Clear the search for koharu')).toBeVisible();
+
+  await recordRoll(page, () => getButton(page, 'Roll').click());
+
+  const messages = await listStoredMessages(mei, group);
+  expect(messages).toMatchObject([{ restaurant: { name: '麺屋 こはる' } }]);
+});
+
+test('consecutive rolls fold into one card, which lists the earlier ones', async ({ openApp }) => {
+  const { mei, kenji, group } = await createScenario();
+  const { page } = await openApp(kenji);
+  await openGroup(page, group, 'Chat');
+
+  for (let index = 0; index < 3; index++) await createPick(mei, group);
+
+  await expect(getButton(page, '2 earlier rolls')).toBeVisible();
+  await expect(getMessageList(page).getByText('Mei rolled the dice')).toHaveCount(1);
+  await getButton(page, '2 earlier rolls').click();
+  await page.getByRole('dialog').getByRole('button', { name: /Mei/ }).first().click();
+  await expect(page.getByRole('heading', { name: 'Your rating' })).toBeVisible();
 });

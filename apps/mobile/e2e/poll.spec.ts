@@ -116,8 +116,8 @@ test('a poll with chosen options, a title and a deadline opens in the chat', asy
   const { mei, group } = await createScenario();
   const { page } = await openApp(mei);
   await openGroup(page, group);
-  await getButton(page, 'Pick').click();
-  await getButton(page, 'Start a vote').click();
+  await getButton(page, 'More ways to decide').click();
+  await pressDialogButton(page, 'More ways to decide', 'Vote on places you choose');
   await getButton(page, 'Choose').click();
   await getOption(page, PIZZA).click();
   await page.getByRole('dialog').getByLabel('Search restaurants').fill('koharu');
@@ -159,4 +159,51 @@ test('an option shows its translated name and its area', async ({ openApp }) => 
   await openPollCard(page, group);
 
   await expect(getOption(page, RAMEN)).toContainText('Menya Koharu · Ebisu');
+});
+
+test('a poll of random options takes three taps from the group', async ({ openApp }) => {
+  const { mei, group } = await createScenario();
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  await getButton(page, 'More ways to decide').click();
+  await pressDialogButton(page, 'More ways to decide', 'Vote on random places');
+  await getButton(page, 'Start the vote').click();
+
+  await expect(page.getByRole('checkbox')).toHaveCount(3);
+  expect(await listStoredMessages(mei, group)).toMatchObject([{ kind: 'poll' }]);
+});
+
+test("the last member's vote starts the countdown", async ({ openApp }) => {
+  const { mei, kenji, wei, group, restaurants } = await createScenario();
+  const poll = await createPoll(mei, group, restaurants);
+  const { page } = await openApp(mei);
+  await openPollCard(page, group);
+
+  for (const user of [mei, kenji, wei]) await setVotes(user, poll, restaurants.slice(0, 1));
+
+  await expect(page.getByText(/^Everyone has voted\. Ends in \d+ s$/)).toBeVisible();
+});
+
+test('a poll stays open on a phone whose clock is hours fast', async ({ openApp }) => {
+  const { mei, group, restaurants } = await createScenario();
+  await createPoll(mei, group, restaurants);
+  const { page } = await openApp(mei, {
+    beforeLaunch: (phone) => phone.page.clock.setSystemTime(Date.now() + 2 * 60 * 60 * 1000),
+  });
+
+  await openPollCard(page, group);
+
+  await expect(getOption(page, PIZZA)).toBeEnabled();
+});
+
+test('an option opens its restaurant', async ({ openApp }) => {
+  const { mei, group, restaurants } = await createScenario();
+  await createPoll(mei, group, restaurants);
+  const { page } = await openApp(mei);
+  await openPollCard(page, group);
+
+  await getButton(page, `Details of ${PIZZA}`).click();
+
+  await expect(page.getByRole('heading', { name: PIZZA })).toBeVisible();
 });

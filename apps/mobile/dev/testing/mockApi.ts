@@ -5,6 +5,7 @@ export const TEST_API_URL = 'https://api.test';
 export interface MockResponse {
   status?: number;
   data?: unknown;
+  headers?: Record<string, string>;
 }
 
 export type MockHandler = (
@@ -24,8 +25,12 @@ export function mockApi(
     const route = routes[`${config.method?.toUpperCase()} ${config.url}`];
     if (!route) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
-    const { status = 200, data } = typeof route === 'function' ? await route(config) : route;
-    const response = { status, data, statusText: '', headers: {}, config };
+    const {
+      status = 200,
+      data,
+      headers = {},
+    } = typeof route === 'function' ? await route(config) : route;
+    const response = { status, data, statusText: '', headers, config };
     if (status < 400) return response;
     throw new AxiosError(`HTTP ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
   };

@@ -1,6 +1,7 @@
 import { confirmDialog, getButton } from '../support/account';
 import { callApi, createGroup, createUser, saveRestaurant } from '../support/api';
 import { captureScreen } from '../support/capture';
+import { getSettledTop } from '../support/chat';
 import { createPoll, getOption, setVotes } from '../support/deciding';
 import { openGroup } from '../support/groups';
 import { expect, test } from '../support/test';
@@ -11,7 +12,7 @@ const HOUR_MS = 60 * 60 * 1000;
 test('poll states', async ({ openApp, t }) => {
   test.slow();
   const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
-  const group = await createGroup(mei, { members: [kenji] });
+  const group = await createGroup(mei, { members: [kenji, await createUser('Wei')] });
   const phone = await openApp(mei);
   const { page } = phone;
   await openGroup(page, group, t('groups:tabs.chat'));
@@ -62,4 +63,33 @@ test('poll states', async ({ openApp, t }) => {
   await confirmDialog(page, t('poll:close.action'));
   await expect(getOption(page, NAMES[0])).toContainText(t('poll:status.winner'));
   await captureScreen(page, 'closed');
+});
+
+test('a random poll with option details and a countdown', async ({ openApp, t }) => {
+  const mei = await createUser('Mei');
+  const group = await createGroup(mei);
+  const ramen = await saveRestaurant(mei, group, NAMES[0], { note: 'The yuzu ramen one' });
+  await Promise.all(NAMES.slice(1, 3).map((name) => saveRestaurant(mei, group, name)));
+  await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${ramen.id}/review`, { rating: 4 });
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openGroup(page, group);
+  await getButton(page, t('pick:menu.title')).click();
+  await confirmDialog(page, t('pick:menu.randomVote'));
+  await captureScreen(page, 'create-random');
+
+  const restore = await phone.dropResponses('POST /groups/*/polls');
+  await getButton(page, t('poll:create.submit')).click();
+  await expect(page.getByText(t('errors:codes.network'))).toBeVisible();
+  await restore();
+  await getButton(page, t('poll:create.minutes', { minutes: 2 })).click();
+  await getButton(page, t('poll:create.submit')).click();
+  await expect(page.getByText(t('poll:create.alreadyStarted.title'))).toBeVisible();
+  await captureScreen(page, 'already-started');
+
+  await confirmDialog(page, t('poll:create.alreadyStarted.open'));
+  await getSettledTop(getOption(page, NAMES[0]));
+  await getOption(page, NAMES[0]).click();
+  await expect(page.getByText(t('poll:hint'))).toBeHidden();
+  await captureScreen(page, 'countdown');
 });

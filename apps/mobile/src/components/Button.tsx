@@ -6,7 +6,6 @@ import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Gradient } from './Gradient';
 import { Icon } from './Icon';
 import { PressableArea } from './PressableArea';
 import { Text } from './Text';
@@ -18,7 +17,6 @@ const VARIANTS = {
   destructive: { fill: 'badge', content: 'onFill' },
   destructiveText: { fill: null, content: 'error' },
   text: { fill: null, content: 'primary' },
-  brand: { fill: 'primaryFill', content: 'onFill' },
   onGradient: { fill: 'onFill', content: 'onGradientAccent' },
   onGradientSecondary: { fill: 'onGradientFill', content: 'onFill' },
 } as const satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
@@ -73,12 +71,9 @@ export function Button({
           styles.body,
           styles[size],
           fill === null ? styles.unfilled : { backgroundColor: theme.colors[fill] },
-          (isFloating || variant === 'brand') && styles.floating,
+          isFloating && styles.floating,
         ]}
       >
-        {variant === 'brand' && (
-          <Gradient colors={theme.gradients.brand} borderRadius={styles[size].borderRadius} />
-        )}
         <View style={[styles.content, isLoading && styles.hidden]}>
           {icon && <Icon icon={icon} size={isSmall ? 14 : 18} color={content} />}
           <Text

@@ -25,8 +25,8 @@ export type RootStackParamList = {
   AddRestaurant: { groupId: string; linkText?: string };
   RestaurantDetail: { groupId: string; restaurantId: string; isRating?: boolean };
   EditRestaurant: { groupId: string; restaurantId: string };
-  Pick: { groupId: string };
-  CreatePoll: { groupId: string };
+  Pick: { groupId: string; isRollDeferred?: boolean };
+  CreatePoll: { groupId: string; isRandom?: boolean };
   DeleteAccount: undefined;
   Attributions: undefined;
 };

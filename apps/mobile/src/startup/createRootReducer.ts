@@ -14,6 +14,7 @@ import { pendingLoginSlice } from '../store/pendingLoginSlice';
 import { preferencesSlice } from '../store/preferencesSlice';
 import { realtimeSlice } from '../store/realtimeSlice';
 import { restaurantFilterSlice } from '../store/restaurantFilterSlice';
+import { serverClockSlice } from '../store/serverClockSlice';
 import { sessionSlice, signedOut } from '../store/sessionSlice';
 
 interface SliceOptions {
@@ -51,6 +52,7 @@ export function createRootReducer(storage: StorageAdapter) {
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
     realtime: addSlice(realtimeSlice, { owner: 'account', isPersisted: false }),
     restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
+    serverClock: addSlice(serverClockSlice, { owner: 'device', isPersisted: true }),
     session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),
   });
 }

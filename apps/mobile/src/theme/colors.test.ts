@@ -59,6 +59,12 @@ describe.each(['light', 'dark'])('%s palette', (colorScheme) => {
     expect(failingPairs).toEqual([]);
   });
 
+  test.each(['background', 'groupedBackground', 'card'])('a star on %s reaches 3:1', (baseName) => {
+    const { colors } = themes[colorScheme];
+
+    expect(getContrastRatio(colors.ratingOutline, colors[baseName])).toBeGreaterThanOrEqual(3);
+  });
+
   test('avatar initials reach 4.5:1', () => {
     const { avatarColors } = themes[colorScheme];
     const ratios = HUES.map((hue) =>

@@ -21,6 +21,7 @@ const filterArbitrary = fc.record({
   tag: fc.option(tagArbitrary),
   visit: fc.constantFrom(null, 'never', 'notRecent'),
   isNearby: fc.boolean(),
+  searchText: fc.constantFrom('', 'a'),
 });
 
 test('the empty filter keeps every restaurant in order', () => {

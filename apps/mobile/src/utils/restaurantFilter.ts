@@ -3,6 +3,7 @@ import moment from 'moment';
 import type { Coordinate } from '../device/types';
 import type { RestaurantResponse } from '../services/api/generatedApi';
 import { computeDistanceMeters } from './distance';
+import { searchRestaurants } from './searchRestaurants';
 import { getRestaurantTags, type TaggedRestaurant } from './tags';
 
 export const NEARBY_RADIUS_METERS = 2000;
@@ -13,6 +14,7 @@ export interface RestaurantFilter {
   tag: string | null;
   visit: 'never' | 'notRecent' | null;
   isNearby: boolean;
+  searchText: string;
 }
 
 export interface FilterContext {
@@ -21,10 +23,15 @@ export interface FilterContext {
   userCoordinate: Coordinate | null;
 }
 
-export const EMPTY_FILTER: RestaurantFilter = { tag: null, visit: null, isNearby: false };
+export const EMPTY_FILTER: RestaurantFilter = {
+  tag: null,
+  visit: null,
+  isNearby: false,
+  searchText: '',
+};
 
-export function isFilterActive({ tag, visit, isNearby }: RestaurantFilter): boolean {
-  return tag !== null || visit !== null || isNearby;
+export function isFilterActive({ tag, visit, isNearby, searchText }: RestaurantFilter): boolean {
+  return tag !== null || visit !== null || isNearby || searchText.trim() !== '';
 }
 
 /** Drops the conditions that cannot apply: a tag that no restaurant has, and an unknown position. */
@@ -34,8 +41,8 @@ export function resolveFilter(
   { userCoordinate }: FilterContext,
 ): RestaurantFilter {
   return {
+    ...filter,
     tag: restaurants.some((restaurant) => hasTag(restaurant, filter.tag)) ? filter.tag : null,
-    visit: filter.visit,
     isNearby: filter.isNearby && userCoordinate !== null,
   };
 }
@@ -46,7 +53,7 @@ function hasTag(restaurant: RestaurantResponse, tag: string | null): boolean {
 
 export function filterRestaurants(
   restaurants: readonly RestaurantResponse[],
-  { tag, visit, isNearby }: RestaurantFilter,
+  { tag, visit, isNearby, searchText }: RestaurantFilter,
   { today, userCoordinate }: FilterContext,
 ): RestaurantResponse[] {
   const cutoffDate = moment(today)
@@ -61,7 +68,7 @@ export function filterRestaurants(
     !isNearby ||
     (computeDistanceMeters(userCoordinate, restaurant) ?? Infinity) <= NEARBY_RADIUS_METERS;
 
-  return restaurants.filter(
+  return searchRestaurants(restaurants, searchText).filter(
     (restaurant) =>
       hasTag(restaurant, tag) && matchesVisit(restaurant) && matchesDistance(restaurant),
   );

@@ -1,11 +1,10 @@
-import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
-import { Icon } from '../Icon';
 import { PressableArea } from '../PressableArea';
+import { Star } from '../Star';
 import { STAR_VALUES } from '../Stars';
 
 interface StarInputProps {
@@ -28,7 +27,7 @@ export function StarInput({ label, value, onChange, style }: StarInputProps): Re
           onPress={() => onChange(starValue)}
           style={styles.star}
         >
-          <Icon icon={faStar} size={34} color={starValue <= (value ?? 0) ? 'rating' : 'border'} />
+          <Star size={38} isFilled={starValue <= (value ?? 0)} />
         </PressableArea>
       ))}
     </View>

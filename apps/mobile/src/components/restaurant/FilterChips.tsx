@@ -1,4 +1,6 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,11 +19,14 @@ interface FilterChipsProps {
   tone?: 'default' | 'onGradient';
   /** Shows on each chip how many restaurants match while it is selected. */
   hasCounts?: boolean;
+  /** Shows the list's search text, for a screen without the search field. */
+  hasSearchChip?: boolean;
 }
 
 export const FilterChips = memo(function FilterChips({
   groupId,
   hasCounts = false,
+  hasSearchChip = false,
   ...chipProps
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation(['restaurants', 'common']);
@@ -31,6 +36,7 @@ export const FilterChips = memo(function FilterChips({
     useRestaurantFilter(groupId);
   const { rowRef, recordOffset } = useChipScroll(filter.tag);
 
+  const searchText = filter.searchText.trim();
   // Taken from the unfiltered list, so that chips keep their order when the filter changes.
   const tags = [...countTags(previewMatches(EMPTY_FILTER)).keys()];
   const tagCounts = hasCounts ? countTags(previewMatches({ tag: null })) : null;
@@ -50,6 +56,17 @@ export const FilterChips = memo(function FilterChips({
         isSelected={!isActive}
         onPress={clearFilter}
       />
+      {hasSearchChip && searchText !== '' && (
+        <Chip
+          {...chipProps}
+          icon={faMagnifyingGlass}
+          trailingIcon={faXmark}
+          label={searchText}
+          accessibilityLabel={t('filter.clearSearch', { searchText })}
+          isSelected
+          onPress={() => updateFilter({ searchText: '' })}
+        />
+      )}
       <Chip
         {...chipProps}
         icon={faLocationArrow}

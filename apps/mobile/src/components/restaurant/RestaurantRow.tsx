@@ -2,21 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useDistanceText } from '../../hooks/restaurant/useDistanceText';
 import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
-import { useAppSelector } from '../../store/hooks';
-import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { computeDistanceMeters, formatDistance } from '../../utils/distance';
 import { getFullName } from '../../utils/restaurantName';
 import { type AccessibilityActionProps, ListRow } from '../ListRow';
 import { NoteChip } from '../NoteChip';
 import { RatingSummary } from '../RatingSummary';
 import { RestaurantTile } from '../RestaurantTile';
 import { Text } from '../Text';
-
-/** A greater distance means that the user is in another city, where it is of no use. */
-const MAX_SHOWN_DISTANCE_METERS = 100_000;
 
 interface RestaurantRowProps extends AccessibilityActionProps {
   restaurant: RestaurantResponse;
@@ -32,14 +27,10 @@ export function RestaurantRow({
   const { t } = useTranslation(['restaurants', 'common']);
   const styles = useStyles();
   const { formatShortDate } = useDateFormatter();
-  const distanceMeters = computeDistanceMeters(useAppSelector(selectUserCoordinate), restaurant);
+  const distance = useDistanceText(restaurant);
 
   const { averageRating, lastVisitedOn, note } = restaurant;
   const title = getFullName(restaurant);
-  const distance =
-    distanceMeters !== null && distanceMeters <= MAX_SHOWN_DISTANCE_METERS
-      ? formatDistance(distanceMeters)
-      : null;
   const lastVisit = lastVisitedOn && t('lastVisit', { date: formatShortDate(lastVisitedOn) });
   const rating =
     averageRating === null

@@ -6,7 +6,7 @@ import type { LocationAdapter } from '../types';
 import { createPermissionAdapter } from './permissions';
 
 const LOOKUP_TIMEOUT_MS = 10_000;
-const MAX_POSITION_AGE_MS = 5 * 60_000;
+const MAX_POSITION_AGE_MS = 60_000;
 
 export function createLocationAdapter(): LocationAdapter {
   Geolocation.setRNConfiguration({

@@ -17,6 +17,7 @@ import {
   resolveFilter,
   type RestaurantFilter,
 } from '../../utils/restaurantFilter';
+import { refreshUserCoordinate } from '../device/useUserCoordinateRefresh';
 
 export interface RestaurantFilterControls {
   filter: RestaurantFilter;
@@ -24,6 +25,8 @@ export interface RestaurantFilterControls {
   matches: RestaurantResponse[];
   /** Returns the restaurants that would match after `changes`. */
   previewMatches(changes: Partial<RestaurantFilter>): RestaurantResponse[];
+  /** The matches for a draw. "Near me" looks up the position, and gives null if that fails. */
+  findCurrentMatches(): Promise<RestaurantResponse[] | null>;
   updateFilter(changes: Partial<RestaurantFilter>): void;
   clearFilter(): void;
 }
@@ -52,6 +55,11 @@ export function useRestaurantFilter(groupId: string): RestaurantFilterControls {
       matches: filterRestaurants(restaurants, filter, context),
       previewMatches: (changes) =>
         filterRestaurants(restaurants, { ...filter, ...changes }, context),
+      async findCurrentMatches() {
+        const coordinate = filter.isNearby ? await dispatch(refreshUserCoordinate()) : null;
+        if (filter.isNearby && coordinate === null) return null;
+        return filterRestaurants(restaurants, filter, { ...context, userCoordinate: coordinate });
+      },
       updateFilter,
       clearFilter: () => updateFilter(EMPTY_FILTER),
     };

@@ -1,8 +1,7 @@
 import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,7 +10,6 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { InlineAlert } from '../../components/InlineAlert';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { useToast } from '../../components/overlay/ToastProvider';
 import { QueryState } from '../../components/QueryState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiscardGuard } from '../../hooks/form/useDiscardGuard';
@@ -19,31 +17,30 @@ import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useTextRules } from '../../hooks/form/useTextRules';
 import type { RootScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/generatedLimits';
-import { useCreatePollMutation } from '../../services/api/pollsApi';
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
-import { receiveMessage } from '../../services/chat/chatSync';
-import { useAppDispatch } from '../../store/hooks';
 import { DeadlineField } from './DeadlineField';
 import { OptionsField } from './OptionsField';
+import { useOptionDraw } from './useOptionDraw';
+import { useStartPoll } from './useStartPoll';
 
 const DEFAULT_DURATION_MINUTES = 60;
+const RANDOM_POLL_DURATION_MINUTES = 5;
 const POLL_LIMITS = LIMITS.CreatePollRequest;
 
 export function CreatePollScreen({
   navigation,
   route,
 }: RootScreenProps<'CreatePoll'>): ReactElement {
-  const { groupId } = route.params;
+  const { groupId, isRandom = false } = route.params;
   const { t } = useTranslation(['poll', 'restaurants']);
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
   const createRules = useTextRules();
   const listQuery = useListRestaurantsQuery({ groupId });
-  const [createPoll] = useCreatePollMutation();
-  // One id for the whole form, so a retry after a lost response starts no second poll.
-  const [clientMessageId] = useState(() => createUuid());
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [durationMinutes, setDurationMinutes] = useState(DEFAULT_DURATION_MINUTES);
+  const [durationMinutes, setDurationMinutes] = useState(
+    isRandom ? RANDOM_POLL_DURATION_MINUTES : DEFAULT_DURATION_MINUTES,
+  );
+  const [hasChosenOptions, setHasChosenOptions] = useState(false);
+  const draw = useOptionDraw(groupId, setSelectedIds);
   const form = useForm({ defaultValues: { title: '' } });
   const { isDirty, isSubmitted, isSubmitting } = form.formState;
 
@@ -52,15 +49,20 @@ export function CreatePollScreen({
   const restaurantIds = selectedIds.filter((id) => restaurants.some((row) => row.id === id));
   const hasEnoughOptions = restaurantIds.length >= POLL_LIMITS.restaurantIds.minItems;
   const hasEnoughRestaurants = restaurants.length >= POLL_LIMITS.restaurantIds.minItems;
-  const leaveScreen = useDiscardGuard(isDirty || restaurantIds.length > 0);
+  const leaveScreen = useDiscardGuard(
+    isDirty || (restaurantIds.length > 0 && (hasChosenOptions || !isRandom)),
+  );
+  const startPoll = useStartPoll(groupId, () =>
+    leaveScreen(() => navigation.popTo('Group', { groupId, tab: 'chat' })),
+  );
+
+  const drawInitialOptions = useEffectEvent(() => draw.drawOptions());
+  useEffect(() => {
+    if (isRandom && hasEnoughRestaurants) void drawInitialOptions();
+  }, [hasEnoughRestaurants, isRandom]);
 
   const submit = useFormSubmit(form, async ({ title }) => {
-    if (!hasEnoughOptions) return;
-    const createPollRequest = { clientMessageId, restaurantIds, title, durationMinutes };
-    const message = await createPoll({ groupId, createPollRequest }).unwrap();
-    void dispatch(receiveMessage(message));
-    leaveScreen(() => navigation.popTo('Group', { groupId, tab: 'chat' }));
-    showToast({ message: t('create.started') });
+    if (hasEnoughOptions) await startPoll({ restaurantIds, title, durationMinutes });
   });
 
   const renderFields = (): ReactElement => (
@@ -70,7 +72,11 @@ export function CreatePollScreen({
         restaurants={restaurants}
         selectedIds={restaurantIds}
         isInvalid={isSubmitted && !hasEnoughOptions}
-        onChange={setSelectedIds}
+        draw={draw}
+        onChange={(ids) => {
+          setSelectedIds(ids);
+          setHasChosenOptions(true);
+        }}
       />
       <FormTextField
         control={form.control}

@@ -8,8 +8,20 @@ import { LIMITS } from '../../services/api/generatedLimits';
 import { spacing } from '../../theme/tokens';
 
 const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const { minimum, maximum } = LIMITS.CreatePollRequest.durationMinutes;
-const DURATIONS_MINUTES = [minimum, 30, 60, 180, 360, maximum];
+const DURATIONS_MINUTES = [
+  minimum,
+  5,
+  15,
+  30,
+  60,
+  180,
+  360,
+  MINUTES_PER_DAY,
+  3 * MINUTES_PER_DAY,
+  maximum,
+];
 
 interface DeadlineFieldProps {
   durationMinutes: number;
@@ -18,6 +30,13 @@ interface DeadlineFieldProps {
 
 export function DeadlineField({ durationMinutes, onChange }: DeadlineFieldProps): ReactElement {
   const { t } = useTranslation('poll');
+
+  function formatDuration(minutes: number): string {
+    if (minutes < MINUTES_PER_HOUR) return t('create.minutes', { minutes });
+    if (minutes < MINUTES_PER_DAY) return t('create.hours', { count: minutes / MINUTES_PER_HOUR });
+    return t('create.days', { count: minutes / MINUTES_PER_DAY });
+  }
+
   return (
     <View>
       <SectionTitle title={t('create.deadline')} />
@@ -25,11 +44,7 @@ export function DeadlineField({ durationMinutes, onChange }: DeadlineFieldProps)
         {DURATIONS_MINUTES.map((minutes) => (
           <Chip
             key={minutes}
-            label={
-              minutes < MINUTES_PER_HOUR
-                ? t('create.minutes', { minutes })
-                : t('create.hours', { count: minutes / MINUTES_PER_HOUR })
-            }
+            label={formatDuration(minutes)}
             isSelected={minutes === durationMinutes}
             onPress={() => onChange(minutes)}
           />

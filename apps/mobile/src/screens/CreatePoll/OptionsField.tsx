@@ -9,6 +9,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { FilterChips } from '../../components/restaurant/FilterChips';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
@@ -17,33 +18,27 @@ import { useRestaurantFilter } from '../../hooks/restaurant/useRestaurantFilter'
 import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { spacing } from '../../theme/tokens';
-import { drawSample } from '../../utils/drawSample';
 import { getFullName } from '../../utils/restaurantName';
 import { toggleItem } from '../../utils/toggleItem';
 import { OptionSheet, type OptionSelection } from './OptionSheet';
+import type { OptionDraw } from './useOptionDraw';
 
 const { minItems: min, maxItems: max } = LIMITS.CreatePollRequest.restaurantIds;
-const DEFAULT_DRAW_SIZE = 3;
 
 interface OptionsFieldProps extends OptionSelection {
   isInvalid: boolean;
+  draw: OptionDraw;
 }
 
-export function OptionsField({ isInvalid, ...selection }: OptionsFieldProps): ReactElement {
+export function OptionsField({ isInvalid, draw, ...selection }: OptionsFieldProps): ReactElement {
   const { groupId, restaurants, selectedIds, onChange } = selection;
   const { t } = useTranslation('poll');
   const formatSubtitle = useRestaurantSubtitle(groupId);
   const { isActive, matches } = useRestaurantFilter(groupId);
   const [isChoosing, setIsChoosing] = useState(false);
   const options = selectedIds.flatMap((id) => restaurants.find((row) => row.id === id) ?? []);
-  const isDrawFiltered = isActive && matches.length >= min;
   const rangeHint = t('create.optionRange', { min, max });
   useAnnouncement(isInvalid ? rangeHint : null);
-
-  function drawOptions(): void {
-    const drawSize = Math.max(DEFAULT_DRAW_SIZE, selectedIds.length);
-    onChange(drawSample(isDrawFiltered ? matches : restaurants, drawSize).map(({ id }) => id));
-  }
 
   return (
     <View style={styles.field}>
@@ -67,13 +62,21 @@ export function OptionsField({ isInvalid, ...selection }: OptionsFieldProps): Re
           variant="tinted"
           icon={faDice}
           label={t('create.draw')}
-          onPress={drawOptions}
+          isLoading={draw.isDrawing}
+          isDisabled={matches.length === 0}
+          onPress={() => draw.drawOptions(selectedIds.length)}
           style={styles.button}
         />
       </View>
-      {isDrawFiltered && (
+      <View style={styles.chips}>
+        <FilterChips groupId={groupId} hasCounts hasSearchChip />
+      </View>
+      {isActive && (
         <Text variant="caption" color="textSecondary">
-          {t('create.drawFiltered', { matchCount: matches.length })}
+          {t(matches.length < min ? 'create.drawTooFew' : 'create.drawFiltered', {
+            matchCount: matches.length,
+            min,
+          })}
         </Text>
       )}
       {options.length > 0 && (
@@ -113,6 +116,8 @@ export function OptionsField({ isInvalid, ...selection }: OptionsFieldProps): Re
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  // The chips scroll to the edges of the screen.
+  chips: { marginHorizontal: -spacing.screen },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { GroupLoader } from '../../components/group/GroupLoader';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { TopTabs } from '../../components/TopTabs';
+import { useUserCoordinateRefresh } from '../../hooks/device/useUserCoordinateRefresh';
 import type { GroupTab, RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { ChatTab } from '../Chat/ChatTab';
@@ -19,6 +20,7 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
   const { t } = useTranslation(['groups', 'common']);
   const { groupId, tab = 'restaurants' } = route.params;
   const isFocused = useIsFocused();
+  useUserCoordinateRefresh();
 
   function selectTab(nextTab: GroupTab): void {
     Keyboard.dismiss();

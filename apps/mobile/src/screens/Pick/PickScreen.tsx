@@ -7,6 +7,7 @@ import { Gradient } from '../../components/Gradient';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useUserCoordinateRefresh } from '../../hooks/device/useUserCoordinateRefresh';
 import type { RootScreenProps } from '../../navigation/types';
 import { gradients } from '../../theme/colors';
 import { Picker } from './Picker';
@@ -14,6 +15,7 @@ import { Picker } from './Picker';
 export function PickScreen({ navigation, route }: RootScreenProps<'Pick'>): ReactElement {
   const { t } = useTranslation('pick');
   const isFocused = useIsFocused();
+  useUserCoordinateRefresh();
 
   return (
     <Screen
@@ -23,7 +25,7 @@ export function PickScreen({ navigation, route }: RootScreenProps<'Pick'>): Reac
       {isFocused && <StatusBar barStyle="light-content" />}
       <ScreenHeader title={t('title')} tone="onGradient" onClose={navigation.goBack} />
       <OfflineBanner />
-      <Picker groupId={route.params.groupId} />
+      <Picker {...route.params} />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { selectIsOnline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { getFullName } from '../../utils/restaurantName';
 import { DieStage } from './DieStage';
 import { NameReel } from './NameReel';
 import { Notice, type NoticeProps } from './Notice';
@@ -43,7 +44,13 @@ function createBlockedPanel(notice: NoticeProps, ...buttons: ButtonProps[]): Pan
   return { ...createNoticePanel(notice, ...buttons), isDieCompact: true, isCentered: true };
 }
 
-export function Picker({ groupId }: { groupId: string }): ReactElement {
+interface PickerProps {
+  groupId: string;
+  /** Opens without a roll, so that the user can choose a filter first. */
+  isRollDeferred?: boolean;
+}
+
+export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactElement {
   const { t } = useTranslation(['pick', 'common', 'errors', 'poll', 'restaurants']);
   const navigation = useNavigation<RootScreenProps<'Pick'>['navigation']>();
   const { colors } = useTheme();
@@ -57,11 +64,14 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
   const restaurantCount = listQuery.currentData?.length ?? 0;
   const candidateCount = filter.matches.length;
   const isRolling = roll.status === 'rolling';
-  const canRoll = isOnline && candidateCount > 0 && !isRolling;
+  const canRoll = candidateCount > 0 && !isRolling;
+  const hasResult =
+    roll.status === 'landed' &&
+    (!filter.isActive || filter.matches.some(({ id }) => id === roll.restaurant.id));
   const canVote = restaurantCount >= LIMITS.CreatePollRequest.restaurantIds.minItems;
 
   // Only opening the screen rolls by itself. A later change of the filter or the network does not.
-  const isOpening = useRef(true);
+  const isOpening = useRef(!isRollDeferred);
   useEffect(() => {
     if (!isOpening.current || (candidateCount === 0 && listQuery.isFetching)) return;
     isOpening.current = false;
@@ -70,7 +80,6 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
 
   function selectPanel(): Panel {
     const rollButton = { icon: faRotateRight, isDisabled: !canRoll, onPress: startRoll };
-    const offlineNotice = { title: t('offline.title'), message: t('offline.message') };
 
     if (roll.status === 'rolling') {
       const content = <NameReel pose={pose} names={roll.names} pickedName={roll.pickedName} />;
@@ -78,7 +87,9 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
       return { content, buttons: [], isDieCompact: isMotionReduced };
     }
     if (listQuery.currentData === undefined) {
-      if (!isOnline) return createBlockedPanel(offlineNotice);
+      if (!isOnline) {
+        return createBlockedPanel({ title: t('offline.title'), message: t('offline.message') });
+      }
       if (!listQuery.error || listQuery.isFetching) {
         const content = (
           <ActivityIndicator size="large" color={colors.onFill} aria-label={t('common:loading')} />
@@ -106,10 +117,12 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
         { label: t('clearFilter'), onPress: filter.clearFilter },
       );
     }
-    if (roll.status === 'landed') {
+    if (hasResult) {
       const params = { groupId, restaurantId: roll.restaurant.id };
       return {
-        content: <ResultCard groupId={groupId} restaurant={roll.restaurant} />,
+        content: (
+          <ResultCard groupId={groupId} restaurant={roll.restaurant} isPosted={roll.isPosted} />
+        ),
         isDieCompact: true,
         buttons: [
           { ...rollButton, label: t('reroll') },
@@ -120,24 +133,32 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
         ],
       };
     }
-    if (roll.status === 'failed') {
+    if (roll.status === 'failed' || roll.status === 'positionUnknown') {
+      const message =
+        roll.status === 'failed'
+          ? getErrorMessage(roll.error)
+          : t('restaurants:location.unavailable');
       return createNoticePanel(
-        { title: t('failed'), message: getErrorMessage(roll.error) },
+        { title: t('failed'), message },
         { ...rollButton, label: t('common:retry') },
       );
     }
+    const button = { ...rollButton, icon: faDice, label: t(isOnline ? 'roll' : 'rollPrivately') };
+    if (roll.status === 'postedEarlier') {
+      const message = t('postedEarlier.message', { name: getFullName(roll.restaurant) });
+      return createNoticePanel({ title: t('postedEarlier.title'), message }, button);
+    }
     const message = t('ready.message', { count: candidateCount });
-    const button = { ...rollButton, icon: faDice, label: t('roll') };
-    return isOnline
-      ? createNoticePanel({ title: t('ready.title'), message }, button)
-      : createBlockedPanel(offlineNotice, button);
+    return createNoticePanel({ title: t('ready.title'), message }, button);
   }
 
   const { content, buttons, isDieCompact = false, isCentered = false } = selectPanel();
 
   return (
     <>
-      {restaurantCount > 0 && <FilterChips groupId={groupId} tone="onGradient" hasCounts />}
+      {restaurantCount > 0 && (
+        <FilterChips groupId={groupId} tone="onGradient" hasCounts hasSearchChip />
+      )}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isCentered && styles.centered]}
@@ -145,7 +166,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
         <DieStage
           pose={pose}
           isCompact={isDieCompact}
-          hasConfetti={roll.status === 'landed'}
+          hasConfetti={hasResult}
           isDisabled={!canRoll}
           onRoll={startRoll}
         />
@@ -164,7 +185,7 @@ export function Picker({ groupId }: { groupId: string }): ReactElement {
                 />
               ))}
             </View>
-            {canVote && (
+            {canVote && isOnline && (
               <Button
                 variant="onGradientSecondary"
                 size="small"

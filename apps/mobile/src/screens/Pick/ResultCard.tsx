@@ -1,4 +1,5 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,6 +11,7 @@ import { RatingSummary } from '../../components/RatingSummary';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useIsRestaurantRemoved } from '../../hooks/restaurant/useIsRestaurantRemoved';
 import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
 import { useAreaAndTags } from '../../hooks/restaurant/useRestaurantSubtitle';
 import { useTranslatedName } from '../../hooks/restaurant/useTranslatedName';
@@ -25,19 +27,28 @@ interface ResultCardProps {
   groupId: string;
   /** The pick message's copy. The note and the rating come from the user's restaurant list. */
   restaurant: MessageRestaurant;
+  /** False for an offline roll, which stays on the device. */
+  isPosted: boolean;
 }
 
-export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): ReactElement {
-  const { t } = useTranslation(['pick', 'common']);
+export function ResultCard({
+  groupId,
+  restaurant: snapshot,
+  isPosted,
+}: ResultCardProps): ReactElement {
+  const { t } = useTranslation(['pick', 'chat', 'common']);
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_CARD_WINDOW_HEIGHT;
   const formatAreaAndTags = useAreaAndTags(groupId);
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
+  const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
   const translatedName = useTranslatedName()(restaurant);
   const rating = saved?.averageRating ?? null;
-  useAnnouncement(t('announcement', { name: getFullName(snapshot) }));
+  useAnnouncement(
+    t(isPosted ? 'announcement' : 'privateAnnouncement', { name: getFullName(snapshot) }),
+  );
 
   return (
     <Card style={[styles.card, !isCompact && styles.regularHeight]}>
@@ -56,14 +67,26 @@ export function ResultCard({ groupId, restaurant: snapshot }: ResultCardProps): 
       <View style={styles.details}>
         {rating !== null && <RatingSummary average={rating} variant="rowTitle" />}
         <Text variant="bodySmall" color="textSecondary" align="center" style={styles.shrink}>
-          {joinDetails([rating === null && t('common:noRatings'), formatAreaAndTags(restaurant)])}
+          {joinDetails([
+            isRemoved ? t('chat:card.removed') : rating === null && t('common:noRatings'),
+            formatAreaAndTags(restaurant),
+          ])}
         </Text>
       </View>
       {saved?.note ? <NoteChip text={saved.note} numberOfLines={4} style={styles.note} /> : null}
       <View style={styles.details}>
-        <Icon icon={faCircleCheck} size={14} color="success" />
-        <Text variant="caption" color="textSecondary">
-          {t('posted')}
+        <Icon
+          icon={isPosted ? faCircleCheck : faEyeSlash}
+          size={14}
+          color={isPosted ? 'success' : 'text'}
+        />
+        <Text
+          variant={isPosted ? 'caption' : 'captionStrong'}
+          color={isPosted ? 'textSecondary' : 'text'}
+          align="center"
+          style={styles.shrink}
+        >
+          {t(isPosted ? 'posted' : 'notPosted')}
         </Text>
       </View>
     </Card>

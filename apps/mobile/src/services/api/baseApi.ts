@@ -2,6 +2,7 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import { selectIsOnline, type ConnectivityState } from '../../store/connectivitySlice';
+import { clockOffsetMeasured } from '../../store/serverClockSlice';
 import { selectAccessToken, signedOut, type SessionState } from '../../store/sessionSlice';
 import type { StoreDependencies } from '../../store/types';
 import type { ApiError } from './apiError';
@@ -25,7 +26,12 @@ export async function baseQuery(request: ApiRequest, api: RequestApi): Promise<A
 
   const { apiUrl } = api.extra as StoreDependencies;
   const accessToken = selectAccessToken(getState());
-  const result = await sendRequest(request, { apiUrl, accessToken, signal: api.signal });
+  const result = await sendRequest(request, {
+    apiUrl,
+    accessToken,
+    signal: api.signal,
+    onServerTime: (timeMs) => api.dispatch(clockOffsetMeasured(timeMs - Date.now())),
+  });
 
   // A late response to an earlier session must not end the current one.
   const isCurrentSession = accessToken !== null && accessToken === selectAccessToken(getState());

@@ -17,6 +17,8 @@ export interface RequestContext {
   apiUrl: string;
   accessToken: string | null;
   signal?: AbortSignal;
+  /** Receives the `Date` header of a successful response, in epoch milliseconds. */
+  onServerTime?(timeMs: number): void;
 }
 
 export type ApiResult = { data: unknown; error?: undefined } | { error: ApiError };
@@ -35,7 +37,7 @@ function convertError(error: unknown): ApiError {
 
 export async function sendRequest(
   { body, headers, timeoutMs = DEFAULT_TIMEOUT_MS, ...request }: ApiRequest,
-  { apiUrl, accessToken, signal }: RequestContext,
+  { apiUrl, accessToken, signal, onServerTime }: RequestContext,
 ): Promise<ApiResult> {
   try {
     const response = await axios.request<unknown>({
@@ -49,6 +51,8 @@ export async function sendRequest(
       timeout: timeoutMs,
       transitional: { clarifyTimeoutError: true },
     });
+    const serverTimeMs = Date.parse(response.headers.date);
+    if (!Number.isNaN(serverTimeMs)) onServerTime?.(serverTimeMs);
     return { data: response.status === 204 ? null : response.data };
   } catch (error) {
     return { error: convertError(error) };

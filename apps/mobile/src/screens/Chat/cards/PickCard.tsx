@@ -12,6 +12,7 @@ import { PressableArea } from '../../../components/PressableArea';
 import { RatingSummary } from '../../../components/RatingSummary';
 import { RestaurantTile } from '../../../components/RestaurantTile';
 import { Text } from '../../../components/Text';
+import { useIsRestaurantRemoved } from '../../../hooks/restaurant/useIsRestaurantRemoved';
 import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
 import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
@@ -20,12 +21,19 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { getFullName } from '../../../utils/restaurantName';
 import { joinDetails } from '../../../utils/text';
+import type { FoldableMessage } from '../list/folding';
+import { FoldedMessages } from './FoldedMessages';
 import { VisitButton } from './VisitButton';
 
 const FRAME_WIDTH = 3;
 
+interface PickCardProps {
+  message: PickMessage;
+  foldedMessages?: FoldableMessage[];
+}
+
 /** The message holds a copy of the restaurant. The note and rating come from the viewer's list. */
-export function PickCard({ message }: { message: PickMessage }): ReactElement {
+export function PickCard({ message, foldedMessages }: PickCardProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { gradients, radii } = useTheme();
   const styles = useStyles();
@@ -33,7 +41,9 @@ export function PickCard({ message }: { message: PickMessage }): ReactElement {
   const { groupId, pickDecision, restaurant: snapshot } = message;
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
-  const subtitle = useRestaurantSubtitle(groupId)(restaurant);
+  const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
+  const formatSubtitle = useRestaurantSubtitle(groupId);
+  const subtitle = isRemoved ? t('card.removed') : formatSubtitle(restaurant);
   const rating = saved?.averageRating ?? null;
   // A decision that is newer than the app has no text.
   const decision =
@@ -43,7 +53,7 @@ export function PickCard({ message }: { message: PickMessage }): ReactElement {
   return (
     <View style={styles.frame}>
       <Gradient colors={gradients.brand} borderRadius={radii.card} />
-      <PickHeader message={message} />
+      <PickHeader message={message} foldedMessages={foldedMessages} />
       <View style={styles.body}>
         <PressableArea
           label={joinDetails([
@@ -60,7 +70,7 @@ export function PickCard({ message }: { message: PickMessage }): ReactElement {
         >
           <RestaurantTile restaurant={restaurant} />
           <View style={styles.texts}>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text variant="cardTitle" numberOfLines={2} style={isRemoved && styles.removedName}>
               {getFullName(restaurant)}
             </Text>
             <View style={styles.details}>
@@ -83,7 +93,7 @@ export function PickCard({ message }: { message: PickMessage }): ReactElement {
   );
 }
 
-function PickHeader({ message }: { message: PickMessage }): ReactElement {
+function PickHeader({ message, foldedMessages }: PickCardProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { formatTime } = useDateFormatter();
   const styles = useStyles();
@@ -93,14 +103,21 @@ function PickHeader({ message }: { message: PickMessage }): ReactElement {
     : joinDetails([t('card.voteResult'), message.text]);
 
   return (
-    <View accessible style={styles.header}>
+    <View style={styles.header}>
       <Icon icon={isDice ? faDice : faSquarePollHorizontal} size={16} color="onFill" />
-      <Text variant="captionStrong" color="onFill" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
-      <Text variant="caption" color="onFill">
-        {formatTime(message.createdAt)}
-      </Text>
+      <View accessible style={[styles.heading, !foldedMessages && styles.oneLine]}>
+        <Text variant="captionStrong" color="onFill" numberOfLines={2} style={styles.shrink}>
+          {title}
+        </Text>
+        <Text variant="caption" color="onFill">
+          {formatTime(message.createdAt)}
+        </Text>
+      </View>
+      {foldedMessages && (
+        <View style={styles.folded}>
+          <FoldedMessages messages={foldedMessages} color="onFill" />
+        </View>
+      )}
     </View>
   );
 }
@@ -112,13 +129,19 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingTop: 6,
-    paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  heading: { flex: 1, paddingTop: 6, paddingBottom: spacing.sm },
+  oneLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  folded: { maxWidth: '45%' },
   body: { borderRadius: radii.card - FRAME_WIDTH, backgroundColor: colors.card },
   restaurant: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  removedName: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   shrink: { flexShrink: 1 },
 }));

@@ -1,12 +1,14 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { PressableArea } from '../../../components/PressableArea';
 import { RestaurantTile } from '../../../components/RestaurantTile';
 import { Text } from '../../../components/Text';
+import { useIsRestaurantRemoved } from '../../../hooks/restaurant/useIsRestaurantRemoved';
 import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
 import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
 import type { MessageRestaurant } from '../../../services/api/generatedApi';
@@ -25,11 +27,14 @@ export function SavedRestaurantCard({
   groupId,
   restaurant: snapshot,
 }: SavedRestaurantCardProps): ReactElement {
+  const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const styles = useStyles();
   const bubbleStyles = useBubbleStyles();
   const restaurant = useRestaurant(groupId, snapshot.id) ?? snapshot;
-  const subtitle = useRestaurantSubtitle(groupId)(restaurant);
+  const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
+  const formatSubtitle = useRestaurantSubtitle(groupId);
+  const subtitle = isRemoved ? t('card.removed') : formatSubtitle(restaurant);
 
   return (
     <PressableArea
@@ -41,7 +46,7 @@ export function SavedRestaurantCard({
     >
       <RestaurantTile restaurant={restaurant} size={42} />
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={2} style={isRemoved && styles.removedName}>
           {getFullName(restaurant)}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -53,7 +58,7 @@ export function SavedRestaurantCard({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -62,5 +67,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     padding: 10,
     paddingRight: spacing.md,
   },
+  removedName: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   texts: { flexShrink: 1 },
 }));

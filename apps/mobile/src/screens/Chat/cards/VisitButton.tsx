@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { listRecentDates, VisitDaySheet } from '../../../components/restaurant/VisitDaySheet';
 import { useRecordVisit } from '../../../hooks/restaurant/useRecordVisit';
 import type { RestaurantResponse } from '../../../services/api/generatedApi';
+import { useListReviewsQuery } from '../../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatLocalDate } from '../../../utils/dates';
 
@@ -17,7 +18,7 @@ interface VisitButtonProps {
   pickedAt: string;
 }
 
-/** "We went here". Once any member has recorded a visit since the pick, it invites a rating. */
+/** "We went here". Once any member has recorded a visit since the pick, it invites or shows a rating. */
 export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
@@ -28,11 +29,14 @@ export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps)
 
   const pickedOn = formatLocalDate(pickedAt);
   const isVisited = lastVisitedOn !== null && lastVisitedOn >= pickedOn;
+  const reviews = useListReviewsQuery({ groupId, restaurantId }, { skip: !isVisited });
+  const rating = reviews.currentData?.ownReview?.rating;
+  const ratingLabel = rating ? t('visits.ownRating', { rating }) : t('visits.rate');
   const listPossibleDates = (): string[] => listRecentDates().filter((date) => date >= pickedOn);
 
   function handlePress(): void {
     if (isVisited)
-      navigation.navigate('RestaurantDetail', { groupId, restaurantId, isRating: true });
+      navigation.navigate('RestaurantDetail', { groupId, restaurantId, isRating: !rating });
     else if (listPossibleDates().length > 1) setIsChoosingDay(true);
     else recordVisit();
   }
@@ -40,11 +44,11 @@ export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps)
   return (
     <>
       <Button
-        label={t(isVisited ? 'visits.rate' : 'visits.record')}
+        label={isVisited ? ratingLabel : t('visits.record')}
         icon={isVisited ? faStar : faUtensils}
         variant="text"
         size="small"
-        isLoading={isRecording}
+        isLoading={isRecording || reviews.isLoading}
         onPress={handlePress}
         style={styles.button}
       />

@@ -42,5 +42,6 @@ export function LatestMessageButton({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  container: { position: 'absolute', right: spacing.md, bottom: spacing.sm },
+  // Centered, because the rows have buttons along both edges.
+  container: { position: 'absolute', alignSelf: 'center', bottom: spacing.sm },
 }));

@@ -1,9 +1,10 @@
 import type { MessageResponse } from '../../../services/api/generatedApi';
 import type { OutgoingMessage } from '../../../store/outboxSlice';
+import { type Fold, foldMessages } from './folding';
 
 export type ChatRow = { key: string } & (
   | { type: 'day'; timestamp: string }
-  | { type: 'message'; message: MessageResponse; startsCluster: boolean; endsCluster: boolean }
+  | ({ type: 'message'; startsCluster: boolean; endsCluster: boolean } & Fold)
   | { type: 'outgoing'; outgoing: OutgoingMessage }
 );
 
@@ -42,6 +43,7 @@ export function buildChatRows({
   outgoingMessages,
   pageStartIds,
 }: ChatRowSource): ChatRow[] {
+  const folds = foldMessages(messages, pageStartIds);
   const rows: ChatRow[] = [];
   let previousDay: string | undefined;
 
@@ -55,13 +57,15 @@ export function buildChatRows({
   }
 
   function startsCluster(index: number): boolean {
-    const message = messages[index];
-    return !isSameCluster(messages[index - 1], message) || pageStartIds.includes(message?.id ?? '');
+    const message = folds[index]?.message;
+    return (
+      !isSameCluster(folds[index - 1]?.message, message) || pageStartIds.includes(message?.id ?? '')
+    );
   }
 
-  messages.forEach((message, index) => {
+  folds.forEach((fold, index) => {
     const cluster = { startsCluster: startsCluster(index), endsCluster: startsCluster(index + 1) };
-    addRow({ type: 'message', key: message.id, message, ...cluster }, message.createdAt);
+    addRow({ type: 'message', ...fold, ...cluster }, fold.message.createdAt);
   });
 
   for (const outgoing of outgoingMessages) {

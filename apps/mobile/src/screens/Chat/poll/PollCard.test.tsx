@@ -20,9 +20,9 @@ const getCheckedNames = () =>
   NAMES.filter((name) => screen.queryByRole('checkbox', { name: new RegExp(name), checked: true }));
 
 /** An option's id is its name. A fetch reads the votes when it starts, and a vote applies last. */
-async function renderPoll() {
+async function renderPoll({ overrides = {}, optionOverrides = {}, clockErrorMs = 0 } = {}) {
   const server = { voteIds: [] as string[], failureCount: 0, fetchLatencyMs: 0 };
-  const closesAt = new Date(Date.now() + 15 * MINUTE_MS).toISOString();
+  const closesAt = new Date(Date.now() - clockErrorMs + 15 * MINUTE_MS).toISOString();
   const describePoll = (): PollResponse => ({
     id: 'poll-1',
     title: null,
@@ -39,13 +39,15 @@ async function renderPoll() {
       isVetoed: false,
       isRemoved: false,
       hasOwnVeto: false,
+      ...optionOverrides,
     })),
+    ...overrides,
   });
   const requests = mockApi({
     [`GET ${POLL_PATH}`]: async () => {
       const data = describePoll();
       await waitForLatency(server.fetchLatencyMs);
-      return { data };
+      return { data, headers: { date: new Date(Date.now() - clockErrorMs).toUTCString() } };
     },
     [`PUT ${POLL_PATH}/votes`]: async ({ data }) => {
       await waitForLatency(LATENCY_MS);
@@ -132,4 +134,31 @@ test('voting stops at the deadline, before the server has closed the poll', asyn
   await advanceTime(1000);
   expect(screen.getByText('Counting votes…')).toBeOnTheScreen();
   expect(getOption('Ramen')).toBeDisabled();
+});
+
+test.each([20, -20])('a clock error of %i minutes does not change the time left', async (error) => {
+  await renderPoll({ clockErrorMs: error * MINUTE_MS });
+  await advanceTime(2000);
+  expect(screen.getByText('15 min left')).toBeOnTheScreen();
+});
+
+test.each([
+  [45_000, '45 s left'],
+  [5 * 60 * MINUTE_MS, '5 h left'],
+  [7 * 24 * 60 * MINUTE_MS, '7 days left'],
+])('a deadline in %i ms shows as %s', async (remainingMs, expected) => {
+  await renderPoll({ overrides: { closesAt: new Date(Date.now() + remainingMs).toISOString() } });
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('a full turnout shows a running countdown', async () => {
+  const closesAt = new Date(Date.now() + 30_000).toISOString();
+  await renderPoll({ overrides: { closesAt, isClosingEarly: true } });
+  await advanceTime(10_000);
+  expect(screen.getByText('Everyone has voted. Ends in 20 s')).toBeOnTheScreen();
+});
+
+test('an option that another member has vetoed can be vetoed too', async () => {
+  await renderPoll({ optionOverrides: { isVetoed: true } });
+  expect(screen.getByRole('button', { name: 'Veto Ramen' })).toBeEnabled();
 });

@@ -10,8 +10,11 @@ import { Icon } from '../../../components/Icon';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useGroup } from '../../../hooks/group/useGroup';
 import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
+import { useRemainingSeconds } from '../../../hooks/time/useRemainingSeconds';
+import { useTimeLeftFormatter } from '../../../hooks/time/useTimeLeftFormatter';
 import { toApiError } from '../../../services/api/apiError';
 import type { PollResponse } from '../../../services/api/generatedApi';
 import { useGetPollQuery } from '../../../services/api/pollsApi';
@@ -19,9 +22,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/tokens';
 import { OPTION_HEIGHT, PollOptionRow } from './PollOptionRow';
 import { usePollActions } from './usePollActions';
-import { useRemainingMinutes } from './useRemainingMinutes';
 
-const MINUTES_PER_HOUR = 60;
 const SKELETON_OPTION_COUNT = 3;
 
 interface PollCardProps {
@@ -70,23 +71,26 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
   const { voterCount, isClosed } = poll;
   // The cached group can lag a vote by a new member.
   const memberCount = Math.max(voterCount, useGroup(props.groupId)?.memberCount ?? 0);
-  const minutes = useRemainingMinutes(poll.closesAt, !isClosed);
-  const isOpen = !isClosed && minutes > 0;
+  const seconds = useRemainingSeconds(poll.closesAt, !isClosed);
+  const formatTimeLeft = useTimeLeftFormatter();
+  const isOpen = !isClosed && seconds > 0;
+  const hasCountdown = isOpen && poll.isClosingEarly;
+  useAnnouncement(hasCountdown ? t('countdownAnnouncement') : null);
 
   function formatStatus(): string {
     if (isClosed) return t('closed');
-    if (!isOpen) return t('counting');
-    return minutes < 2 * MINUTES_PER_HOUR
-      ? t('minutesLeft', { minutes })
-      : t('hoursLeft', { hours: Math.round(minutes / MINUTES_PER_HOUR) });
+    return isOpen ? formatTimeLeft(seconds) : t('counting');
   }
 
   return (
     <>
       <PollHeader title={poll.title} status={formatStatus()} />
       {isOpen && (
-        <Text variant="caption" color="textSecondary">
-          {t('hint')}
+        <Text
+          variant={hasCountdown ? 'captionStrong' : 'caption'}
+          color={hasCountdown ? 'primary' : 'textSecondary'}
+        >
+          {hasCountdown ? t('countdown', { seconds }) : t('hint')}
         </Text>
       )}
       {poll.options.map((option) => (

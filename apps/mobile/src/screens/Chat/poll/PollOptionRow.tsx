@@ -1,6 +1,8 @@
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +14,7 @@ import { IconButton } from '../../../components/IconButton';
 import { PressableArea } from '../../../components/PressableArea';
 import { RestaurantTile } from '../../../components/RestaurantTile';
 import { Text } from '../../../components/Text';
+import { useDistanceText } from '../../../hooks/restaurant/useDistanceText';
 import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
 import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
 import type { PollOptionResponse } from '../../../services/api/generatedApi';
@@ -19,6 +22,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { getFullName } from '../../../utils/restaurantName';
 import { joinDetails } from '../../../utils/text';
+import { OptionDetails } from './OptionDetails';
 
 export const OPTION_HEIGHT = 52;
 
@@ -49,8 +53,9 @@ export function PollOptionRow({
   onToggleVote,
   onToggleVeto,
 }: PollOptionRowProps): ReactElement {
-  const { t } = useTranslation('poll');
+  const { t } = useTranslation(['poll', 'common']);
   const styles = useStyles();
+  const navigation = useNavigation();
   const { restaurant, voteCount, hasOwnVeto } = option;
   const name = getFullName(restaurant);
   const saved = useRestaurant(groupId, restaurant.id);
@@ -59,46 +64,67 @@ export function PollOptionRow({
   const exclusion = isWinner ? null : getExclusion(option);
   const status = isWinner ? t('status.winner') : exclusion && t(`status.${exclusion}`);
   const isChecked = option.hasOwnVote && !exclusion;
-  const hasVetoButton = isOpen && (exclusion === null || exclusion === 'ownVeto');
+  // Another member's veto can be withdrawn, so it does not replace the viewer's own.
+  const hasVetoButton = hasOwnVeto || !option.isRemoved;
+  const distance = useDistanceText(saved ?? {});
+  const facts = joinDetails([distance]);
+  const rating = saved?.averageRating?.toFixed(1);
 
   return (
     <View style={styles.row}>
-      <PressableArea
-        role="checkbox"
-        aria-checked={isChecked}
-        label={joinDetails([
-          name,
-          !exclusion && t('voteCount', { count: voteCount }),
-          status,
-          subtitle,
-        ])}
-        isDisabled={!isOpen || exclusion !== null}
-        onPress={onToggleVote}
-        style={styles.option}
-      >
+      <View style={styles.option}>
         <VoteBar share={exclusion ? 0 : voteCount / Math.max(1, voterCount)} />
         <View style={[styles.content, (isOpen ? isChecked : isWinner) && styles.highlighted]}>
-          <View style={exclusion && styles.excludedTile}>
-            <RestaurantTile restaurant={restaurant} size={34} />
-          </View>
-          <View style={styles.texts}>
-            <Text
-              variant="labelStrong"
-              color={exclusion ? 'textSecondary' : 'text'}
-              numberOfLines={2}
-              style={exclusion && styles.excludedName}
-            >
-              {name}
-            </Text>
-            <Text variant="micro" color={exclusion ? 'textSecondary' : 'text'} numberOfLines={2}>
-              {joinDetails([status, subtitle])}
-            </Text>
-          </View>
-          {isWinner && <Icon icon={faTrophy} color="primary" />}
-          {!exclusion && <Text variant="rowTitle">{voteCount}</Text>}
-          {!exclusion && isOpen && <CheckMark isChecked={isChecked} />}
+          <PressableArea
+            label={t('openOption', { name })}
+            onPress={() =>
+              navigation.navigate('RestaurantDetail', { groupId, restaurantId: restaurant.id })
+            }
+            style={styles.openButton}
+          >
+            <View style={exclusion && styles.excludedTile}>
+              <RestaurantTile restaurant={saved ?? restaurant} size={34} />
+            </View>
+            <View style={styles.infoBadge}>
+              <Icon icon={faCircleInfo} size={14} color="primary" />
+            </View>
+          </PressableArea>
+          <PressableArea
+            role="checkbox"
+            aria-checked={isChecked}
+            label={joinDetails([
+              name,
+              !exclusion && t('voteCount', { count: voteCount }),
+              status,
+              subtitle,
+              rating && t('common:ratingLabel', { rating }),
+              facts,
+              saved?.note,
+            ])}
+            isDisabled={!isOpen || exclusion !== null}
+            onPress={onToggleVote}
+            style={styles.voteButton}
+          >
+            <View style={styles.texts}>
+              <Text
+                variant="labelStrong"
+                color={exclusion ? 'textSecondary' : 'text'}
+                numberOfLines={2}
+                style={exclusion && styles.excludedName}
+              >
+                {name}
+              </Text>
+              <Text variant="micro" color={exclusion ? 'textSecondary' : 'text'} numberOfLines={2}>
+                {joinDetails([status, subtitle])}
+              </Text>
+              {saved && isOpen && <OptionDetails restaurant={saved} facts={facts} />}
+            </View>
+            {isWinner && <Icon icon={faTrophy} color="primary" />}
+            {!exclusion && <Text variant="rowTitle">{voteCount}</Text>}
+            {!exclusion && isOpen && <CheckMark isChecked={isChecked} />}
+          </PressableArea>
         </View>
-      </PressableArea>
+      </View>
       {isOpen && (
         <View style={styles.vetoSlot}>
           {hasVetoButton && (
@@ -135,15 +161,33 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.voteBar },
   content: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     minHeight: OPTION_HEIGHT,
-    paddingVertical: spacing.xs,
-    paddingLeft: 6,
-    paddingRight: 10,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: radii.control,
+  },
+  openButton: {
+    width: MIN_TOUCH_SIZE + spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  infoBadge: {
+    alignSelf: 'flex-end',
+    marginTop: -12,
+    marginBottom: -4,
+    marginRight: spacing.xxs,
+    padding: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+  voteButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 6,
+    paddingLeft: spacing.xxs,
+    paddingRight: 10,
   },
   highlighted: { borderColor: colors.primary },
   texts: { flex: 1 },

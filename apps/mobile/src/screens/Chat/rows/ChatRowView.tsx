@@ -23,6 +23,7 @@ export function ChatRowView({ row, isFirst, handlers }: ChatRowViewProps): React
       {row.type === 'message' ? (
         <MessageRow
           message={row.message}
+          foldedMessages={row.foldedMessages}
           startsCluster={row.startsCluster}
           endsCluster={row.endsCluster}
           handlers={handlers}

@@ -8,8 +8,10 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { handleNewerVariant } from '../../../utils/handleNewerVariant';
 import { joinDetails, preventLineBreaks } from '../../../utils/text';
+import { FoldedMessages } from '../cards/FoldedMessages';
 import { PickCard } from '../cards/PickCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
+import type { FoldableMessage } from '../list/folding';
 import { PollCard } from '../poll/PollCard';
 import { MessageBubble, type BubbleMessage } from './MessageBubble';
 import { OwnLayout, ReceivedLayout, WideLayout } from './MessageLayouts';
@@ -29,6 +31,7 @@ export interface RowHandlers {
 
 interface MessageRowProps {
   message: MessageResponse;
+  foldedMessages?: FoldableMessage[];
   startsCluster: boolean;
   endsCluster: boolean;
   handlers: RowHandlers;
@@ -36,7 +39,7 @@ interface MessageRowProps {
 
 // The keys keep a recycled row from passing its request state to another card.
 export const MessageRow = memo(function MessageRow(props: MessageRowProps): ReactElement {
-  const { message } = props;
+  const { message, foldedMessages } = props;
   const { groupId } = message;
 
   switch (message.kind) {
@@ -46,7 +49,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     case 'pick':
       return (
         <WideLayout message={message}>
-          <PickCard key={message.id} message={message} />
+          <PickCard key={message.id} message={message} foldedMessages={foldedMessages} />
         </WideLayout>
       );
     case 'poll':
@@ -64,6 +67,9 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       return message.systemType === 'restaurant_saved' ? (
         <ReceivedLayout message={message} action="savedPlace">
           <SavedRestaurantCard groupId={groupId} restaurant={message.restaurant} />
+          {foldedMessages && (
+            <FoldedMessages key={foldedMessages[0]?.id} messages={foldedMessages} color="primary" />
+          )}
         </ReceivedLayout>
       ) : (
         <SummaryRow message={message} />

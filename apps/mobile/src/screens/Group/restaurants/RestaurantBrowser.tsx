@@ -17,7 +17,6 @@ import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSu
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { GroupResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { searchRestaurants } from '../../../utils/searchRestaurants';
 import { type SortOrder, sortRestaurants } from '../../../utils/sortRestaurants';
 import { ListToolbar } from './ListToolbar';
 import { NoMatches } from './NoMatches';
@@ -42,19 +41,18 @@ export function RestaurantBrowser({
   const navigation = useNavigation();
   const language = useLanguage();
   const formatSubtitle = useRestaurantSubtitle(groupId);
-  const { filter, matches, clearFilter } = useRestaurantFilter(groupId);
+  const { filter, matches, previewMatches, updateFilter, clearFilter } =
+    useRestaurantFilter(groupId);
   const { removeRestaurant, removingId } = useRemoveRestaurant(groupId);
 
-  const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<SortOrder>('newest');
   const [isMapVisible, setIsMapVisible] = useState(false);
   const [noteRestaurant, setNoteRestaurant] = useState<RestaurantResponse | null>(null);
 
-  const sortedMatches = useMemo(
+  const results = useMemo(
     () => sortRestaurants(matches, sortOrder, language),
     [language, matches, sortOrder],
   );
-  const results = useMemo(() => searchRestaurants(sortedMatches, query), [query, sortedMatches]);
 
   const getSubtitle = (restaurant: RestaurantResponse): string =>
     formatSubtitle(restaurant, MAX_ROW_TAG_COUNT);
@@ -64,18 +62,13 @@ export function RestaurantBrowser({
     [groupId, navigation],
   );
 
-  function resetCriteria(): void {
-    setQuery('');
-    clearFilter();
-  }
-
   function renderResults(): ReactElement {
     if (results.length === 0) {
       const filterCause = filter.isNearby ? 'nearby' : 'filter';
       return (
         <NoMatches
-          cause={matches.length > 0 ? 'search' : filterCause}
-          onReset={resetCriteria}
+          cause={previewMatches({ searchText: '' }).length > 0 ? 'search' : filterCause}
+          onReset={clearFilter}
           onAdd={onAdd}
         />
       );
@@ -101,7 +94,7 @@ export function RestaurantBrowser({
         <RestaurantList
           {...refreshProps}
           restaurants={results}
-          criteriaKey={JSON.stringify([filter, sortOrder, query])}
+          criteriaKey={JSON.stringify([filter, sortOrder])}
           removingId={removingId}
           getSubtitle={getSubtitle}
           onOpen={openRestaurant}
@@ -125,8 +118,8 @@ export function RestaurantBrowser({
     <View style={styles.container}>
       <ListToolbar
         restaurantCount={matches.length}
-        query={query}
-        onQueryChange={setQuery}
+        query={filter.searchText}
+        onQueryChange={(searchText) => updateFilter({ searchText })}
         sortOrder={sortOrder}
         onSortOrderChange={setSortOrder}
         isMapVisible={isMapVisible}

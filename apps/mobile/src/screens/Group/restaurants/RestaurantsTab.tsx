@@ -9,7 +9,6 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { InviteFriendsButton } from '../../../components/group/InviteFriendsButton';
 import { QueryState } from '../../../components/QueryState';
-import { useUserCoordinateRefresh } from '../../../hooks/device/useUserCoordinateRefresh';
 import { usePullToRefresh } from '../../../hooks/request/usePullToRefresh';
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { useListRestaurantsQuery } from '../../../services/api/restaurantsApi';
@@ -21,7 +20,6 @@ export function RestaurantsTab({ group }: { group: GroupResponse }): ReactElemen
   const navigation = useNavigation();
   const query = useListRestaurantsQuery({ groupId: group.id });
   const refreshProps = usePullToRefresh(query);
-  useUserCoordinateRefresh();
 
   const addRestaurant = (): void => navigation.navigate('AddRestaurant', { groupId: group.id });
 

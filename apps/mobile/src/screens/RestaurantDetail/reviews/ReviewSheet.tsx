@@ -60,12 +60,11 @@ export function ReviewSheet({
   const target = { groupId: group.id, restaurantId: restaurant.id };
 
   // Runs only on opening, so that a refetch of `ownReview` does not replace typed text.
-  const loadReview = useEffectEvent(() =>
-    form.reset({
-      rating: draft?.rating ?? ownReview?.rating ?? NO_RATING,
-      comment: ownReview?.comment ?? '',
-    }),
-  );
+  const loadReview = useEffectEvent(() => {
+    form.reset({ rating: ownReview?.rating ?? NO_RATING, comment: ownReview?.comment ?? '' });
+    // The star that opened the sheet is an unsaved change.
+    if (draft?.rating) form.setValue('rating', draft.rating, { shouldDirty: true });
+  });
   useEffect(() => {
     if (draft) loadReview();
   }, [draft]);
