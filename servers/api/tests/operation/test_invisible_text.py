@@ -49,3 +49,17 @@ async def test_visible_message_keeps_its_invisible_characters(group, member):
     text = "\u200fשלום\u200b\n\nramen"
 
     assert (await group.send_text(member, text))["text"] == text
+
+
+async def test_invisible_note_is_empty(group, member):
+    restaurant = await group.save_restaurant(member, "Koharu", note="\u200b\u3164")
+
+    assert not restaurant["note"]
+
+
+async def test_invisible_review_comment_is_empty(group, member, restaurant):
+    path = group.build_restaurant_path(restaurant)
+
+    await member.put(f"{path}/review", rating=4, comment="\u200b\u3164")
+
+    assert not (await member.fetch_json(f"{path}/reviews"))["ownReview"]["comment"]

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, Field, model_validator
 
 from forkroll.core.schemas import (
+    MULTILINE,
     SINGLE_LINE,
     Coordinate,
     Latitude,
@@ -58,7 +59,7 @@ Identifier = Annotated[Text, Field(min_length=1, max_length=MAX_IDENTIFIER_LENGT
 SourceUrl = Annotated[
     Text, Field(max_length=MAX_LINK_TEXT_LENGTH), AfterValidator(require_map_link)
 ]
-NoteText = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
+NoteText = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH), MULTILINE]
 Tag = Annotated[
     Text,
     Field(min_length=1, max_length=MAX_TAG_LENGTH),

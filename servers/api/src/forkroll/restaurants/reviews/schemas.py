@@ -3,14 +3,14 @@ from typing import Annotated
 
 from pydantic import Field
 
-from forkroll.core.schemas import Schema, Text
+from forkroll.core.schemas import MULTILINE, Schema, Text
 
 MAX_RATING = 5
 
 
 class SetReviewRequest(Schema):
     rating: Annotated[int, Field(ge=1, le=MAX_RATING)]
-    comment: Annotated[Text, Field(max_length=500)] = ""
+    comment: Annotated[Text, Field(max_length=500), MULTILINE] = ""
 
 
 class ReviewResponse(Schema):
