@@ -30,6 +30,7 @@ from forkroll.feed.router import router as feed_router
 from forkroll.groups.joining_router import router as joining_router
 from forkroll.groups.router import router as groups_router
 from forkroll.health import router as health_router
+from forkroll.imports.router import router as imports_router
 from forkroll.notifications.router import router as notifications_router
 from forkroll.photos.router import router as photos_router
 from forkroll.picks.router import router as picks_router
@@ -59,6 +60,7 @@ ROUTERS = (
     restaurants_router,
     facts_router,
     saved_places_router,
+    imports_router,
     groups_router,
     group_workflows_router,
     joining_router,

@@ -51,6 +51,11 @@ EXPECTED_STATUSES = {
     "GET /restaurants/{restaurantId}/visits": allow_members(200),
     "PUT /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
     "DELETE /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
+    "POST /imports/preview": allow_members(200),
+    "POST /imports": allow_members(200),
+    "POST /imports/copy": allow_members(200),
+    "DELETE /imports/{importId}": allow_owner(204),
+    "GET /export": allow_members(200),
     "GET /messages": allow_members(200),
     "GET /messages/newer": allow_members(200),
     "POST /messages": allow_members(200),
@@ -65,7 +70,14 @@ EXPECTED_STATUSES = {
     "PUT /polls/{pollId}/veto": allow_members(200),
     "POST /polls/{pollId}/close": allow_owner(200),
 }
-NESTED_ID_NAMES = ("{restaurantId}", "{messageId}", "{pollId}", "{requestId}", "{userId}")
+NESTED_ID_NAMES = (
+    "{restaurantId}",
+    "{messageId}",
+    "{importId}",
+    "{pollId}",
+    "{requestId}",
+    "{userId}",
+)
 
 
 @pytest.fixture
@@ -86,6 +98,7 @@ async def call_route(server, group, owner, member, callers):
         "userId": member.id,
         "requestId": join_request["id"],
         "restaurantId": restaurant_ids[0],
+        "importId": (await group.import_rows(owner, [{"place": {"name": "Soba"}}]))["importId"],
         "visitedOn": "2024-05-01",
         "messageId": (await group.send_text(owner))["id"],
         "pollId": read_json(await group.post_poll(owner, restaurant_ids))["pollId"],
@@ -95,6 +108,8 @@ async def call_route(server, group, owner, member, callers):
         "userId": member.id,
         "text": KNOWN_LINK,
         "rating": 4,
+        "rows": [{"place": {"name": "Udon"}}],
+        "sourceGroupId": group.id,
         "photoKey": read_json(await group.post_photo(owner))["photoKey"],
         "restaurantId": restaurant_ids[0],
         "restaurantIds": restaurant_ids,
@@ -105,6 +120,8 @@ async def call_route(server, group, owner, member, callers):
         options = {"json": {**body, "clientMessageId": create_id(), "place": {"name": role}}}
         if path == "/photos":
             options = {"files": {"file": encode_image()}}
+        if path == "/imports/preview":
+            options = {"files": {"file": b"Udon"}}
         return await server.http.request(
             method,
             group_path + path.format(**path_values),

@@ -17,6 +17,10 @@ async def save_restaurant(group, actor, context):
     await group.save_restaurant(actor, "Koharu")
 
 
+async def import_places(group, actor, context):
+    await group.import_rows(actor, [{"place": {"name": name}} for name in ("Koharu", "Daikoku")])
+
+
 async def pick_restaurant(group, actor, context):
     await group.pick_restaurant(actor)
 
@@ -37,6 +41,7 @@ CHAT_ACTIONS = {
     send_text: "messages",
     send_photo: "messages",
     save_restaurant: "activity",
+    import_places: "activity",
     pick_restaurant: "activity",
     start_poll: "activity",
     close_poll: "activity",

@@ -152,6 +152,14 @@ class GroupClient:
             (await self.save_restaurant(user, f"Diner {index}"))["id"] for index in range(count)
         ]
 
+    async def preview_import(self, user, data, file_name="list.txt"):
+        files = {"file": (file_name, data.encode() if isinstance(data, str) else data)}
+        return (await user.request("POST", f"{self.path}/imports/preview", files=files)).json()
+
+    async def import_rows(self, user, rows, client_message_id=None):
+        body = {"rows": rows, "clientMessageId": client_message_id or create_id()}
+        return (await user.post(f"{self.path}/imports", **body)).json()
+
     async def list_restaurants(self, user):
         return await user.fetch_json(f"{self.path}/restaurants")
 

@@ -23,6 +23,10 @@ function summarizeSystemMessage(t: Translate, message: SystemMessage, sender: st
       return t('system.group_renamed', { sender, text: message.text });
     case 'restaurant_saved':
       return t('system.restaurant_saved', { sender, restaurant: getFullName(message.restaurant) });
+    case 'places_imported': {
+      const key = message.isDeleted ? 'system.import_undone' : 'system.places_imported';
+      return t(key, { sender, count: message.placeImport.savedCount });
+    }
     case 'poll_cancelled':
       return t('system.poll_cancelled');
     default:

@@ -109,6 +109,41 @@ const injectedRtkApi = api.injectEndpoints({
     listSavedPlaces: build.query<ListSavedPlacesApiResponse, ListSavedPlacesApiArg>({
       query: () => ({ url: `/saved-places` }),
     }),
+    previewImport: build.mutation<PreviewImportApiResponse, PreviewImportApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/imports/preview`,
+        method: 'POST',
+        body: queryArg.bodyPreviewImport,
+      }),
+    }),
+    saveImport: build.mutation<SaveImportApiResponse, SaveImportApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/imports`,
+        method: 'POST',
+        body: queryArg.saveImportRequest,
+      }),
+    }),
+    copyRestaurants: build.mutation<CopyRestaurantsApiResponse, CopyRestaurantsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/imports/copy`,
+        method: 'POST',
+        body: queryArg.copyRestaurantsRequest,
+      }),
+    }),
+    undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/imports/${encodeURIComponent(String(queryArg.importId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    exportRestaurants: build.query<ExportRestaurantsApiResponse, ExportRestaurantsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/export`,
+        params: {
+          format: queryArg.format,
+        },
+      }),
+    }),
     listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
       query: () => ({ url: `/groups` }),
     }),
@@ -501,6 +536,31 @@ export type UpdateFactsApiArg = {
 };
 export type ListSavedPlacesApiResponse = /** status 200 Successful Response */ SavedPlacesResponse;
 export type ListSavedPlacesApiArg = void;
+export type PreviewImportApiResponse = /** status 200 Successful Response */ ImportPreviewResponse;
+export type PreviewImportApiArg = {
+  groupId: string;
+  bodyPreviewImport: BodyPreviewImport;
+};
+export type SaveImportApiResponse = /** status 200 Successful Response */ ImportResponse;
+export type SaveImportApiArg = {
+  groupId: string;
+  saveImportRequest: SaveImportRequest;
+};
+export type CopyRestaurantsApiResponse = /** status 200 Successful Response */ ImportResponse;
+export type CopyRestaurantsApiArg = {
+  groupId: string;
+  copyRestaurantsRequest: CopyRestaurantsRequest;
+};
+export type UndoImportApiResponse = unknown;
+export type UndoImportApiArg = {
+  importId: string;
+  groupId: string;
+};
+export type ExportRestaurantsApiResponse = /** status 200 Successful Response */ string;
+export type ExportRestaurantsApiArg = {
+  groupId: string;
+  format?: ExportFormat;
+};
 export type ListGroupsApiResponse = /** status 200 Successful Response */ GroupListResponse;
 export type ListGroupsApiArg = void;
 export type CreateGroupApiResponse = /** status 201 Successful Response */ GroupResponse;
@@ -819,6 +879,24 @@ export type MemberChangeMessage = {
   subjectId: string | null;
   subjectName: string | null;
 };
+export type MessageImport = {
+  savedCount: number;
+  /** The first few. */
+  restaurants: MessageRestaurant[];
+};
+export type PlacesImportedMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'places_imported';
+  placeImport: MessageImport;
+};
 export type PollCancelledMessage = {
   id: string;
   groupId: string;
@@ -863,6 +941,9 @@ export type SystemMessage =
   | ({
       systemType: 'owner_changed';
     } & MemberChangeMessage)
+  | ({
+      systemType: 'places_imported';
+    } & PlacesImportedMessage)
   | ({
       systemType: 'poll_cancelled';
     } & PollCancelledMessage)
@@ -936,11 +1017,21 @@ export type ErrorCode =
   | 'request_limit_reached'
   | 'link_unreadable'
   | 'link_unavailable'
+  | 'link_is_list'
   | 'restaurant_not_found'
   | 'restaurant_already_saved'
   | 'restaurant_limit_reached'
   | 'saver_required'
   | 'tag_limit_reached'
+  | 'import_empty'
+  | 'import_unsupported'
+  | 'import_workbook'
+  | 'import_damaged'
+  | 'import_no_name_column'
+  | 'import_network_link'
+  | 'import_too_large'
+  | 'import_too_many_rows'
+  | 'import_too_deep'
   | 'message_not_found'
   | 'sender_required'
   | 'photo_not_found'
@@ -1212,6 +1303,83 @@ export type SavedPlacesResponse = {
   /** For each place that several of the caller's groups have saved, the ids of its entries. */
   sameRestaurantIds: string[][];
 };
+export type PlaceResponse = {
+  /** Null if the place is not in the catalog. */
+  placeId: string | null;
+  /** Null if the link has no name; the app then asks for one. */
+  name: string | null;
+  nameEn: string | null;
+  nameZh: string | null;
+  nameJa: string | null;
+  branch: string | null;
+  address: string | null;
+  area: string | null;
+  /** `area` in Latin letters, if it is in Japanese or Chinese. */
+  areaEn: string | null;
+  /** The nearest station, or else the street. */
+  landmark: string | null;
+  landmarkEn: string | null;
+  cuisine: string | null;
+  lat: number | null;
+  lng: number | null;
+  sourceUrl: string | null;
+  /** The link's own identifier, as `service:identifier`. */
+  linkId: string | null;
+};
+export type RowStatus = 'ready' | 'needs_name' | 'other_city' | 'already_saved' | 'skipped';
+export type RowReason =
+  | 'saved'
+  | 'likely_saved'
+  | 'repeat'
+  | 'likely_repeat'
+  | 'not_a_place'
+  | 'shape'
+  | 'list_link'
+  | 'link_unavailable'
+  | 'too_many_short_links';
+export type ImportRow = {
+  place: PlaceResponse;
+  note: string;
+  tags: string[];
+  status: RowStatus;
+  reason: RowReason | null;
+  /** The name of the file, or of the list within an archive. */
+  listName: string | null;
+  /** What a skipped row without a name holds, such as its URL. */
+  sourceText: string | null;
+  /** Set if the place is in another city. */
+  city: CityResponse | null;
+  /** The entry that the place is, or resembles. */
+  restaurantId: string | null;
+  /** Whether a value was too long or invalid, and was shortened or left out. */
+  isIncomplete: boolean;
+};
+export type ImportPreviewResponse = {
+  /** In the order of the file. */
+  rows: ImportRow[];
+  /** How many more restaurants the group can save. */
+  freeSlotCount: number;
+};
+export type BodyPreviewImport = {
+  file: Blob;
+};
+export type ImportResponse = {
+  /** Also the id of the chat card. Null if the group had every place already. */
+  importId: string | null;
+  savedCount: number;
+};
+export type SaveImportRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  rows: SaveRestaurantRequest[];
+};
+export type CopyRestaurantsRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  sourceGroupId: string;
+  restaurantIds: string[];
+};
+export type ExportFormat = 'csv' | 'kml';
 export type GroupRelation = 'none' | 'pending' | 'member';
 export type GroupPreviewResponse = {
   id: string;
@@ -1258,29 +1426,6 @@ export type JoinRequestResponse = {
   displayName: string;
   source: JoinRequestSource;
   createdAt: string;
-};
-export type PlaceResponse = {
-  /** Null if the place is not in the catalog. */
-  placeId: string | null;
-  /** Null if the link has no name; the app then asks for one. */
-  name: string | null;
-  nameEn: string | null;
-  nameZh: string | null;
-  nameJa: string | null;
-  branch: string | null;
-  address: string | null;
-  area: string | null;
-  /** `area` in Latin letters, if it is in Japanese or Chinese. */
-  areaEn: string | null;
-  /** The nearest station, or else the street. */
-  landmark: string | null;
-  landmarkEn: string | null;
-  cuisine: string | null;
-  lat: number | null;
-  lng: number | null;
-  sourceUrl: string | null;
-  /** The link's own identifier, as `service:identifier`. */
-  linkId: string | null;
 };
 export type PlaceSearchResponse = {
   places: PlaceResponse[];

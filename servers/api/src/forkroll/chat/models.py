@@ -44,6 +44,7 @@ class Message(Base):
     # `MessagePhoto` and `MessageRestaurant` as they were when the message was posted.
     photo: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     restaurant: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    place_import: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     poll_id: Mapped[UUID | None]
     pick_decision: Mapped[PickDecision | None]
     is_deleted: Mapped[bool] = mapped_column(default=False)

@@ -43,6 +43,7 @@ MAILS_PER_EMAIL = RateLimit("email-mails", 5, 15 * MINUTE_SECONDS)
 INVITE_LOOKUPS_PER_USER = RateLimit("invite-lookups", 30, 10 * MINUTE_SECONDS)
 JOIN_REQUESTS_PER_USER = RateLimit("join-requests", 20, HOUR_SECONDS)
 LINK_LOOKUPS_PER_USER = RateLimit("link-lookups", 60, MINUTE_SECONDS)
+IMPORTS_PER_USER = RateLimit("imports", 30, 10 * MINUTE_SECONDS)
 UPLOADS_PER_USER = RateLimit("uploads", 100, 10 * MINUTE_SECONDS)
 
 

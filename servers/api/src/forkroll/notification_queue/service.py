@@ -15,6 +15,7 @@ from forkroll.schemas.messages import (
     MessageResponse,
     PhotoMessage,
     PickMessage,
+    PlacesImportedMessage,
     PollCancelledMessage,
     PollMessage,
     RestaurantSavedMessage,
@@ -31,7 +32,7 @@ def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
     match message:
         case TextMessage() | PhotoMessage():
             return NotificationChannel.MESSAGES
-        case PickMessage() | PollMessage() | RestaurantSavedMessage():
+        case PickMessage() | PollMessage() | RestaurantSavedMessage() | PlacesImportedMessage():
             return NotificationChannel.ACTIVITY
         case MemberChangeMessage():
             has_joined = message.system_type is SystemMessageType.MEMBER_JOINED

@@ -11,6 +11,7 @@ from forkroll.schemas.messages import (
     PhotoMessage,
     PickDecision,
     PickMessage,
+    PlacesImportedMessage,
     PollCancelledMessage,
     PollMessage,
     RestaurantSavedMessage,
@@ -45,6 +46,10 @@ def describe_message(message: MessageResponse, language: Language) -> str:
             return translate_line("poll")
         case RestaurantSavedMessage():
             return translate_line("restaurant_saved", restaurant=message.restaurant.name)
+        case PlacesImportedMessage(place_import=summary) if summary.saved_count == 1:
+            return translate_line("restaurant_saved", restaurant=summary.restaurants[0].name)
+        case PlacesImportedMessage():
+            return translate_line("places_imported", count=f"{message.place_import.saved_count:,}")
         case MemberChangeMessage():
             return translate_line(message.system_type, subject=message.subject_name or deleted_user)
         case GroupRenamedMessage() | PollCancelledMessage():

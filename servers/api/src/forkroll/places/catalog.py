@@ -6,7 +6,7 @@ import httpx
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
-from forkroll.places.links.model import Coordinate
+from forkroll.places.links.model import Coordinate, ParsedLink
 from forkroll.places.links.resolver import resolve_link
 from forkroll.places.references import PlaceReference
 from forkroll.places.resolving import resolve_references
@@ -52,6 +52,9 @@ class CatalogPlaceProvider:
         link = await resolve_link(text, self._client, Coordinate(city.lat, city.lng))
         [place] = await self.resolve_references(session, [PlaceReference(link=link)], city)
         return place
+
+    async def read_link(self, text: str) -> ParsedLink:
+        return await resolve_link(text, self._client)
 
     async def resolve_references(
         self, session: AsyncSession, references: Sequence[PlaceReference], city: City

@@ -6,7 +6,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
-from forkroll.places.links.model import Coordinate
+from forkroll.places.links.model import Coordinate, ParsedLink
 from forkroll.places.references import PlaceReference
 from forkroll.places.schemas import PlaceSearchResponse, ResolvedPlace
 
@@ -28,6 +28,10 @@ class PlaceProvider(Protocol):
 
         `session` holds no connection on entry, so an outbound request can come first.
         """
+        ...
+
+    async def read_link(self, text: str) -> ParsedLink:
+        """The part of `resolve_link` that needs no catalog. It raises the same errors."""
         ...
 
     async def resolve_references(

@@ -8,7 +8,12 @@ from forkroll.core.injection import Limiter
 from forkroll.core.rate_limits import LINK_LOOKUPS_PER_USER
 from forkroll.core.schemas import SearchQuery
 from forkroll.membership.access import MemberAccess
-from forkroll.places.links.model import Coordinate, LinkUnavailableError, UnreadableLinkError
+from forkroll.places.links.model import (
+    Coordinate,
+    LinkUnavailableError,
+    ListLinkError,
+    UnreadableLinkError,
+)
 from forkroll.places.provider import AppPlaceProvider
 from forkroll.places.schemas import (
     MAX_SEARCH_OFFSET,
@@ -54,6 +59,8 @@ async def resolve_link(
     await access.work.commit()
     try:
         return await place_provider.resolve_link(access.session, body.text, city)
+    except ListLinkError as error:
+        raise UnprocessableError(ErrorCode.LINK_IS_LIST, "The link is to a list") from error
     except UnreadableLinkError as error:
         raise UnprocessableError(ErrorCode.LINK_UNREADABLE, "Couldn't read this link.") from error
     except LinkUnavailableError as error:

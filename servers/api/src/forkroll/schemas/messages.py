@@ -32,6 +32,7 @@ class SystemMessageType(StrEnum):
     OWNER_CHANGED = auto()
     GROUP_RENAMED = auto()
     RESTAURANT_SAVED = auto()
+    PLACES_IMPORTED = auto()
     POLL_CANCELLED = auto()
 
 
@@ -63,6 +64,12 @@ class MessageRestaurant(Schema):
     area_en: str | None = None
     cuisine: str | None
     tags: list[str]
+
+
+class MessageImport(Schema):
+    saved_count: int
+    restaurants: list[MessageRestaurant]
+    """The first few."""
 
 
 class MessageBase(Schema):
@@ -163,6 +170,15 @@ class RestaurantSavedMessage(RestaurantSavedContent, MessageBase):
     pass
 
 
+class PlacesImportedContent(SystemContent):
+    system_type: Literal[SystemMessageType.PLACES_IMPORTED] = SystemMessageType.PLACES_IMPORTED
+    place_import: MessageImport
+
+
+class PlacesImportedMessage(PlacesImportedContent, MessageBase):
+    """`isDeleted` means that the import was undone."""
+
+
 class PollCancelledContent(SystemContent):
     system_type: Literal[SystemMessageType.POLL_CANCELLED] = SystemMessageType.POLL_CANCELLED
     poll_id: UUID
@@ -182,12 +198,17 @@ MessageContent = (
     | MemberChangeContent
     | GroupRenamedContent
     | RestaurantSavedContent
+    | PlacesImportedContent
     | PollCancelledContent
 )
 SystemMessage = TypeAliasType(
     "SystemMessage",
     Annotated[
-        MemberChangeMessage | GroupRenamedMessage | RestaurantSavedMessage | PollCancelledMessage,
+        MemberChangeMessage
+        | GroupRenamedMessage
+        | RestaurantSavedMessage
+        | PlacesImportedMessage
+        | PollCancelledMessage,
         Field(discriminator="system_type"),
     ],
 )

@@ -53,6 +53,7 @@ _SHORT_LINK_PREFIXES = {
     "yahoo.jp": "/",
     "dpurl.cn": "/",
 }
+_GOOGLE_LIST_PATH = re.compile(r"/maps/(?:placelists/|d/|(?:@[^/]*/)?data=.*!11m\d)|/collections/")
 
 
 def is_short_link(url: LinkUrl) -> bool:
@@ -72,6 +73,12 @@ def parse_place_url(url: LinkUrl) -> ParsedLink | None:
                 return None
             return _build_link(service, url, fields) if fields else None
     return None
+
+
+def is_google_list(url: LinkUrl) -> bool:
+    """Whether `url` is a shared list or one of My Maps, whose places only an export holds."""
+    is_google = re.fullmatch(GOOGLE_HOST_PATTERN, url.host) is not None
+    return is_google and _GOOGLE_LIST_PATH.match(url.path) is not None
 
 
 def is_map_link(url: LinkUrl) -> bool:

@@ -56,5 +56,9 @@ class UnreadableLinkError(Exception):
     """The text does not identify exactly one place; a retry gives the same result."""
 
 
+class ListLinkError(UnreadableLinkError):
+    """The link is to a Google Maps list."""
+
+
 class LinkUnavailableError(Exception):
     """A short link's server failed or timed out; a retry may succeed."""

@@ -8,10 +8,11 @@ import httpx
 from forkroll.core.geo import compute_distance_meters
 from forkroll.places.links.extraction import FoundUrl, find_urls
 from forkroll.places.links.fields import clean_address, clean_name, sanitize_text
-from forkroll.places.links.hosts import is_map_link, parse_place_url
+from forkroll.places.links.hosts import is_google_list, is_map_link, parse_place_url
 from forkroll.places.links.model import (
     Coordinate,
     LinkUnavailableError,
+    ListLinkError,
     ParsedLink,
     UnreadableLinkError,
 )
@@ -43,6 +44,8 @@ async def resolve_link(
     if typed_link := _parse_typed_link(text, origin):
         return typed_link
     candidates = _find_map_links(text)
+    if not candidates and any(is_google_list(found.url) for found in find_urls(text)):
+        raise ListLinkError("text has a link to a list")
     if len(candidates) > MAX_LINK_COUNT:
         raise UnreadableLinkError(
             f"text has {len(candidates)} links; the limit is {MAX_LINK_COUNT}"
@@ -102,6 +105,8 @@ def _find_map_links(text: str) -> list[FoundUrl]:
 
 async def _read_link(found: FoundUrl, client: httpx.AsyncClient) -> ParsedLink | None:
     target = await expand_short_link(found.url, client)
+    if target and is_google_list(target):
+        raise ListLinkError("the short link leads to a list")
     return _build_link(found, target) if target else None
 
 

@@ -1,0 +1,38 @@
+"""Upper bounds on an imported file, far above real use."""
+
+from forkroll.core.errors import ErrorCode, TooLargeError, UnprocessableError
+
+MEGABYTE = 1024 * 1024
+MAX_UPLOAD_BYTES = 20 * MEGABYTE
+# Of one list, and of all the lists that an archive expands to.
+MAX_LIST_BYTES = 10 * MEGABYTE
+MAX_ARCHIVE_ENTRY_COUNT = 2000
+# Takeout's ZIP holds a KMZ, itself a ZIP, for each of My Maps.
+MAX_ARCHIVE_DEPTH = 2
+MAX_ELEMENT_DEPTH = 32
+MAX_ROW_COUNT = 10_000
+MAX_SHORT_LINK_COUNT = 50
+
+
+def enforce_byte_limit(byte_count: int, max_bytes: int) -> None:
+    if byte_count > max_bytes:
+        raise TooLargeError(
+            ErrorCode.IMPORT_TOO_LARGE, f"The file has {byte_count} bytes; the limit is {max_bytes}"
+        )
+
+
+def enforce_row_limit(row_count: int) -> None:
+    if row_count > MAX_ROW_COUNT:
+        raise TooLargeError(
+            ErrorCode.IMPORT_TOO_MANY_ROWS, f"The file has more than {MAX_ROW_COUNT} rows"
+        )
+
+
+def build_depth_error() -> UnprocessableError:
+    return UnprocessableError(ErrorCode.IMPORT_TOO_DEEP, "The file is nested too deeply")
+
+
+def build_damage_error(format_name: str, cause: Exception) -> UnprocessableError:
+    return UnprocessableError(
+        ErrorCode.IMPORT_DAMAGED, f"The file is not valid {format_name}: {cause}"
+    )
