@@ -47,6 +47,7 @@ def test_feature_id_identifies_the_city():
         ("ベトナム料理 こはる 渋谷店", "こはる"),
         ("手打ちそば月見野", "月見野"),
         ("Brasserie Lantern Shibuya", "Lantern"),
+        ("KFC 渋谷店", "KFC"),
         ("Lantern", "Lantern Wine Bar"),
         ("月見野 渋谷店", "月見野 渋谷駅前店"),
     ],
@@ -80,6 +81,17 @@ async def test_branches_far_from_the_estimate_are_suggested_by_distance(
     await add_places({"name": "Lantern"}, {"name": "Lantern", "lat": 35.68})
     place = await resolve_reference(build_reference("Lantern", THREE_KM_AWAY))
     assert [other.place_id for other in place.suggestions] == ["osm:node/2", "osm:node/1"]
+
+
+async def test_branch_80_meters_from_the_estimate_is_a_suggestion(add_places, resolve_reference):
+    await add_places({"name": "Lantern", "lat": 35.6608}, {"name": "Lantern", "lat": 35.68})
+    assert (await resolve_reference(build_reference("Lantern", SAME_SPOT))).place_id is None
+
+
+async def test_only_known_branch_of_a_brand_is_a_suggestion(add_places, resolve_reference):
+    await add_places({"name": "Starbucks"})
+    place = await resolve_reference(build_reference("Starbucks", THREE_KM_AWAY))
+    assert (place.place_id, len(place.suggestions)) == (None, 1)
 
 
 async def test_only_place_with_the_same_name_matches(add_places, resolve_reference):

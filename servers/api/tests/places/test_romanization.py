@@ -13,6 +13,7 @@ from harness.cities import TOKYO_ID
         ("Tokyo", "六本木", "Roppongi"),
         ("Tokyo", "円山町", "Maruyamacho"),
         ("Tokyo", "丸の内", "Marunouchi"),
+        ("Tokyo", "高輪二丁目", "Takanawa"),
         ("Tokyo", "港区", "Minato"),
         ("Tokyo", "品川駅", "Shinagawa Station"),
         ("Tokyo", "日本橋", "Nihonbashi"),

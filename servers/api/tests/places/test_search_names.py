@@ -42,10 +42,11 @@ async def test_longer_shared_name_comes_first(add_places, search_names):
     assert names == ["Blue Lantern Roastery", "Blue"]
 
 
-async def test_area_of_an_unknown_branch_comes_first(add_places, search_places):
+@pytest.mark.parametrize("query", ["月見野 恵比寿西口店", "月見野恵比寿西口店"])
+async def test_area_of_an_unknown_branch_comes_first(add_places, search_places, query):
     branches = [{"name": "月見野", "lat": 35.68}] * 60
     await add_places(*branches, {"name": "月見野", "area": "恵比寿"})
-    assert (await search_places("月見野 恵比寿西口店")).places[0].area == "恵比寿"
+    assert (await search_places(query)).places[0].area == "恵比寿"
 
 
 @pytest.mark.parametrize(

@@ -17,6 +17,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { computeDistanceMeters, formatDistance } from '../../utils/distance';
 import { useTagLabel } from '../../utils/tags';
 import { joinDetails } from '../../utils/text';
+import { formatBranchLocation } from './branches';
 
 interface PlaceRowProps {
   place: PlaceResponse;
@@ -43,12 +44,12 @@ export function PlaceRow({
   const title = place.name ?? '';
   const area = getAreaName(place);
   const landmark = getAreaName({ area: place.landmark, areaEn: place.landmarkEn });
-  const location = hasLocation ? (landmark ?? place.address) : null;
+  const location = hasLocation ? formatBranchLocation(place, landmark) : null;
   const subtitle = joinDetails([
     getTranslatedName(place),
     place.branch,
     place.cuisine && getTagLabel(place.cuisine),
-    hasLocation ? area !== location && area : (area ?? place.address),
+    hasLocation ? area !== landmark && area : (area ?? place.address),
   ]);
   const distanceMeters = computeDistanceMeters(origin, place);
   const distance = distanceMeters !== null && formatDistance(distanceMeters);

@@ -1,5 +1,5 @@
 import type { PlaceResponse } from '../../services/api/generatedApi';
-import { formatCoarsePosition, isBranch, sortBranches } from './branches';
+import { formatBranchLocation, formatCoarsePosition, isBranch, sortBranches } from './branches';
 
 const ORIGIN = { lat: 35, lng: 139 };
 
@@ -26,4 +26,14 @@ test('adjacent branches are ordered by distance, and other places keep their ran
   const nearest = createPlace('Koharu Annex', 35.1);
 
   expect(sortBranches([far, near, nearest], ORIGIN)).toEqual([near, far, nearest]);
+});
+
+test.each([
+  ['渋谷駅', 'Shibuya Station', '道玄坂2-3', 'Shibuya Station · 道玄坂2-3'],
+  ['淮海路', 'Huaihai Road', '淮海路附近', 'Huaihai Road'],
+  ['淮海路', 'Huaihai Road', '淮海路8号', 'Huaihai Road · 淮海路8号'],
+  ['Elm St', 'Elm St', '9 Elm St', '9 Elm St'],
+  [null, null, '9 Elm St', '9 Elm St'],
+])('landmark %s, named %s, with address %s gives %s', (landmark, name, address, expected) => {
+  expect(formatBranchLocation({ landmark, address } as PlaceResponse, name)).toBe(expected);
 });

@@ -1,6 +1,7 @@
 import type { Coordinate } from '../../device/types';
 import type { PlaceResponse } from '../../services/api/generatedApi';
 import { computeDistanceMeters } from '../../utils/distance';
+import { joinDetails } from '../../utils/text';
 
 /** About one kilometer. The server refuses a more precise position. */
 const COARSE_DECIMAL_COUNT = 2;
@@ -16,6 +17,16 @@ function isSameChain(first: PlaceResponse, second: PlaceResponse): boolean {
 /** Whether another of `places` is a branch of the same chain. */
 export function isBranch(place: PlaceResponse, places: readonly PlaceResponse[]): boolean {
   return places.some((other) => other.placeId !== place.placeId && isSameChain(place, other));
+}
+
+/** "Shibuya Station · 道玄坂2-3". `landmarkName` is the place's landmark in the app's language. */
+export function formatBranchLocation(place: PlaceResponse, landmarkName: string | null): string {
+  const { address, landmark } = place;
+  if (!address || !landmark || !address.includes(landmark))
+    return joinDetails([landmarkName, address]);
+  // An address without a number, such as "Near Elm St", only repeats the landmark.
+  if (!/\d/.test(address)) return landmarkName ?? address;
+  return joinDetails([landmarkName !== landmark && landmarkName, address]);
 }
 
 /** Orders adjacent branches by their exact distance, which the server does not know. */

@@ -174,18 +174,18 @@ async def fetch_candidates(
 
 async def fetch_nearest_branches(
     session: AsyncSession,
-    search_name: str,
+    compact_name: str,
     *,
     city_ids: Sequence[UUID],
     origin: Coordinate,
     preferred_words: Sequence[str],
     branch_count: int,
 ) -> list[Candidate]:
-    """Returns places named `search_name`: those with all `preferred_words`, then the nearest."""
+    """Returns places named `compact_name`: those with all `preferred_words`, then the nearest."""
     lng_scale = math.cos(math.radians(origin.lat))
     parameters = {
         "city_ids": _join_ids(city_ids),
-        "name_term": format_name_term(search_name.replace(" ", "")),
+        "name_term": format_name_term(compact_name),
         "word_patterns": _join_patterns(preferred_words),
         "lat": origin.lat,
         "scaled_lng": origin.lng * lng_scale,

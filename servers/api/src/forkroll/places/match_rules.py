@@ -11,6 +11,7 @@ from uuid import UUID
 
 from forkroll.core.geo import compute_distance_meters
 from forkroll.core.search_text import compact_search_text, split_search_words
+from forkroll.places.brands import list_brand_names
 from forkroll.places.links.model import Coordinate
 from forkroll.places.models import Place
 from forkroll.places.name_parts import (
@@ -26,6 +27,8 @@ SAME_NAME_RADIUS_METERS = 100
 SIMILAR_NAME_RADIUS_METERS = 60
 VIEWPORT_RADIUS_METERS = 400
 ESTIMATE_RADIUS_METERS = 100
+# A wrong estimate can fall near another of a chain's many branches by chance.
+CHAIN_ESTIMATE_RADIUS_METERS = 40
 # The largest error measured for a feature id is 13 km.
 MAX_ESTIMATE_ERROR_METERS = 15_000
 MAX_SUGGESTION_COUNT = 3
@@ -90,7 +93,8 @@ def _compare_names(name: ListedName, place: Place) -> NameMatch | None:
     extends_name = is_distinctive(name.key) and any(
         _starts_with_words(search_name, name.key) for search_name in place.search_names
     )
-    return NameMatch.SIMILAR if extends_name or not keys.isdisjoint(name.parts) else None
+    contains_name = name.unbranched_key in keys or not keys.isdisjoint(name.parts)
+    return NameMatch.SIMILAR if extends_name or contains_name else None
 
 
 def _list_namesakes(
@@ -135,7 +139,9 @@ def _match_by_name(
     ]
     if len(namesakes) == len(uncontradicted) == 1:
         place, name_match, _ = namesakes[0]
-        if name_match is NameMatch.SAME and place.city_id == city_id:
+        # The catalog may lack a chain's other branches.
+        is_chain = bool(list_brand_names(place.search_names))
+        if name_match is NameMatch.SAME and place.city_id == city_id and not is_chain:
             return PlaceMatch(place)
     return _suggest_places(confirmed or uncontradicted)
 
@@ -162,9 +168,12 @@ def match_near_estimate(
 ) -> PlaceMatch:
     """For a reference with a feature id. `city_id` is the city of `estimate`."""
     namesakes = _list_namesakes(name, places, [estimate], MAX_ESTIMATE_ERROR_METERS)
-    matches = [item for item in namesakes if item.distance_meters <= ESTIMATE_RADIUS_METERS]
-    if len(matches) == 1 and _compare_street_numbers(address, matches[0].place) is not False:
-        return PlaceMatch(matches[0].place)
+    nearby = [item for item in namesakes if item.distance_meters <= ESTIMATE_RADIUS_METERS]
+    if len(nearby) == 1:
+        place, _, meters = nearby[0]
+        is_near_enough = len(namesakes) == 1 or meters <= CHAIN_ESTIMATE_RADIUS_METERS
+        if is_near_enough and _compare_street_numbers(address, place) is not False:
+            return PlaceMatch(place)
     return _match_by_name(name, address, namesakes, city_id)
 
 

@@ -26,5 +26,5 @@ def score_partial_match(query: PlaceQuery, names: Sequence[str], search_text: st
             name_score, best_part = score, part
     if name_score == 0:
         return 0
-    other_words = (word for word in query.hint_words if word not in best_part)
-    return name_score + sum(len(word.encode()) for word in other_words if word in search_text)
+    hints = query.list_hints(best_part)
+    return name_score + sum(len(word.encode()) for word in hints if word in search_text)

@@ -25,7 +25,7 @@ MAX_PROBED_WORD_COUNT = 4
 MAX_NAME_PART_COUNT = 80
 BRANCH_AREA_LENGTH = 2
 # They accompany a cuisine, and names spell "and" as "&", which is punctuation.
-OPTIONAL_WORDS = {"and", "food", "in", "near"}
+OPTIONAL_WORDS = {"and", "food", "in", "me", "near", "nearby"}
 POSSESSIVE_PARTICLES = "の的"
 
 
@@ -59,16 +59,14 @@ class PlaceQuery:
         words, _ = split_branch(self.typed_words)
         return set(list_word_runs(words)) - set(words[2:][-1:])
 
-    @cached_property
-    def hint_words(self) -> list[str]:
-        """The words that can tell namesakes apart. A branch's name usually starts with its area."""
-        _, branch = split_branch(self.typed_words)
-        return list(dict.fromkeys(filter(None, [*self.plain_words, branch[:BRANCH_AREA_LENGTH]])))
-
-    def list_hints_outside(self, search_name: str) -> list[str]:
-        """Returns the last hint word that is not in the name, which is usually the area."""
-        compact_name = search_name.replace(" ", "")
-        return [word for word in self.hint_words if word not in compact_name][-1:]
+    def list_hints(self, name: str) -> list[str]:
+        """Returns the words beside `name`, which can tell namesakes apart. The area comes last."""
+        branch = split_branch(self.typed_words)[1]
+        if not branch and contains_cjk(name):
+            branch = self.phrase.partition(name)[2]
+        # A branch's name usually starts with its area.
+        words = [*self.plain_words, branch[:BRANCH_AREA_LENGTH]]
+        return [word for word in dict.fromkeys(words) if word not in name and name not in word]
 
 
 def get_cuisine_term(word: str) -> str:

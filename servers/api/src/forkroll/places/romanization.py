@@ -34,6 +34,7 @@ _CHINESE_SUFFIXES = {
     "路": " Road",
 }
 _DIRECTIONS = {"东": "East", "西": "West", "南": "South", "北": "North", "中": "Middle"}
+_BLOCK_NUMBER = re.compile(r"(?<=.)(?:[\d一二三四五六七八九十]+丁目|\d+)$")
 _CHINESE_ROAD = re.compile(r"(?P<name>.{2,}?)(?P<direction>[东西南北中])?路(?:.段)?")
 
 # A tokenizer cannot be used by two threads at once.
@@ -97,7 +98,7 @@ def _split_suffix(name: str, suffixes: dict[str, str]) -> tuple[str, str]:
 
 
 def _romanize_japanese_area(area: str, region: str) -> str:
-    name, suffix = _split_suffix(area, _JAPANESE_SUFFIXES)
+    name, suffix = _split_suffix(_BLOCK_NUMBER.sub("", area), _JAPANESE_SUFFIXES)
     prefecture = "".join(split_search_words(region)[:1])
     reading = _load_town_readings().get(f"{prefecture}\t{name}")
     reading = reading or "".join(read_japanese_words(name))

@@ -81,10 +81,11 @@ def _sort_matches(
     return [place for place, _ in sorted(ranked, key=get_sort_key)]
 
 
-def _find_chain_name(matches: Sequence[Candidate]) -> str | None:
-    name_counts = Counter(name for place in matches for name in place.search_names)
-    frequent_names = (name for name, count in name_counts.most_common(1) if count >= MIN_CHAIN_SIZE)
-    return next(frequent_names, None)
+def _find_chain_name(query: PlaceQuery, matches: Sequence[Candidate]) -> str | None:
+    """Returns the most frequent name without spaces, in the query's language if there is a tie."""
+    counts = Counter(name.replace(" ", "") for place in matches for name in place.search_names)
+    names = [name for name, count in counts.items() if count >= MIN_CHAIN_SIZE]
+    return max(names, key=lambda name: (counts[name], name in query.phrase), default=None)
 
 
 def _remove_repeats(places: Iterable[Candidate]) -> list[Candidate]:
@@ -97,7 +98,7 @@ async def _find_first_matches(
     """A narrow lookup returns arbitrary branches of a large chain, so the nearest are added."""
     candidates = await fetch_candidates(session, strategy.lookup, strategy.limits)
     matches = _sort_matches(strategy, area, candidates)
-    chain_name = _find_chain_name(matches[:SEARCH_PAGE_SIZE])
+    chain_name = _find_chain_name(query, matches[:SEARCH_PAGE_SIZE])
     if chain_name is None or len(candidates) < strategy.limits.places_per_probe:
         return matches
     branches = await fetch_nearest_branches(
@@ -105,7 +106,7 @@ async def _find_first_matches(
         chain_name,
         city_ids=area.local_city_ids,
         origin=area.origin,
-        preferred_words=query.list_hints_outside(chain_name),
+        preferred_words=query.list_hints(chain_name)[-1:],
         branch_count=SEARCH_PAGE_SIZE + 1,
     )
     return _sort_matches(strategy, area, _remove_repeats([*matches, *branches]))
