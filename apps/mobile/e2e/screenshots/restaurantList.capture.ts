@@ -8,6 +8,7 @@ import {
   getRow,
   KOHARU,
   savePlace,
+  selectNamedPin,
   SHIOSAI,
   swipeRow,
 } from '../support/restaurantList';
@@ -46,12 +47,7 @@ test('list, filters and map', async ({ openApp, t }) => {
   await savePlace(users.mei, groups['Friday Ramen Club'], { name: 'Pop-up Tacos' });
   await getButton('restaurants:map.show').click();
   await captureScreen(page, 'map');
-  const markers = page.getByTestId('fake-map').getByRole('button');
-  await markers.filter({ hasText: /^\d+$/ }).first().click();
-  await markers
-    .filter({ hasText: /[^\d]{2}/ })
-    .first()
-    .click();
+  await selectNamedPin(page);
   await captureScreen(page, 'map-zoomed');
 
   await phone.setDeviceState({ locationPermission: 'blocked' });

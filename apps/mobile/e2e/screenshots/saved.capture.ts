@@ -1,7 +1,7 @@
 import { createSampleData, createUser } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { waitForConnection } from '../support/realtime';
-import { getRow, SHIOSAI } from '../support/restaurantList';
+import { getRow, selectNamedPin, SHIOSAI } from '../support/restaurantList';
 import { expect, test } from '../support/test';
 
 test('saved places', async ({ openApp, t }) => {
@@ -34,14 +34,14 @@ test('saved places', async ({ openApp, t }) => {
   await captureScreen(page, 'filled');
 
   await getButton('saved:expandMap').click();
-  await page.getByRole('button', { name: SHIOSAI, exact: true }).dispatchEvent('click');
+  await selectNamedPin(page);
   await captureScreen(page, 'map');
 
+  await getButton('saved:collapseMap').click();
   await getRow(page, SHIOSAI).click();
   await captureScreen(page, 'choose-group');
   await getButton('common:cancel').click();
 
-  await getButton('saved:collapseMap').click();
   await phone.goOffline();
   await captureScreen(page, 'offline');
 });

@@ -64,3 +64,11 @@ export async function swipeRow(page: Page, name: string): Promise<void> {
   await page.mouse.move(box.x + 40, y, { steps: 8 });
   await page.mouse.up();
 }
+
+/** Zooms into the first cluster until the map names its pins, and selects one. */
+export async function selectNamedPin(page: Page): Promise<void> {
+  const markers = page.getByTestId('fake-map').getByRole('button');
+  const namedPin = markers.filter({ hasText: /\p{L}{2}/u }).first();
+  while (!(await namedPin.isVisible())) await markers.filter({ hasText: /^\d+$/ }).first().click();
+  await namedPin.click();
+}

@@ -7,7 +7,7 @@ import { getCoordinate, type OptionalCoordinate } from './distance';
 export const MAX_MARKER_COUNT = 100;
 /** In points, as is the radius. */
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 48;
 /** Places that are still close at this zoom, such as those in one building, stay one cluster. */
 const MAX_ZOOM = 18;
 

@@ -1,4 +1,4 @@
-import { faExpand } from '@fortawesome/free-solid-svg-icons/faExpand';
+import { faMagnifyingGlassMinus } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassMinus';
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -98,7 +98,7 @@ export function RestaurantMap<Restaurant extends RestaurantResponse>({
       {isZoomedIn && (
         <View style={styles.zoomOut}>
           <IconButton
-            icon={faExpand}
+            icon={faMagnifyingGlassMinus}
             label={t('map.showAll')}
             variant="floating"
             onPress={() => zoomTo(null)}
