@@ -17,6 +17,7 @@ test('search and invite', async ({ openApp, t }) => {
   await confirmDialog(page, t('groups:cancelRequest.keep'));
   await getButton(page, t('groups:add')).click();
   await getButton(page, t('groups:join.title')).click();
+  await captureScreen(page, 'search-prompt');
   await page.getByLabel(t('groups:join.searchLabel')).fill('su');
   await expect(page.getByText(group.name).first()).toBeVisible();
   await captureScreen(page, 'search');
@@ -42,12 +43,24 @@ test('search and invite', async ({ openApp, t }) => {
   await captureScreen(page, 'invite-invalid');
 });
 
+test('search with more matches than it shows', async ({ openApp, t }) => {
+  const owner = await createUser();
+  for (let index = 0; index <= 30; index++) await createGroup(owner, { name: `Ramen ${index}` });
+  const { page } = await openApp(await createUser());
+  await getButton(page, t('groups:join.title')).click();
+  await page.getByLabel(t('groups:join.searchLabel')).fill('ramen');
+  await expect(page.getByText(t('groups:join.moreResults', { limit: 30 }))).toBeVisible();
+  await captureScreen(page, 'search-cut');
+});
+
 test('search and invite before their data arrives', async ({ openApp, t }) => {
   const phone = await openApp(await createUser());
   const { page } = phone;
   await phone.failRequests('GET /group-search');
   const releaseSearch = await phone.holdRequests('GET /group-search');
   await getButton(page, t('groups:join.title')).click();
+  await page.getByLabel(t('groups:join.searchLabel')).fill('su');
+  await expect(page.getByText(t('groups:join.typeName'))).toBeHidden();
   await captureScreen(page, 'search-loading');
   await releaseSearch();
   await expect(getButton(page, t('retry'))).toBeVisible();

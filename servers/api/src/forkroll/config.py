@@ -1,7 +1,16 @@
 """Settings, read from environment variables with the same names in upper case."""
 
+from dataclasses import dataclass
+from email.utils import parseaddr
+
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+@dataclass(frozen=True)
+class Contact:
+    name: str
+    email: str
 
 
 class DatabaseSettings(BaseSettings):
@@ -20,6 +29,8 @@ class Settings(DatabaseSettings):
     public_url: str = Field(pattern=r"^https?://")
     smtp_url: str = Field(pattern=r"^smtp(s|\+plain)?://", repr=False)
     mail_from: str
+    operator_name: str | None = None
+    support_email: str | None = Field(default=None, pattern=r"^[^@\s<>]+@[^@\s<>]+$")
     storage_url: str = Field(default="file:///var/lib/forkroll", repr=False)
     ios_install_url: str | None = None
     android_install_url: str | None = None
@@ -35,3 +46,10 @@ class Settings(DatabaseSettings):
     @classmethod
     def remove_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
+
+    @property
+    def operator_contact(self) -> Contact:
+        """Each part defaults to that of `mail_from`."""
+        sender_name, sender_email = parseaddr(self.mail_from)
+        email = self.support_email or sender_email
+        return Contact(self.operator_name or sender_name or email, email)

@@ -13,9 +13,8 @@ async def invite_code(group, owner):
 
 
 async def search_group_ids(user, query, city_id=TOKYO_ID):
-    return [
-        group["id"] for group in await user.fetch_json("/group-search", cityId=city_id, query=query)
-    ]
+    result = await user.fetch_json("/group-search", cityId=city_id, query=query)
+    return [group["id"] for group in result["groups"]]
 
 
 async def test_search_ignores_case_width_and_kana_script(owner, non_member):

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { GroupTile } from '../../components/GroupTile';
+import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -11,6 +12,8 @@ import { useCityName } from '../../hooks/group/useCityName';
 import { useGroupSubtitle } from '../../hooks/group/useGroupSubtitle';
 import type { CityResponse, GroupPreviewResponse } from '../../services/api/generatedApi';
 import { useSearchGroupsQuery } from '../../services/api/joiningApi';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { normalizeForSearch } from '../../utils/text';
 import { JoinButton } from './JoinButton';
 import { useJoinRequest } from './useJoinRequest';
 
@@ -24,14 +27,36 @@ export function SearchResults({
   query: string;
 }): ReactElement {
   const { t } = useTranslation('groups');
+  const styles = useStyles();
   const getCityName = useCityName();
-  const searchQuery = useSearchGroupsQuery({ cityId: city.id, query });
+  const hasName = normalizeForSearch(query) !== '';
+  const searchQuery = useSearchGroupsQuery({ cityId: city.id, query }, { skip: !hasName });
 
+  if (!hasName) {
+    return (
+      <EmptyState
+        icon={faMagnifyingGlass}
+        title={t('join.typeName')}
+        message={t('join.typeNameMessage', { city: getCityName(city) })}
+      />
+    );
+  }
   return (
     <QueryState query={searchQuery} skeleton={<SkeletonRows rowCount={3} tileSize={TILE_SIZE} />}>
-      {(groups) =>
+      {({ groups, hasMore }) =>
         groups.length > 0 ? (
-          groups.map((group) => <SearchResult key={group.id} group={group} />)
+          <>
+            {hasMore && (
+              <InlineAlert
+                tone="info"
+                message={t('join.moreResults', { limit: groups.length })}
+                style={styles.notice}
+              />
+            )}
+            {groups.map((group) => (
+              <SearchResult key={group.id} group={group} />
+            ))}
+          </>
         ) : (
           <EmptyState
             icon={faMagnifyingGlass}
@@ -57,3 +82,7 @@ function SearchResult({ group }: { group: GroupPreviewResponse }): ReactElement 
     />
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  notice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
+}));

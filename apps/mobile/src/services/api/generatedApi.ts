@@ -434,6 +434,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updateAccountRequest,
       }),
     }),
+    exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
+      query: () => ({ url: `/account/export` }),
+    }),
     deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
       query: (queryArg) => ({
         url: `/account/deletion`,
@@ -594,10 +597,10 @@ export type LeaveGroupApiResponse = unknown;
 export type LeaveGroupApiArg = {
   groupId: string;
 };
-export type SearchGroupsApiResponse = /** status 200 Successful Response */ GroupPreviewResponse[];
+export type SearchGroupsApiResponse = /** status 200 Successful Response */ GroupSearchResponse;
 export type SearchGroupsApiArg = {
   cityId: string;
-  query?: string;
+  query: string;
 };
 export type GetInvitedGroupApiResponse = /** status 200 Successful Response */ GroupPreviewResponse;
 export type GetInvitedGroupApiArg = {
@@ -778,6 +781,8 @@ export type UpdateAccountApiResponse = /** status 200 Successful Response */ Acc
 export type UpdateAccountApiArg = {
   updateAccountRequest: UpdateAccountRequest;
 };
+export type ExportAccountApiResponse = /** status 200 Successful Response */ DataExportResponse;
+export type ExportAccountApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = {
   deleteAccountRequest: DeleteAccountRequest;
@@ -1409,6 +1414,12 @@ export type UpdateGroupRequest = {
 export type TransferOwnershipRequest = {
   userId: string;
 };
+export type GroupSearchResponse = {
+  /** The exact name comes first, then names that start with the query. */
+  groups: GroupPreviewResponse[];
+  /** Whether further groups match. */
+  hasMore: boolean;
+};
 export type InviteResponse = {
   code: string;
   /** For the QR code. */
@@ -1686,6 +1697,16 @@ export type UpdateAccountRequest = {
   notifyRequests?: boolean | null;
   notifyMessages?: boolean | null;
   autoCity?: boolean | null;
+};
+export type DataExportResponse = {
+  exportedAt: string;
+  account: AccountResponse;
+  /** By kind, such as `notes`. A photo's `url` works for 6 hours, for a member of its group. */
+  records: {
+    [key: string]: {
+      [key: string]: any;
+    }[];
+  };
 };
 export type DeleteAccountRequest = {
   password: string;

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from forkroll.accounts import email_change, password_change, registration, sessions
+from forkroll.accounts import email_change, password_change, policy_pages, registration, sessions
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.accounts.mail_queue import enforce_mail_limits, queue_mail_for_address
 from forkroll.accounts.models import MailKind
@@ -18,6 +18,7 @@ from forkroll.core.injection import AppSettings, ClientAddress, Limiter, Work
 from forkroll.core.rate_limits import PASSWORD_CHANGES_PER_USER
 
 router = APIRouter(tags=["accounts"])
+router.include_router(policy_pages.router)
 
 
 @router.post("/auth/signup", status_code=204)

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
@@ -110,3 +110,10 @@ class UpdateAccountRequest(Schema):
 
 class DeleteAccountRequest(Schema):
     password: Password
+
+
+class DataExportResponse(Schema):
+    exported_at: datetime
+    account: AccountResponse
+    records: dict[str, list[dict[str, Any]]]
+    """By kind, such as `notes`. A photo's `url` works for 6 hours, for a member of its group."""

@@ -24,8 +24,13 @@ def match_language(locales: str) -> Language:
 
 @cache
 def load_translations(language: Language) -> dict[str, dict[str, str]]:
-    path = resources.files("forkroll") / "locales" / f"{language}.toml"
-    return tomllib.loads(path.read_text(encoding="utf-8"))
+    """Merges the files in `locales/` whose names end in `<language>.toml`."""
+    return {
+        section: texts
+        for path in (resources.files("forkroll") / "locales").iterdir()
+        if path.name.endswith(f"{language}.toml")
+        for section, texts in tomllib.loads(path.read_text(encoding="utf-8")).items()
+    }
 
 
 def translate_text(language: Language, key: str, **parameters: object) -> str:

@@ -10,9 +10,8 @@ from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.i18n import match_language
 from forkroll.core.injection import AppSettings, Limiter, Work
 from forkroll.core.rate_limits import INVITE_LOOKUPS_PER_USER, JOIN_REQUESTS_PER_USER
-from forkroll.core.schemas import SearchQuery
 from forkroll.core.templates import render_page
-from forkroll.groups import invites, join_requests, listing
+from forkroll.groups import invites, join_requests, listing, search
 from forkroll.groups.invite_codes import build_deep_link, is_well_formed, normalize_invite_code
 from forkroll.groups.schemas import (
     CreateJoinRequestRequest,
@@ -21,6 +20,7 @@ from forkroll.groups.schemas import (
     JoinRequestResponse,
     TypedInviteCode,
 )
+from forkroll.groups.search import GroupQuery, GroupSearchResponse
 from forkroll.membership.access import GROUP_WRITE_QUEUE, GroupId, OwnerAccess, OwnerWriteAccess
 
 router = APIRouter(tags=["joining"])
@@ -33,9 +33,9 @@ async def search_groups(
     work: Work,
     user: CurrentUser,
     city_id: Annotated[UUID, Query(alias="cityId")],
-    query: SearchQuery = "",
-) -> list[GroupPreviewResponse]:
-    return await listing.search_groups(work.session, user.id, city_id, query)
+    query: GroupQuery,
+) -> GroupSearchResponse:
+    return await search.search_groups(work.session, user.id, city_id, query)
 
 
 @router.get("/invites/{code}")

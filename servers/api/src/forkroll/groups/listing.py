@@ -1,5 +1,7 @@
 """Reading groups: the caller's own, and previews of those that they can ask to join."""
 
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, case, exists, func, select, tuple_
@@ -15,7 +17,6 @@ from forkroll.chat.queries import (
 )
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
-from forkroll.core.search_text import normalize_search_text
 from forkroll.groups.invite_codes import normalize_invite_code
 from forkroll.groups.schemas import (
     GroupListResponse,
@@ -25,8 +26,6 @@ from forkroll.groups.schemas import (
 )
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.restaurants.models import IS_SAVED, Restaurant
-
-MAX_SEARCH_RESULT_COUNT = 30
 
 GROUP_CITY = aliased(City, name="city")
 ANY_MEMBERSHIP = aliased(Membership)
@@ -91,7 +90,11 @@ async def get_group(session: AsyncSession, user_id: UUID, group_id: UUID) -> Gro
 
 
 async def find_previews(
-    session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool], limit: int | None = None
+    session: AsyncSession,
+    user_id: UUID,
+    *conditions: ColumnElement[bool],
+    ranking: Sequence[ColumnElement[Any]] = (),
+    limit: int | None = None,
 ) -> list[GroupPreviewResponse]:
     is_member = exists().where(Membership.group_id == Group.id, Membership.user_id == user_id)
     has_request = exists().where(
@@ -106,7 +109,7 @@ async def find_previews(
         select(Group.id, Group.name, GROUP_CITY, MEMBER_COUNT, relation.label("relation"))
         .join_from(Group, GROUP_CITY)
         .where(*conditions)
-        .order_by(Group.search_name)
+        .order_by(*ranking, Group.search_name)
         .limit(limit)
     )
     return [GroupPreviewResponse.model_validate(row) for row in rows]
@@ -119,19 +122,6 @@ async def list_groups(session: AsyncSession, user_id: UUID) -> GroupListResponse
     return GroupListResponse(
         groups=await find_groups(session, Membership.user_id == user_id),
         pending_groups=await find_previews(session, user_id, Group.id.in_(pending_group_ids)),
-    )
-
-
-async def search_groups(
-    session: AsyncSession, user_id: UUID, city_id: UUID, query: str
-) -> list[GroupPreviewResponse]:
-    has_words = [
-        Group.search_name.contains(word, autoescape=True)
-        for word in normalize_search_text(query).split()
-    ]
-    is_listed = (Group.city_id == city_id) & Group.is_searchable
-    return await find_previews(
-        session, user_id, is_listed, *has_words, limit=MAX_SEARCH_RESULT_COUNT
     )
 
 

@@ -23,11 +23,13 @@ def create_serializer(settings: Settings) -> URLSafeTimedSerializer:
     return URLSafeTimedSerializer(settings.secret_key.get_secret_value(), salt="photo-access")
 
 
+def create_signature(settings: Settings, session_id: UUID, group_id: UUID) -> str:
+    return create_serializer(settings).dumps([session_id.hex, group_id.hex])
+
+
 def sign_photo_access(settings: Settings, access: GroupAccess) -> PhotoAccessResponse:
     return PhotoAccessResponse(
-        signature=create_serializer(settings).dumps(
-            [access.user.session_id.hex, access.group_id.hex]
-        ),
+        signature=create_signature(settings, access.user.session_id, access.group_id),
         expires_at=datetime.now(UTC) + timedelta(seconds=SIGNATURE_LIFETIME_SECONDS),
     )
 

@@ -44,6 +44,7 @@
       }
       main {
         max-width: 400px;
+        overflow-wrap: anywhere;
         margin: auto;
         padding: 32px 24px;
         border-radius: 28px;
@@ -69,6 +70,7 @@
         text-align: start;
       }
       input,
+      select,
       .button {
         display: block;
         width: 100%;
@@ -77,10 +79,12 @@
         border-radius: 12px;
         font: inherit;
       }
-      input {
+      input,
+      select {
         margin-top: 6px;
         border: 1px solid var(--border);
         background: var(--surface);
+        color: inherit;
       }
       .button {
         background: #0a6cf0;
@@ -88,6 +92,9 @@
         font-weight: 600;
         text-decoration: none;
         cursor: pointer;
+      }
+      .destructive {
+        background: #d9261c;
       }
       .button:active {
         opacity: 0.7;
@@ -109,10 +116,34 @@
         letter-spacing: 3px;
         user-select: all;
       }
-      .install-link {
+      .install-link,
+      nav a {
         display: inline-block;
         padding: 11px;
       }
+      nav {
+        margin-top: 12px;
+        font-size: 14px;
+      }
+      h2 {
+        margin: 24px 0 4px;
+        font-size: 18px;
+      }
+      h2,
+      h2 ~ p {
+        text-align: start;
+        text-wrap: wrap;
+      }
+      h2 ~ p {
+        margin: 8px 0;
+      }
+      form {
+        margin-top: 20px;
+      }
+      select {
+        margin-bottom: 20px;
+      }
+      {% block style %}{% endblock %}
     </style>
   </head>
   <body>
@@ -131,5 +162,6 @@
       <h1>{{ self.title() }}</h1>
       {% block content %}{% endblock %}
     </main>
+    {% block footer %}{% endblock %}
   </body>
 </html>
