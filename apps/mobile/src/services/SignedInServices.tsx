@@ -10,7 +10,8 @@ import { useRealtime } from './realtime/useRealtime';
 
 /** Runs the hooks that live as long as a session, whichever screen is open. */
 export function SignedInServices(): ReactElement {
-  useGetAccountQuery();
+  // Each new socket connection refetches it, so a network change does not.
+  useGetAccountQuery(undefined, { refetchOnReconnect: false });
   useAutomaticCity();
   useMembershipEnd();
   usePendingInvite();

@@ -8,9 +8,10 @@ import { Image } from 'expo-image';
 
 import { generatedApi } from '../services/api/generatedApi';
 import { membershipEnded } from '../services/api/groupsApi';
+import { addDeliveryListener } from '../services/chat/chatSync';
+import { addFeedListeners } from '../services/feed/addFeedListeners';
 import { addNotificationListeners } from '../services/notifications/addNotificationListeners';
-import { evictGroupQueries } from '../services/offline/retention';
-import { addRefetchListener } from '../services/realtime/refetch';
+import { addRetentionListener } from '../services/offline/retention';
 import { clearGroupCache } from '../store/clearGroupCache';
 import { connectivityChanged } from '../store/connectivitySlice';
 import { signedIn, signedOut } from '../store/sessionSlice';
@@ -62,11 +63,6 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
     effect: (_action, { dispatch }) => dispatch(revokeTokens()),
   });
 
-  startListening({
-    actionCreator: clearGroupCache,
-    effect: ({ payload: groupId }, { dispatch }) => dispatch(evictGroupQueries(groupId)),
-  });
-
   // Covers a membership that ended while the app was closed.
   const { listGroups } = generatedApi.endpoints;
   startListening({
@@ -80,7 +76,9 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
     },
   });
 
-  addRefetchListener(startListening);
+  addRetentionListener(startListening);
+  addFeedListeners(startListening);
+  addDeliveryListener(startListening);
   addNotificationListeners(startListening);
 
   return middleware;

@@ -3,10 +3,12 @@ import { persistReducer } from 'redux-persist';
 
 import type { StorageAdapter } from '../device/types';
 import { baseApi } from '../services/api/baseApi';
+import { queryCacheReducer } from '../services/offline/retention';
 import { chatActivitySlice } from '../store/chatActivitySlice';
 import { citySlice } from '../store/citySlice';
 import { connectivitySlice } from '../store/connectivitySlice';
 import { draftsSlice } from '../store/draftsSlice';
+import { feedSlice } from '../store/feedSlice';
 import { instantNotificationsSlice } from '../store/instantNotificationsSlice';
 import { outboxSlice } from '../store/outboxSlice';
 import { pendingInviteSlice } from '../store/pendingInviteSlice';
@@ -37,11 +39,12 @@ export function createRootReducer(storage: StorageAdapter) {
   }
 
   return combineReducers({
-    [baseApi.reducerPath]: baseApi.reducer,
+    [baseApi.reducerPath]: queryCacheReducer,
     chatActivity: addSlice(chatActivitySlice, { owner: 'account', isPersisted: false }),
     city: addSlice(citySlice, { owner: 'account', isPersisted: true }),
     connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
     drafts: addSlice(draftsSlice, { owner: 'account', isPersisted: true }),
+    feed: addSlice(feedSlice, { owner: 'account', isPersisted: false }),
     instantNotifications: addSlice(instantNotificationsSlice, {
       owner: 'account',
       isPersisted: true,

@@ -2,8 +2,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
 
 import { baseApi } from '../services/api/baseApi';
-import { retainOfflineQueries } from '../services/offline/retention';
 import type { AppStore, StoreDependencies } from '../store/types';
+import { CoalescingScheduler } from '../utils/CoalescingScheduler';
 import { createListeners } from './createListeners';
 import { createRootReducer } from './createRootReducer';
 
@@ -13,7 +13,7 @@ export function createStore(dependencies: StoreDependencies): AppStore {
     reducer: createRootReducer(dependencies.device.storage),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: dependencies },
+        thunk: { extraArgument: { ...dependencies, syncScheduler: new CoalescingScheduler() } },
         // Both development checks would traverse the whole query cache after every action.
         immutableCheck: false,
         serializableCheck: {
@@ -22,6 +22,6 @@ export function createStore(dependencies: StoreDependencies): AppStore {
         },
       })
         .prepend(createListeners(dependencies))
-        .concat(retainOfflineQueries, baseApi.middleware),
+        .concat(baseApi.middleware),
   });
 }

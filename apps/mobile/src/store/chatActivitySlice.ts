@@ -9,26 +9,18 @@ export type SendAttempt =
 
 /** Never persisted: after a restart, an outgoing message has no attempt and reads as failed. */
 interface ChatActivityState {
-  /** The groups whose history is on screen and must not be dropped. */
-  openGroupIds: Record<string, true>;
   /** By `clientMessageId`. */
   sendAttempts: Record<string, SendAttempt>;
   /** By `photoKey`. The local file stands in for an uploaded photo until that has downloaded. */
   localPhotoUris: Record<string, string>;
 }
 
-const initialState: ChatActivityState = { openGroupIds: {}, sendAttempts: {}, localPhotoUris: {} };
+const initialState: ChatActivityState = { sendAttempts: {}, localPhotoUris: {} };
 
 export const chatActivitySlice = createSlice({
   name: 'chatActivity',
   initialState,
   reducers: {
-    chatOpened(state, { payload: groupId }: PayloadAction<string>) {
-      state.openGroupIds[groupId] = true;
-    },
-    chatClosed(state, { payload: groupId }: PayloadAction<string>) {
-      delete state.openGroupIds[groupId];
-    },
     sendAttemptChanged(
       state,
       { payload }: PayloadAction<{ clientMessageId: string; attempt: SendAttempt }>,
@@ -44,7 +36,6 @@ export const chatActivitySlice = createSlice({
       delete state.sendAttempts[clientMessageId];
     }),
   selectors: {
-    selectIsChatOpen: (state, groupId: string) => groupId in state.openGroupIds,
     selectSendAttempt: (state, clientMessageId: string): SendAttempt | undefined =>
       state.sendAttempts[clientMessageId],
     selectLocalPhotoUri: (state, photoKey: string): string | undefined =>
@@ -52,7 +43,5 @@ export const chatActivitySlice = createSlice({
   },
 });
 
-export const { chatOpened, chatClosed, sendAttemptChanged, photoUploaded } =
-  chatActivitySlice.actions;
-export const { selectIsChatOpen, selectSendAttempt, selectLocalPhotoUri } =
-  chatActivitySlice.selectors;
+export const { sendAttemptChanged, photoUploaded } = chatActivitySlice.actions;
+export const { selectSendAttempt, selectLocalPhotoUri } = chatActivitySlice.selectors;

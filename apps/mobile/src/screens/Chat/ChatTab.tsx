@@ -9,12 +9,14 @@ import { QueryState } from '../../components/QueryState';
 import { useOpenLink } from '../../hooks/device/useOpenLink';
 import { toApiError } from '../../services/api/apiError';
 import type { GroupResponse } from '../../services/api/generatedApi';
-import { messagesApi, useGetChatQuery } from '../../services/api/messagesApi';
+import { messagesApi, updateChatHistory, useGetChatQuery } from '../../services/api/messagesApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
-import { findMessage } from '../../services/chat/chatHistory';
-import { retainChatHistory } from '../../services/chat/chatSync';
+import { findMessage, trimHistory } from '../../services/chat/chatHistory';
+import { WITHOUT_REFETCH } from '../../services/feed/feedQueries';
+import { syncGroup } from '../../services/feed/syncGroup';
 import { useChatPresence } from '../../services/realtime/useChatPresence';
-import { useAppDispatch } from '../../store/hooks';
+import { selectHasSyncFailed } from '../../store/feedSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Composer } from './composer/Composer';
 import type { ChatRow } from './list/chatRows';
@@ -45,10 +47,13 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
 
   const chatQuery = useGetChatQuery({ groupId });
   const { data: history, error } = chatQuery;
-  useEffect(() => dispatch(retainChatHistory(groupId)), [dispatch, groupId]);
+  const hasSyncFailed = useAppSelector((state) => selectHasSyncFailed(state, groupId));
+  const hasRefreshFailed = hasSyncFailed || (error && toApiError(error).code !== 'offline');
+  useEffect(() => () => dispatch(updateChatHistory(groupId, trimHistory)), [dispatch, groupId]);
   useChatPresence(groupId, isVisible);
-  // The rows read these two from the cache.
-  restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId });
+  // The rows read the restaurants, their ratings and the signature from the cache.
+  restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
+  restaurantsApi.endpoints.refreshRatings.useQuerySubscription({ groupId });
   messagesApi.endpoints.getPhotoAccess.useQuerySubscription({ groupId }, PHOTO_ACCESS_OPTIONS);
 
   const handlers = useMemo<RowHandlers>(
@@ -77,11 +82,11 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
           )}
         </QueryState>
       </View>
-      {history && error && toApiError(error).code !== 'offline' && (
+      {history && hasRefreshFailed && (
         <InlineAlert
           tone="warning"
           message={t('history.refreshFailed')}
-          action={{ label: t('common:retry'), onPress: () => void chatQuery.refetch() }}
+          action={{ label: t('common:retry'), onPress: () => void dispatch(syncGroup(groupId)) }}
           style={styles.alert}
         />
       )}

@@ -10,8 +10,7 @@ import { useCopyText } from '../../hooks/device/useCopyText';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { MessageResponse } from '../../services/api/generatedApi';
 import { useDeleteMessageMutation } from '../../services/api/messagesApi';
-import { eraseMessage } from '../../services/chat/chatSync';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { splitLinks } from './rows/links';
 import type { ActionTarget } from './rows/MessageRow';
@@ -28,7 +27,6 @@ export function MessageActionSheet({
   onClose,
 }: MessageActionSheetProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const copyText = useCopyText();
   const showErrorToast = useErrorToast();
@@ -45,7 +43,6 @@ export function MessageActionSheet({
     });
     if (!isConfirmed) return;
     await sendDeletion({ groupId, messageId }).unwrap();
-    await dispatch(eraseMessage({ groupId, messageId }));
   }
 
   const { text, message } = target ?? {};

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Screen as NativeScreen, ScreenContainer } from 'react-native-screens';
@@ -11,6 +11,8 @@ import { TopTabs } from '../../components/TopTabs';
 import { useUserCoordinateRefresh } from '../../hooks/device/useUserCoordinateRefresh';
 import type { GroupTab, RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
+import { syncGroup } from '../../services/feed/syncGroup';
+import { useAppDispatch } from '../../store/hooks';
 import { ChatTab } from '../Chat/ChatTab';
 import { GroupHeader } from './header/GroupHeader';
 import { MembersTab } from './members/MembersTab';
@@ -21,6 +23,9 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
   const { groupId, tab = 'restaurants' } = route.params;
   const isFocused = useIsFocused();
   useUserCoordinateRefresh();
+  const dispatch = useAppDispatch();
+  // It covers a socket that is down without the app knowing.
+  useEffect(() => void dispatch(syncGroup(groupId)), [dispatch, groupId]);
 
   function selectTab(nextTab: GroupTab): void {
     Keyboard.dismiss();
@@ -37,7 +42,7 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
             {
               value: 'chat',
               label: t('tabs.chat'),
-              badgeCount: tab === 'chat' ? 0 : group.unreadCount,
+              badgeCount: group.unreadCount,
               badgeLabel: t('common:unreadCount', { count: group.unreadCount }),
             },
             {

@@ -17,6 +17,8 @@ import { useJoinRequest } from './useJoinRequest';
 
 /** The scanner and the code sheet have just looked the code up, and lookups are rate-limited. */
 const LOOKUP_MAX_AGE_SECONDS = 5;
+/** A non-member gets no event when the group is renamed or deleted, or its code is replaced. */
+const LOOKUP_INTERVAL_MS = 30_000;
 
 export function InvitedGroup({ inviteCode }: { inviteCode: string }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +30,12 @@ export function InvitedGroup({ inviteCode }: { inviteCode: string }): ReactEleme
     refetch,
   } = useGetInvitedGroupQuery(
     { code: inviteCode },
-    { refetchOnMountOrArgChange: LOOKUP_MAX_AGE_SECONDS, refetchOnFocus: false },
+    {
+      refetchOnMountOrArgChange: LOOKUP_MAX_AGE_SECONDS,
+      refetchOnFocus: LOOKUP_MAX_AGE_SECONDS,
+      pollingInterval: LOOKUP_INTERVAL_MS,
+      skipPollingIfUnfocused: true,
+    },
   );
   const isCodeInvalid = toApiError(error).code === 'invite_not_found';
 

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import type { QueryResult } from '../../components/QueryState';
 import { groupsApi, useListGroupsQuery } from '../../services/api/groupsApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
+import { WITHOUT_REFETCH } from '../../services/feed/feedQueries';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { type GroupRestaurants, groupPlacesByCity, type SavedCity } from './savedPlaces';
@@ -15,7 +16,7 @@ export interface SavedCitiesQuery extends QueryResult<SavedCity[]> {
   refetch(): { unwrap(): Promise<unknown> };
 }
 
-const { listRestaurants } = restaurantsApi.endpoints;
+const { listRestaurants, refreshRatings } = restaurantsApi.endpoints;
 const selectGroupsQuery = groupsApi.endpoints.listGroups.select();
 
 /** Keeps its result when a message changes a group's unread count, latest message or position. */
@@ -39,9 +40,15 @@ export function useSavedCities(): SavedCitiesQuery {
   const groups = useAppSelector(selectGroups);
 
   useEffect(() => {
-    const subscriptions = groups.map(({ id }) =>
-      dispatch(listRestaurants.initiate({ groupId: id }, { forceRefetch: true })),
-    );
+    const subscriptions = groups.flatMap(({ id: groupId }) => [
+      dispatch(
+        listRestaurants.initiate(
+          { groupId },
+          { forceRefetch: false, subscriptionOptions: WITHOUT_REFETCH },
+        ),
+      ),
+      dispatch(refreshRatings.initiate({ groupId }, { forceRefetch: true })),
+    ]);
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
   }, [dispatch, groups]);
 

@@ -15,6 +15,8 @@ test('a response that predates the end of a membership does not restore the grou
   await groupsQuery;
   mockApi({ 'GET /groups': () => delayResponse(GROUP_LIST, 100) });
   void groupsQuery.refetch();
+  await jest.advanceTimersByTimeAsync(0);
+  mockApi();
 
   store.dispatch(endMembership(GROUP.id, 'removed'));
   await jest.advanceTimersByTimeAsync(100);

@@ -1,7 +1,10 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { clearGroupCache } from '../../store/clearGroupCache';
 import type { AppThunk, RootState } from '../../store/types';
+import { createFeedHook } from '../feed/feedQueries';
+import { mergeGroups } from '../feed/groupSummary';
 import { generatedApi, type GroupListResponse, type GroupResponse } from './generatedApi';
 
 /** `unknown` means that the group was missing from a refetched group list. */
@@ -27,12 +30,20 @@ export function updateGroupList(recipe: (groupList: GroupListResponse) => void):
   };
 }
 
-/** Dispatches `update` at once, and again over a group list in flight, which may predate it. */
-export function applyGroupListChange(update: AppThunk): AppThunk {
-  return (dispatch) => {
-    dispatch(update);
-    const runningQuery = dispatch(generatedApi.util.getRunningQueryThunk('listGroups', undefined));
-    void runningQuery?.then(() => dispatch(update));
+/** Does nothing if the group is not in the cached list. */
+export function updateGroupSummary(
+  groupId: string,
+  update: (group: GroupResponse) => GroupResponse,
+): AppThunk {
+  return (dispatch, getState) => {
+    const group = selectGroup(getState(), groupId);
+    const updated = group && copyWithStructuralSharing(group, update(group));
+    if (!updated || updated === group) return;
+    dispatch(
+      updateGroupList((groupList) => {
+        groupList.groups[groupList.groups.findIndex(({ id }) => id === groupId)] = updated;
+      }),
+    );
   };
 }
 
@@ -45,20 +56,32 @@ export function endMembership(groupId: string, reason: MembershipEndReason): App
     const group = selectGroup(getState(), groupId);
     if (!group) return;
     dispatch(membershipEnded({ group, reason }));
-    const removeGroup = updateGroupList((groupList) => {
-      groupList.groups = groupList.groups.filter(({ id }) => id !== groupId);
-    });
-    dispatch(applyGroupListChange(removeGroup));
+    // A response in flight may still list the group.
+    dispatch(generatedApi.util.getRunningQueryThunk('listGroups', undefined))?.abort();
+    dispatch(
+      updateGroupList((groupList) => {
+        groupList.groups = groupList.groups.filter(({ id }) => id !== groupId);
+      }),
+    );
     dispatch(clearGroupCache(groupId));
+    dispatch(generatedApi.util.invalidateTags(['GroupList']));
   };
 }
 
 export const groupsApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    listGroups: { providesTags: ['GroupList'] },
+    listGroups: {
+      providesTags: ['GroupList'],
+      merge: (draft, fetched) => {
+        const cached = original(draft) ?? draft;
+        const groups = fetched.groups.map((group) =>
+          mergeGroups(cached.groups.find(({ id }) => id === group.id) ?? group, group),
+        );
+        return copyWithStructuralSharing(cached, { ...fetched, groups });
+      },
+    },
     createGroup: { invalidatesTags: ['GroupList'] },
     updateGroup: {
-      invalidatesTags: ['GroupList'],
       onQueryStarted({ groupId, updateGroupRequest }, { dispatch, queryFulfilled }) {
         const optimisticUpdate = dispatch(
           generatedApi.util.updateQueryData('listGroups', undefined, ({ groups }) => {
@@ -71,21 +94,6 @@ export const groupsApi = generatedApi.enhanceEndpoints({
     },
     deleteGroup: { invalidatesTags: ['GroupList'] },
     leaveGroup: { invalidatesTags: ['GroupList'] },
-    listMembers: {
-      providesTags: (_data, _error, { groupId }) => [{ type: 'Members', id: groupId }],
-    },
-    removeMember: {
-      invalidatesTags: (_data, _error, { groupId }) => [
-        'GroupList',
-        { type: 'Members', id: groupId },
-      ],
-    },
-    transferOwnership: {
-      invalidatesTags: (_data, _error, { groupId }) => [
-        'GroupList',
-        { type: 'Members', id: groupId },
-      ],
-    },
   },
 });
 
@@ -93,9 +101,12 @@ export const {
   useCreateGroupMutation,
   useDeleteGroupMutation,
   useLeaveGroupMutation,
-  useListGroupsQuery,
-  useListMembersQuery,
   useRemoveMemberMutation,
   useTransferOwnershipMutation,
   useUpdateGroupMutation,
 } = groupsApi;
+export const useListMembersQuery = createFeedHook(groupsApi.useListMembersQuery);
+
+/** Each new socket connection refetches the list, so a network change does not. */
+export const useListGroupsQuery: typeof groupsApi.useListGroupsQuery = (arg, options) =>
+  groupsApi.useListGroupsQuery(arg, { refetchOnReconnect: false, ...options });

@@ -1,29 +1,33 @@
 import { generatedApi } from './generatedApi';
 
+const decidesRequest = {
+  invalidatesTags: (_data: unknown, _error: unknown, { groupId }: { groupId: string }) =>
+    [{ type: 'JoinRequests', id: groupId }] as const,
+};
+
 export const joiningApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getInvite: { providesTags: (_data, _error, { groupId }) => [{ type: 'Invite', id: groupId }] },
     regenerateInvite: {
-      invalidatesTags: (_data, _error, { groupId }) => [{ type: 'Invite', id: groupId }],
+      // After an error the code may have been replaced all the same.
+      invalidatesTags: (_data, error, { groupId }) =>
+        error ? [{ type: 'Invite', id: groupId }] : [],
+      async onQueryStarted(arg, { dispatch, queryFulfilled }) {
+        const response = await queryFulfilled.catch(() => null);
+        if (response)
+          dispatch(generatedApi.util.updateQueryData('getInvite', arg, () => response.data));
+      },
     },
-    createJoinRequest: { invalidatesTags: ['GroupList'] },
+    getInvitedGroup: { providesTags: ['InvitedGroup'] },
+    createJoinRequest: {
+      invalidatesTags: (_data, error) => (error ? ['GroupList', 'InvitedGroup'] : ['GroupList']),
+    },
     cancelJoinRequest: { invalidatesTags: ['GroupList'] },
     listJoinRequests: {
       providesTags: (_data, _error, { groupId }) => [{ type: 'JoinRequests', id: groupId }],
     },
-    approveJoinRequest: {
-      invalidatesTags: (_data, _error, { groupId }) => [
-        'GroupList',
-        { type: 'JoinRequests', id: groupId },
-        { type: 'Members', id: groupId },
-      ],
-    },
-    rejectJoinRequest: {
-      invalidatesTags: (_data, _error, { groupId }) => [
-        'GroupList',
-        { type: 'JoinRequests', id: groupId },
-      ],
-    },
+    approveJoinRequest: decidesRequest,
+    rejectJoinRequest: decidesRequest,
   },
 });
 

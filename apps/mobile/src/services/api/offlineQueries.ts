@@ -1,21 +1,31 @@
 import { trimHistory } from '../chat/chatHistory';
+import {
+  upgradeAccount,
+  upgradeGroupList,
+  upgradeHistory,
+  upgradeMembers,
+  upgradePoll,
+  upgradeRestaurants,
+} from '../offline/upgradeData';
 
 export interface OfflineQueryRule {
   /** Stored before all other entries, which are unreachable offline without it. */
   hasPriority?: boolean;
   /** Returns the part of the cached data to store. Required when the data can grow without bound. */
   trimData?: (data: never) => unknown;
+  /** Completes data that another version of the app stored. */
+  upgradeData?: (data: never) => unknown;
 }
 
 /** The query endpoints whose results are stored on the device and stay readable offline. */
 export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
-  getAccount: { hasPriority: true },
-  getChat: { trimData: trimHistory },
+  getAccount: { hasPriority: true, upgradeData: upgradeAccount },
+  getChat: { trimData: trimHistory, upgradeData: upgradeHistory },
   getPhotoAccess: {},
-  getPoll: {},
-  listGroups: { hasPriority: true },
-  listMembers: {},
-  listRestaurants: {},
+  getPoll: { upgradeData: upgradePoll },
+  listGroups: { hasPriority: true, upgradeData: upgradeGroupList },
+  listMembers: { upgradeData: upgradeMembers },
+  listRestaurants: { upgradeData: upgradeRestaurants },
   listReviews: {},
   listVisits: {},
 };

@@ -4,7 +4,7 @@ import { createTestMessage } from '../../../dev/testing/createTestMessage';
 import {
   getNewestSequenceNumber,
   insertMessages,
-  markMessageDeleted,
+  applyMessageChanges,
   mergeHistories,
   renameMessageUser,
   trimHistory,
@@ -54,7 +54,9 @@ describe('mergeHistories', () => {
   });
 
   test('an outdated response does not restore a deleted message', () => {
-    const cached = markMessageDeleted(createRun(0, 1), 'message-1');
+    const cached = applyMessageChanges(createRun(0, 1), [
+      createTestMessage(1, { isDeleted: true, text: null }),
+    ]);
 
     expect(mergeHistories(cached, createRun(0, 2)).messages[0]).toMatchObject({
       isDeleted: true,

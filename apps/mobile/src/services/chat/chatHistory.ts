@@ -1,3 +1,5 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+
 import type { MessageResponse, MessageWindowResponse } from '../api/generatedApi';
 
 /**
@@ -32,18 +34,7 @@ export function findMessage(
   return history.messages[sequenceNumber - history.previousSequenceNumber - 1];
 }
 
-/** Only a deletion and the two names change after posting, and a deletion is final. */
-function isOutdated(cached: MessageResponse, fetched: MessageResponse): boolean {
-  if (cached.isDeleted !== fetched.isDeleted) return fetched.isDeleted;
-  if (cached.senderName !== fetched.senderName) return true;
-  return (
-    'subjectName' in cached &&
-    'subjectName' in fetched &&
-    cached.subjectName !== fetched.subjectName
-  );
-}
-
-/** Returns the union of two runs or, if a gap separates them, the newer run. */
+/** Returns the union of two runs or, if a gap separates them, the newer run. A cached message wins. */
 export function mergeHistories(cached: ChatHistory, fetched: ChatHistory): ChatHistory {
   const cachedEnd = getNewestSequenceNumber(cached);
   const fetchedEnd = getNewestSequenceNumber(fetched);
@@ -55,11 +46,7 @@ export function mergeHistories(cached: ChatHistory, fetched: ChatHistory): ChatH
   const messages = [
     ...older.messages,
     ...newer.messages.slice(getNewestSequenceNumber(older) - newer.previousSequenceNumber),
-  ].map((message) => {
-    const cachedMessage = findMessage(cached, message.sequenceNumber) ?? message;
-    const fetchedMessage = findMessage(fetched, message.sequenceNumber) ?? message;
-    return isOutdated(cachedMessage, fetchedMessage) ? fetchedMessage : cachedMessage;
-  });
+  ].map((message) => findMessage(cached, message.sequenceNumber) ?? message);
   return replaceMessages(older, messages);
 }
 
@@ -70,18 +57,16 @@ export function insertMessages(history: ChatHistory, messages: MessageResponse[]
   return mergeHistories(history, createRun(first, messages));
 }
 
-export function markMessageDeleted(history: ChatHistory, messageId: string): ChatHistory {
-  return mapMessages(history, (message) =>
-    message.id === messageId ? eraseMessageContent(message) : message,
-  );
-}
-
-export function eraseMessageContent(message: MessageResponse): MessageResponse {
-  if (message.isDeleted) return message;
-  if (message.kind === 'text')
-    return { ...message, isDeleted: true, text: null, hasMapLink: false };
-  if (message.kind === 'photo') return { ...message, isDeleted: true, photo: null };
-  return { ...message, isDeleted: true };
+/** Replaces each of `changed` that is in the run, and appends those that follow it. */
+export function applyMessageChanges(history: ChatHistory, changed: MessageResponse[]): ChatHistory {
+  const messages = [...history.messages];
+  for (const message of [...changed].sort((a, b) => a.sequenceNumber - b.sequenceNumber)) {
+    const index = message.sequenceNumber - history.previousSequenceNumber - 1;
+    if (index >= 0 && index <= messages.length) {
+      messages[index] = copyWithStructuralSharing(messages[index], message);
+    }
+  }
+  return replaceMessages(history, messages);
 }
 
 /** A null `displayName` means that the account was deleted. */

@@ -1,79 +1,46 @@
-import type {
-  MessageResponse,
-  MessageWindowResponse,
-  NewerMessagesResponse,
-} from '../api/generatedApi';
+import type { AppThunk } from '../../store/types';
+import { fetchJson } from '../api/fetchJson';
+import type { MessageWindowResponse, NewerMessagesResponse } from '../api/generatedApi';
 import {
   createHistory,
   getNewestSequenceNumber,
   insertMessages,
   mergeHistories,
-  trimHistory,
   type ChatHistory,
 } from './chatHistory';
 
-/** One group's two history routes, and its entry in the cache. A failed request rejects. */
-export interface HistoryContext {
-  fetchWindow(before?: string): Promise<MessageWindowResponse>;
-  fetchNewer(after: number): Promise<NewerMessagesResponse>;
-  getHistory(): ChatHistory | undefined;
-  /** Does nothing if the chat is not cached. */
-  updateHistory(update: (history: ChatHistory) => ChatHistory): void;
+/** If more messages than this were missed, a chat starts again from its newest window. */
+const MAX_GAP_MESSAGE_COUNT = 1000;
+
+/** Fetches the window that ends at `before` or, if that is empty, the next one with a message. */
+export function fetchWindow(groupId: string, before?: string): AppThunk<Promise<ChatHistory>> {
+  return async (dispatch) => {
+    const request = { url: `/groups/${groupId}/messages`, params: { before } };
+    const page = await dispatch(fetchJson<MessageWindowResponse>(request));
+    return page.messages.length === 0 && page.nextBefore
+      ? dispatch(fetchWindow(groupId, page.nextBefore))
+      : createHistory(page);
+  };
 }
 
-/** Passes each page that follows `after` to `onPage`, until one reaches `until` or is the last. */
-async function fetchRange(
-  context: HistoryContext,
-  { after, until = Infinity }: { after: number; until?: number },
-  onPage: (messages: MessageResponse[]) => void,
-): Promise<void> {
-  for (let cursor = after, hasMore = true; hasMore && cursor < until;) {
-    const page = await context.fetchNewer(cursor);
-    onPage(page.messages);
-    cursor += page.messages.length;
-    hasMore = page.hasMore;
-  }
-}
+/** Fetches the newest window, and the current state of the messages from `cached` up to it. */
+export function fetchHistory(
+  groupId: string,
+  cached?: ChatHistory,
+): AppThunk<Promise<ChatHistory>> {
+  return async (dispatch) => {
+    const latest = await dispatch(fetchWindow(groupId));
+    const gapEnd = latest.previousSequenceNumber;
+    if (!cached || gapEnd - getNewestSequenceNumber(cached) > MAX_GAP_MESSAGE_COUNT) return latest;
 
-/**
- * Fetches the newest window, then reads the cached messages before it again, because a deletion or
- * a rename may have been missed. If a gap separates the cache from the window, `keepsHistory`
- * decides between fetching the gap and starting again from the window.
- */
-export async function refreshHistory(
-  context: HistoryContext,
-  { keepsHistory }: { keepsHistory: boolean },
-): Promise<ChatHistory> {
-  if (!keepsHistory) context.updateHistory(trimHistory);
-  const latest = createHistory(await context.fetchWindow());
-  context.updateHistory((history) =>
-    keepsHistory && latest.previousSequenceNumber > getNewestSequenceNumber(history)
-      ? history
-      : mergeHistories(history, latest),
-  );
-
-  const after = (context.getHistory() ?? latest).previousSequenceNumber;
-  await fetchRange(context, { after, until: latest.previousSequenceNumber }, (messages) =>
-    context.updateHistory((history) => insertMessages(history, messages)),
-  );
-  return mergeHistories(context.getHistory() ?? latest, latest);
-}
-
-export async function appendNewerMessages(context: HistoryContext): Promise<void> {
-  const cached = context.getHistory();
-  if (!cached) return;
-  await fetchRange(context, { after: getNewestSequenceNumber(cached) }, (messages) =>
-    context.updateHistory((history) => insertMessages(history, messages)),
-  );
-}
-
-/** Prepends one window, or one page of a capped window. */
-export async function prependOlderMessages(context: HistoryContext): Promise<void> {
-  let before = context.getHistory()?.nextBefore;
-  while (before) {
-    const older = createHistory(await context.fetchWindow(before));
-    context.updateHistory((history) => mergeHistories(history, older));
-    // The cursor of a trimmed history can precede an empty window.
-    before = older.messages.length === 0 ? older.nextBefore : null;
-  }
+    let history: ChatHistory = { ...cached, messages: [] };
+    for (let hasMore = true; hasMore && getNewestSequenceNumber(history) < gapEnd;) {
+      const params = { after: getNewestSequenceNumber(history) };
+      const url = `/groups/${groupId}/messages/newer`;
+      const page = await dispatch(fetchJson<NewerMessagesResponse>({ url, params }));
+      history = insertMessages(history, page.messages);
+      hasMore = page.hasMore;
+    }
+    return history.messages.length === 0 ? latest : mergeHistories(history, latest);
+  };
 }

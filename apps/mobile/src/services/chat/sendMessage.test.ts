@@ -5,7 +5,7 @@ import { selectSendAttempt } from '../../store/chatActivitySlice';
 import { selectOutgoingMessages } from '../../store/outboxSlice';
 import { signedIn, signedOut } from '../../store/sessionSlice';
 import { messagesApi, selectChatHistory } from '../api/messagesApi';
-import { receiveMessage, syncMessages } from './chatSync';
+import { receiveMessage } from './chatSync';
 import { attemptSend, sendPhoto, sendText } from './sendMessage';
 
 jest.useFakeTimers();
@@ -118,7 +118,7 @@ test('a failed text is not sent again after a reconnection', async () => {
   restoreRoute();
   controls.setState({ isOnline: false });
   controls.setState({ isOnline: true });
-  await dispatch(syncMessages(groupId));
+  await dispatch(messagesApi.endpoints.getChat.initiate({ groupId }));
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(getStatus()).toBe('failed');
@@ -136,14 +136,13 @@ test('an event resolves a send whose response was lost', async () => {
 });
 
 test('an accepted text stays in the outbox while the gap before it is missing', async () => {
-  const { server, dispatch, failRoute, getOutbox } = await setUpChat();
+  const { server, dispatch, getOutbox } = await setUpChat();
   server.addMessages(2);
-  failRoute(`GET ${MESSAGES_PATH}/newer`);
   dispatch(sendText(groupId, 'Hello'));
   await flushRequests();
   expect(getOutbox()).toMatchObject([{ sequenceNumber: 3 }]);
 
-  await dispatch(syncMessages(groupId));
+  await dispatch(messagesApi.endpoints.getChat.initiate({ groupId }));
   expect(getOutbox()).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import type { StartListening } from '../../startup/createListeners';
 import { clearGroupCache } from '../../store/clearGroupCache';
 import { signedOut } from '../../store/sessionSlice';
 import { groupsApi, selectGroup } from '../api/groupsApi';
-import { getLastSequenceNumber } from '../realtime/groupListUpdates';
+import { getLastSequenceNumber } from '../feed/groupSummary';
 import { cancelNotifications, clearNotifications } from './inbox';
 import { cancelChatNotifications } from './notificationThunks';
 

@@ -1,6 +1,7 @@
 import type { StorageAdapter } from '../../device/types';
 import { OFFLINE_QUERIES } from '../api/offlineQueries';
-import { isOfflineEntry, type QueryEntry } from './retention';
+import type { QueryEntry } from '../api/queryEntries';
+import { isOfflineEntry } from './retention';
 import { parseQuery, serializeQuery, type StoredQuery } from './storedQuery';
 
 const KEY_PREFIX = 'query:';

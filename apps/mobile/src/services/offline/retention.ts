@@ -1,14 +1,21 @@
-import type { Middleware, UnknownAction } from '@reduxjs/toolkit';
-import type { QueryCacheKey } from '@reduxjs/toolkit/query';
+import type { Reducer } from '@reduxjs/toolkit';
 
-import type { AppThunk, RootState } from '../../store/types';
+import type { StartListening } from '../../startup/createListeners';
+import { clearGroupCache } from '../../store/clearGroupCache';
 import { toApiError } from '../api/apiError';
 import { baseApi } from '../api/baseApi';
 import { OFFLINE_QUERIES } from '../api/offlineQueries';
+import {
+  getArgGroupId,
+  initiateQuery,
+  type QueryEntry,
+  type QuerySubscription,
+} from '../api/queryEntries';
 
-export type QueryEntry = NonNullable<RootState['api']['queries'][string]>;
-
-const { removeQueryResult } = baseApi.internalActions;
+const RETAINING_OPTIONS = {
+  forceRefetch: false,
+  subscriptionOptions: { refetchOnFocus: false, refetchOnReconnect: false },
+};
 
 /** Whether `entry` must stay readable offline. After a 404 the user no longer has access to it. */
 export function isOfflineEntry(entry: QueryEntry | undefined): entry is QueryEntry {
@@ -19,31 +26,31 @@ export function isOfflineEntry(entry: QueryEntry | undefined): entry is QueryEnt
   );
 }
 
-function evictQuery(cacheKey: string): UnknownAction {
-  const action = removeQueryResult({ queryCacheKey: cacheKey as QueryCacheKey });
-  return { ...action, isEviction: true };
+/** RTK Query removes an entry that has no subscriber, so each offline entry gets one. */
+export function addRetentionListener(startListening: StartListening): void {
+  const subscriptions = new Map<string, QuerySubscription>();
+  startListening({
+    predicate: (_action, state, previousState) => state.api.queries !== previousState.api.queries,
+    effect: (_action, { dispatch, getState }) => {
+      const { queries } = getState().api;
+      for (const [cacheKey, subscription] of subscriptions) {
+        if (isOfflineEntry(queries[cacheKey])) continue;
+        subscriptions.delete(cacheKey);
+        subscription.unsubscribe();
+      }
+      for (const [cacheKey, entry] of Object.entries(queries)) {
+        if (!isOfflineEntry(entry) || subscriptions.has(cacheKey)) continue;
+        subscriptions.set(cacheKey, dispatch(initiateQuery(entry, RETAINING_OPTIONS)));
+      }
+    },
+  });
 }
 
-/**
- * RTK Query removes an entry without subscribers when it expires, when its tag is invalidated and
- * on reconnection. Offline entries stay instead; the next subscriber refetches them.
- */
-export const retainOfflineQueries: Middleware<object, RootState> =
-  ({ getState }) =>
-  (next) =>
-  (action) => {
-    const isRetained =
-      removeQueryResult.match(action) &&
-      !('isEviction' in action) &&
-      isOfflineEntry(getState().api.queries[action.payload.queryCacheKey]);
-    return isRetained ? action : next(action);
-  };
-
-export function evictGroupQueries(groupId: string): AppThunk {
-  return (dispatch, getState) => {
-    for (const [cacheKey, entry] of Object.entries(getState().api.queries)) {
-      const arg = entry?.originalArgs as { groupId?: string } | undefined;
-      if (arg?.groupId === groupId) dispatch(evictQuery(cacheKey));
-    }
-  };
-}
+/** The query cache's reducer, which also removes a group's entries on `clearGroupCache`. */
+export const queryCacheReducer: Reducer<ReturnType<typeof baseApi.reducer>> = (state, action) => {
+  if (!state || !clearGroupCache.match(action)) return baseApi.reducer(state, action);
+  const otherEntries = Object.entries(state.queries).filter(
+    ([, entry]) => getArgGroupId(entry?.originalArgs) !== action.payload,
+  );
+  return { ...state, queries: Object.fromEntries(otherEntries) };
+};

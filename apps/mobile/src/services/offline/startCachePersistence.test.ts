@@ -14,7 +14,7 @@ const GROUP = { groupId: 'group-1' };
 
 const { endpoints } = baseApi.injectEndpoints({
   endpoints: (build) => {
-    const definition = { query: () => ({ url: '/rows' }), providesTags: ['Members'] };
+    const definition = { query: () => ({ url: '/rows' }), providesTags: ['Reviews'] };
     return {
       listRows: build.query(definition),
       listTrimmedRows: build.query(definition),
@@ -107,7 +107,7 @@ test('a 404 removes the stored data', async () => {
 
 test.each([
   ['expiry', () => jest.advanceTimersByTime(3_600_000)],
-  ['invalidation', ({ store }) => store.dispatch(baseApi.util.invalidateTags(['Members']))],
+  ['invalidation', ({ store }) => store.dispatch(baseApi.util.invalidateTags(['Reviews']))],
   [
     'reconnection',
     ({ controls }) => [false, true].forEach((isOnline) => controls.setState({ isOnline })),

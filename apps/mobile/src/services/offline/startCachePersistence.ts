@@ -1,9 +1,11 @@
 import type { Device, Unsubscribe } from '../../device/types';
+import { revisionsSet, selectRevisions } from '../../store/feedSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import type { AppStore } from '../../store/types';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { baseApi } from '../api/baseApi';
 import { QueryStorage } from './QueryStorage';
+import { loadRevisions, saveRevisions } from './storedRevisions';
 
 /** A burst of changes within this interval causes one write. */
 const SAVE_DELAY_MS = 200;
@@ -18,6 +20,7 @@ export async function startCachePersistence(
     const queries = await queryStorage.load(selectUserId(store.getState()));
     // `baseApi` has every endpoint at run time, but none in its type.
     store.dispatch(baseApi.util.upsertQueryEntries(queries as never[]));
+    store.dispatch(revisionsSet(await loadRevisions(storage)));
   } catch (error) {
     crashReporter.reportError(error);
   }
@@ -26,10 +29,13 @@ export async function startCachePersistence(
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   const enqueueTask = createTaskQueue();
 
-  function saveCache(): Promise<void> {
+  async function saveCache(): Promise<void> {
     const state = store.getState();
-    savedQueries = state.api.queries;
-    return queryStorage.save(state.api.queries, selectUserId(state));
+    const { queries } = state.api;
+    savedQueries = queries;
+    await queryStorage.save(queries, selectUserId(state));
+    const revisions = Object.entries(selectRevisions(state)).filter(([key]) => key in queries);
+    await saveRevisions(storage, Object.fromEntries(revisions));
   }
 
   function scheduleSave(): void {

@@ -1,10 +1,10 @@
 import { API_SCHEMA_HASH } from '../api/generatedLimits';
 import { OFFLINE_QUERIES } from '../api/offlineQueries';
-import type { QueryEntry } from './retention';
+import type { QueryEntry } from '../api/queryEntries';
 
-/** Increase when a hand-written endpoint changes its cached shape. The hash covers the others. */
+/** Increasing it discards every stored query. A new field needs only a default in `upgradeData.ts`. */
 const FORMAT_VERSION = 1;
-const CACHE_VERSION = `${FORMAT_VERSION}.${API_SCHEMA_HASH}`;
+export const CACHE_VERSION = `${FORMAT_VERSION}.${API_SCHEMA_HASH}`;
 
 export interface StoredQuery {
   version: string;
@@ -29,15 +29,18 @@ export function serializeQuery(entry: QueryEntry, userId: string): string {
   return JSON.stringify(query);
 }
 
-/** Returns null if `text` is malformed, or belongs to another cache version or account. */
+/** Returns null if `text` is malformed, or belongs to another format or account. */
 export function parseQuery(text: string, userId: string | null): StoredQuery | null {
   try {
     const query = JSON.parse(text) as StoredQuery;
     const isUsable =
-      query.version === CACHE_VERSION &&
+      query.version.startsWith(`${FORMAT_VERSION}.`) &&
       query.userId === userId &&
       query.endpointName in OFFLINE_QUERIES;
-    return isUsable ? query : null;
+    if (!isUsable) return null;
+    const upgradeData = OFFLINE_QUERIES[query.endpointName]?.upgradeData;
+    const needsUpgrade = upgradeData && query.version !== CACHE_VERSION;
+    return needsUpgrade ? { ...query, value: upgradeData(query.value as never) } : query;
   } catch {
     return null;
   }

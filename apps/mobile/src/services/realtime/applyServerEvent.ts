@@ -1,58 +1,81 @@
 import { selectUserId, signedOut } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
-import type { ServerEvent } from '../api/generatedApi';
-import { endMembership } from '../api/groupsApi';
-import { receiveMessage, syncMessages } from '../chat/chatSync';
+import { baseApi } from '../api/baseApi';
+import type { HeartbeatEvent, ServerEvent } from '../api/generatedApi';
+import { endMembership, selectGroup, selectGroups } from '../api/groupsApi';
+import {
+  receiveMessageEvent,
+  receivePosition,
+  receiveRevision,
+  syncGroup,
+} from '../feed/syncGroup';
 import { cancelChatNotifications, receiveNotification } from '../notifications/notificationThunks';
-import { addLatestMessage, applyUnreadCount } from './groupListUpdates';
-import { recoverLostEvents } from './recovery';
-import { getGroupTags, refetchRequested, type CacheTags } from './refetch';
 
-/** Events can arrive twice, out of order, or during a fetch of the data that they change. */
+const { invalidateTags } = baseApi.util;
+
+/** Fetches what has no revision, and so could change unnoticed while there was no connection. */
+export function refetchAfterConnection(): AppThunk {
+  return (dispatch) =>
+    void dispatch(invalidateTags(['Account', 'GroupList', 'Invite', 'JoinRequests']));
+}
+
+function applyHeartbeat({ chats }: HeartbeatEvent): AppThunk {
+  return (dispatch, getState) => {
+    if (selectGroups(getState())?.length !== chats.length) dispatch(invalidateTags(['GroupList']));
+    for (const position of chats) {
+      const cachedRevision = selectGroup(getState(), position.groupId)?.revision ?? 0;
+      dispatch(receivePosition(position));
+      // Either an event overtook the heartbeat, or the database was restored from a backup.
+      if (position.revision < cachedRevision) void dispatch(syncGroup(position.groupId));
+    }
+  };
+}
+
+/** Events can be lost, arrive twice or out of order, or overlap a fetch of the same data. */
 export function applyServerEvent(event: ServerEvent): AppThunk {
   return (dispatch, getState) => {
-    const refetchTags = (...tags: CacheTags): void => void dispatch(refetchRequested(tags));
-
     switch (event.type) {
       case 'message:new':
-        dispatch(addLatestMessage(event.message));
-        void dispatch(receiveMessage(event.message));
+        dispatch(receiveMessageEvent(event));
+        break;
+      case 'group:changed':
+        dispatch(receiveRevision(event.groupId, event.revision));
+        break;
+      case 'heartbeat':
+        dispatch(applyHeartbeat(event));
         break;
       case 'unread:changed':
-        dispatch(applyUnreadCount(event));
+        dispatch(receivePosition(event));
         if (event.unreadCount === 0) dispatch(cancelChatNotifications(event.groupId));
         break;
       case 'request:new':
       case 'request:decided':
-        refetchTags('GroupList', { type: 'JoinRequests', id: event.groupId });
+        dispatch(invalidateTags(['GroupList', { type: 'JoinRequests', id: event.groupId }]));
         break;
       case 'member:removed':
+        // The other members learn of it from the revision that follows.
         if (event.userId === selectUserId(getState())) {
           dispatch(endMembership(event.groupId, event.isVoluntary ? 'left' : 'removed'));
         }
-        refetchTags(...getGroupTags(event.groupId));
-        break;
-      case 'group:changed':
-      case 'invite:changed':
-      case 'note:changed':
-        refetchTags('Visits', 'Reviews', ...getGroupTags(event.groupId));
-        void dispatch(syncMessages(event.groupId));
         break;
       case 'group:deleted':
         dispatch(endMembership(event.groupId, 'deleted'));
-        refetchTags('GroupList');
+        dispatch(invalidateTags(['GroupList', 'InvitedGroup']));
+        break;
+      case 'invite:changed':
+        dispatch(invalidateTags([{ type: 'Invite', id: event.groupId }, 'InvitedGroup']));
+        break;
+      case 'note:changed':
+        dispatch(invalidateTags([{ type: 'Ratings', id: event.groupId }]));
         break;
       case 'account:changed':
-        refetchTags('Account');
+        dispatch(invalidateTags(['Account']));
         break;
       case 'notification:new':
         dispatch(receiveNotification(event.notification));
         break;
       case 'session:revoked':
         dispatch(signedOut('expired'));
-        break;
-      case 'heartbeat':
-        dispatch(recoverLostEvents(event.chats));
         break;
       default:
         // An event type that a newer server adds is ignored.

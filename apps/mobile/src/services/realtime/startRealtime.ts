@@ -5,10 +5,10 @@ import { selectIsOnline } from '../../store/connectivitySlice';
 import { connectionChanged } from '../../store/realtimeSlice';
 import { selectAccessToken, signedOut } from '../../store/sessionSlice';
 import type { AppStore, StoreDependencies } from '../../store/types';
-import { applyServerEvent } from './applyServerEvent';
-import { refetchAfterConnection } from './recovery';
+import type { ClientEvent } from '../api/generatedApi';
+import { applyServerEvent, refetchAfterConnection } from './applyServerEvent';
 import { buildSocketUrl, SocketClient } from './SocketClient';
-import { startPresenceReports } from './startPresenceReports';
+import { reportOfflineReads, startPresenceReports } from './startPresenceReports';
 
 /**
  * Keeps the session's socket connected while the device is online. The app does not close it in
@@ -22,28 +22,25 @@ export function startRealtime(
   const { dispatch, getState } = store;
   const socketUrl = buildSocketUrl(apiUrl);
   const isCurrentSession = (): boolean => selectAccessToken(getState()) === accessToken;
-  let isNewConnection = false;
 
   const client = new SocketClient({
     createSocket: () => device.network.createSocket(socketUrl, accessToken),
     onConnectionChange: (isConnected) => {
-      isNewConnection = isConnected;
       dispatch(connectionChanged(isConnected));
+      if (isConnected && isCurrentSession()) dispatch(refetchAfterConnection());
     },
     onEvent: (event) => {
       if (!isCurrentSession()) return;
-      if (isNewConnection && event.type === 'heartbeat') {
-        isNewConnection = false;
-        dispatch(refetchAfterConnection(event.chats));
-      }
       dispatch(applyServerEvent(event));
+      if (event.type === 'heartbeat') dispatch(reportOfflineReads(event.chats, sendEvent));
     },
     onSessionExpired: () => {
       if (isCurrentSession()) dispatch(signedOut('expired'));
     },
   });
+  const sendEvent = (event: ClientEvent): void => client.sendEvent(event);
 
-  const stopPresenceReports = startPresenceReports(dispatch, (event) => client.sendEvent(event));
+  const stopPresenceReports = startPresenceReports(dispatch, sendEvent);
   const unsubscribeFromNetwork = device.network.subscribe((isOnline) =>
     isOnline ? client.connect() : client.disconnect(),
   );

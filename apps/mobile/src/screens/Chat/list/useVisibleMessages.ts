@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { useErrorToast } from '../../../hooks/request/useErrorToast';
 import type { MessageResponse } from '../../../services/api/generatedApi';
-import { useLoadOlderMessagesMutation } from '../../../services/api/messagesApi';
 import { findMessage, type ChatHistory } from '../../../services/chat/chatHistory';
+import { useLoadOlderMessages } from '../../../services/chat/useLoadOlderMessages';
 import { findWindowCutoff } from './visibleWindow';
 
 export interface VisibleMessages {
@@ -21,7 +21,7 @@ export interface VisibleMessages {
  */
 export function useVisibleMessages(groupId: string, history: ChatHistory): VisibleMessages {
   const showErrorToast = useErrorToast();
-  const [loadOlderMessages, { isLoading, isError }] = useLoadOlderMessagesMutation();
+  const { loadOlder, isLoading, isError } = useLoadOlderMessages(groupId);
   const [cutoff, setCutoff] = useState(() => findWindowCutoff(history.messages, Date.now()));
   const [pageStartIds, setPageStartIds] = useState<readonly string[]>([]);
 
@@ -41,7 +41,7 @@ export function useVisibleMessages(groupId: string, history: ChatHistory): Visib
       setCutoff(findWindowCutoff(history.messages, Date.parse(newestHiddenMessage.createdAt)));
     } else {
       setCutoff(0);
-      loadOlderMessages({ groupId }).unwrap().catch(showErrorToast);
+      loadOlder().catch(showErrorToast);
     }
   }
 

@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { mockApi } from '../../../../dev/testing/mockApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
-import { baseApi } from '../../../services/api/baseApi';
-import type { PollResponse } from '../../../services/api/generatedApi';
+import { generatedApi, type PollResponse } from '../../../services/api/generatedApi';
 import { PollCard } from './PollCard';
 
 jest.useFakeTimers();
@@ -60,7 +59,13 @@ async function renderPoll({ overrides = {}, optionOverrides = {}, clockErrorMs =
     <PollCard groupId="group-1" pollId="poll-1" title={null} />,
   );
   await advanceTime(100);
-  const refetchPoll = () => act(() => void store.dispatch(baseApi.util.invalidateTags(['Poll'])));
+  const refetchPoll = () =>
+    act(
+      () =>
+        void store.dispatch(
+          generatedApi.endpoints.getPoll.initiate({ groupId: 'group-1', pollId: 'poll-1' }),
+        ),
+    );
   return { server, requests, refetchPoll };
 }
 

@@ -7,11 +7,11 @@ import { useToast } from '../../../components/overlay/ToastProvider';
 import { useErrorToast } from '../../../hooks/request/useErrorToast';
 import type { PollOptionResponse, PollResponse } from '../../../services/api/generatedApi';
 import {
-  storePollResponse,
   useClosePollMutation,
   useSetVetoMutation,
   useSetVotesMutation,
 } from '../../../services/api/pollsApi';
+import { waitForSync } from '../../../services/feed/syncGroup';
 import { useAppDispatch } from '../../../store/hooks';
 import { createTaskQueue } from '../../../utils/createTaskQueue';
 import { getFullName } from '../../../utils/restaurantName';
@@ -50,8 +50,9 @@ export function usePollActions(groupId: string, cachedPoll: PollResponse): PollA
   const latestVoteIds = useRef<string[] | null>(null);
   const arg = { groupId, pollId: cachedPoll.id };
 
-  const storeResponse = (request: { unwrap(): Promise<PollResponse> }): Promise<void> =>
-    dispatch(storePollResponse(arg, request.unwrap()));
+  /** Resolves once the cached poll shows the request's result. */
+  const waitForResult = (request: { unwrap(): Promise<PollResponse> }): Promise<void> =>
+    request.unwrap().then(() => dispatch(waitForSync(groupId)));
 
   function updatePendingVotes(voteIds: string[] | null): void {
     latestVoteIds.current = voteIds;
@@ -66,7 +67,7 @@ export function usePollActions(groupId: string, cachedPoll: PollResponse): PollA
     void enqueueTask(async () => {
       if (!isLatest()) return;
       try {
-        await storeResponse(setVotes({ ...arg, setVotesRequest: { restaurantIds: voteIds } }));
+        await waitForResult(setVotes({ ...arg, setVotesRequest: { restaurantIds: voteIds } }));
       } catch (error) {
         if (isLatest()) showErrorToast(error);
       }
@@ -81,7 +82,7 @@ export function usePollActions(groupId: string, cachedPoll: PollResponse): PollA
     const setVetoRequest = { restaurantId: hasOwnVeto ? null : restaurant.id };
     setPendingVetoId(restaurant.id);
     void enqueueTask(async () => {
-      await storeResponse(setVeto({ ...arg, setVetoRequest }));
+      await waitForResult(setVeto({ ...arg, setVetoRequest }));
       if (!hasOwnVeto) showToast({ message });
     })
       .catch(showErrorToast)
@@ -97,7 +98,7 @@ export function usePollActions(groupId: string, cachedPoll: PollResponse): PollA
     });
     if (!isConfirmed) return;
     setIsClosing(true);
-    await enqueueTask(() => storeResponse(requestClose(arg))).catch(showErrorToast);
+    await enqueueTask(() => waitForResult(requestClose(arg))).catch(showErrorToast);
     setIsClosing(false);
   }
 
