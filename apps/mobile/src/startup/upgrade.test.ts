@@ -2,6 +2,9 @@ import { createMemoryPlatform } from '../../dev/fakes/fakePlatform';
 import releasedItems from '../../dev/testing/fixtures/deviceStorage-0.1.0.json';
 import { launchStore } from '../../dev/testing/launchStore';
 import { mockApi } from '../../dev/testing/mockApi';
+import { selectGroup } from '../services/api/groupsApi';
+import { selectChatHistory } from '../services/api/messagesApi';
+import { restaurantsApi } from '../services/api/restaurantsApi';
 import { attemptSend } from '../services/chat/sendMessage';
 import { selectDraft } from '../store/draftsSlice';
 import { selectOutgoingMessages } from '../store/outboxSlice';
@@ -18,6 +21,12 @@ const USER_ID = 'e2525a22-1b0b-4e89-9698-e4091b88a318';
 const UNSENT_TEXT_ID = '330db39c-9647-4db2-bf19-f8bb0003cc18';
 const ACCESS_TOKEN = JSON.parse(JSON.parse(releasedItems['persist:session']).accessToken);
 
+function listReleasedQueries(endpointName) {
+  return Object.values(releasedItems)
+    .map((text) => JSON.parse(text))
+    .filter((item) => item.endpointName === endpointName);
+}
+
 /** Launches twice, so that the result has been both migrated and stored in the current format. */
 async function launchUpgradedStore(deviceState = { isOnline: false }) {
   const { storage } = createMemoryPlatform();
@@ -31,6 +40,31 @@ test('the user is still signed in', async () => {
   const state = (await launchUpgradedStore()).getState();
 
   expect([selectUserId(state), selectAccessToken(state)]).toEqual([USER_ID, ACCESS_TOKEN]);
+});
+
+test('the group is readable offline', async () => {
+  const state = (await launchUpgradedStore()).getState();
+
+  expect(selectGroup(state, GROUP_ID).name).toBe('金曜ラーメン部');
+});
+
+test('every message is readable offline', async () => {
+  const state = (await launchUpgradedStore()).getState();
+  const [{ value }] = listReleasedQueries('getChat');
+
+  expect(selectChatHistory(state, GROUP_ID).messages).toMatchObject(value.messages);
+});
+
+test.each([
+  ['restaurant and note', 'listRestaurants', 1],
+  ['review', 'listReviews', 2],
+])('every %s is readable offline', async (_name, endpointName, queryCount) => {
+  const state = (await launchUpgradedStore()).getState();
+
+  expect.assertions(queryCount);
+  for (const { arg, value } of listReleasedQueries(endpointName)) {
+    expect(restaurantsApi.endpoints[endpointName].select(arg)(state).data).toMatchObject(value);
+  }
 });
 
 test('the draft is kept', async () => {
