@@ -83,7 +83,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "handle_error", convert_disconnection)
-    StallDetector(settings.database_url, CONNECT_TIMEOUT_SECONDS).attach_to_engine(engine)
+    StallDetector(engine.url, CONNECT_TIMEOUT_SECONDS).attach_to_engine(engine)
     return engine
 
 

@@ -14,7 +14,7 @@ from typing import Any, cast
 import psycopg
 from psycopg.errors import ConnectionTimeout
 from psycopg.pq import TransactionStatus
-from sqlalchemy import Dialect, event
+from sqlalchemy import URL, Dialect, event
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlalchemy.pool import ConnectionPoolEntry
 
@@ -38,8 +38,8 @@ def abort_connection(connection: Connection) -> None:
 class StallDetector:
     """Watches each connection while it is checked out of the pool."""
 
-    def __init__(self, database_url: str, connect_timeout_seconds: int) -> None:
-        self._database_url = database_url
+    def __init__(self, database_url: URL, connect_timeout_seconds: int) -> None:
+        self._database_url = database_url.set(drivername="postgresql")
         self._connect_timeout_seconds = connect_timeout_seconds
         # Once a stall is known, the requests that wait for the pool fail without connecting.
         self._breaker = CircuitBreaker(ConnectionTimeout)
@@ -75,7 +75,8 @@ class StallDetector:
         try:
             with self._breaker.guard_call():
                 probe = await psycopg.AsyncConnection.connect(
-                    self._database_url, connect_timeout=self._connect_timeout_seconds
+                    self._database_url.render_as_string(hide_password=False),
+                    connect_timeout=self._connect_timeout_seconds,
                 )
         except psycopg.OperationalError as error:
             # A refusal, such as "too many clients", is a response.
