@@ -1,6 +1,7 @@
 """FastAPI dependencies for the objects that `create_app` stores in `app.state`."""
 
 from collections.abc import AsyncIterator
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated, cast
 
 from fastapi import Depends
@@ -36,7 +37,13 @@ async def begin_work(connection: HTTPConnection) -> AsyncIterator[UnitOfWork]:
 
 async def get_client_address(connection: HTTPConnection) -> str:
     """Uvicorn has already applied `X-Forwarded-For` if a trusted proxy sent it."""
-    return connection.client.host if connection.client else "unknown"
+    host = connection.client.host if connection.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    # An IPv6 client can use any address of its /64 network.
+    return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
