@@ -11,8 +11,9 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.panel_router import router as panel_router
 from dev.push_gateway import LoggingPushGateway
 from dev.settings import ADDRESSES
-from forkroll.app import create_app, serve_app
+from forkroll.app import create_app
 from forkroll.config import Settings
+from forkroll.core.serving import create_server
 from forkroll.dependencies import Dependencies, create_dependencies
 from forkroll.worker import create_scheduler, create_worker
 from harness.addresses import LOOPBACK_HOST
@@ -37,7 +38,7 @@ def serve_api(settings: Settings, *extra_routers: APIRouter) -> None:
         expose_headers=["*"],
     )
     host = LOOPBACK_HOST if ADDRESSES.dev_host == LOOPBACK_HOST else "0.0.0.0"
-    serve_app(app_with_cors, host, ADDRESSES.dev_port)
+    create_server(app_with_cors, host, ADDRESSES.dev_port).run()
 
 
 def run_worker(settings: Settings) -> None:

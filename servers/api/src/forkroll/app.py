@@ -1,4 +1,4 @@
-"""Assembles and serves the API."""
+"""Assembles the API."""
 
 import asyncio
 from collections.abc import AsyncIterator
@@ -7,7 +7,6 @@ from importlib.metadata import version
 from typing import Any
 from weakref import WeakValueDictionary
 
-import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
@@ -50,10 +49,6 @@ from forkroll.workflows.group_router import router as group_workflows_router
 MAX_BODY_BYTES = 128 * 1024
 # Higher levels take several times as long, and save a few percent.
 GZIP_LEVEL = 4
-MAX_SOCKET_FRAME_BYTES = 4 * 1024
-SHUTDOWN_TIMEOUT_SECONDS = 15
-# Longer than a proxy's usual 60, so that it never reuses a connection which the server is closing.
-KEEP_ALIVE_SECONDS = 75
 ROUTERS = (
     chat_router,
     feed_router,
@@ -137,25 +132,3 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     )
     app.state.heartbeat_batcher = create_heartbeat_batcher(app.state.work_factory)
     return app
-
-
-def create_server(app: FastAPI, host: str, port: int) -> uvicorn.Server:
-    config = uvicorn.Config(
-        app,
-        host=host,
-        port=port,
-        # Uvicorn's access log holds query strings, and with them mail tokens and signatures.
-        access_log=False,
-        log_config=None,
-        server_header=False,
-        timeout_keep_alive=KEEP_ALIVE_SECONDS,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-        ws_max_size=MAX_SOCKET_FRAME_BYTES,
-        # Compression more than doubles the memory of an idle socket.
-        ws_per_message_deflate=False,
-    )
-    return uvicorn.Server(config)
-
-
-def serve_app(app: FastAPI, host: str, port: int) -> None:
-    create_server(app, host, port).run()

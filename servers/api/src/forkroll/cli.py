@@ -3,13 +3,17 @@
 import asyncio
 import json
 import sys
+from contextlib import ExitStack
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import TYPE_CHECKING, Annotated, TypeVar
 
 import typer
 from pydantic import ValidationError
 
 from forkroll.config import DatabaseSettings, Settings
+
+if TYPE_CHECKING:
+    from fastapi import FastAPI
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -35,12 +39,38 @@ def prepare_server_process() -> Settings:
     return settings
 
 
+def check_file_storage(settings: Settings) -> None:
+    """Exits if STORAGE_URL is unusable. It creates a missing directory, and contacts no bucket."""
+    from obstore.exceptions import BaseError as StorageError
+
+    from forkroll.core.storage import create_file_storage
+
+    try:
+        create_file_storage(settings.storage_url)
+    except (OSError, StorageError) as error:
+        sys.exit(f"STORAGE_URL is unusable: {str(error).splitlines()[0]}")
+
+
+def create_production_app() -> "FastAPI":
+    """Uvicorn calls this in each API process."""
+    from forkroll.app import create_app
+    from forkroll.dependencies import create_dependencies
+
+    settings = prepare_server_process()
+    return create_app(settings, create_dependencies(settings))
+
+
 @app.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the newest schema."""
+    from sqlalchemy.exc import OperationalError
+
     from forkroll.migrations import upgrade_database
 
-    upgrade_database(load_settings(DatabaseSettings).database_url)
+    try:
+        upgrade_database(load_settings(DatabaseSettings).database_url)
+    except OperationalError as error:
+        sys.exit(f"The database at DATABASE_URL failed: {error.orig}")
 
 
 @app.command("import-places")
@@ -69,13 +99,29 @@ def import_places(
 
 
 @app.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
-    """Run one API process."""
-    from forkroll.app import create_app, serve_app
-    from forkroll.dependencies import create_dependencies
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    worker_count: Annotated[int, typer.Option("--workers", min=1, help="API processes.")] = 1,
+    metrics_host: str = "127.0.0.1",
+    metrics_port: Annotated[int | None, typer.Option(help="Turns on Prometheus metrics.")] = None,
+) -> None:
+    """Run the API."""
+    from forkroll.core.serving import run_workers
 
     settings = prepare_server_process()
-    serve_app(create_app(settings, create_dependencies(settings)), host, port)
+    check_file_storage(settings)
+    with ExitStack() as stack:
+        if metrics_port is not None:
+            from forkroll.metrics import serve_metrics
+
+            try:
+                stack.enter_context(
+                    serve_metrics(settings, metrics_host, metrics_port, worker_count)
+                )
+            except OSError as error:
+                sys.exit(f"Cannot serve metrics on {metrics_host}:{metrics_port}: {error.strerror}")
+        run_workers(f"{__name__}:{create_production_app.__name__}", host, port, worker_count)
 
 
 @app.command("worker")
@@ -85,6 +131,7 @@ def run_worker(concurrency: int = 2) -> None:
     from forkroll.worker import create_worker
 
     settings = prepare_server_process()
+    check_file_storage(settings)
     worker = create_worker(settings, create_dependencies(settings))
     worker.start(["--quiet", "worker", f"--concurrency={concurrency}"])
 

@@ -2,9 +2,15 @@
 
 from dataclasses import dataclass
 from email.utils import parseaddr
+from pathlib import Path
+from urllib.parse import urlsplit
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import exc, make_url
+
+# The parsers' own messages can quote a password.
+MALFORMED_URL_MESSAGE = "the host or port is malformed; percent-encode the credentials"
 
 
 @dataclass(frozen=True)
@@ -21,6 +27,15 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
 
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, url: str) -> str:
+        try:
+            make_url(url)
+        except (ValueError, exc.ArgumentError):
+            raise ValueError(MALFORMED_URL_MESSAGE) from None
+        return url
+
 
 class Settings(DatabaseSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
@@ -31,7 +46,7 @@ class Settings(DatabaseSettings):
     mail_from: str
     operator_name: str | None = None
     support_email: str | None = Field(default=None, pattern=r"^[^@\s<>]+@[^@\s<>]+$")
-    storage_url: str = Field(default="file:///var/lib/forkroll", repr=False)
+    storage_url: str = Field(default="/var/lib/forkroll", repr=False)
     ios_install_url: str | None = None
     android_install_url: str | None = None
     apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
@@ -46,6 +61,25 @@ class Settings(DatabaseSettings):
     @classmethod
     def remove_trailing_slash(cls, url: str) -> str:
         return url.rstrip("/")
+
+    @field_validator("redis_url", "smtp_url")
+    @classmethod
+    def validate_service_url(cls, url: str) -> str:
+        try:
+            _ = urlsplit(url).port
+        except ValueError:
+            raise ValueError(MALFORMED_URL_MESSAGE) from None
+        return url
+
+    @field_validator("storage_url")
+    @classmethod
+    def convert_path_to_url(cls, value: str) -> str:
+        """A relative path is refused, because each command could resolve it differently."""
+        if "://" in value:
+            return value
+        if not Path(value).is_absolute():
+            raise ValueError("expected an absolute path, a file:// URL or an s3:// URL")
+        return Path(value).as_uri()
 
     @property
     def operator_contact(self) -> Contact:

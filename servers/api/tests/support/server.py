@@ -11,8 +11,9 @@ from websockets.asyncio.client import connect
 from forkroll.accounts.models import User
 from forkroll.accounts.passwords import hash_password
 from forkroll.accounts.sessions import start_session
-from forkroll.app import create_app, create_server
+from forkroll.app import create_app
 from forkroll.core.jobs import Job
+from forkroll.core.serving import create_server
 from forkroll.worker import run_job
 from harness.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.clients import PASSWORD, UserClient, raise_for_error_status

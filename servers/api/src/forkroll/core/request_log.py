@@ -1,4 +1,4 @@
-"""Gives each request an id, and logs one line for it."""
+"""Gives each request an id, logs one line for it, and records its metrics."""
 
 import logging
 import secrets
@@ -7,6 +7,8 @@ import time
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.contextvars import bind_contextvars
+
+from forkroll.core.request_metrics import OPEN_SOCKET_COUNT, record_request
 
 logger = logging.getLogger(__name__)
 
@@ -18,10 +20,15 @@ class RequestLogMiddleware:
         self._app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        if scope["type"] == "http":
+            await self._handle_request(scope, receive, send)
+        elif scope["type"] == "websocket":
+            with OPEN_SOCKET_COUNT.track_inprogress():
+                await self._app(scope, receive, send)
+        else:
             await self._app(scope, receive, send)
-            return
 
+    async def _handle_request(self, scope: Scope, receive: Receive, send: Send) -> None:
         request_id = secrets.token_hex(8)
         # It stays bound after this call, for the log record of an unhandled exception.
         bind_contextvars(request_id=request_id)
@@ -38,9 +45,12 @@ class RequestLogMiddleware:
         try:
             await self._app(scope, receive, send_with_request_id)
         finally:
+            route_name = getattr(scope.get("route"), "name", None)
+            duration_seconds = time.perf_counter() - start_time
+            record_request(route_name, status, duration_seconds)
             fields = {
-                "route": getattr(scope.get("route"), "name", None),
+                "route": route_name,
                 "status": status,
-                "duration_ms": round((time.perf_counter() - start_time) * 1000, 1),
+                "duration_ms": round(duration_seconds * 1000, 1),
             }
             logger.info("request", extra={"fields": fields})

@@ -63,10 +63,14 @@ class RowQueue(Generic[RowId]):
         return (RowFailure.queue_name == self.name) & has_row_id
 
     @property
-    def is_ready(self) -> ColumnElement[bool]:
-        """True for a due row that is neither waiting for its retry nor set aside."""
+    def is_deferred(self) -> ColumnElement[bool]:
+        """True for a row that is waiting for its retry or is set aside."""
         is_blocking = RowFailure.retry_at.is_(None) | (RowFailure.retry_at > func.now())
-        return self.is_due & ~exists().where(self.is_own_failure, is_blocking)
+        return exists().where(self.is_own_failure, is_blocking)
+
+    @property
+    def is_ready(self) -> ColumnElement[bool]:
+        return self.is_due & ~self.is_deferred
 
 
 async def record_failure(
