@@ -58,7 +58,7 @@ ${logins.map(({ email, description }) => `    ${email.padEnd(19)}${description}`
 }
 
 if (!existsSync(`${SERVER_DIRECTORY}/${PYTHON_PATH}`)) {
-  exitWithError('The server packages are missing. Run: poetry -C servers/api install');
+  exitWithError('The server packages are missing. Run: poetry -P servers/api install');
 }
 // The mail inbox serves its page and SMTP on the two ports after the API's.
 for (const port of [apiPort, apiPort + 1, apiPort + 2]) await requireFreePort(port, 'DEV_PORT');
