@@ -47,18 +47,12 @@ interface EventCase {
   performAction(scenario: Scenario): Promise<unknown>;
 }
 
-/** These change no query. notifications.spec.ts and the last test here cover them. */
-const OTHER_EVENT_TYPES = ['notification:new', 'session:revoked'];
+/** These change no stored query. joining.spec.ts, notifications.spec.ts and this file cover them. */
+const OTHER_EVENT_TYPES = ['invite:changed', 'notification:new', 'session:revoked'];
 
 const CASES: Partial<Record<ServerEvent['type'], Record<string, EventCase>>> = {
   'message:new': {
     'a text': { performAction: ({ kenji, group }) => sendMessage(kenji, group, 'Lunch?') },
-  },
-  'message:deleted': {
-    'the latest message': {
-      performAction: ({ kenji, groupPath, latestMessage }) =>
-        callApi(kenji, 'DELETE', `${groupPath}/messages/${latestMessage.id}`),
-    },
   },
   'unread:changed': {
     'opening the chat': {
@@ -88,11 +82,11 @@ const CASES: Partial<Record<ServerEvent['type'], Record<string, EventCase>>> = {
       performAction: ({ kenji, groupPath }) => callApi(kenji, 'DELETE', `${groupPath}/membership`),
     },
   },
-  'group:changed': {
-    'an ownership transfer': {
-      screen: 'chat',
-      performAction: ({ mei, kenji, groupPath }) =>
-        callApi(mei, 'PUT', `${groupPath}/owner`, { userId: kenji.id }),
+  'note:changed': {
+    'on another device': {
+      screen: 'restaurant',
+      performAction: ({ mei, groupPath, restaurant }) =>
+        callApi(mei, 'PUT', `${groupPath}/restaurants/${restaurant.id}/note`, { text: 'Yuzu' }),
     },
   },
   'group:deleted': {
@@ -100,7 +94,16 @@ const CASES: Partial<Record<ServerEvent['type'], Record<string, EventCase>>> = {
       performAction: ({ mei, groupPath }) => callApi(mei, 'DELETE', groupPath),
     },
   },
-  'restaurant:changed': {
+  'group:changed': {
+    'the deletion of the latest message': {
+      performAction: ({ kenji, groupPath, latestMessage }) =>
+        callApi(kenji, 'DELETE', `${groupPath}/messages/${latestMessage.id}`),
+    },
+    'an ownership transfer': {
+      screen: 'chat',
+      performAction: ({ mei, kenji, groupPath }) =>
+        callApi(mei, 'PUT', `${groupPath}/owner`, { userId: kenji.id }),
+    },
     'the removal of a poll option': {
       screen: 'chat',
       performAction: ({ kenji, groupPath, restaurant }) =>
@@ -110,14 +113,10 @@ const CASES: Partial<Record<ServerEvent['type'], Record<string, EventCase>>> = {
       screen: 'restaurant',
       performAction: ({ kenji, restaurant }) => recordVisit(kenji, restaurant, 1),
     },
-  },
-  'poll:changed': {
     'a withdrawn vote': {
       screen: 'chat',
       performAction: ({ kenji, poll }) => setVotes(kenji, poll, []),
     },
-  },
-  'user:changed': {
     'a new display name': {
       performAction: ({ kenji }) => callApi(kenji, 'PATCH', '/account', { displayName: 'Ken' }),
     },

@@ -20,7 +20,8 @@ async def deliver_bodies(server, user):
 
 async def fetch_bodies(server, user):
     await server.deliver_pushes(user)
-    return [notification["body"] for notification in await user.fetch_json("/notifications")]
+    notifications = await user.fetch_json("/notifications")
+    return [item["body"] for item in notifications if not item["isWithdrawn"]]
 
 
 async def test_push_reaches_only_the_devices_own_socket(server, group, owner, member):

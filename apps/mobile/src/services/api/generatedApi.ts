@@ -1534,6 +1534,8 @@ export type NotificationResponse = {
   target: NotificationTarget;
   title: string;
   body: string;
+  /** If true, the displayed notification is only removed, and `body` is empty. */
+  isWithdrawn: boolean;
 };
 export type AcknowledgeNotificationsRequest = {
   notificationIds: string[];

@@ -79,7 +79,7 @@ export const ENTITY_REDUCERS: {
   members: {
     listMembers: (members, changes) =>
       applyListChanges(members, changes, ({ userId }) => userId).sort(compareMembers),
-    // Every open poll, because a revision for only some would reveal who took part in them.
+    // `canClose` depends on the owner, and on whether the poll's creator is a member.
     getPoll: (poll) => (poll.isClosed ? poll : RELOAD),
   },
   messages: {

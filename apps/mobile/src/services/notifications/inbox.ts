@@ -27,6 +27,7 @@ async function displayOnce(device: Device, notification: NotificationResponse): 
   const displayedIds = JSON.parse(storedText ?? '{}') as Record<string, string>;
   if (displayedIds[displayId] === id) return;
 
+  if (notification.isWithdrawn) return device.notifications.cancelNotifications([displayId]);
   await device.notifications.displayNotification({
     id: displayId,
     channelId: channel,

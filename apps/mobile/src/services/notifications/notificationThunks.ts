@@ -10,11 +10,14 @@ import {
 } from './inbox';
 import { registerDevice } from './registerDevice';
 
-/** Registers the device, then displays what it has missed. Resolves to whether it registered. */
-export function syncNotifications(locale: string): AppThunk<Promise<boolean>> {
+/**
+ * Registers the device with `locale` unless that is null, then displays what it has missed.
+ * Resolves to whether it is registered.
+ */
+export function syncNotifications(locale: string | null): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { device, apiUrl }) => {
     const context = { device, apiUrl, accessToken: selectAccessToken(getState()) };
-    const isRegistered = await registerDevice(context, locale);
+    const isRegistered = locale === null || (await registerDevice(context, locale));
     if (!isRegistered || context.accessToken !== selectAccessToken(getState())) return false;
     await Promise.all([
       device.notifications.setBackgroundFetchEnabled(true),

@@ -18,6 +18,7 @@ const NOTIFICATION: NotificationResponse = {
   target: 'chat',
   title: 'Ramen Club',
   body: 'Kenji: Lunch?',
+  isWithdrawn: false,
 };
 const NO_CONTENT = { status: 204 };
 
@@ -45,6 +46,17 @@ test('a notification from both the socket and a fetch is displayed once', async 
   await store.dispatch(syncNotifications('en'));
 
   expect(displayNotification).toHaveBeenCalledTimes(1);
+});
+
+test('a withdrawal removes the displayed notification', async () => {
+  mockApi();
+  const { store, controls } = createTestStore();
+  store.dispatch(receiveNotification(NOTIFICATION));
+
+  store.dispatch(receiveNotification({ ...NOTIFICATION, id: 'notification-2', isWithdrawn: true }));
+  await waitForTasks();
+
+  expect(controls.getState().notifications).toEqual([]);
 });
 
 test('a slow fetch does not replace a newer notification', async () => {

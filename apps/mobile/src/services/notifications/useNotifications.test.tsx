@@ -71,6 +71,16 @@ test('does not register again for a new array of the same locales', async () => 
   expect(listRegisteredLocales()).toEqual(['en-US']);
 });
 
+test('does not register again after a reconnection', async () => {
+  const { store, listRegisteredLocales } = await renderConnected();
+
+  act(() => void store.dispatch(connectionChanged(false)));
+  act(() => void store.dispatch(connectionChanged(true)));
+  await advanceTime();
+
+  expect(listRegisteredLocales()).toEqual(['en-US']);
+});
+
 test('retries a failed registration', async () => {
   const { listRegisteredLocales } = await renderConnected(503);
 

@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../device/DeviceContext';
@@ -34,13 +34,18 @@ function useNotificationSync(): void {
   const locale = useLocales()
     .map(({ languageTag }) => languageTag)
     .join(',');
+  // A registration lasts as long as the session, and so does this hook.
+  const registeredLocale = useRef<string | null>(null);
 
   useEffect(() => {
     if (!isConnected) return;
     let isActive = true;
     async function syncUntilRegistered(): Promise<void> {
-      if (!isActive || (await dispatch(syncNotifications(locale)))) return;
-      setTimeout(() => void syncUntilRegistered(), REGISTRATION_RETRY_DELAY_MS);
+      if (!isActive) return;
+      const isNew = registeredLocale.current !== locale;
+      if (await dispatch(syncNotifications(isNew ? locale : null)))
+        registeredLocale.current = locale;
+      else setTimeout(() => void syncUntilRegistered(), REGISTRATION_RETRY_DELAY_MS);
     }
     void syncUntilRegistered();
     return () => void (isActive = false);

@@ -9,6 +9,7 @@ from forkroll.chat.posting import find_original_message, post_message
 from forkroll.chat.schemas import SendPhotoRequest, SendTextRequest
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess
+from forkroll.notification_queue.withdrawals import withdraw_message_notification
 from forkroll.photos.models import Photo
 from forkroll.photos.service import attach_photo, discard_photos
 from forkroll.places.links.resolver import contains_map_link
@@ -58,3 +59,4 @@ async def delete_message(access: GroupAccess, message_id: UUID) -> None:
     message.has_map_link = False
     message.photo = None
     await record_change(access, EntityType.MESSAGE, message_id)
+    withdraw_message_notification(access.work, access.group_id, message_id)

@@ -23,6 +23,10 @@ from forkroll.membership.access import (
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType
 from forkroll.notification_queue.service import queue_request_notification
+from forkroll.notification_queue.withdrawals import (
+    withdraw_decision_notification,
+    withdraw_request_notification,
+)
 from forkroll.schemas.events import RequestDecidedEvent, RequestNewEvent
 from forkroll.schemas.join_requests import JoinRequestSource, JoinRequestStatus
 from forkroll.schemas.messages import SystemMessageType
@@ -70,6 +74,7 @@ async def create_join_request(
     work.session.add(request)
     await work.session.flush()
     work.add_event([group.owner_id, user_id], RequestNewEvent(group_id=group_id))
+    withdraw_decision_notification(work, request)
     await queue_request_notification(work, request, NotificationType.REQUEST_NEW, group.owner_id)
 
 
@@ -88,6 +93,7 @@ async def decide_request(
         [group.owner_id, request.user_id],
         RequestDecidedEvent(group_id=group.group_id, user_id=request.user_id, status=status),
     )
+    withdraw_request_notification(group.work, request)
     return request
 
 

@@ -13,6 +13,7 @@ class NotificationType(StrEnum):
     REQUEST_NEW = auto()
     REQUEST_APPROVED = auto()
     REQUEST_REJECTED = auto()
+    WITHDRAWAL = auto()
 
 
 class NotificationSubject:

@@ -12,10 +12,11 @@ from forkroll.chat.presence import list_present_user_ids
 from forkroll.core.retries import RowQueue, process_due_batch, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
 from forkroll.membership.models import Group, Membership
-from forkroll.notification_queue.models import QueuedNotification
+from forkroll.notification_queue.models import NotificationType, QueuedNotification
 from forkroll.notifications.gateway import PushGateway
 from forkroll.notifications.inbox import TOGGLES, find_pushes
 from forkroll.notifications.models import DeviceNotification, DeviceToken
+from forkroll.notifications.withdrawal import apply_withdrawal
 
 BATCH_SIZE = 500
 # One worker at a time delivers, so that a newer notification always replaces an older one.
@@ -68,7 +69,7 @@ async def write_device_notifications(work: UnitOfWork, queued: QueuedNotificatio
     statement = insert(DeviceNotification).from_select(
         ["id", "device_token", *COPIED_COLUMN_NAMES], select_rows
     )
-    # The replacement has a new id, so a late acknowledgement of the old one does not delete it.
+    # The replacement has a new id, so a late acknowledgement of the old one does not apply to it.
     await work.session.execute(
         statement.on_conflict_do_update(
             index_elements=["device_token", "group_id", "channel"], set_=dict(statement.excluded)
@@ -88,9 +89,14 @@ async def expand_queued_batch(work: UnitOfWork, batch_ids: Sequence[int]) -> Non
     newest_by_audience = {
         (queued.group_id, queued.channel, queued.actor_id, queued.recipient_id): queued
         for queued in batch
+        if queued.type is not NotificationType.WITHDRAWAL
     }
-    for queued in sorted(newest_by_audience.values(), key=lambda queued: queued.id):
-        await write_device_notifications(work, queued)
+    newest = set(newest_by_audience.values())
+    for queued in batch:
+        if queued.type is NotificationType.WITHDRAWAL:
+            await apply_withdrawal(work, queued)
+        elif queued in newest:
+            await write_device_notifications(work, queued)
 
 
 async def send_unsent_batch(

@@ -7,7 +7,7 @@ one that has become irrelevant since it was written is never shown.
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, delete, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.accounts.models import User
@@ -38,6 +38,7 @@ TARGETS = {
     NotificationType.REQUEST_NEW: NotificationTarget.MEMBERS,
     NotificationType.REQUEST_APPROVED: NotificationTarget.RESTAURANTS,
     NotificationType.REQUEST_REJECTED: NotificationTarget.GROUPS,
+    NotificationType.WITHDRAWAL: NotificationTarget.GROUPS,
 }
 IS_RELEVANT = or_(
     and_(Message.created_at > Membership.last_read_at, ~Message.is_deleted),
@@ -70,9 +71,12 @@ SELECT_NOTIFICATIONS = (
     .outerjoin(Message, Message.id == DeviceNotification.message_id)
     .outerjoin(JoinRequest, JoinRequest.id == DeviceNotification.join_request_id)
     .where(
-        case(TOGGLES, value=DeviceNotification.channel),
+        ~DeviceNotification.is_acknowledged,
         DeviceNotification.created_at > func.now() - NOTIFICATION_LIFETIME,
-        IS_RELEVANT,
+        or_(
+            case(TOGGLES, value=DeviceNotification.channel) & IS_RELEVANT,
+            DeviceNotification.type == NotificationType.WITHDRAWAL,
+        ),
     )
     .order_by(DeviceNotification.created_at)
 )
@@ -88,7 +92,9 @@ async def find_pushes(
     pushes = []
     for row in rows:
         language = row.language.resolve_language(row.locale)
-        if row.type is not NotificationType.MESSAGE:
+        if row.type is NotificationType.WITHDRAWAL:
+            body = ""
+        elif row.type is not NotificationType.MESSAGE:
             body = translate_text(
                 language, f"notification.{row.type}", requester=row.requester_name
             )
@@ -104,6 +110,7 @@ async def find_pushes(
             target=TARGETS[row.type],
             title=row.group_name,
             body=body,
+            is_withdrawn=row.type is NotificationType.WITHDRAWAL,
         )
         pushes.append((row.user_id, PushPayload(row.device_token, row.session_id, notification)))
     return pushes
@@ -117,7 +124,7 @@ async def list_notifications(session: AsyncSession, session_id: UUID) -> list[No
 async def acknowledge_notifications(
     work: UnitOfWork, session_id: UUID, notification_ids: list[UUID]
 ) -> None:
-    """Deletes one row per transaction, because delivery locks these rows in no fixed order."""
+    """Updates one row per transaction, because delivery locks these rows in no fixed order."""
     own_ids = await work.session.scalars(
         select(DeviceNotification.id)
         .join(DeviceToken)
@@ -125,6 +132,8 @@ async def acknowledge_notifications(
     )
     for notification_id in own_ids.all():
         await work.session.execute(
-            delete(DeviceNotification).where(DeviceNotification.id == notification_id)
+            update(DeviceNotification)
+            .where(DeviceNotification.id == notification_id)
+            .values(is_sent=True, is_acknowledged=True)
         )
         await work.commit()

@@ -31,7 +31,7 @@ class DeviceToken(Base):
 
 
 class DeviceNotification(NotificationSubject, Base):
-    """A notification that a device has not acknowledged."""
+    """A device's latest notification of a group and channel, which it may still be showing."""
 
     __tablename__ = "device_notifications"
     __table_args__ = (
@@ -43,4 +43,5 @@ class DeviceNotification(NotificationSubject, Base):
     device_token: Mapped[str] = mapped_column(ForeignKey(DeviceToken.token, ondelete="CASCADE"))
     group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id, ondelete="CASCADE"), index=True)
     is_sent: Mapped[bool] = mapped_column(default=False)
+    is_acknowledged: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[CreationTime]

@@ -30,3 +30,5 @@ class NotificationResponse(Schema):
     target: NotificationTarget
     title: str
     body: str
+    is_withdrawn: bool
+    """If true, the displayed notification is only removed, and `body` is empty."""
