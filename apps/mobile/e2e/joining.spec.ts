@@ -109,6 +109,21 @@ test("a rejection removes the requester's card and notifies them", async ({ open
   await inviteePhone.waitForNotification('declined');
 });
 
+test('a requester learns of a deletion that happened while the app was closed', async ({
+  openApp,
+}) => {
+  const { owner, invitee, group } = await createInvitation();
+  await requestToJoin(invitee, group);
+  await callApi(owner, 'DELETE', `/groups/${group.id}`);
+  const { page } = await openApp(invitee);
+  const notice = page.getByText(`${group.name} was deleted before your request was answered.`);
+  await expect(notice).toBeVisible();
+
+  await getButton(page, 'OK').click();
+
+  await expect(notice).toBeHidden();
+});
+
 test('a foreign QR code has its own message', async ({ openApp }) => {
   const { page } = await openApp(await createUser(), {
     device: { qrText: 'https://example.com/menu' },

@@ -11,10 +11,12 @@ from sqlalchemy.orm import InstrumentedAttribute
 from forkroll.accounts.models import MailToken, QueuedMail, UserSession
 from forkroll.core.retries import RowFailure, RowQueue, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWorkFactory
+from forkroll.membership.models import JoinNotice
 from forkroll.notifications.inbox import NOTIFICATION_LIFETIME
 from forkroll.notifications.models import DeviceNotification
 
 QUEUED_MAIL_LIFETIME = timedelta(days=3)
+JOIN_NOTICE_LIFETIME = timedelta(days=30)
 # After this, a row that was set aside and still exists starts its retries again.
 ROW_FAILURE_LIFETIME = timedelta(days=7)
 DELETION_BATCH_SIZE = 1000
@@ -33,6 +35,7 @@ EXPIRY_QUEUES = (
     build_expiry_queue(MailToken.token_hash, MailToken.expires_at),
     build_expiry_queue(UserSession.id, UserSession.expires_at),
     build_expiry_queue(QueuedMail.id, QueuedMail.created_at, QUEUED_MAIL_LIFETIME),
+    build_expiry_queue(JoinNotice.id, JoinNotice.created_at, JOIN_NOTICE_LIFETIME),
     build_expiry_queue(DeviceNotification.id, DeviceNotification.created_at, NOTIFICATION_LIFETIME),
 )
 

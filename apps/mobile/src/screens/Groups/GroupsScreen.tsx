@@ -19,6 +19,7 @@ import { useCityName } from '../../hooks/group/useCityName';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
 import type { TabScreenProps } from '../../navigation/types';
 import { useListGroupsQuery } from '../../services/api/groupsApi';
+import { useListJoinNoticesQuery } from '../../services/api/joinNoticesApi';
 import { selectCurrentCity } from '../../store/citySlice';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -26,6 +27,7 @@ import { spacing } from '../../theme/tokens';
 import { CurrentCity } from './CurrentCity';
 import { GroupCard } from './GroupCard';
 import { GroupsSkeleton } from './GroupsSkeleton';
+import { JoinNotices } from './JoinNotices';
 import { orderGroups, type GroupRow } from './orderGroups';
 import { PendingGroupCard } from './PendingGroupCard';
 
@@ -36,6 +38,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
   const getCityName = useCityName();
   const city = useAppSelector(selectCurrentCity);
   const groupsQuery = useListGroupsQuery();
+  const { data: notices = [] } = useListJoinNoticesQuery();
   const pullToRefresh = usePullToRefresh(groupsQuery);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
@@ -85,6 +88,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
           <FlatList
             data={orderGroups(groupList, city?.id ?? null)}
             renderItem={renderRow}
+            ListHeaderComponent={notices.length > 0 ? <JoinNotices notices={notices} /> : null}
             ListEmptyComponent={
               <EmptyState
                 title={t('empty.title')}

@@ -240,6 +240,15 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    listJoinNotices: build.query<ListJoinNoticesApiResponse, ListJoinNoticesApiArg>({
+      query: () => ({ url: `/join-notices` }),
+    }),
+    dismissJoinNotice: build.mutation<DismissJoinNoticeApiResponse, DismissJoinNoticeApiArg>({
+      query: (queryArg) => ({
+        url: `/join-notices/${encodeURIComponent(String(queryArg.noticeId))}`,
+        method: 'DELETE',
+      }),
+    }),
     searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/places`,
@@ -637,6 +646,12 @@ export type RejectJoinRequestApiResponse = unknown;
 export type RejectJoinRequestApiArg = {
   requestId: string;
   groupId: string;
+};
+export type ListJoinNoticesApiResponse = /** status 200 Successful Response */ JoinNoticeResponse[];
+export type ListJoinNoticesApiArg = void;
+export type DismissJoinNoticeApiResponse = unknown;
+export type DismissJoinNoticeApiArg = {
+  noticeId: string;
 };
 export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceSearchResponse;
 export type SearchPlacesApiArg = {
@@ -1437,6 +1452,12 @@ export type JoinRequestResponse = {
   displayName: string;
   source: JoinRequestSource;
   createdAt: string;
+};
+export type JoinNoticeReason = 'rejected' | 'group_deleted';
+export type JoinNoticeResponse = {
+  id: string;
+  groupName: string;
+  reason: JoinNoticeReason;
 };
 export type PlaceSearchResponse = {
   places: PlaceResponse[];

@@ -12,6 +12,7 @@ from forkroll.chat.posting import post_member_change
 from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.invite_codes import normalize_invite_code
+from forkroll.groups.join_notices import add_join_notices, delete_join_notices
 from forkroll.groups.limits import enforce_group_limit, enforce_member_limit, enforce_request_limit
 from forkroll.groups.schemas import JoinRequestResponse
 from forkroll.membership.access import (
@@ -20,7 +21,7 @@ from forkroll.membership.access import (
     build_group_not_found_error,
     lock_group,
 )
-from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
+from forkroll.membership.models import IS_PENDING, Group, JoinNotice, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType
 from forkroll.notification_queue.service import queue_request_notification
 from forkroll.notification_queue.withdrawals import (
@@ -28,7 +29,7 @@ from forkroll.notification_queue.withdrawals import (
     withdraw_request_notification,
 )
 from forkroll.schemas.events import RequestDecidedEvent, RequestNewEvent
-from forkroll.schemas.join_requests import JoinRequestSource, JoinRequestStatus
+from forkroll.schemas.join_requests import JoinNoticeReason, JoinRequestSource, JoinRequestStatus
 from forkroll.schemas.messages import SystemMessageType
 
 
@@ -70,6 +71,7 @@ async def create_join_request(
     enforce_request_limit(len(requester_ids))
     await enforce_group_limit(work.session, user_id)
 
+    await delete_join_notices(work.session, user_id, JoinNotice.group_id == group_id)
     request = JoinRequest(group_id=group_id, user_id=user_id, source=source)
     work.session.add(request)
     await work.session.flush()
@@ -115,6 +117,7 @@ async def approve_join_request(access: GroupAccess, request_id: UUID) -> None:
 
 async def reject_join_request(access: GroupAccess, request_id: UUID) -> None:
     request = await decide_request(access, JoinRequest.id == request_id, JoinRequestStatus.REJECTED)
+    await add_join_notices(access.session, JoinNoticeReason.REJECTED, JoinRequest.id == request.id)
     await queue_request_notification(
         access.work, request, NotificationType.REQUEST_REJECTED, request.user_id
     )

@@ -11,17 +11,19 @@ from forkroll.core.i18n import match_language
 from forkroll.core.injection import AppSettings, Limiter, Work
 from forkroll.core.rate_limits import INVITE_LOOKUPS_PER_USER, JOIN_REQUESTS_PER_USER
 from forkroll.core.templates import render_page
-from forkroll.groups import invites, join_requests, listing, search
+from forkroll.groups import invites, join_notices, join_requests, listing, search
 from forkroll.groups.invite_codes import build_deep_link, is_well_formed, normalize_invite_code
 from forkroll.groups.schemas import (
     CreateJoinRequestRequest,
     GroupPreviewResponse,
     InviteResponse,
+    JoinNoticeResponse,
     JoinRequestResponse,
     TypedInviteCode,
 )
 from forkroll.groups.search import GroupQuery, GroupSearchResponse
 from forkroll.membership.access import GROUP_WRITE_QUEUE, GroupId, OwnerAccess, OwnerWriteAccess
+from forkroll.membership.models import JoinNotice
 
 router = APIRouter(tags=["joining"])
 
@@ -104,3 +106,16 @@ async def approve_join_request(access: OwnerWriteAccess, request_id: RequestId) 
 @router.post("/groups/{groupId}/join-requests/{requestId}/reject", status_code=204)
 async def reject_join_request(access: OwnerWriteAccess, request_id: RequestId) -> None:
     await join_requests.reject_join_request(access, request_id)
+
+
+@router.get("/join-notices")
+async def list_join_notices(work: Work, user: CurrentUser) -> list[JoinNoticeResponse]:
+    """Why the caller's join requests of the last 30 days ended without a membership."""
+    return await join_notices.list_join_notices(work.session, user.id)
+
+
+@router.delete("/join-notices/{noticeId}", status_code=204)
+async def dismiss_join_notice(
+    work: Work, user: CurrentUser, notice_id: Annotated[UUID, Path(alias="noticeId")]
+) -> None:
+    await join_notices.delete_join_notices(work.session, user.id, JoinNotice.id == notice_id)

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from forkroll.cities.schemas import CityResponse
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
-from forkroll.schemas.join_requests import JoinRequestSource
+from forkroll.schemas.join_requests import JoinNoticeReason, JoinRequestSource
 from forkroll.schemas.messages import MessageResponse
 
 GroupName = Annotated[Text, Field(min_length=2, max_length=40), SINGLE_LINE]
@@ -54,6 +54,12 @@ class GroupListResponse(Schema):
     groups: list[GroupResponse]
     pending_groups: list[GroupPreviewResponse]
     """The groups in which the caller has a pending join request."""
+
+
+class JoinNoticeResponse(Schema):
+    id: UUID
+    group_name: str
+    reason: JoinNoticeReason
 
 
 class CreateGroupRequest(Schema):

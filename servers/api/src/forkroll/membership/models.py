@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from forkroll.accounts.models import User
 from forkroll.cities.models import City
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
-from forkroll.schemas.join_requests import JoinRequestSource, JoinRequestStatus
+from forkroll.schemas.join_requests import JoinNoticeReason, JoinRequestSource, JoinRequestStatus
 
 
 class Group(Base):
@@ -61,3 +61,16 @@ class JoinRequest(Base):
 
 
 IS_PENDING = JoinRequest.status == JoinRequestStatus.PENDING
+
+
+class JoinNotice(Base):
+    """Why a join request ended. It outlives the group, until the requester dismisses it."""
+
+    __tablename__ = "join_notices"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    group_id: Mapped[UUID]
+    group_name: Mapped[str]
+    reason: Mapped[JoinNoticeReason]
+    created_at: Mapped[CreationTime]

@@ -25,6 +25,7 @@ from forkroll.schemas.messages import (
 from forkroll.schemas.notifications import NotificationChannel
 
 INSERT_NOTIFICATION = insert(QueuedNotification)
+NOTIFIED_MEMBER_CHANGES = {SystemMessageType.MEMBER_JOINED, SystemMessageType.OWNER_CHANGED}
 
 
 def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
@@ -34,13 +35,24 @@ def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
             return NotificationChannel.MESSAGES
         case PickMessage() | PollMessage() | RestaurantSavedMessage() | PlacesImportedMessage():
             return NotificationChannel.ACTIVITY
+        case PollCancelledMessage():
+            return NotificationChannel.ACTIVITY
         case MemberChangeMessage():
-            has_joined = message.system_type is SystemMessageType.MEMBER_JOINED
-            return NotificationChannel.ACTIVITY if has_joined else None
-        case GroupRenamedMessage() | PollCancelledMessage():
+            is_notified = message.system_type in NOTIFIED_MEMBER_CHANGES
+            return NotificationChannel.ACTIVITY if is_notified else None
+        case GroupRenamedMessage():
             return None
         case _:
             assert_never(message)
+
+
+def get_sole_recipient_id(message: MessageResponse) -> UUID | None:
+    """Returns None if every member except the sender is notified."""
+    match message:
+        case MemberChangeMessage(system_type=SystemMessageType.OWNER_CHANGED):
+            return message.subject_id
+        case _:
+            return None
 
 
 async def queue_message_notification(work: UnitOfWork, message: MessageResponse) -> None:
@@ -56,6 +68,7 @@ async def queue_message_notification(work: UnitOfWork, message: MessageResponse)
             "type": NotificationType.MESSAGE,
             "message_id": message.id,
             "actor_id": message.sender_id,
+            "recipient_id": get_sole_recipient_id(message),
         },
     )
     work.add_job(Job.DELIVER_NOTIFICATIONS)

@@ -52,7 +52,9 @@ def describe_message(message: MessageResponse, language: Language) -> str:
             return translate_line("places_imported", count=f"{message.place_import.saved_count:,}")
         case MemberChangeMessage():
             return translate_line(message.system_type, subject=message.subject_name or deleted_user)
-        case GroupRenamedMessage() | PollCancelledMessage():
+        case PollCancelledMessage():
+            return translate_line("poll_cancelled")
+        case GroupRenamedMessage():
             raise ValueError(f"A {message.system_type} message has no notification text")
         case _:
             assert_never(message)

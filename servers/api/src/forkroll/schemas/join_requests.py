@@ -11,3 +11,8 @@ class JoinRequestStatus(StrEnum):
 class JoinRequestSource(StrEnum):
     INVITE = auto()
     SEARCH = auto()
+
+
+class JoinNoticeReason(StrEnum):
+    REJECTED = auto()
+    GROUP_DELETED = auto()

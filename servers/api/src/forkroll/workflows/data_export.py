@@ -18,7 +18,7 @@ from forkroll.accounts.schemas import AccountResponse, DataExportResponse
 from forkroll.chat.models import Message
 from forkroll.config import Settings
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.membership.models import Group, JoinRequest, Membership
+from forkroll.membership.models import Group, JoinNotice, JoinRequest, Membership
 from forkroll.notifications.models import DeviceToken
 from forkroll.photos.downloads import create_signature
 from forkroll.photos.models import Photo
@@ -57,6 +57,12 @@ SECTIONS = {
         select(
             JoinRequest.group_id, JoinRequest.status, JoinRequest.created_at, JoinRequest.decided_at
         ).order_by(JoinRequest.created_at),
+    ),
+    "joinNotices": ExportSection(
+        JoinNotice.user_id,
+        select(JoinNotice.group_name, JoinNotice.reason, JoinNotice.created_at).order_by(
+            JoinNotice.created_at
+        ),
     ),
     "restaurants": ExportSection(
         Restaurant.added_by_id,
