@@ -21,6 +21,7 @@ async def shanghai(session):
         ("月見野火鍋城(人民广场店)", "月見野"),
         ("こはる食堂 神宮前店", "元祖こはる食堂"),
         ("Brasserie Lantern Shibuya", "Lantern"),
+        ("Old Copper Ladel Tavern", "Old Copper Ladle Tavern"),
         ("The Oak Grill + Bar - Harbour", "The Oak"),
     ],
 )

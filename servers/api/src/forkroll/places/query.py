@@ -19,6 +19,8 @@ from forkroll.places.terms import MAX_TERM_LENGTH, NAME_START, format_cuisine_te
 # Shorter text is one edit away from too many names.
 MIN_TYPO_LENGTH = 4
 MIN_CJK_TYPO_LENGTH = 3
+# The other words of a longer query find the place, as a partial match.
+MAX_TYPO_WORD_COUNT = 3
 # Before a later typo, the correct text is long enough to be a selective prefix by itself.
 EDITED_POSITION_COUNT = 5
 MAX_PROBED_WORD_COUNT = 4
@@ -45,7 +47,8 @@ class PlaceQuery:
     @cached_property
     def may_have_typo(self) -> bool:
         """A known cuisine or diet is spelled as meant: "halal" is not a typo of "hall"."""
-        return allows_typo(self.phrase) and bool(self.plain_words)
+        is_short = len(self.typed_words) <= MAX_TYPO_WORD_COUNT
+        return is_short and allows_typo(self.phrase) and bool(self.plain_words)
 
     @cached_property
     def name_parts(self) -> list[str]:
