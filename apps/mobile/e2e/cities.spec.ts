@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { SAMPLE_COORDINATES } from '../dev/fakes/fakeDeviceState';
 import { getButton } from './support/account';
 import { callApi, createGroup, createUser } from './support/api';
-import { getGroupCard } from './support/groups';
+import { getGroupCard, openGroup } from './support/groups';
 import { waitForStoredText } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -96,4 +96,30 @@ test('the city orders the groups and hides none', async ({ openApp }) => {
   await getCityChip(page, 'Tokyo').click();
   await selectCity(page, 'Shanghai', /^Shanghai/);
   await expect(cards).toContainText([shanghaiGroup.name, tokyoGroup.name]);
+});
+
+test('allowing location in Settings replaces a manual city', async ({ openApp }) => {
+  const phone = await openApp(await createUser(), { device: { locationPermission: 'denied' } });
+  const { page } = phone;
+  await page.getByRole('button', { name: 'Choose your city' }).click();
+  await selectCity(page, 'Sapporo', /^Sapporo/);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await phone.setDeviceState({ permissionPromptResult: 'granted' });
+  await getButton(page, 'Allow').click();
+  await page.getByRole('tab', { name: 'Groups' }).click();
+  await expect(getCityChip(page, 'Tokyo')).toBeVisible();
+});
+
+test("the owner corrects a group's city", async ({ openApp }) => {
+  const mei = await createUser();
+  const group = await createGroup(mei, { city: 'Shenzhen' });
+  const { page } = await openApp(mei);
+  await openGroup(page, group, 'Members');
+  await page.getByRole('button', { name: 'Group settings' }).last().click();
+  await getButton(page, 'City, Shenzhen').click();
+  await selectCity(page, 'Kowloon', /^Hong Kong/);
+  await getButton(page, 'Change city').click();
+
+  await expect(getButton(page, 'City, Hong Kong')).toBeVisible();
 });

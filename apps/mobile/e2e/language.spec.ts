@@ -92,7 +92,7 @@ async function checkRestaurantScreens(page: Page) {
   );
 
   await getPlaceRow(page, PLACE_NAMES[0]).click();
-  await expectJapanese(page, t('restaurantDetail:maps.open'));
+  await expectJapanese(page, t('facts:directions'));
   await getButton(page, t('more')).click();
   await checkScreen(page, t('edit'), t('restaurantDetail:pin.move'));
   await getButton(page, t('back')).click();

@@ -31,7 +31,7 @@ test('a rated and visited restaurant', async ({ openApp, t }) => {
   await expect(page.getByRole('listitem')).toHaveCount(2);
   await captureScreen(page, 'top');
 
-  await getButton(page, t('restaurantDetail:maps.open')).click();
+  await getButton(page, t('facts:directions')).click();
   await captureSheet(page, 'open-in-maps', dismissLabel);
   await getButton(page, t('restaurantDetail:tags.edit')).click();
   await captureSheet(page, 'tags', dismissLabel);
@@ -83,7 +83,7 @@ test('a restaurant without a pin, on a phone without maps', async ({ openApp, t 
   await release();
   await page.getByRole('radiogroup').scrollIntoViewIfNeeded();
   await captureScreen(page, 'without-ratings');
-  await getButton(page, t('restaurantDetail:maps.open')).click();
+  await getButton(page, t('facts:directions')).click();
   await captureSheet(page, 'open-in-maps-without-pin', t('common:dismiss'));
   await getButton(page, t('restaurantDetail:pin.set')).click();
   await captureSheet(page, 'pin-without-map', t('common:dismiss'));

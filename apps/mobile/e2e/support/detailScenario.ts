@@ -17,7 +17,7 @@ export const test = base.extend({
       const phone = await openApp(user, { device });
       await openGroup(phone.page, group);
       await getPlaceRow(phone.page, name).click();
-      await expect(getButton(phone.page, 'Open in Maps')).toBeVisible();
+      await expect(getButton(phone.page, 'Directions')).toBeVisible();
       return phone;
     }
     await provide({ mei, kenji, group, restaurant, openDetail });

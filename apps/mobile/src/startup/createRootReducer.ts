@@ -10,6 +10,7 @@ import { connectivitySlice } from '../store/connectivitySlice';
 import { draftsSlice } from '../store/draftsSlice';
 import { feedSlice } from '../store/feedSlice';
 import { instantNotificationsSlice } from '../store/instantNotificationsSlice';
+import { mapAppSlice } from '../store/mapAppSlice';
 import { outboxSlice } from '../store/outboxSlice';
 import { pendingInviteSlice } from '../store/pendingInviteSlice';
 import { pendingLoginSlice } from '../store/pendingLoginSlice';
@@ -41,7 +42,7 @@ export function createRootReducer(storage: StorageAdapter) {
   return combineReducers({
     [baseApi.reducerPath]: queryCacheReducer,
     chatActivity: addSlice(chatActivitySlice, { owner: 'account', isPersisted: false }),
-    city: addSlice(citySlice, { owner: 'account', isPersisted: true }),
+    city: addSlice(citySlice, { owner: 'device', isPersisted: true }),
     connectivity: addSlice(connectivitySlice, { owner: 'device', isPersisted: false }),
     drafts: addSlice(draftsSlice, { owner: 'account', isPersisted: true }),
     feed: addSlice(feedSlice, { owner: 'account', isPersisted: false }),
@@ -49,6 +50,7 @@ export function createRootReducer(storage: StorageAdapter) {
       owner: 'account',
       isPersisted: true,
     }),
+    mapApp: addSlice(mapAppSlice, { owner: 'device', isPersisted: true }),
     outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
     pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),

@@ -3,33 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDistanceText } from '../../hooks/restaurant/useDistanceText';
+import { useHoursSummary } from '../../hooks/restaurant/useHoursSummary';
 import { useDateFormatter } from '../../hooks/time/useDateFormatter';
-import type { RestaurantResponse } from '../../services/api/generatedApi';
+import type { CityResponse, RestaurantResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { formatPriceBand, type PriceBand } from '../../utils/price';
 import { getFullName } from '../../utils/restaurantName';
+import { joinDetails } from '../../utils/text';
 import { type AccessibilityActionProps, ListRow } from '../ListRow';
 import { NoteChip } from '../NoteChip';
 import { RatingSummary } from '../RatingSummary';
 import { RestaurantTile } from '../RestaurantTile';
 import { Text } from '../Text';
+import { HoursLine } from './HoursLine';
 
 interface RestaurantRowProps extends AccessibilityActionProps {
   restaurant: RestaurantResponse;
+  city: CityResponse;
   subtitle: string;
   onPress(): void;
 }
 
 export function RestaurantRow({
   restaurant,
+  city,
   subtitle,
   ...rowProps
 }: RestaurantRowProps): ReactElement {
-  const { t } = useTranslation(['restaurants', 'common']);
+  const { t } = useTranslation(['restaurants', 'common', 'facts']);
   const styles = useStyles();
   const { formatShortDate } = useDateFormatter();
   const distance = useDistanceText(restaurant);
+  const hoursSummary = useHoursSummary(restaurant.hours, city);
 
-  const { averageRating, lastVisitedOn, note } = restaurant;
+  const { addedByName, averageRating, lastVisitedOn, note, priceBand, tip } = restaurant;
+  const price = priceBand && t(`facts:price.${priceBand as PriceBand}`);
+  const quotedTip = tip && joinDetails([t('facts:tip.quote', { tip }), addedByName]);
   const title = getFullName(restaurant);
   const lastVisit = lastVisitedOn && t('lastVisit', { date: formatShortDate(lastVisitedOn) });
   const rating =
@@ -42,23 +51,36 @@ export function RestaurantRow({
       {...rowProps}
       isTopAligned
       title={title}
-      subtitle={subtitle}
-      label={[title, subtitle, rating, distance, lastVisit, note].filter(Boolean).join(', ')}
+      subtitle={joinDetails([subtitle, formatPriceBand(priceBand, city.countryCode)])}
+      label={[
+        title,
+        subtitle,
+        price,
+        rating,
+        hoursSummary.text,
+        distance,
+        lastVisit,
+        quotedTip,
+        note,
+      ]
+        .filter(Boolean)
+        .join(', ')}
       leading={<RestaurantTile restaurant={restaurant} />}
       trailing={
         <View style={styles.trailing}>
           <RatingSummary average={averageRating} />
-          {distance && (
-            <Text variant="caption" color="textSecondary">
-              {distance}
-            </Text>
-          )}
         </View>
       }
     >
+      <HoursLine summary={hoursSummary} details={distance} />
       {lastVisit && (
         <Text variant="caption" color="textSecondary">
           {lastVisit}
+        </Text>
+      )}
+      {quotedTip && (
+        <Text variant="caption" numberOfLines={2}>
+          {quotedTip}
         </Text>
       )}
       {note && <NoteChip text={note} style={styles.note} />}
@@ -67,6 +89,6 @@ export function RestaurantRow({
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  trailing: { alignItems: 'flex-end', gap: spacing.xxs, paddingTop: spacing.xxs },
+  trailing: { paddingTop: spacing.xxs },
   note: { marginTop: spacing.xs },
 }));

@@ -12,6 +12,7 @@ import { useTransferOwnership } from '../../hooks/group/useTransferOwnership';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useUpdateGroupMutation } from '../../services/api/groupsApi';
+import { CityRow } from './CityRow';
 import { NewOwnerSheet } from './NewOwnerSheet';
 import { RenameRow } from './RenameRow';
 import { useGroupExit } from './useGroupExit';
@@ -48,6 +49,7 @@ export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement
     <>
       <Card isPadded={false}>
         <RenameRow group={group} />
+        <CityRow group={group} />
         <SettingsRow
           label={t('settings.hide')}
           description={t('settings.hideDescription')}

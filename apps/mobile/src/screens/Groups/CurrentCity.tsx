@@ -1,5 +1,6 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,8 +9,10 @@ import { CityChip } from '../../components/city/CityChip';
 import { CityPicker } from '../../components/city/CityPicker';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { lookUpCityIfAllowed } from '../../services/groups/useAutomaticCity';
 import { citySelected, selectCityLookupFailure, selectCurrentCity } from '../../store/citySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/sessionSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 /** Shows the city chip, or asks for a city if the location gives none. */
@@ -19,8 +22,10 @@ export function CurrentCity(): ReactElement {
   const dispatch = useAppDispatch();
   const city = useAppSelector(selectCurrentCity);
   const lookupFailure = useAppSelector(selectCityLookupFailure);
+  const userId = useAppSelector(selectUserId);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = (): void => setIsPickerVisible(true);
+  useFocusEffect(useCallback(() => dispatch(lookUpCityIfAllowed()), [dispatch]));
 
   return (
     <View style={styles.container}>
@@ -46,7 +51,7 @@ export function CurrentCity(): ReactElement {
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
         selectedCity={city}
-        onSelect={(selectedCity) => dispatch(citySelected(selectedCity))}
+        onSelect={(selectedCity) => dispatch(citySelected({ city: selectedCity, userId }))}
       />
     </View>
   );

@@ -1,22 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { PlaceHeading } from '../../components/restaurant/PlaceHeading';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { Screen } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
-import { useAreaName } from '../../hooks/restaurant/useAreaName';
 import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
-import { useAppSelector } from '../../store/hooks';
-import { selectUserId } from '../../store/sessionSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { joinDetails } from '../../utils/text';
 import { DetailHeader, type DetailMenuProps } from './DetailHeader';
-import { MapActions } from './maps/MapActions';
+import { ActionTiles } from './facts/ActionTiles';
+import { DetailHeading } from './facts/DetailHeading';
+import { FactsCard } from './facts/FactsCard';
+import { SaverTip } from './facts/SaverTip';
 import { MissingPinButton } from './maps/MissingPinButton';
 import { NoteCard } from './NoteCard';
 import type { ReviewDraft } from './reviews/ReviewSheet';
@@ -38,11 +35,8 @@ export function RestaurantDetail({
   isRatingInitially,
   ...menuProps
 }: RestaurantDetailProps): ReactElement {
-  const { t } = useTranslation(['restaurantDetail', 'common']);
   const styles = useStyles();
-  const getAreaName = useAreaName();
   const insets = useSafeAreaInsets();
-  const userId = useAppSelector(selectUserId);
   const target = { groupId: group.id, restaurantId: restaurant.id };
   const reviewsQuery = useListReviewsQuery(target);
   const visitsQuery = useListVisitsQuery(target);
@@ -51,10 +45,6 @@ export function RestaurantDetail({
   const [reviewDraft, setReviewDraft] = useState<ReviewDraft | null>(isRatingInitially ? {} : null);
 
   const sectionProps = { group, restaurant };
-  const savedBy =
-    restaurant.addedById === userId
-      ? t('savedByYou')
-      : restaurant.addedByName && t('savedBy', { name: restaurant.addedByName });
 
   return (
     <Screen edges={[]}>
@@ -74,14 +64,12 @@ export function RestaurantDetail({
         />
         <OfflineBanner />
         <View style={styles.content}>
-          <PlaceHeading
-            place={restaurant}
-            variant="title"
-            details={joinDetails([restaurant.address ?? getAreaName(restaurant), savedBy])}
-          />
-          <MapActions {...sectionProps} />
+          <DetailHeading {...sectionProps} />
+          <ActionTiles {...sectionProps} />
+          <SaverTip {...sectionProps} />
           {restaurant.lat === null && <MissingPinButton {...sectionProps} />}
           <NoteCard {...sectionProps} />
+          <FactsCard {...sectionProps} />
           <TagsSection {...sectionProps} />
           <VisitsSection
             {...sectionProps}

@@ -22,5 +22,12 @@ export const SavedPlaceRow = memo(function SavedPlaceRow({
     formatSubtitle(place, 0),
     groupCount === 1 ? place.group.name : t('inGroups', { groupCount }),
   ]);
-  return <RestaurantRow restaurant={place} subtitle={subtitle} onPress={() => onOpen(place)} />;
+  return (
+    <RestaurantRow
+      restaurant={place}
+      city={place.group.city}
+      subtitle={subtitle}
+      onPress={() => onOpen(place)}
+    />
+  );
 });

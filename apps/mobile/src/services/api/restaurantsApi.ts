@@ -59,6 +59,7 @@ export const {
   useSaveRestaurantMutation,
   useSetNoteMutation,
   useSetReviewMutation,
+  useUpdateFactsMutation,
   useUpdateRestaurantMutation,
 } = restaurantsApi;
 export const useListVisitsQuery = createFeedHook(restaurantsApi.useListVisitsQuery);

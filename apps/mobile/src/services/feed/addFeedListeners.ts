@@ -45,6 +45,7 @@ const RESPONSE_ENTITIES: Record<string, ToEntities> = {
   saveRestaurant: toRestaurantUpdate,
   setVeto: toPollUpdate,
   setVotes: toPollUpdate,
+  updateFacts: toRestaurantUpdate,
   updateRestaurant: toRestaurantUpdate,
 };
 

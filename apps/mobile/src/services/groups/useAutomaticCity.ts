@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { cityLocated, cityLookupFailed } from '../../store/citySlice';
+import { cityLocated, cityLookupFailed, selectCityLookupFailure } from '../../store/citySlice';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { AppThunk } from '../../store/types';
@@ -28,6 +28,15 @@ function lookUpCity(): AppThunk<Promise<void>> {
     } catch {
       dispatch(cityLookupFailed('failed'));
     }
+  };
+}
+
+/** A permission that the user grants within the app causes no return to the foreground. */
+export function lookUpCityIfAllowed(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const isWaiting = selectAccount(state)?.autoCity && selectCityLookupFailure(state) === 'off';
+    if (isWaiting && selectIsOnline(state)) void dispatch(lookUpCity());
   };
 }
 

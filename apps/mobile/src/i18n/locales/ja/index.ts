@@ -5,6 +5,7 @@ import cities from './cities.json';
 import common from './common.json';
 import countries from './countries.json';
 import errors from './errors.json';
+import facts from './facts.json';
 import groups from './groups.json';
 import members from './members.json';
 import pick from './pick.json';
@@ -23,6 +24,7 @@ export const ja = {
   common,
   countries,
   errors,
+  facts,
   groups,
   members,
   pick,

@@ -82,6 +82,7 @@ export function RestaurantBrowser({
           renderCard={(restaurant) => (
             <RestaurantRow
               restaurant={restaurant}
+              city={city}
               subtitle={getSubtitle(restaurant)}
               onPress={() => openRestaurant(restaurant)}
             />
@@ -94,6 +95,7 @@ export function RestaurantBrowser({
         <RestaurantList
           {...refreshProps}
           restaurants={results}
+          city={city}
           criteriaKey={JSON.stringify([filter, sortOrder])}
           removingId={removingId}
           getSubtitle={getSubtitle}

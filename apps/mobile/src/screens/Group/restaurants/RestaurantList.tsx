@@ -4,7 +4,7 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PullToRefreshProps } from '../../../hooks/request/usePullToRefresh';
-import type { RestaurantResponse } from '../../../services/api/generatedApi';
+import type { CityResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { RestaurantListItem } from './RestaurantListItem';
 
 const ADD_BUTTON_CLEARANCE = 80;
@@ -13,6 +13,7 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface RestaurantListProps extends PullToRefreshProps {
   restaurants: readonly RestaurantResponse[];
+  city: CityResponse;
   /** The list returns to its first row when this changes. */
   criteriaKey: string;
   removingId: string | null;
@@ -24,6 +25,7 @@ interface RestaurantListProps extends PullToRefreshProps {
 
 export function RestaurantList({
   restaurants,
+  city,
   criteriaKey,
   removingId,
   getSubtitle,
@@ -53,6 +55,7 @@ export function RestaurantList({
         <RestaurantListItem
           {...itemHandlers}
           restaurant={item}
+          city={city}
           subtitle={getSubtitle(item)}
           isRemoving={item.id === removingId}
           onSwipeStart={replaceSwipedRow}

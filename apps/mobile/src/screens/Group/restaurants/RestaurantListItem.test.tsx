@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createCity } from '../../../../dev/testing/createCity';
 import { createRestaurant } from '../../../../dev/testing/createRestaurant';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
 import { RestaurantListItem } from './RestaurantListItem';
@@ -18,6 +19,7 @@ async function renderItem(canManage: boolean) {
     <RestaurantListItem
       {...handlers}
       restaurant={restaurant}
+      city={createCity('Tokyo')}
       subtitle="Ebisu"
       isRemoving={false}
     />,

@@ -7,12 +7,13 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 
 import { RestaurantRow } from '../../../components/restaurant/RestaurantRow';
 import { Separator } from '../../../components/Separator';
-import type { RestaurantResponse } from '../../../services/api/generatedApi';
+import type { CityResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { DISABLED_OPACITY } from '../../../theme/tokens';
 import { type SwipeAction, SwipeableRow } from './SwipeableRow';
 
 interface RestaurantListItemProps {
   restaurant: RestaurantResponse;
+  city: CityResponse;
   subtitle: string;
   isRemoving: boolean;
   onOpen(restaurant: RestaurantResponse): void;
@@ -23,6 +24,7 @@ interface RestaurantListItemProps {
 
 export const RestaurantListItem = memo(function RestaurantListItem({
   restaurant,
+  city,
   subtitle,
   isRemoving,
   onOpen,
@@ -54,7 +56,9 @@ export const RestaurantListItem = memo(function RestaurantListItem({
         onSwipeStart={onSwipeStart}
         onPress={() => onOpen(restaurant)}
       >
-        {(rowProps) => <RestaurantRow {...rowProps} restaurant={restaurant} subtitle={subtitle} />}
+        {(rowProps) => (
+          <RestaurantRow {...rowProps} restaurant={restaurant} city={city} subtitle={subtitle} />
+        )}
       </SwipeableRow>
       <Separator isInset />
     </View>

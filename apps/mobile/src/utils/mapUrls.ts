@@ -1,7 +1,16 @@
-import type { Coordinate } from '../../../device/types';
-import { convertToAmapDatum, convertToMapDatum } from '../../../utils/datum';
+import type { Coordinate } from '../device/types';
+import { convertToAmapDatum, convertToMapDatum } from './datum';
+import { getCoordinate, type OptionalCoordinate } from './distance';
 
 export type MapApp = 'apple' | 'google' | 'amap' | 'baidu';
+
+/** The apps that work in mainland China differ from those that work elsewhere. */
+export type MapRegion = 'mainlandChina' | 'world';
+
+export interface DestinationPlace extends OptionalCoordinate {
+  name: string;
+  address?: string | null;
+}
 
 export interface Destination {
   name: string;
@@ -21,6 +30,19 @@ export interface MapUrls {
 const SOURCE_APPLICATION = 'forkroll';
 const MAINLAND_CHINA = 'CN';
 const COORDINATE_DECIMAL_PLACES = 6;
+
+export function getMapRegion(countryCode: string): MapRegion {
+  return countryCode === MAINLAND_CHINA ? 'mainlandChina' : 'world';
+}
+
+export function buildDestination(
+  place: DestinationPlace,
+  countryCode: string,
+  cityName: string,
+): Destination {
+  const { name, address = null } = place;
+  return { name, address, coordinate: getCoordinate(place), countryCode, cityName };
+}
 
 /** `URLSearchParams` writes a space as `+`, which an app's own scheme may not decode. */
 function buildUrl(base: string, parameters: Record<string, string>): string {
@@ -53,13 +75,19 @@ function buildAppleUrls(destination: Destination): MapUrls {
 }
 
 /** https://developers.google.com/maps/documentation/urls/get-started */
-function buildGoogleUrls(destination: Destination): MapUrls {
+function buildGoogleSearchUrl(destination: Destination): string {
   const { coordinate } = destination;
   const query = coordinate ? formatMapCoordinate(coordinate) : buildSearchQuery(destination);
-  return {
-    appUrl: null,
-    webUrl: buildUrl('https://www.google.com/maps/search/', { api: '1', query }),
-  };
+  return buildUrl('https://www.google.com/maps/search/', { api: '1', query });
+}
+
+/** A search URL takes a position or a name. The older `q=lat,lng(label)` takes both. */
+function buildGoogleUrls(destination: Destination): MapUrls {
+  const { name, coordinate } = destination;
+  if (!coordinate) return { appUrl: null, webUrl: buildGoogleSearchUrl(destination) };
+  const label = name.replace(/\(/g, '[').replace(/\)/g, ']');
+  const q = `${formatMapCoordinate(coordinate)}(${label})`;
+  return { appUrl: null, webUrl: buildUrl('https://maps.google.com/', { q }) };
 }
 
 /** https://lbs.amap.com/api/amap-mobile/summary and https://lbs.amap.com/api/uri-api/summary */
@@ -134,7 +162,9 @@ export function listMapApps(countryCode: string, isIos: boolean): MapApp[] {
 
 /** Returns a share text in the layout that map apps use, so that Paste link reads it back. */
 export function buildShareText(destination: Destination, sourceUrl: string | null): string {
-  const app = destination.countryCode === MAINLAND_CHINA ? 'amap' : 'google';
-  const url = sourceUrl ?? buildMapUrls(app, destination, false).webUrl;
+  const isMainland = destination.countryCode === MAINLAND_CHINA;
+  const url =
+    sourceUrl ??
+    (isMainland ? buildAmapUrls(destination, false).webUrl : buildGoogleSearchUrl(destination));
   return [destination.name, destination.address, url].filter(Boolean).join('\n');
 }

@@ -15,18 +15,13 @@ const HONG_KONG = { ...TOKYO, coordinate: { lat: 22.2819, lng: 114.1582 }, count
 const OSAKA = { ...TOKYO, coordinate: { lat: 34.6687, lng: 135.5013 } };
 
 function readNumbers(url: string, parameter: string) {
-  return new URL(url).searchParams.get(parameter)!.split(',').map(Number);
+  return new URL(url).searchParams.get(parameter)!.split(',').map(parseFloat);
 }
 
 describe('buildMapUrls', () => {
   it.each([
     ['apple', true, null, 'https://maps.apple.com/?ll=35.646240%2C139.701410&q=Forno%20Piccolo'],
-    [
-      'google',
-      true,
-      null,
-      'https://www.google.com/maps/search/?api=1&query=35.646240%2C139.701410',
-    ],
+    ['google', true, null, 'https://maps.google.com/?q=35.646240%2C139.701410(Forno%20Piccolo)'],
     [
       'amap',
       false,
@@ -67,7 +62,7 @@ describe('buildMapUrls', () => {
 
   it.each([
     ['apple', 'll', SHANGHAI_GCJ02],
-    ['google', 'query', SHANGHAI_GCJ02],
+    ['google', 'q', SHANGHAI_GCJ02],
     ['amap', 'position', [...SHANGHAI_GCJ02].reverse()],
   ] as const)('sends GCJ-02 to %s in mainland China', (app, parameter, expected) => {
     expect(readNumbers(buildMapUrls(app, SHANGHAI, true).webUrl, parameter)).toEqual(expected);
@@ -80,7 +75,7 @@ describe('buildMapUrls', () => {
 
   it('sends WGS-84 to Google in Hong Kong', () => {
     const { webUrl } = buildMapUrls('google', HONG_KONG, true);
-    expect(readNumbers(webUrl, 'query')).toEqual([22.2819, 114.1582]);
+    expect(readNumbers(webUrl, 'q')).toEqual([22.2819, 114.1582]);
   });
 
   it('sends GCJ-02 to Amap in Hong Kong', () => {
@@ -126,5 +121,11 @@ describe('buildShareText', () => {
 test("a mainland pin is converted whatever the group's country", () => {
   const { webUrl } = buildMapUrls('google', { ...SHANGHAI, countryCode: 'HK' }, false);
 
-  expect(readNumbers(webUrl, 'query')).toEqual(SHANGHAI_GCJ02);
+  expect(readNumbers(webUrl, 'q')).toEqual(SHANGHAI_GCJ02);
+});
+
+test("parentheses in a name do not end Google's label", () => {
+  const { webUrl } = buildMapUrls('google', { ...TOKYO, name: 'Koharu (Ebisu)' }, false);
+
+  expect(new URL(webUrl).searchParams.get('q')).toBe('35.646240,139.701410(Koharu [Ebisu])');
 });
