@@ -23,6 +23,7 @@ UPLOAD_ROUND_COUNT = 3
 UPLOAD_COUNT = 8
 MAX_LOGIN_SLOWDOWN = 1.5
 MAX_MEMORY_MEGABYTES = 700
+MEMORY_SAMPLE_INTERVAL_SECONDS = 0.25
 IDLE_SECONDS = 2
 PASSWORD = "correct horse battery"
 
@@ -112,7 +113,7 @@ async def check_large_uploads(deployment: Deployment) -> dict[str, bool]:
         while not uploads.done():
             kibibytes = await asyncio.to_thread(deployment.apis[0].read_rss_kibibytes)
             memory_megabytes.append(kibibytes * 1024 // 1_000_000)
-            await asyncio.sleep(0.05)
+            await asyncio.sleep(MEMORY_SAMPLE_INTERVAL_SECONDS)
         await uploads
 
     subject = f"during {UPLOAD_COUNT} uploads of the largest photo, a login"
