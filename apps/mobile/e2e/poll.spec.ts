@@ -8,7 +8,13 @@ import {
   setPollDeadline,
   type TestGroup,
 } from './support/api';
-import { getSettledTop, listStoredMessages } from './support/chat';
+import {
+  getMessageList,
+  getSettledTop,
+  listStoredMessages,
+  scrollMessages,
+  sendNumberedMessages,
+} from './support/chat';
 import { createPoll, getOption, setVotes } from './support/deciding';
 import { openGroup, pressDialogButton } from './support/groups';
 import { readQueryCache } from './support/queryCache';
@@ -182,7 +188,7 @@ test("the last member's vote starts the countdown", async ({ openApp }) => {
 
   for (const user of [mei, kenji, wei]) await setVotes(user, poll, restaurants.slice(0, 1));
 
-  await expect(page.getByText(/^Everyone has voted\. Ends in \d+ s$/)).toBeVisible();
+  await expect(page.getByText(/^Everyone has voted\sEnds in \d+ s$/)).toBeVisible();
 });
 
 test('a poll stays open on a phone whose clock is hours fast', async ({ openApp }) => {
@@ -206,4 +212,20 @@ test('an option opens its restaurant', async ({ openApp }) => {
   await getButton(page, `Details of ${PIZZA}`).click();
 
   await expect(page.getByRole('heading', { name: PIZZA })).toBeVisible();
+});
+
+test('the scroll button leaves the veto buttons free on a narrow screen', async ({ openApp }) => {
+  const { mei, group, restaurants } = await createScenario();
+  await createPoll(mei, group, restaurants);
+  await sendNumberedMessages(mei, group, 'Line', 8);
+  const { page } = await openApp(mei);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openGroup(page, group, 'Chat');
+  await getSettledTop(getMessageList(page).getByText('Line 8'));
+
+  await scrollMessages(page, -400);
+
+  const scrollBox = (await getButton(page, 'Go to the latest message').boundingBox())!;
+  const vetoBox = (await getButton(page, `Veto ${RAMEN}`).boundingBox())!;
+  expect(scrollBox.x + scrollBox.width).toBeLessThan(vetoBox.x);
 });

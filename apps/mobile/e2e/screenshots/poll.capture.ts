@@ -90,6 +90,6 @@ test('a random poll with option details and a countdown', async ({ openApp, t })
   await confirmDialog(page, t('poll:create.alreadyStarted.open'));
   await getSettledTop(getOption(page, NAMES[0]));
   await getOption(page, NAMES[0]).click();
-  await expect(page.getByText(t('poll:hint'))).toBeHidden();
+  await expect(page.getByText(t('poll:fullTurnout')).first()).toBeVisible();
   await captureScreen(page, 'countdown');
 });

@@ -160,7 +160,7 @@ test('a full turnout shows a running countdown', async () => {
   const closesAt = new Date(Date.now() + 30_000).toISOString();
   await renderPoll({ overrides: { closesAt, isClosingEarly: true } });
   await advanceTime(10_000);
-  expect(screen.getByText('Everyone has voted. Ends in 20 s')).toBeOnTheScreen();
+  expect(screen.getByText('Everyone has voted Ends in 20 s')).toBeOnTheScreen();
 });
 
 test('an option that another member has vetoed can be vetoed too', async () => {

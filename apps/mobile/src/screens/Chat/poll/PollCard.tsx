@@ -82,15 +82,18 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
     return isOpen ? formatTimeLeft(seconds) : t('counting');
   }
 
+  function formatFooter(): string {
+    if (isClosed) return t('finalTurnout', { count: voterCount });
+    if (hasCountdown) return `${t('fullTurnout')}\n${t('countdown', { seconds })}`;
+    return `${t('turnout', { voterCount, memberCount })}\n${t('tieRule')}`;
+  }
+
   return (
     <>
       <PollHeader title={poll.title} status={formatStatus()} />
       {isOpen && (
-        <Text
-          variant={hasCountdown ? 'captionStrong' : 'caption'}
-          color={hasCountdown ? 'primary' : 'textSecondary'}
-        >
-          {hasCountdown ? t('countdown', { seconds }) : t('hint')}
+        <Text variant="caption" color="textSecondary">
+          {t('hint')}
         </Text>
       )}
       {poll.options.map((option) => (
@@ -107,10 +110,12 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
         />
       ))}
       <View style={styles.row}>
-        <Text variant="caption" color="textSecondary" style={styles.flexibleText}>
-          {isClosed
-            ? t('finalTurnout', { count: voterCount })
-            : `${t('turnout', { voterCount, memberCount })}\n${t('tieRule')}`}
+        <Text
+          variant={hasCountdown ? 'captionStrong' : 'caption'}
+          color={hasCountdown ? 'primary' : 'textSecondary'}
+          style={styles.flexibleText}
+        >
+          {formatFooter()}
         </Text>
         {poll.canClose && (
           <Button

@@ -37,6 +37,8 @@ function SenderLine({ message, action, style }: SenderLineProps): ReactElement {
 interface ReceivedLayoutProps extends Omit<SenderLineProps, 'style'> {
   startsCluster?: boolean;
   endsCluster?: boolean;
+  /** Shown under the content and the avatar. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -45,6 +47,7 @@ export function ReceivedLayout({
   action,
   startsCluster = true,
   endsCluster = true,
+  footer,
   children,
 }: ReceivedLayoutProps): ReactElement {
   const styles = useStyles();
@@ -59,6 +62,7 @@ export function ReceivedLayout({
         </View>
         <View style={styles.receivedContent}>{children}</View>
       </View>
+      {footer && <View style={[styles.indented, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -93,7 +97,7 @@ export function WideLayout({
   message,
   action,
   children,
-}: Omit<ReceivedLayoutProps, 'startsCluster' | 'endsCluster'>): ReactElement {
+}: Omit<ReceivedLayoutProps, 'startsCluster' | 'endsCluster' | 'footer'>): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.wideRow]}>
@@ -106,11 +110,12 @@ export function WideLayout({
 const useStyles = createThemedStyles(({ spacing }) => ({
   row: { paddingHorizontal: spacing.screen, paddingTop: 3 },
   clusterStart: { paddingTop: spacing.md },
-  wideRow: { paddingHorizontal: spacing.xxl, paddingTop: spacing.md },
+  wideRow: { paddingTop: spacing.md },
   ownRow: { alignItems: 'flex-end', paddingLeft: 64 },
   ownCaption: { marginTop: spacing.xs },
   senderLine: { flexDirection: 'row', paddingLeft: spacing.xs, paddingBottom: spacing.xs },
   indented: { marginLeft: AVATAR_SIZE + spacing.sm },
+  footer: { flexDirection: 'row', marginBottom: -spacing.sm },
   senderName: { flexShrink: 1, fontWeight: '600' },
   senderDetails: { flexShrink: 0, maxWidth: '80%' },
   receivedBody: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

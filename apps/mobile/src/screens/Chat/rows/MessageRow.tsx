@@ -65,11 +65,20 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       );
     case 'system':
       return message.systemType === 'restaurant_saved' ? (
-        <ReceivedLayout message={message} action="savedPlace">
+        <ReceivedLayout
+          message={message}
+          action="savedPlace"
+          footer={
+            foldedMessages && (
+              <FoldedMessages
+                key={foldedMessages[0]?.id}
+                messages={foldedMessages}
+                color="primary"
+              />
+            )
+          }
+        >
           <SavedRestaurantCard groupId={groupId} restaurant={message.restaurant} />
-          {foldedMessages && (
-            <FoldedMessages key={foldedMessages[0]?.id} messages={foldedMessages} color="primary" />
-          )}
         </ReceivedLayout>
       ) : (
         <SummaryRow message={message} />

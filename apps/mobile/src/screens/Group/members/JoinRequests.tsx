@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { ListRow } from '../../../components/ListRow';
+import { MoveShield } from '../../../components/overlay/MoveShield';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import type { QueryResult } from '../../../components/QueryState';
 import { SectionTitle } from '../../../components/SectionTitle';
@@ -36,8 +37,8 @@ export function JoinRequests({ group, query }: JoinRequestsProps): ReactElement 
   return (
     <>
       <SectionTitle title={t('requests.title')} />
-      {requests?.map((request) => (
-        <JoinRequestCard key={request.id} groupId={group.id} request={request} />
+      {requests?.map((request, index) => (
+        <JoinRequestCard key={request.id} groupId={group.id} request={request} index={index} />
       ))}
       {!requests &&
         (error ? (
@@ -57,9 +58,10 @@ export function JoinRequests({ group, query }: JoinRequestsProps): ReactElement 
 interface JoinRequestCardProps {
   groupId: string;
   request: JoinRequestResponse;
+  index: number;
 }
 
-function JoinRequestCard({ groupId, request }: JoinRequestCardProps): ReactElement {
+function JoinRequestCard({ groupId, request, index }: JoinRequestCardProps): ReactElement {
   const { t } = useTranslation('members');
   const styles = useStyles();
   const { formatRelativeTime } = useDateFormatter();
@@ -111,6 +113,7 @@ function JoinRequestCard({ groupId, request }: JoinRequestCardProps): ReactEleme
           style={styles.action}
         />
       </View>
+      <MoveShield index={index} />
     </Card>
   );
 }
