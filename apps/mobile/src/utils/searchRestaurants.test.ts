@@ -46,6 +46,12 @@ test.each([
   expect(searchRestaurants(RESTAURANTS, query)).toEqual([]);
 });
 
+test('finds an area by the spelling on its signs', () => {
+  expect(searchRestaurants([createRestaurant({ areaEn: 'Shinbashi' })], 'shimbashi')).toHaveLength(
+    1,
+  );
+});
+
 test('finds a restaurant by its exact note, whatever the text', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (note) => {

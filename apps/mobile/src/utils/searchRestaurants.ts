@@ -15,7 +15,9 @@ function splitWords(text: string): string[] {
 function createSearchKey(restaurant: RestaurantResponse): string {
   const { name, nameEn, nameZh, nameJa, branch, area, areaEn, address, note } = restaurant;
   const tagLabels = getRestaurantTags(restaurant).flatMap(getTagLabels);
-  return [name, nameEn, nameZh, nameJa, branch, area, areaEn, address, note, ...tagLabels]
+  // Signs in Japan spell Shinbashi as Shimbashi.
+  const areaSign = areaEn?.replace(/n(?=[bmp])/g, 'm');
+  return [name, nameEn, nameZh, nameJa, branch, area, areaEn, areaSign, address, note, ...tagLabels]
     .map((field) => (field ? splitWords(field).join('') : ''))
     .join('\n');
 }

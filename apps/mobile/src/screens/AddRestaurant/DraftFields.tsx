@@ -27,7 +27,7 @@ const NOTE_LIMITS = LIMITS.SaveRestaurantRequest.note;
 interface DraftFieldsProps {
   group: GroupResponse;
   place: DraftPlace;
-  /** Shown between the place and the note. */
+  /** Shown above the place, where a small screen needs no scrolling. */
   children?: ReactNode;
 }
 
@@ -58,6 +58,7 @@ export function DraftFields({ group, place, children }: DraftFieldsProps): React
         />
       )}
       {!name && place.sourceUrl && <InlineAlert tone="info" message={t('link.nameMissing')} />}
+      {children}
       {name ? (
         <Card isPadded={false}>
           <PlaceMap place={{ ...taggedPlace, name }} city={city} style={styles.map} />
@@ -75,7 +76,6 @@ export function DraftFields({ group, place, children }: DraftFieldsProps): React
       ) : (
         <PlaceFields city={city} restaurant={taggedPlace} />
       )}
-      {children}
       <FormTextField
         control={control}
         name="note"
