@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getField } from './support/account';
 import {
+  callApi,
   createGroup,
   createUser,
   saveRestaurant,
@@ -228,4 +229,20 @@ test('the scroll button leaves the veto buttons free on a narrow screen', async 
   const scrollBox = (await getButton(page, 'Go to the latest message').boundingBox())!;
   const vetoBox = (await getButton(page, `Veto ${RAMEN}`).boundingBox())!;
   expect(scrollBox.x + scrollBox.width).toBeLessThan(vetoBox.x);
+});
+
+test("an option shows its rating, price, distance, hours and the viewer's note", async ({
+  openApp,
+}) => {
+  const { mei, group, restaurants } = await createScenario();
+  const path = `/groups/${group.id}/restaurants/${restaurants[0]!.id}`;
+  await callApi(mei, 'PUT', `${path}/review`, { rating: 4 });
+  await callApi(mei, 'PUT', `${path}/note`, { text: 'Ask for the terrace' });
+  await callApi(mei, 'PATCH', `${path}/facts`, { priceBand: 2, hours: '0000-2400;=;=;=;=;=;=' });
+  await createPoll(mei, group, restaurants);
+  const { page } = await openApp(mei);
+
+  await openPollCard(page, group);
+
+  await expect(getOption(page, PIZZA)).toContainText(/4\.0.*¥¥ · [\d.]+ k?m.*Open.*terrace/);
 });

@@ -71,6 +71,8 @@ test('a random poll with option details and a countdown', async ({ openApp, t })
   const ramen = await saveRestaurant(mei, group, NAMES[0], { note: 'The yuzu ramen one' });
   await Promise.all(NAMES.slice(1, 3).map((name) => saveRestaurant(mei, group, name)));
   await callApi(mei, 'PUT', `/groups/${group.id}/restaurants/${ramen.id}/review`, { rating: 4 });
+  const facts = { priceBand: 2, hours: '0500-2800;=;=;=;=;=;=' };
+  await callApi(mei, 'PATCH', `/groups/${group.id}/restaurants/${ramen.id}/facts`, facts);
   const phone = await openApp(mei);
   const { page } = phone;
   await openGroup(page, group);

@@ -69,7 +69,7 @@ export const darkColors: Colors = {
   backdrop: '#000000A6',
   pressedOverlay: '#FFFFFF1A',
   selectedSegment: '#48484A',
-  voteBar: '#1B3556',
+  voteBar: '#18304E',
   tabBar: '#000000CC',
 };
 

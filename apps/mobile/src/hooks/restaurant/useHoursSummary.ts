@@ -15,10 +15,12 @@ export interface HoursSummary {
 /** Describes `hours` at `instant`, by default now. */
 export function useHoursSummary(
   hours: string | null | undefined,
-  city: HoursCity,
+  city: HoursCity | undefined,
   instant?: number,
 ): HoursSummary {
   const now = useCurrentMinute();
+  const { formatStatus } = useHoursFormatter();
+  if (!city) return { state: 'unknown', text: null };
   const status = getOpeningStatus(hours, city, instant ?? now);
-  return { state: status.state, text: useHoursFormatter().formatStatus(status) };
+  return { state: status.state, text: formatStatus(status) };
 }

@@ -8,11 +8,13 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { NoteChip } from '../../components/NoteChip';
 import { RatingSummary } from '../../components/RatingSummary';
+import { HoursLine } from '../../components/restaurant/HoursLine';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsRestaurantRemoved } from '../../hooks/restaurant/useIsRestaurantRemoved';
 import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
+import { useRestaurantFacts } from '../../hooks/restaurant/useRestaurantFacts';
 import { useAreaAndTags } from '../../hooks/restaurant/useRestaurantSubtitle';
 import { useTranslatedName } from '../../hooks/restaurant/useTranslatedName';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
@@ -45,6 +47,7 @@ export function ResultCard({
   const restaurant = saved ?? snapshot;
   const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
   const translatedName = useTranslatedName()(restaurant);
+  const { hours, priceAndDistance } = useRestaurantFacts(groupId, saved);
   const rating = saved?.averageRating ?? null;
   useAnnouncement(
     t(isPosted ? 'announcement' : 'privateAnnouncement', { name: getFullName(snapshot) }),
@@ -73,6 +76,7 @@ export function ResultCard({
           ])}
         </Text>
       </View>
+      <HoursLine summary={hours} details={priceAndDistance} />
       {saved?.note ? <NoteChip text={saved.note} numberOfLines={4} style={styles.note} /> : null}
       <View style={styles.details}>
         <Icon

@@ -10,10 +10,12 @@ import { Icon } from '../../../components/Icon';
 import { NoteChip } from '../../../components/NoteChip';
 import { PressableArea } from '../../../components/PressableArea';
 import { RatingSummary } from '../../../components/RatingSummary';
+import { HoursLine } from '../../../components/restaurant/HoursLine';
 import { RestaurantTile } from '../../../components/RestaurantTile';
 import { Text } from '../../../components/Text';
 import { useIsRestaurantRemoved } from '../../../hooks/restaurant/useIsRestaurantRemoved';
 import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
+import { useRestaurantFacts } from '../../../hooks/restaurant/useRestaurantFacts';
 import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { PickMessage } from '../../../services/api/generatedApi';
@@ -44,6 +46,7 @@ export function PickCard({ message, foldedMessages }: PickCardProps): ReactEleme
   const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
   const formatSubtitle = useRestaurantSubtitle(groupId);
   const subtitle = isRemoved ? t('card.removed') : formatSubtitle(restaurant);
+  const { hours, priceAndDistance } = useRestaurantFacts(groupId, saved);
   const rating = saved?.averageRating ?? null;
   // A decision that is newer than the app has no text.
   const decision =
@@ -60,6 +63,8 @@ export function PickCard({ message, foldedMessages }: PickCardProps): ReactEleme
             getFullName(restaurant),
             ratingLabel,
             subtitle,
+            hours.text,
+            priceAndDistance,
             decision,
             saved?.note,
           ])}

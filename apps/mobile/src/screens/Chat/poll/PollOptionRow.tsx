@@ -14,8 +14,8 @@ import { IconButton } from '../../../components/IconButton';
 import { PressableArea } from '../../../components/PressableArea';
 import { RestaurantTile } from '../../../components/RestaurantTile';
 import { Text } from '../../../components/Text';
-import { useDistanceText } from '../../../hooks/restaurant/useDistanceText';
 import { useRestaurant } from '../../../hooks/restaurant/useRestaurant';
+import { useRestaurantFacts } from '../../../hooks/restaurant/useRestaurantFacts';
 import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSubtitle';
 import type { PollOptionResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -66,8 +66,7 @@ export function PollOptionRow({
   const isChecked = option.hasOwnVote && !exclusion;
   // Another member's veto can be withdrawn, so it does not replace the viewer's own.
   const hasVetoButton = hasOwnVeto || !option.isRemoved;
-  const distance = useDistanceText(saved ?? {});
-  const facts = joinDetails([distance]);
+  const facts = useRestaurantFacts(groupId, saved);
   const rating = saved?.averageRating?.toFixed(1);
 
   return (
@@ -98,7 +97,8 @@ export function PollOptionRow({
               status,
               subtitle,
               rating && t('common:ratingLabel', { rating }),
-              facts,
+              facts.priceAndDistance,
+              facts.hours.text,
               saved?.note,
             ])}
             isDisabled={!isOpen || exclusion !== null}
