@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { AddRestaurantScreen } from '../screens/AddRestaurant/AddRestaurantScreen';
 import { AttributionsScreen } from '../screens/Attributions/AttributionsScreen';
+import { CopyRestaurantsScreen } from '../screens/CopyRestaurants/CopyRestaurantsScreen';
 import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
 import { CreatePollScreen } from '../screens/CreatePoll/CreatePollScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
@@ -12,8 +13,10 @@ import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantSc
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
 import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
+import { ImportPlacesScreen } from '../screens/ImportPlaces/ImportPlacesScreen';
 import { JoinGroupScreen } from '../screens/JoinGroup/JoinGroupScreen';
 import { PickScreen } from '../screens/Pick/PickScreen';
+import { RemovedRestaurantsScreen } from '../screens/RemovedRestaurants/RemovedRestaurantsScreen';
 import { RestaurantDetailScreen } from '../screens/RestaurantDetail/RestaurantDetailScreen';
 import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -30,7 +33,12 @@ import type { RootStackParamList } from './types';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** These slide up as cards. A native modal would cover the app's sheets, dialogs and toasts. */
-const SLIDE_UP_ROUTES = new Set<keyof RootStackParamList>(['AddRestaurant', 'Pick', 'CreatePoll']);
+const SLIDE_UP_ROUTES = new Set<keyof RootStackParamList>([
+  'AddRestaurant',
+  'ImportPlaces',
+  'Pick',
+  'CreatePoll',
+]);
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
@@ -66,6 +74,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AddRestaurant" component={AddRestaurantScreen} />
             <Stack.Screen name="RestaurantDetail" component={RestaurantDetailScreen} />
             <Stack.Screen name="EditRestaurant" component={EditRestaurantScreen} />
+            <Stack.Screen name="ImportPlaces" component={ImportPlacesScreen} />
+            <Stack.Screen name="CopyRestaurants" component={CopyRestaurantsScreen} />
+            <Stack.Screen name="RemovedRestaurants" component={RemovedRestaurantsScreen} />
             <Stack.Screen name="Pick" component={PickScreen} />
             <Stack.Screen name="CreatePoll" component={CreatePollScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -25,6 +25,9 @@ export type RootStackParamList = {
   AddRestaurant: { groupId: string; linkText?: string };
   RestaurantDetail: { groupId: string; restaurantId: string; isRating?: boolean };
   EditRestaurant: { groupId: string; restaurantId: string };
+  ImportPlaces: { groupId: string; isGuideVisible?: boolean };
+  CopyRestaurants: { groupId: string };
+  RemovedRestaurants: { groupId: string };
   Pick: { groupId: string; isRollDeferred?: boolean };
   CreatePoll: { groupId: string; isRandom?: boolean };
   DeleteAccount: undefined;

@@ -6,7 +6,7 @@ import { useLanguage } from '../i18n/useLanguage';
 import { HUES } from '../theme/colors';
 import { selectByHash } from './hash';
 import { TAG_APPEARANCES, type TagKey, type TileAppearance } from './tagAppearances';
-import { normalizeForSearch } from './text';
+import { isBlank, normalizeForSearch } from './text';
 
 export interface TaggedRestaurant {
   /** One lower-case OpenStreetMap value, or free text. */
@@ -59,6 +59,16 @@ const TAG_KEYS_BY_SPELLING = new Map(
 /** Maps a label in any language, case or width to its key. Other text is only trimmed. */
 export function resolveTag(typedText: string): string {
   return TAG_KEYS_BY_SPELLING.get(normalizeTag(typedText)) ?? typedText.trim();
+}
+
+/** A comma between digits, as in "1,000円", separates nothing. The server has the same rule. */
+const TAG_SEPARATOR = /(?<!\d)[,，]|[,，](?!\d)|[、､]/;
+
+export function splitTags(typedText: string): string[] {
+  return typedText
+    .split(TAG_SEPARATOR)
+    .filter((text) => !isBlank(text))
+    .map(resolveTag);
 }
 
 /** Returns the cuisine followed by the tags, without duplicates. */

@@ -53,6 +53,12 @@ async def test_rows_copied_from_a_spreadsheet_are_a_table(read_rows):
     assert (row["place"]["cuisine"], row["note"]) == ("ramen", "Cold")
 
 
+async def test_code_fence_around_a_table_is_ignored(read_rows):
+    rows = await read_rows("```csv\nName,Note\nSoba Hana,Cold\n```\n")
+
+    assert [row["place"]["name"] for row in rows] == ["Soba Hana"]
+
+
 async def test_own_spreadsheet_keeps_a_row_with_a_web_link(read_rows):
     [row] = await read_rows("Name,Link\nSoba Hana,https://example.com/menu", "list.csv")
 

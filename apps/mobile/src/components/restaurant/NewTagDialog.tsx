@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useTextRules } from '../../hooks/form/useTextRules';
 import { LIMITS } from '../../services/api/generatedLimits';
-import { resolveTag } from '../../utils/tags';
+import { splitTags } from '../../utils/tags';
 import { Button } from '../Button';
 import { FormTextField } from '../form/FormTextField';
 import { Dialog } from '../overlay/Dialog';
 
-const TAG_LIMITS = LIMITS.SaveRestaurantRequest.tags.items;
+const { items: TAG_LIMITS, maxItems: MAX_TAG_COUNT } = LIMITS.SaveRestaurantRequest.tags;
 
 interface NewTagFormProps {
-  onAdd(tag: string): void;
+  freeTagCount: number;
+  onAdd(tags: string[]): void;
   onClose(): void;
 }
 
@@ -28,14 +29,21 @@ export function NewTagDialog({
   );
 }
 
-function NewTagForm({ onAdd, onClose }: NewTagFormProps): ReactElement {
+function NewTagForm({ freeTagCount, onAdd, onClose }: NewTagFormProps): ReactElement {
   const { t } = useTranslation(['restaurantDetail', 'common']);
   const createRules = useTextRules();
   const form = useForm({ defaultValues: { tag: '' } });
   const submit = form.handleSubmit(({ tag }) => {
-    onAdd(resolveTag(tag));
+    onAdd(splitTags(tag));
     onClose();
   });
+
+  function validateTags(text: string): string | undefined {
+    const tags = splitTags(text);
+    if (tags.length === 0) return t('common:required');
+    if (tags.length > freeTagCount) return t('tags.limit', { max: MAX_TAG_COUNT });
+    return tags.map(createRules(TAG_LIMITS).validate).find(Boolean);
+  }
 
   return (
     <>
@@ -44,8 +52,7 @@ function NewTagForm({ onAdd, onClose }: NewTagFormProps): ReactElement {
         name="tag"
         label={t('tags.new')}
         isLabelHidden
-        rules={createRules(TAG_LIMITS)}
-        characterLimit={TAG_LIMITS.maxLength}
+        rules={{ validate: validateTags }}
         autoFocus
         returnKeyType="done"
         submitBehavior="submit"

@@ -54,11 +54,15 @@ export function TagEditor({
     onChange(toggleItem(value, tag));
   }
 
-  function addTag(typedTag: string): void {
+  /** A typed tag replaces one that differs only in its spelling. */
+  function appendTag(tags: string[], typedTag: string): string[] {
     const tag = matchTagOption(typedTag, options);
-    const isOtherTag = (candidate: string): boolean => matchTagOption(candidate, [tag]) !== tag;
-    setPinnedTags([...pinnedTags.filter(isOtherTag), tag]);
-    onChange([...value.filter(isOtherTag), tag]);
+    return [...tags.filter((candidate) => matchTagOption(candidate, [tag]) !== tag), tag];
+  }
+
+  function addTags(typedTags: string[]): void {
+    setPinnedTags(typedTags.reduce(appendTag, pinnedTags));
+    onChange(typedTags.reduce(appendTag, value));
   }
 
   return (
@@ -93,7 +97,12 @@ export function TagEditor({
         </Text>
       )}
       {error && <InlineAlert message={error} />}
-      <NewTagDialog isVisible={isAdding} onAdd={addTag} onClose={() => setIsAdding(false)} />
+      <NewTagDialog
+        isVisible={isAdding}
+        freeTagCount={MAX_TAG_COUNT - value.length}
+        onAdd={addTags}
+        onClose={() => setIsAdding(false)}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useDeleteVisitMutation, useRecordVisitMutation } from '../../services/api/restaurantsApi';
@@ -20,26 +21,32 @@ export function useRecordVisit(groupId: string, restaurantId: string): VisitReco
   const [sendRecord, { isLoading: isRecording }] = useRecordVisitMutation();
   const [sendDelete] = useDeleteVisitMutation();
 
-  function changeVisit(
-    visitedOn: string,
-    apply: typeof sendRecord | typeof sendDelete,
-    revert: typeof sendRecord | typeof sendDelete,
-    message: string,
-  ): void {
-    const visit = { groupId, restaurantId, visitedOn };
-    const action = {
-      label: t('common:undo'),
-      onPress: () => void revert(visit).unwrap().catch(showErrorToast),
-    };
-    apply(visit)
-      .unwrap()
-      .then(() => showToast({ message, action, isRaised: true }), showErrorToast);
+  function offerUndo(message: string, undo: () => Promise<unknown>): void {
+    const attemptUndo = (): void =>
+      void undo().catch((error) => showErrorToast(error, attemptUndo));
+    showToast({
+      message,
+      action: { label: t('common:undo'), onPress: attemptUndo },
+      isRaised: true,
+    });
   }
 
-  return {
-    recordVisit: (visitedOn = getLocalDate()) =>
-      changeVisit(visitedOn, sendRecord, sendDelete, t('visits.recorded')),
-    deleteVisit: (visitedOn) => changeVisit(visitedOn, sendDelete, sendRecord, t('visits.removed')),
-    isRecording,
-  };
+  function recordVisit(visitedOn = getLocalDate()): void {
+    // With its id, the Undo withdraws only this recording, and not another member's.
+    const recording = { groupId, restaurantId, visitedOn, recordingId: createUuid() };
+    const undo = (): Promise<unknown> => sendDelete(recording).unwrap();
+    sendRecord(recording)
+      .unwrap()
+      .then(() => offerUndo(t('visits.recorded'), undo), showErrorToast);
+  }
+
+  function deleteVisit(visitedOn: string): void {
+    const visit = { groupId, restaurantId, visitedOn };
+    const undo = (): Promise<unknown> => sendRecord(visit).unwrap();
+    sendDelete(visit)
+      .unwrap()
+      .then(() => offerUndo(t('visits.removed'), undo), showErrorToast);
+  }
+
+  return { recordVisit, deleteVisit, isRecording };
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/overlay/DialogProvider';
 import { useToast } from '../../components/overlay/ToastProvider';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
-import { restaurantsApi, useRemoveRestaurantMutation } from '../../services/api/restaurantsApi';
-import { useAppDispatch } from '../../store/hooks';
+import { useRemoveRestaurantMutation } from '../../services/api/restaurantsApi';
 import { useErrorToast } from '../request/useErrorToast';
+import { useRestoreRestaurant } from './useRestoreRestaurant';
 
 interface RestaurantRemover {
   /** Asks first and offers Undo afterward. Resolves to true if the restaurant was removed. */
@@ -18,7 +18,7 @@ interface RestaurantRemover {
 
 export function useRemoveRestaurant(groupId: string): RestaurantRemover {
   const { t } = useTranslation(['restaurants', 'common']);
-  const dispatch = useAppDispatch();
+  const restoreRestaurant = useRestoreRestaurant(groupId);
   const confirm = useConfirm();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
@@ -35,24 +35,18 @@ export function useRemoveRestaurant(groupId: string): RestaurantRemover {
       });
       if (!isConfirmed) return false;
 
-      const arg = { groupId, restaurantId: id };
-      const { error } = await requestRemoval(arg);
+      const { error } = await requestRemoval({ groupId, restaurantId: id });
       if (error) {
         showErrorToast(error);
         return false;
       }
-      // Dispatched directly, because the toast outlives the screen that removed the restaurant.
-      const restoreRestaurant = (): void =>
-        void dispatch(restaurantsApi.endpoints.restoreRestaurant.initiate(arg, { track: false }))
-          .unwrap()
-          .then(() => showToast({ message: t('remove.restored', { name }) }), showErrorToast);
       showToast({
         message: t('remove.done', { name }),
-        action: { label: t('common:undo'), onPress: restoreRestaurant },
+        action: { label: t('common:undo'), onPress: () => void restoreRestaurant({ id, name }) },
       });
       return true;
     },
-    [confirm, dispatch, groupId, requestRemoval, showErrorToast, showToast, t],
+    [confirm, groupId, requestRemoval, restoreRestaurant, showErrorToast, showToast, t],
   );
 
   return { removeRestaurant, removingId: (isLoading && originalArgs?.restaurantId) || null };

@@ -21,12 +21,12 @@ import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { containsUrl } from './containsUrl';
 import { DraftFields } from './DraftFields';
+import { type Duplicate, DuplicateDialog } from './DuplicateDialog';
 import { LinkField } from './LinkField';
 import { LinkStatus } from './LinkStatus';
 import { PlaceSuggestions } from './PlaceSuggestions';
 import { createDraft, type DraftPlace } from './restaurantDraft';
 import { SearchResults } from './SearchResults';
-import { useDuplicateAlert } from './useDuplicateAlert';
 import { useResolvedLink } from './useResolvedLink';
 import { useRestaurantDraft } from './useRestaurantDraft';
 
@@ -46,26 +46,26 @@ export function AddRestaurantForm({
   const navigation = useNavigation<RootScreenProps<'AddRestaurant'>['navigation']>();
   const isFocused = useIsFocused();
   const confirmDiscard = useConfirmDiscard();
-  const showDuplicateAlert = useDuplicateAlert();
-  const { data: savedRestaurants = [], refetch } = useListRestaurantsQuery({ groupId: group.id });
+  const { data: savedRestaurants = [] } = useListRestaurantsQuery({ groupId: group.id });
   const [mode, setMode] = useState<Mode>('link');
   const [linkText, setLinkText] = useState(initialLinkText);
   const [query, setQuery] = useState('');
   // A search result or manual entry, shown as a second step. A link's preview is under its field.
   const [selectedPlace, setSelectedPlace] = useState<DraftPlace>();
+  const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 
   const link = useResolvedLink(group.id, linkText);
   const linkedPlace = mode === 'link' && link.status === 'resolved' ? link.place : undefined;
   const place = selectedPlace ?? linkedPlace;
-  const { form, submit, hasInput } = useRestaurantDraft(group.id, place, offerSavedRestaurant);
+  const { form, submit, submitAsDifferent, hasInput } = useRestaurantDraft(
+    group.id,
+    place,
+    setDuplicate,
+  );
   useBackHandler(selectedPlace !== undefined && isFocused, deselectPlace);
 
-  async function offerSavedRestaurant(restaurantId: string): Promise<void> {
-    // Another member may have saved it since the list was fetched.
-    const restaurant =
-      savedRestaurants.find(({ id }) => id === restaurantId) ??
-      (await refetch()).data?.find(({ id }) => id === restaurantId);
-    if (!(await showDuplicateAlert(restaurant))) return;
+  function openDuplicate(restaurantId: string): void {
+    setDuplicate(null);
     const params = { groupId: group.id, restaurantId };
     // Keeps this screen underneath while it holds typed text or search results.
     if (hasInput || mode === 'search') navigation.navigate('RestaurantDetail', params);
@@ -150,7 +150,14 @@ export function AddRestaurantForm({
         </FormProvider>
       )}
       {!place && mode === 'link' && (
-        <LinkStatus link={link} onSearch={searchByName} onAddManually={() => selectPlace({})} />
+        <LinkStatus
+          link={link}
+          onSearch={searchByName}
+          onAddManually={() => selectPlace({})}
+          onImport={(isGuideVisible) =>
+            navigation.replace('ImportPlaces', { groupId: group.id, isGuideVisible })
+          }
+        />
       )}
       {!place && mode === 'search' && (
         <SearchResults
@@ -158,14 +165,21 @@ export function AddRestaurantForm({
           query={query.trim()}
           savedRestaurants={savedRestaurants}
           onSelect={selectPlace}
-          onSelectSaved={({ id }) => void offerSavedRestaurant(id)}
+          onSelectSaved={({ id }) => setDuplicate({ restaurantId: id, isCertain: true })}
           onPasteLink={() => setMode('link')}
-          onAddManually={() => {
-            selectPlace({});
-            form.setValue('name', query.trim());
-          }}
+          onAddManually={() => selectPlace({ suggestedName: query.trim() })}
         />
       )}
+      <DuplicateDialog
+        duplicate={duplicate}
+        restaurant={savedRestaurants.find(({ id }) => id === duplicate?.restaurantId)}
+        onOpen={openDuplicate}
+        onSaveAnyway={() => {
+          setDuplicate(null);
+          submitAsDifferent();
+        }}
+        onClose={() => setDuplicate(null)}
+      />
     </FormScreen>
   );
 }

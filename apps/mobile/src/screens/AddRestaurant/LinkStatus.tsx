@@ -1,3 +1,4 @@
+import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
@@ -17,11 +18,17 @@ interface LinkStatusProps {
   link: LinkState;
   onSearch(): void;
   onAddManually(): void;
+  onImport(isGuideVisible: boolean): void;
 }
 
 /** Fills the space of the preview until the link resolves. */
-export function LinkStatus({ link, onSearch, onAddManually }: LinkStatusProps): ReactElement {
-  const { t } = useTranslation(['addRestaurant', 'common']);
+export function LinkStatus({
+  link,
+  onSearch,
+  onAddManually,
+  onImport,
+}: LinkStatusProps): ReactElement {
+  const { t } = useTranslation(['addRestaurant', 'imports', 'common']);
   if (link.status === 'pending') return <RestaurantSkeleton isInset={false} />;
 
   const manualButton = (
@@ -31,7 +38,22 @@ export function LinkStatus({ link, onSearch, onAddManually }: LinkStatusProps): 
     return (
       <EmptyState icon={faLink} title={t('link.hintTitle')} message={t('link.hintMessage')}>
         {manualButton}
+        <Button
+          label={t('imports:open')}
+          icon={faFileImport}
+          variant="text"
+          onPress={() => onImport(false)}
+        />
       </EmptyState>
+    );
+  }
+  if (link.status === 'failed' && toApiError(link.error).code === 'link_is_list') {
+    return (
+      <Button
+        label={t('imports:guide.showHow')}
+        icon={faFileImport}
+        onPress={() => onImport(true)}
+      />
     );
   }
 

@@ -7,12 +7,20 @@ export interface RestaurantDraft extends PlaceValues {
   tags: string[];
 }
 
-/** A search result or a resolved link. It has no properties in manual entry. */
-export type DraftPlace = Partial<PlaceResponse>;
+/** A search result or a resolved link. Manual entry has at most `suggestedName`. */
+export interface DraftPlace extends Partial<PlaceResponse> {
+  /** Starts the name field of a place that has no `name`. */
+  suggestedName?: string;
+}
+
+/** A link's suggestions have the link's key, and so does another link with the same id. */
+export function getPlaceKey({ placeId, linkId, sourceUrl }: DraftPlace): string {
+  return linkId ?? sourceUrl ?? placeId ?? 'manual';
+}
 
 export function createDraft(place: DraftPlace = {}): RestaurantDraft {
   return {
-    name: '',
+    name: place.suggestedName ?? '',
     address: place.address ?? '',
     coordinate: getCoordinate(place),
     note: '',

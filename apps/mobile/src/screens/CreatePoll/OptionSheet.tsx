@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { CheckMark } from '../../components/CheckMark';
 import { SearchField } from '../../components/form/SearchField';
-import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
-import { PressableArea } from '../../components/PressableArea';
-import { RestaurantTile } from '../../components/RestaurantTile';
+import { SelectablePlaceRow } from '../../components/restaurant/SelectablePlaceRow';
 import { Text } from '../../components/Text';
 import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
-import { DISABLED_OPACITY, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { getFullName } from '../../utils/restaurantName';
 import { searchRestaurants } from '../../utils/searchRestaurants';
 import { joinDetails } from '../../utils/text';
@@ -71,26 +68,16 @@ function OptionList({
   const matches = useMemo(() => searchRestaurants(restaurants, query), [query, restaurants]);
 
   function renderRow({ item: restaurant }: { item: RestaurantResponse }): ReactElement {
-    const subtitle = formatSubtitle(restaurant);
     const isSelected = selectedIds.includes(restaurant.id);
-    const isDisabled = !isSelected && selectedIds.length >= max;
     return (
-      <PressableArea
-        role="checkbox"
-        aria-checked={isSelected}
-        label={joinDetails([getFullName(restaurant), subtitle])}
-        isDisabled={isDisabled}
-        onPress={() => onChange(toggleItem(selectedIds, restaurant.id))}
-        style={isDisabled && styles.disabled}
-      >
-        <ListRow
-          title={getFullName(restaurant)}
-          subtitle={subtitle}
-          leading={<RestaurantTile restaurant={restaurant} size={40} />}
-          trailing={<CheckMark isChecked={isSelected} />}
-          hasSeparator
-        />
-      </PressableArea>
+      <SelectablePlaceRow
+        place={restaurant}
+        title={getFullName(restaurant)}
+        subtitle={formatSubtitle(restaurant)}
+        isSelected={isSelected}
+        isDisabled={!isSelected && selectedIds.length >= max}
+        onToggle={() => onChange(toggleItem(selectedIds, restaurant.id))}
+      />
     );
   }
 
@@ -122,6 +109,5 @@ function OptionList({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-  disabled: { opacity: DISABLED_OPACITY },
   empty: { padding: spacing.xxl },
 });

@@ -8,7 +8,7 @@ import { FormError } from '../../components/form/FormError';
 import { FormScreen } from '../../components/form/FormScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useToast } from '../../components/overlay/ToastProvider';
-import { PlaceFields, type PlaceValues } from '../../components/restaurant/PlaceFields';
+import { PlaceFields } from '../../components/restaurant/PlaceFields';
 import {
   type GroupRestaurantProps,
   RestaurantLoader,
@@ -19,7 +19,8 @@ import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 import { useUpdateRestaurantMutation } from '../../services/api/restaurantsApi';
 import { getCoordinate } from '../../utils/distance';
-import { findChanges } from './findChanges';
+import { DetailFields } from './DetailFields';
+import { type EditValues, findChanges } from './findChanges';
 
 export function EditRestaurantScreen({ route }: RootScreenProps<'EditRestaurant'>): ReactElement {
   return (
@@ -34,10 +35,15 @@ function EditRestaurantForm({ group, restaurant }: GroupRestaurantProps): ReactE
   const navigation = useNavigation();
   const showToast = useToast();
   const [updateRestaurant] = useUpdateRestaurantMutation();
-  const [initialValues] = useState<PlaceValues>({
+  const [initialValues] = useState<EditValues>({
     name: restaurant.name,
     address: restaurant.address ?? '',
     coordinate: getCoordinate(restaurant),
+    branch: restaurant.branch ?? '',
+    area: restaurant.area ?? '',
+    nameEn: restaurant.nameEn ?? '',
+    nameZh: restaurant.nameZh ?? '',
+    nameJa: restaurant.nameJa ?? '',
   });
   const form = useForm({ defaultValues: initialValues });
   const { isDirty, isSubmitting } = form.formState;
@@ -70,6 +76,7 @@ function EditRestaurantForm({ group, restaurant }: GroupRestaurantProps): ReactE
     >
       <FormProvider {...form}>
         <PlaceFields city={group.city} restaurant={restaurant} />
+        <DetailFields initialValues={initialValues} />
       </FormProvider>
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
@@ -9,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { ActionSheet } from '../../components/overlay/ActionSheet';
+import { CopySheet } from '../../components/restaurant/CopySheet';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -26,15 +28,29 @@ export function DetailHeader({
   isRemoving,
   onRemove,
 }: GroupRestaurantProps & DetailMenuProps & { isOpaque: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'imports']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isCopying, setIsCopying] = useState(false);
 
   function openEditor(): void {
     navigation.navigate('EditRestaurant', { groupId: group.id, restaurantId: restaurant.id });
   }
+
+  const editAction = { label: t('edit'), icon: faPen, onPress: openEditor };
+  const copyAction = {
+    label: t('imports:copy.title'),
+    icon: faCopy,
+    onPress: () => setIsCopying(true),
+  };
+  const removeAction = {
+    label: t('remove'),
+    icon: faTrash,
+    isDestructive: true,
+    onPress: onRemove,
+  };
 
   return (
     <View style={[styles.header, isOpaque && styles.opaque, { paddingTop: insets.top }]}>
@@ -43,25 +59,27 @@ export function DetailHeader({
         tone={isOpaque ? 'default' : 'floating'}
         onBack={navigation.goBack}
         right={
-          restaurant.canManage && (
-            <IconButton
-              icon={faEllipsis}
-              label={t('more')}
-              variant={isOpaque ? 'neutral' : 'floating'}
-              isLoading={isRemoving}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          )
+          <IconButton
+            icon={faEllipsis}
+            label={t('more')}
+            variant={isOpaque ? 'neutral' : 'floating'}
+            isLoading={isRemoving}
+            onPress={() => setIsMenuOpen(true)}
+          />
         }
       />
       <ActionSheet
         isVisible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         title={restaurant.name}
-        actions={[
-          { label: t('edit'), icon: faPen, onPress: openEditor },
-          { label: t('remove'), icon: faTrash, isDestructive: true, onPress: onRemove },
-        ]}
+        actions={restaurant.canManage ? [editAction, copyAction, removeAction] : [copyAction]}
+      />
+      <CopySheet
+        isVisible={isCopying}
+        onClose={() => setIsCopying(false)}
+        source={group}
+        restaurantIds={[restaurant.id]}
+        onCopied={() => setIsCopying(false)}
       />
     </View>
   );

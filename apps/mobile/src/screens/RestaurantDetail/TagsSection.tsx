@@ -23,6 +23,8 @@ export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactE
   const showToast = useToast();
   const [updateRestaurant] = useUpdateRestaurantMutation();
   const [isEditing, setIsEditing] = useState(false);
+  // The server applies the difference from these, which keeps another member's edit.
+  const [previousTags, setPreviousTags] = useState(restaurant.tags);
   const form = useForm({ defaultValues: { tags: restaurant.tags } });
   const { field, fieldState } = useController({ control: form.control, name: 'tags' });
   const { isDirty } = form.formState;
@@ -30,12 +32,14 @@ export function TagsSection({ group, restaurant }: GroupRestaurantProps): ReactE
 
   function openEditor(): void {
     form.reset({ tags: restaurant.tags });
+    setPreviousTags(restaurant.tags);
     setIsEditing(true);
   }
 
-  const submit = useFormSubmit(form, async (updateRestaurantRequest) => {
+  const submit = useFormSubmit(form, async ({ tags }) => {
     if (isDirty) {
       const target = { groupId: group.id, restaurantId: restaurant.id };
+      const updateRestaurantRequest = { tags, previousTags };
       await updateRestaurant({ ...target, updateRestaurantRequest }).unwrap();
       showToast({ message: t('tags.saved') });
     }

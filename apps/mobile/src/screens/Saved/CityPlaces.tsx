@@ -64,7 +64,7 @@ export function CityPlaces({
           {...refreshProps}
           key={city.id}
           data={places}
-          keyExtractor={({ placeId }) => placeId}
+          keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <>
               <SavedPlaceRow place={item} onOpen={openPlace} />

@@ -63,3 +63,10 @@ test('a note and a pin show even if only an older entry has them', () => {
   const details = { note: 'Ask for half spicy', lat: 35.66, lng: 139.7 };
   expect(mergeRestaurants({ createdAt: '2026-12-01T00:00:00Z' }, details)).toMatchObject(details);
 });
+
+test('entries that the server calls one place are merged', () => {
+  const lists = ['first', 'second'].map((id) =>
+    createList('tokyo', [createRestaurant({ id, placeId: `custom:${id}` })]),
+  );
+  expect(groupPlacesByCity(lists, [['first', 'second']])[0]?.places).toHaveLength(1);
+});

@@ -53,8 +53,16 @@ function mergeEntries(entries: NonEmptyArray<SavedEntry>): SavedPlace {
   };
 }
 
-/** Lists each place once per city. The city with the most places comes first. */
-export function groupPlacesByCity(lists: readonly GroupRestaurants[]): SavedCity[] {
+/**
+ * Lists each place once per city. The city with the most places comes first. The server finds
+ * `sameRestaurantIds` by its rule for duplicates; until then, only a shared `placeId` merges.
+ */
+export function groupPlacesByCity(
+  lists: readonly GroupRestaurants[],
+  sameRestaurantIds: readonly string[][] = [],
+): SavedCity[] {
+  const keysById = new Map(sameRestaurantIds.flatMap((ids) => ids.map((id) => [id, ids[0]])));
+  const getPlaceKey = ({ id, placeId }: SavedEntry): string => keysById.get(id) ?? placeId;
   const entries = lists
     .flatMap(({ group, restaurants }) =>
       restaurants.map((restaurant) => ({ ...restaurant, group })),
@@ -63,7 +71,7 @@ export function groupPlacesByCity(lists: readonly GroupRestaurants[]): SavedCity
   return groupByKey(entries, ({ group }) => group.city.id)
     .map((cityEntries) => ({
       city: cityEntries[0].group.city,
-      places: groupByKey(cityEntries, ({ placeId }) => placeId).map(mergeEntries),
+      places: groupByKey(cityEntries, getPlaceKey).map(mergeEntries),
     }))
     .sort((first, second) => second.places.length - first.places.length);
 }

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { QueryResult } from '../../components/QueryState';
+import { useRefetchOnChange } from '../../hooks/request/useRefetchOnChange';
 import { groupsApi, useListGroupsQuery } from '../../services/api/groupsApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
 import { WITHOUT_REFETCH } from '../../services/feed/feedQueries';
@@ -64,10 +66,18 @@ export function useSavedCities(): SavedCitiesQuery {
     (state) => listSelectors.map((selectList) => selectList(state)).filter(({ data }) => !data),
     shallowEqual,
   );
+  const placesQuery = restaurantsApi.useListSavedPlacesQuery(undefined, {
+    skip: groups.length < 2,
+  });
+  useRefetchOnChange(placesQuery, lists, !useIsFocused());
+  const sameRestaurantIds = placesQuery.data?.sameRestaurantIds;
   const cities = useMemo(
     () =>
-      groupPlacesByCity(groups.map((group, index) => ({ group, restaurants: lists[index] ?? [] }))),
-    [groups, lists],
+      groupPlacesByCity(
+        groups.map((group, index) => ({ group, restaurants: lists[index] ?? [] })),
+        sameRestaurantIds,
+      ),
+    [groups, lists, sameRestaurantIds],
   );
 
   const listError = uncachedQueries.find(({ error }) => error)?.error;

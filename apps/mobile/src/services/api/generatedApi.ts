@@ -1363,8 +1363,8 @@ export type ImportRow = {
   tags: string[];
   status: RowStatus;
   reason: RowReason | null;
-  /** The name of the file, or of the list within an archive. */
-  listName: string | null;
+  /** The name of the file, or of each list in an archive that has the place. */
+  listNames: string[];
   /** What a skipped row without a name holds, such as its URL. */
   sourceText: string | null;
   /** Set if the place is in another city. */

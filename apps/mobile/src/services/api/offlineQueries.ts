@@ -27,5 +27,6 @@ export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   listMembers: { upgradeData: upgradeMembers },
   listRestaurants: { upgradeData: upgradeRestaurants },
   listReviews: {},
+  listSavedPlaces: {},
   listVisits: {},
 };

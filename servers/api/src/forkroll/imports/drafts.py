@@ -101,9 +101,8 @@ def _find_skip_reason(entry: ListEntry, link: EntryLink, place: PlaceResponse) -
 
 def _build_draft(entry: ListEntry, link: EntryLink) -> RowDraft:
     place = PlaceResponse(place_id=None, name=None)
-    row = ImportRow(
-        place=place, note="", tags=[], status=RowStatus.READY, list_name=entry.list_name
-    )
+    list_names = [entry.list_name] if entry.list_name else []
+    row = ImportRow(place=place, note="", tags=[], status=RowStatus.READY, list_names=list_names)
     for column, (field, max_length) in TEXT_FIELDS.items():
         if text := clean_line(entry.get_value(column)):
             setattr(place, field, _shorten_text(row, text, max_length))

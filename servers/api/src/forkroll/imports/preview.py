@@ -52,6 +52,13 @@ def _is_likely_repeat(row: ImportRow, earlier: Match[RowDraft]) -> bool:
     return earlier.likelihood is Likelihood.LIKELY and not have_ids and earlier_row.city is None
 
 
+def _merge_repeat(first_row: ImportRow, repeat: ImportRow) -> None:
+    """The same place is often starred without a note, and in a list with one."""
+    first_row.note = first_row.note or repeat.note
+    first_row.tags = first_row.tags or repeat.tags
+    first_row.list_names = list(dict.fromkeys(first_row.list_names + repeat.list_names))
+
+
 def _classify_rows(drafts: Sequence[RowDraft], places: GroupPlaces, city: City) -> None:
     earlier_rows: PlaceIndex[RowDraft] = PlaceIndex()
     for draft in drafts:
@@ -63,9 +70,7 @@ def _classify_rows(drafts: Sequence[RowDraft], places: GroupPlaces, city: City) 
             row.status, row.reason = RowStatus.ALREADY_SAVED, RowReason.SAVED
         elif earlier and earlier.likelihood is Likelihood.CERTAIN:
             row.status, row.reason = RowStatus.SKIPPED, RowReason.REPEAT
-            # The same place is often starred without a note, and in a list with one.
-            first_row = earlier.item.row
-            first_row.note, first_row.tags = first_row.note or row.note, first_row.tags or row.tags
+            _merge_repeat(earlier.item.row, row)
         elif row.city:
             row.status = RowStatus.OTHER_CITY
         elif row.place.name is None:

@@ -40,8 +40,8 @@ class ImportRow(Schema):
     tags: list[str]
     status: RowStatus
     reason: RowReason | None = None
-    list_name: str | None = None
-    """The name of the file, or of the list within an archive."""
+    list_names: list[str]
+    """The name of the file, or of each list in an archive that has the place."""
     source_text: str | None = None
     """What a skipped row without a name holds, such as its URL."""
     city: CityResponse | None = None

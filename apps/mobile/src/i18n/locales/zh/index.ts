@@ -7,6 +7,7 @@ import countries from './countries.json';
 import errors from './errors.json';
 import facts from './facts.json';
 import groups from './groups.json';
+import imports from './imports.json';
 import members from './members.json';
 import pick from './pick.json';
 import poll from './poll.json';
@@ -26,6 +27,7 @@ export const zh = {
   errors,
   facts,
   groups,
+  imports,
   members,
   pick,
   poll,

@@ -9,6 +9,7 @@ import { selectUserId } from '../../../store/sessionSlice';
 import { handleNewerVariant } from '../../../utils/handleNewerVariant';
 import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { FoldedMessages } from '../cards/FoldedMessages';
+import { ImportCard } from '../cards/ImportCard';
 import { PickCard } from '../cards/PickCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import type { FoldableMessage } from '../list/folding';
@@ -64,6 +65,13 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
         </WideLayout>
       );
     case 'system':
+      if (message.systemType === 'places_imported' && !message.isDeleted) {
+        return (
+          <ReceivedLayout message={message}>
+            <ImportCard key={message.id} message={message} />
+          </ReceivedLayout>
+        );
+      }
       return message.systemType === 'restaurant_saved' ? (
         <ReceivedLayout
           message={message}

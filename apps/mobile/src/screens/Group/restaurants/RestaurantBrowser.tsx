@@ -1,11 +1,8 @@
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../components/Button';
 import { FilterChips } from '../../../components/restaurant/FilterChips';
 import { NoteSheet } from '../../../components/restaurant/NoteSheet';
 import { RestaurantMap } from '../../../components/restaurant/RestaurantMap';
@@ -18,6 +15,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import type { GroupResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { type SortOrder, sortRestaurants } from '../../../utils/sortRestaurants';
+import { ListActionBar } from './ListActionBar';
 import { ListToolbar } from './ListToolbar';
 import { NoMatches } from './NoMatches';
 import { RestaurantList } from './RestaurantList';
@@ -31,11 +29,11 @@ interface RestaurantBrowserProps extends PullToRefreshProps {
 
 /** The search, the filters and their results, as a list or on the map. */
 export function RestaurantBrowser({
-  group: { id: groupId, city },
+  group,
   onAdd,
   ...refreshProps
 }: RestaurantBrowserProps): ReactElement {
-  const { t } = useTranslation(['restaurants', 'common']);
+  const { id: groupId, city } = group;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -103,15 +101,7 @@ export function RestaurantBrowser({
           onEditNote={setNoteRestaurant}
           onRemove={removeRestaurant}
         />
-        <Button
-          icon={faPlus}
-          label={t('common:add')}
-          accessibilityLabel={t('addRestaurant')}
-          size="medium"
-          isFloating
-          onPress={onAdd}
-          style={[styles.addButton, { bottom: insets.bottom }]}
-        />
+        <ListActionBar group={group} onAdd={onAdd} />
       </>
     );
   }
@@ -141,5 +131,4 @@ export function RestaurantBrowser({
 const useStyles = createThemedStyles(({ spacing }) => ({
   container: { flex: 1 },
   results: { flex: 1, marginTop: spacing.xs },
-  addButton: { position: 'absolute', right: 0, margin: spacing.screen },
 }));

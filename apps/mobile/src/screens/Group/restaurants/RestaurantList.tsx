@@ -1,13 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PullToRefreshProps } from '../../../hooks/request/usePullToRefresh';
 import type { CityResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { RestaurantListItem } from './RestaurantListItem';
 
-const ADD_BUTTON_CLEARANCE = 80;
 /** Following the visible row would hide a new first row, and scroll after every change of order. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
@@ -33,7 +31,6 @@ export function RestaurantList({
   onRefresh,
   ...itemHandlers
 }: RestaurantListProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<RestaurantResponse>>(null);
   const swipedRowRef = useRef<SwipeableMethods | null>(null);
 
@@ -67,7 +64,6 @@ export function RestaurantList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      contentContainerStyle={{ paddingBottom: insets.bottom + ADD_BUTTON_CLEARANCE }}
     />
   );
 }

@@ -1,6 +1,7 @@
 """Recognizes a file by its content, and reads the entries of every list in it."""
 
 import lzma
+import re
 import zlib
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -25,6 +26,8 @@ from forkroll.places.links.resolver import contains_map_link
 # What spreadsheet programs write in the app's languages and their neighbors.
 ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "cp932", "gb18030", "big5hkscs", "cp949", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
+# Around a list that was copied from a chat or a document.
+CODE_FENCE = re.compile(r"```\w*\n(.*)\n```", re.DOTALL)
 TABLE_SUFFIXES = {".csv", ".tsv"}
 ARCHIVED_SUFFIXES = {".csv", ".json", ".geojson", ".kml", ".kmz", ".zip"}
 WORKBOOK_SUFFIXES = {".xls", ".xlsx", ".numbers", ".ods"}
@@ -61,7 +64,10 @@ def decode_text(data: bytes) -> str:
 
 
 def _read_text(text: str, suffix: str) -> Iterator[ListEntry]:
-    text = text.replace("\r\n", "\n").replace("\r", "\n").lstrip()
+    text = text.replace("\r\n", "\n").replace("\r", "\n").strip("\n ")
+    if fenced := CODE_FENCE.fullmatch(text):
+        text = fenced[1]
+    text = text.lstrip()
     if text.startswith("<"):
         return read_kml(text)
     if text.startswith("{") or suffix in (".json", ".geojson"):

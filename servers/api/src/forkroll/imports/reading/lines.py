@@ -38,7 +38,7 @@ def read_lines(text: str) -> Iterator[ListEntry]:
         line, marker_count = _LIST_MARKER.subn("", clean_line(raw_line[:MAX_VALUE_LENGTH]))
         if marker_count or not line:
             open_entry = None
-        if not line or line.startswith("```") or _PHONE_NUMBER.fullmatch(line):
+        if not line or _PHONE_NUMBER.fullmatch(line):
             continue
         for entry in _read_line(line):
             has_link = Column.URL in entry.values
