@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 
+import { addAccountListeners } from '../services/account/addAccountListeners';
 import { generatedApi } from '../services/api/generatedApi';
 import { membershipEnded } from '../services/api/groupsApi';
 import { addDeliveryListener } from '../services/chat/chatSync';
@@ -79,6 +80,7 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
   addRetentionListener(startListening);
   addFeedListeners(startListening);
   addDeliveryListener(startListening);
+  addAccountListeners(startListening);
   addNotificationListeners(startListening);
 
   return middleware;

@@ -20,22 +20,24 @@ import { restaurantFilterSlice } from '../store/restaurantFilterSlice';
 import { serverClockSlice } from '../store/serverClockSlice';
 import { sessionSlice, signedOut } from '../store/sessionSlice';
 
-interface SliceOptions {
+interface SliceOptions<State> {
   /** Sign-out resets a slice that the account owns. */
   owner: 'account' | 'device';
   isPersisted: boolean;
+  /** Limits persistence to these fields. */
+  persistedKeys?: (keyof State & string)[];
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
 export function createRootReducer(storage: StorageAdapter) {
   function addSlice<State>(
     slice: Pick<Slice<State>, 'name' | 'reducer'>,
-    { owner, isPersisted }: SliceOptions,
+    { owner, isPersisted, persistedKeys }: SliceOptions<NoInfer<State>>,
   ): Reducer<State> {
     const reducer: Reducer<State> = (state, action) =>
       slice.reducer(owner === 'account' && signedOut.match(action) ? undefined : state, action);
     // After its timeout, redux-persist would overwrite the stored state with the initial state.
-    const config = { key: slice.name, storage, timeout: 0 };
+    const config = { key: slice.name, storage, timeout: 0, whitelist: persistedKeys };
     return isPersisted ? (persistReducer(config, reducer) as unknown as Reducer<State>) : reducer;
   }
 
@@ -53,11 +55,19 @@ export function createRootReducer(storage: StorageAdapter) {
     mapApp: addSlice(mapAppSlice, { owner: 'device', isPersisted: true }),
     outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
     pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
-    pendingLogin: addSlice(pendingLoginSlice, { owner: 'account', isPersisted: false }),
+    pendingLogin: addSlice(pendingLoginSlice, {
+      owner: 'account',
+      isPersisted: true,
+      persistedKeys: ['email'],
+    }),
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
     realtime: addSlice(realtimeSlice, { owner: 'account', isPersisted: false }),
     restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
     serverClock: addSlice(serverClockSlice, { owner: 'device', isPersisted: true }),
-    session: addSlice(sessionSlice, { owner: 'device', isPersisted: true }),
+    session: addSlice(sessionSlice, {
+      owner: 'device',
+      isPersisted: true,
+      persistedKeys: ['accessToken', 'userId', 'isDeletionUnconfirmed', 'unrevokedTokens'],
+    }),
   });
 }

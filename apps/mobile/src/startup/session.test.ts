@@ -127,10 +127,31 @@ test('the appearance survives sign-out and a restart', async () => {
   expect(selectAppearance((await launchStore(storage)).store.getState())).toBe('dark');
 });
 
-test("the account's language stays after sign-out", async () => {
+test("the account's language ends with its session", async () => {
   const { store } = await launchSignedIn();
   await signOut(store);
-  expect(selectLanguageSetting(store.getState())).toBe('ja');
+  expect(selectLanguageSetting(store.getState())).toBe('system');
+});
+
+test.each(['accountDeleted', 'expired'])('the reason %s ends with a restart', async (reason) => {
+  await signOut((await launchSignedIn()).store, reason);
+  expect(selectSignOutReason((await launchStore(storage)).store.getState())).toBeNull();
+});
+
+test('the reason ends when the user leaves the app', async () => {
+  const { store } = await launchSignedIn();
+  await signOut(store, 'accountDeleted');
+  store.dispatch(accountApi.internalActions.onFocusLost());
+  expect(selectSignOutReason(store.getState())).toBeNull();
+});
+
+test('the address of a pending login survives a restart', async () => {
+  const { store } = await launchStore(storage);
+  store.dispatch(verificationStarted({ ...CREDENTIALS, isMailSent: true }));
+  await flushWrites();
+  expect(selectPendingLogin((await launchStore(storage)).store.getState())?.email).toBe(
+    CREDENTIALS.email,
+  );
 });
 
 test('the password of a pending login is never stored', async () => {

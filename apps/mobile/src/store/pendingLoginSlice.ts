@@ -1,27 +1,23 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The credentials that Verify signs in with. This slice must never be persisted. */
-export interface PendingLogin {
-  email: string;
-  password: string;
+/** The credentials that Verify signs in with. Only `email` is persisted. */
+export interface PendingLoginState {
+  email: string | null;
+  password: string | null;
   /** Whether the verification mail was sent just now, which starts the resend cooldown. */
   isMailSent: boolean;
 }
 
-export interface PendingLoginState {
-  login: PendingLogin | null;
-}
-
-const initialState: PendingLoginState = { login: null };
+const initialState: PendingLoginState = { email: null, password: null, isMailSent: false };
 
 export const pendingLoginSlice = createSlice({
   name: 'pendingLogin',
   initialState,
   reducers: {
-    verificationStarted: (_state, { payload }: PayloadAction<PendingLogin>) => ({ login: payload }),
+    verificationStarted: (_state, { payload }: PayloadAction<PendingLoginState>) => payload,
     verificationEnded: () => initialState,
   },
-  selectors: { selectPendingLogin: (state) => state.login },
+  selectors: { selectPendingLogin: (state) => state },
 });
 
 export const { verificationStarted, verificationEnded } = pendingLoginSlice.actions;

@@ -1,19 +1,22 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { LanguageSetting } from '../i18n/language';
-import { accountApi, selectAccount } from '../services/api/accountApi';
 import type { Appearance } from '../theme/ThemeProvider';
-import type { RootState } from './types';
+import { signedOut } from './sessionSlice';
 
 export interface PreferencesState {
   appearance: Appearance;
-  /** The language of the last account. It applies while no account is loaded. */
+  /** The account's language, or a newer choice. It applies also offline and signed out. */
   language: LanguageSetting;
+  /** True from a choice of `language` until an account has stored it. */
+  isLanguageUnsaved: boolean;
 }
 
-const initialState: PreferencesState = { appearance: 'system', language: 'system' };
-
-const { getAccount, logIn, updateAccount } = accountApi.endpoints;
+const initialState: PreferencesState = {
+  appearance: 'system',
+  language: 'system',
+  isLanguageUnsaved: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -22,25 +25,28 @@ export const preferencesSlice = createSlice({
     appearanceChanged(state, { payload: appearance }: PayloadAction<Appearance>) {
       state.appearance = appearance;
     },
+    languageChosen(state, { payload: language }: PayloadAction<LanguageSetting>) {
+      state.language = language;
+      state.isLanguageUnsaved = true;
+    },
+    languageSaved(state, { payload: language }: PayloadAction<LanguageSetting>) {
+      if (language === state.language) state.isLanguageUnsaved = false;
+    },
+    accountLanguageLoaded(state, { payload: language }: PayloadAction<LanguageSetting>) {
+      if (!state.isLanguageUnsaved) state.language = language;
+    },
   },
   extraReducers: (builder) => {
-    builder
-      .addMatcher(logIn.matchFulfilled, (state, { payload }) => {
-        state.language = payload.user.language;
-      })
-      .addMatcher(
-        isAnyOf(getAccount.matchFulfilled, updateAccount.matchFulfilled),
-        (state, { payload }) => {
-          state.language = payload.language;
-        },
-      );
+    builder.addCase(signedOut, ({ appearance }) => ({ ...initialState, appearance }));
   },
-  selectors: { selectAppearance: (state) => state.appearance },
+  selectors: {
+    selectAppearance: (state) => state.appearance,
+    selectLanguageSetting: (state) => state.language,
+    selectUnsavedLanguage: (state) => (state.isLanguageUnsaved ? state.language : null),
+  },
 });
 
-export const { appearanceChanged } = preferencesSlice.actions;
-export const { selectAppearance } = preferencesSlice.selectors;
-
-export function selectLanguageSetting(state: RootState): LanguageSetting {
-  return selectAccount(state)?.language ?? state.preferences.language;
-}
+export const { accountLanguageLoaded, appearanceChanged, languageChosen, languageSaved } =
+  preferencesSlice.actions;
+export const { selectAppearance, selectLanguageSetting, selectUnsavedLanguage } =
+  preferencesSlice.selectors;

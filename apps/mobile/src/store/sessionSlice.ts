@@ -10,8 +10,10 @@ export interface Credentials {
 export interface SessionState {
   accessToken: string | null;
   userId: string | null;
-  /** Why the last session ended. Sign in explains it. */
+  /** Why the last session ended. Sign in explains it. It is not persisted. */
   signOutReason: SignOutReason | null;
+  /** True from a deletion request until the account is known to still exist. */
+  isDeletionUnconfirmed: boolean;
   /** Tokens of sessions that ended on this device and are still valid on the server. */
   unrevokedTokens: string[];
 }
@@ -20,6 +22,7 @@ const initialState: SessionState = {
   accessToken: null,
   userId: null,
   signOutReason: null,
+  isDeletionUnconfirmed: false,
   unrevokedTokens: [],
 };
 
@@ -40,7 +43,18 @@ export const sessionSlice = createSlice({
       }
       state.accessToken = null;
       state.userId = null;
-      state.signOutReason = reason;
+      state.signOutReason =
+        reason === 'expired' && state.isDeletionUnconfirmed ? 'accountDeleted' : reason;
+      state.isDeletionUnconfirmed = false;
+    },
+    signOutReasonDismissed(state) {
+      state.signOutReason = null;
+    },
+    deletionRequested(state) {
+      state.isDeletionUnconfirmed = true;
+    },
+    deletionRuledOut(state) {
+      state.isDeletionUnconfirmed = false;
     },
     tokenRevoked(state, { payload: revokedToken }: PayloadAction<string>) {
       state.unrevokedTokens = state.unrevokedTokens.filter((token) => token !== revokedToken);
@@ -54,6 +68,13 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, tokenRevoked } = sessionSlice.actions;
+export const {
+  deletionRequested,
+  deletionRuledOut,
+  signedIn,
+  signedOut,
+  signOutReasonDismissed,
+  tokenRevoked,
+} = sessionSlice.actions;
 export const { selectAccessToken, selectUserId, selectIsSignedIn, selectSignOutReason } =
   sessionSlice.selectors;

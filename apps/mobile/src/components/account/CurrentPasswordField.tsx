@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 
 import { FormTextField } from '../form/FormTextField';
 
-interface CurrentPasswordFieldProps<Values extends { password: string }> {
+interface CurrentPasswordFieldProps<Values extends { password: string }> extends Pick<
+  TextInputProps,
+  'returnKeyType' | 'submitBehavior'
+> {
   control: Control<Values>;
+  label?: string;
   description?: string;
   onSubmitEditing: () => void;
 }
@@ -18,11 +23,11 @@ export function CurrentPasswordField<Values extends { password: string }>(
     <FormTextField
       {...props}
       name={'password' as FieldPath<Values>}
-      label={t('password')}
+      label={props.label ?? t('password')}
       rules={{ required: t('common:required') }}
       isPassword
       autoComplete="current-password"
-      returnKeyType="go"
+      returnKeyType={props.returnKeyType ?? 'go'}
     />
   );
 }

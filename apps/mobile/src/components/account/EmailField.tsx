@@ -11,6 +11,7 @@ interface EmailFieldProps<Values extends { email: string }> extends Pick<
   'returnKeyType' | 'onSubmitEditing' | 'submitBehavior'
 > {
   control: Control<Values>;
+  label?: string;
 }
 
 export function EmailField<Values extends { email: string }>(
@@ -21,7 +22,7 @@ export function EmailField<Values extends { email: string }>(
     <FormTextField
       {...props}
       name={'email' as FieldPath<Values>}
-      label={t('email')}
+      label={props.label ?? t('email')}
       rules={{ validate: (email) => isEmailAddress(email) || t('emailInvalid') }}
       inputMode="email"
       // Password managers pair a password with the `username` field, not with an `email` field.

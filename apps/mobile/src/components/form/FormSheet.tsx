@@ -11,12 +11,15 @@ import { FormError } from './FormError';
 
 interface FormSheetProps<Values extends FieldValues> extends ModalProps {
   control: Control<Values>;
+  /** Replaces "Save". */
+  submitLabel?: string;
   onSubmit(): void;
 }
 
 /** A sheet with a Save button and the submit error. It asks before closing an edited form. */
 export function FormSheet<Values extends FieldValues>({
   control,
+  submitLabel,
   onSubmit,
   onClose,
   children,
@@ -39,7 +42,7 @@ export function FormSheet<Values extends FieldValues>({
       footer={
         <>
           <FormError control={control} />
-          <Button label={t('save')} isLoading={isSubmitting} onPress={onSubmit} />
+          <Button label={submitLabel ?? t('save')} isLoading={isSubmitting} onPress={onSubmit} />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { faComments } from '@fortawesome/free-solid-svg-icons/faComments';
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { Text } from '../../components/Text';
 
 const OUTCOMES = [
   { key: 'lost', icon: faTrash, hue: 'red' },
+  { key: 'reviews', icon: faEye, hue: 'orange' },
   { key: 'kept', icon: faComments, hue: 'blue' },
 ] as const;
 
@@ -22,7 +24,7 @@ export function DeletionSummary(): ReactElement {
           key={key}
           title={t(`deleteAccount.${key}Title`)}
           leading={<IconTile icon={icon} hue={hue} size={36} />}
-          hasSeparator={index === 0}
+          hasSeparator={index < OUTCOMES.length - 1}
           isTopAligned
         >
           <Text variant="bodySmall" color="textSecondary">

@@ -9,7 +9,7 @@ import { ActionSheet } from '../../components/overlay/ActionSheet';
 import { Separator } from '../../components/Separator';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useTransferOwnership } from '../../hooks/group/useTransferOwnership';
-import { useErrorToast } from '../../hooks/request/useErrorToast';
+import { useServerSwitch } from '../../hooks/request/useServerSwitch';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useUpdateGroupMutation } from '../../services/api/groupsApi';
 import { CityRow } from './CityRow';
@@ -19,12 +19,14 @@ import { useGroupExit } from './useGroupExit';
 
 export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement {
   const { t } = useTranslation(['groups', 'errors']);
-  const showErrorToast = useErrorToast();
   const [updateGroup] = useUpdateGroupMutation();
   const { transferOwnership, isTransferring } = useTransferOwnership(group.id);
   const { exitGroup: deleteGroup, isExiting: isDeleting } = useGroupExit(group, 'delete');
   const [isLeaveSheetVisible, setIsLeaveSheetVisible] = useState(false);
   const [isOwnerSheetVisible, setIsOwnerSheetVisible] = useState(false);
+  const hiddenSwitch = useServerSwitch(!group.isSearchable, (isHidden) =>
+    updateGroup({ groupId: group.id, updateGroupRequest: { isSearchable: !isHidden } }).unwrap(),
+  );
   const hasOtherMembers = group.memberCount > 1;
 
   const transferAction = {
@@ -39,12 +41,6 @@ export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement
     onPress: deleteGroup,
   };
 
-  function setHidden(isHidden: boolean): void {
-    updateGroup({ groupId: group.id, updateGroupRequest: { isSearchable: !isHidden } })
-      .unwrap()
-      .catch(showErrorToast);
-  }
-
   return (
     <>
       <Card isPadded={false}>
@@ -55,8 +51,7 @@ export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement
           description={t('settings.hideDescription')}
           icon={faEyeSlash}
           hue="purple"
-          isOn={!group.isSearchable}
-          onToggle={setHidden}
+          {...hiddenSwitch}
         />
         {hasOtherMembers && (
           <SettingsRow {...transferAction} hue="orange" isLoading={isTransferring} />

@@ -14,8 +14,8 @@ import {
   instantNotificationsToggled,
   selectHasInstantNotifications,
 } from '../../store/instantNotificationsSlice';
+import { AccountSwitchRow } from './AccountSwitchRow';
 import { PermissionAlert } from './PermissionAlert';
-import { useUpdateSettings } from './useUpdateSettings';
 
 const TOGGLES = [
   { field: 'notifyActivity', labelKey: 'notifications.activity', icon: faUtensils, hue: 'orange' },
@@ -28,19 +28,18 @@ export function NotificationsCard({ user }: { user: AccountResponse }): ReactEle
   const { notifications, reminders, foregroundService } = useDevice();
   const dispatch = useAppDispatch();
   const hasInstantNotifications = useAppSelector(selectHasInstantNotifications);
-  const updateSettings = useUpdateSettings();
 
   return (
     <Card isPadded={false}>
       <PermissionAlert adapter={notifications} message={t('notifications.denied')} />
       {TOGGLES.map(({ field, labelKey, icon, hue }) => (
-        <SettingsRow
+        <AccountSwitchRow
           key={field}
+          user={user}
+          field={field}
           label={t(labelKey)}
           icon={icon}
           hue={hue}
-          isOn={user[field]}
-          onToggle={(isOn) => updateSettings({ [field]: isOn })}
         />
       ))}
       {foregroundService.isAvailable && (

@@ -5,25 +5,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
-import { SettingsRow } from '../../components/SettingsRow';
 import { useDevice } from '../../device/DeviceContext';
-import type { Language } from '../../i18n/language';
+import { LANGUAGE_NAMES } from '../../i18n/language';
 import type { AccountResponse } from '../../services/api/generatedApi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { appearanceChanged, selectAppearance } from '../../store/preferencesSlice';
+import {
+  appearanceChanged,
+  languageChosen,
+  selectAppearance,
+  selectLanguageSetting,
+} from '../../store/preferencesSlice';
+import { AccountSwitchRow } from './AccountSwitchRow';
 import { ChoiceRow } from './ChoiceRow';
 import { PermissionAlert } from './PermissionAlert';
-import { useUpdateSettings } from './useUpdateSettings';
-
-/** Untranslated, so that a user can find their language from any other. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', zh: '简体中文', ja: '日本語' };
 
 export function PreferencesCard({ user }: { user: AccountResponse }): ReactElement {
   const { t } = useTranslation('settings');
   const device = useDevice();
   const dispatch = useAppDispatch();
+  const language = useAppSelector(selectLanguageSetting);
   const appearance = useAppSelector(selectAppearance);
-  const updateSettings = useUpdateSettings();
 
   return (
     <Card isPadded={false}>
@@ -32,8 +33,8 @@ export function PreferencesCard({ user }: { user: AccountResponse }): ReactEleme
         icon={faLanguage}
         hue="blue"
         options={{ system: t('system'), ...LANGUAGE_NAMES }}
-        value={user.language}
-        onChange={(language) => updateSettings({ language })}
+        value={language}
+        onChange={(value) => dispatch(languageChosen(value))}
       />
       <ChoiceRow
         label={t('appearance.title')}
@@ -43,12 +44,12 @@ export function PreferencesCard({ user }: { user: AccountResponse }): ReactEleme
         value={appearance}
         onChange={(value) => dispatch(appearanceChanged(value))}
       />
-      <SettingsRow
+      <AccountSwitchRow
+        user={user}
+        field="autoCity"
         label={t('autoCity.label')}
         icon={faLocationDot}
         hue="green"
-        isOn={user.autoCity}
-        onToggle={(autoCity) => updateSettings({ autoCity })}
       />
       {user.autoCity && (
         <PermissionAlert adapter={device.location} message={t('autoCity.denied')} />

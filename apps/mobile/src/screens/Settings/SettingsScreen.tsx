@@ -1,4 +1,3 @@
-import { faDatabase } from '@fortawesome/free-solid-svg-icons/faDatabase';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,18 +9,18 @@ import { PageTitle } from '../../components/PageTitle';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { SettingsRow } from '../../components/SettingsRow';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import type { TabScreenProps } from '../../navigation/types';
 import { useGetAccountQuery } from '../../services/api/accountApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
-import { AccountCard } from './AccountCard';
+import { AboutCard } from './AboutCard';
+import { AccountCard } from './account/AccountCard';
+import { ExitCard } from './ExitCard';
 import { NotificationsCard } from './NotificationsCard';
 import { PreferencesCard } from './PreferencesCard';
 import { ProfileCard } from './ProfileCard';
 
-export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const tabBarHeight = useBottomTabBarHeight();
@@ -48,18 +47,14 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
               <PreferencesCard user={user} />
               <SectionTitle title={t('notifications.title')} />
               <NotificationsCard user={user} />
+              <SectionTitle title={t('account')} />
+              <AccountCard user={user} />
             </>
           )}
         </QueryState>
-        <Card isPadded={false}>
-          <SettingsRow
-            label={t('attributions.title')}
-            icon={faDatabase}
-            hue="brown"
-            onPress={() => navigation.navigate('Attributions')}
-          />
-        </Card>
-        <AccountCard />
+        <SectionTitle title={t('about')} />
+        <AboutCard />
+        <ExitCard />
       </ScrollView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,15 +14,17 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Text } from '../../components/Text';
 import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useLanguage } from '../../i18n/useLanguage';
 import type { RootScreenProps } from '../../navigation/types';
 import { useLogInMutation } from '../../services/api/accountApi';
 import { toApiError } from '../../services/api/apiError';
-import { useAppDispatch } from '../../store/hooks';
-import { verificationStarted } from '../../store/pendingLoginSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPendingLogin, verificationStarted } from '../../store/pendingLoginSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { normalizeEmail } from '../../utils/email';
 import { InviteNotice } from './InviteNotice';
+import { LanguageButton } from './LanguageButton';
 import { SignOutNotice } from './SignOutNotice';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
@@ -32,11 +34,18 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const isShortScreen = useIsShortScreen();
   const dispatch = useAppDispatch();
   const [logIn] = useLogInMutation();
-  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const language = useLanguage();
+  const [restoredEmail] = useState(useAppSelector(selectPendingLogin).email);
+  const form = useForm({ defaultValues: { email: restoredEmail ?? '', password: '' } });
+
+  // The app was closed during verification, as it can be while the user reads the mail.
+  useEffect(() => {
+    if (restoredEmail !== null) navigation.navigate('Verify');
+  }, [navigation, restoredEmail]);
 
   const submit = useFormSubmit(form, async ({ email, password }) => {
     const credentials = { email: normalizeEmail(email), password };
-    const { error } = await logIn({ loginRequest: credentials });
+    const { error } = await logIn({ loginRequest: { ...credentials, language } });
     if (!error) return;
     if (toApiError(error).code !== 'email_not_verified') throw error;
     dispatch(verificationStarted({ ...credentials, isMailSent: false }));
@@ -56,6 +65,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       }
       contentStyle={styles.content}
     >
+      <LanguageButton />
       <View style={[styles.brand, !isShortScreen && styles.regularHeight]}>
         <BrandIllustration scale={isShortScreen ? 0.55 : 1} />
         <Text role="heading" variant="display" style={styles.appName}>

@@ -1,13 +1,21 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineAlert } from '../../components/InlineAlert';
-import { useAppSelector } from '../../store/hooks';
-import { selectSignOutReason } from '../../store/sessionSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSignOutReason, signOutReasonDismissed } from '../../store/sessionSlice';
 
 /** Explains why the last session ended, unless the user signed out. */
 export function SignOutNotice(): ReactElement | null {
   const { t } = useTranslation(['account', 'errors']);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  useEffect(
+    () => navigation.addListener('blur', () => dispatch(signOutReasonDismissed())),
+    [dispatch, navigation],
+  );
 
   switch (useAppSelector(selectSignOutReason)) {
     case 'expired':

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../../components/account/EmailField';
 import { FormHeading } from '../../components/account/FormHeading';
+import { NewPasswordField } from '../../components/account/NewPasswordField';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -20,6 +21,7 @@ import { LIMITS } from '../../services/api/generatedLimits';
 import { useAppDispatch } from '../../store/hooks';
 import { verificationStarted } from '../../store/pendingLoginSlice';
 import { normalizeEmail } from '../../utils/email';
+import { PolicyLinks } from './PolicyLinks';
 
 const FIELD_LIMITS = LIMITS.SignUpRequest;
 
@@ -68,20 +70,15 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>): ReactEl
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('password')}
-        description={t('signUp.passwordDescription', { min: FIELD_LIMITS.password.minLength })}
-        rules={createRules(FIELD_LIMITS.password)}
-        isPassword
-        autoComplete="new-password"
-        passwordRules={`minlength: ${FIELD_LIMITS.password.minLength};`}
-        returnKeyType="go"
         onSubmitEditing={submit}
       />
       <FormError control={form.control} />
       <Button label={t('signUp.submit')} isLoading={form.formState.isSubmitting} onPress={submit} />
+      <PolicyLinks />
     </FormScreen>
   );
 }

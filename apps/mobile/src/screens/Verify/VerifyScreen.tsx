@@ -1,18 +1,19 @@
 import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CurrentPasswordField } from '../../components/account/CurrentPasswordField';
 import { MailSentNotice } from '../../components/account/MailSentNotice';
 import { ResendButton } from '../../components/account/ResendButton';
 import { Button } from '../../components/Button';
+import { FormError } from '../../components/form/FormError';
 import { FormScreen } from '../../components/form/FormScreen';
-import { InlineAlert } from '../../components/InlineAlert';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useErrorMessage } from '../../hooks/request/useErrorMessage';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { RootScreenProps } from '../../navigation/types';
 import { useLogInMutation, useResendVerificationMutation } from '../../services/api/accountApi';
-import { toApiError } from '../../services/api/apiError';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPendingLogin, verificationEnded } from '../../store/pendingLoginSlice';
 
@@ -20,17 +21,17 @@ export function VerifyScreen({ navigation }: RootScreenProps<'Verify'>): ReactEl
   const { t } = useTranslation('account');
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
-  const pendingLogin = useAppSelector(selectPendingLogin);
-  const [logIn, { error, isLoading }] = useLogInMutation();
+  const { email, password, isMailSent } = useAppSelector(selectPendingLogin);
+  const [logIn] = useLogInMutation();
   const [resendVerification] = useResendVerificationMutation();
+  const form = useForm({ defaultValues: { password: password ?? '' } });
+  const submit = useFormSubmit(form, (values) =>
+    logIn({ loginRequest: { email: email ?? '', password: values.password, language } }).unwrap(),
+  );
 
   useEffect(() => () => void dispatch(verificationEnded()), [dispatch]);
 
-  if (!pendingLogin) return null;
-  const { email, password, isMailSent } = pendingLogin;
-  // Signing up with the address of a verified account succeeds and leaves its password unchanged.
-  const isExistingAccount = toApiError(error).code === 'invalid_credentials';
+  if (email === null) return null;
 
   return (
     <FormScreen
@@ -44,8 +45,8 @@ export function VerifyScreen({ navigation }: RootScreenProps<'Verify'>): ReactEl
         <>
           <Button
             label={t('verify.submit')}
-            isLoading={isLoading}
-            onPress={() => logIn({ loginRequest: { email, password } })}
+            isLoading={form.formState.isSubmitting}
+            onPress={submit}
           />
           <ResendButton
             isMailSent={isMailSent}
@@ -55,14 +56,22 @@ export function VerifyScreen({ navigation }: RootScreenProps<'Verify'>): ReactEl
       }
     >
       <MailSentNotice messageKey="verify.message" email={email} />
-      {error && (
-        <InlineAlert
-          message={isExistingAccount ? t('verify.existingAccount') : getErrorMessage(error)}
-          action={
-            isExistingAccount
-              ? { label: t('signIn.submit'), onPress: () => navigation.popTo('SignIn') }
-              : undefined
-          }
+      {/* A restart keeps the address, but not the password. */}
+      {password === null && (
+        <CurrentPasswordField
+          control={form.control}
+          description={t('verify.passwordDescription')}
+          onSubmitEditing={submit}
+        />
+      )}
+      <FormError control={form.control} />
+      {/* The server answers alike for a registered address, so only the mail tells the user. */}
+      {form.formState.errors.root && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('verify.existingAccount')}
+          onPress={() => navigation.popTo('SignIn')}
         />
       )}
     </FormScreen>

@@ -1,6 +1,6 @@
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { createTestUser } from '../../../dev/testing/createTestUser';
-import { mockApi } from '../../../dev/testing/mockApi';
+import { delayResponse, mockApi } from '../../../dev/testing/mockApi';
 import { accountApi } from './accountApi';
 
 jest.useFakeTimers();
@@ -20,25 +20,14 @@ async function createStoreWithUser(updateRoute) {
   };
 }
 
-test('an update applies before its response arrives', async () => {
-  const { getUser, updateUser } = await createStoreWithUser(() => new Promise(() => undefined));
-  await updateUser({ autoCity: false });
-  expect(getUser().autoCity).toBe(false);
-});
-
-test('a failed update is reverted', async () => {
-  const { getUser, updateUser } = await createStoreWithUser({ status: 500 });
-  await updateUser({ autoCity: false });
-  expect(getUser().autoCity).toBe(true);
-});
-
-test("an update's response keeps the value of another running update", async () => {
+test("an update's response keeps the result of a later update", async () => {
   const { getUser, updateUser } = await createStoreWithUser(({ data }) =>
     data.includes('autoCity')
-      ? new Promise(() => undefined)
-      : { data: createTestUser({ displayName: 'Mei Lin' }) },
+      ? { data: createTestUser({ autoCity: false }) }
+      : delayResponse({ data: createTestUser({ displayName: 'Mei Lin' }) }, 100),
   );
-  await updateUser({ autoCity: false });
   await updateUser({ displayName: ' Mei  Lin ' });
+  await updateUser({ autoCity: false });
+  await jest.advanceTimersByTimeAsync(100);
   expect(getUser()).toMatchObject({ autoCity: false, displayName: 'Mei Lin' });
 });

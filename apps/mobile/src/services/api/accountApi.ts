@@ -1,9 +1,14 @@
 import type { RootState } from '../../store/types';
 import { generatedApi, type AccountResponse } from './generatedApi';
 
-function patchAccount(changes: object): ReturnType<typeof generatedApi.util.updateQueryData> {
+/** Copies only `fields`, because the response to another update can be newer. */
+function copyFields(
+  source: AccountResponse,
+  fields: string[],
+): ReturnType<typeof generatedApi.util.updateQueryData> {
   return generatedApi.util.updateQueryData('getAccount', undefined, (account) => {
-    Object.assign(account, changes);
+    const entries = Object.entries(source).filter(([field]) => fields.includes(field));
+    Object.assign(account, Object.fromEntries(entries));
   });
 }
 
@@ -11,24 +16,26 @@ export const accountApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getAccount: { providesTags: ['Account'] },
     updateAccount: {
+      // A request whose response was lost can have taken effect.
+      invalidatesTags: (_data, error) => (error ? ['Account'] : []),
       async onQueryStarted({ updateAccountRequest }, { dispatch, queryFulfilled }) {
-        const optimisticUpdate = dispatch(patchAccount(updateAccountRequest));
-        try {
-          const { data } = await queryFulfilled;
-          // Copies only this request's fields, because another update may still be running.
-          const fields = Object.keys(updateAccountRequest) as (keyof AccountResponse)[];
-          dispatch(patchAccount(Object.fromEntries(fields.map((field) => [field, data[field]]))));
-        } catch {
-          optimisticUpdate.undo();
-        }
+        const result = await queryFulfilled.catch(() => undefined);
+        if (result) dispatch(copyFields(result.data, Object.keys(updateAccountRequest)));
       },
     },
+    changePassword: { invalidatesTags: ['Account'] },
+    requestEmailChange: { invalidatesTags: ['Account'] },
+    cancelEmailChange: { invalidatesTags: ['Account'] },
   },
 });
 
 export const {
+  useCancelEmailChangeMutation,
+  useChangePasswordMutation,
   useGetAccountQuery,
   useLogInMutation,
+  useLogOutOtherDevicesMutation,
+  useRequestEmailChangeMutation,
   useRequestPasswordResetMutation,
   useResendVerificationMutation,
   useSignUpMutation,

@@ -24,6 +24,8 @@ import {
 
 const FIELD_LIMITS = LIMITS.SetReviewRequest;
 const NO_RATING = 0;
+/** In a group of this size, a reader knows the author of any review that is not their own. */
+const MAX_REVEALING_MEMBER_COUNT = 2;
 
 export interface ReviewDraft {
   /** The star whose press opened the sheet. */
@@ -99,6 +101,9 @@ export function ReviewSheet({
       control={form.control}
       onSubmit={submit}
     >
+      {group.memberCount <= MAX_REVEALING_MEMBER_COUNT && (
+        <InlineAlert tone="warning" message={t('reviews.smallGroup')} />
+      )}
       <StarInput
         label={t('reviews.own')}
         value={field.value}

@@ -11,7 +11,7 @@ import { selectIsOnline } from '../../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signedOut } from '../../store/sessionSlice';
 
-export function AccountCard(): ReactElement {
+export function ExitCard(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
