@@ -1,9 +1,20 @@
+import { formatInviteCode } from '../src/utils/inviteCode';
 import { getButton, getField } from './support/account';
-import { callApi, saveRestaurant, sendMessage, type TestGroup, type TestUser } from './support/api';
+import {
+  callApi,
+  createGroup,
+  createUser,
+  getInvite,
+  saveRestaurant,
+  sendMessage,
+  type TestGroup,
+  type TestUser,
+} from './support/api';
 import { getGroupCard, openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
 import { readQueryCache } from './support/queryCache';
 import { createJoinedGroup } from './support/realtime';
+import { waitForStoredText } from './support/storage';
 import { expect, test, type OpenApp } from './support/test';
 
 interface CachedGroup {
@@ -40,6 +51,21 @@ test('a group is readable after a cold start without a network', async ({ openAp
   await page.getByRole('tab', { name: 'Restaurants' }).click();
   await page.getByRole('button', { name: 'Forno Piccolo' }).first().click();
   await expect(page.getByText('Saved by Kenji')).toBeVisible();
+});
+
+test("an owner's invite code shows after a cold start without a network", async ({ openApp }) => {
+  const owner = await createUser();
+  const group = await createGroup(owner);
+  const { code } = await getInvite(owner, group);
+  const phone = await openApp(owner);
+  await waitForStoredText(phone, code);
+  await phone.goOffline();
+  await phone.restart();
+
+  await openGroup(phone.page, group, 'Members');
+  await getButton(phone.page, 'Share invite').click();
+
+  await expect(phone.page.getByText(formatInviteCode(code))).toBeVisible();
 });
 
 test('a launch with a cache shows Groups before any response', async ({ openApp }) => {

@@ -6,7 +6,9 @@ import {
   getSettingsTab,
   submitSignIn,
 } from './support/account';
-import { callApi, createGroup, createUser } from './support/api';
+import { callApi, createEmailAddress, createGroup, createUser } from './support/api';
+import { API_URL } from './support/environment';
+import { listMails, waitForMail } from './support/mail';
 import { expect, test } from './support/test';
 
 async function openSettings(openApp, user, options?) {
@@ -153,6 +155,64 @@ test('a deleted account cannot sign in', async ({ openApp }) => {
   await submitSignIn(phone.page, user);
 
   await expect(phone.page.getByText('Wrong email or password.')).toBeVisible();
+});
+
+test('a deletion whose response is lost is reported as done', async ({ openApp }) => {
+  const user = await createUser();
+  const phone = await openSettings(openApp, user);
+  phone.allowNetworkErrors();
+  await phone.dropResponses('POST /account/deletion');
+  await submitDeletion(phone.page, user.password);
+
+  await expect(phone.page.getByText('Your account was deleted.')).toBeVisible();
+});
+
+test('a changed password signs in', async ({ openApp }) => {
+  const user = await createUser();
+  const password = 'a new password';
+  const { page } = await openSettings(openApp, user);
+  await getButton(page, 'Change password').click();
+  await getField(page, 'Current password').fill(user.password);
+  await getField(page, 'New password').fill(password);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Password changed')).toBeVisible();
+
+  const login = await callApi(null, 'POST', '/auth/login', { email: user.email, password });
+  expect(login.user.email).toBe(user.email);
+});
+
+test('a new address shows once its link is confirmed', async ({ openApp }) => {
+  const user = await createUser();
+  const email = createEmailAddress();
+  const { page } = await openSettings(openApp, user);
+  await getButton(page, 'Change email').click();
+  await getField(page, 'New email').fill(email);
+  await getField(page, 'Password').fill(user.password);
+  await getButton(page, 'Send link').click();
+
+  const mailPage = await page.context().newPage();
+  await mailPage.goto((await waitForMail(email)).link);
+  await mailPage.getByRole('button', { name: 'Confirm my new email' }).click();
+  await mailPage.getByRole('heading', { name: 'Email changed' }).waitFor();
+  await mailPage.close();
+
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
+});
+
+test('an owner deletes their account on the web, and a member gets the group', async ({ page }) => {
+  const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
+  const group = await createGroup(mei, { members: [kenji] });
+  const mailCount = (await listMails(mei.email)).length;
+  await page.goto(`${API_URL}/delete-account`);
+  await page.getByLabel('Email').fill(mei.email);
+  await page.getByRole('button', { name: 'Send link' }).click();
+
+  await page.goto((await waitForMail(mei.email, mailCount + 1)).link);
+  await page.getByLabel(group.name).selectOption({ label: 'Make Kenji the owner' });
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your account was deleted' })).toBeVisible();
+  expect((await callApi(kenji, 'GET', '/groups')).groups).toMatchObject([{ ownerId: kenji.id }]);
 });
 
 test('deletion with a wrong password keeps the account', async ({ openApp }) => {

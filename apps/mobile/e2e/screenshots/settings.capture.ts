@@ -1,5 +1,5 @@
 import { confirmDialog, getButton, getField, getSettingsTab } from '../support/account';
-import { createSampleData, createUser } from '../support/api';
+import { createEmailAddress, createSampleData, createUser } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/test';
 
@@ -79,4 +79,31 @@ test('account deletion', async ({ openApp, t }) => {
   await confirmDialog(page, t('settings:deleteAccount.confirm'));
   await expect(page.getByText(t('account:signIn.accountDeleted'))).toBeVisible();
   await captureScreen(page, 'deleted');
+});
+
+test('account security', async ({ openApp, t }) => {
+  const user = await createUser();
+  const phone = await openApp(user);
+  const { page } = phone;
+  phone.allowNetworkErrors();
+  await getSettingsTab(page, t).click();
+  await getButton(page, t('settings:otherDevices.label')).click();
+  await captureScreen(page, 'other-devices');
+  await confirmDialog(page, t('cancel'));
+
+  await getButton(page, t('settings:email.title')).click();
+  await getField(page, t('settings:email.new')).fill(createEmailAddress());
+  await getField(page, t('account:password')).fill(user.password);
+  await captureScreen(page, 'email');
+  await getButton(page, t('account:forgotPassword.submit')).click();
+  await getButton(page, t('settings:email.cancel')).waitFor();
+  await getButton(page, t('settings:attributions.title')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'email-pending');
+
+  await getButton(page, t('settings:password.title')).click();
+  await getField(page, t('settings:password.current')).fill('wrong password');
+  await getField(page, t('settings:password.new')).fill('a new password');
+  await getButton(page, t('save')).click();
+  await expect(page.getByText(t('errors:codes.wrong_password'))).toBeVisible();
+  await captureScreen(page, 'password-error');
 });

@@ -82,14 +82,14 @@ export const groupsApi = generatedApi.enhanceEndpoints({
     },
     createGroup: { invalidatesTags: ['GroupList'] },
     updateGroup: {
-      onQueryStarted({ groupId, updateGroupRequest }, { dispatch, queryFulfilled }) {
-        const optimisticUpdate = dispatch(
-          generatedApi.util.updateQueryData('listGroups', undefined, ({ groups }) => {
+      async onQueryStarted({ groupId, updateGroupRequest }, { dispatch, queryFulfilled }) {
+        if (!(await queryFulfilled.catch(() => null))) return;
+        dispatch(
+          updateGroupList(({ groups }) => {
             const group = groups.find(({ id }) => id === groupId);
             if (group) Object.assign(group, updateGroupRequest);
           }),
         );
-        queryFulfilled.catch(optimisticUpdate.undo);
       },
     },
     deleteGroup: { invalidatesTags: ['GroupList'] },

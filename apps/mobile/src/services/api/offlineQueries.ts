@@ -21,6 +21,7 @@ export interface OfflineQueryRule {
 export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   getAccount: { hasPriority: true, upgradeData: upgradeAccount },
   getChat: { trimData: trimHistory, upgradeData: upgradeHistory },
+  getInvite: {},
   getPhotoAccess: {},
   getPoll: { upgradeData: upgradePoll },
   listGroups: { hasPriority: true, upgradeData: upgradeGroupList },

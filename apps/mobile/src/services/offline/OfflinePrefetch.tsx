@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/sessionSlice';
 import { sortGroupsByActivity } from '../../utils/sortGroups';
 import { groupsApi, useListGroupsQuery } from '../api/groupsApi';
+import { joiningApi } from '../api/joiningApi';
 import { messagesApi } from '../api/messagesApi';
 import { restaurantsApi } from '../api/restaurantsApi';
 import { WITHOUT_REFETCH } from '../feed/feedQueries';
@@ -9,17 +12,22 @@ import { WITHOUT_REFETCH } from '../feed/feedQueries';
 /** Bounds the requests after a connection. Other groups are stored when the user opens them. */
 const MAX_PREFETCHED_GROUP_COUNT = 10;
 
-function GroupPrefetch({ groupId }: { groupId: string }): null {
+function GroupPrefetch({ groupId, isOwner }: { groupId: string; isOwner: boolean }): null {
   restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
   groupsApi.endpoints.listMembers.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
   messagesApi.endpoints.getChat.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
+  joiningApi.endpoints.getInvite.useQuerySubscription(
+    { groupId },
+    { ...WITHOUT_REFETCH, skip: !isOwner },
+  );
   return null;
 }
 
 /** Keeps the most recently active groups cached, so that they are readable offline. */
 export function OfflinePrefetch(): ReactNode {
+  const userId = useAppSelector(selectUserId);
   const { data } = useListGroupsQuery(undefined, WITHOUT_REFETCH);
   return sortGroupsByActivity(data?.groups ?? [])
     .slice(0, MAX_PREFETCHED_GROUP_COUNT)
-    .map(({ id }) => <GroupPrefetch key={id} groupId={id} />);
+    .map(({ id, ownerId }) => <GroupPrefetch key={id} groupId={id} isOwner={ownerId === userId} />);
 }
