@@ -16,7 +16,7 @@ test('settings and its sheets', async ({ openApp, t }) => {
     appearance: t('settings:appearance.title'),
     'sign-out': t('settings:signOut.label'),
   })) {
-    await page.getByRole('button', { name: label }).click();
+    await page.getByRole('button', { name: label }).last().click();
     await captureScreen(page, name);
     await confirmDialog(page, t('cancel'));
   }
