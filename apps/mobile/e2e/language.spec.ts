@@ -75,7 +75,6 @@ async function checkTabScreens(page: Page) {
   await checkScreen(page, t('groups:create.title'), t('groups:create.name'));
   await getButton(page, t('groups:add')).click();
   await getButton(page, t('groups:join.title')).click();
-  // Without a query, the list has the English group names of other tests.
   await page.getByLabel(t('groups:join.searchLabel')).fill(GROUP_NAME);
   await expectJapanese(page, t('groups:join.enterCode'));
   await checkScreen(page, t('groups:join.scan'), t('groups:scan.hint'), t('close'));
@@ -115,6 +114,9 @@ async function checkGroupScreens(page: Page) {
 }
 
 async function checkSignedOutScreens(page: Page, email: string) {
+  await getButton(page, 'Language, English').click();
+  await page.getByRole('radio', { name: '日本語' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expectJapanese(page, t('account:tagline'));
   await checkScreen(page, t('account:signIn.forgotPassword'), t('account:forgotPassword.message'));
   await getButton(page, t('account:signIn.createAccount')).click();

@@ -10,6 +10,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/language';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useAppDispatch } from '../../store/hooks';
 import { languageChosen } from '../../store/preferencesSlice';
+import { spacing } from '../../theme/tokens';
 
 export function LanguageButton(): ReactElement {
   const { t } = useTranslation('settings');
@@ -43,4 +44,6 @@ export function LanguageButton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { position: 'absolute', top: 0, end: 4, zIndex: 1 } });
+const styles = StyleSheet.create({
+  button: { position: 'absolute', top: 0, end: spacing.md, zIndex: 1 },
+});

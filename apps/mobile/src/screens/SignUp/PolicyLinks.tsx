@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useOpenServerPage } from '../../hooks/account/useOpenServerPage';
+import { spacing } from '../../theme/tokens';
 
 const PAGES = ['terms', 'privacy'] as const;
 
@@ -33,5 +34,10 @@ export function PolicyLinks(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
 });

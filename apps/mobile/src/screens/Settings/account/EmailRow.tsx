@@ -1,6 +1,5 @@
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CurrentPasswordField } from '../../../components/account/CurrentPasswordField';
@@ -9,6 +8,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { useSheetForm } from '../../../hooks/form/useSheetForm';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useRequestEmailChangeMutation } from '../../../services/api/accountApi';
 import { normalizeEmail } from '../../../utils/email';
@@ -20,7 +20,7 @@ export function EmailRow({ pendingEmail }: { pendingEmail: string | null }): Rea
   const showToast = useToast();
   const [requestEmailChange] = useRequestEmailChangeMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const form = useForm({ defaultValues: { email: '', password: '' } });
+  const form = useSheetForm(isSheetVisible, { email: pendingEmail ?? '', password: '' });
 
   async function sendLink({ email, password }: { email: string; password: string }): Promise<void> {
     const changeEmailRequest = { email: normalizeEmail(email), password, language };
@@ -34,14 +34,14 @@ export function EmailRow({ pendingEmail }: { pendingEmail: string | null }): Rea
     wrong_password: 'password',
   });
 
-  function openSheet(): void {
-    form.reset({ email: pendingEmail ?? '', password: '' });
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
-      <SettingsRow label={t('email.title')} icon={faEnvelope} hue="blue" onPress={openSheet} />
+      <SettingsRow
+        label={t('email.title')}
+        icon={faEnvelope}
+        hue="blue"
+        onPress={() => setIsSheetVisible(true)}
+      />
       <FormSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -1,6 +1,5 @@
 import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CurrentPasswordField } from '../../../components/account/CurrentPasswordField';
@@ -9,6 +8,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useToast } from '../../../components/overlay/ToastProvider';
 import { SettingsRow } from '../../../components/SettingsRow';
 import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
+import { useSheetForm } from '../../../hooks/form/useSheetForm';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useChangePasswordMutation } from '../../../services/api/accountApi';
 
@@ -20,7 +20,7 @@ export function PasswordRow(): ReactElement {
   const showToast = useToast();
   const [changePassword] = useChangePasswordMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const form = useForm({ defaultValues: EMPTY_VALUES });
+  const form = useSheetForm(isSheetVisible, EMPTY_VALUES);
 
   async function savePassword(values: typeof EMPTY_VALUES): Promise<void> {
     await changePassword({ changePasswordRequest: { ...values, language } }).unwrap();
@@ -30,14 +30,14 @@ export function PasswordRow(): ReactElement {
 
   const submit = useFormSubmit(form, savePassword, { wrong_password: 'password' });
 
-  function openSheet(): void {
-    form.reset(EMPTY_VALUES);
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
-      <SettingsRow label={t('password.title')} icon={faKey} hue="orange" onPress={openSheet} />
+      <SettingsRow
+        label={t('password.title')}
+        icon={faKey}
+        hue="orange"
+        onPress={() => setIsSheetVisible(true)}
+      />
       <FormSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
