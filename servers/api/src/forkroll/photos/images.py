@@ -2,7 +2,9 @@
 
 import asyncio
 import mmap
+import os
 import struct
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
@@ -21,6 +23,7 @@ DECODER_BYTES_PER_SAMPLE = 2
 # The decoder passes over the whole image for each scan. Encoders write about ten.
 MAX_SCAN_COUNT = 200
 START_OF_SCAN_MARKER = b"\xff\xda"
+LARGE_IMAGE_NICENESS = 10
 STORED_SIZE_PIXELS = (1600, 1600)
 STORED_JPEG_QUALITY = 80
 # `ImageOps.exif_transpose` also serializes the other tags again, which raises on a malformed one.
@@ -34,10 +37,19 @@ TRANSPOSITIONS_BY_ORIENTATION = {
     8: Image.Transpose.ROTATE_90,
 }
 
+
+def lower_thread_priority() -> None:
+    """Lets other requests go first on busy cores. Niceness is per thread only on Linux."""
+    if sys.platform == "linux":
+        os.nice(LARGE_IMAGE_NICENESS)
+
+
 # One thread each bounds the memory, and leaves the default executor to password hashing. The app
 # scales its photos before it uploads them, so they never wait for a large image.
 SMALL_IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="small-images")
-LARGE_IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="large-images")
+LARGE_IMAGE_EXECUTOR = ThreadPoolExecutor(
+    max_workers=1, thread_name_prefix="large-images", initializer=lower_thread_priority
+)
 
 
 @dataclass(frozen=True)
