@@ -26,8 +26,8 @@ test('a reconnection with 10 unchanged groups takes 3 requests', async ({ openAp
   await waitForStoredQueries(phone, 2 + 10 * 3);
   const paths = recordRequestPaths(phone);
 
-  await phone.setDeviceState({ isOnline: false });
-  await phone.setDeviceState({ isOnline: true });
+  await phone.goOffline();
+  await phone.goOnline();
   await expect.poll(() => paths).toContain('/notifications');
   proxy.events.length = 0;
   await phone.page.clock.fastForward('00:25');

@@ -167,7 +167,7 @@ test('empty, quiet and failed', async ({ openApp, t }) => {
   await captureScreen(page, 'quiet');
   await getButton(page, t('common:back')).click();
 
-  await phone.failRequests(`GET /groups/${quietGroup.id}/messages`);
+  await phone.failRequests(`GET /groups/${quietGroup.id}/changes`);
   await openChat(page, t, quietGroup);
   await expect(page.getByText(t('chat:history.refreshFailed'))).toBeVisible();
   await captureScreen(page, 'refresh-failed');
