@@ -73,6 +73,8 @@ test('a message that arrives in the visible chat is read', async ({ openApp }) =
     .poll(() => proxy.events)
     .toContainEqual({
       type: 'unread:changed',
+      revision: expect.any(Number),
+      readSequenceNumber: 2,
       groupId: group.id,
       unreadCount: 0,
       lastSequenceNumber: sequenceNumber,

@@ -104,3 +104,11 @@ async def test_opening_a_chat_reads_only_up_to_the_shown_message(server, group, 
     await socket.send_event("chat:open", groupId=group.id, sequenceNumber=shown["sequenceNumber"])
 
     assert (await group.find_card(owner))["unreadCount"] == 1
+
+
+async def test_changed_restaurant_equals_its_item_in_the_list(group, owner, member, record_changes):
+    changes = await record_changes(
+        group.save_restaurant(member, "こはる", area="渋谷", tags=["date"])
+    )
+
+    assert changes["entities"]["restaurants"]["updated"] == await group.list_restaurants(owner)

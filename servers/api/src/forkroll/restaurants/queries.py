@@ -1,23 +1,29 @@
 """Reading a group's restaurants, as one member sees them."""
 
+from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Path
+from pydantic.alias_generators import to_camel
+from pydantic_core import from_json
 from sqlalchemy import (
     ColumnElement,
     Float,
     Select,
     SQLColumnExpression,
+    Text,
     func,
     select,
     true,
 )
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.membership.access import GroupAccess
 from forkroll.places.romanization import romanize_area_at
+from forkroll.restaurants.facts.schemas import RestaurantFacts
 from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.schemas import RestaurantResponse
@@ -35,10 +41,16 @@ RATINGS = (
 )
 LAST_VISITED_ON = select(func.max(Visit.visited_on)).where(Visit.restaurant_id == Restaurant.id)
 RESPONSE_COLUMNS = (
-    *Restaurant.__table__.columns,
-    select_display_name(Restaurant.added_by_id).label("added_by_name"),
-    LAST_VISITED_ON.label("last_visited_on"),
+    *(
+        column.label(to_camel(column.name))
+        for column in Restaurant.__table__.columns
+        if column.name in RestaurantResponse.model_fields
+    ),
+    select_display_name(Restaurant.added_by_id).label("addedByName"),
+    LAST_VISITED_ON.label("lastVisitedOn"),
 )
+# A response omits these fields when they are null.
+OPTIONAL_FIELD_NAMES = [to_camel(name) for name in RestaurantFacts.model_fields]
 
 
 def select_restaurant_rows(
@@ -57,25 +69,38 @@ def select_restaurant_rows(
     )
 
 
+async def fetch_restaurant_items(
+    access: GroupAccess, *conditions: ColumnElement[bool]
+) -> list[dict[str, Any]]:
+    """Returns the saved restaurants that meet `conditions`, newest first, by JSON field name."""
+    rows = select_restaurant_rows(access, *RESPONSE_COLUMNS).where(*conditions).subquery()
+    # The driver decodes one JSON value four times as fast as a row for each restaurant.
+    array = func.json_agg(
+        aggregate_order_by(rows.table_valued(), rows.c.createdAt.desc(), rows.c.id)
+    )
+    items: list[dict[str, Any]] = from_json(
+        await access.session.scalar(select(array.cast(Text))) or "[]"
+    )
+
+    can_manage_by_saver = {str(saver): access.can_manage(saver) for saver in access.member_ids}
+    can_manage_others = access.can_manage(None)
+    for item in items:
+        item["areaEn"] = romanize_area_at(item["area"], item["lat"], item["lng"], access.city_id)
+        item["averageRating"] = item.pop("average_rating")
+        item["ratingCount"] = item.pop("rating_count")
+        item["canManage"] = can_manage_by_saver.get(item["addedById"], can_manage_others)
+        item["createdAt"] = datetime.fromisoformat(item["createdAt"])
+        for name in OPTIONAL_FIELD_NAMES:
+            if item[name] is None:
+                del item[name]
+    return items
+
+
 async def list_restaurants(
     access: GroupAccess, *conditions: ColumnElement[bool]
 ) -> list[RestaurantResponse]:
-    """Returns the saved restaurants that meet `conditions`, newest first."""
-    result = await access.session.execute(
-        select_restaurant_rows(access, *RESPONSE_COLUMNS)
-        .where(*conditions)
-        .order_by(Restaurant.created_at.desc(), Restaurant.id)
-    )
-    # `Row._asdict()` is several times slower.
-    column_names = list(result.keys())
-    return [
-        RestaurantResponse(
-            **dict(zip(column_names, row, strict=True)),
-            area_en=romanize_area_at(row.area, row.lat, row.lng, row.city_id),
-            can_manage=access.can_manage(row.added_by_id),
-        )
-        for row in result
-    ]
+    items = await fetch_restaurant_items(access, *conditions)
+    return [RestaurantResponse.model_validate(item) for item in items]
 
 
 async def describe_restaurant(access: GroupAccess, restaurant_id: UUID) -> RestaurantResponse:

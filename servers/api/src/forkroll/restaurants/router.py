@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
+from pydantic_core import to_json
 
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.injection import Work
@@ -28,10 +29,12 @@ async def list_saved_places(work: Work, user: CurrentUser) -> SavedPlacesRespons
     return SavedPlacesResponse(same_restaurant_ids=same_restaurant_ids)
 
 
-@router.get("")
-async def list_restaurants(access: MemberAccess) -> list[RestaurantResponse]:
+@router.get("", response_model=list[RestaurantResponse])
+async def list_restaurants(access: MemberAccess) -> Response:
     """Returns the whole list, newest first, so that the app can filter it and show it offline."""
-    return await queries.list_restaurants(access)
+    # A model for each restaurant would double the time of this request.
+    items = await queries.fetch_restaurant_items(access)
+    return Response(to_json(items), media_type="application/json")
 
 
 @router.get("/ratings")
