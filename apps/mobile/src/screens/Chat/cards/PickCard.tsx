@@ -84,6 +84,7 @@ export function PickCard({ message, foldedMessages }: PickCardProps): ReactEleme
                 {subtitle}
               </Text>
             </View>
+            <HoursLine summary={hours} details={priceAndDistance} />
             {Boolean(decision) && (
               <Text variant="captionStrong" color="primary">
                 {decision}
