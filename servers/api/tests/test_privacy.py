@@ -6,6 +6,7 @@ import re
 import pytest
 
 from tests.support.clients import read_json
+from tests.support.plans import post_plan
 from tests.support.reads import list_read_paths, read_route
 
 SECRET_NOTE = "Ask for the secret yuzu menu"
@@ -25,6 +26,7 @@ async def poll_path(group, owner, option_ids):
 async def collect_observation(server, group, owner, restaurant, poll_path):
     """Returns a function that collects every GET response, and the new events and pushes."""
     await owner.register_device()
+    await post_plan(group, owner, restaurantId=restaurant["id"])
     socket = await server.connect_socket(owner)
     paths = list_read_paths()
 

@@ -16,6 +16,8 @@ export function createTestGroup(overrides: Partial<GroupResponse> = {}): GroupRe
     readSequenceNumber: 0,
     pendingRequestCount: 0,
     latestMessage: null,
+    plans: [],
+    openPolls: [],
     ...overrides,
   };
 }

@@ -11,6 +11,7 @@ export function createTestUser(overrides: Partial<AccountResponse> = {}): Accoun
     notifyActivity: true,
     notifyRequests: true,
     notifyMessages: true,
+    notifyPlans: true,
     autoCity: true,
     createdAt: '2026-01-01T00:00:00Z',
     ...overrides,

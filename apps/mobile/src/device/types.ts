@@ -163,7 +163,7 @@ export interface FilesAdapter {
   deleteTemporaryFiles(): void;
 }
 
-export type NotificationChannelId = 'activity' | 'requests' | 'messages';
+export type NotificationChannelId = 'activity' | 'requests' | 'messages' | 'plans';
 
 export type NotificationData = Record<string, string>;
 

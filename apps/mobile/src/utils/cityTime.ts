@@ -49,3 +49,29 @@ export function addDays(date: string, dayCount: number): string {
 export function getWeekday(date: string): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
+
+/** Returns `time` as epoch milliseconds, as if the city were in UTC. */
+function toWallClockMs({ date, minute }: CityTime): number {
+  return Date.parse(date) + minute * MS_PER_MINUTE;
+}
+
+/** In minutes east of UTC. For a `timeZone` that the system does not know, it is the device's. */
+export function getUtcOffset(timeZone: string, instant: number): number {
+  const time = getCityTime(timeZone, instant);
+  if (!time) return 0 - new Date(instant).getTimezoneOffset();
+  return toWallClockMs(time) / MS_PER_MINUTE - Math.floor(instant / MS_PER_MINUTE);
+}
+
+/**
+ * The inverse of `getCityTime`. As in RFC 5545, a time that occurs twice is the first, and one that
+ * a daylight saving change skips moves forward by the gap.
+ */
+export function findInstant(timeZone: string, time: CityTime): number {
+  const wallClockMs = toWallClockMs(time);
+  const offsets = [-MS_PER_DAY, MS_PER_DAY].map((ms) => getUtcOffset(timeZone, wallClockMs + ms));
+  const toInstant = (offset = 0): number => wallClockMs - offset * MS_PER_MINUTE;
+  const validOffset = offsets.find(
+    (offset) => getUtcOffset(timeZone, toInstant(offset)) === offset,
+  );
+  return toInstant(validOffset ?? offsets[0]);
+}

@@ -19,10 +19,30 @@ export interface DateFormatter {
   formatRelativeTime(timestamp: Timestamp): string;
 }
 
-const PATTERNS: Record<Language, Record<'date' | 'day' | 'dayWithYear' | 'weekday', string>> = {
-  en: { date: 'MMM D', day: 'ddd, MMM D', dayWithYear: 'ddd, ll', weekday: 'ddd' },
-  zh: { date: 'M月D日', day: 'M月D日 ddd', dayWithYear: 'll ddd', weekday: 'ddd' },
-  ja: { date: 'M月D日', day: 'M月D日(ddd)', dayWithYear: 'll(ddd)', weekday: 'dddd' },
+type PatternName = 'date' | 'day' | 'longDay' | 'dayWithYear' | 'weekday';
+
+export const DATE_PATTERNS: Record<Language, Record<PatternName, string>> = {
+  en: {
+    date: 'MMM D',
+    day: 'ddd, MMM D',
+    longDay: 'dddd, MMM D',
+    dayWithYear: 'ddd, ll',
+    weekday: 'ddd',
+  },
+  zh: {
+    date: 'M月D日',
+    day: 'M月D日 ddd',
+    longDay: 'M月D日 dddd',
+    dayWithYear: 'll ddd',
+    weekday: 'ddd',
+  },
+  ja: {
+    date: 'M月D日',
+    day: 'M月D日(ddd)',
+    longDay: 'M月D日(ddd)',
+    dayWithYear: 'll(ddd)',
+    weekday: 'dddd',
+  },
 };
 
 const DAYS_PER_WEEK = 7;
@@ -40,7 +60,7 @@ export function getLocalDate(daysAgo = 0): string {
 /** `today` is the date from which labels such as "Yesterday" count. */
 export function createDateFormatter(language: Language, today = getLocalDate()): DateFormatter {
   const t = i18n.getFixedT(language, 'common');
-  const patterns = PATTERNS[language];
+  const patterns = DATE_PATTERNS[language];
 
   function countDaysSince(timestamp: Timestamp): number {
     return moment(today).diff(moment(timestamp).startOf('day'), 'days');

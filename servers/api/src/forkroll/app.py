@@ -34,6 +34,7 @@ from forkroll.notifications.router import router as notifications_router
 from forkroll.photos.router import router as photos_router
 from forkroll.picks.router import router as picks_router
 from forkroll.places.router import router as places_router
+from forkroll.plans.router import router as plans_router
 from forkroll.polls.router import router as polls_router
 from forkroll.realtime.heartbeats import create_heartbeat_batcher
 from forkroll.realtime.hub import SocketHub
@@ -64,6 +65,7 @@ ROUTERS = (
     visits_router,
     picks_router,
     polls_router,
+    plans_router,
     photos_router,
     notifications_router,
     realtime_router,

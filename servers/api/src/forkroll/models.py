@@ -11,6 +11,7 @@ import forkroll.notification_queue.models
 import forkroll.notifications.models
 import forkroll.photos.models
 import forkroll.places.models
+import forkroll.plans.models
 import forkroll.polls.models
 import forkroll.restaurants.models
 import forkroll.restaurants.reviews.models

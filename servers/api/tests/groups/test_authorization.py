@@ -5,6 +5,7 @@ import pytest
 from forkroll.app import create_api
 from tests.support.clients import create_id, encode_image, fetch_status, read_json
 from tests.support.fakes import KNOWN_LINK
+from tests.support.plans import build_start_time, post_plan
 
 PREFIX = "/groups/{groupId}"
 ROLES = ("signed_out", "non_member", "requester", "removed_member", "member", "owner")
@@ -18,7 +19,7 @@ def allow_owner(status):
     return (401, 404, 404, 404, 403, status)
 
 
-# The statuses are in the order of ROLES. The owner created the restaurant, message and poll.
+# The statuses are in the order of ROLES. The owner created the restaurant, message, poll and plan.
 EXPECTED_STATUSES = {
     "PATCH ": allow_owner(200),
     "DELETE ": allow_owner(204),
@@ -69,12 +70,20 @@ EXPECTED_STATUSES = {
     "PUT /polls/{pollId}/votes": allow_members(200),
     "PUT /polls/{pollId}/veto": allow_members(200),
     "POST /polls/{pollId}/close": allow_owner(200),
+    "POST /plans": allow_members(200),
+    "GET /plans/{planId}": allow_members(200),
+    "PATCH /plans/{planId}": allow_owner(200),
+    "POST /plans/{planId}/cancel": allow_owner(200),
+    "PUT /plans/{planId}/rsvp": allow_members(200),
+    "PUT /plans/{planId}/outcome": allow_members(200),
+    "GET /plans/{planId}/calendar": allow_members(200),
 }
 NESTED_ID_NAMES = (
     "{restaurantId}",
     "{messageId}",
     "{importId}",
     "{pollId}",
+    "{planId}",
     "{requestId}",
     "{userId}",
 )
@@ -102,6 +111,7 @@ async def call_route(server, group, owner, member, callers):
         "visitedOn": "2024-05-01",
         "messageId": (await group.send_text(owner))["id"],
         "pollId": read_json(await group.post_poll(owner, restaurant_ids))["pollId"],
+        "planId": read_json(await post_plan(group, owner, startsAt=build_start_time()))["id"],
     }
     # A route ignores the fields that it does not declare, so one body serves them all.
     body = {
@@ -113,6 +123,10 @@ async def call_route(server, group, owner, member, callers):
         "photoKey": read_json(await group.post_photo(owner))["photoKey"],
         "restaurantId": restaurant_ids[0],
         "restaurantIds": restaurant_ids,
+        "startsAt": build_start_time(),
+        "status": "going",
+        "moveCount": 0,
+        "isVisited": False,
     }
 
     async def call_route(route, role, group_path=group.path):

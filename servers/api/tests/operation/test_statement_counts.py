@@ -6,11 +6,17 @@ import pytest
 from sqlalchemy import event
 from structlog.contextvars import get_contextvars
 
+from tests.support.plans import create_plan, set_rsvp
 from tests.support.reads import list_read_paths, read_route
 
 MAX_READ_STATEMENT_COUNT = 4
 # The feed reads each changed entity type separately.
-MAX_COUNTS_BY_PATH = {"/groups/{groupId}/changes": 20}
+MAX_COUNTS_BY_PATH = {
+    "/groups/{groupId}/changes": 24,
+    # Three of them run only if a group has a plan or an open poll.
+    "/groups": 7,
+    "/groups/{groupId}/plans/{planId}": 5,
+}
 
 
 async def build_group(server, size):
@@ -28,6 +34,8 @@ async def build_group(server, size):
         await member.put(f"{restaurant_path}/review", rating=4)
         await member.put(f"{restaurant_path}/visits/2024-05-0{index + 1}")
         await member.put(f"{poll_path}/votes", restaurantIds=restaurant_ids)
+        plan_path = await create_plan(group, owner, restaurantId=restaurant_ids[0])
+        await set_rsvp(member, plan_path, "going")
         await group.request_to_join(await server.create_user())
         await (await member.create_group()).request_to_join(owner)
         await (await owner.create_group()).send_text(owner)

@@ -13,7 +13,7 @@ def list_read_paths():
 
 
 async def read_route(path, group, restaurant_id, poll_path):
-    """Reads as the group's owner."""
+    """Reads as the group's owner. The group must have a plan."""
     values = {
         "groupId": group.id,
         "restaurantId": restaurant_id,
@@ -21,4 +21,6 @@ async def read_route(path, group, restaurant_id, poll_path):
     }
     if "{code}" in path:
         values["code"] = (await group.owner.fetch_json(f"{group.path}/invite"))["code"]
+    if "{planId}" in path:
+        values["planId"] = (await group.find_card(group.owner))["plans"][0]["id"]
     return await group.owner.get(path.format(**values), query="Ramen", after=0, cityId=TOKYO_ID)

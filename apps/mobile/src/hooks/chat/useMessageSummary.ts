@@ -2,15 +2,31 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MessageResponse, SystemMessage } from '../../services/api/generatedApi';
+import type { Language } from '../../i18n/language';
+import { useLanguage } from '../../i18n/useLanguage';
+import type { MessageResponse, PlanMessage, SystemMessage } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { handleNewerVariant } from '../../utils/handleNewerVariant';
+import { createPlanTimeFormatter } from '../../utils/plans/planTimeFormatter';
 import { getFullName } from '../../utils/restaurantName';
+import { joinDetails } from '../../utils/text';
 
 type Translate = TFunction<['chat', 'common']>;
 
-function summarizeSystemMessage(t: Translate, message: SystemMessage, sender: string): string {
+function describePlan({ planTime, restaurant }: PlanMessage, language: Language): string {
+  const time = createPlanTimeFormatter(language, planTime, Date.now()).formatAbsolute(
+    planTime.startsAt,
+  );
+  return joinDetails([restaurant && getFullName(restaurant), time]);
+}
+
+function summarizeSystemMessage(
+  t: Translate,
+  message: SystemMessage,
+  sender: string,
+  language: Language,
+): string {
   switch (message.systemType) {
     case 'member_joined':
     case 'member_left':
@@ -29,12 +45,23 @@ function summarizeSystemMessage(t: Translate, message: SystemMessage, sender: st
     }
     case 'poll_cancelled':
       return t('system.poll_cancelled');
+    case 'plan_created':
+    case 'plan_moved':
+    case 'plan_decided':
+    case 'plan_cancelled':
+    case 'plan_visited':
+      return t(`system.${message.systemType}`, { sender, plan: describePlan(message, language) });
     default:
       return handleNewerVariant(message, t('message.unsupported'));
   }
 }
 
-function summarizeMessage(t: Translate, message: MessageResponse, userId: string | null): string {
+function summarizeMessage(
+  t: Translate,
+  message: MessageResponse,
+  userId: string | null,
+  language: Language,
+): string {
   const sender = message.senderName ?? t('common:deletedUser');
   const prefixSender = (text: string): string =>
     t('summary.message', { sender: message.senderId === userId ? t('common:you') : sender, text });
@@ -53,7 +80,7 @@ function summarizeMessage(t: Translate, message: MessageResponse, userId: string
         ? t('summary.titledPoll', { sender, text: message.text })
         : t('summary.poll', { sender });
     case 'system':
-      return summarizeSystemMessage(t, message, sender);
+      return summarizeSystemMessage(t, message, sender, language);
     default:
       return handleNewerVariant(message, t('message.unsupported'));
   }
@@ -63,5 +90,9 @@ function summarizeMessage(t: Translate, message: MessageResponse, userId: string
 export function useMessageSummary(): (message: MessageResponse) => string {
   const { t } = useTranslation(['chat', 'common']);
   const userId = useAppSelector(selectUserId);
-  return useCallback((message) => summarizeMessage(t, message, userId), [t, userId]);
+  const language = useLanguage();
+  return useCallback(
+    (message) => summarizeMessage(t, message, userId, language),
+    [t, userId, language],
+  );
 }

@@ -348,6 +348,53 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    createPlan: build.mutation<CreatePlanApiResponse, CreatePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans`,
+        method: 'POST',
+        body: queryArg.createPlanRequest,
+      }),
+    }),
+    getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}`,
+      }),
+    }),
+    updatePlan: build.mutation<UpdatePlanApiResponse, UpdatePlanApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}`,
+        method: 'PATCH',
+        body: queryArg.updatePlanRequest,
+      }),
+    }),
+    cancelPlan: build.mutation<CancelPlanApiResponse, CancelPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/cancel`,
+        method: 'POST',
+      }),
+    }),
+    setRsvp: build.mutation<SetRsvpApiResponse, SetRsvpApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/rsvp`,
+        method: 'PUT',
+        body: queryArg.setRsvpRequest,
+      }),
+    }),
+    recordOutcome: build.mutation<RecordOutcomeApiResponse, RecordOutcomeApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/outcome`,
+        method: 'PUT',
+        body: queryArg.recordOutcomeRequest,
+      }),
+    }),
+    exportPlan: build.query<ExportPlanApiResponse, ExportPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/calendar`,
+        params: {
+          language: queryArg.language,
+        },
+      }),
+    }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photos`,
@@ -733,6 +780,45 @@ export type ClosePollApiArg = {
   pollId: string;
   groupId: string;
 };
+export type CreatePlanApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type CreatePlanApiArg = {
+  groupId: string;
+  createPlanRequest: CreatePlanRequest;
+};
+export type GetPlanApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type GetPlanApiArg = {
+  planId: string;
+  groupId: string;
+};
+export type UpdatePlanApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type UpdatePlanApiArg = {
+  planId: string;
+  groupId: string;
+  updatePlanRequest: UpdatePlanRequest;
+};
+export type CancelPlanApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type CancelPlanApiArg = {
+  planId: string;
+  groupId: string;
+};
+export type SetRsvpApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type SetRsvpApiArg = {
+  planId: string;
+  groupId: string;
+  setRsvpRequest: SetRsvpRequest;
+};
+export type RecordOutcomeApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type RecordOutcomeApiArg = {
+  planId: string;
+  groupId: string;
+  recordOutcomeRequest: RecordOutcomeRequest;
+};
+export type ExportPlanApiResponse = /** status 200 Successful Response */ string;
+export type ExportPlanApiArg = {
+  planId: string;
+  groupId: string;
+  language?: Language;
+};
 export type UploadPhotoApiResponse = /** status 201 Successful Response */ MessagePhoto;
 export type UploadPhotoApiArg = {
   groupId: string;
@@ -855,6 +941,8 @@ export type PickMessage = {
   pollId: string | null;
   /** The poll's title. */
   text: string | null;
+  /** The plan that goes to this result. It is null again once that plan no longer does. */
+  planId: string | null;
 };
 export type PollMessage = {
   id: string;
@@ -917,6 +1005,26 @@ export type PlacesImportedMessage = {
   systemType: 'places_imported';
   placeImport: MessageImport;
 };
+export type PlanTime = {
+  startsAt: string;
+  /** The IANA zone of the group's city. */
+  timeZone: string;
+};
+export type PlanMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'plan_created' | 'plan_moved' | 'plan_decided' | 'plan_cancelled' | 'plan_visited';
+  planId: string;
+  planTime: PlanTime;
+  restaurant: MessageRestaurant | null;
+};
 export type PollCancelledMessage = {
   id: string;
   groupId: string;
@@ -964,6 +1072,21 @@ export type SystemMessage =
   | ({
       systemType: 'places_imported';
     } & PlacesImportedMessage)
+  | ({
+      systemType: 'plan_cancelled';
+    } & PlanMessage)
+  | ({
+      systemType: 'plan_created';
+    } & PlanMessage)
+  | ({
+      systemType: 'plan_decided';
+    } & PlanMessage)
+  | ({
+      systemType: 'plan_moved';
+    } & PlanMessage)
+  | ({
+      systemType: 'plan_visited';
+    } & PlanMessage)
   | ({
       systemType: 'poll_cancelled';
     } & PollCancelledMessage)
@@ -1064,7 +1187,17 @@ export type ErrorCode =
   | 'poll_closed'
   | 'poll_creator_required'
   | 'poll_option_not_found'
-  | 'last_option_veto';
+  | 'last_option_veto'
+  | 'plan_not_found'
+  | 'plan_organizer_required'
+  | 'plan_already_exists'
+  | 'plan_already_decided'
+  | 'plan_undecided'
+  | 'plan_closed'
+  | 'plan_moved'
+  | 'plan_not_started'
+  | 'plan_time_invalid'
+  | 'plan_limit_reached';
 export type FieldError = {
   /** The dotted path of the value, such as `place.name`. */
   field: string;
@@ -1112,6 +1245,38 @@ export type CityResponse = {
   /** The country's public holidays in the next three months, for evaluating opening hours. */
   holidays: string[];
 };
+export type PlanStatus = 'scheduled' | 'cancelled' | 'visited' | 'skipped';
+export type RsvpStatus = 'going' | 'maybe' | 'declined';
+export type InviteeResponse = {
+  /** A member's user id, or the id of a guest's RSVP. */
+  id: string;
+  name: string;
+  isGuest: boolean;
+  /** Null until they answer, and again after a move. */
+  status: RsvpStatus | null;
+  companionCount: number;
+};
+export type PlanSummary = {
+  id: string;
+  status: PlanStatus;
+  startsAt: string;
+  moveCount: number;
+  restaurant: MessageRestaurant | null;
+  /** The open poll that chooses the restaurant. */
+  pollId: string | null;
+  /** It includes guests and companions, as does `maybeCount`. */
+  goingCount: number;
+  maybeCount: number;
+  /** The first three who answered Going. */
+  firstGoing: InviteeResponse[];
+  ownStatus: RsvpStatus | null;
+};
+export type PollSummary = {
+  id: string;
+  title: string | null;
+  closesAt: string;
+  hasOwnVote: boolean;
+};
 export type GroupResponse = {
   id: string;
   name: string;
@@ -1130,6 +1295,10 @@ export type GroupResponse = {
   /** Always 0 for a member who is not the owner. */
   pendingRequestCount: number;
   latestMessage: MessageResponse | null;
+  /** Those that are upcoming or recently started without an outcome, earliest first. */
+  plans: PlanSummary[];
+  /** The one that closes first comes first. */
+  openPolls: PollSummary[];
 };
 export type MemberResponse = {
   userId: string;
@@ -1145,6 +1314,36 @@ export type EntityChangesMemberResponse = {
 export type EntityChangesMessageResponse = {
   /** The current state of each entity that was created or edited, in no particular order. */
   updated: MessageResponse[];
+  removedIds: string[];
+};
+export type PlanVisitResponse = {
+  memberIds: string[];
+  guestCount: number;
+};
+export type PlanResponse = {
+  id: string;
+  status: PlanStatus;
+  startsAt: string;
+  moveCount: number;
+  restaurant: MessageRestaurant | null;
+  /** The open poll that chooses the restaurant. */
+  pollId: string | null;
+  /** It includes guests and companions, as does `maybeCount`. */
+  goingCount: number;
+  maybeCount: number;
+  /** The first three who answered Going. */
+  firstGoing: InviteeResponse[];
+  ownStatus: RsvpStatus | null;
+  organizerId: string | null;
+  note: string | null;
+  canManage: boolean;
+  /** Every member and guest: Going, Maybe, Can't, and then those without an answer. */
+  invitees: InviteeResponse[];
+  visit: PlanVisitResponse | null;
+};
+export type EntityChangesPlanResponse = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: PlanResponse[];
   removedIds: string[];
 };
 export type PollOptionResponse = {
@@ -1233,6 +1432,7 @@ export type EntityChangesUserNameResponse = {
 export type ChangedEntities = {
   members: EntityChangesMemberResponse | null;
   messages: EntityChangesMessageResponse | null;
+  plans: EntityChangesPlanResponse | null;
   polls: EntityChangesPollResponse | null;
   restaurants: EntityChangesRestaurantResponse | null;
   users: EntityChangesUserNameResponse | null;
@@ -1523,6 +1723,8 @@ export type CreatePollRequest = {
   restaurantIds: string[];
   title?: string;
   durationMinutes?: number;
+  /** A plan without a restaurant, which gets the winner. */
+  planId?: string | null;
 };
 export type SetVotesRequest = {
   /** Every option that the caller accepts. It replaces their earlier votes. */
@@ -1532,6 +1734,36 @@ export type SetVetoRequest = {
   /** It replaces the caller's earlier veto. Null withdraws that veto. */
   restaurantId: string | null;
 };
+export type CreatePlanRequest = {
+  /** A retry with the same value returns the original message. */
+  clientMessageId: string;
+  startsAt: string;
+  /** Null leaves the choice to a later poll or edit. */
+  restaurantId?: string | null;
+  /** The dice or poll result that names `restaurantId`. It can have one plan. */
+  pickMessageId?: string | null;
+  note?: string;
+};
+export type UpdatePlanRequest = {
+  startsAt?: string | null;
+  restaurantId?: string | null;
+  note?: string | null;
+};
+export type SetRsvpRequest = {
+  status: RsvpStatus;
+  /** Null keeps the earlier value. */
+  companionCount?: number | null;
+  /** The plan's value as the caller saw it. An answer to an earlier time or place is refused. */
+  moveCount: number;
+};
+export type RecordOutcomeRequest = {
+  isVisited: boolean;
+  /** The members who came. An id of a non-member is ignored. */
+  memberIds?: string[];
+  /** The guests and companions who came. */
+  guestCount?: number;
+};
+export type Language = 'en' | 'zh' | 'ja';
 export type BodyUploadPhoto = {
   file: Blob;
 };
@@ -1546,12 +1778,14 @@ export type RegisterDeviceRequest = {
   /** The device's locales, separated by commas, most preferred first. */
   locale: string;
 };
-export type NotificationChannel = 'activity' | 'requests' | 'messages';
-export type NotificationTarget = 'groups' | 'restaurants' | 'chat' | 'members';
+export type NotificationChannel = 'activity' | 'requests' | 'messages' | 'plans';
+export type NotificationTarget = 'groups' | 'restaurants' | 'chat' | 'members' | 'plan';
 export type NotificationResponse = {
   id: string;
   groupId: string;
   channel: NotificationChannel;
+  /** Set on the plans channel only. */
+  planId: string | null;
   target: NotificationTarget;
   title: string;
   body: string;
@@ -1665,7 +1899,6 @@ export type SocketFrames = {
   serverEvent: ServerEvent;
   clientEvent: ClientEvent;
 };
-export type Language = 'en' | 'zh' | 'ja';
 export type SignUpRequest = {
   email: string;
   /** The app's current language, used unless the account has a language setting. */
@@ -1689,6 +1922,7 @@ export type AccountResponse = {
   notifyActivity: boolean;
   notifyRequests: boolean;
   notifyMessages: boolean;
+  notifyPlans: boolean;
   autoCity: boolean;
   createdAt: string;
 };
@@ -1719,6 +1953,7 @@ export type UpdateAccountRequest = {
   notifyActivity?: boolean | null;
   notifyRequests?: boolean | null;
   notifyMessages?: boolean | null;
+  notifyPlans?: boolean | null;
   autoCity?: boolean | null;
 };
 export type DataExportResponse = {

@@ -4,7 +4,12 @@ import type { StartListening } from '../../startup/createListeners';
 import { revisionsSet } from '../../store/feedSlice';
 import { signedOut } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
-import type { ChangedEntities, PollResponse, RestaurantResponse } from '../api/generatedApi';
+import type {
+  ChangedEntities,
+  PlanResponse,
+  PollResponse,
+  RestaurantResponse,
+} from '../api/generatedApi';
 import { groupsApi, selectGroup } from '../api/groupsApi';
 import { abortQuery, getArgGroupId } from '../api/queryEntries';
 import { isFeedQuery, selectFeedEntries, updateEntries } from './feedEntries';
@@ -29,23 +34,30 @@ type ToEntities = (response: never, arg: never) => Partial<ChangedEntities>;
 const toRestaurantUpdate = (restaurant: RestaurantResponse): Partial<ChangedEntities> => ({
   restaurants: { updated: [restaurant], removedIds: [] },
 });
+const toPlanUpdate = (plan: PlanResponse): Partial<ChangedEntities> => ({
+  plans: { updated: [plan], removedIds: [] },
+});
 const toPollUpdate = (poll: PollResponse): Partial<ChangedEntities> => ({
   polls: { updated: [poll], removedIds: [] },
 });
 
 /** These responses are shown at once. Any other mutation shows one round trip later. */
 const RESPONSE_ENTITIES: Record<string, ToEntities> = {
+  cancelPlan: toPlanUpdate,
   closePoll: toPollUpdate,
   deleteVisit: toRestaurantUpdate,
+  recordOutcome: toPlanUpdate,
   recordVisit: toRestaurantUpdate,
   removeRestaurant: (_response, { restaurantId }: { restaurantId: string }) => ({
     restaurants: { updated: [], removedIds: [restaurantId] },
   }),
   restoreRestaurant: toRestaurantUpdate,
   saveRestaurant: toRestaurantUpdate,
+  setRsvp: toPlanUpdate,
   setVeto: toPollUpdate,
   setVotes: toPollUpdate,
   updateFacts: toRestaurantUpdate,
+  updatePlan: toPlanUpdate,
   updateRestaurant: toRestaurantUpdate,
 };
 

@@ -81,9 +81,13 @@ export const ENTITY_REDUCERS: {
       applyListChanges(members, changes, ({ userId }) => userId).sort(compareMembers),
     // `canClose` depends on the owner, and on whether the poll's creator is a member.
     getPoll: (poll) => (poll.isClosed ? poll : RELOAD),
+    getPlan: () => RELOAD,
   },
   messages: {
     getChat: (history, { updated }) => applyMessageChanges(history, updated),
+  },
+  plans: {
+    getPlan: (plan, { updated }) => updated.find(({ id }) => id === plan.id) ?? plan,
   },
   polls: {
     getPoll: (poll, { updated }) => updated.find(({ id }) => id === poll.id) ?? poll,
@@ -97,6 +101,8 @@ export const ENTITY_REDUCERS: {
       ).sort(compareRestaurants),
     listVisits: (visits, { updated }, { restaurantId }) =>
       updated.some(({ id }) => id === restaurantId) ? RELOAD : visits,
+    getPlan: (plan, { updated }) =>
+      updated.some(({ id }) => id === plan.restaurant?.id) ? RELOAD : plan,
     getPoll: (poll, { updated, removedIds }) => {
       const changedIds = new Set([...updated.map(({ id }) => id), ...removedIds]);
       return poll.options.some(({ restaurant }) => changedIds.has(restaurant.id)) ? RELOAD : poll;

@@ -3,7 +3,7 @@ import { clearGroupCache } from '../../store/clearGroupCache';
 import { signedOut } from '../../store/sessionSlice';
 import { groupsApi, selectGroup } from '../api/groupsApi';
 import { getLastSequenceNumber } from '../feed/groupSummary';
-import { cancelNotifications, clearNotifications } from './inbox';
+import { cancelNotifications, cancelPlanNotifications, clearNotifications } from './inbox';
 import { cancelChatNotifications } from './notificationThunks';
 
 /** Cancels the displayed notifications that have become irrelevant. */
@@ -21,8 +21,10 @@ export function addNotificationListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: clearGroupCache,
-    effect: ({ payload: groupId }, { extra: { device } }) =>
-      cancelNotifications(device, groupId, ['messages', 'activity', 'requests']),
+    effect: async ({ payload: groupId }, { extra: { device } }) => {
+      await cancelNotifications(device, groupId, ['messages', 'activity', 'requests']);
+      await cancelPlanNotifications(device, groupId);
+    },
   });
 
   // Covers what the user did on another device while this one had no connection.

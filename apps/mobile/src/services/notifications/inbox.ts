@@ -5,6 +5,8 @@ import { sendRequest, type RequestContext } from '../api/sendRequest';
 
 /** Holds the id of the last notification under each display id. */
 const DISPLAYED_IDS_KEY = 'notifications:displayedIds';
+/** Each plan adds a display id, so the least recently used are dropped. */
+const MAX_DISPLAYED_ID_COUNT = 500;
 
 /** This module uses no store, because the background task runs without one. */
 export interface InboxContext extends RequestContext {
@@ -14,18 +16,26 @@ export interface InboxContext extends RequestContext {
 /** Keeps a slow fetch from undoing a later display or cancellation. */
 const enqueueTask = createTaskQueue();
 
-/** A newer notification replaces the displayed one of the same group and channel. */
-function getDisplayId(groupId: string, channel: NotificationChannelId): string {
-  return `${groupId}:${channel}`;
+/** A newer notification replaces the displayed one of the same group, channel and plan. */
+function getDisplayId(
+  groupId: string,
+  channel: NotificationChannelId,
+  planId?: string | null,
+): string {
+  return [groupId, channel, planId].filter(Boolean).join(':');
+}
+
+async function readDisplayedIds(device: Device): Promise<Record<string, string>> {
+  const storedText = await device.storage.getItem(DISPLAYED_IDS_KEY);
+  return JSON.parse(storedText ?? '{}') as Record<string, string>;
 }
 
 /** The server repeats a notification until its acknowledgement arrives, also after a restart. */
 async function displayOnce(device: Device, notification: NotificationResponse): Promise<void> {
-  const { id, groupId, channel, target, title, body } = notification;
-  const displayId = getDisplayId(groupId, channel);
-  const storedText = await device.storage.getItem(DISPLAYED_IDS_KEY);
-  const displayedIds = JSON.parse(storedText ?? '{}') as Record<string, string>;
-  if (displayedIds[displayId] === id) return;
+  const { id, groupId, channel, planId, target, title, body } = notification;
+  const displayId = getDisplayId(groupId, channel, planId);
+  const { [displayId]: previousId, ...otherIds } = await readDisplayedIds(device);
+  if (previousId === id) return;
 
   if (notification.isWithdrawn) return device.notifications.cancelNotifications([displayId]);
   await device.notifications.displayNotification({
@@ -33,9 +43,10 @@ async function displayOnce(device: Device, notification: NotificationResponse): 
     channelId: channel,
     title,
     body,
-    data: { groupId, target },
+    data: { groupId, target, ...(planId && { planId }) },
   });
-  const updatedIds = { ...displayedIds, [displayId]: id };
+  const entries = Object.entries({ ...otherIds, [displayId]: id });
+  const updatedIds = Object.fromEntries(entries.slice(-MAX_DISPLAYED_ID_COUNT));
   await device.storage.setItem(DISPLAYED_IDS_KEY, JSON.stringify(updatedIds));
 }
 
@@ -77,6 +88,15 @@ export function cancelNotifications(
 ): Promise<void> {
   const displayIds = channels.map((channel) => getDisplayId(groupId, channel));
   return enqueueTask(() => device.notifications.cancelNotifications(displayIds));
+}
+
+export function cancelPlanNotifications(device: Device, groupId: string): Promise<void> {
+  return enqueueTask(async () => {
+    const prefix = getDisplayId(groupId, 'plans');
+    const displayIds = Object.keys(await readDisplayedIds(device));
+    const planDisplayIds = displayIds.filter((displayId) => displayId.startsWith(prefix));
+    if (planDisplayIds.length > 0) await device.notifications.cancelNotifications(planDisplayIds);
+  });
 }
 
 export function clearNotifications(device: Device): Promise<void> {

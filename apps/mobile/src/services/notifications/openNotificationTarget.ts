@@ -6,5 +6,10 @@ import type { NotificationResponse } from '../api/generatedApi';
 export function openNotificationTarget(data: NotificationData): void {
   const { groupId, target } = data as Pick<NotificationResponse, 'groupId' | 'target'>;
   if (target === 'groups') navigationRef.navigate('Tabs', { screen: 'Groups' }, { pop: true });
-  else navigationRef.navigate('Group', { groupId, tab: target }, { pop: true });
+  else
+    navigationRef.navigate(
+      'Group',
+      { groupId, tab: target === 'plan' ? 'chat' : target },
+      { pop: true },
+    );
 }

@@ -13,7 +13,7 @@ import { useInstantNotifications } from './useInstantNotifications';
 export const REGISTRATION_RETRY_DELAY_MS = 30_000;
 
 function useChannelNames(): void {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const { notifications, crashReporter } = useDevice();
 
   useEffect(() => {
@@ -22,6 +22,7 @@ function useChannelNames(): void {
         activity: t('notifications.activity'),
         requests: t('notifications.requests'),
         messages: t('notifications.messages'),
+        plans: t('common:plans'),
       })
       .catch(crashReporter.reportError);
   }, [notifications, crashReporter, t]);

@@ -40,9 +40,9 @@ interface Defaults {
 }
 
 const DEFAULTS: Defaults = {
-  account: { pendingEmail: null },
+  account: { pendingEmail: null, notifyPlans: true },
   city: { regionZh: '', regionJa: '', timeZone: 'UTC', holidays: [] },
-  group: { revision: 0, readSequenceNumber: 0 },
+  group: { revision: 0, readSequenceNumber: 0, plans: [], openPolls: [] },
   member: {},
   message: {},
   poll: { isClosingEarly: false },

@@ -53,6 +53,7 @@ class User(Base):
     notify_activity: Mapped[bool] = mapped_column(default=True)
     notify_requests: Mapped[bool] = mapped_column(default=True)
     notify_messages: Mapped[bool] = mapped_column(default=True)
+    notify_plans: Mapped[bool] = mapped_column(default=True, server_default="true")
     auto_city: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[CreationTime]
 

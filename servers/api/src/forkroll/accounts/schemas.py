@@ -88,6 +88,7 @@ class AccountResponse(Schema):
     notify_activity: bool
     notify_requests: bool
     notify_messages: bool
+    notify_plans: bool
     auto_city: bool
     created_at: datetime
 
@@ -105,6 +106,7 @@ class UpdateAccountRequest(Schema):
     notify_activity: bool | None = None
     notify_requests: bool | None = None
     notify_messages: bool | None = None
+    notify_plans: bool | None = None
     auto_city: bool | None = None
 
 

@@ -12,6 +12,7 @@ class EntityType(StrEnum):
     GROUP = auto()
     MEMBER = auto()
     MESSAGE = auto()
+    PLAN = auto()
     POLL = auto()
     RESTAURANT = auto()
     USER = auto()

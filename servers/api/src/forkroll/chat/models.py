@@ -46,5 +46,7 @@ class Message(Base):
     restaurant: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     place_import: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     poll_id: Mapped[UUID | None]
+    plan_id: Mapped[UUID | None]
+    plan_time: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     pick_decision: Mapped[PickDecision | None]
     is_deleted: Mapped[bool] = mapped_column(default=False)

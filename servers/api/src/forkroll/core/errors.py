@@ -62,6 +62,16 @@ class ErrorCode(StrEnum):
     POLL_CREATOR_REQUIRED = auto()
     POLL_OPTION_NOT_FOUND = auto()
     LAST_OPTION_VETO = auto()
+    PLAN_NOT_FOUND = auto()
+    PLAN_ORGANIZER_REQUIRED = auto()
+    PLAN_ALREADY_EXISTS = auto()
+    PLAN_ALREADY_DECIDED = auto()
+    PLAN_UNDECIDED = auto()
+    PLAN_CLOSED = auto()
+    PLAN_MOVED = auto()
+    PLAN_NOT_STARTED = auto()
+    PLAN_TIME_INVALID = auto()
+    PLAN_LIMIT_REACHED = auto()
 
 
 class FieldError(Schema):

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from forkroll.core.schemas import Schema
 from forkroll.groups.schemas import GroupResponse, MemberResponse
+from forkroll.plans.schemas import PlanResponse
 from forkroll.polls.schemas import PollResponse
 from forkroll.restaurants.schemas import RestaurantResponse
 from forkroll.schemas.messages import MessageResponse
@@ -32,6 +33,7 @@ class ChangedEntities(Schema):
 
     members: EntityChanges[MemberResponse] | None = None
     messages: EntityChanges[MessageResponse] | None = None
+    plans: EntityChanges[PlanResponse] | None = None
     polls: EntityChanges[PollResponse] | None = None
     restaurants: EntityChanges[RestaurantResponse] | None = None
     users: EntityChanges[UserNameResponse] | None = None

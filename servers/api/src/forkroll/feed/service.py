@@ -20,6 +20,7 @@ from forkroll.membership.access import (
     require_membership,
 )
 from forkroll.membership.models import Membership
+from forkroll.plans.queries import list_plans
 from forkroll.polls.service import get_poll
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 from forkroll.restaurants.queries import list_restaurants
@@ -32,7 +33,7 @@ ChangedIds = defaultdict[EntityType, set[UUID]]
 async def list_changes(access: GroupAccess, after: int) -> ChangesResponse:
     # The revision is read first, so every entity is at least as new as it.
     groups = await find_groups(
-        access.session, Membership.user_id == access.user.id, Membership.group_id == access.group_id
+        access.session, access.user.id, Membership.group_id == access.group_id
     )
     if not groups:
         raise build_group_not_found_error(access.group_id)
@@ -99,6 +100,9 @@ async def load_entities(
             entities.messages = EntityChanges.from_entities(
                 ids, {message.id: message for message in messages}
             )
+        case EntityType.PLAN:
+            plans = await list_plans(access, list(ids))
+            entities.plans = EntityChanges.from_entities(ids, {plan.id: plan for plan in plans})
         case EntityType.POLL:
             entities.polls = EntityChanges.from_entities(
                 ids, {poll_id: await get_poll(access, poll_id) for poll_id in ids}

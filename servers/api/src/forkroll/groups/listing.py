@@ -25,6 +25,10 @@ from forkroll.groups.schemas import (
     GroupResponse,
 )
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
+from forkroll.plans.models import IS_ACTIVE, Plan
+from forkroll.plans.queries import list_active_plans
+from forkroll.polls.models import Poll
+from forkroll.polls.summaries import list_open_polls
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 
 GROUP_CITY = aliased(City, name="city")
@@ -57,6 +61,8 @@ SELECT_GROUPS = (
             ),
             else_=0,
         ).label("pending_request_count"),
+        exists().where(Plan.group_id == Group.id, IS_ACTIVE).label("has_plans"),
+        exists().where(Poll.group_id == Group.id, Poll.closed_at.is_(None)).label("has_polls"),
     )
     .select_from(Membership)
     .join(Group)
@@ -66,9 +72,10 @@ SELECT_GROUPS = (
 
 
 async def find_groups(
-    session: AsyncSession, *membership_conditions: ColumnElement[bool]
+    session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
 ) -> list[GroupResponse]:
-    rows = (await session.execute(SELECT_GROUPS.where(*membership_conditions))).all()
+    statement = SELECT_GROUPS.where(Membership.user_id == user_id, *conditions)
+    rows = (await session.execute(statement)).all()
     # `revision`, the counts and `last_sequence_number` come from one snapshot, so the client can
     # tell whether the count already includes a message that it receives as an event.
     latest_positions = [(row.id, row.last_sequence_number) for row in rows]
@@ -76,16 +83,21 @@ async def find_groups(
         session, tuple_(Message.group_id, Message.sequence_number).in_(latest_positions)
     )
     messages_by_group_id = {message.group_id: message for message in latest_messages}
+    plans = await list_active_plans(session, user_id, [row.id for row in rows if row.has_plans])
+    polls = await list_open_polls(session, user_id, [row.id for row in rows if row.has_polls])
     return [
-        GroupResponse(**row._asdict(), latest_message=messages_by_group_id.get(row.id))
+        GroupResponse(
+            **row._asdict(),
+            latest_message=messages_by_group_id.get(row.id),
+            plans=plans[row.id],
+            open_polls=polls[row.id],
+        )
         for row in rows
     ]
 
 
 async def get_group(session: AsyncSession, user_id: UUID, group_id: UUID) -> GroupResponse:
-    [group] = await find_groups(
-        session, Membership.user_id == user_id, Membership.group_id == group_id
-    )
+    [group] = await find_groups(session, user_id, Membership.group_id == group_id)
     return group
 
 
@@ -120,7 +132,7 @@ async def list_groups(session: AsyncSession, user_id: UUID) -> GroupListResponse
         JoinRequest.user_id == user_id, IS_PENDING
     )
     return GroupListResponse(
-        groups=await find_groups(session, Membership.user_id == user_id),
+        groups=await find_groups(session, user_id),
         pending_groups=await find_previews(session, user_id, Group.id.in_(pending_group_ids)),
     )
 

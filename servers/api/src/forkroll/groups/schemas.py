@@ -7,6 +7,8 @@ from pydantic import Field
 
 from forkroll.cities.schemas import CityResponse
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.plans.schemas import PlanSummary
+from forkroll.polls.schemas import PollSummary
 from forkroll.schemas.join_requests import JoinNoticeReason, JoinRequestSource
 from forkroll.schemas.messages import MessageResponse
 
@@ -48,6 +50,10 @@ class GroupResponse(Schema):
     pending_request_count: int
     """Always 0 for a member who is not the owner."""
     latest_message: MessageResponse | None
+    plans: list[PlanSummary]
+    """Those that are upcoming or recently started without an outcome, earliest first."""
+    open_polls: list[PollSummary]
+    """The one that closes first comes first."""
 
 
 class GroupListResponse(Schema):

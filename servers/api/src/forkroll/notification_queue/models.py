@@ -23,6 +23,7 @@ class NotificationSubject:
     type: Mapped[NotificationType]
     message_id: Mapped[UUID | None]
     join_request_id: Mapped[UUID | None]
+    plan_id: Mapped[UUID | None]
 
 
 class QueuedNotification(NotificationSubject, Base):

@@ -16,6 +16,7 @@ from forkroll.schemas.messages import (
     PhotoMessage,
     PickMessage,
     PlacesImportedMessage,
+    PlanMessage,
     PollCancelledMessage,
     PollMessage,
     RestaurantSavedMessage,
@@ -33,6 +34,8 @@ def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
     match message:
         case TextMessage() | PhotoMessage():
             return NotificationChannel.MESSAGES
+        case PlanMessage() | PickMessage(plan_id=UUID()):
+            return NotificationChannel.PLANS
         case PickMessage() | PollMessage() | RestaurantSavedMessage() | PlacesImportedMessage():
             return NotificationChannel.ACTIVITY
         case PollCancelledMessage():
@@ -67,6 +70,7 @@ async def queue_message_notification(work: UnitOfWork, message: MessageResponse)
             "channel": channel,
             "type": NotificationType.MESSAGE,
             "message_id": message.id,
+            "plan_id": message.plan_id if isinstance(message, PlanMessage | PickMessage) else None,
             "actor_id": message.sender_id,
             "recipient_id": get_sole_recipient_id(message),
         },

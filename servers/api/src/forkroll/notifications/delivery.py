@@ -15,13 +15,13 @@ from forkroll.membership.models import Group, Membership
 from forkroll.notification_queue.models import NotificationType, QueuedNotification
 from forkroll.notifications.gateway import PushGateway
 from forkroll.notifications.inbox import TOGGLES, find_pushes
-from forkroll.notifications.models import DeviceNotification, DeviceToken
+from forkroll.notifications.models import REPLACEMENT_INDEX, DeviceNotification, DeviceToken
 from forkroll.notifications.withdrawal import apply_withdrawal
 
 BATCH_SIZE = 500
 # One worker at a time delivers, so that a newer notification always replaces an older one.
 DELIVERY_LOCK_ID = 1
-COPIED_COLUMN_NAMES = ("group_id", "channel", "type", "message_id", "join_request_id")
+COPIED_COLUMN_NAMES = ("group_id", "channel", "type", "message_id", "join_request_id", "plan_id")
 QUEUED_NOTIFICATIONS = RowQueue(
     "notification_expansion", QueuedNotification.id, true(), QueuedNotification.id
 )
@@ -71,9 +71,7 @@ async def write_device_notifications(work: UnitOfWork, queued: QueuedNotificatio
     )
     # The replacement has a new id, so a late acknowledgement of the old one does not apply to it.
     await work.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=["device_token", "group_id", "channel"], set_=dict(statement.excluded)
-        )
+        statement.on_conflict_do_update(constraint=REPLACEMENT_INDEX, set_=dict(statement.excluded))
     )
 
 
@@ -87,7 +85,13 @@ async def expand_queued_batch(work: UnitOfWork, batch_ids: Sequence[int]) -> Non
     batch = sorted(result, key=lambda queued: queued.id)
     # A notification replaces the earlier ones that have the same audience, so they are skipped.
     newest_by_audience = {
-        (queued.group_id, queued.channel, queued.actor_id, queued.recipient_id): queued
+        (
+            queued.group_id,
+            queued.channel,
+            queued.plan_id,
+            queued.actor_id,
+            queued.recipient_id,
+        ): queued
         for queued in batch
         if queued.type is not NotificationType.WITHDRAWAL
     }

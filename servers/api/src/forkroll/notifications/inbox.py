@@ -32,6 +32,7 @@ TOGGLES = {
     NotificationChannel.ACTIVITY: User.notify_activity,
     NotificationChannel.REQUESTS: User.notify_requests,
     NotificationChannel.MESSAGES: User.notify_messages,
+    NotificationChannel.PLANS: User.notify_plans,
 }
 TARGETS = {
     NotificationType.MESSAGE: NotificationTarget.CHAT,
@@ -107,7 +108,8 @@ async def find_pushes(
             id=row.id,
             group_id=row.group_id,
             channel=row.channel,
-            target=TARGETS[row.type],
+            plan_id=row.plan_id,
+            target=NotificationTarget.PLAN if row.plan_id else TARGETS[row.type],
             title=row.group_name,
             body=body,
             is_withdrawn=row.type is NotificationType.WITHDRAWAL,

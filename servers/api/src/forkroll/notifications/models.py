@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User, UserSession
@@ -30,12 +30,22 @@ class DeviceToken(Base):
     updated_at: Mapped[CreationTime]
 
 
+# A notification replaces the one with the same key, so only a plan's own news replaces its last.
+REPLACEMENT_INDEX = Index(
+    "ix_device_notifications_replacement",
+    "device_token",
+    "channel",
+    text("coalesce(plan_id, group_id)"),
+    unique=True,
+)
+
+
 class DeviceNotification(NotificationSubject, Base):
     """A device's latest notification of a group and channel, which it may still be showing."""
 
     __tablename__ = "device_notifications"
     __table_args__ = (
-        UniqueConstraint("device_token", "group_id", "channel"),
+        REPLACEMENT_INDEX,
         Index(None, "created_at", postgresql_where=text("NOT is_sent")),
     )
 

@@ -4,6 +4,7 @@ from typing import assert_never
 
 from forkroll.core.i18n import Language, translate_text
 from forkroll.core.text import collapse_whitespace
+from forkroll.core.time_format import format_local_time
 from forkroll.schemas.messages import (
     GroupRenamedMessage,
     MemberChangeMessage,
@@ -12,6 +13,7 @@ from forkroll.schemas.messages import (
     PickDecision,
     PickMessage,
     PlacesImportedMessage,
+    PlanMessage,
     PollCancelledMessage,
     PollMessage,
     RestaurantSavedMessage,
@@ -26,12 +28,23 @@ def build_excerpt(text: str) -> str:
     return line if len(line) <= MAX_EXCERPT_LENGTH else f"{line[:MAX_EXCERPT_LENGTH]}…"
 
 
+def describe_plan_message(message: PlanMessage, sender: str, language: Language) -> str:
+    restaurant = message.restaurant.name if message.restaurant else None
+    plan = format_local_time(message.plan_time.starts_at, message.plan_time.time_zone, language)
+    if restaurant:
+        plan = translate_text(
+            language, "plan_notification.place_and_time", restaurant=restaurant, time=plan
+        )
+    key = f"plan_notification.{message.system_type}"
+    return translate_text(language, key, sender=sender, plan=plan, restaurant=restaurant)
+
+
 def describe_message(message: MessageResponse, language: Language) -> str:
     """Accepts the messages for which `get_message_channel` returns a channel."""
     deleted_user = translate_text(language, "notification.deleted_user")
+    sender = message.sender_name or deleted_user
 
     def translate_line(key: str, **values: str) -> str:
-        sender = message.sender_name or deleted_user
         return translate_text(language, f"notification.{key}", sender=sender, **values)
 
     match message:
@@ -54,6 +67,8 @@ def describe_message(message: MessageResponse, language: Language) -> str:
             return translate_line(message.system_type, subject=message.subject_name or deleted_user)
         case PollCancelledMessage():
             return translate_line("poll_cancelled")
+        case PlanMessage():
+            return describe_plan_message(message, sender, language)
         case GroupRenamedMessage():
             raise ValueError(f"A {message.system_type} message has no notification text")
         case _:

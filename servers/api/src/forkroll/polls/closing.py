@@ -14,6 +14,7 @@ from forkroll.core.errors import NotFoundError
 from forkroll.core.retries import RowQueue, process_due_rows
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.access import GroupContext, lock_group
+from forkroll.plans.picks import apply_poll_result
 from forkroll.polls.models import Poll
 from forkroll.polls.tally import choose_winner, count_ballots
 from forkroll.restaurants.models import Restaurant
@@ -37,7 +38,9 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
         return
     tally = await count_ballots(group.session, poll)
     content: PickContent | PollCancelledContent
-    if winner := choose_winner(tally, SystemRandom()):
+    winner = choose_winner(tally, SystemRandom())
+    plan_id = await apply_poll_result(group, poll.id, winner[0] if winner else None)
+    if winner:
         poll.winner_id, decision = winner
         restaurant = await group.session.get_one(Restaurant, poll.winner_id)
         content = PickContent(
@@ -45,6 +48,7 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
             pick_decision=decision,
             poll_id=poll.id,
             text=poll.title,
+            plan_id=plan_id,
         )
     else:
         content = PollCancelledContent(poll_id=poll.id, text=poll.title)

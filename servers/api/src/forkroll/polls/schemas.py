@@ -25,6 +25,8 @@ class CreatePollRequest(PostingRequest):
     ]
     title: Annotated[Text, Field(max_length=60), SINGLE_LINE] = ""
     duration_minutes: Annotated[int, Field(ge=2, le=7 * 24 * 60)] = 60
+    plan_id: UUID | None = None
+    """A plan without a restaurant, which gets the winner."""
 
 
 class SetVotesRequest(Schema):
@@ -44,6 +46,13 @@ class PollOptionResponse(Schema):
     is_removed: bool
     has_own_vote: bool
     has_own_veto: bool
+
+
+class PollSummary(Schema):
+    id: UUID
+    title: str | None
+    closes_at: datetime
+    has_own_vote: bool
 
 
 class PollResponse(Schema):

@@ -11,6 +11,7 @@ from forkroll.changes.recording import record_change
 from forkroll.chat.posting import find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.plans.picks import link_poll
 from forkroll.polls.closing import post_poll_result
 from forkroll.polls.countdown import update_countdown
 from forkroll.polls.models import Poll, PollVeto, PollVote
@@ -68,6 +69,9 @@ async def create_poll(access: GroupAccess, request: CreatePollRequest) -> Messag
     )
     access.session.add(poll)
     await access.session.flush()
+    if request.plan_id:
+        await link_poll(access, request.plan_id, poll.id)
+    await record_change(access, EntityType.POLL, poll.id)
     content = PollContent(
         poll_id=poll.id,
         text=poll.title,

@@ -34,6 +34,11 @@ class SystemMessageType(StrEnum):
     RESTAURANT_SAVED = auto()
     PLACES_IMPORTED = auto()
     POLL_CANCELLED = auto()
+    PLAN_CREATED = auto()
+    PLAN_MOVED = auto()
+    PLAN_DECIDED = auto()
+    PLAN_CANCELLED = auto()
+    PLAN_VISITED = auto()
 
 
 class PickDecision(StrEnum):
@@ -70,6 +75,12 @@ class MessageImport(Schema):
     saved_count: int
     restaurants: list[MessageRestaurant]
     """The first few."""
+
+
+class PlanTime(Schema):
+    starts_at: datetime
+    time_zone: str
+    """The IANA zone of the group's city."""
 
 
 class MessageBase(Schema):
@@ -112,6 +123,8 @@ class PickContent(Schema):
     """Null for a dice roll."""
     text: str | None = None
     """The poll's title."""
+    plan_id: UUID | None = None
+    """The plan that goes to this result. It is null again once that plan no longer does."""
 
 
 class PickMessage(PickContent, MessageBase):
@@ -190,6 +203,28 @@ class PollCancelledMessage(PollCancelledContent, MessageBase):
     pass
 
 
+PlanEventType = Literal[
+    SystemMessageType.PLAN_CREATED,
+    SystemMessageType.PLAN_MOVED,
+    SystemMessageType.PLAN_DECIDED,
+    SystemMessageType.PLAN_CANCELLED,
+    SystemMessageType.PLAN_VISITED,
+]
+
+
+class PlanContent(SystemContent):
+    """The time and restaurant are those at the time of posting."""
+
+    system_type: PlanEventType
+    plan_id: UUID
+    plan_time: PlanTime
+    restaurant: MessageRestaurant | None
+
+
+class PlanMessage(PlanContent, MessageBase):
+    pass
+
+
 MessageContent = (
     TextContent
     | PhotoContent
@@ -200,6 +235,7 @@ MessageContent = (
     | RestaurantSavedContent
     | PlacesImportedContent
     | PollCancelledContent
+    | PlanContent
 )
 SystemMessage = TypeAliasType(
     "SystemMessage",
@@ -208,7 +244,8 @@ SystemMessage = TypeAliasType(
         | GroupRenamedMessage
         | RestaurantSavedMessage
         | PlacesImportedMessage
-        | PollCancelledMessage,
+        | PollCancelledMessage
+        | PlanMessage,
         Field(discriminator="system_type"),
     ],
 )

@@ -10,6 +10,7 @@ class NotificationChannel(StrEnum):
     ACTIVITY = auto()
     REQUESTS = auto()
     MESSAGES = auto()
+    PLANS = auto()
 
 
 class NotificationTarget(StrEnum):
@@ -19,14 +20,17 @@ class NotificationTarget(StrEnum):
     RESTAURANTS = auto()
     CHAT = auto()
     MEMBERS = auto()
+    PLAN = auto()
 
 
 class NotificationResponse(Schema):
-    """It replaces a displayed notification with the same `groupId` and `channel`."""
+    """It replaces a displayed notification with the same `groupId`, `channel` and `planId`."""
 
     id: UUID
     group_id: UUID
     channel: NotificationChannel
+    plan_id: UUID | None
+    """Set on the plans channel only."""
     target: NotificationTarget
     title: str
     body: str

@@ -22,9 +22,11 @@ from forkroll.membership.models import Group, JoinNotice, JoinRequest, Membershi
 from forkroll.notifications.models import DeviceToken
 from forkroll.photos.downloads import create_signature
 from forkroll.photos.models import Photo
+from forkroll.plans.models import Plan, Rsvp
 from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
+from forkroll.restaurants.visits.models import Visit, VisitAttendee
 
 
 @dataclass(frozen=True)
@@ -119,6 +121,26 @@ SECTIONS = {
     ),
     "vetoes": ExportSection(
         PollVeto.user_id, select(PollVeto.poll_id, select_restaurant_name(PollVeto.restaurant_id))
+    ),
+    "plans": ExportSection(
+        Plan.organizer_id,
+        # The owner can edit a plan, which a former member must not see.
+        select(Plan.id, Plan.group_id, Plan.starts_at, Plan.note)
+        .join(
+            Membership,
+            (Membership.group_id == Plan.group_id) & (Membership.user_id == Plan.organizer_id),
+        )
+        .order_by(Plan.starts_at),
+    ),
+    "rsvps": ExportSection(
+        Rsvp.user_id,
+        select(Rsvp.plan_id, Rsvp.status, Rsvp.companion_count).order_by(Rsvp.created_at),
+    ),
+    "visits": ExportSection(
+        VisitAttendee.user_id,
+        select(Visit.visited_on, select_restaurant_name(Visit.restaurant_id))
+        .join_from(VisitAttendee, Visit)
+        .order_by(Visit.visited_on),
     ),
     "sessions": ExportSection(UserSession.user_id, select(UserSession.expires_at)),
     "devices": ExportSection(

@@ -11,13 +11,14 @@ from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.groups.members import require_member
 from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.membership.models import Membership
+from forkroll.plans.rsvps import withdraw_rsvps
 from forkroll.polls.service import withdraw_votes
 from forkroll.schemas.events import MemberRemovedEvent
 from forkroll.schemas.messages import SystemMessageType
 
 
 async def end_membership(group: GroupContext, user_id: UUID, *, is_voluntary: bool) -> None:
-    """The user's messages, reviews and vetoes stay. Their votes in open polls do not."""
+    """The user's messages, reviews and vetoes stay. Their open votes and RSVPs do not."""
     require_member(group, user_id)
     if user_id == group.owner_id:
         raise ConflictError(
@@ -34,6 +35,7 @@ async def end_membership(group: GroupContext, user_id: UUID, *, is_voluntary: bo
     group.member_ids.remove(user_id)
     await record_change(group, EntityType.MEMBER, user_id)
     await withdraw_votes(group, user_id)
+    await withdraw_rsvps(group, user_id)
 
 
 async def leave_group(access: GroupAccess) -> None:

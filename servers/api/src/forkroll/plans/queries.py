@@ -1,0 +1,175 @@
+"""Reading plans, as one member sees them."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from forkroll.accounts.models import User
+from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
+from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.membership.models import Membership
+from forkroll.plans.models import IS_ACTIVE, Plan, PlanStatus, Rsvp, RsvpStatus
+from forkroll.plans.schemas import InviteeResponse, PlanResponse, PlanSummary, PlanVisitResponse
+from forkroll.restaurants.models import Restaurant
+from forkroll.restaurants.visits.models import Visit, VisitAttendee
+from forkroll.schemas.messages import MessageRestaurant
+
+FIRST_GOING_COUNT = 3
+STATUS_ORDER = [*RsvpStatus, None]
+SELECT_RSVPS = (
+    select(
+        Rsvp.plan_id,
+        func.coalesce(Rsvp.user_id, Rsvp.id).label("id"),
+        func.coalesce(User.display_name, Rsvp.guest_name).label("name"),
+        Rsvp.user_id.is_(None).label("is_guest"),
+        Rsvp.status,
+        Rsvp.companion_count,
+    )
+    .outerjoin_from(Rsvp, User)
+    .order_by(Rsvp.created_at, Rsvp.id)
+)
+ATTENDEE_IDS = func.array(
+    select(VisitAttendee.user_id)
+    .where(VisitAttendee.visit_id == Plan.visit_id)
+    .order_by(VisitAttendee.user_id)
+    .scalar_subquery()
+)
+
+
+def select_plans(*conditions: ColumnElement[bool]) -> Select[Plan, Restaurant]:
+    return (
+        select(Plan, Restaurant)
+        .outerjoin_from(Plan, Restaurant)
+        .where(*conditions)
+        .order_by(Plan.starts_at, Plan.id)
+    )
+
+
+def build_plan_not_found_error(plan_id: UUID) -> NotFoundError:
+    return NotFoundError(ErrorCode.PLAN_NOT_FOUND, f"Plan {plan_id} was not found")
+
+
+async def require_plan(group: GroupContext, plan_id: UUID) -> Plan:
+    plan = await group.session.get(Plan, plan_id)
+    if plan is None or plan.group_id != group.group_id:
+        raise build_plan_not_found_error(plan_id)
+    return plan
+
+
+def can_manage_plan(access: GroupAccess, plan: Plan) -> bool:
+    return access.user.id in (plan.organizer_id, access.owner_id)
+
+
+async def require_managed_plan(access: GroupAccess, plan_id: UUID) -> Plan:
+    plan = await require_plan(access, plan_id)
+    if not can_manage_plan(access, plan):
+        raise ForbiddenError(
+            ErrorCode.PLAN_ORGANIZER_REQUIRED,
+            f"The caller is neither the organizer of plan {plan_id} nor the group's owner",
+        )
+    return plan
+
+
+def reject_closed_plan(plan: Plan) -> None:
+    if plan.status is not PlanStatus.SCHEDULED:
+        raise ConflictError(ErrorCode.PLAN_CLOSED, f"Plan {plan.id} is {plan.status}")
+
+
+async def list_rsvps(
+    session: AsyncSession, plan_ids: Sequence[UUID]
+) -> defaultdict[UUID, list[InviteeResponse]]:
+    """Returns the members' and guests' RSVPs by plan id, oldest first."""
+    rsvps_by_plan_id = defaultdict(list)
+    for row in await session.execute(SELECT_RSVPS.where(Rsvp.plan_id.in_(plan_ids))):
+        rsvps_by_plan_id[row.plan_id].append(InviteeResponse(**row._asdict()))
+    return rsvps_by_plan_id
+
+
+def count_people(rsvps: list[InviteeResponse], status: RsvpStatus) -> int:
+    return sum(1 + rsvp.companion_count for rsvp in rsvps if rsvp.status is status)
+
+
+def summarize_plan(
+    plan: Plan, restaurant: Restaurant | None, rsvps: list[InviteeResponse], user_id: UUID
+) -> PlanSummary:
+    return PlanSummary(
+        id=plan.id,
+        status=plan.status,
+        starts_at=plan.starts_at,
+        move_count=plan.move_count,
+        restaurant=MessageRestaurant.model_validate(restaurant) if restaurant else None,
+        poll_id=plan.poll_id,
+        going_count=count_people(rsvps, RsvpStatus.GOING),
+        maybe_count=count_people(rsvps, RsvpStatus.MAYBE),
+        first_going=[rsvp for rsvp in rsvps if rsvp.status is RsvpStatus.GOING][:FIRST_GOING_COUNT],
+        own_status=next((rsvp.status for rsvp in rsvps if rsvp.id == user_id), None),
+    )
+
+
+async def list_active_plans(
+    session: AsyncSession, user_id: UUID, group_ids: list[UUID]
+) -> defaultdict[UUID, list[PlanSummary]]:
+    """Returns the plans by group id, earliest first."""
+    summaries_by_group_id: defaultdict[UUID, list[PlanSummary]] = defaultdict(list)
+    if not group_ids:
+        return summaries_by_group_id
+    rows = (await session.execute(select_plans(Plan.group_id.in_(group_ids), IS_ACTIVE))).all()
+    rsvps_by_plan_id = await list_rsvps(session, [plan.id for plan, _ in rows])
+    for plan, restaurant in rows:
+        summary = summarize_plan(plan, restaurant, rsvps_by_plan_id[plan.id], user_id)
+        summaries_by_group_id[plan.group_id].append(summary)
+    return summaries_by_group_id
+
+
+async def list_members(group: GroupContext) -> list[InviteeResponse]:
+    """Returns every member as an invitee without an answer."""
+    members = await group.session.execute(
+        select(User.id, User.display_name)
+        .join_from(Membership, User)
+        .where(Membership.group_id == group.group_id)
+        .order_by(Membership.joined_at, User.id)
+    )
+    return [
+        InviteeResponse(id=user_id, name=name, is_guest=False, status=None, companion_count=0)
+        for user_id, name in members
+    ]
+
+
+def sort_invitees(
+    rsvps: list[InviteeResponse], members: list[InviteeResponse]
+) -> list[InviteeResponse]:
+    answered_ids = {rsvp.id for rsvp in rsvps}
+    invitees = rsvps + [member for member in members if member.id not in answered_ids]
+    return sorted(invitees, key=lambda invitee: STATUS_ORDER.index(invitee.status))
+
+
+async def list_plans(access: GroupAccess, plan_ids: list[UUID]) -> list[PlanResponse]:
+    result = await access.session.execute(
+        select_plans(Plan.id.in_(plan_ids), Plan.group_id == access.group_id)
+        .add_columns(ATTENDEE_IDS, Visit.guest_count)
+        .outerjoin(Visit, Visit.id == Plan.visit_id)
+    )
+    rsvps = await list_rsvps(access.session, plan_ids)
+    members = await list_members(access)
+    return [
+        PlanResponse(
+            **dict(summarize_plan(plan, restaurant, rsvps[plan.id], access.user.id)),
+            organizer_id=plan.organizer_id,
+            note=plan.note,
+            can_manage=can_manage_plan(access, plan),
+            invitees=sort_invitees(rsvps[plan.id], members),
+            visit=PlanVisitResponse(member_ids=attendee_ids, guest_count=guest_count)
+            if plan.visit_id
+            else None,
+        )
+        for plan, restaurant, attendee_ids, guest_count in result
+    ]
+
+
+async def get_plan(access: GroupAccess, plan_id: UUID) -> PlanResponse:
+    if not (plans := await list_plans(access, [plan_id])):
+        raise build_plan_not_found_error(plan_id)
+    return plans[0]
