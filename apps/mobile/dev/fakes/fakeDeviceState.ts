@@ -82,7 +82,7 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   chosenFile: null,
   isMapAvailable: true,
   isForegroundServiceAvailable: true,
-  supportedUrlSchemes: ['http', 'https', 'mailto'],
+  supportedUrlSchemes: ['http', 'https', 'mailto', 'tel'],
   launchUrl: null,
   launchSharedText: null,
   launchNotificationData: null,

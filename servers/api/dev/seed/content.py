@@ -15,6 +15,8 @@ class RestaurantContent(Content):
     name: str
     saver: str
     tags: list[str] = []
+    price_band: int | None = None
+    tip: str | None = None
     notes: dict[str, str] = {}
     # Both follow the order of the group's members.
     ratings: list[int] = []

@@ -10,6 +10,7 @@ from dev.seed.content import GroupContent, RestaurantContent
 from forkroll.accounts.models import User
 from forkroll.core.database import Base
 from forkroll.membership.models import Group
+from forkroll.restaurants.facts.catalog import copy_catalog_facts
 from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.visits.models import Visit
@@ -26,6 +27,7 @@ def list_restaurant_contents(content: GroupContent) -> list[RestaurantContent]:
         RestaurantContent(
             name=name,
             saver=random.choice(content.members),
+            price_band=len(name) % 4 or None,
             ratings=random.choices([3, 4, 4, 5], k=random.randrange(4)),
         )
         for name in random.sample(other_names, content.restaurant_count - len(content.restaurants))
@@ -75,11 +77,14 @@ async def seed_restaurants(
             lat=place.lat,
             lng=place.lng,
             tags=restaurant_content.tags,
+            price_band=restaurant_content.price_band,
+            tip=restaurant_content.tip,
             added_by_id=users[restaurant_content.saver].id,
             created_at=newest_saved_at - index * SAVE_INTERVAL,
         )
     session.add_all(restaurants.values())
     await session.flush()
+    await copy_catalog_facts(session, Restaurant.group_id == group.id)
     members = {key: users[key] for key in content.members}
     for restaurant_content in restaurant_contents:
         restaurant = restaurants[restaurant_content.name]

@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useSheetForm } from '../../hooks/form/useSheetForm';
 import { useTextRules } from '../../hooks/form/useTextRules';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
@@ -23,15 +23,9 @@ export function NoteSheet({ groupId, restaurant, onClose }: NoteSheetProps): Rea
   const showToast = useToast();
   const createRules = useTextRules();
   const [setNote] = useSetNoteMutation();
-  const form = useForm({ defaultValues: { text: '' } });
+  const form = useSheetForm(restaurant !== null, { text: restaurant?.note ?? '' });
   const { isDirty } = form.formState;
-
-  // Runs only on opening, so that a refetch of the restaurant does not replace typed text.
-  const loadNote = useEffectEvent(() => form.reset({ text: restaurant?.note ?? '' }));
   const restaurantId = restaurant?.id;
-  useEffect(() => {
-    if (restaurantId) loadNote();
-  }, [restaurantId]);
 
   const submitNote = useFormSubmit(form, async (setNoteRequest) => {
     if (!restaurantId) return;

@@ -10,7 +10,7 @@ import { type DayHours, HOLIDAY_INDEX, MINUTES_PER_DAY, type Shift } from './wee
 export interface HoursFormatter {
   /** "11 PM" or "23:00", for minutes after a midnight. */
   formatMinute(minute: number): string;
-  /** "Mon" or "Holidays", for an index of `WeeklyHours`. */
+  /** "Mo" or "Holidays", for an index of `WeeklyHours`. */
   formatShortDay(index: number): string;
   /** "Monday" or "Public holidays" */
   formatLongDay(index: number): string;
@@ -22,6 +22,11 @@ export interface HoursFormatter {
   formatStatus(status: OpeningStatus): string | null;
   /** "closed Mondays". Null without closed days. */
   formatClosedDays(weekdays: readonly number[]): string | null;
+}
+
+/** Moment lists the names from Sunday. */
+function getWeekdayName(names: string[], weekday: number): string {
+  return names[(weekday + 1) % 7] ?? '';
 }
 
 export function createHoursFormatter(language: Language): HoursFormatter {
@@ -40,12 +45,12 @@ export function createHoursFormatter(language: Language): HoursFormatter {
 
   function formatShortDay(index: number): string {
     if (index === HOLIDAY_INDEX) return t('hours.holidaysShort');
-    return locale.weekdaysShort()[(index + 1) % 7] ?? '';
+    return getWeekdayName(locale.weekdaysMin(), index);
   }
 
   function formatLongDay(index: number): string {
     if (index === HOLIDAY_INDEX) return t('hours.holidays');
-    return locale.weekdays()[(index + 1) % 7] ?? '';
+    return getWeekdayName(locale.weekdays(), index);
   }
 
   function formatShift({ start, end }: Shift): string {
@@ -79,7 +84,8 @@ export function createHoursFormatter(language: Language): HoursFormatter {
     const [first, second] = weekdays;
     if (first === undefined) return null;
     if (second === undefined) return t('hours.closedOnDay', { day: formatLongDay(first) });
-    return t('hours.closedOnDays', { days: weekdays.map(formatShortDay).join(t('listSeparator')) });
+    const names = weekdays.map((weekday) => getWeekdayName(locale.weekdaysShort(), weekday));
+    return t('hours.closedOnDays', { days: names.join(t('listSeparator')) });
   }
 
   return {

@@ -67,13 +67,14 @@ export function HoursSheet(props: FactsSheetProps): ReactElement {
         />
         <ShiftFields
           shifts={schedule.shifts}
+          showsErrors={isSubmitted}
           onChange={(shifts) =>
             setSchedules(
               schedules.map((other, at) => (at === index ? { ...schedule, shifts } : other)),
             )
           }
         />
-        {error && (
+        {(error === 'overlap' || error === 'noDays') && (
           <Text role="alert" variant="caption" color="error">
             {t(`editor.errors.${error}`)}
           </Text>

@@ -11,16 +11,23 @@ import { Text } from '../../../components/Text';
 import { useHoursFormatter } from '../../../hooks/restaurant/useHoursFormatter';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MAX_SHIFTS_PER_DAY } from '../../../utils/hours/weeklyHours';
-import { ALL_DAY_SHIFT, EMPTY_SHIFT, parseShift, type ShiftDraft } from './hoursDraft';
+import {
+  ALL_DAY_SHIFT,
+  EMPTY_SHIFT,
+  isEmptyShift,
+  parseShift,
+  type ShiftDraft,
+} from './hoursDraft';
 
 const PLACEHOLDERS: ShiftDraft = { start: '11:30', end: '22:00' };
 
 interface ShiftFieldsProps {
   shifts: ShiftDraft[];
+  showsErrors: boolean;
   onChange(shifts: ShiftDraft[]): void;
 }
 
-export function ShiftFields({ shifts, onChange }: ShiftFieldsProps): ReactElement {
+export function ShiftFields({ shifts, showsErrors, onChange }: ShiftFieldsProps): ReactElement {
   const { t } = useTranslation('facts');
   const styles = useStyles();
   const { formatShift } = useHoursFormatter();
@@ -54,6 +61,11 @@ export function ShiftFields({ shifts, onChange }: ShiftFieldsProps): ReactElemen
             onPress={() => onChange(shifts.filter((_shift, at) => at !== index))}
           />
         </View>
+        {showsErrors && typeof shift === 'string' && !isEmptyShift(draft) && (
+          <Text role="alert" variant="caption" color="error">
+            {t(`editor.errors.${shift}`)}
+          </Text>
+        )}
         {typeof shift !== 'string' && (
           <Text variant="caption" color="textSecondary">
             {formatShift(shift)}

@@ -76,9 +76,13 @@ export function parseShift(draft: ShiftDraft): Shift | ScheduleError {
   return isAmbiguous ? 'ambiguousEnd' : { start, end };
 }
 
+export function isEmptyShift({ start, end }: ShiftDraft): boolean {
+  return (start + end).trim() === '';
+}
+
 function parseSchedule({ days, shifts: drafts }: ScheduleDraft): DayHours | ScheduleError {
   const shifts: Shift[] = [];
-  for (const draft of drafts.filter(({ start, end }) => (start + end).trim() !== '')) {
+  for (const draft of drafts.filter((item) => !isEmptyShift(item))) {
     const shift = parseShift(draft);
     if (typeof shift === 'string') return shift;
     shifts.push(shift);
