@@ -77,6 +77,18 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
     },
   });
 
+  // A join notice appears when a pending request ends, and a new request removes it.
+  const selectGroupList = listGroups.select();
+  startListening({
+    predicate: (_action, state, previousState) => {
+      const previous = selectGroupList(previousState).data?.pendingGroups;
+      return previous !== undefined && previous !== selectGroupList(state).data?.pendingGroups;
+    },
+    effect: (_action, { dispatch }) => {
+      dispatch(generatedApi.util.invalidateTags(['JoinNotices']));
+    },
+  });
+
   addRetentionListener(startListening);
   addFeedListeners(startListening);
   addDeliveryListener(startListening);

@@ -38,7 +38,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
   const getCityName = useCityName();
   const city = useAppSelector(selectCurrentCity);
   const groupsQuery = useListGroupsQuery();
-  const { data: notices = [] } = useListJoinNoticesQuery();
+  const { data: notices = [] } = useListJoinNoticesQuery(undefined, { refetchOnReconnect: false });
   const pullToRefresh = usePullToRefresh(groupsQuery);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 

@@ -52,6 +52,7 @@ export const baseApi = createApi({
     'GroupList',
     'Invite',
     'InvitedGroup',
+    'JoinNotices',
     'JoinRequests',
     'Ratings',
     'Reviews',
