@@ -15,8 +15,7 @@ const { invalidateTags } = baseApi.util;
 
 /** Fetches what has no revision, and so could change unnoticed while there was no connection. */
 export function refetchAfterConnection(): AppThunk {
-  return (dispatch) =>
-    void dispatch(invalidateTags(['Account', 'GroupList', 'Invite', 'JoinRequests']));
+  return (dispatch) => void dispatch(invalidateTags(['Account', 'GroupList', 'JoinRequests']));
 }
 
 function applyHeartbeat({ chats }: HeartbeatEvent): AppThunk {
