@@ -76,6 +76,7 @@ SECTIONS = {
             Restaurant.lat,
             Restaurant.lng,
             Restaurant.source_url,
+            Restaurant.tip,
             Restaurant.created_at,
         ).order_by(Restaurant.created_at),
     ),

@@ -13,6 +13,7 @@ from forkroll.core.text import collapse_whitespace, normalize_width
 from forkroll.places.hours import (
     DAYS_PER_WEEK,
     MAX_SHIFTS_PER_DAY,
+    MINUTES_PER_DAY,
     DayHours,
     Shift,
     format_hours,
@@ -25,6 +26,10 @@ MIN_USUAL_SHARE = 0.9
 _DAY = timedelta(days=1)
 _MINUTE = timedelta(minutes=1)
 _RANGE_DASH = re.compile(r"[~〜‐‑–—−]")
+_DAY_NAME = "(?:Mo|Tu|We|Th|Fr|Sa|Su|PH)"
+# With the space, `Sa, Su 09:00-21:00` is two rules, and Saturday is open all day.
+_SPACED_DAY_LIST = re.compile(rf"(?<={_DAY_NAME}) ?, (?={_DAY_NAME})")
+_EXPLICIT_ALL_DAY = re.compile(r"24/7|\b0?0:00 ?- ?(24|0?0):00|(\d\d:\d\d) ?- ?\2")
 # The library substitutes a fixed time for an open end and for a solar event.
 _INEXACT_TIME = re.compile(r":\d\d\+|sunrise|sunset|dawn|dusk")
 
@@ -94,6 +99,7 @@ def _find_usual_hours(samples: list[DayHours]) -> DayHours:
 def convert_opening_hours(value: str, country_code: str) -> str | None:
     """Samples the coming year. Returns None if `value` is invalid or gives no usual hours."""
     expression = _RANGE_DASH.sub("-", collapse_whitespace(normalize_width(value))).strip("; ")
+    expression = _SPACED_DAY_LIST.sub(",", expression)
     if _INEXACT_TIME.search(expression) or not validate(expression):
         return None
     first_day = datetime.now(UTC).date()
@@ -113,4 +119,7 @@ def convert_opening_hours(value: str, country_code: str) -> str | None:
     if "PH" in expression and holidays:
         holiday_hours = _evaluate_days(expression, country_code, first_day)
         days.append(_find_usual_hours([holiday_hours[day] for day in holidays]))
+    if not _EXPLICIT_ALL_DAY.search(expression):
+        # `Mo-Sa` names the open days. By the specification, it means 24 hours.
+        days = [None if day == (Shift(0, MINUTES_PER_DAY),) else day for day in days]
     return format_hours(days)
