@@ -132,3 +132,15 @@ test('a restaurant opened from the chat before the list arrives', async ({ openA
   await expect(getButton(page, t('common:retry'))).toBeVisible();
   await captureScreen(page, 'error');
 });
+
+test('a review in a group of two', async ({ openApp, t }) => {
+  const mei = await createUser('Mei');
+  const group = await createGroup(mei, { members: [await createUser('Kenji')] });
+  const restaurant = await saveRestaurant(mei, group, '麺屋 こはる');
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+  await getPlaceRow(page, restaurant.name).click();
+  await page.getByRole('radio').nth(3).click();
+  await expect(page.getByText(t('restaurantDetail:reviews.smallGroup'))).toBeVisible();
+  await captureScreen(page, 'review-small-group');
+});
