@@ -24,6 +24,14 @@ ROWS = [
             "linkId": "google:7",
         },
         "tags": ["late_night", "1,000円"],
+        "facts": {
+            "priceBand": 2,
+            "hours": "1130-1400,1800-2600;=;=;=;=;off;?",
+            "phone": "+81 3-0000-0102",
+            "website": "https://example.com/",
+            "diets": ["vegetarian", "halal"],
+            "tip": "Sit at the counter",
+        },
         "note": '<b>Say</b> "kaedama";\n& go early',
     },
     {"place": {"name": "一蘭", "lat": 35.6612, "lng": 139.701}},
@@ -100,12 +108,13 @@ async def test_copy_gives_the_selected_places(group, member, restaurants, target
     assert omit_own_fields(copies) == omit_own_fields(restaurants[:3])
 
 
-async def test_copy_omits_other_members_notes(group, owner, restaurants):
+async def test_copy_omits_other_members_notes_and_tips(group, owner, restaurants):
     target = await owner.create_group()
 
     await copy_restaurants(group, target, owner, restaurants[:1])
 
-    assert (await target.list_restaurants(owner))[0]["note"] is None
+    [copy] = await target.list_restaurants(owner)
+    assert (copy["note"], copy.get("tip")) == (None, None)
 
 
 async def test_copy_from_a_strangers_group_is_not_found(group, non_member, restaurants):

@@ -62,7 +62,13 @@ async def test_code_fence_around_a_table_is_ignored(read_rows):
 async def test_own_spreadsheet_keeps_a_row_with_a_web_link(read_rows):
     [row] = await read_rows("Name,Link\nSoba Hana,https://example.com/menu", "list.csv")
 
-    assert row["status"] == "ready"
+    assert (row["status"], row["facts"]) == ("ready", {"website": "https://example.com/menu"})
+
+
+async def test_tips_column_stays_private(read_rows):
+    [row] = await read_rows("Name,Tips\nSoba Hana,Ask for Ken", "list.csv")
+
+    assert (row["note"], row["facts"]) == ("Ask for Ken", None)
 
 
 async def test_decimal_comma_gives_a_pin(read_rows):
@@ -72,7 +78,8 @@ async def test_decimal_comma_gives_a_pin(read_rows):
 
 
 @pytest.mark.parametrize(
-    ("header", "cells"), [("Note", "a" * 301), ("Tags", "a" * 25), ("Lat,Lng", "139.7,35.6")]
+    ("header", "cells"),
+    [("Note", "a" * 301), ("Tags", "a" * 25), ("Lat,Lng", "139.7,35.6"), ("Phone", "ask")],
 )
 async def test_value_that_does_not_fit_is_reported(read_rows, header, cells):
     [row] = await read_rows(f"Name,{header}\nSoba Hana,{cells}", "list.csv")

@@ -130,3 +130,18 @@ async def test_refresh_keeps_only_the_edited_fact(group, owner, import_place, ph
 
     restaurant = await fetch_restaurant(group)
     assert (restaurant.get("phone"), restaurant["website"]) == (phone, "https://new.example/")
+
+
+@pytest.mark.parametrize(
+    ("imported_phone", "expected_phone"),
+    [("03-1111-1111", "03-2222-2222"), ("03-0000-0000", "03-0000-0000")],
+)
+async def test_imported_fact_follows_the_catalog_unless_it_differed(
+    group, owner, import_place, imported_phone, expected_phone
+):
+    place = {"name": "Koharu", "placeId": await import_place(phone="03-1111-1111")}
+    await group.import_rows(owner, [{"place": place, "facts": {"phone": imported_phone}}])
+
+    await import_place(phone="03-2222-2222")
+
+    assert (await fetch_restaurant(group))["phone"] == expected_phone

@@ -1,5 +1,4 @@
 import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
-import { faFolderOpen } from '@fortawesome/free-solid-svg-icons/faFolderOpen';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -76,7 +75,6 @@ export function ImportSource({
         <View>
           <Button
             label={t('source.chooseFile')}
-            icon={faFolderOpen}
             isLoading={readingSource === 'file'}
             isDisabled={readingSource === 'text'}
             onPress={() => void previewFile()}

@@ -69,12 +69,13 @@ export function buildReviewItems(
 }
 
 export function buildSaveRows(rows: readonly ImportRow[]): SaveRestaurantRequest[] {
-  return rows.flatMap(({ place, note, tags, restaurantId }) =>
+  return rows.flatMap(({ place, note, tags, facts, restaurantId }) =>
     place.name === null
       ? []
       : {
           place: { ...place, name: place.name },
           note,
+          facts,
           tags: tags.map(resolveTag),
           // The review said which entry the row resembles, and the user chose it anyway.
           isDifferentPlace: restaurantId !== null,

@@ -82,7 +82,9 @@ export function useSavedCities(): SavedCitiesQuery {
 
   const listError = uncachedQueries.find(({ error }) => error)?.error;
   const isSettled = groupsQuery.data !== undefined && uncachedQueries.every(({ error }) => error);
-  const data = isSettled && (cities.length > 0 || !listError) ? cities : undefined;
+  // Without the first merge result, a place would show twice and then collapse.
+  const isReady = isSettled && !placesQuery.isLoading;
+  const data = isReady && (cities.length > 0 || !listError) ? cities : undefined;
 
   function refetch(): { unwrap(): Promise<unknown> } {
     const requests = [

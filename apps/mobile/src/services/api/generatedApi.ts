@@ -1459,10 +1459,22 @@ export type PlaceInput = {
   linkId?: string | null;
   priceBand?: number | null;
 };
+export type UpdateFactsRequest = {
+  priceBand?: number | null;
+  /** As in `RestaurantResponse`. */
+  hours?: string | null;
+  phone?: string | null;
+  website?: string | null;
+  diets?: Diet[] | null;
+  /** Only the saver can write it. */
+  tip?: string | null;
+};
 export type SaveRestaurantRequest = {
   place: PlaceInput;
   tags?: string[];
   note?: string;
+  /** Without a fact, the restaurant takes the catalog's. */
+  facts?: UpdateFactsRequest | null;
   /** Saves the place although it resembles a saved one. A certain duplicate is still refused. */
   isDifferentPlace?: boolean;
 };
@@ -1509,16 +1521,6 @@ export type SetNoteRequest = {
   /** Empty text deletes the note. */
   text: string;
 };
-export type UpdateFactsRequest = {
-  priceBand?: number | null;
-  /** As in `RestaurantResponse`. */
-  hours?: string | null;
-  phone?: string | null;
-  website?: string | null;
-  diets?: Diet[] | null;
-  /** Only the saver can write it. */
-  tip?: string | null;
-};
 export type SavedPlacesResponse = {
   /** For each place that several of the caller's groups have saved, the ids of its entries. */
   sameRestaurantIds: string[][];
@@ -1546,6 +1548,20 @@ export type PlaceResponse = {
   /** The link's own identifier, as `service:identifier`. */
   linkId: string | null;
 };
+export type RestaurantFacts = {
+  /** From 1, the cheapest, to 4. */
+  priceBand?: number | null;
+  /** Monday to Sunday, then optionally public holidays, between semicolons.
+    
+    A day is `off`, `?` (unknown), `=` (as the previous one), or shifts in the city's time zone
+    such as `1130-1400,1800-2600`. */
+  hours?: string | null;
+  phone?: string | null;
+  website?: string | null;
+  diets?: Diet[] | null;
+  /** The saver's advice, which every member sees. */
+  tip?: string | null;
+};
 export type RowStatus = 'ready' | 'needs_name' | 'other_city' | 'already_saved' | 'skipped';
 export type RowReason =
   | 'saved'
@@ -1561,6 +1577,7 @@ export type ImportRow = {
   place: PlaceResponse;
   note: string;
   tags: string[];
+  facts: RestaurantFacts | null;
   status: RowStatus;
   reason: RowReason | null;
   /** The name of the file, or of each list in an archive that has the place. */

@@ -17,6 +17,12 @@ class Column(StrEnum):
     TAGS = "Tags"
     NOTE = "Private note"
     URL = "Link"
+    PRICE_BAND = "Price band"
+    HOURS = "Weekly hours"
+    PHONE = "Phone"
+    WEBSITE = "Website"
+    DIETS = "Diets"
+    TIP = "Group tip"
     LAT = "Latitude"
     LNG = "Longitude"
     NAME_EN = "English name"
@@ -38,10 +44,13 @@ _OTHER_HEADERS = {
     Column.AREA: "neighborhood|neighbourhood|district|エリア|地域|区域|商圈|地区",
     Column.CUISINE: "genre|food|type of food|ジャンル|菜系",
     Column.TAGS: "tag|labels|category|categories|タグ|カテゴリ|カテゴリー|标签|分类|类别",
-    Column.NOTE: "note|notes|memo|comment|comments|description|remarks|メモ|備考|コメント|説明"
-    "|备注|笔记|记事|附注|评论|留言|注释",
+    Column.NOTE: "note|notes|tip|tips|memo|comment|comments|description|remarks"
+    "|メモ|備考|コメント|説明|备注|笔记|记事|附注|评论|留言|注释",
     Column.URL: "url|links|map|map link|maps link|google maps|google maps link|google maps url"
     "|リンク|地図|链接|连结|网址|地图",
+    Column.PRICE_BAND: "price range|価格帯|价位",
+    Column.PHONE: "phone number|telephone|tel|電話|電話番号|电话号码",
+    Column.WEBSITE: "web|homepage|ウェブサイト|ホームページ|网站|官网",
     Column.LAT: "lat|緯度",
     Column.LNG: "lng|lon|long|経度",
 }

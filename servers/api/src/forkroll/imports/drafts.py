@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from forkroll.core.text import clean_line, normalize_width
 from forkroll.imports.columns import Column
+from forkroll.imports.facts import FACT_FIELDS, parse_facts
 from forkroll.imports.links import EntryLink
 from forkroll.imports.reading.entries import ListEntry
 from forkroll.imports.schemas import ImportRow, RowReason, RowStatus
@@ -20,6 +21,7 @@ from forkroll.places.schemas import (
     MAX_NAME_LENGTH,
     PlaceResponse,
 )
+from forkroll.restaurants.facts.schemas import RestaurantFacts
 from forkroll.restaurants.identity.names import build_text_key
 from forkroll.restaurants.schemas import MAX_NOTE_LENGTH, MAX_TAG_COUNT, MAX_TAG_LENGTH, split_tags
 
@@ -80,6 +82,16 @@ def _parse_coordinate(row: ImportRow, entry: ListEntry) -> Coordinate | None:
     return None
 
 
+def _add_facts(row: ImportRow, entry: ListEntry, link: EntryLink) -> None:
+    texts = {column: text for column, text in entry.values.items() if column in FACT_FIELDS}
+    if link.url and link.failure is RowReason.NOT_A_PLACE and row.place.source_url is None:
+        texts.setdefault(Column.WEBSITE, link.url.text)
+    if texts:
+        facts, is_valid = parse_facts(texts)
+        row.facts = RestaurantFacts.model_validate(facts)
+        row.is_incomplete |= not is_valid
+
+
 def _is_dropped_pin(link: ParsedLink | None) -> bool:
     return link is not None and link.service == "google" and not (link.name or link.link_id)
 
@@ -120,6 +132,7 @@ def _build_draft(entry: ListEntry, link: EntryLink) -> RowDraft:
         place.source_url = link.url.text
     row.note = _shorten_text(row, entry.get_value(Column.NOTE), MAX_NOTE_LENGTH)
     row.tags = _parse_tags(row, entry.get_value(Column.TAGS))
+    _add_facts(row, entry, link)
     if reason := _find_skip_reason(entry, link, place):
         row.status, row.reason = RowStatus.SKIPPED, reason
         row.source_text = (link.url.text if link.url else row.note)[:MAX_NAME_LENGTH] or None

@@ -5,13 +5,16 @@ import re
 from collections.abc import Sequence
 from html import escape
 from io import StringIO
+from typing import Any
 from xml.etree.ElementTree import Element, SubElement, indent, tostring
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, Row
 
 from forkroll.imports.columns import Column, escape_cell
 from forkroll.imports.drafts import TEXT_FIELDS
+from forkroll.imports.facts import FACT_FIELDS, format_facts
 from forkroll.membership.access import GroupAccess
+from forkroll.restaurants.facts.schemas import UpdateFactsRequest
 from forkroll.restaurants.models import Restaurant
 from forkroll.restaurants.queries import select_restaurant_rows
 from forkroll.restaurants.schemas import PlaceInput, SaveRestaurantRequest
@@ -23,8 +26,20 @@ BYTE_ORDER_MARK = "\ufeff"
 _NOT_XML = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 
+def _collect_facts(row: Row[*tuple[Any, ...]], has_tip: bool) -> UpdateFactsRequest:
+    """A fact that a member has cleared is set to None, so that the catalog does not refill it."""
+    return UpdateFactsRequest.model_construct(
+        **{
+            name: getattr(row, name)
+            for name in FACT_FIELDS.values()
+            if (getattr(row, name) is not None or name in row.edited_facts)
+            and (has_tip or name != "tip")
+        }
+    )
+
+
 async def list_portable_rows(
-    access: GroupAccess, *conditions: ColumnElement[bool]
+    access: GroupAccess, *conditions: ColumnElement[bool], has_all_tips: bool = True
 ) -> list[SaveRestaurantRequest]:
     """Returns what would save the restaurants again, newest first, with the caller's notes."""
     result = await access.session.execute(
@@ -40,6 +55,7 @@ async def list_portable_rows(
             ),
             tags=row.tags,
             note=row.note or "",
+            facts=_collect_facts(row, has_all_tips or row.added_by_id == access.user.id),
         )
         for row in result
     ]
@@ -49,6 +65,7 @@ def _format_values(row: SaveRestaurantRequest) -> dict[Column, str]:
     place = row.place
     values = {
         **{column: getattr(place, field) for column, (field, _) in TEXT_FIELDS.items()},
+        **format_facts(row.facts or UpdateFactsRequest()),
         Column.TAGS: ", ".join(row.tags),
         Column.NOTE: row.note,
         Column.URL: place.source_url,

@@ -9,7 +9,7 @@ from forkroll.imports.limits import MAX_SHORT_LINK_COUNT
 from forkroll.imports.reading.entries import ListEntry
 from forkroll.imports.schemas import RowReason
 from forkroll.places.links.extraction import find_urls
-from forkroll.places.links.hosts import is_google_list, is_short_link
+from forkroll.places.links.hosts import is_google_list, is_map_link, is_short_link, parse_place_url
 from forkroll.places.links.model import (
     LinkUnavailableError,
     ListLinkError,
@@ -32,13 +32,16 @@ class EntryLink:
 
 
 def _find_url(entry: ListEntry) -> LinkUrl | None:
-    """People also paste a link into the name or address column."""
+    """People also paste a link into the name, address or website column."""
     if text := entry.get_value(Column.URL):
         return parse_url(text) or next((found.url for found in find_urls(text)), None)
     for column in (Column.NAME, Column.ADDRESS):
         if url := parse_url(entry.get_value(column)):
             del entry.values[column]
             return url
+    if (url := parse_url(entry.get_value(Column.WEBSITE))) and is_map_link(url):
+        del entry.values[Column.WEBSITE]
+        return url
     return None
 
 
@@ -54,7 +57,7 @@ def _parse_entry_link(entry: ListEntry) -> EntryLink:
         return EntryLink(place=pin)
     if is_short_link(url):
         return EntryLink(url, failure=RowReason.TOO_MANY_SHORT_LINKS)
-    if place := parse_link(url.text):
+    if place := parse_place_url(url):
         return EntryLink(url, place)
     return EntryLink(
         url, failure=RowReason.LIST_LINK if is_google_list(url) else RowReason.NOT_A_PLACE

@@ -81,7 +81,10 @@ async def save_import(
 async def copy_restaurants(access: GroupAccess, request: CopyRestaurantsRequest) -> ImportResponse:
     """Copies places into the group of `access`, from another group of the caller's."""
     source = require_membership(await load_group(access.work, request.source_group_id), access.user)
-    rows = await list_portable_rows(source, Restaurant.id.in_(request.restaurant_ids))
+    # A copied tip would show the caller as its author.
+    rows = await list_portable_rows(
+        source, Restaurant.id.in_(request.restaurant_ids), has_all_tips=False
+    )
     if not rows:
         raise NotFoundError(ErrorCode.RESTAURANT_NOT_FOUND, "No restaurant was found to copy")
     return await save_import(access, request.client_message_id, rows)

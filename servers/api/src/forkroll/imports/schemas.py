@@ -8,6 +8,7 @@ from forkroll.chat.schemas import PostingRequest
 from forkroll.cities.schemas import CityResponse
 from forkroll.core.schemas import Schema
 from forkroll.places.schemas import PlaceResponse
+from forkroll.restaurants.facts.schemas import RestaurantFacts
 from forkroll.restaurants.schemas import SaveRestaurantRequest
 from forkroll.restaurants.service import MAX_RESTAURANTS_PER_GROUP
 
@@ -38,6 +39,7 @@ class ImportRow(Schema):
     place: PlaceResponse
     note: str
     tags: list[str]
+    facts: RestaurantFacts | None = None
     status: RowStatus
     reason: RowReason | None = None
     list_names: list[str]

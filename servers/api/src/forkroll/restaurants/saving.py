@@ -12,8 +12,10 @@ from forkroll.chat.posting import post_message
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.membership.access import GroupAccess
 from forkroll.places.areas import parse_area
+from forkroll.places.models import Place
 from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
 from forkroll.restaurants.facts.catalog import copy_catalog_facts
+from forkroll.restaurants.facts.service import add_initial_facts
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import Match
 from forkroll.restaurants.models import Restaurant
@@ -54,6 +56,17 @@ async def _load_restaurants(access: GroupAccess, ids: list[UUID]) -> dict[UUID, 
     return {restaurant.id: restaurant for restaurant in rows}
 
 
+async def _load_catalog_places(
+    access: GroupAccess, requests: Sequence[SaveRestaurantRequest]
+) -> dict[str, Place]:
+    """Returns the catalog places of the requests that have facts."""
+    place_ids = [request.place.place_id for request in requests if request.facts]
+    if not any(place_ids):
+        return {}
+    rows = await access.session.scalars(select(Place).where(Place.place_id.in_(place_ids)))
+    return {place.place_id: place for place in rows}
+
+
 def _build_restaurant(access: GroupAccess, place: PlaceInput, created_at: datetime) -> Restaurant:
     restaurant_id = uuid4()
     values = {name: None if value == "" else value for name, value in place}
@@ -67,6 +80,7 @@ def _build_restaurant(access: GroupAccess, place: PlaceInput, created_at: dateti
         group_id=access.group_id,
         city_id=access.city_id,
         tags=[],
+        edited_facts=[],
         added_by_id=access.user.id,
         created_at=created_at,
     )
@@ -88,6 +102,7 @@ async def store_restaurants(
     await enforce_restaurant_limit(access, len(requests))
     matches = [_match_removed(places, request) for request in requests]
     removed_by_id = await _load_restaurants(access, [match.item for match in matches if match])
+    catalog_places = await _load_catalog_places(access, requests)
     spellings = await load_tag_spellings(access)
 
     now = datetime.now(UTC)
@@ -100,6 +115,9 @@ async def store_restaurants(
         if match and (match.item not in restaurants or match.likelihood is Likelihood.CERTAIN):
             restaurant = _restore_entry(removed_by_id[match.item], restaurant)
         restaurant.tags = spellings.unify_tags(restaurant.tags + request.tags)[:MAX_TAG_COUNT]
+        if request.facts:
+            catalog_place = catalog_places.get(restaurant.place_id)
+            add_initial_facts(access, restaurant, request.facts, catalog_place)
         restaurants[restaurant.id] = restaurant
         if request.note:
             notes[restaurant.id] = request.note

@@ -24,7 +24,7 @@ from forkroll.places.schemas import (
     MAX_LINK_TEXT_LENGTH,
     MAX_NAME_LENGTH,
 )
-from forkroll.restaurants.facts.schemas import PriceBand, RestaurantFacts
+from forkroll.restaurants.facts.schemas import PriceBand, RestaurantFacts, UpdateFactsRequest
 
 MAX_NOTE_LENGTH = 300
 MAX_TAG_LENGTH = 24
@@ -98,6 +98,8 @@ class SaveRestaurantRequest(Schema):
     place: PlaceInput
     tags: Tags = Field(default_factory=list)
     note: NoteText = ""
+    facts: UpdateFactsRequest | None = None
+    """Without a fact, the restaurant takes the catalog's."""
     is_different_place: bool = False
     """Saves the place although it resembles a saved one. A certain duplicate is still refused."""
 

@@ -1,7 +1,7 @@
 """Finds a place's duplicates among thousands without comparing every pair."""
 
 from collections import defaultdict
-from collections.abc import Hashable
+from collections.abc import Hashable, Iterable
 from dataclasses import dataclass
 from itertools import product
 from typing import Generic, TypeVar
@@ -21,6 +21,8 @@ CELL_DEGREES = 0.002
 # Bounds the work for a chain with hundreds of branches. A branch that matches by its id, pin or
 # address is also in a small bucket.
 MAX_BUCKET_SIZE = 25
+# Filling the buckets costs about as much as comparing every entry this many times.
+MAX_SCAN_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -41,41 +43,59 @@ def _list_exact_buckets(keys: PlaceKeys) -> list[Hashable]:
     return [keys.content, *identifiers]
 
 
+def _list_own_buckets(keys: PlaceKeys) -> list[Hashable]:
+    # None stands for any location.
+    locations = [None, keys.numbers.street_number, *_list_cells(keys, (0,))]
+    return [
+        *_list_exact_buckets(keys),
+        *product(["name"], keys.names, locations),
+        *product(["stem"], keys.remainders_by_stem, locations),
+    ]
+
+
+def _list_searched_buckets(keys: PlaceKeys) -> list[Hashable]:
+    locations = [None, keys.numbers.street_number, *_list_cells(keys, (-1, 0, 1))]
+    return [
+        *_list_exact_buckets(keys),
+        *product(["name"], [*keys.names, *keys.remainders_by_stem], locations),
+        *product(["stem"], keys.names, locations),
+    ]
+
+
 class PlaceIndex(Generic[Item]):
     """Holds items, each with the description of its place."""
 
     def __init__(self) -> None:
         self._entries: list[tuple[Item, PlaceKeys]] = []
         self._buckets: defaultdict[Hashable, list[int]] = defaultdict(list)
+        self._bucketed_count = 0
+        self._lookup_count = 0
 
     def add_place(self, item: Item, place: PlaceDescription) -> None:
-        keys = build_place_keys(place)
-        # None stands for any location.
-        locations = [None, keys.numbers.street_number, *_list_cells(keys, (0,))]
-        buckets = [
-            *_list_exact_buckets(keys),
-            *product(["name"], keys.names, locations),
-            *product(["stem"], keys.remainders_by_stem, locations),
-        ]
-        for bucket in buckets:
-            self._buckets[bucket].append(len(self._entries))
-        self._entries.append((item, keys))
+        self._entries.append((item, build_place_keys(place)))
+
+    def _list_candidates(self, keys: PlaceKeys) -> Iterable[tuple[Item, PlaceKeys]]:
+        """A single save never fills the buckets."""
+        self._lookup_count += 1
+        if self._lookup_count <= MAX_SCAN_COUNT:
+            return self._entries
+        for index in range(self._bucketed_count, len(self._entries)):
+            for bucket in _list_own_buckets(self._entries[index][1]):
+                self._buckets[bucket].append(index)
+        self._bucketed_count = len(self._entries)
+        indexes = {
+            index
+            for bucket in _list_searched_buckets(keys)
+            for index in self._buckets.get(bucket, [])[:MAX_BUCKET_SIZE]
+        }
+        return (self._entries[index] for index in sorted(indexes))
 
     def list_matches(self, place: PlaceDescription) -> list[Match[Item]]:
         """Returns the most likely match first, and equally likely ones in the order added."""
         keys = build_place_keys(place)
-        locations = [None, keys.numbers.street_number, *_list_cells(keys, (-1, 0, 1))]
-        buckets = [
-            *_list_exact_buckets(keys),
-            *product(["name"], [*keys.names, *keys.remainders_by_stem], locations),
-            *product(["stem"], keys.names, locations),
-        ]
-        indexes = {
-            index for bucket in buckets for index in self._buckets.get(bucket, [])[:MAX_BUCKET_SIZE]
-        }
         matches = [
             Match(item, likelihood)
-            for item, other_keys in (self._entries[index] for index in sorted(indexes))
+            for item, other_keys in self._list_candidates(keys)
             if (likelihood := compare_places(keys, other_keys))
         ]
         return sorted(matches, key=lambda match: match.likelihood, reverse=True)
