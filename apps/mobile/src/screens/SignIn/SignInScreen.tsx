@@ -66,7 +66,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
       contentStyle={styles.content}
     >
       <LanguageButton />
-      <View style={[styles.brand, !isShortScreen && styles.regularHeight]}>
+      <View style={[styles.brand, isShortScreen ? styles.shortHeight : styles.regularHeight]}>
         <BrandIllustration scale={isShortScreen ? 0.55 : 1} />
         <Text role="heading" variant="display" style={styles.appName}>
           {t('common:appName')}
@@ -112,6 +112,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   backdrop: { height: '45%' },
   content: { paddingHorizontal: spacing.xxl },
   brand: { alignItems: 'center', gap: spacing.xs },
+  // Clears the language button.
+  shortHeight: { marginTop: spacing.xxl },
   regularHeight: { marginTop: '10%', marginBottom: spacing.md },
   appName: { marginTop: spacing.sm },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },

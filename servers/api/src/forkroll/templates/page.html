@@ -54,6 +54,7 @@
       h1 {
         margin: 20px 0 8px;
         font-size: 24px;
+        word-break: auto-phrase;
       }
       p {
         margin: 8px 0 20px;
