@@ -3,8 +3,13 @@
 from forkroll.app import create_api
 from harness.cities import TOKYO_ID
 
-# They are not JSON resources of a signed-in user.
-SKIPPED_PATHS = {"/socket", "/photos/{photoKey}"}
+SKIPPED_PATHS = {
+    # They are not JSON resources of a signed-in user.
+    "/socket",
+    "/photos/{photoKey}",
+    # It has a timestamp and one statement per section. test_data_export.py checks what it holds.
+    "/account/export",
+}
 
 
 def list_read_paths():
