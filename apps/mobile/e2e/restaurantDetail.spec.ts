@@ -143,6 +143,16 @@ test('any member sets a missing pin', async ({ scenario: { mei, kenji, group, op
   await expect(page.getByRole('img', { name: 'Cantina Lucciola' })).toBeVisible();
 });
 
+test('a pasted Plus Code gives a pin', async ({ scenario: { mei, group, openDetail } }) => {
+  await saveLink(mei, group, LINKS.withoutCoordinates);
+  const { page } = await openDetail(mei, { name: 'Cantina Lucciola' });
+  await getButton(page, 'Set the pin').click();
+  await page.getByRole('textbox', { name: 'Map link' }).fill('8Q7XMM5W+PM');
+  await getButton(page, 'Use this spot').click();
+  await expect(page.getByRole('img', { name: 'Cantina Lucciola' })).toBeVisible();
+  await expect(getToast(page, 'Pin saved')).toBeVisible();
+});
+
 test('a removal can be undone', async ({ scenario: { mei, openDetail } }) => {
   const { page } = await openDetail(mei);
   await chooseMenuAction(page, 'Remove');

@@ -31,7 +31,6 @@ export function createFakeDevice(
   const store = createFakeDeviceStore(initialState);
   const deepLinks = createEmitter<string>();
   const { notifications, pressNotification } = createFakeNotifications(store);
-  const incomingTexts = createEmitter<string>();
   const { launchUrl } = store.getState();
   store.setState({ launchUrl: null, launchNotificationData: null });
 
@@ -77,10 +76,14 @@ export function createFakeDevice(
     share: {
       shareText: async (text) => recordCall('sharedTexts', text),
       subscribeToIncomingText: (listener) => {
-        const { launchSharedText } = store.getState();
-        store.setState({ launchSharedText: null });
-        if (launchSharedText) listener(launchSharedText);
-        return incomingTexts.subscribe(listener);
+        function reportIncomingText(): void {
+          const { incomingText } = store.getState();
+          if (incomingText === null) return;
+          store.setState({ incomingText: null });
+          listener(incomingText);
+        }
+        reportIncomingText();
+        return store.subscribe(reportIncomingText);
       },
     },
     files: {
@@ -119,7 +122,7 @@ export function createFakeDevice(
     controls: {
       ...store,
       openDeepLink: deepLinks.emit,
-      shareIntoApp: incomingTexts.emit,
+      shareIntoApp: (incomingText) => store.setState({ incomingText }),
       pressNotification,
     },
   };

@@ -39,8 +39,8 @@ export interface FakeDeviceState {
   supportedUrlSchemes: string[];
   /** The deep link that starts the next launch. */
   launchUrl: string | null;
-  /** The text from another app's share sheet that starts the next launch. */
-  launchSharedText: string | null;
+  /** Text from another app's share sheet, until the app has taken it. */
+  incomingText: string | null;
   /** The data of the notification press that starts the next launch. */
   launchNotificationData: NotificationData | null;
   /** Whether the preview draws notifications, opened URLs and shared texts over the app. */
@@ -84,7 +84,7 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   isForegroundServiceAvailable: true,
   supportedUrlSchemes: ['http', 'https', 'mailto', 'tel'],
   launchUrl: null,
-  launchSharedText: null,
+  incomingText: null,
   launchNotificationData: null,
   areBannersVisible: true,
   notifications: [],

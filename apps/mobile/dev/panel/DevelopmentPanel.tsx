@@ -49,9 +49,14 @@ export function DevelopmentPanel({ apiUrl, controls }: DevelopmentPanelProps): R
             />
           </Section>
           <Section title="Sample map links">
-            <p>Paste one into Add restaurant or a chat.</p>
+            <p>Paste one into Add restaurant or a chat, or share it as another app would.</p>
             {overview.sampleLinks.map(({ title, text }) => (
-              <CopyRow key={title} title={title} text={text} />
+              <CopyRow
+                key={title}
+                title={title}
+                text={text}
+                actions={{ Share: () => controls.shareIntoApp(text) }}
+              />
             ))}
           </Section>
         </>

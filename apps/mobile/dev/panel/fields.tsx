@@ -103,9 +103,14 @@ export function FileField({ label, accept, onChange }: FileFieldProps): ReactEle
   );
 }
 
-export function CopyRow({ title, text }: { title: string; text?: string }): ReactElement | null {
+interface CopyRowProps extends Partial<Pick<ActionRowProps, 'actions'>> {
+  title: string;
+  text?: string;
+}
+
+export function CopyRow({ title, text, actions }: CopyRowProps): ReactElement | null {
   if (!text) return null;
   // The clipboard accepts writes only from the focused document, which holds the panel.
   const copyText = (): void => void window.parent.navigator.clipboard.writeText(text);
-  return <ActionRow title={title} detail={text} actions={{ Copy: copyText }} />;
+  return <ActionRow title={title} detail={text} actions={{ Copy: copyText, ...actions }} />;
 }

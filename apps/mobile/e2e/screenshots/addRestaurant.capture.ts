@@ -106,3 +106,29 @@ test('city without a catalog', async ({ openApp, t }) => {
   await expect(getButton(page, t('addRestaurant:search.pasteInstead'))).toBeVisible();
   await captureScreen(page, 'search-no-catalog');
 });
+
+test('shared caption', async ({ openApp, t }) => {
+  const { mei, group } = await createRamenClub();
+  await createGroup(mei, { name: 'Office Lunch' });
+  const phone = await openApp(mei);
+  const { page } = phone;
+  phone.allowNetworkErrors();
+  await phone.shareIntoApp(
+    '📍 Forno Piccolo\n予算 ¥3,000\nhttps://www.instagram.com/p/C1a2B3c4D5e/',
+  );
+  await expect(getPlaceRow(page, 'Forno Piccolo')).toBeVisible();
+  await captureScreen(page, 'caption-draft');
+
+  await page
+    .getByRole('button', { name: t('addRestaurant:shared.changeGroup', { group: group.name }) })
+    .first()
+    .click();
+  await expect(page.getByRole('radio', { name: group.name })).toBeVisible();
+  await captureScreen(page, 'choose-group');
+  await page.getByRole('radio', { name: group.name }).click();
+
+  await getButton(page, t('restaurantDetail:pin.set')).click();
+  await page.getByRole('dialog').getByRole('textbox').fill(LINKS.withoutCoordinates);
+  await expect(page.getByText(t('restaurantDetail:pin.linkWithoutPosition'))).toBeVisible();
+  await captureScreen(page, 'pin-link-without-position');
+});

@@ -52,6 +52,10 @@ export class Phone {
     return this.page.evaluate((state) => window.fakeDevice.setState(state), changes);
   }
 
+  shareIntoApp(text: string): Promise<void> {
+    return this.page.evaluate((value) => window.fakeDevice.shareIntoApp(value), text);
+  }
+
   openDeepLink(url: string): Promise<void> {
     return this.page.evaluate((deepLink) => window.fakeDevice.openDeepLink(deepLink), url);
   }

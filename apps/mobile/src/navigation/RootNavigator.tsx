@@ -23,6 +23,7 @@ import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
 import { useInviteLinks } from '../services/groups/useInviteLinks';
+import { useIncomingText } from '../services/groups/useSharedText';
 import { SignedInServices } from '../services/SignedInServices';
 import { selectIsOnline } from '../store/connectivitySlice';
 import { useAppSelector } from '../store/hooks';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactElement {
   // Here instead of in `OfflineBanner`, which every mounted screen has.
   useAnnouncement(isOnline ? null : t('offline'));
   useInviteLinks();
+  useIncomingText();
 
   return (
     <>

@@ -22,7 +22,8 @@ export type RootStackParamList = {
   ScanInvite: undefined;
   Group: { groupId: string; tab?: GroupTab };
   GroupSettings: { groupId: string };
-  AddRestaurant: { groupId: string; linkText?: string };
+  /** `isShared` marks text from another app, for which the user can still change the group. */
+  AddRestaurant: { groupId: string; linkText?: string; isShared?: boolean };
   RestaurantDetail: { groupId: string; restaurantId: string; isRating?: boolean };
   EditRestaurant: { groupId: string; restaurantId: string };
   ImportPlaces: { groupId: string; isGuideVisible?: boolean };

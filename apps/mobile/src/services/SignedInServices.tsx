@@ -4,6 +4,7 @@ import { useGetAccountQuery } from './api/accountApi';
 import { useAutomaticCity } from './groups/useAutomaticCity';
 import { useMembershipEnd } from './groups/useMembershipEnd';
 import { usePendingInvite } from './groups/usePendingInvite';
+import { usePendingSharedText } from './groups/useSharedText';
 import { useNotifications } from './notifications/useNotifications';
 import { OfflinePrefetch } from './offline/OfflinePrefetch';
 import { useRealtime } from './realtime/useRealtime';
@@ -15,6 +16,7 @@ export function SignedInServices(): ReactElement {
   useAutomaticCity();
   useMembershipEnd();
   usePendingInvite();
+  usePendingSharedText();
   useRealtime();
   useNotifications();
   return <OfflinePrefetch />;

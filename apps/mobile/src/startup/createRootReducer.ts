@@ -19,6 +19,7 @@ import { realtimeSlice } from '../store/realtimeSlice';
 import { restaurantFilterSlice } from '../store/restaurantFilterSlice';
 import { serverClockSlice } from '../store/serverClockSlice';
 import { sessionSlice, signedOut } from '../store/sessionSlice';
+import { sharedTextSlice } from '../store/sharedTextSlice';
 
 interface SliceOptions<State> {
   /** Sign-out resets a slice that the account owns. */
@@ -64,6 +65,7 @@ export function createRootReducer(storage: StorageAdapter) {
     realtime: addSlice(realtimeSlice, { owner: 'account', isPersisted: false }),
     restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
     serverClock: addSlice(serverClockSlice, { owner: 'device', isPersisted: true }),
+    sharedText: addSlice(sharedTextSlice, { owner: 'device', isPersisted: true }),
     session: addSlice(sessionSlice, {
       owner: 'device',
       isPersisted: true,

@@ -109,7 +109,7 @@ describe('listMapApps', () => {
 describe('buildShareText', () => {
   it('ends with the saved link', () => {
     expect(buildShareText(TOKYO, 'https://maps.app.goo.gl/abc')).toBe(
-      'Forno Piccolo\n2-17-9 Nakameguro\nhttps://maps.app.goo.gl/abc',
+      '🍴 Forno Piccolo\n📍 2-17-9 Nakameguro\nhttps://maps.app.goo.gl/abc',
     );
   });
 

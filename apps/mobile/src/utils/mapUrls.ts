@@ -160,11 +160,12 @@ export function listMapApps(countryCode: string, isIos: boolean): MapApp[] {
   return apps.filter((app) => isIos || app !== 'apple');
 }
 
-/** Returns a share text in the layout that map apps use, so that Paste link reads it back. */
+/** The server's link parser knows these two marks, so that Paste link reads the text back exactly. */
 export function buildShareText(destination: Destination, sourceUrl: string | null): string {
   const isMainland = destination.countryCode === MAINLAND_CHINA;
   const url =
     sourceUrl ??
     (isMainland ? buildAmapUrls(destination, false).webUrl : buildGoogleSearchUrl(destination));
-  return [destination.name, destination.address, url].filter(Boolean).join('\n');
+  const { name, address } = destination;
+  return [`🍴 ${name}`, address && `📍 ${address}`, url].filter(Boolean).join('\n');
 }

@@ -36,6 +36,7 @@ EXPECTED_STATUSES = {
     "POST /join-requests/{requestId}/reject": allow_owner(204),
     "GET /places": allow_members(200),
     "POST /places/resolve-link": allow_members(200),
+    "POST /places/draft": allow_members(200),
     "GET /changes": allow_members(200),
     "GET /restaurants": allow_members(200),
     "GET /restaurants/ratings": allow_members(200),

@@ -48,7 +48,7 @@ async def test_typed_address_gives_the_area(group, member):
 
 
 @pytest.mark.parametrize(
-    "place", [{"lat": 35.6}, {"lat": 91, "lng": 0}, {"sourceUrl": "https://example.com/menu"}]
+    "place", [{"lat": 35.6}, {"lat": 91, "lng": 0}, {"sourceUrl": "javascript:alert(1)"}]
 )
 async def test_invalid_place_is_refused(group, member, place):
     response = await fetch_response(group.post_restaurant(member, "Koharu", **place))

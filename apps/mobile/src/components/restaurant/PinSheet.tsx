@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import type { Coordinate } from '../../device/types';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
-import type { CityResponse } from '../../services/api/generatedApi';
+import type { GroupResponse } from '../../services/api/generatedApi';
 import { useAppStore } from '../../store/hooks';
 import { selectUserCoordinate } from '../../store/restaurantFilterSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -16,12 +16,13 @@ import type { TaggedRestaurant } from '../../utils/tags';
 import { Button } from '../Button';
 import { FormError } from '../form/FormError';
 import { Sheet } from '../overlay/Sheet';
+import { PinLinkField } from './PinLinkField';
 import { PlaceMap } from './PlaceMap';
 import { useLocateUser } from './useLocateUser';
 
 export interface PinPickerProps {
   place: TaggedRestaurant & OptionalCoordinate & { name: string };
-  city: CityResponse;
+  group: GroupResponse;
   /** If it rejects, the sheet stays open and shows the error. */
   onConfirm(coordinate: Coordinate): Promise<void> | void;
   onClose(): void;
@@ -46,7 +47,7 @@ export function PinSheet({
   );
 }
 
-function PinPicker({ place, city, onConfirm, onClose }: PinPickerProps): ReactElement {
+function PinPicker({ place, group, onConfirm, onClose }: PinPickerProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const store = useAppStore();
@@ -61,18 +62,22 @@ function PinPicker({ place, city, onConfirm, onClose }: PinPickerProps): ReactEl
     onClose();
   });
 
-  async function moveToUser(): Promise<void> {
-    if (!(await locateUser())) return;
-    form.setValue('coordinate', selectUserCoordinate(store.getState()));
+  function showFoundPin(foundCoordinate: Coordinate | null): void {
+    form.setValue('coordinate', foundCoordinate);
     setLookupCount(lookupCount + 1);
+  }
+
+  async function moveToUser(): Promise<void> {
+    if (await locateUser()) showFoundPin(selectUserCoordinate(store.getState()));
   }
 
   return (
     <View style={styles.content}>
+      <PinLinkField groupId={group.id} onFind={showFoundPin} />
       <PlaceMap
         key={lookupCount}
         place={{ ...place, ...coordinate }}
-        city={city}
+        city={group.city}
         onMapPress={(pressedCoordinate) => form.setValue('coordinate', pressedCoordinate)}
         style={styles.map}
       />

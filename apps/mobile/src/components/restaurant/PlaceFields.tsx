@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Coordinate } from '../../device/types';
 import { useTextRules } from '../../hooks/form/useTextRules';
-import type { CityResponse } from '../../services/api/generatedApi';
+import type { GroupResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { TaggedRestaurant } from '../../utils/tags';
@@ -21,13 +21,13 @@ export interface PlaceValues {
 }
 
 interface PlaceFieldsProps {
-  city: CityResponse;
+  group: GroupResponse;
   /** Selects the marker's icon. */
   restaurant: TaggedRestaurant;
 }
 
 /** The name, address and pin fields of the enclosing `FormProvider`. */
-export function PlaceFields({ city, restaurant }: PlaceFieldsProps): ReactElement {
+export function PlaceFields({ group, restaurant }: PlaceFieldsProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const createRules = useTextRules();
@@ -59,10 +59,10 @@ export function PlaceFields({ city, restaurant }: PlaceFieldsProps): ReactElemen
         autoCapitalize="words"
         returnKeyType="done"
       />
-      {coordinate && <PlaceMap place={place} city={city} style={styles.map} />}
+      {coordinate && <PlaceMap place={place} city={group.city} style={styles.map} />}
       <PinButton
         place={place}
-        city={city}
+        group={group}
         onConfirm={(pin) => setValue('coordinate', pin, { shouldDirty: true })}
       />
     </>

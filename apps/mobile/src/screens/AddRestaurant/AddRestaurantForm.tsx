@@ -1,7 +1,7 @@
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -12,9 +12,11 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { SearchField } from '../../components/form/SearchField';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { LinkField } from '../../components/restaurant/LinkField';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useBackHandler } from '../../hooks/device/useBackHandler';
 import { useConfirmDiscard } from '../../hooks/form/useConfirmDiscard';
+import { useResolvedLink } from '../../hooks/restaurant/useResolvedLink';
 import type { RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
@@ -22,24 +24,26 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { containsUrl } from './containsUrl';
 import { DraftFields } from './DraftFields';
 import { type Duplicate, DuplicateDialog } from './DuplicateDialog';
-import { LinkField } from './LinkField';
 import { LinkStatus } from './LinkStatus';
 import { PlaceSuggestions } from './PlaceSuggestions';
 import { createDraft, type DraftPlace } from './restaurantDraft';
 import { SearchResults } from './SearchResults';
-import { useResolvedLink } from './useResolvedLink';
 import { useRestaurantDraft } from './useRestaurantDraft';
+import { useTextDraft } from './useTextDraft';
 
 type Mode = 'link' | 'search';
 
 interface AddRestaurantFormProps {
   group: GroupResponse;
   initialLinkText: string;
+  /** Shown above the controls of the first step. */
+  children?: ReactNode;
 }
 
 export function AddRestaurantForm({
   group,
   initialLinkText,
+  children,
 }: AddRestaurantFormProps): ReactElement {
   const { t } = useTranslation('addRestaurant');
   const styles = useStyles();
@@ -55,7 +59,14 @@ export function AddRestaurantForm({
   const [duplicate, setDuplicate] = useState<Duplicate | null>(null);
 
   const link = useResolvedLink(group.id, linkText);
-  const linkedPlace = mode === 'link' && link.status === 'resolved' ? link.place : undefined;
+  const textDraft = useTextDraft(group.id, linkText, link);
+  if (textDraft.searchQuery) {
+    setQuery(textDraft.searchQuery);
+    setLinkText('');
+    setMode('search');
+  }
+  const pastedPlace = link.status === 'resolved' ? link.place : textDraft.place;
+  const linkedPlace = mode === 'link' ? pastedPlace : undefined;
   const place = selectedPlace ?? linkedPlace;
   const { form, submit, submitAsDifferent, hasInput } = useRestaurantDraft(
     group.id,
@@ -103,6 +114,7 @@ export function AddRestaurantForm({
       <OfflineBanner />
       {!selectedPlace && (
         <View style={styles.controls}>
+          {children}
           <SegmentedControl<Mode>
             options={[
               { value: 'link', label: t('modes.link'), icon: faLink },
@@ -144,14 +156,14 @@ export function AddRestaurantForm({
         <FormProvider {...form}>
           <DraftFields group={group} place={place}>
             {!selectedPlace && linkedPlace && (
-              <PlaceSuggestions places={linkedPlace.suggestions} onSelect={selectPlace} />
+              <PlaceSuggestions places={linkedPlace.suggestions ?? []} onSelect={selectPlace} />
             )}
           </DraftFields>
         </FormProvider>
       )}
       {!place && mode === 'link' && (
         <LinkStatus
-          link={link}
+          link={textDraft.isLoading ? { status: 'pending' } : link}
           onSearch={searchByName}
           onAddManually={() => selectPlace({})}
           onImport={(isGuideVisible) =>

@@ -18,8 +18,10 @@ import type { GroupResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { computeDistanceMeters, formatDistance, isOutsideCity } from '../../utils/distance';
+import { formatPriceBand } from '../../utils/price';
 import { useTagLabel } from '../../utils/tags';
 import { joinDetails } from '../../utils/text';
+import { getHost } from '../../utils/url';
 import type { DraftPlace, RestaurantDraft } from './restaurantDraft';
 
 const NOTE_LIMITS = LIMITS.SaveRestaurantRequest.note;
@@ -44,6 +46,8 @@ export function DraftFields({ group, place, children }: DraftFieldsProps): React
   const { city } = group;
   const { name, cuisine } = place;
   const distanceMeters = computeDistanceMeters(city, place) ?? 0;
+  const price = formatPriceBand(place.priceBand, city.countryCode);
+  const sharedDetails = joinDetails([price, place.sourceUrl && getHost(place.sourceUrl)]);
   const taggedPlace = { ...place, tags: tagsField.value };
 
   return (
@@ -57,7 +61,9 @@ export function DraftFields({ group, place, children }: DraftFieldsProps): React
           })}
         />
       )}
-      {!name && place.sourceUrl && <InlineAlert tone="info" message={t('link.nameMissing')} />}
+      {!name && !place.suggestedName && place.sourceUrl && (
+        <InlineAlert tone="info" message={t('link.nameMissing')} />
+      )}
       {children}
       {name ? (
         <Card isPadded={false}>
@@ -69,12 +75,18 @@ export function DraftFields({ group, place, children }: DraftFieldsProps): React
               details={joinDetails([
                 cuisine && getTagLabel(cuisine),
                 place.address ?? getAreaName(place),
+                price,
               ])}
             />
           </View>
         </Card>
       ) : (
-        <PlaceFields city={city} restaurant={taggedPlace} />
+        <PlaceFields group={group} restaurant={taggedPlace} />
+      )}
+      {!name && sharedDetails !== '' && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('shared.details', { details: sharedDetails })}
+        </Text>
       )}
       <FormTextField
         control={control}

@@ -11,8 +11,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RestaurantSkeleton } from '../../components/restaurant/RestaurantSkeleton';
 import { Text } from '../../components/Text';
+import type { LinkState } from '../../hooks/restaurant/useResolvedLink';
 import { toApiError } from '../../services/api/apiError';
-import type { LinkState } from './useResolvedLink';
 
 interface LinkStatusProps {
   link: LinkState;

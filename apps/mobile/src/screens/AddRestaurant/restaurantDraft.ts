@@ -14,8 +14,8 @@ export interface DraftPlace extends Partial<PlaceResponse> {
 }
 
 /** A link's suggestions have the link's key, and so does another link with the same id. */
-export function getPlaceKey({ placeId, linkId, sourceUrl }: DraftPlace): string {
-  return linkId ?? sourceUrl ?? placeId ?? 'manual';
+export function getPlaceKey({ placeId, linkId, sourceUrl, suggestedName }: DraftPlace): string {
+  return linkId ?? sourceUrl ?? placeId ?? suggestedName ?? 'manual';
 }
 
 export function createDraft(place: DraftPlace = {}): RestaurantDraft {

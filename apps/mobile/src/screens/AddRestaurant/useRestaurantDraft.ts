@@ -9,6 +9,8 @@ import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { navigationRef } from '../../navigation/navigationRef';
 import { toApiError } from '../../services/api/apiError';
 import { useSaveRestaurantMutation } from '../../services/api/restaurantsApi';
+import { useAppDispatch } from '../../store/hooks';
+import { placeSavedTo } from '../../store/sharedTextSlice';
 import type { Duplicate } from './DuplicateDialog';
 import {
   buildSaveRequest,
@@ -34,6 +36,7 @@ export function useRestaurantDraft(
 ): DraftForm {
   const { t } = useTranslation('addRestaurant');
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const showToast = useToast();
   const [saveRestaurant] = useSaveRestaurantMutation();
   // Typed values outlive a change of `place`, such as a chosen suggestion or a link being edited.
@@ -57,6 +60,7 @@ export function useRestaurantDraft(
       if (restaurantId) return onDuplicate({ restaurantId, isCertain: isCertain !== false });
       throw error;
     }
+    dispatch(placeSavedTo(groupId));
     leaveScreen(navigation.goBack);
     showToast({
       message: t('saved', { name: restaurant.name }),

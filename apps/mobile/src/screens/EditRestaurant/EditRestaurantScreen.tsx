@@ -75,7 +75,7 @@ function EditRestaurantForm({ group, restaurant }: GroupRestaurantProps): ReactE
       }
     >
       <FormProvider {...form}>
-        <PlaceFields city={group.city} restaurant={restaurant} />
+        <PlaceFields group={group} restaurant={restaurant} />
         <DetailFields initialValues={initialValues} />
       </FormProvider>
     </FormScreen>

@@ -23,8 +23,8 @@ import { selectPendingLogin, verificationStarted } from '../../store/pendingLogi
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { normalizeEmail } from '../../utils/email';
-import { InviteNotice } from './InviteNotice';
 import { LanguageButton } from './LanguageButton';
+import { PendingLinkNotice } from './PendingLinkNotice';
 import { SignOutNotice } from './SignOutNotice';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
@@ -76,7 +76,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         </Text>
       </View>
       <SignOutNotice />
-      <InviteNotice />
+      <PendingLinkNotice />
       <EmailField
         control={form.control}
         returnKeyType="next"

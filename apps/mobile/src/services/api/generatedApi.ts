@@ -268,6 +268,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.resolveLinkRequest,
       }),
     }),
+    draftPlace: build.query<DraftPlaceApiResponse, DraftPlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/places/draft`,
+        method: 'POST',
+        body: queryArg.resolveLinkRequest,
+      }),
+    }),
     listReviews: build.query<ListReviewsApiResponse, ListReviewsApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/reviews`,
@@ -710,6 +717,11 @@ export type SearchPlacesApiArg = {
 };
 export type ResolveLinkApiResponse = /** status 200 Successful Response */ ResolvedPlace;
 export type ResolveLinkApiArg = {
+  groupId: string;
+  resolveLinkRequest: ResolveLinkRequest;
+};
+export type DraftPlaceApiResponse = /** status 200 Successful Response */ PlaceDraftResponse;
+export type DraftPlaceApiArg = {
   groupId: string;
   resolveLinkRequest: ResolveLinkRequest;
 };
@@ -1547,6 +1559,8 @@ export type PlaceResponse = {
   sourceUrl: string | null;
   /** The link's own identifier, as `service:identifier`. */
   linkId: string | null;
+  /** From a price in the shared text. */
+  priceBand: number | null;
 };
 export type RestaurantFacts = {
   /** From 1, the cheapest, to 4. */
@@ -1708,11 +1722,19 @@ export type ResolvedPlace = {
   sourceUrl: string | null;
   /** The link's own identifier, as `service:identifier`. */
   linkId: string | null;
+  /** From a price in the shared text. */
+  priceBand: number | null;
   /** Catalog places that may be the one meant. Empty if `place_id` is set. */
   suggestions: PlaceResponse[];
 };
 export type ResolveLinkRequest = {
   text: string;
+};
+export type PlaceDraftResponse = {
+  /** Its name is a guess, which the user can correct. */
+  place: ResolvedPlace | null;
+  /** The query of a Google link that holds only a search. */
+  searchQuery: string | null;
 };
 export type ReviewResponse = {
   rating: number;

@@ -23,5 +23,6 @@ const placesApi = generatedApi.injectEndpoints({
   }),
 });
 
-// openapi-config.json makes the POST `resolveLink` a query, so each result belongs to its text.
-export const { useSearchPlacePagesInfiniteQuery, useResolveLinkQuery } = placesApi;
+// openapi-config.json makes `resolveLink` and `draftPlace` queries, so each result belongs to its text.
+export const { useSearchPlacePagesInfiniteQuery, useResolveLinkQuery, useDraftPlaceQuery } =
+  placesApi;

@@ -11,7 +11,6 @@ from forkroll.imports.reading.entries import ListEntry
 from forkroll.imports.schemas import ImportRow, RowReason, RowStatus
 from forkroll.places.cuisines import parse_cuisines
 from forkroll.places.links.fields import clean_name
-from forkroll.places.links.hosts import is_map_link
 from forkroll.places.links.model import Coordinate, ParsedLink
 from forkroll.places.references import PlaceReference
 from forkroll.places.schemas import (
@@ -124,11 +123,7 @@ def _build_draft(entry: ListEntry, link: EntryLink) -> RowDraft:
         place.cuisine = next(iter(parse_cuisines([place.cuisine])), place.cuisine)
     if coordinate := _parse_coordinate(row, entry):
         place.lat, place.lng = coordinate
-    if (
-        link.url
-        and len(link.url.text) <= MAX_LINK_TEXT_LENGTH
-        and (link.place or is_map_link(link.url))
-    ):
+    if link.url and len(link.url.text) <= MAX_LINK_TEXT_LENGTH and (link.place or link.url.host):
         place.source_url = link.url.text
     row.note = _shorten_text(row, entry.get_value(Column.NOTE), MAX_NOTE_LENGTH)
     row.tags = _parse_tags(row, entry.get_value(Column.TAGS))

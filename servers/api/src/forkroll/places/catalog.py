@@ -6,6 +6,7 @@ import httpx
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.cities.models import City
+from forkroll.places.captions.prices import parse_price_band
 from forkroll.places.links.model import Coordinate, ParsedLink
 from forkroll.places.links.resolver import resolve_link
 from forkroll.places.references import PlaceReference
@@ -51,6 +52,9 @@ class CatalogPlaceProvider:
     async def resolve_link(self, session: AsyncSession, text: str, city: City) -> ResolvedPlace:
         link = await resolve_link(text, self._client, Coordinate(city.lat, city.lng))
         [place] = await self.resolve_references(session, [PlaceReference(link=link)], city)
+        price_band = parse_price_band(text, city.country_code)
+        for candidate in (place, *place.suggestions):
+            candidate.price_band = price_band
         return place
 
     async def read_link(self, text: str) -> ParsedLink:

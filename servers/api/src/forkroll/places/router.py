@@ -8,6 +8,7 @@ from forkroll.core.injection import Limiter
 from forkroll.core.rate_limits import LINK_LOOKUPS_PER_USER
 from forkroll.core.schemas import SearchQuery
 from forkroll.membership.access import MemberAccess
+from forkroll.places.captions.drafts import build_draft
 from forkroll.places.links.model import (
     Coordinate,
     LinkUnavailableError,
@@ -17,6 +18,7 @@ from forkroll.places.links.model import (
 from forkroll.places.provider import AppPlaceProvider
 from forkroll.places.schemas import (
     MAX_SEARCH_OFFSET,
+    PlaceDraftResponse,
     PlaceSearchResponse,
     ResolvedPlace,
     ResolveLinkRequest,
@@ -67,3 +69,12 @@ async def resolve_link(
         raise UnavailableError(
             ErrorCode.LINK_UNAVAILABLE, "The host of the short link did not respond"
         ) from error
+
+
+@router.post("/draft")
+async def draft_place(
+    access: MemberAccess, place_provider: AppPlaceProvider, body: ResolveLinkRequest
+) -> PlaceDraftResponse:
+    """Reads what it can from text that `resolveLink` refused."""
+    city = await access.session.get_one(City, access.city_id)
+    return await build_draft(access.session, place_provider, body.text, city)

@@ -36,6 +36,8 @@ class PlaceResponse(Schema):
     source_url: str | None = None
     link_id: str | None = None
     """The link's own identifier, as `service:identifier`."""
+    price_band: int | None = None
+    """From a price in the shared text."""
 
 
 class ResolvedPlace(PlaceResponse):
@@ -56,3 +58,12 @@ class PlaceSearchResponse(Schema):
 
 class ResolveLinkRequest(Schema):
     text: Annotated[Text, Field(min_length=1, max_length=MAX_LINK_TEXT_LENGTH)]
+
+
+class PlaceDraftResponse(Schema):
+    """Both fields are null if the text says nothing about a place."""
+
+    place: ResolvedPlace | None = None
+    """Its name is a guess, which the user can correct."""
+    search_query: str | None = None
+    """The query of a Google link that holds only a search."""

@@ -44,11 +44,11 @@ def split_typed_tags(value: object) -> object:
     return [tag for text in value for tag in split_tags(text) or [""]]
 
 
-def require_map_link(text: str) -> str:
-    """Other members open this URL, so it cannot be an arbitrary one."""
+def require_openable_url(text: str) -> str:
+    """Other members open this URL, so it is a web page with a plain host, or a position."""
     url = parse_url(text)
-    if url is None or not is_map_link(url):
-        raise ValueError("sourceUrl is not a map link")
+    if url is None or not (url.host or is_map_link(url)):
+        raise ValueError("sourceUrl is not an http or https URL, or a geo URI")
     return url.text
 
 
@@ -57,7 +57,7 @@ ClearableName = Annotated[Text, Field(max_length=MAX_NAME_LENGTH), SINGLE_LINE]
 Address = Annotated[Text, Field(max_length=MAX_ADDRESS_LENGTH), SINGLE_LINE]
 Identifier = Annotated[Text, Field(min_length=1, max_length=MAX_IDENTIFIER_LENGTH)]
 SourceUrl = Annotated[
-    Text, Field(max_length=MAX_LINK_TEXT_LENGTH), AfterValidator(require_map_link)
+    Text, Field(max_length=MAX_LINK_TEXT_LENGTH), AfterValidator(require_openable_url)
 ]
 NoteText = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH), MULTILINE]
 Tag = Annotated[

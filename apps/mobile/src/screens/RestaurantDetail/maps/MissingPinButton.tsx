@@ -22,5 +22,5 @@ export function MissingPinButton({ group, restaurant }: GroupRestaurantProps): R
     showToast({ message: t('pin.saved') });
   }
 
-  return <PinButton place={restaurant} city={group.city} onConfirm={savePin} />;
+  return <PinButton place={restaurant} group={group} onConfirm={savePin} />;
 }

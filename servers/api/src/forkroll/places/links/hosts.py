@@ -81,6 +81,11 @@ def is_google_list(url: LinkUrl) -> bool:
     return is_google and _GOOGLE_LIST_PATH.match(url.path) is not None
 
 
+def is_map_host(url: LinkUrl) -> bool:
+    """Whether `url` belongs to a service whose links are parsed, whatever it points to."""
+    return is_short_link(url) or any(re.fullmatch(host, url.host) for host, _ in _PARSERS.values())
+
+
 def is_map_link(url: LinkUrl) -> bool:
     return is_short_link(url) or parse_place_url(url) is not None
 

@@ -17,7 +17,7 @@ from forkroll.places.links.model import (
     UnreadableLinkError,
 )
 from forkroll.places.links.redirects import expand_short_link
-from forkroll.places.links.share_text import parse_share_text
+from forkroll.places.links.share_text import parse_own_share_text, parse_share_text
 from forkroll.places.links.typed_positions import parse_typed_position
 from forkroll.places.links.urls import LinkUrl
 
@@ -114,6 +114,12 @@ def _build_link(found: FoundUrl, target: LinkUrl) -> ParsedLink | None:
     link = parse_place_url(target)
     if link is None:
         return None
+    if own_fields := parse_own_share_text(found.text_before):
+        # A member may have corrected the name that the link holds.
+        name, address = own_fields
+        return replace(
+            link, url=found.url.text, name=clean_name(name), address=clean_address(address)
+        )
     name, address = parse_share_text(found.text_before, link.service, link.name)
     return replace(
         link,

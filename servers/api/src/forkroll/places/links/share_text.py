@@ -10,6 +10,8 @@ _MAX_BARE_NAME_LENGTH = 60
 # These services share "NAME URL", so one line before the link can be a name.
 _BARE_NAME_SERVICES = ("google", "yahoo", "amap")
 
+# `buildShareText` in the app writes this layout.
+_OWN_LAYOUT = re.compile(r"🍴\ufe0f? ((?:(?!\s📍)[^\n])+)(?:\s+📍\ufe0f? ([^\n]+))?\s*\Z")
 _BAIDU_LAYOUT = re.compile(r"这里是([^：:\n]+)(?:[：:]([^\n]*?))?[\s，,]{0,9}(?:查看)?详情")
 _SERVICE_TAG = re.compile(
     r"[\[［【](?:네이버 ?지도|카카오 ?맵|NAVER Maps?|Kakao ?Map"
@@ -35,6 +37,12 @@ _PROSE = re.compile(
     r"|[这這那][家个個里裡]|推[荐薦]|我们|看看|一起|好吃|怎么样|去吃|[吗嗎吧呢]$"
     r"|여기|어때|가자|추천|[요다]$"
 )
+
+
+def parse_own_share_text(text: str) -> tuple[str, str] | None:
+    """Returns the name and address that Forkroll's Share wrote at the end of `text`, if it did."""
+    match = _OWN_LAYOUT.search(text)
+    return (match[1].strip(), (match[2] or "").strip()) if match else None
 
 
 def parse_share_text(text: str, service: LinkService, url_name: str | None) -> tuple[str, str]:

@@ -7,7 +7,7 @@ from forkroll.places.links.fields import PlaceFields
 from forkroll.places.links.parsers.labelled_pins import parse_labelled_pin
 from forkroll.places.links.positions import NUMBER_PATTERN, mark_approximate, parse_position
 from forkroll.places.links.typed_positions import parse_typed_position
-from forkroll.places.links.urls import LinkUrl
+from forkroll.places.links.urls import GOOGLE_HOST_PATTERN, LinkUrl
 
 _MAPS_PATH = re.compile(
     r"/maps(?:/u/\d+)?(?:/preview)?"
@@ -26,16 +26,14 @@ def parse_google_url(url: LinkUrl) -> PlaceFields | None:
         identifier = url.get_parameter("ludocid", "kgmid")
         return PlaceFields(url.get_parameter("q"), external_id=identifier) if identifier else None
 
-    is_maps_root = url.host.startswith(("maps.", "ditu.")) and url.path in ("", "/")
-    path = _MAPS_PATH.fullmatch("/maps" if is_maps_root else url.path)
-    if path is None or url.get_parameter("saddr", "daddr"):
+    path = _match_maps_path(url)
+    if path is None:
         return None
 
     is_place_page = path["kind"] == "place"
     # The data of a search describes its results or an earlier selection.
     rest = unquote(path["rest"] or "") + url.get_parameter("data") if is_place_page else ""
-    label = unquote_plus(path["label"] or "") or url.get_parameter("q", "query")
-    label, _, label_place_id = label.partition("place_id:")
+    label, _, label_place_id = _get_label(url, path).partition("place_id:")
     identifier = _find_identifier(url, rest, label_place_id)
 
     # The data may list earlier search results first; the last pin is the selected place.
@@ -58,6 +56,28 @@ def parse_google_url(url: LinkUrl) -> PlaceFields | None:
         # A desktop link has the name alone, which may contain a comma.
         name, address = label, ""
     return PlaceFields(name, address, position, identifier)
+
+
+def parse_google_query(url: LinkUrl) -> str:
+    """Returns what a Google Maps or Google Search link searches for, or ""."""
+    if not re.fullmatch(GOOGLE_HOST_PATTERN, url.host):
+        return ""
+    if url.path == "/search":
+        return url.get_parameter("q")
+    path = _match_maps_path(url)
+    return _get_label(url, path) if path else ""
+
+
+def _match_maps_path(url: LinkUrl) -> re.Match[str] | None:
+    """Returns None for a route and for a page outside Maps."""
+    if url.get_parameter("saddr", "daddr"):
+        return None
+    is_maps_root = url.host.startswith(("maps.", "ditu.")) and url.path in ("", "/")
+    return _MAPS_PATH.fullmatch("/maps" if is_maps_root else url.path)
+
+
+def _get_label(url: LinkUrl, path: re.Match[str]) -> str:
+    return unquote_plus(path["label"] or "") or url.get_parameter("q", "query")
 
 
 def _find_identifier(url: LinkUrl, data: str, label_place_id: str) -> str:

@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useDebouncedValue } from '../../hooks/form/useDebouncedValue';
 import type { ResolvedPlace } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useResolveLinkQuery } from '../../services/api/placesApi';
 import { countCharacters } from '../../utils/text';
+import { useDebouncedValue } from '../form/useDebouncedValue';
 
 const RESOLVE_DELAY_MS = 300;
 export const MAX_LINK_TEXT_LENGTH = LIMITS.ResolveLinkRequest.text.maxLength;

@@ -5,15 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { useToast } from '../../components/overlay/ToastProvider';
 import { useErrorMessage } from '../../hooks/request/useErrorMessage';
+import { type LinkState, MAX_LINK_TEXT_LENGTH } from '../../hooks/restaurant/useResolvedLink';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
-import { type LinkState, MAX_LINK_TEXT_LENGTH } from './useResolvedLink';
+import { Button } from '../Button';
+import { TextField } from '../form/TextField';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useToast } from '../overlay/ToastProvider';
 
 const LINE_HEIGHT = 22;
 const MAX_LINE_COUNT = 3;
@@ -22,9 +22,18 @@ interface LinkFieldProps {
   value: string;
   onChangeText(text: string): void;
   link: LinkState;
+  placeholder?: string;
+  /** Why the resolved place is of no use. */
+  placeError?: string;
 }
 
-export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactElement {
+export function LinkField({
+  value,
+  onChangeText,
+  link,
+  placeholder,
+  placeError,
+}: LinkFieldProps): ReactElement {
   const { t } = useTranslation(['addRestaurant', 'common']);
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -46,10 +55,10 @@ export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactE
     <TextField
       label={t('link.label')}
       isLabelHidden
-      placeholder={t('link.placeholder')}
+      placeholder={placeholder ?? t('link.placeholder')}
       value={value}
       onChangeText={onChangeText}
-      error={getError()}
+      error={placeError ?? getError()}
       // A single-line input drops the line breaks that separate a share text's name and address.
       multiline
       submitBehavior="blurAndSubmit"
@@ -60,7 +69,9 @@ export function LinkField({ value, onChangeText, link }: LinkFieldProps): ReactE
       inputStyle={styles.input}
       right={
         <View style={styles.controls}>
-          {link.status === 'resolved' && <Icon icon={faCircleCheck} size={18} color="success" />}
+          {link.status === 'resolved' && !placeError && (
+            <Icon icon={faCircleCheck} size={18} color="success" />
+          )}
           {value === '' ? (
             <Button
               label={t('link.paste')}
