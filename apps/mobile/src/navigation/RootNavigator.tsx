@@ -9,6 +9,8 @@ import { CopyRestaurantsScreen } from '../screens/CopyRestaurants/CopyRestaurant
 import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
 import { CreatePollScreen } from '../screens/CreatePoll/CreatePollScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { CreatePlanScreen } from '../screens/EditPlan/CreatePlanScreen';
+import { EditPlanScreen } from '../screens/EditPlan/EditPlanScreen';
 import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
@@ -16,6 +18,8 @@ import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScree
 import { ImportPlacesScreen } from '../screens/ImportPlaces/ImportPlacesScreen';
 import { JoinGroupScreen } from '../screens/JoinGroup/JoinGroupScreen';
 import { PickScreen } from '../screens/Pick/PickScreen';
+import { PlanScreen } from '../screens/Plan/PlanScreen';
+import { PollScreen } from '../screens/Poll/PollScreen';
 import { RemovedRestaurantsScreen } from '../screens/RemovedRestaurants/RemovedRestaurantsScreen';
 import { RestaurantDetailScreen } from '../screens/RestaurantDetail/RestaurantDetailScreen';
 import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
@@ -39,6 +43,8 @@ const SLIDE_UP_ROUTES = new Set<keyof RootStackParamList>([
   'ImportPlaces',
   'Pick',
   'CreatePoll',
+  'CreatePlan',
+  'EditPlan',
 ]);
 
 export function RootNavigator(): ReactElement {
@@ -81,6 +87,14 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="RemovedRestaurants" component={RemovedRestaurantsScreen} />
             <Stack.Screen name="Pick" component={PickScreen} />
             <Stack.Screen name="CreatePoll" component={CreatePollScreen} />
+            <Stack.Screen name="Poll" component={PollScreen} />
+            <Stack.Screen name="CreatePlan" component={CreatePlanScreen} />
+            <Stack.Screen name="EditPlan" component={EditPlanScreen} />
+            <Stack.Screen
+              name="Plan"
+              component={PlanScreen}
+              getId={({ params }) => params.planId}
+            />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
           </>

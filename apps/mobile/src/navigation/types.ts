@@ -30,7 +30,11 @@ export type RootStackParamList = {
   CopyRestaurants: { groupId: string };
   RemovedRestaurants: { groupId: string };
   Pick: { groupId: string; isRollDeferred?: boolean };
-  CreatePoll: { groupId: string; isRandom?: boolean };
+  CreatePoll: { groupId: string; isRandom?: boolean; planId?: string };
+  Poll: { groupId: string; pollId: string };
+  CreatePlan: { groupId: string; restaurantId?: string; pickMessageId?: string };
+  EditPlan: { groupId: string; planId: string };
+  Plan: { groupId: string; planId: string; isRecordingVisit?: boolean };
   DeleteAccount: undefined;
   Attributions: undefined;
 };

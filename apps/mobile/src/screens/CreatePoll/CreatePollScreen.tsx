@@ -15,10 +15,11 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDiscardGuard } from '../../hooks/form/useDiscardGuard';
 import { useFormSubmit } from '../../hooks/form/useFormSubmit';
 import { useTextRules } from '../../hooks/form/useTextRules';
+import { useGroup } from '../../hooks/group/useGroup';
 import type { RootScreenProps } from '../../navigation/types';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { useListRestaurantsQuery } from '../../services/api/restaurantsApi';
-import { DeadlineField } from './DeadlineField';
+import { DeadlineField, findDurationBefore } from './DeadlineField';
 import { OptionsField } from './OptionsField';
 import { useOptionDraw } from './useOptionDraw';
 import { useStartPoll } from './useStartPoll';
@@ -31,14 +32,16 @@ export function CreatePollScreen({
   navigation,
   route,
 }: RootScreenProps<'CreatePoll'>): ReactElement {
-  const { groupId, isRandom = false } = route.params;
+  const { groupId, planId, isRandom = false } = route.params;
   const { t } = useTranslation(['poll', 'restaurants']);
   const createRules = useTextRules();
   const listQuery = useListRestaurantsQuery({ groupId });
+  const plan = useGroup(groupId)?.plans.find(({ id }) => id === planId);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [durationMinutes, setDurationMinutes] = useState(
-    isRandom ? RANDOM_POLL_DURATION_MINUTES : DEFAULT_DURATION_MINUTES,
-  );
+  const [durationMinutes, setDurationMinutes] = useState(() => {
+    if (plan) return findDurationBefore(plan.startsAt);
+    return isRandom ? RANDOM_POLL_DURATION_MINUTES : DEFAULT_DURATION_MINUTES;
+  });
   const [hasChosenOptions, setHasChosenOptions] = useState(false);
   const draw = useOptionDraw(groupId, setSelectedIds);
   const form = useForm({ defaultValues: { title: '' } });
@@ -53,7 +56,9 @@ export function CreatePollScreen({
     isDirty || (restaurantIds.length > 0 && (hasChosenOptions || !isRandom)),
   );
   const startPoll = useStartPoll(groupId, () =>
-    leaveScreen(() => navigation.popTo('Group', { groupId, tab: 'chat' })),
+    leaveScreen(() =>
+      planId ? navigation.goBack() : navigation.popTo('Group', { groupId, tab: 'chat' }),
+    ),
   );
 
   const drawInitialOptions = useEffectEvent(() => draw.drawOptions());
@@ -62,7 +67,7 @@ export function CreatePollScreen({
   }, [hasEnoughRestaurants, isRandom]);
 
   const submit = useFormSubmit(form, async ({ title }) => {
-    if (hasEnoughOptions) await startPoll({ restaurantIds, title, durationMinutes });
+    if (hasEnoughOptions) await startPoll({ restaurantIds, title, durationMinutes, planId });
   });
 
   const renderFields = (): ReactElement => (

@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { SectionTitle } from '../../components/SectionTitle';
 import { LIMITS } from '../../services/api/generatedLimits';
 import { spacing } from '../../theme/tokens';
+import { MS_PER_MINUTE } from '../../utils/cityTime';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -22,6 +23,13 @@ const DURATIONS_MINUTES = [
   3 * MINUTES_PER_DAY,
   maximum,
 ];
+
+/** Returns the longest choice, up to a day, that leaves half of the time until `startsAt`. */
+export function findDurationBefore(startsAt: string): number {
+  const halfMinutes = (Date.parse(startsAt) - Date.now()) / MS_PER_MINUTE / 2;
+  const maxMinutes = Math.min(halfMinutes, MINUTES_PER_DAY);
+  return Math.max(minimum, ...DURATIONS_MINUTES.filter((minutes) => minutes <= maxMinutes));
+}
 
 interface DeadlineFieldProps {
   durationMinutes: number;

@@ -1,19 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { SearchField } from '../../components/form/SearchField';
 import { Sheet } from '../../components/overlay/Sheet';
+import { RestaurantSearchList } from '../../components/restaurant/RestaurantSearchList';
 import { SelectablePlaceRow } from '../../components/restaurant/SelectablePlaceRow';
-import { Text } from '../../components/Text';
 import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { LIMITS } from '../../services/api/generatedLimits';
-import { spacing } from '../../theme/tokens';
 import { getFullName } from '../../utils/restaurantName';
-import { searchRestaurants } from '../../utils/searchRestaurants';
 import { joinDetails } from '../../utils/text';
 import { toggleItem } from '../../utils/toggleItem';
 
@@ -62,12 +57,9 @@ function OptionList({
   selectedIds,
   onChange,
 }: OptionSelection): ReactElement {
-  const { t } = useTranslation('restaurants');
   const formatSubtitle = useRestaurantSubtitle(groupId);
-  const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchRestaurants(restaurants, query), [query, restaurants]);
 
-  function renderRow({ item: restaurant }: { item: RestaurantResponse }): ReactElement {
+  function renderRow(restaurant: RestaurantResponse): ReactElement {
     const isSelected = selectedIds.includes(restaurant.id);
     return (
       <SelectablePlaceRow
@@ -81,33 +73,5 @@ function OptionList({
     );
   }
 
-  return (
-    <>
-      <SearchField
-        value={query}
-        onChangeText={setQuery}
-        label={t('search.label')}
-        placeholder={t('search.placeholder', { count: restaurants.length })}
-        style={styles.search}
-      />
-      <FlashList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.empty}>
-            {t('noMatch.search')}
-          </Text>
-        }
-      />
-    </>
-  );
+  return <RestaurantSearchList restaurants={restaurants} renderRow={renderRow} />;
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-  empty: { padding: spacing.xxl },
-});

@@ -16,6 +16,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { ChatTab } from '../Chat/ChatTab';
 import { GroupHeader } from './header/GroupHeader';
 import { MembersTab } from './members/MembersTab';
+import { PinnedBar } from './pinned/PinnedBar';
 import { RestaurantsTab } from './restaurants/RestaurantsTab';
 
 export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): ReactElement {
@@ -56,6 +57,7 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
           onChange={selectTab}
         />
         <OfflineBanner />
+        <PinnedBar group={group} />
         <ScreenContainer hasTwoStates style={styles.panels}>
           <TabPanel isActive={tab === 'restaurants'}>
             <RestaurantsTab group={group} />

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { CountBadge } from '../../components/CountBadge';
 import { Icon } from '../../components/Icon';
+import { PressableArea } from '../../components/PressableArea';
 import { Separator } from '../../components/Separator';
 import { Text } from '../../components/Text';
 import { useMessageSummary } from '../../hooks/chat/useMessageSummary';
@@ -17,6 +18,7 @@ import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { joinDetails } from '../../utils/text';
 import { GroupSummary } from './GroupSummary';
+import { OpenVote } from './OpenVote';
 
 export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
@@ -25,6 +27,7 @@ export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
   const summarizeMessage = useMessageSummary();
   const { formatListTimestamp } = useDateFormatter();
   const { latestMessage, unreadCount, pendingRequestCount } = group;
+  const [poll] = group.openPolls;
 
   const subtitle = joinDetails([
     useGroupSubtitle(group),
@@ -35,47 +38,52 @@ export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
   const requestLabel = pendingRequestCount > 0 && t('requestCount', { count: pendingRequestCount });
 
   return (
-    <Card
-      label={[group.name, subtitle, unreadLabel, requestLabel, summary].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Group', { groupId: group.id })}
-      style={styles.card}
-    >
-      <GroupSummary
-        group={group}
-        subtitle={subtitle}
-        trailing={<CountBadge count={unreadCount} />}
-      />
-      <Separator />
-      <View style={styles.line}>
-        {latestMessage?.kind === 'pick' && <Icon icon={faDice} size={14} color="primary" />}
-        <Text
-          variant="label"
-          color={unreadCount > 0 ? 'text' : 'textSecondary'}
-          numberOfLines={1}
-          style={styles.summary}
-        >
-          {summary}
-        </Text>
-        {latestMessage && (
-          <Text variant="caption" color="textSecondary">
-            {formatListTimestamp(latestMessage.createdAt)}
-          </Text>
-        )}
-      </View>
-      {requestLabel && (
+    <Card isPadded={false}>
+      <PressableArea
+        label={[group.name, subtitle, unreadLabel, requestLabel, summary]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => navigation.navigate('Group', { groupId: group.id })}
+        style={styles.card}
+      >
+        <GroupSummary
+          group={group}
+          subtitle={subtitle}
+          trailing={<CountBadge count={unreadCount} />}
+        />
+        <Separator />
         <View style={styles.line}>
-          <Icon icon={faUserPlus} size={14} color="primary" />
-          <Text variant="labelStrong" color="primary" style={styles.request}>
-            {requestLabel}
+          {latestMessage?.kind === 'pick' && <Icon icon={faDice} size={14} color="primary" />}
+          <Text
+            variant="label"
+            color={unreadCount > 0 ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            style={styles.summary}
+          >
+            {summary}
           </Text>
+          {latestMessage && (
+            <Text variant="caption" color="textSecondary">
+              {formatListTimestamp(latestMessage.createdAt)}
+            </Text>
+          )}
         </View>
-      )}
+        {requestLabel && (
+          <View style={styles.line}>
+            <Icon icon={faUserPlus} size={14} color="primary" />
+            <Text variant="labelStrong" color="primary" style={styles.request}>
+              {requestLabel}
+            </Text>
+          </View>
+        )}
+      </PressableArea>
+      {poll && <OpenVote key={poll.id} groupId={group.id} summary={poll} />}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.md },
+  card: { gap: spacing.md, padding: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1, fontWeight: '400' },
   request: { flex: 1 },

@@ -17,6 +17,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useCityName } from '../../hooks/group/useCityName';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
+import { useCurrentMinute } from '../../hooks/time/useCurrentMinute';
 import type { TabScreenProps } from '../../navigation/types';
 import { useListGroupsQuery } from '../../services/api/groupsApi';
 import { useListJoinNoticesQuery } from '../../services/api/joinNoticesApi';
@@ -24,10 +25,12 @@ import { selectCurrentCity } from '../../store/citySlice';
 import { useAppSelector } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { findNextPlan } from '../../utils/plans/agenda';
 import { CurrentCity } from './CurrentCity';
 import { GroupCard } from './GroupCard';
 import { GroupsSkeleton } from './GroupsSkeleton';
 import { JoinNotices } from './JoinNotices';
+import { NextMealCard } from './NextMealCard';
 import { orderGroups, type GroupRow } from './orderGroups';
 import { PendingGroupCard } from './PendingGroupCard';
 
@@ -39,6 +42,7 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
   const city = useAppSelector(selectCurrentCity);
   const groupsQuery = useListGroupsQuery();
   const { data: notices = [] } = useListJoinNoticesQuery(undefined, { refetchOnReconnect: false });
+  const now = useCurrentMinute();
   const pullToRefresh = usePullToRefresh(groupsQuery);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
@@ -88,7 +92,14 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
           <FlatList
             data={orderGroups(groupList, city?.id ?? null)}
             renderItem={renderRow}
-            ListHeaderComponent={notices.length > 0 ? <JoinNotices notices={notices} /> : null}
+            ListHeaderComponent={
+              notices.length > 0 || findNextPlan(groupList.groups, now) ? (
+                <View style={styles.header}>
+                  {notices.length > 0 && <JoinNotices notices={notices} />}
+                  <NextMealCard groups={groupList.groups} />
+                </View>
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 title={t('empty.title')}
@@ -121,6 +132,7 @@ const useStyles = createThemedStyles(() => ({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
   },
+  header: { gap: spacing.md },
   heading: { gap: spacing.lg, paddingTop: spacing.xs },
   empty: { marginHorizontal: -spacing.screen },
 }));

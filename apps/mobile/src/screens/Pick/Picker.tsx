@@ -31,6 +31,7 @@ import { useRoll } from './useRoll';
 interface Panel {
   content: ReactElement;
   buttons: ButtonProps[];
+  minorButton?: ButtonProps;
   isDieCompact?: boolean;
   isCentered?: boolean;
 }
@@ -51,7 +52,7 @@ interface PickerProps {
 }
 
 export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactElement {
-  const { t } = useTranslation(['pick', 'common', 'errors', 'poll', 'restaurants']);
+  const { t } = useTranslation(['pick', 'common', 'errors', 'plan', 'poll', 'restaurants']);
   const navigation = useNavigation<RootScreenProps<'Pick'>['navigation']>();
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
@@ -119,18 +120,22 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
     }
     if (hasResult) {
       const params = { groupId, restaurantId: roll.restaurant.id };
+      const openButton = {
+        label: t('common:open'),
+        onPress: () => navigation.navigate('RestaurantDetail', params),
+      };
+      const planButton = {
+        label: t('plan:letsGo'),
+        onPress: () =>
+          navigation.navigate('CreatePlan', { ...params, pickMessageId: roll.messageId }),
+      };
       return {
         content: (
           <ResultCard groupId={groupId} restaurant={roll.restaurant} isPosted={roll.isPosted} />
         ),
         isDieCompact: true,
-        buttons: [
-          { ...rollButton, label: t('reroll') },
-          {
-            label: t('common:open'),
-            onPress: () => navigation.navigate('RestaurantDetail', params),
-          },
-        ],
+        buttons: [{ ...rollButton, label: t('reroll') }, isOnline ? planButton : openButton],
+        minorButton: isOnline ? openButton : undefined,
       };
     }
     if (roll.status === 'failed' || roll.status === 'positionUnknown') {
@@ -152,7 +157,7 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
     return createNoticePanel({ title: t('ready.title'), message }, button);
   }
 
-  const { content, buttons, isDieCompact = false, isCentered = false } = selectPanel();
+  const { content, buttons, minorButton, isDieCompact = false, isCentered = false } = selectPanel();
 
   return (
     <>
@@ -185,16 +190,20 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
                 />
               ))}
             </View>
-            {canVote && isOnline && (
-              <Button
-                variant="onGradientSecondary"
-                size="small"
-                icon={faSquarePollHorizontal}
-                label={t('poll:start')}
-                onPress={() => navigation.navigate('CreatePoll', { groupId })}
-                style={styles.voteButton}
-              />
-            )}
+            <View style={styles.minorButtons}>
+              {minorButton && (
+                <Button {...minorButton} variant="onGradientSecondary" size="small" />
+              )}
+              {canVote && isOnline && (
+                <Button
+                  variant="onGradientSecondary"
+                  size="small"
+                  icon={faSquarePollHorizontal}
+                  label={t('poll:start')}
+                  onPress={() => navigation.navigate('CreatePoll', { groupId })}
+                />
+              )}
+            </View>
           </View>
         </Reveal>
       )}
@@ -208,5 +217,5 @@ const styles = StyleSheet.create({
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   buttons: { flexDirection: 'row', gap: 10 },
   button: { flex: 1 },
-  voteButton: { alignSelf: 'center' },
+  minorButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 10 },
 });

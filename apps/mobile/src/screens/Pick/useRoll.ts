@@ -18,7 +18,7 @@ import { REEL_ROW_COUNT } from './NameReel';
 export type Roll =
   | { status: 'idle' }
   | { status: 'rolling'; names: string[]; pickedName?: string }
-  | { status: 'landed'; restaurant: MessageRestaurant; isPosted: boolean }
+  | { status: 'landed'; restaurant: MessageRestaurant; isPosted: boolean; messageId?: string }
   /** A retry returned the pick of its first attempt, which had another filter. */
   | { status: 'postedEarlier'; restaurant: MessageRestaurant }
   | { status: 'positionUnknown' }
@@ -57,7 +57,7 @@ export function useRoll(groupId: string, filter: RestaurantFilterControls): Roll
     void dispatch(receiveMessage(message));
     const { restaurant } = message;
     return candidateIds === null || candidateIds.includes(restaurant.id)
-      ? { status: 'landed', restaurant, isPosted: true }
+      ? { status: 'landed', restaurant, isPosted: true, messageId: message.id }
       : { status: 'postedEarlier', restaurant };
   }
 

@@ -1,26 +1,19 @@
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../components/IconButton';
-import { ActionSheet } from '../../components/overlay/ActionSheet';
+import { FloatingHeader } from '../../components/FloatingHeader';
 import { CopySheet } from '../../components/restaurant/CopySheet';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 
 export interface DetailMenuProps {
   isRemoving: boolean;
   onRemove(): void;
 }
 
-/** Floats over the map, and becomes a titled bar while `isOpaque`. */
 export function DetailHeader({
   group,
   restaurant,
@@ -29,10 +22,7 @@ export function DetailHeader({
   onRemove,
 }: GroupRestaurantProps & DetailMenuProps & { isOpaque: boolean }): ReactElement {
   const { t } = useTranslation(['common', 'imports']);
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isCopying, setIsCopying] = useState(false);
 
   function openEditor(): void {
@@ -53,26 +43,12 @@ export function DetailHeader({
   };
 
   return (
-    <View style={[styles.header, isOpaque && styles.opaque, { paddingTop: insets.top }]}>
-      <ScreenHeader
-        title={isOpaque ? restaurant.name : undefined}
-        tone={isOpaque ? 'default' : 'floating'}
-        onBack={navigation.goBack}
-        right={
-          <IconButton
-            icon={faEllipsis}
-            label={t('more')}
-            variant={isOpaque ? 'neutral' : 'floating'}
-            isLoading={isRemoving}
-            onPress={() => setIsMenuOpen(true)}
-          />
-        }
-      />
-      <ActionSheet
-        isVisible={isMenuOpen}
-        onClose={() => setIsMenuOpen(false)}
+    <>
+      <FloatingHeader
         title={restaurant.name}
+        isOpaque={isOpaque}
         actions={restaurant.canManage ? [editAction, copyAction, removeAction] : [copyAction]}
+        isLoading={isRemoving}
       />
       <CopySheet
         isVisible={isCopying}
@@ -81,16 +57,6 @@ export function DetailHeader({
         restaurantIds={[restaurant.id]}
         onCopied={() => setIsCopying(false)}
       />
-    </View>
+    </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  opaque: {
-    backgroundColor: colors.background,
-    borderBottomColor: colors.separator,
-    borderBottomWidth: 1,
-    pointerEvents: 'auto',
-  },
-}));

@@ -3,12 +3,15 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { PlanButton } from '../../components/plan/PlanButton';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import { Screen } from '../../components/Screen';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
+import { useCurrentMinute } from '../../hooks/time/useCurrentMinute';
 import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getPlanPhase } from '../../utils/plans/agenda';
 import { DetailHeader, type DetailMenuProps } from './DetailHeader';
 import { ActionTiles } from './facts/ActionTiles';
 import { DetailHeading } from './facts/DetailHeading';
@@ -44,6 +47,10 @@ export function RestaurantDetail({
   const [isScrolled, setIsScrolled] = useState(false);
   const [reviewDraft, setReviewDraft] = useState<ReviewDraft | null>(isRatingInitially ? {} : null);
 
+  const now = useCurrentMinute();
+  const plan = group.plans.find(
+    (other) => other.restaurant?.id === restaurant.id && getPlanPhase(other, now) !== 'ended',
+  );
   const sectionProps = { group, restaurant };
 
   return (
@@ -65,6 +72,7 @@ export function RestaurantDetail({
         <OfflineBanner />
         <View style={styles.content}>
           <DetailHeading {...sectionProps} />
+          <PlanButton {...target} planId={plan?.id} />
           <ActionTiles {...sectionProps} />
           <SaverTip {...sectionProps} />
           {restaurant.lat === null && <MissingPinButton {...sectionProps} />}

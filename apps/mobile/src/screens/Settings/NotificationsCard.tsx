@@ -1,4 +1,5 @@
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
@@ -18,6 +19,7 @@ import { AccountSwitchRow } from './AccountSwitchRow';
 import { PermissionAlert } from './PermissionAlert';
 
 const TOGGLES = [
+  { field: 'notifyPlans', labelKey: 'notifications.plans', icon: faCalendarDay, hue: 'blue' },
   { field: 'notifyActivity', labelKey: 'notifications.activity', icon: faUtensils, hue: 'orange' },
   { field: 'notifyRequests', labelKey: 'notifications.requests', icon: faUserPlus, hue: 'teal' },
   { field: 'notifyMessages', labelKey: 'notifications.messages', icon: faComment, hue: 'pink' },

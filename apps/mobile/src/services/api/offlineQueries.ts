@@ -23,6 +23,7 @@ export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   getChat: { trimData: trimHistory, upgradeData: upgradeHistory },
   getInvite: {},
   getPhotoAccess: {},
+  getPlan: {},
   getPoll: { upgradeData: upgradePoll },
   listGroups: { hasPriority: true, upgradeData: upgradeGroupList },
   listMembers: { upgradeData: upgradeMembers },

@@ -2,6 +2,7 @@ import { getStoredState } from 'redux-persist';
 
 import { sessionSlice, type SessionState } from '../../store/sessionSlice';
 import type { StoreDependencies } from '../../store/types';
+import { refreshReminders } from '../reminders/refreshReminders';
 import { fetchNotifications } from './inbox';
 
 /** Reads only the stored session: a second store would overwrite the state of a running app. */
@@ -12,5 +13,6 @@ export async function fetchNotificationsInBackground({
   const config = { key: sessionSlice.name, storage: device.storage };
   const session = (await getStoredState(config)) as SessionState | undefined;
   if (!session?.accessToken) return;
-  await fetchNotifications({ device, apiUrl, accessToken: session.accessToken });
+  const context = { device, apiUrl, accessToken: session.accessToken };
+  await Promise.all([fetchNotifications(context), refreshReminders(context)]);
 }

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../device/types';
 import { buildSocketUrl, SocketClient } from '../realtime/SocketClient';
+import { refreshReminders } from '../reminders/refreshReminders';
 import { displayNotification, fetchNotifications, type InboxContext } from './inbox';
 
 /** Displays notifications while the foreground service runs without the app's screens and store. */
@@ -14,6 +15,7 @@ export function startHeadlessSocket(context: InboxContext & { accessToken: strin
     onEvent: (event) => {
       if (event.type !== 'notification:new') return;
       displayNotification(context, event.notification).catch(crashReporter.reportError);
+      if (event.notification.planId) refreshReminders(context).catch(crashReporter.reportError);
     },
     onSessionExpired: () => {
       stopSocket();

@@ -48,6 +48,7 @@ test("renames the channels when the app's language changes", () => {
     activity: 'グループのアクティビティ',
     requests: '参加リクエスト',
     messages: 'メッセージ',
+    plans: '予定とリマインダー',
   });
 });
 

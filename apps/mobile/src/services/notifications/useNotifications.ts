@@ -6,6 +6,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsConnected } from '../../store/realtimeSlice';
 import { groupsApi } from '../api/groupsApi';
+import { useReminders } from '../reminders/useReminders';
 import { syncNotifications } from './notificationThunks';
 import { openNotificationTarget } from './openNotificationTarget';
 import { useInstantNotifications } from './useInstantNotifications';
@@ -13,7 +14,7 @@ import { useInstantNotifications } from './useInstantNotifications';
 export const REGISTRATION_RETRY_DELAY_MS = 30_000;
 
 function useChannelNames(): void {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const { notifications, crashReporter } = useDevice();
 
   useEffect(() => {
@@ -22,7 +23,7 @@ function useChannelNames(): void {
         activity: t('notifications.activity'),
         requests: t('notifications.requests'),
         messages: t('notifications.messages'),
-        plans: t('common:plans'),
+        plans: t('notifications.plans'),
       })
       .catch(crashReporter.reportError);
   }, [notifications, crashReporter, t]);
@@ -77,5 +78,6 @@ export function useNotifications(): void {
   useNotificationSync();
   usePermissionPrompt();
   useInstantNotifications();
+  useReminders();
   useEffect(() => notifications.subscribeToPresses(openNotificationTarget), [notifications]);
 }

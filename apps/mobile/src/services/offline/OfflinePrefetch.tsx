@@ -6,6 +6,7 @@ import { sortGroupsByActivity } from '../../utils/sortGroups';
 import { groupsApi, useListGroupsQuery } from '../api/groupsApi';
 import { joiningApi } from '../api/joiningApi';
 import { messagesApi } from '../api/messagesApi';
+import { useGetPlanQuery } from '../api/plansApi';
 import { restaurantsApi } from '../api/restaurantsApi';
 import { WITHOUT_REFETCH } from '../feed/feedQueries';
 
@@ -23,11 +24,25 @@ function GroupPrefetch({ groupId, isOwner }: { groupId: string; isOwner: boolean
   return null;
 }
 
-/** Keeps the most recently active groups cached, so that they are readable offline. */
+function PlanPrefetch(target: { groupId: string; planId: string }): null {
+  useGetPlanQuery(target);
+  return null;
+}
+
+/** Keeps the most recently active groups and every plan cached, so that they are readable offline. */
 export function OfflinePrefetch(): ReactNode {
   const userId = useAppSelector(selectUserId);
-  const { data } = useListGroupsQuery(undefined, WITHOUT_REFETCH);
-  return sortGroupsByActivity(data?.groups ?? [])
-    .slice(0, MAX_PREFETCHED_GROUP_COUNT)
-    .map(({ id, ownerId }) => <GroupPrefetch key={id} groupId={id} isOwner={ownerId === userId} />);
+  const groups = useListGroupsQuery(undefined, WITHOUT_REFETCH).data?.groups ?? [];
+  return (
+    <>
+      {sortGroupsByActivity(groups)
+        .slice(0, MAX_PREFETCHED_GROUP_COUNT)
+        .map(({ id, ownerId }) => (
+          <GroupPrefetch key={id} groupId={id} isOwner={ownerId === userId} />
+        ))}
+      {groups.flatMap(({ id: groupId, plans }) =>
+        plans.map(({ id }) => <PlanPrefetch key={id} groupId={groupId} planId={id} />),
+      )}
+    </>
+  );
 }

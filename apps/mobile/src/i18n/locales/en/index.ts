@@ -10,6 +10,7 @@ import groups from './groups.json';
 import imports from './imports.json';
 import members from './members.json';
 import pick from './pick.json';
+import plan from './plan.json';
 import poll from './poll.json';
 import restaurantDetail from './restaurantDetail.json';
 import restaurants from './restaurants.json';
@@ -30,6 +31,7 @@ export const en = {
   imports,
   members,
   pick,
+  plan,
   poll,
   restaurantDetail,
   restaurants,

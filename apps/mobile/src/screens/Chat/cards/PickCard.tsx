@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import { NoteChip } from '../../../components/NoteChip';
+import { PlanButton } from '../../../components/plan/PlanButton';
 import { PressableArea } from '../../../components/PressableArea';
 import { RatingSummary } from '../../../components/RatingSummary';
 import { HoursLine } from '../../../components/restaurant/HoursLine';
@@ -40,7 +41,7 @@ export function PickCard({ message, foldedMessages }: PickCardProps): ReactEleme
   const { gradients, radii } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { groupId, pickDecision, restaurant: snapshot } = message;
+  const { groupId, pickDecision, planId, restaurant: snapshot } = message;
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
   const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
@@ -93,7 +94,19 @@ export function PickCard({ message, foldedMessages }: PickCardProps): ReactEleme
             {saved?.note ? <NoteChip text={saved.note} numberOfLines={2} /> : null}
           </View>
         </PressableArea>
-        {saved && <VisitButton groupId={groupId} restaurant={saved} pickedAt={message.createdAt} />}
+        {(saved || planId) && (
+          <PlanButton
+            groupId={groupId}
+            restaurantId={snapshot.id}
+            pickMessageId={message.id}
+            planId={planId}
+            variant="tinted"
+            style={styles.planButton}
+          />
+        )}
+        {saved && !planId && (
+          <VisitButton groupId={groupId} restaurant={saved} pickedAt={message.createdAt} />
+        )}
       </View>
     </View>
   );
@@ -148,6 +161,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   restaurant: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  planButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   removedName: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   shrink: { flexShrink: 1 },
 }));

@@ -5,14 +5,14 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
-import type { MessageResponse } from '../../../services/api/generatedApi';
+import type { MessageResponse, PlanMessage } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AVATAR_SIZE } from './bubbleStyles';
 
 interface SenderLineProps {
   message: MessageResponse;
   /** The sentence that follows the name. */
-  action?: 'savedPlace' | 'startedVote';
+  action?: 'savedPlace' | 'startedVote' | PlanMessage['systemType'];
   style?: StyleProp<ViewStyle>;
 }
 

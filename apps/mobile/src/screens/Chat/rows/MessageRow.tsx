@@ -11,6 +11,7 @@ import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { FoldedMessages } from '../cards/FoldedMessages';
 import { ImportCard } from '../cards/ImportCard';
 import { PickCard } from '../cards/PickCard';
+import { isPlanMessage, PlanCard } from '../cards/PlanCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import type { FoldableMessage } from '../list/folding';
 import { PollCard } from '../poll/PollCard';
@@ -65,6 +66,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
         </WideLayout>
       );
     case 'system':
+      if (isPlanMessage(message)) return <PlanCard message={message} />;
       if (message.systemType === 'places_imported' && !message.isDeleted) {
         return (
           <ReceivedLayout message={message}>

@@ -1,3 +1,4 @@
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
 import { faFilter } from '@fortawesome/free-solid-svg-icons/faFilter';
@@ -21,7 +22,7 @@ import { useTheme } from '../../../theme/useTheme';
 
 /** A split button: one part rolls at once, and the other opens the ways that post no roll. */
 export function PickButton({ groupId }: { groupId: string }): ReactElement {
-  const { t } = useTranslation(['groups', 'pick']);
+  const { t } = useTranslation(['groups', 'pick', 'plan']);
   const { gradients, radii } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -71,6 +72,11 @@ export function PickButton({ groupId }: { groupId: string }): ReactElement {
             label: t('pick:menu.chosenVote'),
             icon: faListCheck,
             onPress: () => navigation.navigate('CreatePoll', { groupId }),
+          },
+          {
+            label: t('plan:startWithTime'),
+            icon: faCalendarPlus,
+            onPress: () => navigation.navigate('CreatePlan', { groupId }),
           },
         ]}
       />

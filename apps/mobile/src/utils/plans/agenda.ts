@@ -1,0 +1,72 @@
+/** Which of a group's plans and polls need attention first. */
+
+import type { GroupResponse, PlanSummary, PollSummary } from '../../services/api/generatedApi';
+import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../cityTime';
+
+export type PlanPhase = 'upcoming' | 'started' | 'ended';
+
+export type AgendaItem = { type: 'plan'; plan: PlanSummary } | { type: 'poll'; poll: PollSummary };
+
+export interface GroupPlan {
+  group: GroupResponse;
+  plan: PlanSummary;
+}
+
+const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
+/** For this long after its start, a plan still asks who is coming. */
+const STARTED_PHASE_MS = MS_PER_HOUR;
+/** What is due within this time goes before an ended plan, or a poll that the user has answered. */
+const URGENCY_WINDOW_MS = 12 * MS_PER_HOUR;
+
+export function getPlanPhase({ startsAt }: { startsAt: string }, now: number): PlanPhase {
+  const elapsedMs = now - Date.parse(startsAt);
+  if (elapsedMs < 0) return 'upcoming';
+  return elapsedMs < STARTED_PHASE_MS ? 'started' : 'ended';
+}
+
+export function isAttending({ ownStatus }: PlanSummary): boolean {
+  return ownStatus === 'going' || ownStatus === 'maybe';
+}
+
+/** Only those who meant to come are asked for the outcome. */
+function isRelevant(plan: PlanSummary, now: number): boolean {
+  return getPlanPhase(plan, now) !== 'ended' || (isAttending(plan) && plan.restaurant !== null);
+}
+
+function getDueTime(item: AgendaItem, now: number): number {
+  const deferredTime = now + URGENCY_WINDOW_MS;
+  if (item.type === 'plan') {
+    return getPlanPhase(item.plan, now) === 'ended' ? deferredTime : Date.parse(item.plan.startsAt);
+  }
+  const closingTime = Date.parse(item.poll.closesAt);
+  return item.poll.hasOwnVote ? Math.max(closingTime, deferredTime) : closingTime;
+}
+
+function listPlanItems(plans: PlanSummary[], now: number): (AgendaItem & { type: 'plan' })[] {
+  return plans.filter((plan) => isRelevant(plan, now)).map((plan) => ({ type: 'plan', plan }));
+}
+
+/** Returns the group's plans and open polls, most urgent first. */
+export function listAgenda({ plans, openPolls }: GroupResponse, now: number): AgendaItem[] {
+  const pollItems = openPolls.map((poll): AgendaItem => ({ type: 'poll', poll }));
+  return [...pollItems, ...listPlanItems(plans, now)].sort(
+    (first, second) => getDueTime(first, now) - getDueTime(second, now),
+  );
+}
+
+/**
+ * Returns the most urgent plan of all `groups`. A declined plan is returned only if it is the one
+ * with `shownPlanId`, which must not vanish under the finger, or if there is no other.
+ */
+export function findNextPlan(
+  groups: GroupResponse[],
+  now: number,
+  shownPlanId?: string,
+): GroupPlan | undefined {
+  const items = groups
+    .flatMap((group) => listPlanItems(group.plans, now).map((item) => ({ ...item, group })))
+    .sort((first, second) => getDueTime(first, now) - getDueTime(second, now));
+  return (
+    items.find(({ plan }) => plan.ownStatus !== 'declined' || plan.id === shownPlanId) ?? items[0]
+  );
+}
