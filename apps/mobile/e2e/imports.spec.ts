@@ -7,7 +7,13 @@ import { getVisibleText, listRestaurants } from './support/detail';
 import { getToast, openGroup } from './support/groups';
 import { buildTakeoutList, chooseFile, DROPPED_PIN_ROW, LIST_LINK } from './support/imports';
 import { waitForConnection } from './support/realtime';
-import { createGroupWithRestaurants, FORNO, getRow, KOHARU } from './support/restaurantList';
+import {
+  createGroupWithRestaurants,
+  FORNO,
+  getRow,
+  getRowNames,
+  KOHARU,
+} from './support/restaurantList';
 import { expect, test as base } from './support/test';
 
 const test = base.extend({
@@ -81,6 +87,13 @@ test('only the ticked lines are saved', async ({ scenario: { mei, group, page } 
   await getButton(page, 'Save 1 place').click();
   await expect(getToast(page, 'Saved 1 place')).toBeVisible();
   expect(await listRestaurants(mei, group)).toMatchObject([{ name: 'Curry Kobo' }]);
+});
+
+test('the list shows imported places in their order', async ({ scenario: { page } }) => {
+  const names = ['Soba Hana', 'Curry Kobo', 'Green Table', 'Udon Miyako', 'Bistro Nami'];
+  await previewLines(page, names.join('\n'));
+  await getButton(page, 'Save 5 places').click();
+  await expect.poll(() => getRowNames(page)).toEqual(names);
 });
 
 test('a retry after a lost response reports the first attempt', async ({ scenario }) => {

@@ -68,6 +68,9 @@ test('importing a file', async ({ openApp, t }) => {
   await captureScreen(page, 'saved');
   await page.getByRole('tab').nth(1).click();
   await expect(page.getByRole('button', { name: t('imports:undo.action') })).toBeVisible();
+  await expect(page.getByText(t('imports:saved.all', { count: 5 }))).toBeHidden({
+    timeout: 10_000,
+  });
   await captureScreen(page, 'card');
 });
 

@@ -1,7 +1,7 @@
 import asyncio
 from contextlib import suppress
 from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_BZIP2, ZIP_DEFLATED, ZipFile
 
 import pytest
 from hypothesis import given
@@ -17,9 +17,9 @@ from tests.support.clients import encode_image, fetch_error
 from tests.support.fakes import FakePlaceProvider
 
 
-def compress_files(*files, name="list.csv"):
+def compress_files(*files, name="list.csv", method=ZIP_DEFLATED):
     output = BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+    with ZipFile(output, "w", method) as archive:
         for index, data in enumerate(files):
             archive.writestr(f"{index}/{name}", data)
     return output.getvalue()
@@ -34,6 +34,7 @@ BAD_FILES = {
     "photo": ("a.jpg", encode_image(), "import_unsupported"),
     "web page": ("a.html", "<html><p>Soba</p></html>", "import_unsupported"),
     "other JSON": ("a.json", '{"places": 1}', "import_unsupported"),
+    "bzip2 archive": ("a.zip", compress_files("A", method=ZIP_BZIP2), "import_unsupported"),
     "workbook": ("a.XLSX", ARCHIVE, "import_workbook"),
     "no header": ("a.csv", "Soba Hana,Ebisu\nCurry Kobo,Ginza", "import_no_name_column"),
     "unclosed quote": ("a.csv", 'Name,Note\nSoba,"Cold\nCurry,Hot', "import_damaged"),
@@ -60,6 +61,7 @@ BAD_FILES = {
         compress_files(*[""] * (limits.MAX_ARCHIVE_ENTRY_COUNT + 1)),
         "import_too_large",
     ),
+    "many lines": ("a.txt", "A" + "\n" * 100_000 + "B", "import_too_many_rows"),
     "many rows": ("a.csv", "Name\n" + "A\n" * (limits.MAX_ROW_COUNT + 1), "import_too_many_rows"),
 }
 FRAGMENTS = [

@@ -131,8 +131,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.screen,
-    paddingRight: spacing.xs,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
   search: { flex: 1 },

@@ -11,6 +11,9 @@ MAX_ARCHIVE_ENTRY_COUNT = 2000
 MAX_ARCHIVE_DEPTH = 2
 MAX_ELEMENT_DEPTH = 32
 MAX_ROW_COUNT = 10_000
+# These bound the work on a file that has few rows among much else.
+MAX_LINE_COUNT = 5 * MAX_ROW_COUNT
+MAX_ELEMENT_COUNT = 50 * MAX_ROW_COUNT
 MAX_SHORT_LINK_COUNT = 50
 
 
@@ -21,10 +24,10 @@ def enforce_byte_limit(byte_count: int, max_bytes: int) -> None:
         )
 
 
-def enforce_row_limit(row_count: int) -> None:
-    if row_count > MAX_ROW_COUNT:
+def enforce_row_limit(count: int, max_count: int = MAX_ROW_COUNT) -> None:
+    if count > max_count:
         raise TooLargeError(
-            ErrorCode.IMPORT_TOO_MANY_ROWS, f"The file has more than {MAX_ROW_COUNT} rows"
+            ErrorCode.IMPORT_TOO_MANY_ROWS, f"The file has over {max_count} rows, lines or elements"
         )
 
 

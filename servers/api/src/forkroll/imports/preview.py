@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 
 from forkroll.cities.models import City
 from forkroll.cities.schemas import CityResponse
@@ -20,6 +21,8 @@ from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescriptio
 from forkroll.restaurants.identity.index import Match, PlaceIndex
 from forkroll.restaurants.service import count_free_slots
 
+# One file at a time, because parsing the largest takes a few hundred megabytes.
+READER = ThreadPoolExecutor(max_workers=1, thread_name_prefix="list-reader")
 # The lookup has already taken these from the file, or replaced them with the catalog's.
 RESOLVED_FIELDS = {"name", "address", "lat", "lng"}
 
@@ -90,7 +93,7 @@ async def preview_import(
     city = await access.session.get_one(City, access.city_id)
     # Frees the connection while the file is read and its short links are followed.
     await access.work.commit()
-    entries = await asyncio.to_thread(read_file, data, file_name)
+    entries = await asyncio.get_running_loop().run_in_executor(READER, read_file, data, file_name)
     drafts = await asyncio.to_thread(build_drafts, entries, await read_links(provider, entries))
 
     place_drafts = [draft for draft in drafts if draft.row.status is not RowStatus.SKIPPED]

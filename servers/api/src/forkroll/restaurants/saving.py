@@ -109,8 +109,9 @@ async def store_restaurants(
     restaurants: dict[UUID, Restaurant] = {}
     notes = {}
     for index, (request, match) in enumerate(zip(requests, matches, strict=True)):
-        # The list is newest first, so earlier times keep the order of `requests`.
-        restaurant = _build_restaurant(access, request.place, now - timedelta(microseconds=index))
+        # The list is newest first, so earlier times keep the order of `requests`. The app compares
+        # whole milliseconds.
+        restaurant = _build_restaurant(access, request.place, now - timedelta(milliseconds=index))
         # Several branches can resemble one removed entry, and only the first takes it.
         if match and (match.item not in restaurants or match.likelihood is Likelihood.CERTAIN):
             restaurant = _restore_entry(removed_by_id[match.item], restaurant)

@@ -19,7 +19,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { getFullName } from '../../../utils/restaurantName';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { useBubbleStyles } from '../rows/bubbleStyles';
 
 export function ImportCard({ message }: { message: PlacesImportedMessage }): ReactElement {
@@ -37,7 +37,7 @@ export function ImportCard({ message }: { message: PlacesImportedMessage }): Rea
   const otherCount = placeImport.savedCount - placeImport.restaurants.length;
   const names = joinDetails([
     ...placeImport.restaurants.map(getFullName),
-    otherCount > 0 && t('card.others', { otherCount }),
+    otherCount > 0 && preventLineBreaks(t('card.others', { otherCount })),
   ]);
 
   async function handleUndo(): Promise<void> {

@@ -1,6 +1,5 @@
 """Recognizes a file by its content, and reads the entries of every list in it."""
 
-import lzma
 import re
 import zlib
 from collections.abc import Iterator
@@ -8,7 +7,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from itertools import islice
 from pathlib import PurePosixPath
-from zipfile import BadZipFile, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile
 
 import chardet
 
@@ -32,16 +31,8 @@ TABLE_SUFFIXES = {".csv", ".tsv"}
 ARCHIVED_SUFFIXES = {".csv", ".json", ".geojson", ".kml", ".kmz", ".zip"}
 WORKBOOK_SUFFIXES = {".xls", ".xlsx", ".numbers", ".ods"}
 MAX_LIST_NAME_LENGTH = 100
-# `RuntimeError` stands for a password or an unknown compression method.
-ARCHIVE_ERRORS = (
-    BadZipFile,
-    EOFError,
-    OSError,
-    RuntimeError,
-    ValueError,
-    zlib.error,
-    lzma.LZMAError,
-)
+# `RuntimeError` stands for a password.
+ARCHIVE_ERRORS = (BadZipFile, EOFError, OSError, RuntimeError, ValueError, zlib.error)
 # Takeout's ZIP also holds files that are not lists.
 NOT_A_LIST_CODES = {ErrorCode.IMPORT_UNSUPPORTED, ErrorCode.IMPORT_NO_NAME_COLUMN}
 
@@ -114,6 +105,11 @@ def _extract_files(data: bytes, budget: ArchiveBudget) -> Iterator[tuple[PurePos
                 if path.suffix.lower() in ARCHIVED_SUFFIXES and not path.name.startswith("."):
                     budget.byte_count += info.file_size
                     limits.enforce_byte_limit(budget.byte_count, limits.MAX_LIST_BYTES)
+                    # `zipfile` does not bound what the other methods expand to.
+                    if info.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
+                        raise UnprocessableError(
+                            ErrorCode.IMPORT_UNSUPPORTED, "The archive does not use Deflate"
+                        )
                     with archive.open(info) as file:
                         # With a size, a false `file_size` cannot make the file expand further.
                         yield path, file.read(info.file_size)

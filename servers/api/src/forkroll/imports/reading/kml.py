@@ -11,7 +11,13 @@ from inscriptis import get_text
 
 from forkroll.core.errors import ErrorCode, UnprocessableError
 from forkroll.imports.columns import Column, find_column
-from forkroll.imports.limits import MAX_ELEMENT_DEPTH, build_damage_error, build_depth_error
+from forkroll.imports.limits import (
+    MAX_ELEMENT_COUNT,
+    MAX_ELEMENT_DEPTH,
+    build_damage_error,
+    build_depth_error,
+    enforce_row_limit,
+)
 from forkroll.imports.reading.entries import MAX_VALUE_LENGTH, ListEntry
 
 _HTML_TAG = re.compile(r"</?[a-zA-Z][^<>]*>")
@@ -61,7 +67,8 @@ def _parse_elements(text: str) -> Iterator[tuple[str, Element]]:
 
 def read_kml(text: str) -> Iterator[ListEntry]:
     names = set()
-    for name, element in _parse_elements(text):
+    for count, (name, element) in enumerate(_parse_elements(text), start=1):
+        enforce_row_limit(count, MAX_ELEMENT_COUNT)
         names.add(name)
         if name == "Placemark":
             yield _read_placemark(element)

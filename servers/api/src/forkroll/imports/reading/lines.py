@@ -6,6 +6,7 @@ from io import StringIO
 
 from forkroll.core.text import clean_line
 from forkroll.imports.columns import Column
+from forkroll.imports.limits import MAX_LINE_COUNT, enforce_row_limit
 from forkroll.imports.reading.entries import MAX_VALUE_LENGTH, ListEntry
 from forkroll.places.links.addresses import is_address_line, split_at_address
 from forkroll.places.links.extraction import find_urls
@@ -32,6 +33,7 @@ def _read_line(line: str) -> Iterator[ListEntry]:
 
 
 def read_lines(text: str) -> Iterator[ListEntry]:
+    enforce_row_limit(text.count("\n"), MAX_LINE_COUNT)
     # The entry that the next line can add an address or a link to.
     open_entry: ListEntry | None = None
     for raw_line in StringIO(text):
