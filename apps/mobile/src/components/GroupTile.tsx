@@ -1,3 +1,4 @@
+import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
 import { faBowlFood } from '@fortawesome/free-solid-svg-icons/faBowlFood';
 import { faBowlRice } from '@fortawesome/free-solid-svg-icons/faBowlRice';
 import { faBurger } from '@fortawesome/free-solid-svg-icons/faBurger';
@@ -13,8 +14,8 @@ import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { faWineGlass } from '@fortawesome/free-solid-svg-icons/faWineGlass';
 import type { ReactElement } from 'react';
 
+import type { Hue } from '../theme/colors';
 import { selectByHash } from '../utils/hash';
-import type { TileAppearance } from '../utils/tagAppearances';
 import { IconTile } from './IconTile';
 
 const GROUP_APPEARANCES = [
@@ -39,6 +40,6 @@ interface GroupTileProps {
 }
 
 export function GroupTile({ groupId, size = 52 }: GroupTileProps): ReactElement {
-  const appearance = selectByHash<TileAppearance>(GROUP_APPEARANCES, groupId);
+  const appearance = selectByHash<{ icon: IconDefinition; hue: Hue }>(GROUP_APPEARANCES, groupId);
   return <IconTile {...appearance} size={size} />;
 }

@@ -52,7 +52,8 @@ const useStyles = createThemedStyles(({ colors, shadows, spacing }) => ({
     alignSelf: 'center',
     // Android draws a marker into a bitmap of its bounds, which must include the shadow.
     margin: spacing.xs,
-    padding: BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.onFill,
     backgroundColor: colors.onFill,
     boxShadow: shadows.raised,
   },
@@ -62,8 +63,7 @@ const useStyles = createThemedStyles(({ colors, shadows, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 20,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.onFill,
+    paddingHorizontal: BORDER_WIDTH,
     backgroundColor: colors.primaryFill,
   },
   // The padding balances the label, so that the tile stays centered on its coordinate.
@@ -76,5 +76,5 @@ const useStyles = createThemedStyles(({ colors, shadows, spacing }) => ({
     borderRadius: LABEL_HEIGHT / 2,
     backgroundColor: colors.card,
   },
-  selected: { backgroundColor: colors.primaryFill },
+  selected: { borderColor: colors.primaryFill },
 }));

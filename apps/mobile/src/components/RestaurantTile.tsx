@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { getRestaurantAppearance, type TaggedRestaurant } from '../utils/tags';
-import { IconTile } from './IconTile';
+import { EmojiPicture } from './EmojiPicture';
+import { TILE_RADIUS_RATIO } from './IconTile';
+
+const EMOJI_SIZE_RATIO = 0.56;
+const MAX_RADIUS = 18;
 
 interface RestaurantTileProps {
   restaurant: TaggedRestaurant;
@@ -9,5 +13,12 @@ interface RestaurantTileProps {
 }
 
 export function RestaurantTile({ restaurant, size = 56 }: RestaurantTileProps): ReactElement {
-  return <IconTile {...getRestaurantAppearance(restaurant)} size={size} />;
+  const borderRadius = Math.min(size * TILE_RADIUS_RATIO, MAX_RADIUS);
+  return (
+    <EmojiPicture
+      {...getRestaurantAppearance(restaurant)}
+      emojiSize={Math.round(size * EMOJI_SIZE_RATIO)}
+      style={{ width: size, height: size, borderRadius }}
+    />
+  );
 }

@@ -4,8 +4,14 @@ import { resolve } from 'node:path';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { applyLanguage } from '../i18n/i18n';
-import { TAG_APPEARANCES } from './tagAppearances';
-import { getRestaurantAppearance, getTagLabels, resolveTag, useTagLabel } from './tags';
+import {
+  getRestaurantAppearance,
+  getRestaurantTags,
+  getTagLabels,
+  resolveTag,
+  TAG_APPEARANCES,
+  useTagLabel,
+} from './tags';
 
 beforeEach(() => applyLanguage('en'));
 
@@ -68,3 +74,15 @@ test.each([null, 'restaurant', 'finnish'])(
     );
   },
 );
+
+test('the generic cuisine is not a tag', () => {
+  expect(getRestaurantTags({ cuisine: 'restaurant', tags: ['cheap'] })).toEqual(['cheap']);
+});
+
+test('places without a cuisine differ in hue', () => {
+  const names = ['Koharu', 'Forno Piccolo', 'Green Table', '蜀香楼', 'Curry Kobo'];
+
+  const hues = names.map((name) => getRestaurantAppearance({ name }).hue);
+
+  expect(new Set(hues).size).toBeGreaterThan(2);
+});

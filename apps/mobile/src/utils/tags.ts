@@ -2,13 +2,26 @@ import { useCallback } from 'react';
 
 import { resources } from '../i18n/i18n';
 import { type Language, LANGUAGES } from '../i18n/language';
+import type { en } from '../i18n/locales/en';
 import { useLanguage } from '../i18n/useLanguage';
-import { HUES } from '../theme/colors';
+import { APPEARANCES } from '../services/api/generatedAppearances';
+import { type Hue, HUES } from '../theme/colors';
 import { selectByHash } from './hash';
-import { TAG_APPEARANCES, type TagKey, type TileAppearance } from './tagAppearances';
 import { isBlank, normalizeForSearch } from './text';
 
+type TagKey = keyof typeof en.tags;
+
+export interface TileAppearance {
+  emoji: string;
+  hue: Hue;
+}
+
+export const TAG_APPEARANCES: Record<TagKey, TileAppearance> = APPEARANCES;
+/** The OpenStreetMap amenity, which stands for an unknown cuisine. */
+const GENERIC_CUISINE = 'restaurant';
+
 export interface TaggedRestaurant {
+  name?: string | null;
   /** One lower-case OpenStreetMap value, or free text. */
   cuisine?: string | null;
   tags?: readonly string[];
@@ -71,19 +84,14 @@ export function splitTags(typedText: string): string[] {
     .map(resolveTag);
 }
 
-/** Returns the cuisine followed by the tags, without duplicates. */
+/** Returns the cuisine followed by the tags, without duplicates or the generic cuisine. */
 export function getRestaurantTags({ cuisine, tags = [] }: TaggedRestaurant): string[] {
-  return [...new Set(cuisine ? [cuisine, ...tags] : tags)];
+  return [...new Set(cuisine ? [cuisine, ...tags] : tags)].filter((tag) => tag !== GENERIC_CUISINE);
 }
 
 export function getRestaurantAppearance(restaurant: TaggedRestaurant): TileAppearance {
-  // The amenity `restaurant` stands for an unknown cuisine, so any other tag is more specific.
-  const tags = getRestaurantTags(restaurant).filter((tag) => tag !== 'restaurant');
-  const knownTag = tags.find(isTagKey);
-  if (knownTag !== undefined) {
-    return TAG_APPEARANCES[knownTag];
-  }
-  const [firstTag] = tags;
-  const { icon, hue } = TAG_APPEARANCES.restaurant;
-  return { icon, hue: firstTag === undefined ? hue : selectByHash(HUES, firstTag) };
+  const knownTag = getRestaurantTags(restaurant).find(isTagKey);
+  if (knownTag !== undefined) return TAG_APPEARANCES[knownTag];
+  // Many imported places have no cuisine, so the name varies their hue.
+  return { ...TAG_APPEARANCES[GENERIC_CUISINE], hue: selectByHash(HUES, restaurant.name ?? '') };
 }

@@ -1,13 +1,10 @@
-import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../theme/useTheme';
 import { getRestaurantAppearance, type TaggedRestaurant } from '../../utils/tags';
-import { Gradient } from '../Gradient';
-import { Icon } from '../Icon';
+import { EmojiPicture } from '../EmojiPicture';
 
-const ICON_SIZE_RATIO = 0.46;
+const EMOJI_SIZE_RATIO = 0.6;
+const UNDECIDED_APPEARANCE = { emoji: '🎲', hue: 'blue' } as const;
 
 interface PlanCoverProps {
   restaurant: TaggedRestaurant | null;
@@ -17,18 +14,11 @@ interface PlanCoverProps {
 }
 
 export function PlanCover({ restaurant, height, topInset = 0 }: PlanCoverProps): ReactElement {
-  const { gradients } = useTheme();
-  const appearance = restaurant && getRestaurantAppearance(restaurant);
   return (
-    <View style={[styles.cover, { height: height + topInset, paddingTop: topInset }]}>
-      <Gradient colors={gradients[appearance?.hue ?? 'blue']} />
-      <Icon
-        icon={appearance?.icon ?? faCalendarDay}
-        size={height * ICON_SIZE_RATIO}
-        color="onFill"
-      />
-    </View>
+    <EmojiPicture
+      {...(restaurant ? getRestaurantAppearance(restaurant) : UNDECIDED_APPEARANCE)}
+      emojiSize={Math.round(height * EMOJI_SIZE_RATIO)}
+      style={{ height: height + topInset, paddingTop: topInset }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ cover: { alignItems: 'center', justifyContent: 'center' } });
