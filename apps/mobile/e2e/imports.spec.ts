@@ -5,7 +5,13 @@ import { createGroup, saveRestaurant, sendMessage } from './support/api';
 import { createTwoMemberGroup } from './support/chat';
 import { getVisibleText, listRestaurants } from './support/detail';
 import { getToast, openGroup } from './support/groups';
-import { buildTakeoutList, chooseFile, DROPPED_PIN_ROW, LIST_LINK } from './support/imports';
+import {
+  buildTakeoutList,
+  chooseFile,
+  DROPPED_PIN_ROW,
+  LIST_LINK,
+  TAKEOUT_ARCHIVE,
+} from './support/imports';
 import { waitForConnection } from './support/realtime';
 import {
   createGroupWithRestaurants,
@@ -79,6 +85,14 @@ test('a dropped pin is saved under the typed name, with its note', async ({ scen
   await getButton(page, 'Save 1 place').click();
   await expect(getRow(page, 'Taiyaki Wakaba')).toContainText('Taiyaki stall');
   expect(await listRestaurants(mei, group)).toMatchObject([{ lat: 35.6581 }]);
+});
+
+test('a list of a Takeout archive can be left out', async ({ scenario: { phone, page } }) => {
+  await chooseFile(phone, 'takeout.zip', TAKEOUT_ARCHIVE);
+  await previewFile(page);
+  await expect(getButton(page, 'Save 6 places')).toBeVisible();
+  await page.getByText('Want to go').click();
+  await expect(getButton(page, 'Save 2 places')).toBeVisible();
 });
 
 test('only the ticked lines are saved', async ({ scenario: { mei, group, page } }) => {

@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import { callApi, createGroup, saveRestaurant } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { createTwoMemberGroup } from '../support/chat';
-import { buildTakeoutList, chooseFile, DROPPED_PIN_ROW, LIST_LINK } from '../support/imports';
+import {
+  buildTakeoutList,
+  chooseFile,
+  DROPPED_PIN_ROW,
+  LIST_LINK,
+  TAKEOUT_ARCHIVE,
+} from '../support/imports';
 import {
   createGroupWithRestaurants,
   FORNO,
@@ -43,6 +49,12 @@ test('importing a file', async ({ openApp, t }) => {
   await pressButton(page, t('imports:source.chooseFile'));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'bad-file');
+
+  await chooseFile(phone, 'takeout.zip', TAKEOUT_ARCHIVE);
+  await pressButton(page, t('imports:source.chooseFile'));
+  await page.getByText('Favorites').click();
+  await captureScreen(page, 'archive');
+  await pressButton(page, t('common:back'));
 
   await saveRestaurant(kenji, group, FORNO);
   await chooseFile(phone, 'Tokyo food.csv', TAKEOUT_LIST);

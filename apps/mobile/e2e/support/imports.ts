@@ -1,8 +1,14 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { Phone } from './Phone';
 
-/** Makes `text` the file that the picker returns. */
-export function chooseFile(phone: Phone, name: string, text: string): Promise<void> {
-  const data = Buffer.from(text);
+/** The lists Want to go, Favorites and Saved Places, with 4, 1 and 1 ready places. */
+export const TAKEOUT_ARCHIVE = readFileSync(join(__dirname, 'takeout.zip'));
+
+/** Makes `content` the file that the picker returns. */
+export function chooseFile(phone: Phone, name: string, content: string | Buffer): Promise<void> {
+  const data = Buffer.from(content);
   const uri = `data:text/plain;base64,${data.toString('base64')}`;
   return phone.setDeviceState({
     chosenFile: { uri, name, mimeType: 'text/plain', byteCount: data.length },
