@@ -62,7 +62,7 @@ async def test_code_fence_around_a_table_is_ignored(read_rows):
 async def test_own_spreadsheet_keeps_a_row_with_a_web_link(read_rows):
     [row] = await read_rows("Name,Link\nSoba Hana,https://example.com/menu", "list.csv")
 
-    assert (row["status"], row["facts"]) == ("ready", {"website": "https://example.com/menu"})
+    assert (row["status"], row["place"]["sourceUrl"]) == ("ready", "https://example.com/menu")
 
 
 async def test_tips_column_stays_private(read_rows):

@@ -81,10 +81,8 @@ def _parse_coordinate(row: ImportRow, entry: ListEntry) -> Coordinate | None:
     return None
 
 
-def _add_facts(row: ImportRow, entry: ListEntry, link: EntryLink) -> None:
+def _add_facts(row: ImportRow, entry: ListEntry) -> None:
     texts = {column: text for column, text in entry.values.items() if column in FACT_FIELDS}
-    if link.url and link.failure is RowReason.NOT_A_PLACE and row.place.source_url is None:
-        texts.setdefault(Column.WEBSITE, link.url.text)
     if texts:
         facts, is_valid = parse_facts(texts)
         row.facts = RestaurantFacts.model_validate(facts)
@@ -127,7 +125,7 @@ def _build_draft(entry: ListEntry, link: EntryLink) -> RowDraft:
         place.source_url = link.url.text
     row.note = _shorten_text(row, entry.get_value(Column.NOTE), MAX_NOTE_LENGTH)
     row.tags = _parse_tags(row, entry.get_value(Column.TAGS))
-    _add_facts(row, entry, link)
+    _add_facts(row, entry)
     if reason := _find_skip_reason(entry, link, place):
         row.status, row.reason = RowStatus.SKIPPED, reason
         row.source_text = (link.url.text if link.url else row.note)[:MAX_NAME_LENGTH] or None
