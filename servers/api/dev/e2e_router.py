@@ -1,6 +1,6 @@
 """Set-up routes for the end-to-end tests. Only `dev.e2e` serves them."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -21,6 +21,10 @@ from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.membership.models import Membership
 from forkroll.polls.models import Poll
+from forkroll.plans.models import Plan
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
+from forkroll.membership.access import lock_group
 
 router = APIRouter(prefix="/e2e")
 
@@ -110,3 +114,14 @@ async def set_poll_deadline(
         .values(closes_at=func.now() + timedelta(seconds=seconds))
     )
     work.add_job(Job.CLOSE_DUE_POLLS)
+
+
+@router.put("/plans/{plan_id}/start", status_code=204)
+async def set_plan_start(
+    plan_id: UUID, seconds: Annotated[float, Body(embed=True)], work: Work
+) -> None:
+    """Unlike a move, it accepts a past time and keeps the RSVPs."""
+    plan = await work.session.get_one(Plan, plan_id)
+    group = await lock_group(work, plan.group_id)
+    plan.starts_at = datetime.now(UTC) + timedelta(seconds=seconds)
+    await record_change(group, EntityType.PLAN, plan_id)
