@@ -12,6 +12,8 @@ from dev.seed.loading import seed_users_and_groups
 from dev.seed.users import PASSWORD, build_user
 from forkroll.accounts.models import User
 from forkroll.accounts.sessions import start_session
+from forkroll.changes.models import EntityType
+from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
 from forkroll.config import Settings
 from forkroll.core.injection import AppSettings, FileStorage, Work
@@ -19,12 +21,10 @@ from forkroll.core.jobs import Job
 from forkroll.core.schemas import Schema
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.invite_codes import generate_invite_code
-from forkroll.membership.models import Membership
-from forkroll.polls.models import Poll
-from forkroll.plans.models import Plan
-from forkroll.changes.models import EntityType
-from forkroll.changes.recording import record_change
 from forkroll.membership.access import lock_group
+from forkroll.membership.models import Membership
+from forkroll.plans.models import Plan
+from forkroll.polls.models import Poll
 
 router = APIRouter(prefix="/e2e")
 

@@ -39,7 +39,11 @@ test('a plan from a roll to the visit', async ({ openApp, t }) => {
   const { mei, kenji, yuna, wei, group, ramen } = await createDinnerClub();
   const pick = await createPick(kenji, group);
   const note = 'Booked for 7 under Sato';
-  const plan = await createPlan(kenji, group, { restaurantId: ramen.id, pickMessageId: pick.id, note });
+  const plan = await createPlan(kenji, group, {
+    restaurantId: ramen.id,
+    pickMessageId: pick.id,
+    note,
+  });
   await setRsvp(yuna, plan, 'going', 2);
   await setRsvp(wei, plan, 'maybe');
   await sendMessage(yuna, group, 'Which exit do we meet at?');
@@ -80,7 +84,11 @@ test('making, moving and cancelling a plan as a traveller', async ({ openApp, t 
   await openGroup(page, group, t('groups:tabs.chat'));
   await captureScreen(page, 'result');
   await getButton(page, t('plan:letsGo')).click();
-  await page.getByRole('group', { name: t('plan:form.when') }).getByRole('button').last().click();
+  await page
+    .getByRole('group', { name: t('plan:form.when') })
+    .getByRole('button')
+    .last()
+    .click();
   await captureScreen(page, 'form');
   await getField(page, t('plan:form.note')).fill('West exit, by the statue');
   await getButton(page, t('plan:form.create')).click();
@@ -114,7 +122,8 @@ test('a plan whose place a vote chooses', async ({ openApp, t }) => {
   let restore = async () => {};
   const phone = await openApp(mei, {
     ...IN_TOKYO,
-    beforeLaunch: async (launched) => (restore = await launched.failRequests('GET /groups/*/plans/*')),
+    beforeLaunch: async (launched) =>
+      (restore = await launched.failRequests('GET /groups/*/plans/*')),
   });
   const { page } = phone;
   await getButton(page, NAMES[1]).scrollIntoViewIfNeeded();
@@ -125,9 +134,14 @@ test('a plan whose place a vote chooses', async ({ openApp, t }) => {
   await expect(getOption(page, NAMES[0])).toBeVisible();
   await captureScreen(page, 'vote');
   await getButton(page, t('common:back')).click();
-  await getPinnedBar(page).getByRole('button', { name: t('plan:agenda') }).click();
+  await getPinnedBar(page)
+    .getByRole('button', { name: t('plan:agenda') })
+    .click();
   await captureScreen(page, 'agenda');
-  await page.getByRole('dialog').getByRole('button', { name: t('plan:undecided') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('plan:undecided') })
+    .click();
   await expect(getButton(page, t('common:retry'))).toBeVisible();
   await captureScreen(page, 'error');
   await restore();

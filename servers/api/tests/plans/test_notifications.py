@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.clients import read_json
-from tests.support.plans import build_start_time, post_plan, set_start_time
+from tests.support.plans import build_start_time, create_plan, post_plan, set_start_time
 
 
 @pytest.fixture
@@ -79,3 +79,17 @@ async def test_text_has_the_time_of_the_city(
 
     [notification] = await list_pending()
     assert expected_time in " ".join(notification["body"].split())
+
+
+@pytest.mark.parametrize(("is_attendee", "expected_count"), [(True, 1), (False, 0)])
+async def test_only_an_attendee_is_invited_to_rate(
+    list_pending, group, owner, member, restaurant, is_attendee, expected_count
+):
+    path = await create_plan(
+        group, owner, restaurantId=restaurant["id"], startsAt=build_start_time()
+    )
+
+    await member.put(f"{path}/outcome", isVisited=True, memberIds=[owner.id] if is_attendee else [])
+
+    bodies = [notification["body"] for notification in await list_pending()]
+    assert bodies == ["How was Forno Piccolo? Rate it for the group."] * expected_count

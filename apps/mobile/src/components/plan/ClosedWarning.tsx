@@ -23,6 +23,6 @@ export function ClosedWarning({ restaurant, city, startTime }: ClosedWarningProp
   const week = parseHours(restaurant.hours);
   const shifts = week[findTodayIndex(week, city, startTime)] ?? [];
   const hours = shifts.map(formatShift).join(t('facts:listSeparator'));
-  const message = hours ? t('hours.closedThen', { hours }) : t('hours.closedThatDay');
+  const message = hours ? t('hours.closedAtTime', { hours }) : t('hours.closedThatDay');
   return <InlineAlert tone="warning" message={message} />;
 }

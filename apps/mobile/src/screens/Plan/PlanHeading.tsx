@@ -43,7 +43,7 @@ export function PlanHeading({ group, plan, saved, isAnswerable }: PlanHeadingPro
         {isOpen && Boolean(subtitle) && ' · '}
         {isOpen && (
           <Text color="successText" style={styles.strong}>
-            {t('hours.openThen')}
+            {t('hours.open')}
           </Text>
         )}
       </Text>
@@ -61,7 +61,7 @@ export function PlanHeading({ group, plan, saved, isAnswerable }: PlanHeadingPro
       </Text>
       {saved ? (
         <PressableArea
-          label={joinDetails([title, subtitle, isOpen && t('hours.openThen')])}
+          label={joinDetails([title, subtitle, isOpen && t('hours.open')])}
           onPress={() =>
             navigation.navigate('RestaurantDetail', { groupId: group.id, restaurantId: saved.id })
           }

@@ -15,6 +15,7 @@ const NOTIFICATION: NotificationResponse = {
   id: 'notification-1',
   groupId: 'group-1',
   channel: 'messages',
+  planId: null,
   target: 'chat',
   title: 'Ramen Club',
   body: 'Kenji: Lunch?',

@@ -14,8 +14,8 @@ export interface PlanZone {
 
 /** Every text is in the city's zone, and names it if the device's clock differs at that instant. */
 export interface PlanTimeFormatter {
-  /** "7:30 PM" or "7:30 PM Tokyo time" */
-  formatTime(startsAt: Timestamp): string;
+  /** Whether the texts for `startsAt` name the zone, as in "7:30 PM Tokyo time". */
+  hasZoneName(startsAt: Timestamp): boolean;
   /** "Tonight, 7:30 PM", "Fri 7:30 PM" within a week, and otherwise as `formatAbsolute`. */
   formatRelative(startsAt: Timestamp): string;
   /** "Fri, Jan 15, 7:30 PM" */
@@ -44,10 +44,14 @@ export function createPlanTimeFormatter(
   const localize = (timestamp: Timestamp): Moment =>
     toCityMoment(timeZone, timestamp).locale(MOMENT_LOCALES[language]);
 
+  function hasZoneName(startsAt: Timestamp): boolean {
+    return localize(startsAt).utcOffset() !== moment(startsAt).utcOffset();
+  }
+
   function formatTime(startsAt: Timestamp): string {
     const start = localize(startsAt);
     const time = preventLineBreaks(start.format('LT'));
-    if (start.utcOffset() === moment(startsAt).utcOffset()) return time;
+    if (!hasZoneName(startsAt)) return time;
     return cityName
       ? t('time.inCity', { time, city: cityName })
       : `${time} ${start.format('[GMT]Z')}`;
@@ -80,5 +84,5 @@ export function createPlanTimeFormatter(
     return joinDetails([formatDate(startsAt, patterns.longDay), formatTime(startsAt)]);
   }
 
-  return { formatTime, formatRelative, formatAbsolute, formatLong };
+  return { hasZoneName, formatRelative, formatAbsolute, formatLong };
 }

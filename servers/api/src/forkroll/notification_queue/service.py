@@ -34,6 +34,8 @@ def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
     match message:
         case TextMessage() | PhotoMessage():
             return NotificationChannel.MESSAGES
+        case PlanMessage(system_type=SystemMessageType.PLAN_VISITED):
+            return None  # See `queue_rating_invitations`.
         case PlanMessage() | PickMessage(plan_id=UUID()):
             return NotificationChannel.PLANS
         case PickMessage() | PollMessage() | RestaurantSavedMessage() | PlacesImportedMessage():

@@ -8,6 +8,7 @@ from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
 from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.membership.access import GroupAccess
+from forkroll.notification_queue.plans import queue_rating_invitations
 from forkroll.plans.models import Plan, PlanStatus
 from forkroll.plans.publishing import get_time_zone, post_plan_message
 from forkroll.plans.queries import get_plan, reject_closed_plan, require_plan
@@ -15,8 +16,8 @@ from forkroll.plans.schemas import PlanResponse, RecordOutcomeRequest
 from forkroll.restaurants.visits.service import add_attendees, store_visit
 from forkroll.schemas.messages import SystemMessageType
 
-# The app offers the question from the start time by its estimate of the server's clock.
-CLOCK_TOLERANCE = timedelta(minutes=1)
+# The app asks from the start time by the device's clock, which can be ahead.
+CLOCK_TOLERANCE = timedelta(minutes=5)
 
 
 async def record_plan_visit(access: GroupAccess, plan: Plan, request: RecordOutcomeRequest) -> None:
@@ -28,7 +29,9 @@ async def record_plan_visit(access: GroupAccess, plan: Plan, request: RecordOutc
     await add_attendees(access, visit, request.member_ids, request.guest_count)
     plan.status = PlanStatus.VISITED
     plan.visit_id = visit.id
-    await post_plan_message(access, plan, access.user.id, SystemMessageType.PLAN_VISITED)
+    message = await post_plan_message(access, plan, access.user.id, SystemMessageType.PLAN_VISITED)
+    attendee_ids = set(request.member_ids) & set(access.member_ids)
+    queue_rating_invitations(access.work, message, plan.id, attendee_ids - {access.user.id})
 
 
 async def record_outcome(

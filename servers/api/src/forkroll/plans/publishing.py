@@ -10,7 +10,13 @@ from forkroll.cities.models import City
 from forkroll.membership.access import GroupContext
 from forkroll.plans.models import Plan
 from forkroll.restaurants.models import Restaurant
-from forkroll.schemas.messages import MessageRestaurant, PlanContent, PlanEventType, PlanTime
+from forkroll.schemas.messages import (
+    MessageResponse,
+    MessageRestaurant,
+    PlanContent,
+    PlanEventType,
+    PlanTime,
+)
 
 
 async def get_time_zone(group: GroupContext) -> str:
@@ -34,7 +40,7 @@ async def post_plan_message(
     sender_id: UUID | None,
     system_type: PlanEventType,
     client_message_id: UUID | None = None,
-) -> None:
+) -> MessageResponse:
     restaurant = await find_plan_restaurant(group, plan)
     content = PlanContent(
         system_type=system_type,
@@ -42,4 +48,4 @@ async def post_plan_message(
         plan_time=PlanTime(starts_at=plan.starts_at, time_zone=await get_time_zone(group)),
         restaurant=MessageRestaurant.model_validate(restaurant) if restaurant else None,
     )
-    await post_message(group, sender_id, content, client_message_id)
+    return await post_message(group, sender_id, content, client_message_id)

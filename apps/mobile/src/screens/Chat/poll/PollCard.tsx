@@ -69,8 +69,10 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
   const styles = useStyles();
   const { poll, ...actions } = usePollActions(props.groupId, props.poll);
   const { voterCount, isClosed } = poll;
+  const group = useGroup(props.groupId);
+  const plan = group?.plans.find(({ pollId }) => pollId === poll.id);
   // The cached group can lag a vote by a new member.
-  const memberCount = Math.max(voterCount, useGroup(props.groupId)?.memberCount ?? 0);
+  const memberCount = Math.max(voterCount, group?.memberCount ?? 0);
   const seconds = useRemainingSeconds(poll.closesAt, !isClosed);
   const formatTimeLeft = useTimeLeftFormatter();
   const isOpen = !isClosed && seconds > 0;
@@ -100,6 +102,7 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
         <PollOptionRow
           key={option.restaurant.id}
           groupId={props.groupId}
+          startsAt={plan?.startsAt}
           option={option}
           voterCount={voterCount}
           isOpen={isOpen}

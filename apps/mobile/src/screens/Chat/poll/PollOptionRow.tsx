@@ -28,6 +28,8 @@ export const OPTION_HEIGHT = 52;
 
 interface PollOptionRowProps {
   groupId: string;
+  /** The time of the plan whose restaurant the poll chooses. */
+  startsAt?: string;
   option: PollOptionResponse;
   voterCount: number;
   isOpen: boolean;
@@ -45,6 +47,7 @@ function getExclusion(option: PollOptionResponse): 'removed' | 'ownVeto' | 'veto
 
 export function PollOptionRow({
   groupId,
+  startsAt,
   option,
   voterCount,
   isOpen,
@@ -66,7 +69,7 @@ export function PollOptionRow({
   const isChecked = option.hasOwnVote && !exclusion;
   // Another member's veto can be withdrawn, so it does not replace the viewer's own.
   const hasVetoButton = hasOwnVeto || !option.isRemoved;
-  const facts = useRestaurantFacts(groupId, saved);
+  const facts = useRestaurantFacts(groupId, saved, startsAt);
   const rating = saved?.averageRating?.toFixed(1);
 
   return (

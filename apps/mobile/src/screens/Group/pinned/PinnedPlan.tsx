@@ -26,10 +26,17 @@ export function PinnedPlan({
 }: GroupPlan & { onOpen: () => void }): ReactElement {
   const { t } = useTranslation('plan');
   const restaurant = useRestaurant(group.id, plan.restaurant?.id) ?? plan.restaurant;
-  const time = usePlanTimeFormatter(group.city).formatRelative(plan.startsAt);
+  const { formatRelative, hasZoneName } = usePlanTimeFormatter(group.city);
+  const time = formatRelative(plan.startsAt);
   const title = usePlanTitle()(plan);
   const headcount = useHeadcountText(plan);
   const hasEnded = usePlanPhase(plan) === 'ended';
+
+  function selectTexts(): { title: string; subtitle: string } {
+    // A time with its zone's name leaves no room on its line.
+    if (hasEnded || hasZoneName(plan.startsAt)) return { title, subtitle: time };
+    return { title: joinDetails([time, title]), subtitle: headcount };
+  }
 
   return (
     <>
@@ -41,8 +48,7 @@ export function PinnedPlan({
             <IconTile icon={faCalendarDay} hue="blue" size={PINNED_TILE_SIZE} />
           )
         }
-        title={hasEnded ? title : time}
-        subtitle={hasEnded ? time : joinDetails([title, headcount])}
+        {...selectTexts()}
         onPress={onOpen}
       />
       {hasEnded ? (
