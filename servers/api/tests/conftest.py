@@ -18,6 +18,7 @@ from harness.waiting import TIMEOUT_SECONDS
 from tests.support.clients import create_id
 from tests.support.fakes import FakeMailer, FakePlaceProvider, RecordingPushGateway
 from tests.support.server import start_server
+from tests.support.smtp import SmtpInbox, start_smtp_server
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -73,6 +74,14 @@ async def running_server(settings, dependencies):
 async def server(running_server):
     yield running_server
     await running_server.close_sockets()
+
+
+@pytest.fixture(scope="session")
+def smtp_inbox():
+    inbox = SmtpInbox()
+    with start_smtp_server(inbox) as controller:
+        inbox.port = controller.port
+        yield inbox
 
 
 @pytest.fixture

@@ -12,6 +12,8 @@ export function createTestUser(overrides: Partial<AccountResponse> = {}): Accoun
     notifyRequests: true,
     notifyMessages: true,
     notifyPlans: true,
+    notifyByMail: true,
+    blockedUserIds: [],
     autoCity: true,
     createdAt: '2026-01-01T00:00:00Z',
     ...overrides,

@@ -30,6 +30,7 @@ from forkroll.groups.joining_router import router as joining_router
 from forkroll.groups.router import router as groups_router
 from forkroll.health import router as health_router
 from forkroll.imports.router import router as imports_router
+from forkroll.moderation.router import router as moderation_router
 from forkroll.notifications.router import router as notifications_router
 from forkroll.photos.router import router as photos_router
 from forkroll.picks.router import router as picks_router
@@ -67,6 +68,7 @@ ROUTERS = (
     polls_router,
     plans_router,
     photos_router,
+    moderation_router,
     notifications_router,
     realtime_router,
     accounts_router,

@@ -13,7 +13,7 @@ from forkroll.core.retries import RowFailure, RowQueue, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.models import JoinNotice
 from forkroll.notifications.inbox import NOTIFICATION_LIFETIME
-from forkroll.notifications.models import DeviceNotification
+from forkroll.notifications.models import DeviceNotification, NotificationMail
 
 QUEUED_MAIL_LIFETIME = timedelta(days=3)
 JOIN_NOTICE_LIFETIME = timedelta(days=30)
@@ -37,6 +37,7 @@ EXPIRY_QUEUES = (
     build_expiry_queue(QueuedMail.id, QueuedMail.created_at, QUEUED_MAIL_LIFETIME),
     build_expiry_queue(JoinNotice.id, JoinNotice.created_at, JOIN_NOTICE_LIFETIME),
     build_expiry_queue(DeviceNotification.id, DeviceNotification.created_at, NOTIFICATION_LIFETIME),
+    build_expiry_queue(NotificationMail.id, NotificationMail.created_at, NOTIFICATION_LIFETIME),
 )
 
 

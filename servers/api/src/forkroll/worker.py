@@ -15,6 +15,7 @@ from forkroll.core.mail import MailUnavailableError
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.dependencies import Dependencies
 from forkroll.notifications.delivery import deliver_notifications
+from forkroll.notifications.mail_delivery import deliver_notification_mail
 from forkroll.photos.service import delete_expired_photos
 from forkroll.polls.closing import close_due_polls
 
@@ -25,6 +26,7 @@ JOB_TIMEOUT_SECONDS = 120
 JOB_INTERVAL_SECONDS = {
     Job.DELIVER_MAIL: 10,
     Job.DELIVER_NOTIFICATIONS: 10,
+    Job.DELIVER_NOTIFICATION_MAIL: 30,
     Job.CLOSE_DUE_POLLS: 5,
     Job.DELETE_EXPIRED_PHOTOS: 600,
     Job.DELETE_EXPIRED_RECORDS: 3600,
@@ -39,6 +41,8 @@ async def run_job(
             await deliver_mail(work_factory, settings, dependencies.mailer)
         case Job.DELIVER_NOTIFICATIONS:
             await deliver_notifications(work_factory, dependencies.push_gateway)
+        case Job.DELIVER_NOTIFICATION_MAIL:
+            await deliver_notification_mail(work_factory, settings, dependencies.mailer)
         case Job.CLOSE_DUE_POLLS:
             await close_due_polls(work_factory)
         case Job.DELETE_EXPIRED_PHOTOS:

@@ -3,7 +3,6 @@ from contextlib import suppress
 from email.message import EmailMessage
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from forkroll.core.jobs import Job
 from forkroll.core.mail import (
@@ -12,9 +11,9 @@ from forkroll.core.mail import (
     RecipientRejectedError,
     SmtpMailer,
 )
-from harness.processes import find_free_port
 from tests.support.mail import MAKE_MAIL_DUE, sign_up
 from tests.support.server import create_email
+from tests.support.smtp import start_smtp_server
 
 
 class SmtpHandler:
@@ -36,11 +35,8 @@ class SmtpHandler:
 
 @pytest.fixture(scope="module")
 def smtp_server():
-    port = find_free_port()
-    controller = Controller(SmtpHandler(), hostname="127.0.0.1", port=port, ready_timeout=30)
-    controller.start()
-    yield controller
-    controller.stop()
+    with start_smtp_server(SmtpHandler()) as controller:
+        yield controller
 
 
 async def send_mail(smtp_server, recipient, scheme="smtp+plain"):

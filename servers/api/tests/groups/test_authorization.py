@@ -34,6 +34,9 @@ EXPECTED_STATUSES = {
     "GET /join-requests": allow_owner(200),
     "POST /join-requests/{requestId}/approve": allow_owner(204),
     "POST /join-requests/{requestId}/reject": allow_owner(204),
+    "GET /bars": allow_owner(200),
+    "PUT /bars/{userId}": allow_owner(204),
+    "DELETE /bars/{userId}": allow_owner(204),
     "GET /places": allow_members(200),
     "POST /places/resolve-link": allow_members(200),
     "POST /places/draft": allow_members(200),
@@ -50,6 +53,7 @@ EXPECTED_STATUSES = {
     "GET /restaurants/{restaurantId}/reviews": allow_members(200),
     "PUT /restaurants/{restaurantId}/review": allow_members(204),
     "DELETE /restaurants/{restaurantId}/review": allow_members(204),
+    "DELETE /restaurants/{restaurantId}/reviews/{handle}": allow_owner(204),
     "GET /restaurants/{restaurantId}/visits": allow_members(200),
     "PUT /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
     "DELETE /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
@@ -104,7 +108,11 @@ async def callers(server, group, owner, member, non_member):
 async def call_route(server, group, owner, member, callers):
     restaurant_ids = await group.save_restaurants(owner, 2)
     [join_request] = await owner.fetch_json(f"{group.path}/join-requests")
+    restaurant_path = f"{group.path}/restaurants/{restaurant_ids[0]}"
+    await member.put(f"{restaurant_path}/review", rating=1)
+    [review] = (await owner.fetch_json(f"{restaurant_path}/reviews"))["otherReviews"]
     path_values = {
+        "handle": review["handle"],
         "userId": member.id,
         "requestId": join_request["id"],
         "restaurantId": restaurant_ids[0],

@@ -293,6 +293,12 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    removeReview: build.mutation<RemoveReviewApiResponse, RemoveReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/reviews/${encodeURIComponent(String(queryArg.handle))}`,
+        method: 'DELETE',
+      }),
+    }),
     listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits`,
@@ -420,6 +426,47 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           signature: queryArg.signature,
         },
+      }),
+    }),
+    listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+      query: () => ({ url: `/account/blocks` }),
+    }),
+    blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/account/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'PUT',
+      }),
+    }),
+    unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+      query: (queryArg) => ({
+        url: `/account/blocks/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listFormerReviews: build.query<ListFormerReviewsApiResponse, ListFormerReviewsApiArg>({
+      query: () => ({ url: `/account/reviews` }),
+    }),
+    deleteFormerReview: build.mutation<DeleteFormerReviewApiResponse, DeleteFormerReviewApiArg>({
+      query: (queryArg) => ({
+        url: `/account/reviews/${encodeURIComponent(String(queryArg.restaurantId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listBarredUsers: build.query<ListBarredUsersApiResponse, ListBarredUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/bars`,
+      }),
+    }),
+    barUser: build.mutation<BarUserApiResponse, BarUserApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/bars/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'PUT',
+      }),
+    }),
+    unbarUser: build.mutation<UnbarUserApiResponse, UnbarUserApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/bars/${encodeURIComponent(String(queryArg.userId))}`,
+        method: 'DELETE',
       }),
     }),
     registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
@@ -741,6 +788,12 @@ export type DeleteReviewApiArg = {
   restaurantId: string;
   groupId: string;
 };
+export type RemoveReviewApiResponse = unknown;
+export type RemoveReviewApiArg = {
+  restaurantId: string;
+  handle: string;
+  groupId: string;
+};
 export type ListVisitsApiResponse = /** status 200 Successful Response */ string[];
 export type ListVisitsApiArg = {
   restaurantId: string;
@@ -844,6 +897,39 @@ export type DownloadPhotoApiResponse = /** status 200 Successful Response */ Blo
 export type DownloadPhotoApiArg = {
   photoKey: string;
   signature: string;
+};
+export type ListBlockedUsersApiResponse =
+  /** status 200 Successful Response */ ExcludedUserResponse[];
+export type ListBlockedUsersApiArg = void;
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type ListFormerReviewsApiResponse =
+  /** status 200 Successful Response */ FormerReviewResponse[];
+export type ListFormerReviewsApiArg = void;
+export type DeleteFormerReviewApiResponse = unknown;
+export type DeleteFormerReviewApiArg = {
+  restaurantId: string;
+};
+export type ListBarredUsersApiResponse =
+  /** status 200 Successful Response */ ExcludedUserResponse[];
+export type ListBarredUsersApiArg = {
+  groupId: string;
+};
+export type BarUserApiResponse = unknown;
+export type BarUserApiArg = {
+  userId: string;
+  groupId: string;
+};
+export type UnbarUserApiResponse = unknown;
+export type UnbarUserApiArg = {
+  userId: string;
+  groupId: string;
 };
 export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
@@ -1158,6 +1244,8 @@ export type ErrorCode =
   | 'wrong_password'
   | 'email_unchanged'
   | 'owns_groups'
+  | 'account_suspended'
+  | 'block_limit_reached'
   | 'city_not_found'
   | 'group_not_found'
   | 'owner_required'
@@ -1170,6 +1258,7 @@ export type ErrorCode =
   | 'request_already_pending'
   | 'request_not_pending'
   | 'request_limit_reached'
+  | 'request_not_allowed'
   | 'link_unreadable'
   | 'link_unavailable'
   | 'link_is_list'
@@ -1178,6 +1267,7 @@ export type ErrorCode =
   | 'restaurant_limit_reached'
   | 'saver_required'
   | 'tag_limit_reached'
+  | 'review_not_found'
   | 'import_empty'
   | 'import_unsupported'
   | 'import_workbook'
@@ -1741,10 +1831,17 @@ export type ReviewResponse = {
   comment: string | null;
   writtenOn: string;
 };
+export type OtherReviewResponse = {
+  rating: number;
+  comment: string | null;
+  writtenOn: string;
+  /** Names the review in a report or a removal. It is a hash of what the caller can read. */
+  handle: string;
+};
 export type ReviewListResponse = {
   ownReview: ReviewResponse | null;
   /** Newest day first. */
-  otherReviews: ReviewResponse[];
+  otherReviews: OtherReviewResponse[];
 };
 export type SetReviewRequest = {
   rating: number;
@@ -1809,6 +1906,17 @@ export type BodyUploadPhoto = {
 export type PhotoAccessResponse = {
   signature: string;
   expiresAt: string;
+};
+export type ExcludedUserResponse = {
+  userId: string;
+  displayName: string;
+};
+export type FormerReviewResponse = {
+  rating: number;
+  comment: string | null;
+  writtenOn: string;
+  restaurantId: string;
+  restaurantName: string;
 };
 export type DevicePlatform = 'ios' | 'android';
 export type RegisterDeviceRequest = {
@@ -1962,7 +2070,10 @@ export type AccountResponse = {
   notifyRequests: boolean;
   notifyMessages: boolean;
   notifyPlans: boolean;
+  /** Whether a plan or join request that no device has acknowledged is sent by mail. */
+  notifyByMail: boolean;
   autoCity: boolean;
+  blockedUserIds: string[];
   createdAt: string;
 };
 export type LoginResponse = {
@@ -1993,6 +2104,7 @@ export type UpdateAccountRequest = {
   notifyRequests?: boolean | null;
   notifyMessages?: boolean | null;
   notifyPlans?: boolean | null;
+  notifyByMail?: boolean | null;
   autoCity?: boolean | null;
 };
 export type DataExportResponse = {

@@ -6,6 +6,7 @@ import {
   upgradeMembers,
   upgradePoll,
   upgradeRestaurants,
+  upgradeReviews,
 } from '../offline/upgradeData';
 
 export interface OfflineQueryRule {
@@ -28,7 +29,7 @@ export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   listGroups: { hasPriority: true, upgradeData: upgradeGroupList },
   listMembers: { upgradeData: upgradeMembers },
   listRestaurants: { upgradeData: upgradeRestaurants },
-  listReviews: {},
+  listReviews: { upgradeData: upgradeReviews },
   listSavedPlaces: {},
   listVisits: {},
 };

@@ -10,9 +10,11 @@ import type {
   GroupResponse,
   MemberResponse,
   MessageResponse,
+  OtherReviewResponse,
   PollOptionResponse,
   PollResponse,
   RestaurantResponse,
+  ReviewListResponse,
 } from '../api/generatedApi';
 import type { ChatHistory } from '../chat/chatHistory';
 
@@ -37,10 +39,11 @@ interface Defaults {
     | 'branch' | 'address' | 'area' | 'cuisine' | 'lat' | 'lng' | 'sourceUrl' | 'tags'
     | 'addedById' | 'addedByName' | 'createdAt' | 'canManage' | 'averageRating' | 'ratingCount'
     | 'lastVisitedOn' | 'note'>;
+  review: Omit<OtherReviewResponse, 'rating' | 'comment' | 'writtenOn'>;
 }
 
 const DEFAULTS: Defaults = {
-  account: { pendingEmail: null, notifyPlans: true },
+  account: { pendingEmail: null, notifyPlans: true, notifyByMail: true, blockedUserIds: [] },
   city: { regionZh: '', regionJa: '', timeZone: 'UTC', holidays: [] },
   group: { revision: 0, readSequenceNumber: 0, plans: [], openPolls: [] },
   member: {},
@@ -48,6 +51,8 @@ const DEFAULTS: Defaults = {
   poll: { isClosingEarly: false },
   pollOption: {},
   restaurant: { areaEn: null },
+  // No review has this handle, so the server answers that the review has changed.
+  review: { handle: '00000000-0000-0000-0000-000000000000' },
 };
 
 function addDefaults<Data>(name: keyof Defaults, data: Data): Data {
@@ -87,4 +92,9 @@ export function upgradePoll(poll: PollResponse): PollResponse {
 
 export function upgradeRestaurants(restaurants: RestaurantResponse[]): RestaurantResponse[] {
   return restaurants.map((restaurant) => addDefaults('restaurant', restaurant));
+}
+
+export function upgradeReviews(reviews: ReviewListResponse): ReviewListResponse {
+  const otherReviews = reviews.otherReviews.map((review) => addDefaults('review', review));
+  return { ...reviews, otherReviews };
 }

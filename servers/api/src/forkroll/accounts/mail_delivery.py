@@ -3,8 +3,7 @@
 import logging
 from datetime import UTC, datetime, timedelta
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
-from urllib.parse import urlencode, urlsplit
+from urllib.parse import urlencode
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -15,7 +14,7 @@ from forkroll.accounts.mail_tokens import issue_token
 from forkroll.accounts.models import MailKind, QueuedMail, User
 from forkroll.config import Settings
 from forkroll.core.i18n import translate_text
-from forkroll.core.mail import Mailer, RecipientRejectedError, contains_encoded_word
+from forkroll.core.mail import Mailer, RecipientRejectedError, create_message
 from forkroll.core.retries import PROCESSING_TIMEOUT_SECONDS, RowQueue, process_due_rows
 from forkroll.core.templates import render_template
 from forkroll.core.unit_of_work import UnitOfWorkFactory
@@ -49,18 +48,11 @@ def build_message(
     settings: Settings, mail: QueuedMail, recipient: str, link_url: str
 ) -> EmailMessage:
     """The mail omits the display name, which anyone can choose for an unverified address."""
-    if contains_encoded_word(recipient):
-        raise RecipientRejectedError("The address contains an encoded word")
     text = {
         name: translate_text(mail.language, f"{mail.kind}_mail.{name}")
         for name in ("subject", "body", "button", "footer")
     }
-    message = EmailMessage()
-    message["Subject"] = text["subject"]
-    message["From"] = settings.mail_from
-    message["To"] = recipient
-    message["Date"] = formatdate()
-    message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)
+    message = create_message(settings, recipient, text["subject"])
     message.set_content(f"{text['body']}\n\n{text['button']}\n{link_url}\n\n{text['footer']}\n")
     html = render_template("mail.html", mail.language, link_url=link_url, **text)
     message.add_alternative(html, subtype="html")

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, func
+from sqlalchemy import ARRAY, ForeignKey, Uuid, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
@@ -54,7 +54,13 @@ class User(Base):
     notify_requests: Mapped[bool] = mapped_column(default=True)
     notify_messages: Mapped[bool] = mapped_column(default=True)
     notify_plans: Mapped[bool] = mapped_column(default=True, server_default="true")
+    notify_by_mail: Mapped[bool] = mapped_column(default=True, server_default="true")
     auto_city: Mapped[bool] = mapped_column(default=True)
+    # A column, because every notification and account response needs it. It can list deleted users.
+    blocked_user_ids: Mapped[list[UUID]] = mapped_column(
+        ARRAY(Uuid), default=list, server_default="{}"
+    )
+    is_suspended: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[CreationTime]
 
 

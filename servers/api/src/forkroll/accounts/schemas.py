@@ -89,7 +89,10 @@ class AccountResponse(Schema):
     notify_requests: bool
     notify_messages: bool
     notify_plans: bool
+    notify_by_mail: bool
+    """Whether a plan or join request that no device has acknowledged is sent by mail."""
     auto_city: bool
+    blocked_user_ids: list[UUID]
     created_at: datetime
 
 
@@ -107,6 +110,7 @@ class UpdateAccountRequest(Schema):
     notify_requests: bool | None = None
     notify_messages: bool | None = None
     notify_plans: bool | None = None
+    notify_by_mail: bool | None = None
     auto_city: bool | None = None
 
 

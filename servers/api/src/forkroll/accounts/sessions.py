@@ -57,6 +57,7 @@ async def log_in(
         select(User)
         .where(User.email == request.email, User.password_hash == user.password_hash)
         .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
     )
     if user is None:
         raise build_invalid_credentials_error()
@@ -64,6 +65,8 @@ async def log_in(
         await renew_expired_link(work, user, request.language)
         await work.commit()
         raise ForbiddenError(ErrorCode.EMAIL_NOT_VERIFIED, "The email address is not verified")
+    if user.is_suspended:
+        raise ForbiddenError(ErrorCode.ACCOUNT_SUSPENDED, "An operator has suspended the account")
     return await start_session(work, settings, user)
 
 

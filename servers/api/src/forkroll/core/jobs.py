@@ -26,6 +26,7 @@ JOB_EXPIRY_SECONDS = 60
 class Job(StrEnum):
     DELIVER_MAIL = auto()
     DELIVER_NOTIFICATIONS = auto()
+    DELIVER_NOTIFICATION_MAIL = auto()
     CLOSE_DUE_POLLS = auto()
     DELETE_EXPIRED_PHOTOS = auto()
     DELETE_EXPIRED_RECORDS = auto()

@@ -1,10 +1,14 @@
 """Sends mail by SMTP."""
 
 from email.message import EmailMessage
+from email.policy import Policy
+from email.utils import formatdate, make_msgid
 from typing import Protocol
 from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
+
+from forkroll.config import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
 FIRST_PERMANENT_REPLY_CODE = 500
@@ -25,6 +29,34 @@ class MailUnavailableError(Exception):
 def contains_encoded_word(address: str) -> bool:
     """The `email` package decodes RFC 2047 text in an address, which gives another address."""
     return "=?" in address
+
+
+def create_message(settings: Settings, recipient: str, subject: str) -> EmailMessage:
+    """`subject` must hold no user's text, in which the `email` package would decode words."""
+    if contains_encoded_word(recipient):
+        raise RecipientRejectedError("The address contains an encoded word")
+    message = EmailMessage()
+    message["Subject"] = subject
+    message["From"] = settings.mail_from
+    message["To"] = recipient
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_url).hostname)
+    return message
+
+
+class UnsubscribeHeader(str):
+    """Stays on one line. The `email` package would fold a long URL into encoded words."""
+
+    name = "List-Unsubscribe"
+
+    def fold(self, *, policy: Policy) -> str:
+        return f"{self.name}: {self}{policy.linesep}"
+
+
+def add_unsubscribe_headers(message: EmailMessage, url: str) -> None:
+    """A mail client unsubscribes with a POST request to `url` (RFC 8058)."""
+    message[UnsubscribeHeader.name] = UnsubscribeHeader(f"<{url}>")
+    message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
 
 
 class Mailer(Protocol):

@@ -10,6 +10,7 @@ from forkroll.core.redis import RedisNamespace
 
 MINUTE_SECONDS = 60
 HOUR_SECONDS = 3600
+DAY_SECONDS = 24 * HOUR_SECONDS
 
 # Returns the count of the current window and the seconds until that window ends.
 COUNT_SCRIPT = """
@@ -40,6 +41,8 @@ PASSWORD_CHANGES_PER_USER = RateLimit("password-changes", 20, HOUR_SECONDS)
 EXPORTS_PER_USER = RateLimit("exports", 10, HOUR_SECONDS)
 MAILS_PER_CLIENT = RateLimit("client-mails", 60, HOUR_SECONDS)
 MAILS_PER_EMAIL = RateLimit("email-mails", 5, 15 * MINUTE_SECONDS)
+NOTIFICATION_MAILS_PER_USER_AND_CHANNEL = RateLimit("notification-mails", 5, DAY_SECONDS)
+REPORTS_PER_USER = RateLimit("reports", 20, HOUR_SECONDS)
 INVITE_LOOKUPS_PER_USER = RateLimit("invite-lookups", 30, 10 * MINUTE_SECONDS)
 JOIN_REQUESTS_PER_USER = RateLimit("join-requests", 20, HOUR_SECONDS)
 LINK_LOOKUPS_PER_USER = RateLimit("link-lookups", 60, MINUTE_SECONDS)

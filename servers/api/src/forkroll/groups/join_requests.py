@@ -2,14 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, exists, func, select, update
 
+from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.locking import lock_user
 from forkroll.accounts.models import User
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
 from forkroll.chat.posting import post_member_change
-from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
+from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.invite_codes import normalize_invite_code
 from forkroll.groups.join_notices import add_join_notices, delete_join_notices
@@ -21,7 +22,7 @@ from forkroll.membership.access import (
     build_group_not_found_error,
     lock_group,
 )
-from forkroll.membership.models import IS_PENDING, Group, JoinNotice, JoinRequest, Membership
+from forkroll.membership.models import IS_PENDING, Bar, Group, JoinNotice, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType
 from forkroll.notification_queue.service import queue_request_notification
 from forkroll.notification_queue.withdrawals import (
@@ -53,6 +54,14 @@ def authorize_request_source(group: Group, typed_code: str | None) -> JoinReques
     return JoinRequestSource.INVITE
 
 
+async def refuse_excluded_user(group: GroupContext, user_id: UUID) -> None:
+    """A bar and the owner's block give the same error, so that it does not reveal a block."""
+    is_barred = exists().where(Bar.group_id == group.group_id, Bar.user_id == user_id)
+    is_blocked = exists().where(User.id == group.owner_id, build_block_condition(user_id))
+    if await group.session.scalar(select(is_barred | is_blocked)):
+        raise ForbiddenError(ErrorCode.REQUEST_NOT_ALLOWED, "The caller cannot join this group")
+
+
 async def create_join_request(
     work: UnitOfWork, user_id: UUID, group_id: UUID, typed_code: str | None
 ) -> None:
@@ -67,6 +76,7 @@ async def create_join_request(
     if user_id in requester_ids:
         raise ConflictError(ErrorCode.REQUEST_ALREADY_PENDING, "The caller has a pending request")
     source = authorize_request_source(await work.session.get_one(Group, group_id), typed_code)
+    await refuse_excluded_user(group, user_id)
     enforce_member_limit(group)
     enforce_request_limit(len(requester_ids))
     await enforce_group_limit(work.session, user_id)

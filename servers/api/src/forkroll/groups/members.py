@@ -2,16 +2,17 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import exists, or_, select, update
 
 from forkroll.accounts.models import User
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
+from forkroll.chat.models import Message
 from forkroll.chat.posting import post_member_change
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.groups.schemas import MemberResponse
 from forkroll.membership.access import GroupAccess, GroupContext
-from forkroll.membership.models import Group, Membership
+from forkroll.membership.models import Group, JoinRequest, Membership
 from forkroll.schemas.messages import SystemMessageType
 
 
@@ -29,6 +30,21 @@ async def list_members(access: GroupAccess) -> list[MemberResponse]:
 def require_member(group: GroupContext, user_id: UUID) -> None:
     if user_id not in group.member_ids:
         raise NotFoundError(ErrorCode.MEMBER_NOT_FOUND, f"User {user_id} is not a member")
+
+
+async def require_known_user(access: GroupAccess, user_id: UUID) -> User:
+    """Accepts a current or former member, and for the owner also anyone who has asked to join."""
+    is_named = (Message.sender_id == user_id) | (Message.subject_id == user_id)
+    conditions = [exists().where(Message.group_id == access.group_id, is_named)]
+    if access.user.id == access.owner_id:
+        conditions.append(
+            exists().where(JoinRequest.group_id == access.group_id, JoinRequest.user_id == user_id)
+        )
+    if user_id not in access.member_ids and not await access.session.scalar(
+        select(or_(*conditions))
+    ):
+        raise NotFoundError(ErrorCode.MEMBER_NOT_FOUND, f"User {user_id} is unknown to the group")
+    return await access.session.get_one(User, user_id)
 
 
 async def transfer_ownership(access: GroupAccess, user_id: UUID) -> None:

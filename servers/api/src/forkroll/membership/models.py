@@ -74,3 +74,17 @@ class JoinNotice(Base):
     group_name: Mapped[str]
     reason: Mapped[JoinNoticeReason]
     created_at: Mapped[CreationTime]
+
+
+class Bar(Base):
+    """A user who cannot ask to join the group, until its owner deletes this row."""
+
+    __tablename__ = "bars"
+
+    group_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Group.id, ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[CreationTime]

@@ -1,7 +1,8 @@
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity
+from sqlalchemy import BigInteger, BindParameter, Identity, literal
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.core.database import Base, CreationTime
@@ -37,3 +38,12 @@ class QueuedNotification(NotificationSubject, Base):
     # Null addresses every member except the actor.
     recipient_id: Mapped[UUID | None]
     created_at: Mapped[CreationTime]
+
+
+COPIED_COLUMN_NAMES = ("group_id", "channel", "type", "message_id", "join_request_id", "plan_id")
+
+
+def list_copied_values(queued: QueuedNotification) -> list[BindParameter[Any]]:
+    """Returns the values of `COPIED_COLUMN_NAMES`, for an INSERT ... SELECT."""
+    columns = QueuedNotification.__table__.columns
+    return [literal(getattr(queued, name), columns[name].type) for name in COPIED_COLUMN_NAMES]

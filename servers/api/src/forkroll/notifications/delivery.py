@@ -3,25 +3,31 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, literal, select, true, update
+from sqlalchemy import ColumnElement, and_, delete, func, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
+from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.chat.presence import list_present_user_ids
 from forkroll.core.retries import RowQueue, process_due_batch, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
 from forkroll.membership.models import Group, Membership
-from forkroll.notification_queue.models import NotificationType, QueuedNotification
+from forkroll.notification_queue.models import (
+    COPIED_COLUMN_NAMES,
+    NotificationType,
+    QueuedNotification,
+    list_copied_values,
+)
 from forkroll.notifications.gateway import PushGateway
 from forkroll.notifications.inbox import TOGGLES, find_pushes
+from forkroll.notifications.mail_schedule import schedule_mail
 from forkroll.notifications.models import REPLACEMENT_INDEX, DeviceNotification, DeviceToken
 from forkroll.notifications.withdrawal import apply_withdrawal
 
 BATCH_SIZE = 500
 # One worker at a time delivers, so that a newer notification always replaces an older one.
 DELIVERY_LOCK_ID = 1
-COPIED_COLUMN_NAMES = ("group_id", "channel", "type", "message_id", "join_request_id", "plan_id")
 QUEUED_NOTIFICATIONS = RowQueue(
     "notification_expansion", QueuedNotification.id, true(), QueuedNotification.id
 )
@@ -37,7 +43,10 @@ async def lock_delivery(work: UnitOfWork) -> None:
     await work.session.execute(select(func.pg_advisory_xact_lock(DELIVERY_LOCK_ID)))
 
 
-async def write_device_notifications(work: UnitOfWork, queued: QueuedNotification) -> None:
+async def build_recipient_condition(
+    work: UnitOfWork, queued: QueuedNotification
+) -> ColumnElement[bool]:
+    """Selects the `User` rows that get `queued`, on their devices or by mail."""
     if queued.recipient_id is not None:
         is_recipient = User.id == queued.recipient_id
     else:
@@ -51,19 +60,25 @@ async def write_device_notifications(work: UnitOfWork, queued: QueuedNotificatio
                 Membership.user_id.not_in(await list_present_user_ids(work.redis, queued.group_id)),
             )
         )
-    columns = DeviceNotification.__table__.columns
-    values = [literal(getattr(queued, name), columns[name].type) for name in COPIED_COLUMN_NAMES]
-    # The key locks keep the insert from failing on a group or device that is being deleted.
-    # Waiting for a device could deadlock with the revocation of several sessions.
+    # The key lock keeps an insert from failing on a group that is being deleted.
     locked_group = (
         select(Group.id)
         .where(Group.id == queued.group_id)
         .with_for_update(read=True, key_share=True)
     )
+    is_blocked = build_block_condition(queued.actor_id)
+    return and_(locked_group.exists(), is_recipient, TOGGLES[queued.channel], ~is_blocked)
+
+
+async def write_device_notifications(
+    work: UnitOfWork, queued: QueuedNotification, is_recipient: ColumnElement[bool]
+) -> None:
+    # A device that is being deleted is skipped. Waiting for it could deadlock with the revocation
+    # of several sessions.
     select_rows = (
-        select(func.gen_random_uuid(), DeviceToken.token, *values)
+        select(func.gen_random_uuid(), DeviceToken.token, *list_copied_values(queued))
         .join(User, User.id == DeviceToken.user_id)
-        .where(locked_group.exists(), is_recipient, TOGGLES[queued.channel])
+        .where(is_recipient)
         .with_for_update(read=True, key_share=True, of=DeviceToken, skip_locked=True)
     )
     statement = insert(DeviceNotification).from_select(
@@ -100,7 +115,9 @@ async def expand_queued_batch(work: UnitOfWork, batch_ids: Sequence[int]) -> Non
         if queued.type is NotificationType.WITHDRAWAL:
             await apply_withdrawal(work, queued)
         elif queued in newest:
-            await write_device_notifications(work, queued)
+            is_recipient = await build_recipient_condition(work, queued)
+            await write_device_notifications(work, queued, is_recipient)
+            await schedule_mail(work.session, queued, is_recipient)
 
 
 async def send_unsent_batch(

@@ -10,6 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, case, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.chat.queries import find_messages, select_display_name
@@ -18,6 +19,7 @@ from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType
 from forkroll.notifications.gateway import PushPayload
+from forkroll.notifications.mail_schedule import MAILED_CHANNELS, cancel_mail
 from forkroll.notifications.models import DeviceNotification, DeviceToken
 from forkroll.notifications.text import describe_message
 from forkroll.schemas.notifications import (
@@ -42,7 +44,11 @@ TARGETS = {
     NotificationType.WITHDRAWAL: NotificationTarget.GROUPS,
 }
 IS_RELEVANT = or_(
-    and_(Message.created_at > Membership.last_read_at, ~Message.is_deleted),
+    and_(
+        Message.created_at > Membership.last_read_at,
+        ~Message.is_deleted,
+        ~build_block_condition(Message.sender_id),
+    ),
     and_(
         DeviceNotification.type == NotificationType.REQUEST_NEW,
         IS_PENDING,
@@ -127,12 +133,15 @@ async def acknowledge_notifications(
     work: UnitOfWork, session_id: UUID, notification_ids: list[UUID]
 ) -> None:
     """Updates one row per transaction, because delivery locks these rows in no fixed order."""
-    own_ids = await work.session.scalars(
-        select(DeviceNotification.id)
+    own_rows = await work.session.execute(
+        select(DeviceNotification.id, DeviceNotification.channel)
         .join(DeviceToken)
         .where(DeviceNotification.id.in_(notification_ids), DeviceToken.session_id == session_id)
     )
-    for notification_id in own_ids.all():
+    for notification_id, channel in own_rows.all():
+        if channel in MAILED_CHANNELS:
+            await cancel_mail(work.session, notification_id)
+            await work.commit()
         await work.session.execute(
             update(DeviceNotification)
             .where(DeviceNotification.id == notification_id)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -54,4 +55,27 @@ class DeviceNotification(NotificationSubject, Base):
     group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id, ondelete="CASCADE"), index=True)
     is_sent: Mapped[bool] = mapped_column(default=False)
     is_acknowledged: Mapped[bool] = mapped_column(server_default="false")
+    created_at: Mapped[CreationTime]
+
+
+MAIL_REPLACEMENT_INDEX = Index(
+    "ix_notification_mails_replacement",
+    "user_id",
+    "channel",
+    text("coalesce(plan_id, group_id)"),
+    unique=True,
+)
+
+
+class NotificationMail(NotificationSubject, Base):
+    """A notification that is mailed at `due_at`, unless a device acknowledges it before then."""
+
+    __tablename__ = "notification_mails"
+    __table_args__ = (MAIL_REPLACEMENT_INDEX,)
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    group_id: Mapped[UUID] = mapped_column(ForeignKey(Group.id, ondelete="CASCADE"), index=True)
+    # A worker that is sending the mail moves this forward, so that no other worker sends it.
+    due_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[CreationTime]

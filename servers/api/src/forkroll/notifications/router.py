@@ -2,12 +2,13 @@ from fastapi import APIRouter
 
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.injection import Work
-from forkroll.notifications import devices, inbox
+from forkroll.notifications import devices, inbox, mail_pages
 from forkroll.notifications.gateway import AppPushGateway
 from forkroll.notifications.schemas import AcknowledgeNotificationsRequest, RegisterDeviceRequest
 from forkroll.schemas.notifications import NotificationResponse
 
 router = APIRouter(tags=["notifications"])
+router.include_router(mail_pages.router)
 
 
 @router.put("/device", status_code=204)

@@ -2,6 +2,8 @@
 
 from sqlalchemy import ColumnElement, case, func, select, update
 
+from forkroll.accounts.blocks import build_block_condition
+from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import IS_PENDING, JoinRequest, Membership
@@ -13,6 +15,7 @@ NEWEST_UNREAD_MESSAGE_ID = (
     select(Message.id)
     .join(Membership, Membership.group_id == Message.group_id)
     .join(DeviceToken, DeviceToken.user_id == Membership.user_id)
+    .join(User, User.id == Membership.user_id)
     .where(
         DeviceToken.token == DeviceNotification.device_token,
         Message.group_id == DeviceNotification.group_id,
@@ -20,6 +23,7 @@ NEWEST_UNREAD_MESSAGE_ID = (
         Message.sender_id.is_distinct_from(Membership.user_id),
         Message.kind.in_([MessageKind.TEXT, MessageKind.PHOTO]),
         ~Message.is_deleted,
+        ~build_block_condition(Message.sender_id),
     )
     .order_by(Message.created_at.desc())
     .limit(1)

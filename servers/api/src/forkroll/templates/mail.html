@@ -13,9 +13,12 @@
       </div>
       <div style="padding: 24px">
         <h1 style="margin: 0; font-size: 22px">{{ subject }}</h1>
-        <p style="margin: 12px 0 24px">{{ body }}</p>
+        <p style="margin: 12px 0 24px; white-space: pre-line; overflow-wrap: anywhere">{{ body }}</p>
         <a href="{{ link_url }}" style="display: block; padding: 13px; border-radius: 12px; background: #0a6cf0; color: #fff; font-weight: 600; text-align: center; text-decoration: none">{{ button }}</a>
-        <p style="margin: 24px 0 0; color: #63666e; font-size: 13px">{{ footer }}</p>
+        <p style="margin: 24px 0 0; color: #63666e; font-size: 13px">
+          {{ footer }}
+          {% if unsubscribe_url is defined %}<a href="{{ unsubscribe_url }}" style="color: #0a66e4">{{ t("notification_mail.unsubscribe") }}</a>{% endif %}
+        </p>
       </div>
     </div>
   </body>

@@ -18,8 +18,8 @@ from forkroll.accounts.schemas import AccountResponse, DataExportResponse
 from forkroll.chat.models import Message
 from forkroll.config import Settings
 from forkroll.core.unit_of_work import UnitOfWork
-from forkroll.membership.models import Group, JoinNotice, JoinRequest, Membership
-from forkroll.notifications.models import DeviceToken
+from forkroll.membership.models import Bar, Group, JoinNotice, JoinRequest, Membership
+from forkroll.notifications.models import DeviceToken, NotificationMail
 from forkroll.photos.downloads import create_signature
 from forkroll.photos.models import Photo
 from forkroll.plans.models import Plan, Rsvp
@@ -153,8 +153,11 @@ EXEMPT_COLUMNS = (
     # Short-lived credentials and delivery state.
     MailToken.user_id,
     QueuedMail.user_id,
+    NotificationMail.user_id,
     # Another member's action, such as an approval. Its result is in "memberships".
     Message.subject_id,
+    # Listing bars would tell them from blocks, which are never revealed.
+    Bar.user_id,
 )
 
 

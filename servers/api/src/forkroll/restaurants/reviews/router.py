@@ -1,6 +1,8 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-from forkroll.membership.access import MemberAccess, MemberWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess, OwnerWriteAccess
 from forkroll.restaurants.queries import RestaurantId
 from forkroll.restaurants.reviews import service
 from forkroll.restaurants.reviews.schemas import ReviewListResponse, SetReviewRequest
@@ -23,3 +25,10 @@ async def set_review(
 @router.delete("/review", status_code=204)
 async def delete_review(access: MemberWriteAccess, restaurant_id: RestaurantId) -> None:
     await service.delete_review(access, restaurant_id)
+
+
+@router.delete("/reviews/{handle}", status_code=204)
+async def remove_review(
+    access: OwnerWriteAccess, restaurant_id: RestaurantId, handle: UUID
+) -> None:
+    await service.remove_review(access, restaurant_id, handle)

@@ -1,5 +1,6 @@
 from datetime import date
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field
 
@@ -21,7 +22,17 @@ class ReviewResponse(Schema):
     written_on: date
 
 
+class OtherReviewResponse(ReviewResponse):
+    handle: UUID
+    """Names the review in a report or a removal. It is a hash of what the caller can read."""
+
+
+class FormerReviewResponse(ReviewResponse):
+    restaurant_id: UUID
+    restaurant_name: str
+
+
 class ReviewListResponse(Schema):
     own_review: ReviewResponse | None
-    other_reviews: list[ReviewResponse]
+    other_reviews: list[OtherReviewResponse]
     """Newest day first."""
