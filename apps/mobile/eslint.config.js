@@ -25,6 +25,7 @@ const NATIVE_LIBRARIES = {
     '@sentry/*',
     'expo-document-picker',
     'expo-file-system',
+    'expo-media-library',
     'expo-sharing',
     'react-native-background-fetch',
     'react-native-image-picker',

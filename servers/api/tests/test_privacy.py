@@ -5,11 +5,15 @@ import re
 
 import pytest
 
-from tests.support.clients import read_json
 from tests.support.plans import post_plan
 from tests.support.reads import list_read_paths, read_route
 
 SECRET_NOTE = "Ask for the secret yuzu menu"
+
+
+def read_body(response):
+    is_json = response.headers.get("Content-Type") == "application/json"
+    return response.json() if is_json else response.text
 
 
 @pytest.fixture
@@ -33,11 +37,11 @@ async def collect_observation(server, group, owner, restaurant, poll_path):
     async def collect_observation():
         await server.deliver_pushes(owner)
         responses = {
-            path: read_json(await read_route(path, group, restaurant["id"], poll_path))
+            path: read_body(await read_route(path, group, restaurant["id"], poll_path))
             for path in paths
         }
         # The signature changes with the time.
-        responses["/groups/{groupId}/photo-access"] = None
+        responses["/photo-access"] = None
         return {"responses": responses, "events": await socket.drain_events()}
 
     await collect_observation()

@@ -5,6 +5,7 @@ import { createFakeMap } from './createFakeMap';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePermission } from './createFakePermission';
+import { createFakePhotos } from './createFakePhotos';
 import { SYSTEM_SETTINGS_URL, type FakeDeviceState } from './fakeDeviceState';
 import { createFakeDeviceStore, type FakeDeviceStore } from './fakeDeviceStore';
 import { createMemoryPlatform, type FakePlatform } from './fakePlatform';
@@ -68,10 +69,7 @@ export function createFakeDevice(
       },
     },
     camera: createFakeCamera(store, getPhoto),
-    photos: {
-      pickFromGallery: async () => (store.getState().isGalleryCancelled ? null : getPhoto()),
-      resizePhoto: platform.resizePhoto,
-    },
+    photos: createFakePhotos(store, getPhoto, platform.resizePhoto),
     map: createFakeMap(store),
     share: {
       shareText: async (text) => recordCall('sharedTexts', text),

@@ -27,6 +27,8 @@ export interface FakeDeviceState {
   qrText: string | null;
   /** Returned by the camera and the gallery. Null selects the sample photo. */
   chosenPhoto: LocalPhoto | null;
+  /** How many times the gallery returns it. */
+  chosenPhotoCount: number;
   isGalleryCancelled: boolean;
   /** Returned by the file picker. Null cancels it. */
   chosenFile: PickedFile | null;
@@ -51,6 +53,9 @@ export interface FakeDeviceState {
   openedUrls: string[];
   sharedTexts: string[];
   sharedFiles: TextFile[];
+  sharedPhotoUrls: string[];
+  savedPhotoUrls: string[];
+  evictedCacheKeys: string[];
   reportedErrors: string[];
   isBackgroundFetchEnabled: boolean;
   isForegroundServiceRunning: boolean;
@@ -78,6 +83,7 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   isCameraAvailable: true,
   qrText: null,
   chosenPhoto: null,
+  chosenPhotoCount: 1,
   isGalleryCancelled: false,
   chosenFile: null,
   isMapAvailable: true,
@@ -92,6 +98,9 @@ export const DEFAULT_FAKE_DEVICE_STATE: FakeDeviceState = {
   openedUrls: [],
   sharedTexts: [],
   sharedFiles: [],
+  sharedPhotoUrls: [],
+  savedPhotoUrls: [],
+  evictedCacheKeys: [],
   reportedErrors: [],
   isBackgroundFetchEnabled: false,
   isForegroundServiceRunning: false,

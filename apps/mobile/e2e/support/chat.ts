@@ -72,8 +72,8 @@ export async function submitText(page: Page, text: string): Promise<void> {
 
 export async function submitGalleryPhoto(page: Page): Promise<void> {
   await getButton(page, 'Add to chat').click();
-  await pressDialogButton(page, 'Add to chat', 'Choose a photo');
-  await pressDialogButton(page, 'Send photo', 'Send');
+  await pressDialogButton(page, 'Add to chat', 'Choose photos');
+  await pressDialogButton(page, 'Send photos', 'Send');
 }
 
 export function pressAndHold(locator: Locator): Promise<void> {

@@ -23,7 +23,8 @@ export function MapMarker({ restaurant, label, isSelected = false }: MapMarkerPr
   return (
     <View style={label !== undefined && styles.labelled}>
       <View style={[styles.marker, { borderRadius }, isSelected && styles.selected]}>
-        <RestaurantTile restaurant={restaurant} size={size} />
+        {/* Android draws a marker once, before a cover could load. */}
+        <RestaurantTile restaurant={{ ...restaurant, cover: null }} size={size} />
       </View>
       {label !== undefined && (
         <View style={styles.label}>

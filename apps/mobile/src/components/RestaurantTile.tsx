@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
 
+import type { RestaurantResponse } from '../services/api/generatedApi';
 import { getRestaurantAppearance, type TaggedRestaurant } from '../utils/tags';
 import { EmojiPicture } from './EmojiPicture';
 import { TILE_RADIUS_RATIO } from './IconTile';
+import { Thumbnail } from './photo/Thumbnail';
 
 const EMOJI_SIZE_RATIO = 0.56;
 const MAX_RADIUS = 18;
 
 interface RestaurantTileProps {
-  restaurant: TaggedRestaurant;
+  restaurant: TaggedRestaurant & Pick<RestaurantResponse, 'cover'>;
   size?: number;
 }
 
 export function RestaurantTile({ restaurant, size = 56 }: RestaurantTileProps): ReactElement {
   const borderRadius = Math.min(size * TILE_RADIUS_RATIO, MAX_RADIUS);
+  const style = { width: size, height: size, borderRadius };
+  if (restaurant.cover) return <Thumbnail photo={restaurant.cover} style={style} />;
   return (
     <EmojiPicture
       {...getRestaurantAppearance(restaurant)}
       emojiSize={Math.round(size * EMOJI_SIZE_RATIO)}
-      style={{ width: size, height: size, borderRadius }}
+      style={style}
     />
   );
 }

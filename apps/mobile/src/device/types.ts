@@ -88,10 +88,25 @@ export interface ResizeOptions {
 }
 
 export interface PhotosAdapter {
-  /** Resolves to null if the user cancels. */
-  pickFromGallery(): Promise<LocalPhoto | null>;
+  /** Resolves to no photo if the user cancels. An old Android picker can exceed `maxCount`. */
+  pickFromGallery(maxCount: number): Promise<LocalPhoto[]>;
   /** Returns an upright JPEG. A smaller photo is not enlarged. */
   resizePhoto(photo: LocalPhoto, options: ResizeOptions): Promise<LocalPhoto>;
+  /** Returns where a resized photo is now. iOS can move the app's directory during an update. */
+  resolveUri(storedUri: string): string;
+  /** Deletes the app's copy of a taken, chosen or resized photo, if it exists. */
+  deleteLocalPhoto(uri: string): void;
+  /** Deletes every such copy except `keptUris`. */
+  deleteLocalPhotosExcept(keptUris: string[]): void;
+  /** Stores a local file in the image cache. */
+  addToCache(uri: string, cacheKey: string): Promise<void>;
+  removeFromCache(cacheKeys: string[]): Promise<void>;
+  /** False before Android 11, where saving needs access to the whole shared storage. */
+  canSaveToLibrary: boolean;
+  /** Downloads a JPEG into the photo library. Resolves to false if the permission is refused. */
+  saveToLibrary(url: string): Promise<boolean>;
+  /** Downloads a JPEG and opens the share sheet. Resolves also when the user cancels. */
+  sharePhoto(url: string): Promise<void>;
 }
 
 export interface MapPin {

@@ -13,6 +13,7 @@ import { CreatePlanScreen } from '../screens/EditPlan/CreatePlanScreen';
 import { EditPlanScreen } from '../screens/EditPlan/EditPlanScreen';
 import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
+import { GalleryScreen } from '../screens/Gallery/GalleryScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
 import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
 import { ImportPlacesScreen } from '../screens/ImportPlaces/ImportPlacesScreen';
@@ -84,6 +85,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="EditRestaurant" component={EditRestaurantScreen} />
             <Stack.Screen name="ImportPlaces" component={ImportPlacesScreen} />
             <Stack.Screen name="CopyRestaurants" component={CopyRestaurantsScreen} />
+            <Stack.Screen name="Gallery" component={GalleryScreen} />
             <Stack.Screen name="RemovedRestaurants" component={RemovedRestaurantsScreen} />
             <Stack.Screen name="Pick" component={PickScreen} />
             <Stack.Screen name="CreatePoll" component={CreatePollScreen} />

@@ -7,6 +7,7 @@ import { usePendingInvite } from './groups/usePendingInvite';
 import { usePendingSharedText } from './groups/useSharedText';
 import { useNotifications } from './notifications/useNotifications';
 import { OfflinePrefetch } from './offline/OfflinePrefetch';
+import { usePhotoServices } from './photos/usePhotoServices';
 import { useRealtime } from './realtime/useRealtime';
 
 /** Runs the hooks that live as long as a session, whichever screen is open. */
@@ -17,6 +18,7 @@ export function SignedInServices(): ReactElement {
   useMembershipEnd();
   usePendingInvite();
   usePendingSharedText();
+  usePhotoServices();
   useRealtime();
   useNotifications();
   return <OfflinePrefetch />;

@@ -4,7 +4,6 @@ import {
   type Middleware,
   type TypedStartListening,
 } from '@reduxjs/toolkit';
-import { Image } from 'expo-image';
 
 import { addAccountListeners } from '../services/account/addAccountListeners';
 import { generatedApi } from '../services/api/generatedApi';
@@ -13,6 +12,7 @@ import { addDeliveryListener } from '../services/chat/chatSync';
 import { addFeedListeners } from '../services/feed/addFeedListeners';
 import { addNotificationListeners } from '../services/notifications/addNotificationListeners';
 import { addRetentionListener } from '../services/offline/retention';
+import { addPhotoListeners } from '../services/photos/addPhotoListeners';
 import { clearGroupCache } from '../store/clearGroupCache';
 import { connectivityChanged } from '../store/connectivitySlice';
 import { signedIn, signedOut } from '../store/sessionSlice';
@@ -50,13 +50,10 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
     },
   });
 
-  // The next account must not be able to read this one's photos and exports.
+  // The next account must not be able to read this one's exports.
   startListening({
     actionCreator: signedOut,
-    effect: async () => {
-      dependencies.device.files.deleteTemporaryFiles();
-      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
-    },
+    effect: () => dependencies.device.files.deleteTemporaryFiles(),
   });
 
   startListening({
@@ -92,6 +89,7 @@ export function createListeners(dependencies: StoreDependencies): Middleware {
   addRetentionListener(startListening);
   addFeedListeners(startListening);
   addDeliveryListener(startListening);
+  addPhotoListeners(startListening);
   addAccountListeners(startListening);
   addNotificationListeners(startListening);
 

@@ -1,5 +1,5 @@
 import { combineReducers, type Reducer, type Slice } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist';
 
 import type { StorageAdapter } from '../device/types';
 import { baseApi } from '../services/api/baseApi';
@@ -11,6 +11,7 @@ import { draftsSlice } from '../store/draftsSlice';
 import { feedSlice } from '../store/feedSlice';
 import { instantNotificationsSlice } from '../store/instantNotificationsSlice';
 import { mapAppSlice } from '../store/mapAppSlice';
+import { OUTBOX_MIGRATIONS } from '../store/outboxMigrations';
 import { outboxSlice } from '../store/outboxSlice';
 import { pendingInviteSlice } from '../store/pendingInviteSlice';
 import { pendingLoginSlice } from '../store/pendingLoginSlice';
@@ -27,18 +28,26 @@ interface SliceOptions<State> {
   isPersisted: boolean;
   /** Limits persistence to these fields. */
   persistedKeys?: (keyof State & string)[];
+  migrations?: MigrationManifest;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- RootState is inferred from it.
 export function createRootReducer(storage: StorageAdapter) {
   function addSlice<State>(
     slice: Pick<Slice<State>, 'name' | 'reducer'>,
-    { owner, isPersisted, persistedKeys }: SliceOptions<NoInfer<State>>,
+    { owner, isPersisted, persistedKeys, migrations = {} }: SliceOptions<NoInfer<State>>,
   ): Reducer<State> {
     const reducer: Reducer<State> = (state, action) =>
       slice.reducer(owner === 'account' && signedOut.match(action) ? undefined : state, action);
     // After its timeout, redux-persist would overwrite the stored state with the initial state.
-    const config = { key: slice.name, storage, timeout: 0, whitelist: persistedKeys };
+    const config = {
+      key: slice.name,
+      storage,
+      timeout: 0,
+      whitelist: persistedKeys,
+      version: Math.max(-1, ...Object.keys(migrations).map(Number)),
+      migrate: createMigrate(migrations),
+    };
     return isPersisted ? (persistReducer(config, reducer) as unknown as Reducer<State>) : reducer;
   }
 
@@ -54,7 +63,11 @@ export function createRootReducer(storage: StorageAdapter) {
       isPersisted: true,
     }),
     mapApp: addSlice(mapAppSlice, { owner: 'device', isPersisted: true }),
-    outbox: addSlice(outboxSlice, { owner: 'account', isPersisted: true }),
+    outbox: addSlice(outboxSlice, {
+      owner: 'account',
+      isPersisted: true,
+      migrations: OUTBOX_MIGRATIONS,
+    }),
     pendingInvite: addSlice(pendingInviteSlice, { owner: 'device', isPersisted: true }),
     pendingLogin: addSlice(pendingLoginSlice, {
       owner: 'account',

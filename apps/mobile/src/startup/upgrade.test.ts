@@ -19,6 +19,7 @@ jest.useFakeTimers();
 const GROUP_ID = 'ad651e06-c64a-4fb7-9d1b-fbb803fb00d4';
 const USER_ID = 'e2525a22-1b0b-4e89-9698-e4091b88a318';
 const UNSENT_TEXT_ID = '330db39c-9647-4db2-bf19-f8bb0003cc18';
+const UNSENT_PHOTO_ID = 'fc31068d-4514-442e-9a06-4f495e9a1f1c';
 const ACCESS_TOKEN = JSON.parse(JSON.parse(releasedItems['persist:session']).accessToken);
 
 function listReleasedQueries(endpointName) {
@@ -55,6 +56,12 @@ test('every message is readable offline', async () => {
   expect(selectChatHistory(state, GROUP_ID).messages).toMatchObject(value.messages);
 });
 
+test('a stored photo is an album of one', async () => {
+  const { messages } = selectChatHistory((await launchUpgradedStore()).getState(), GROUP_ID);
+
+  expect(messages.flatMap(({ photos }) => photos ?? [])).toMatchObject([{ width: 40, height: 30 }]);
+});
+
 test.each([
   ['restaurant and note', 'listRestaurants', 1],
   ['review', 'listReviews', 2],
@@ -82,7 +89,7 @@ test('every unsent message is kept', async () => {
 
   expect(selectOutgoingMessages(state, GROUP_ID)).toMatchObject([
     { content: { kind: 'text', text: 'Running late 🏃' } },
-    { content: { kind: 'photo', photo: { uri: 'file:///photo.jpg' } } },
+    { content: { kind: 'photo', photos: [{ uri: 'file:///photo.jpg' }] } },
   ]);
 });
 
@@ -95,5 +102,20 @@ test('an unsent text is retried with its original clientMessageId', async () => 
   expect(JSON.parse(postMessage.mock.calls[0][0].data)).toMatchObject({
     clientMessageId: UNSENT_TEXT_ID,
     text: 'Running late 🏃',
+  });
+});
+
+test('an unsent photo is uploaded and sent with its original clientMessageId', async () => {
+  const postMessage = jest.fn(() => ({ status: 503, data: { code: 'service_unavailable' } }));
+  mockApi({
+    [`POST /groups/${GROUP_ID}/photos`]: { data: { photoKey: 'key-1' } },
+    [`POST /groups/${GROUP_ID}/messages/photo`]: postMessage,
+  });
+  const store = await launchUpgradedStore({ isOnline: true });
+  await store.dispatch(attemptSend(UNSENT_PHOTO_ID));
+
+  expect(JSON.parse(postMessage.mock.calls[0][0].data)).toMatchObject({
+    clientMessageId: UNSENT_PHOTO_ID,
+    photoKeys: ['key-1'],
   });
 });

@@ -1,7 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiError } from '../services/api/apiError';
-import { outgoingMessageRemoved } from './outboxSlice';
+import { outgoingMessageRemoved, outgoingPhotoRemoved } from './outboxSlice';
 
 export type SendAttempt =
   /** `uploadProgress` runs from 0 to 1. */
@@ -9,39 +9,35 @@ export type SendAttempt =
 
 /** Never persisted: after a restart, an outgoing message has no attempt and reads as failed. */
 interface ChatActivityState {
-  /** By `clientMessageId`. */
+  /** By a message's `clientMessageId` or an outgoing photo's `id`. */
   sendAttempts: Record<string, SendAttempt>;
-  /** By `photoKey`. The local file stands in for an uploaded photo until that has downloaded. */
-  localPhotoUris: Record<string, string>;
 }
 
-const initialState: ChatActivityState = { sendAttempts: {}, localPhotoUris: {} };
+const initialState: ChatActivityState = { sendAttempts: {} };
 
 export const chatActivitySlice = createSlice({
   name: 'chatActivity',
   initialState,
   reducers: {
-    sendAttemptChanged(
-      state,
-      { payload }: PayloadAction<{ clientMessageId: string; attempt: SendAttempt }>,
-    ) {
-      state.sendAttempts[payload.clientMessageId] = payload.attempt;
+    sendStarted(state, { payload: ids }: PayloadAction<string[]>) {
+      for (const id of ids) state.sendAttempts[id] = { status: 'sending', uploadProgress: 0 };
     },
-    photoUploaded(state, { payload }: PayloadAction<{ photoKey: string; uri: string }>) {
-      state.localPhotoUris[payload.photoKey] = payload.uri;
+    sendAttemptChanged(state, { payload }: PayloadAction<{ id: string; attempt: SendAttempt }>) {
+      state.sendAttempts[payload.id] = payload.attempt;
+    },
+    sendAttemptCleared(state, { payload: id }: PayloadAction<string>) {
+      delete state.sendAttempts[id];
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(outgoingMessageRemoved, (state, { payload: clientMessageId }) => {
-      delete state.sendAttempts[clientMessageId];
+    builder.addMatcher(isAnyOf(outgoingMessageRemoved, outgoingPhotoRemoved), (state, action) => {
+      delete state.sendAttempts[action.payload];
     }),
   selectors: {
-    selectSendAttempt: (state, clientMessageId: string): SendAttempt | undefined =>
-      state.sendAttempts[clientMessageId],
-    selectLocalPhotoUri: (state, photoKey: string): string | undefined =>
-      state.localPhotoUris[photoKey],
+    selectSendAttempt: (state, id: string): SendAttempt | undefined => state.sendAttempts[id],
+    selectIsSending: (state, id: string) => state.sendAttempts[id]?.status === 'sending',
   },
 });
 
-export const { sendAttemptChanged, photoUploaded } = chatActivitySlice.actions;
-export const { selectSendAttempt, selectLocalPhotoUri } = chatActivitySlice.selectors;
+export const { sendStarted, sendAttemptChanged, sendAttemptCleared } = chatActivitySlice.actions;
+export const { selectSendAttempt, selectIsSending } = chatActivitySlice.selectors;

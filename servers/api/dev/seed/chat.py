@@ -8,19 +8,18 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.content import GroupContent, MessageContent, PollContent
-from dev.seed.photo import PHOTO_HEIGHT, PHOTO_WIDTH, draw_noodle_bowl
+from dev.seed.photo import store_photo
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
 from forkroll.membership.models import Membership
 from forkroll.photos.models import Photo
-from forkroll.photos.service import build_storage_path
+from forkroll.photos.service import describe_photo
 from forkroll.places.links.resolver import contains_map_link
 from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.polls.tally import count_ballots
 from forkroll.restaurants.models import Restaurant
 from forkroll.schemas.messages import (
     MessageKind,
-    MessagePhoto,
     MessageRestaurant,
     PickDecision,
     SystemMessageType,
@@ -38,11 +37,14 @@ class ChatBuilder:
     users: dict[str, User]
     restaurants: dict[str, Restaurant]
     messages: list[Message] = field(default_factory=list)
+    photos: list[Photo] = field(default_factory=list)
 
     async def add_content(self, content: MessageContent) -> None:
         sent_at = datetime.now(UTC) - timedelta(hours=content.hours_ago)
         message = self.add_message(sent_at, self.users[content.sender].id)
-        if content.text:
+        if content.photos:
+            await self.attach_photos(message, content)
+        elif content.text:
             message.kind, message.text = MessageKind.TEXT, content.text
             message.has_map_link = contains_map_link(content.text)
         elif content.pick:
@@ -53,11 +55,10 @@ class ChatBuilder:
             self.attach_restaurant(message, content.saved)
         elif content.poll:
             await self.attach_poll(message, content.poll)
-        else:
-            await self.attach_photo(message)
 
     def add_message(self, sent_at: datetime, sender_id: UUID | None) -> Message:
         message = Message(
+            id=uuid4(),
             group_id=self.group_id,
             sequence_number=len(self.messages) + 1,
             created_at=sent_at,
@@ -74,14 +75,18 @@ class ChatBuilder:
         message.kind, message.pick_decision = MessageKind.PICK, decision
         self.attach_restaurant(message, name)
 
-    async def attach_photo(self, message: Message) -> None:
-        key, size = uuid4(), {"width": PHOTO_WIDTH, "height": PHOTO_HEIGHT}
-        await self.storage.put_async(build_storage_path(key), draw_noodle_bowl())
-        self.session.add(
-            Photo(key=key, group_id=self.group_id, uploader_id=message.sender_id, **size)
-        )
-        message.kind = MessageKind.PHOTO
-        message.photo = MessagePhoto(photo_key=key, **size).model_dump(mode="json")
+    async def attach_photos(self, message: Message, content: MessageContent) -> None:
+        photos = [
+            await store_photo(
+                self.storage, dish, self.group_id, message.sender_id, message.created_at
+            )
+            for dish in content.photos
+        ]
+        for photo in photos:
+            photo.message_id, photo.caption = message.id, content.text
+        self.photos += photos
+        message.kind, message.text = MessageKind.PHOTO, content.text
+        message.photos = [describe_photo(photo).model_dump(mode="json") for photo in photos]
 
     async def attach_poll(self, message: Message, content: PollContent) -> None:
         poll = Poll(
@@ -137,6 +142,8 @@ async def seed_chat(
     for message_content in [*list_filler_messages(content), *content.messages]:
         await builder.add_content(message_content)
     session.add_all(builder.messages)
+    await session.flush()
+    session.add_all(builder.photos)
     if content.unread_message_count:
         last_read_message = builder.messages[-content.unread_message_count - 1]
         await session.execute(

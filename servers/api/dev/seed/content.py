@@ -6,6 +6,8 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict
 
+from dev.seed.dishes import Dish
+
 
 class Content(BaseModel):
     model_config = ConfigDict(extra="forbid")
@@ -22,6 +24,8 @@ class RestaurantContent(Content):
     ratings: list[int] = []
     comments: list[str] = []
     visit_days_ago: list[int] = []
+    # The first is the cover. They belong to the latest visit. The members take turns as authors.
+    photos: list[Dish] = []
 
 
 class PollContent(Content):
@@ -34,12 +38,12 @@ class PollContent(Content):
 
 
 class MessageContent(Content):
-    """Sets exactly one of the optional fields."""
+    """Sets exactly one of the optional fields. With `photos`, `text` is the caption."""
 
     hours_ago: float
     sender: str
     text: str | None = None
-    has_photo: bool = False
+    photos: list[Dish] = []
     pick: str | None = None
     saved: str | None = None
     poll: PollContent | None = None

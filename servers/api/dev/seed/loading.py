@@ -10,6 +10,7 @@ from dev.seed.catalog import load_places_by_city
 from dev.seed.chain import list_chain_branches
 from dev.seed.chat import seed_chat
 from dev.seed.content import GroupContent, load_group_contents
+from dev.seed.galleries import seed_galleries
 from dev.seed.groups import seed_group
 from dev.seed.restaurants import seed_restaurants
 from dev.seed.users import TEST_LOGINS, build_email, build_user, get_display_name
@@ -33,6 +34,7 @@ async def seed_users_and_groups(
     for content in contents:
         group = await seed_group(session, content, users)
         restaurants = await seed_restaurants(session, content, group, users)
+        await seed_galleries(session, storage, content, users, restaurants)
         await seed_chat(session, storage, content, users, restaurants)
         groups.append(group)
     return users, groups

@@ -15,6 +15,7 @@ from pydantic.alias_generators import to_camel
 from forkroll.accounts.pages import router as account_pages_router
 from forkroll.accounts.router import router as accounts_router
 from forkroll.app_links import router as app_links_router
+from forkroll.chat.router import photo_deletion_router
 from forkroll.chat.router import router as chat_router
 from forkroll.cities.router import router as cities_router
 from forkroll.config import Settings
@@ -41,6 +42,7 @@ from forkroll.realtime.heartbeats import create_heartbeat_batcher
 from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
 from forkroll.restaurants.facts.router import router as facts_router
+from forkroll.restaurants.gallery.router import router as gallery_router
 from forkroll.restaurants.reviews.router import router as reviews_router
 from forkroll.restaurants.router import router as restaurants_router
 from forkroll.restaurants.router import saved_places_router
@@ -69,6 +71,8 @@ ROUTERS = (
     plans_router,
     photos_router,
     moderation_router,
+    photo_deletion_router,
+    gallery_router,
     notifications_router,
     realtime_router,
     accounts_router,

@@ -18,6 +18,7 @@ from forkroll.notifications.delivery import deliver_notifications
 from forkroll.notifications.mail_delivery import deliver_notification_mail
 from forkroll.photos.service import delete_expired_photos
 from forkroll.polls.closing import close_due_polls
+from forkroll.workflows.thumbnails import create_thumbnails
 
 logger = logging.getLogger(__name__)
 
@@ -28,6 +29,7 @@ JOB_INTERVAL_SECONDS = {
     Job.DELIVER_NOTIFICATIONS: 10,
     Job.DELIVER_NOTIFICATION_MAIL: 30,
     Job.CLOSE_DUE_POLLS: 5,
+    Job.CREATE_THUMBNAILS: 60,
     Job.DELETE_EXPIRED_PHOTOS: 600,
     Job.DELETE_EXPIRED_RECORDS: 3600,
 }
@@ -45,6 +47,8 @@ async def run_job(
             await deliver_notification_mail(work_factory, settings, dependencies.mailer)
         case Job.CLOSE_DUE_POLLS:
             await close_due_polls(work_factory)
+        case Job.CREATE_THUMBNAILS:
+            await create_thumbnails(work_factory, dependencies.file_storage)
         case Job.DELETE_EXPIRED_PHOTOS:
             await delete_expired_photos(work_factory, dependencies.file_storage)
         case Job.DELETE_EXPIRED_RECORDS:

@@ -68,7 +68,11 @@ EXPECTED_STATUSES = {
     "POST /messages/photo": (401, 404, 404, 404, 404, 200),
     "DELETE /messages/{messageId}": allow_owner(204),
     "POST /photos": allow_members(201),
-    "GET /photo-access": allow_members(200),
+    "DELETE /photos/{photoKey}": allow_owner(204),
+    "GET /restaurants/{restaurantId}/photos": allow_members(200),
+    "POST /restaurants/{restaurantId}/photos": (401, 404, 404, 404, 404, 200),
+    "DELETE /restaurants/{restaurantId}/photos/{photoKey}": allow_members(200),
+    "PUT /restaurants/{restaurantId}/cover": allow_members(200),
     "POST /picks": allow_members(200),
     "POST /polls": allow_members(200),
     "GET /polls/{pollId}": allow_members(200),
@@ -86,6 +90,7 @@ EXPECTED_STATUSES = {
 NESTED_ID_NAMES = (
     "{restaurantId}",
     "{messageId}",
+    "{photoKey}",
     "{importId}",
     "{pollId}",
     "{planId}",
@@ -111,8 +116,11 @@ async def call_route(server, group, owner, member, callers):
     restaurant_path = f"{group.path}/restaurants/{restaurant_ids[0]}"
     await member.put(f"{restaurant_path}/review", rating=1)
     [review] = (await owner.fetch_json(f"{restaurant_path}/reviews"))["otherReviews"]
+    photo_key = (await group.send_photo(owner))["photos"][0]["photoKey"]
+    await owner.post(f"{restaurant_path}/photos", photoKeys=[photo_key])
     path_values = {
         "handle": review["handle"],
+        "photoKey": photo_key,
         "userId": member.id,
         "requestId": join_request["id"],
         "restaurantId": restaurant_ids[0],
@@ -129,7 +137,8 @@ async def call_route(server, group, owner, member, callers):
         "rating": 4,
         "rows": [{"place": {"name": "Udon"}}],
         "sourceGroupId": group.id,
-        "photoKey": read_json(await group.post_photo(owner))["photoKey"],
+        "photoKey": photo_key,
+        "photoKeys": [read_json(await group.post_photo(owner))["photoKey"]],
         "restaurantId": restaurant_ids[0],
         "restaurantIds": restaurant_ids,
         "startsAt": build_start_time(),

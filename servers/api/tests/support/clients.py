@@ -184,7 +184,7 @@ class GroupClient:
     async def attach_photo(self, user, photo_key, client_message_id=None):
         return await user.post(
             f"{self.path}/messages/photo",
-            photoKey=photo_key,
+            photoKeys=[photo_key],
             clientMessageId=client_message_id or create_id(),
         )
 

@@ -12,6 +12,7 @@ import psycopg
 import pytest
 
 from dev.database import create_scratch_database, delete_redis_keys
+from forkroll.core.jobs import Job
 from forkroll.dependencies import create_dependencies
 from forkroll.migrations import upgrade_database
 from tests.support.clients import PASSWORD, GroupClient, UserClient, read_json
@@ -31,6 +32,14 @@ def select_fields(actual, expected):
     if isinstance(expected, list):
         return [select_fields(*pair) for pair in zip(actual, expected, strict=True)]
     return actual
+
+
+def convert_to_album(message):
+    """The release had one `photo` in a message."""
+    return {
+        ("photos" if key == "photo" else key): [value] if key == "photo" else value
+        for key, value in message.items()
+    }
 
 
 @pytest.fixture(scope="module")
@@ -90,7 +99,7 @@ async def test_password_still_signs_in(server, users):
 
 
 async def test_every_message_is_kept(group, users):
-    expected = RELEASED["messages"]
+    expected = list(map(convert_to_album, RELEASED["messages"]))
 
     messages = await list_all_messages(group, users["mei"])
 
@@ -120,11 +129,20 @@ async def test_every_review_is_kept(group, users, name):
 
 async def test_photo_is_downloaded(group, users):
     [path] = (RELEASE_DIRECTORY / "storage" / "photos").iterdir()
-    access = await users["mei"].fetch_json(f"{group.path}/photo-access")
+    access = await users["mei"].fetch_json("/photo-access")
 
     response = await users["mei"].get(f"/photos/{path.stem}", signature=access["signature"])
 
     assert response.content == path.read_bytes()
+
+
+async def test_job_gives_the_photo_a_placeholder(server, group, users):
+    await server.run_job(Job.CREATE_THUMBNAILS)
+
+    messages = await list_all_messages(group, users["mei"])
+
+    [[photo]] = [message["photos"] for message in messages if message.get("photos")]
+    assert len(photo["blurhash"]) == 22
 
 
 async def test_new_message_follows_the_released_ones(group, users):

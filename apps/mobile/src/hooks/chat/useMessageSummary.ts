@@ -70,7 +70,10 @@ function summarizeMessage(
     case 'text':
       return prefixSender(message.text?.replace(/\s+/g, ' ') ?? t('message.deleted'));
     case 'photo':
-      return prefixSender(t(message.isDeleted ? 'message.deleted' : 'photo.label'));
+      if (!message.photos) return prefixSender(t('message.deleted'));
+      return prefixSender(
+        joinDetails([t('message.photos', { count: message.photos.length }), message.text]),
+      );
     case 'pick': {
       const key = message.pickDecision === 'dice' ? 'summary.dicePick' : 'summary.pollPick';
       return t(key, { sender, restaurant: getFullName(message.restaurant) });

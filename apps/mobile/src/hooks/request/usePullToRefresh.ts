@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useErrorToast } from './useErrorToast';
 
-interface RefetchableQuery {
+export interface RefetchableQuery {
   refetch: () => { unwrap: () => Promise<unknown> };
 }
 

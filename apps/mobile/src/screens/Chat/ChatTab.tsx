@@ -9,7 +9,7 @@ import { QueryState } from '../../components/QueryState';
 import { useOpenLink } from '../../hooks/device/useOpenLink';
 import { toApiError } from '../../services/api/apiError';
 import type { GroupResponse } from '../../services/api/generatedApi';
-import { messagesApi, updateChatHistory, useGetChatQuery } from '../../services/api/messagesApi';
+import { updateChatHistory, useGetChatQuery } from '../../services/api/messagesApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
 import { findMessage, trimHistory } from '../../services/chat/chatHistory';
 import { WITHOUT_REFETCH } from '../../services/feed/feedQueries';
@@ -23,11 +23,8 @@ import type { ChatRow } from './list/chatRows';
 import { ChatSkeleton } from './list/ChatSkeleton';
 import { MessageList } from './list/MessageList';
 import { MessageActionSheet } from './MessageActionSheet';
-import { PhotoViewer } from './photos/PhotoViewer';
-import type { ActionTarget, RowHandlers } from './rows/MessageRow';
-
-/** A signature is valid for 6 hours. */
-const PHOTO_ACCESS_OPTIONS = { pollingInterval: 60 * 60 * 1000, skipPollingIfUnfocused: true };
+import { ChatPhotoViewer } from './photos/ChatPhotoViewer';
+import type { ActionTarget, RowHandlers, ViewedPhoto } from './rows/MessageRow';
 
 interface ChatTabProps {
   group: GroupResponse;
@@ -43,7 +40,7 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
   const openLink = useOpenLink();
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [actionTarget, setActionTarget] = useState<ActionTarget | null>(null);
-  const [viewedSequenceNumber, setViewedSequenceNumber] = useState(0);
+  const [viewedPhoto, setViewedPhoto] = useState<ViewedPhoto>();
 
   const chatQuery = useGetChatQuery({ groupId });
   const { data: history, error } = chatQuery;
@@ -51,15 +48,14 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
   const hasRefreshFailed = hasSyncFailed || (error && toApiError(error).code !== 'offline');
   useEffect(() => () => dispatch(updateChatHistory(groupId, trimHistory)), [dispatch, groupId]);
   useChatPresence(groupId, isVisible);
-  // The rows read the restaurants, their ratings and the signature from the cache.
+  // The rows read the restaurants and their ratings from the cache.
   restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
   restaurantsApi.endpoints.refreshRatings.useQuerySubscription({ groupId });
-  messagesApi.endpoints.getPhotoAccess.useQuerySubscription({ groupId }, PHOTO_ACCESS_OPTIONS);
 
   const handlers = useMemo<RowHandlers>(
     () => ({
       showActions: setActionTarget,
-      viewPhoto: setViewedSequenceNumber,
+      viewPhoto: setViewedPhoto,
       saveLink: (linkText) => navigation.navigate('AddRestaurant', { groupId, linkText }),
       openLink,
     }),
@@ -92,13 +88,16 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
       )}
       {history && <Composer groupId={groupId} onSent={scrollToEnd} />}
       <MessageActionSheet
+        groupId={groupId}
         target={actionTarget}
         onOpenLink={handlers.openLink}
         onClose={() => setActionTarget(null)}
       />
-      <PhotoViewer
-        message={history && findMessage(history, viewedSequenceNumber)}
-        onClose={() => setViewedSequenceNumber(0)}
+      <ChatPhotoViewer
+        groupId={groupId}
+        message={history && viewedPhoto && findMessage(history, viewedPhoto.sequenceNumber)}
+        initialKey={viewedPhoto?.photoKey ?? null}
+        onClose={() => setViewedPhoto(undefined)}
       />
     </View>
   );

@@ -1,11 +1,13 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
-import type { ReactElement } from 'react';
+import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '../../components/overlay/ActionSheet';
 import { useConfirm } from '../../components/overlay/DialogProvider';
+import { AttachSheet, type AttachRequest } from '../../components/photo/AttachSheet';
 import { useCopyText } from '../../hooks/device/useCopyText';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { MessageResponse } from '../../services/api/generatedApi';
@@ -16,24 +18,27 @@ import { splitLinks } from './rows/links';
 import type { ActionTarget } from './rows/MessageRow';
 
 interface MessageActionSheetProps {
+  groupId: string;
   target: ActionTarget | null;
   onOpenLink(url: string): void;
   onClose(): void;
 }
 
 export function MessageActionSheet({
+  groupId,
   target,
   onOpenLink,
   onClose,
 }: MessageActionSheetProps): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'photos']);
   const confirm = useConfirm();
   const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const userId = useAppSelector(selectUserId);
   const [sendDeletion] = useDeleteMessageMutation();
+  const [attachRequest, setAttachRequest] = useState<AttachRequest | null>(null);
 
-  async function deleteMessage({ groupId, id: messageId }: MessageResponse): Promise<void> {
+  async function deleteMessage({ id: messageId }: MessageResponse): Promise<void> {
     const isConfirmed = await confirm({
       title: t('message.deleteTitle'),
       message: t('message.deleteMessage'),
@@ -56,17 +61,29 @@ export function MessageActionSheet({
       actions.push({ label: t('message.openLink'), icon, onPress: () => onOpenLink(url) });
     }
   }
+  if (message?.kind === 'photo' && message.photos) {
+    const photoKeys = message.photos.map(({ photoKey }) => photoKey);
+    const onPress = (): void => setAttachRequest({ photoKeys });
+    actions.push({ label: t('photos:attach.title'), icon: faUtensils, onPress });
+  }
   if (message && message.senderId === userId) {
     const onPress = (): void => void deleteMessage(message).catch(showErrorToast);
     actions.push({ label: t('common:delete'), icon: faTrash, isDestructive: true, onPress });
   }
 
   return (
-    <ActionSheet
-      isVisible={actions.length > 0}
-      title={t(text ? 'message.actions' : 'photo.label')}
-      actions={actions}
-      onClose={onClose}
-    />
+    <>
+      <ActionSheet
+        isVisible={actions.length > 0}
+        title={t(text ? 'message.actions' : 'photos:photo')}
+        actions={actions}
+        onClose={onClose}
+      />
+      <AttachSheet
+        groupId={groupId}
+        request={attachRequest}
+        onClose={() => setAttachRequest(null)}
+      />
+    </>
   );
 }

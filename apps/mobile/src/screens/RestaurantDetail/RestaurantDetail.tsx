@@ -19,6 +19,7 @@ import { FactsCard } from './facts/FactsCard';
 import { SaverTip } from './facts/SaverTip';
 import { MissingPinButton } from './maps/MissingPinButton';
 import { NoteCard } from './NoteCard';
+import { PhotoStrip } from './PhotoStrip';
 import type { ReviewDraft } from './reviews/ReviewSheet';
 import { ReviewsSection } from './reviews/ReviewsSection';
 import { TagsSection } from './TagsSection';
@@ -77,6 +78,7 @@ export function RestaurantDetail({
           <SaverTip {...sectionProps} />
           {restaurant.lat === null && <MissingPinButton {...sectionProps} />}
           <NoteCard {...sectionProps} />
+          <PhotoStrip {...sectionProps} />
           <FactsCard {...sectionProps} />
           <TagsSection {...sectionProps} />
           <VisitsSection

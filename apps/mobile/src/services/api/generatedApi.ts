@@ -416,15 +416,14 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getPhotoAccess: build.query<GetPhotoAccessApiResponse, GetPhotoAccessApiArg>({
-      query: (queryArg) => ({
-        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photo-access`,
-      }),
+      query: () => ({ url: `/photo-access` }),
     }),
     downloadPhoto: build.query<DownloadPhotoApiResponse, DownloadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/photos/${encodeURIComponent(String(queryArg.photoKey))}`,
         params: {
           signature: queryArg.signature,
+          size: queryArg.size,
         },
       }),
     }),
@@ -467,6 +466,37 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/bars/${encodeURIComponent(String(queryArg.userId))}`,
         method: 'DELETE',
+      }),
+    }),
+    deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photos/${encodeURIComponent(String(queryArg.photoKey))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/photos`,
+      }),
+    }),
+    addPhotos: build.mutation<AddPhotosApiResponse, AddPhotosApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/photos`,
+        method: 'POST',
+        body: queryArg.addPhotosRequest,
+      }),
+    }),
+    detachPhoto: build.mutation<DetachPhotoApiResponse, DetachPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/photos/${encodeURIComponent(String(queryArg.photoKey))}`,
+        method: 'DELETE',
+      }),
+    }),
+    setCover: build.mutation<SetCoverApiResponse, SetCoverApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/cover`,
+        method: 'PUT',
+        body: queryArg.setCoverRequest,
       }),
     }),
     registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
@@ -890,13 +920,12 @@ export type UploadPhotoApiArg = {
   bodyUploadPhoto: BodyUploadPhoto;
 };
 export type GetPhotoAccessApiResponse = /** status 200 Successful Response */ PhotoAccessResponse;
-export type GetPhotoAccessApiArg = {
-  groupId: string;
-};
+export type GetPhotoAccessApiArg = void;
 export type DownloadPhotoApiResponse = /** status 200 Successful Response */ Blob;
 export type DownloadPhotoApiArg = {
   photoKey: string;
   signature: string;
+  size?: PhotoSize;
 };
 export type ListBlockedUsersApiResponse =
   /** status 200 Successful Response */ ExcludedUserResponse[];
@@ -930,6 +959,34 @@ export type UnbarUserApiResponse = unknown;
 export type UnbarUserApiArg = {
   userId: string;
   groupId: string;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  photoKey: string;
+  groupId: string;
+};
+export type ListPhotosApiResponse = /** status 200 Successful Response */ GalleryPhotoResponse[];
+export type ListPhotosApiArg = {
+  restaurantId: string;
+  groupId: string;
+};
+export type AddPhotosApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type AddPhotosApiArg = {
+  restaurantId: string;
+  groupId: string;
+  addPhotosRequest: AddPhotosRequest;
+};
+export type DetachPhotoApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type DetachPhotoApiArg = {
+  restaurantId: string;
+  photoKey: string;
+  groupId: string;
+};
+export type SetCoverApiResponse = /** status 200 Successful Response */ RestaurantResponse;
+export type SetCoverApiArg = {
+  restaurantId: string;
+  groupId: string;
+  setCoverRequest: SetCoverRequest;
 };
 export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
@@ -998,6 +1055,10 @@ export type MessagePhoto = {
   photoKey: string;
   width: number;
   height: number;
+  /** Null until the server has made the thumbnail. */
+  blurhash: string | null;
+  /** The restaurant whose gallery has the photo. */
+  restaurantId: string | null;
 };
 export type PhotoMessage = {
   id: string;
@@ -1009,8 +1070,10 @@ export type PhotoMessage = {
   clientMessageId: string | null;
   isDeleted: boolean;
   kind: 'photo';
-  /** Null once the message is deleted. */
-  photo: MessagePhoto | null;
+  /** Null once the message is deleted, and never empty. */
+  photos: MessagePhoto[] | null;
+  /** The caption. */
+  text: string | null;
 };
 export type MessageRestaurant = {
   id: string;
@@ -1280,6 +1343,7 @@ export type ErrorCode =
   | 'message_not_found'
   | 'sender_required'
   | 'photo_not_found'
+  | 'photo_limit_reached'
   | 'photo_too_large'
   | 'photo_not_jpeg'
   | 'photo_dimensions_invalid'
@@ -1326,9 +1390,10 @@ export type NewerMessagesResponse = {
   hasMore: boolean;
 };
 export type SendPhotoRequest = {
+  photoKeys: string[];
+  caption?: string;
   /** A retry with the same value returns the original message. */
   clientMessageId: string;
-  photoKey: string;
 };
 export type CityResponse = {
   id: string;
@@ -1418,6 +1483,11 @@ export type EntityChangesMessageResponse = {
   updated: MessageResponse[];
   removedIds: string[];
 };
+export type EntityChangesMessagePhoto = {
+  /** The current state of each entity that was created or edited, in no particular order. */
+  updated: MessagePhoto[];
+  removedIds: string[];
+};
 export type PlanVisitResponse = {
   memberIds: string[];
   guestCount: number;
@@ -1476,6 +1546,10 @@ export type EntityChangesPollResponse = {
   removedIds: string[];
 };
 export type Diet = 'vegetarian' | 'vegan' | 'halal' | 'kosher' | 'gluten_free';
+export type CoverResponse = {
+  photoKey: string;
+  blurhash: string | null;
+};
 export type RestaurantResponse = {
   /** From 1, the cheapest, to 4. */
   priceBand?: number | null;
@@ -1516,6 +1590,8 @@ export type RestaurantResponse = {
   lastVisitedOn: string | null;
   /** The caller's own note. */
   note: string | null;
+  /** The photo that a member chose, or else the oldest one. */
+  cover?: CoverResponse | null;
 };
 export type EntityChangesRestaurantResponse = {
   /** The current state of each entity that was created or edited, in no particular order. */
@@ -1534,6 +1610,7 @@ export type EntityChangesUserNameResponse = {
 export type ChangedEntities = {
   members: EntityChangesMemberResponse | null;
   messages: EntityChangesMessageResponse | null;
+  photos: EntityChangesMessagePhoto | null;
   plans: EntityChangesPlanResponse | null;
   polls: EntityChangesPollResponse | null;
   restaurants: EntityChangesRestaurantResponse | null;
@@ -1907,6 +1984,7 @@ export type PhotoAccessResponse = {
   signature: string;
   expiresAt: string;
 };
+export type PhotoSize = 'full' | 'thumbnail';
 export type ExcludedUserResponse = {
   userId: string;
   displayName: string;
@@ -1917,6 +1995,30 @@ export type FormerReviewResponse = {
   writtenOn: string;
   restaurantId: string;
   restaurantName: string;
+};
+export type GalleryPhotoResponse = {
+  photoKey: string;
+  width: number;
+  height: number;
+  /** Null until the server has made the thumbnail. */
+  blurhash: string | null;
+  /** The restaurant whose gallery has the photo. */
+  restaurantId: string | null;
+  caption: string | null;
+  authorId: string | null;
+  authorName: string | null;
+  createdAt: string;
+  visitedOn: string | null;
+  isInChat: boolean;
+};
+export type AddPhotosRequest = {
+  photoKeys: string[];
+  caption?: string;
+  /** Also adds the photos to the visit of that day, if there is one. */
+  visitedOn?: string | null;
+};
+export type SetCoverRequest = {
+  photoKey: string;
 };
 export type DevicePlatform = 'ios' | 'android';
 export type RegisterDeviceRequest = {

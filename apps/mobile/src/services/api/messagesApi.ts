@@ -3,18 +3,10 @@ import type { ChatHistory } from '../chat/chatHistory';
 import { fetchHistory } from '../chat/fetchHistory';
 import { createFeedHook } from '../feed/feedQueries';
 import { toQueryResult } from './fetchJson';
-import { generatedApi, type MessagePhoto } from './generatedApi';
-
-const UPLOAD_TIMEOUT_MS = 90_000;
+import { generatedApi } from './generatedApi';
 
 interface ChatArg {
   groupId: string;
-}
-
-interface UploadArg extends ChatArg {
-  formData: FormData;
-  /** Receives the uploaded fraction, from 0 to 1. */
-  onProgress(progress: number): void;
 }
 
 export const messagesApi = generatedApi.injectEndpoints({
@@ -24,15 +16,6 @@ export const messagesApi = generatedApi.injectEndpoints({
         const cached: ChatHistory | undefined = selectChatHistory(getState() as RootState, groupId);
         return toQueryResult((dispatch as AppDispatch)(fetchHistory(groupId, cached)));
       },
-    }),
-    uploadPhotoFile: build.mutation<MessagePhoto, UploadArg>({
-      query: ({ groupId, formData, onProgress }) => ({
-        url: `/groups/${groupId}/photos`,
-        method: 'POST',
-        body: formData,
-        timeoutMs: UPLOAD_TIMEOUT_MS,
-        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-      }),
     }),
   }),
 });

@@ -28,6 +28,7 @@ export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   getPoll: { upgradeData: upgradePoll },
   listGroups: { hasPriority: true, upgradeData: upgradeGroupList },
   listMembers: { upgradeData: upgradeMembers },
+  listPhotos: {},
   listRestaurants: { upgradeData: upgradeRestaurants },
   listReviews: { upgradeData: upgradeReviews },
   listSavedPlaces: {},

@@ -1,28 +1,30 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { LocalPhoto, ResizeOptions } from '../../device/types';
 import {
-  photoUploaded,
+  selectIsSending,
   selectSendAttempt,
   sendAttemptChanged,
+  sendAttemptCleared,
+  sendStarted,
 } from '../../store/chatActivitySlice';
 import {
   outgoingMessageAdded,
   outgoingMessageUpdated,
+  photoKeyChanged,
   selectOutgoingMessage,
   selectOutgoingMessages,
   type OutgoingContent,
   type OutgoingMessage,
+  type OutgoingPhoto,
 } from '../../store/outboxSlice';
-import { selectUserId } from '../../store/sessionSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { createTaskQueue, type EnqueueTask } from '../../utils/createTaskQueue';
 import { toApiError, type ApiError } from '../api/apiError';
 import type { MessageResponse } from '../api/generatedApi';
 import { messagesApi } from '../api/messagesApi';
+import { uploadPhoto } from '../photos/uploadPhoto';
 import { receiveMessage } from './chatSync';
 
-const PHOTO_FORMAT: ResizeOptions = { maxSidePixels: 1600, jpegQuality: 0.7 };
 const UNTRACKED = { track: false };
 
 const { endpoints } = messagesApi;
@@ -34,15 +36,8 @@ export function sendText(groupId: string, text: string): AppThunk {
   return addOutgoingMessage(groupId, { kind: 'text', text: text.trim() });
 }
 
-/** Resolves once the photo is in the outbox. Rejects if the device cannot read the file. */
-export function sendPhoto(groupId: string, original: LocalPhoto): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { device }) => {
-    const userId = selectUserId(getState());
-    const photo = await device.photos.resizePhoto(original, PHOTO_FORMAT);
-    // The outbox is persisted, so after a sign-out the next account would inherit the photo.
-    if (selectUserId(getState()) !== userId) return;
-    dispatch(addOutgoingMessage(groupId, { kind: 'photo', photo, photoKey: null }));
-  };
+export function sendAlbum(groupId: string, photos: OutgoingPhoto[], caption: string): AppThunk {
+  return addOutgoingMessage(groupId, { kind: 'photo', photos, caption: caption.trim() });
 }
 
 function addOutgoingMessage(groupId: string, content: OutgoingContent): AppThunk {
@@ -60,21 +55,29 @@ function addOutgoingMessage(groupId: string, content: OutgoingContent): AppThunk
 export function attemptSend(clientMessageId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const outgoing = selectOutgoingMessage(getState(), clientMessageId);
-    if (!outgoing || selectSendAttempt(getState(), clientMessageId)?.status === 'sending') return;
+    if (!outgoing || selectIsSending(getState(), clientMessageId)) return;
     const { groupId, content } = outgoing;
     const precedingIds = selectOutgoingMessages(getState(), groupId)
       .map((message) => message.clientMessageId)
-      .filter((id) => selectSendAttempt(getState(), id)?.status === 'sending');
-    dispatch(reportProgress(clientMessageId, 0));
+      .filter((id) => selectIsSending(getState(), id));
+    const photoIds = selectPhotos(getState(), clientMessageId)
+      .filter(({ id, photoKey }) => photoKey === null && !selectIsSending(getState(), id))
+      .map(({ id }) => id);
+    dispatch(sendStarted([clientMessageId, ...photoIds]));
 
     const message = await getGroupQueue(groupId)(async () => {
       // A sign-out, or leaving the group, empties the outbox.
       if (!selectOutgoingMessage(getState(), clientMessageId)) return null;
       try {
         const precedingError = findTransientError(getState(), precedingIds);
-        if (precedingError) throw precedingError;
+        if (precedingError) {
+          for (const id of photoIds) dispatch(sendAttemptCleared(id));
+          throw precedingError;
+        }
         return await dispatch(
-          content.kind === 'text' ? postText(outgoing, content.text) : postPhoto(outgoing, content),
+          content.kind === 'text'
+            ? postText(outgoing, content.text)
+            : postAlbum(outgoing, content.caption, photoIds),
         );
       } catch (error) {
         dispatch(reportFailure(clientMessageId, toApiError(error)));
@@ -83,6 +86,28 @@ export function attemptSend(clientMessageId: string): AppThunk<Promise<void>> {
     });
     if (message) await dispatch(confirmMessage(clientMessageId, message));
   };
+}
+
+/** Uploads one photo of an album again, and sends the album if that was its last missing one. */
+export function retryAlbumPhoto(
+  { groupId, clientMessageId }: OutgoingMessage,
+  photoId: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectIsSending(getState(), photoId)) return;
+    dispatch(sendStarted([photoId]));
+    const error = await dispatch(attemptPhotoUpload(groupId, photoId));
+    if (error && !selectIsSending(getState(), clientMessageId)) {
+      dispatch(reportFailure(clientMessageId, error));
+    } else if (selectPhotos(getState(), clientMessageId).every(({ photoKey }) => photoKey)) {
+      await dispatch(attemptSend(clientMessageId));
+    }
+  };
+}
+
+function selectPhotos(state: RootState, clientMessageId: string): OutgoingPhoto[] {
+  const content = selectOutgoingMessage(state, clientMessageId)?.content;
+  return content?.kind === 'photo' ? content.photos : [];
 }
 
 function getGroupQueue(groupId: string): EnqueueTask {
@@ -107,42 +132,44 @@ function postText(
   return (dispatch) => dispatch(endpoints.sendText.initiate(arg, UNTRACKED)).unwrap();
 }
 
-function postPhoto(
-  outgoing: OutgoingMessage,
-  content: Extract<OutgoingContent, { kind: 'photo' }>,
-): AppThunk<Promise<MessageResponse>> {
+/** Resolves to the error of a failed upload. */
+function attemptPhotoUpload(groupId: string, photoId: string): AppThunk<Promise<ApiError | null>> {
   return async (dispatch) => {
-    const { groupId, clientMessageId } = outgoing;
-    const storePhotoKey = (photoKey: string | null): unknown =>
-      dispatch(outgoingMessageUpdated({ clientMessageId, content: { ...content, photoKey } }));
+    const error = await dispatch(uploadPhoto(groupId, photoId)).then(() => null, toApiError);
+    dispatch(sendAttemptCleared(photoId));
+    return error;
+  };
+}
 
-    const photoKey = content.photoKey ?? (await dispatch(uploadPhoto(outgoing, content.photo)));
-    storePhotoKey(photoKey);
-    const arg = { groupId, sendPhotoRequest: { clientMessageId, photoKey } };
+/** A failed upload does not stop the next. The album is posted once it is complete. */
+function postAlbum(
+  { groupId, clientMessageId }: OutgoingMessage,
+  caption: string,
+  photoIds: string[],
+): AppThunk<Promise<MessageResponse>> {
+  return async (dispatch, getState) => {
+    let uploadError: ApiError | null = null;
+    for (const id of photoIds) {
+      // Each further photo would take the whole timeout too.
+      if (uploadError?.code === 'timeout') dispatch(sendAttemptCleared(id));
+      else uploadError = (await dispatch(attemptPhotoUpload(groupId, id))) ?? uploadError;
+    }
+    const photos = selectPhotos(getState(), clientMessageId);
+    const photoKeys = photos.flatMap(({ photoKey }) => photoKey ?? []);
+    if (photoKeys.length === 0 || photoKeys.length < photos.length) {
+      throw uploadError ?? new Error(`Album ${clientMessageId} has a photo without a photoKey.`);
+    }
+
+    const arg = { groupId, sendPhotoRequest: { clientMessageId, photoKeys, caption } };
     try {
       return await dispatch(endpoints.sendPhoto.initiate(arg, UNTRACKED)).unwrap();
     } catch (error) {
       // The server deletes an unused upload after a day, so the next attempt uploads again.
-      if (toApiError(error).code === 'photo_not_found') storePhotoKey(null);
+      if (toApiError(error).code === 'photo_not_found') {
+        for (const { id } of photos) dispatch(photoKeyChanged({ id, photoKey: null }));
+      }
       throw error;
     }
-  };
-}
-
-function uploadPhoto(
-  { groupId, clientMessageId }: OutgoingMessage,
-  photo: LocalPhoto,
-): AppThunk<Promise<string>> {
-  return async (dispatch, _getState, { device }) => {
-    const file = { uri: photo.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
-    const formData = await device.files.createFormData('file', file);
-    const onProgress = (progress: number): void =>
-      dispatch(reportProgress(clientMessageId, progress));
-    const { photoKey } = await dispatch(
-      endpoints.uploadPhotoFile.initiate({ groupId, formData, onProgress }, UNTRACKED),
-    ).unwrap();
-    dispatch(photoUploaded({ photoKey, uri: photo.uri }));
-    return photoKey;
   };
 }
 
@@ -157,18 +184,10 @@ function confirmMessage(
   };
 }
 
-function reportProgress(clientMessageId: string, uploadProgress: number): AppThunk {
-  return (dispatch) => {
-    dispatch(
-      sendAttemptChanged({ clientMessageId, attempt: { status: 'sending', uploadProgress } }),
-    );
-  };
-}
-
 function reportFailure(clientMessageId: string, error: ApiError): AppThunk {
   return (dispatch, getState) => {
     // The socket may have delivered the message before its request failed.
     if (!selectOutgoingMessage(getState(), clientMessageId)) return;
-    dispatch(sendAttemptChanged({ clientMessageId, attempt: { status: 'failed', error } }));
+    dispatch(sendAttemptChanged({ id: clientMessageId, attempt: { status: 'failed', error } }));
   };
 }

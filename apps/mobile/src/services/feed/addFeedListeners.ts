@@ -44,9 +44,11 @@ const toPollUpdate = (poll: PollResponse): Partial<ChangedEntities> => ({
 /** These responses are shown at once. Any other mutation shows one round trip later. */
 const RESPONSE_ENTITIES: Record<string, ToEntities> = {
   cancelPlan: toPlanUpdate,
+  addPhotos: toRestaurantUpdate,
   closePoll: toPollUpdate,
   deleteVisit: toRestaurantUpdate,
   recordOutcome: toPlanUpdate,
+  detachPhoto: toRestaurantUpdate,
   recordVisit: toRestaurantUpdate,
   removeRestaurant: (_response, { restaurantId }: { restaurantId: string }) => ({
     restaurants: { updated: [], removedIds: [restaurantId] },
@@ -54,6 +56,7 @@ const RESPONSE_ENTITIES: Record<string, ToEntities> = {
   restoreRestaurant: toRestaurantUpdate,
   saveRestaurant: toRestaurantUpdate,
   setRsvp: toPlanUpdate,
+  setCover: toRestaurantUpdate,
   setVeto: toPollUpdate,
   setVotes: toPollUpdate,
   updateFacts: toRestaurantUpdate,

@@ -89,6 +89,12 @@ export const ENTITY_REDUCERS: {
   plans: {
     getPlan: (plan, { updated }) => updated.find(({ id }) => id === plan.id) ?? plan,
   },
+  photos: {
+    listPhotos: (photos, { removedIds }) =>
+      photos.some(({ photoKey }) => removedIds.includes(photoKey))
+        ? photos.filter(({ photoKey }) => !removedIds.includes(photoKey))
+        : photos,
+  },
   polls: {
     getPoll: (poll, { updated }) => updated.find(({ id }) => id === poll.id) ?? poll,
   },
@@ -99,6 +105,8 @@ export const ENTITY_REDUCERS: {
         { updated: keepRatings(list, updated), removedIds },
         ({ id }) => id,
       ).sort(compareRestaurants),
+    listPhotos: (photos, { updated }, { restaurantId }) =>
+      updated.some(({ id }) => id === restaurantId) ? RELOAD : photos,
     listVisits: (visits, { updated }, { restaurantId }) =>
       updated.some(({ id }) => id === restaurantId) ? RELOAD : visits,
     getPlan: (plan, { updated }) =>
@@ -109,6 +117,10 @@ export const ENTITY_REDUCERS: {
     },
   },
   users: {
+    listPhotos: (photos, { updated, removedIds }) => {
+      const userIds = new Set<string | null>([...updated.map(({ id }) => id), ...removedIds]);
+      return photos.some(({ authorId }) => userIds.has(authorId)) ? RELOAD : photos;
+    },
     getChat: (history, { updated, removedIds }) => {
       const users = [...updated, ...removedIds.map((id) => ({ id, displayName: null }))];
       return mapMessages(history, (message) =>

@@ -14,6 +14,7 @@ export interface FeedQueries {
   getPlan: GeneratedQuery<'getPlan'>;
   getPoll: GeneratedQuery<'getPoll'>;
   listMembers: GeneratedQuery<'listMembers'>;
+  listPhotos: GeneratedQuery<'listPhotos'>;
   listRestaurants: GeneratedQuery<'listRestaurants'>;
   listVisits: GeneratedQuery<'listVisits'>;
 }

@@ -12,6 +12,7 @@ import type {
   MessageNewEvent,
 } from '../api/generatedApi';
 import { selectGroup, updateGroupSummary } from '../api/groupsApi';
+import { evictPhotos } from '../photos/addPhotoListeners';
 import { reloadEntries, selectFeedEntries, updateEntries } from './feedEntries';
 import { addMessage, markRead, mergeGroups } from './groupSummary';
 
@@ -36,6 +37,7 @@ function applyChanges({ after, group, entities }: ChangeSet): AppThunk {
     // The chat comes first, so that a message in a visible chat is read before it is counted.
     dispatch(updateEntries(entries, entities));
     dispatch(updateGroupSummary(group.id, (cached) => mergeGroups(cached, group)));
+    if (entities.photos) dispatch(evictPhotos(entities.photos.removedIds));
     // Deleting an account also deletes its reviews.
     if (entities.users?.removedIds.length) dispatch(invalidateTags(['Ratings', 'Reviews']));
   };
@@ -53,6 +55,7 @@ function pullChanges(groupId: string, after: number): AppThunk<Promise<void>> {
     const { group, entities } = await dispatch(fetchJson<ChangesResponse>(request));
     if (entities) return dispatch(applyChanges({ after, group, entities }));
 
+    dispatch(evictPhotos(null));
     const entries = selectFeedEntries(getState(), groupId);
     dispatch(revisionsCleared(entries.map(({ cacheKey }) => cacheKey)));
     // After a database restore, the server's revision is lower than the cached one.

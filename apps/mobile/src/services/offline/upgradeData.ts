@@ -9,6 +9,7 @@ import type {
   GroupListResponse,
   GroupResponse,
   MemberResponse,
+  MessagePhoto,
   MessageResponse,
   OtherReviewResponse,
   PollOptionResponse,
@@ -78,7 +79,15 @@ export function upgradeGroupList({ groups, pendingGroups }: GroupListResponse): 
 }
 
 export function upgradeHistory(history: ChatHistory): ChatHistory {
-  return { ...history, messages: history.messages.map((item) => addDefaults('message', item)) };
+  return { ...history, messages: history.messages.map(upgradeMessage) };
+}
+
+/** Version 0.1 stored one `photo` in a message. */
+function upgradeMessage(
+  message: MessageResponse & { photo?: MessagePhoto | null },
+): MessageResponse {
+  const photos = message.photo && [{ ...message.photo, blurhash: null, restaurantId: null }];
+  return { ...addDefaults('message', message), ...(photos && { photos }) };
 }
 
 export function upgradeMembers(members: MemberResponse[]): MemberResponse[] {

@@ -12,6 +12,8 @@ class EntityType(StrEnum):
     GROUP = auto()
     MEMBER = auto()
     MESSAGE = auto()
+    PHOTO = auto()
+    """Recorded only for a deletion, after which each app erases its cached copy."""
     PLAN = auto()
     POLL = auto()
     RESTAURANT = auto()

@@ -41,8 +41,9 @@ class Message(Base):
     subject_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
     text: Mapped[str | None]
     has_map_link: Mapped[bool] = mapped_column(default=False)
-    # `MessagePhoto` and `MessageRestaurant` as they were when the message was posted.
-    photo: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # A `MessagePhoto` for each photo, which `albums.py` keeps current.
+    photos: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
+    # `MessageRestaurant` as it was when the message was posted.
     restaurant: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     place_import: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     poll_id: Mapped[UUID | None]

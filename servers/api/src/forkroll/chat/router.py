@@ -13,9 +13,11 @@ from forkroll.chat.schemas import (
     SendTextRequest,
 )
 from forkroll.membership.access import MemberAccess, MemberWriteAccess
+from forkroll.photos.service import PhotoKey
 from forkroll.schemas.messages import MessageResponse, SequenceNumber
 
 router = APIRouter(prefix="/groups/{groupId}/messages", tags=["chat"])
+photo_deletion_router = APIRouter(prefix="/groups/{groupId}/photos", tags=["photos"])
 
 # The bounds keep the window arithmetic inside the range of `datetime`.
 WindowEnd = Annotated[
@@ -52,3 +54,9 @@ async def delete_message(
     access: MemberWriteAccess, message_id: Annotated[UUID, Path(alias="messageId")]
 ) -> None:
     await service.delete_message(access, message_id)
+
+
+@photo_deletion_router.delete("/{photoKey}", status_code=204)
+async def delete_photo(access: MemberWriteAccess, photo_key: PhotoKey) -> None:
+    """Deletes the photo from its message and its restaurant."""
+    await service.delete_photo(access, photo_key)

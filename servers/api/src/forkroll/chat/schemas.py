@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from forkroll.core.schemas import MULTILINE, Schema, Text
+from forkroll.photos.schemas import AlbumRequest
 from forkroll.schemas.messages import MessageResponse
 
 
@@ -33,5 +34,5 @@ class SendTextRequest(PostingRequest):
     text: Annotated[Text, Field(min_length=1, max_length=2000), MULTILINE]
 
 
-class SendPhotoRequest(PostingRequest):
-    photo_key: UUID
+class SendPhotoRequest(PostingRequest, AlbumRequest):
+    pass

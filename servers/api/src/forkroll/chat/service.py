@@ -2,20 +2,16 @@
 
 from uuid import UUID
 
-from forkroll.changes.models import EntityType
-from forkroll.changes.recording import record_change
+from forkroll.chat.deletion import erase_message, erase_photo
 from forkroll.chat.models import Message
 from forkroll.chat.posting import find_original_message, post_message
 from forkroll.chat.schemas import SendPhotoRequest, SendTextRequest
 from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess
-from forkroll.notification_queue.withdrawals import withdraw_message_notification
-from forkroll.photos.models import Photo
-from forkroll.photos.service import attach_photo, discard_photos
+from forkroll.photos.service import describe_photo, publish_uploads, require_photos, select_by_keys
 from forkroll.places.links.resolver import contains_map_link
 from forkroll.schemas.messages import (
     MessageKind,
-    MessagePhoto,
     MessageResponse,
     PhotoContent,
     TextContent,
@@ -35,15 +31,16 @@ async def send_text(access: GroupAccess, request: SendTextRequest) -> MessageRes
 async def send_photo(access: GroupAccess, request: SendPhotoRequest) -> MessageResponse:
     if original := await find_original_message(access, request.client_message_id):
         return original
-    photo = await attach_photo(access, request.photo_key)
-    content = PhotoContent(
-        photo=MessagePhoto(photo_key=photo.key, width=photo.width, height=photo.height),
-    )
-    return await post_message(access, access.user.id, content, request.client_message_id)
+    uploads = await publish_uploads(access, request.photo_keys, request.caption)
+    photos = select_by_keys(uploads, request.photo_keys)
+    content = PhotoContent(photos=list(map(describe_photo, photos)), text=request.caption or None)
+    message = await post_message(access, access.user.id, content, request.client_message_id)
+    for photo in photos:
+        photo.message_id = message.id
+    return message
 
 
 async def delete_message(access: GroupAccess, message_id: UUID) -> None:
-    """Erases the content. The row stays, so sequence numbers keep no gap."""
     message = await access.session.get(Message, message_id)
     if message is None or message.group_id != access.group_id:
         raise NotFoundError(ErrorCode.MESSAGE_NOT_FOUND, f"Message {message_id} was not found")
@@ -51,12 +48,11 @@ async def delete_message(access: GroupAccess, message_id: UUID) -> None:
         raise ForbiddenError(
             ErrorCode.SENDER_REQUIRED, "Only the sender can delete a text or photo message"
         )
-    if message.photo is not None:
-        photo_key = MessagePhoto.model_validate(message.photo).photo_key
-        await discard_photos(access.work, Photo.key == photo_key)
-    message.is_deleted = True
-    message.text = None
-    message.has_map_link = False
-    message.photo = None
-    await record_change(access, EntityType.MESSAGE, message_id)
-    withdraw_message_notification(access.work, access.group_id, message_id)
+    await erase_message(access, message)
+
+
+async def delete_photo(access: GroupAccess, photo_key: UUID) -> None:
+    [photo] = await require_photos(access, [photo_key])
+    if photo.uploader_id != access.user.id:
+        raise ForbiddenError(ErrorCode.SENDER_REQUIRED, "Only its author can delete a photo")
+    await erase_photo(access, photo)

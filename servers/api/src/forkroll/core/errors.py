@@ -56,6 +56,7 @@ class ErrorCode(StrEnum):
     MESSAGE_NOT_FOUND = auto()
     SENDER_REQUIRED = auto()
     PHOTO_NOT_FOUND = auto()
+    PHOTO_LIMIT_REACHED = auto()
     PHOTO_TOO_LARGE = auto()
     PHOTO_NOT_JPEG = auto()
     PHOTO_DIMENSIONS_INVALID = auto()

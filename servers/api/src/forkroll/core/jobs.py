@@ -28,6 +28,7 @@ class Job(StrEnum):
     DELIVER_NOTIFICATIONS = auto()
     DELIVER_NOTIFICATION_MAIL = auto()
     CLOSE_DUE_POLLS = auto()
+    CREATE_THUMBNAILS = auto()
     DELETE_EXPIRED_PHOTOS = auto()
     DELETE_EXPIRED_RECORDS = auto()
 

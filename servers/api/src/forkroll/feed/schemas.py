@@ -7,7 +7,7 @@ from forkroll.groups.schemas import GroupResponse, MemberResponse
 from forkroll.plans.schemas import PlanResponse
 from forkroll.polls.schemas import PollResponse
 from forkroll.restaurants.schemas import RestaurantResponse
-from forkroll.schemas.messages import MessageResponse
+from forkroll.schemas.messages import MessagePhoto, MessageResponse
 
 Entity = TypeVar("Entity")
 
@@ -33,6 +33,7 @@ class ChangedEntities(Schema):
 
     members: EntityChanges[MemberResponse] | None = None
     messages: EntityChanges[MessageResponse] | None = None
+    photos: EntityChanges[MessagePhoto] | None = None
     plans: EntityChanges[PlanResponse] | None = None
     polls: EntityChanges[PollResponse] | None = None
     restaurants: EntityChanges[RestaurantResponse] | None = None

@@ -107,6 +107,8 @@ async def load_entities(
             entities.polls = EntityChanges.from_entities(
                 ids, {poll_id: await get_poll(access, poll_id) for poll_id in ids}
             )
+        case EntityType.PHOTO:
+            entities.photos = EntityChanges.from_entities(ids, {})
         case EntityType.RESTAURANT:
             restaurants = await list_restaurants(access, Restaurant.id.in_(ids))
             entities.restaurants = EntityChanges.from_entities(

@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
+import blurhash
 from PIL import ExifTags, Image
 
 from forkroll.core.errors import ErrorCode, UnavailableError, UnprocessableError
@@ -26,6 +27,13 @@ START_OF_SCAN_MARKER = b"\xff\xda"
 LARGE_IMAGE_NICENESS = 10
 STORED_SIZE_PIXELS = (1600, 1600)
 STORED_JPEG_QUALITY = 80
+# Fills a chat bubble at a pixel ratio of 3. The long side bounds a panorama.
+THUMBNAIL_SHORT_SIDE_PIXELS = 480
+THUMBNAIL_LONG_SIDE_PIXELS = 960
+THUMBNAIL_JPEG_QUALITY = 70
+# 22 characters. A restaurant list carries one hash for each cover.
+BLURHASH_COMPONENT_COUNTS = (3, 3)
+BLURHASH_SAMPLE_SIDE_PIXELS = 16
 # `ImageOps.exif_transpose` also serializes the other tags again, which raises on a malformed one.
 TRANSPOSITIONS_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -57,6 +65,8 @@ class EncodedImage:
     data: bytes
     width: int
     height: int
+    thumbnail_data: bytes
+    blurhash: str
 
 
 def build_dimensions_error() -> UnprocessableError:
@@ -121,8 +131,31 @@ def decode_jpeg(upload: BinaryIO) -> tuple[Image.Image, bytes | None]:
     return image if transposition is None else image.transpose(transposition), color_profile
 
 
+def encode_jpeg(image: Image.Image, quality: int, color_profile: bytes | None) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality, icc_profile=color_profile)
+    return output.getvalue()
+
+
+def create_thumbnail(image: Image.Image) -> Image.Image:
+    scale = min(
+        1,
+        THUMBNAIL_SHORT_SIDE_PIXELS / min(image.size),
+        THUMBNAIL_LONG_SIDE_PIXELS / max(image.size),
+    )
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), reducing_gap=2)
+
+
+def encode_blurhash(image: Image.Image) -> str:
+    side = BLURHASH_SAMPLE_SIDE_PIXELS
+    sample = image.resize((side, side), Image.Resampling.BOX)
+    rows = [[sample.getpixel((x, y)) for x in range(side)] for y in range(side)]
+    return str(blurhash.encode(rows, *BLURHASH_COMPONENT_COUNTS))
+
+
 def reencode_jpeg(upload: BinaryIO) -> EncodedImage:
-    """Returns the image upright and with no metadata except its color profile."""
+    """Returns the image and its thumbnail, upright and with no metadata but the color profile."""
     decoder_bytes = validate_jpeg(upload) * DECODER_BYTES_PER_SAMPLE
     try:
         image, color_profile = decode_jpeg(upload)
@@ -135,9 +168,14 @@ def reencode_jpeg(upload: BinaryIO) -> EncodedImage:
         ) from error
 
     image.info.clear()
-    output = BytesIO()
-    image.save(output, "JPEG", quality=STORED_JPEG_QUALITY, icc_profile=color_profile)
-    return EncodedImage(output.getvalue(), image.width, image.height)
+    thumbnail = create_thumbnail(image)
+    return EncodedImage(
+        data=encode_jpeg(image, STORED_JPEG_QUALITY, color_profile),
+        width=image.width,
+        height=image.height,
+        thumbnail_data=encode_jpeg(thumbnail, THUMBNAIL_JPEG_QUALITY, color_profile),
+        blurhash=encode_blurhash(thumbnail),
+    )
 
 
 async def process_upload(upload: BinaryIO) -> EncodedImage:

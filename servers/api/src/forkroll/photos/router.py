@@ -1,13 +1,11 @@
-from typing import Annotated
-from uuid import UUID
+from fastapi import APIRouter, Response, UploadFile
 
-from fastapi import APIRouter, Path, Response, UploadFile
-
+from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.injection import AppSettings, FileStorage, Limiter, Work
 from forkroll.core.rate_limits import UPLOADS_PER_USER
 from forkroll.membership.access import MemberAccess
 from forkroll.photos import downloads, service
-from forkroll.photos.schemas import PhotoAccessResponse
+from forkroll.photos.schemas import PhotoAccessResponse, PhotoSize
 from forkroll.schemas.messages import MessagePhoto
 
 router = APIRouter(tags=["photos"])
@@ -27,14 +25,14 @@ DOWNLOAD_HEADERS = {
 async def upload_photo(
     access: MemberAccess, file_storage: FileStorage, limiter: Limiter, file: UploadFile
 ) -> MessagePhoto:
-    """Stores a JPEG of up to 5 MB. It is deleted after a day unless a message is sent with it."""
+    """Stores a JPEG of up to 5 MB. It is deleted after a day unless it is sent or added."""
     await limiter.enforce_limit(UPLOADS_PER_USER, access.user.id)
     return await service.upload_photo(access, file_storage, file)
 
 
-@router.get("/groups/{groupId}/photo-access")
-async def get_photo_access(access: MemberAccess, settings: AppSettings) -> PhotoAccessResponse:
-    return downloads.sign_photo_access(settings, access)
+@router.get("/photo-access")
+async def get_photo_access(user: CurrentUser, settings: AppSettings) -> PhotoAccessResponse:
+    return downloads.sign_photo_access(settings, user.session_id)
 
 
 @router.get(
@@ -44,8 +42,9 @@ async def download_photo(
     work: Work,
     settings: AppSettings,
     file_storage: FileStorage,
-    photo_key: Annotated[UUID, Path(alias="photoKey")],
+    photo_key: service.PhotoKey,
     signature: str,
+    size: PhotoSize = PhotoSize.FULL,
 ) -> Response:
-    data = await downloads.download_photo(work, settings, file_storage, photo_key, signature)
+    data = await downloads.download_photo(work, settings, file_storage, photo_key, size, signature)
     return Response(data, media_type="image/jpeg", headers=DOWNLOAD_HEADERS)

@@ -22,6 +22,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.membership.access import GroupAccess
+from forkroll.photos.models import Photo
 from forkroll.places.romanization import romanize_area_at
 from forkroll.restaurants.facts.schemas import RestaurantFacts
 from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
@@ -40,6 +41,12 @@ RATINGS = (
     .lateral()
 )
 LAST_VISITED_ON = select(func.max(Visit.visited_on)).where(Visit.restaurant_id == Restaurant.id)
+COVER = (
+    select(func.json_build_object("photoKey", Photo.key, "blurhash", Photo.blurhash))
+    .where(Photo.restaurant_id == Restaurant.id)
+    .order_by(Photo.is_cover.desc(), Photo.created_at, Photo.key)
+    .limit(1)
+)
 RESPONSE_COLUMNS = (
     *(
         column.label(to_camel(column.name))
@@ -48,9 +55,10 @@ RESPONSE_COLUMNS = (
     ),
     select_display_name(Restaurant.added_by_id).label("addedByName"),
     LAST_VISITED_ON.label("lastVisitedOn"),
+    COVER.label("cover"),
 )
 # A response omits these fields when they are null.
-OPTIONAL_FIELD_NAMES = [to_camel(name) for name in RestaurantFacts.model_fields]
+OPTIONAL_FIELD_NAMES = ["cover", *map(to_camel, RestaurantFacts.model_fields)]
 
 
 def select_restaurant_rows(

@@ -24,7 +24,12 @@ from forkroll.places.schemas import (
     MAX_LINK_TEXT_LENGTH,
     MAX_NAME_LENGTH,
 )
-from forkroll.restaurants.facts.schemas import PriceBand, RestaurantFacts, UpdateFactsRequest
+from forkroll.restaurants.facts.schemas import (
+    PriceBand,
+    RestaurantFacts,
+    UpdateFactsRequest,
+    create_optional_field,
+)
 
 MAX_NOTE_LENGTH = 300
 MAX_TAG_LENGTH = 24
@@ -126,6 +131,11 @@ class SetNoteRequest(Schema):
     """Empty text deletes the note."""
 
 
+class CoverResponse(Schema):
+    photo_key: UUID
+    blurhash: str | None
+
+
 class RestaurantResponse(RestaurantFacts):
     id: UUID
     place_id: str
@@ -154,6 +164,8 @@ class RestaurantResponse(RestaurantFacts):
     last_visited_on: date | None
     note: str | None
     """The caller's own note."""
+    cover: CoverResponse | None = create_optional_field()
+    """The photo that a member chose, or else the oldest one."""
 
 
 class RemovedRestaurantResponse(Schema):

@@ -57,6 +57,10 @@ class MessagePhoto(Schema):
     photo_key: UUID
     width: int
     height: int
+    blurhash: str | None = None
+    """Null until the server has made the thumbnail."""
+    restaurant_id: UUID | None = None
+    """The restaurant whose gallery has the photo."""
 
 
 class MessageRestaurant(Schema):
@@ -107,8 +111,10 @@ class TextMessage(TextContent, MessageBase):
 
 class PhotoContent(Schema):
     kind: Literal[MessageKind.PHOTO] = MessageKind.PHOTO
-    photo: MessagePhoto | None
-    """Null once the message is deleted."""
+    photos: list[MessagePhoto] | None
+    """Null once the message is deleted, and never empty."""
+    text: str | None
+    """The caption."""
 
 
 class PhotoMessage(PhotoContent, MessageBase):

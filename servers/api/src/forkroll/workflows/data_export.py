@@ -20,7 +20,7 @@ from forkroll.config import Settings
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import Bar, Group, JoinNotice, JoinRequest, Membership
 from forkroll.notifications.models import DeviceToken, NotificationMail
-from forkroll.photos.downloads import create_signature
+from forkroll.photos.downloads import sign_photo_access
 from forkroll.photos.models import Photo
 from forkroll.plans.models import Plan, Rsvp
 from forkroll.polls.models import Poll, PollVeto, PollVote
@@ -109,9 +109,15 @@ SECTIONS = {
     ),
     "photos": ExportSection(
         Photo.uploader_id,
-        select(Photo.key, Photo.group_id, Photo.width, Photo.height).where(
-            Photo.expires_at.is_(None), Photo.group_id.is_not(None)
-        ),
+        select(
+            Photo.key,
+            Photo.group_id,
+            Photo.restaurant_id,
+            Photo.caption,
+            Photo.created_at,
+            Photo.width,
+            Photo.height,
+        ).where(Photo.expires_at.is_(None), Photo.group_id.is_not(None)),
     ),
     "polls": ExportSection(
         Poll.creator_id,
@@ -170,7 +176,7 @@ async def export_data(
         rows = await work.session.execute(section.statement.where(section.user_column == user.id))
         keys = [to_camel(key) for key in rows.keys()]  # noqa: SIM118
         records[name] = [dict(zip(keys, row, strict=True)) for row in rows]
+    signature = sign_photo_access(settings, user.session_id).signature
     for photo in records["photos"]:
-        signature = create_signature(settings, user.session_id, photo["groupId"])
         photo["url"] = f"{settings.public_url}/photos/{photo['key']}?signature={signature}"
     return DataExportResponse(exported_at=datetime.now(UTC), account=account, records=records)

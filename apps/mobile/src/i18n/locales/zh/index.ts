@@ -9,6 +9,7 @@ import facts from './facts.json';
 import groups from './groups.json';
 import imports from './imports.json';
 import members from './members.json';
+import photos from './photos.json';
 import pick from './pick.json';
 import plan from './plan.json';
 import poll from './poll.json';
@@ -30,6 +31,7 @@ export const zh = {
   groups,
   imports,
   members,
+  photos,
   pick,
   plan,
   poll,

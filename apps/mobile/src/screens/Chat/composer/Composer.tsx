@@ -10,13 +10,13 @@ import { BaseTextInput } from '../../../components/form/BaseTextInput';
 import { COUNTER_THRESHOLD } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useOnlineGuard } from '../../../hooks/request/useOnlineGuard';
 import { LIMITS } from '../../../services/api/generatedLimits';
 import { sendText } from '../../../services/chat/sendMessage';
 import { draftChanged, selectDraft } from '../../../store/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { countCharacters, isBlank } from '../../../utils/text';
-import { useOnlineGuard } from '../useOnlineGuard';
 import { AttachmentButton } from './AttachmentButton';
 
 const MAX_LENGTH = LIMITS.SendTextRequest.text.maxLength;

@@ -8,17 +8,18 @@ interface BubblePressableProps extends PressableAreaProps {
 }
 
 /** Offers the long press to screen readers too, as a named action. */
-export function BubblePressable(props: BubblePressableProps): ReactElement {
+export function useLongPressProps(
+  onLongPress: (() => void) | undefined,
+): Omit<PressableAreaProps, 'label' | 'onPress'> {
   const { t } = useTranslation('chat');
-  return (
-    <PressableArea
-      accessibilityActions={
-        props.onLongPress && [{ name: 'longpress', label: t('message.showActions') }]
-      }
-      onAccessibilityAction={props.onLongPress}
-      delayLongPress={350}
-      hitSlop={2}
-      {...props}
-    />
-  );
+  return {
+    onLongPress,
+    accessibilityActions: onLongPress && [{ name: 'longpress', label: t('message.showActions') }],
+    onAccessibilityAction: onLongPress,
+    delayLongPress: 350,
+  };
+}
+
+export function BubblePressable(props: BubblePressableProps): ReactElement {
+  return <PressableArea {...useLongPressProps(props.onLongPress)} hitSlop={2} {...props} />;
 }

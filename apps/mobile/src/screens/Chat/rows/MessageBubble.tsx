@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import type { PhotoMessage, TextMessage } from '../../../services/api/generatedApi';
-import { PhotoBubble } from '../photos/PhotoBubble';
+import { AlbumBubble } from '../photos/AlbumBubble';
 import { useBubbleStyles } from './bubbleStyles';
 import type { RowHandlers } from './MessageRow';
 import { TextBubble } from './TextBubble';
@@ -23,17 +23,29 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useBubbleStyles();
-  const text = message.kind === 'text' ? message.text : null;
+  const { text } = message;
   const showActions = (): void => handlers.showActions({ text, message });
 
-  if (message.kind === 'photo' && message.photo) {
+  const textBubble = text !== null && (
+    <TextBubble
+      text={text}
+      isOwn={isOwn}
+      onLinkPress={handlers.openLink}
+      onLongPress={showActions}
+    />
+  );
+
+  if (message.kind === 'photo' && message.photos) {
+    const { sequenceNumber } = message;
     return (
-      <PhotoBubble
-        groupId={message.groupId}
-        photo={message.photo}
-        onPress={() => handlers.viewPhoto(message.sequenceNumber)}
-        onLongPress={isOwn ? showActions : undefined}
-      />
+      <>
+        <AlbumBubble
+          photos={message.photos}
+          onPhotoPress={(photoKey) => handlers.viewPhoto({ sequenceNumber, photoKey })}
+          onLongPress={showActions}
+        />
+        {textBubble}
+      </>
     );
   }
   if (text === null) {
@@ -47,12 +59,7 @@ export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps):
   }
   return (
     <>
-      <TextBubble
-        text={text}
-        isOwn={isOwn}
-        onLinkPress={handlers.openLink}
-        onLongPress={showActions}
-      />
+      {textBubble}
       {message.kind === 'text' && message.hasMapLink && (
         <Button
           label={t('message.saveToGroup')}

@@ -24,9 +24,14 @@ export interface ActionTarget {
   message?: MessageResponse;
 }
 
+export interface ViewedPhoto {
+  sequenceNumber: number;
+  photoKey: string;
+}
+
 export interface RowHandlers {
   showActions(target: ActionTarget): void;
-  viewPhoto(sequenceNumber: number): void;
+  viewPhoto(target: ViewedPhoto): void;
   openLink(url: string): void;
   saveLink(linkText: string): void;
 }

@@ -10,15 +10,15 @@ import { Text } from '../../../components/Text';
 import { TextActionButton } from '../../../components/TextActionButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
+import { useOnlineGuard } from '../../../hooks/request/useOnlineGuard';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { ApiError } from '../../../services/api/apiError';
 import { attemptSend } from '../../../services/chat/sendMessage';
-import { selectSendAttempt } from '../../../store/chatActivitySlice';
+import { selectIsSending, selectSendAttempt } from '../../../store/chatActivitySlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { outgoingMessageRemoved, type OutgoingMessage } from '../../../store/outboxSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { OutgoingPhoto } from '../photos/OutgoingPhoto';
-import { useOnlineGuard } from '../useOnlineGuard';
+import { OutgoingAlbum } from '../photos/OutgoingAlbum';
 import { OwnLayout } from './MessageLayouts';
 import type { RowHandlers } from './MessageRow';
 import { TextBubble } from './TextBubble';
@@ -29,9 +29,10 @@ interface OutgoingRowProps {
 }
 
 export const OutgoingRow = memo(function OutgoingRow({
-  outgoing: { clientMessageId, content, createdAt, sequenceNumber },
+  outgoing,
   handlers,
 }: OutgoingRowProps): ReactElement {
+  const { clientMessageId, content, createdAt, sequenceNumber } = outgoing;
   const { t } = useTranslation(['chat', 'common']);
   const { formatTime } = useDateFormatter();
   const dispatch = useAppDispatch();
@@ -39,7 +40,12 @@ export const OutgoingRow = memo(function OutgoingRow({
   const checkOnline = useOnlineGuard();
   const attempt = useAppSelector((state) => selectSendAttempt(state, clientMessageId));
   const isAccepted = sequenceNumber !== null;
-  const isFailed = !isAccepted && attempt?.status !== 'sending';
+  const isUploading = useAppSelector(
+    (state) =>
+      content.kind === 'photo' && content.photos.some(({ id }) => selectIsSending(state, id)),
+  );
+  const isFailed = !isAccepted && !isUploading && attempt?.status !== 'sending';
+  const text = content.kind === 'text' ? content.text : content.caption;
   const caption = isAccepted ? formatTime(createdAt) : t('outgoing.sending');
 
   function retrySend(): void {
@@ -59,18 +65,13 @@ export const OutgoingRow = memo(function OutgoingRow({
 
   return (
     <OwnLayout caption={isFailed ? undefined : caption}>
-      {content.kind === 'text' ? (
+      {content.kind === 'photo' && <OutgoingAlbum outgoing={outgoing} photos={content.photos} />}
+      {text !== '' && (
         <TextBubble
-          text={content.text}
+          text={text}
           isOwn
           onLinkPress={handlers.openLink}
-          onLongPress={() => handlers.showActions({ text: content.text })}
-        />
-      ) : (
-        <OutgoingPhoto
-          photo={content.photo}
-          progress={attempt?.status === 'sending' && !isAccepted ? attempt.uploadProgress : null}
-          onRetry={isFailed ? retrySend : undefined}
+          onLongPress={() => handlers.showActions({ text })}
         />
       )}
       {isFailed && (

@@ -18,3 +18,27 @@ export function getBubbleSize(photo: Size): Size {
   const { width, height } = fitSize(photo, MAX_BUBBLE);
   return { width: Math.max(width, MIN_BUBBLE_SIDE), height: Math.max(height, MIN_BUBBLE_SIDE) };
 }
+
+export interface AlbumRow {
+  /** The index of the row's first photo. */
+  start: number;
+  count: number;
+  aspectRatio: number;
+}
+
+const MAX_ROW_LENGTH = 3;
+const SINGLE_ROW_ASPECT_RATIO = 16 / 9;
+
+/** Fills rows of three from the bottom, so that the first photos are the largest. */
+export function getAlbumRows(photoCount: number): AlbumRow[] {
+  const counts: number[] = [];
+  for (let remaining = photoCount; remaining > 0; remaining -= counts[0] as number) {
+    const isSmallAlbum = photoCount <= 4;
+    counts.unshift(Math.min(remaining, isSmallAlbum ? 2 : MAX_ROW_LENGTH));
+  }
+  return counts.map((count, index) => ({
+    start: counts.slice(0, index).reduce((sum, other) => sum + other, 0),
+    count,
+    aspectRatio: count === 1 ? SINGLE_ROW_ASPECT_RATIO : count,
+  }));
+}

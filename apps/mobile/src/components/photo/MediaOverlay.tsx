@@ -5,10 +5,11 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../../components/IconButton';
-import { ModalOverlay } from '../../../components/overlay/ModalOverlay';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { ThemeProvider } from '../../../theme/ThemeProvider';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { IconButton } from '../IconButton';
+import { ModalOverlay } from '../overlay/ModalOverlay';
+import { Text } from '../Text';
 
 interface MediaOverlayProps {
   isVisible: boolean;
@@ -64,8 +65,34 @@ function MediaFrame({
   );
 }
 
+interface MediaHeaderProps {
+  title: string;
+  subtitle: string;
+  right?: ReactNode;
+}
+
+/** Leaves room for the overlay's Close button. */
+export function MediaHeader({ title, subtitle, right }: MediaHeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View accessible>
+        <Text variant="rowTitle" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {subtitle}
+        </Text>
+      </View>
+      <View style={styles.right}>{right}</View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   frame: { backgroundColor: colors.mediaBackground },
   content: { flex: 1 },
   close: { position: 'absolute', top: spacing.sm, left: spacing.md },
+  right: { position: 'absolute', top: spacing.sm, right: spacing.md },
+  header: { minHeight: 60, justifyContent: 'center', paddingHorizontal: 64 },
 }));

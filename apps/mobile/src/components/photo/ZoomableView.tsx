@@ -14,11 +14,15 @@ import { fitSize, type Size } from './photoSize';
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const DISMISS_DISTANCE_POINTS = 120;
+export const SWIPE_SLOP_POINTS = 12;
+const UNREACHABLE_POINTS = 100_000;
 
 interface ZoomableViewProps {
   contentSize: Size;
   /** Called after a vertical swipe at the original scale. */
   onDismiss(): void;
+  onZoomChange(isZoomed: boolean): void;
+  isZoomed: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +30,8 @@ interface ZoomableViewProps {
 export function ZoomableView({
   contentSize,
   onDismiss,
+  onZoomChange,
+  isZoomed,
   children,
 }: ZoomableViewProps): ReactElement {
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
@@ -47,6 +53,7 @@ export function ZoomableView({
     'worklet';
     const maxX = Math.max(0, (fitted.width * nextScale - viewport.width) / 2);
     const maxY = Math.max(0, (fitted.height * nextScale - viewport.height) / 2);
+    scheduleOnRN(onZoomChange, nextScale > 1);
     scale.set(withTiming(nextScale));
     offsetX.set(withTiming(clamp(x, -maxX, maxX)));
     offsetY.set(withTiming(clamp(y, -maxY, maxY)));
@@ -75,6 +82,11 @@ export function ZoomableView({
         settleTransform(scale.get(), offsetX.get(), offsetY.get());
       }
     });
+
+  // At the original scale, a horizontal swipe belongs to the pager around this view.
+  const slop = SWIPE_SLOP_POINTS;
+  pan.activeOffsetY([-slop, slop]);
+  pan.activeOffsetX(isZoomed ? [-slop, slop] : [-UNREACHABLE_POINTS, UNREACHABLE_POINTS]);
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

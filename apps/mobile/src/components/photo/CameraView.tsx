@@ -4,14 +4,14 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { FullHeightScrollView } from '../../../components/FullHeightScrollView';
-import { IconButton } from '../../../components/IconButton';
-import { PressableArea } from '../../../components/PressableArea';
-import { useDevice } from '../../../device/DeviceContext';
-import type { LocalPhoto, PhotoCameraHandle } from '../../../device/types';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { useDevice } from '../../device/DeviceContext';
+import type { LocalPhoto, PhotoCameraHandle } from '../../device/types';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { FullHeightScrollView } from '../FullHeightScrollView';
+import { IconButton } from '../IconButton';
+import { PressableArea } from '../PressableArea';
 
 const SHUTTER_SIZE = 72;
 
