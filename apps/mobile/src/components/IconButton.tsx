@@ -29,6 +29,7 @@ interface IconButtonProps {
   shape?: 'circle' | 'square';
   isLoading?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +41,7 @@ export function IconButton({
   shape = 'circle',
   isLoading = false,
   isDisabled = false,
+  isRepeatable,
   style,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -51,6 +53,7 @@ export function IconButton({
       label={label}
       onPress={() => onPress()}
       isDisabled={isDisabled || isLoading}
+      isRepeatable={isRepeatable}
       aria-busy={isLoading}
       style={[styles.target, isDisabled && styles.disabled, style]}
     >

@@ -1,4 +1,4 @@
-import { createDateFormatter } from './dates';
+import { createDateFormatter, listCalendarWeeks, listWeekdayInitials } from './dates';
 
 // Without an offset these are local times, so the tests pass in every time zone.
 const NOW = '2026-11-12T00:30:00';
@@ -47,4 +47,21 @@ test('formatRelativeTime uses the language of the formatter', () => {
 
 test('formatRelativeTime shows a timestamp ahead of the device clock as just now', () => {
   expect(createDateFormatter('en').formatRelativeTime('2026-11-12T00:33:00')).toBe('just now');
+});
+
+test.each([
+  ['en', 'Su', 0],
+  ['zh', '一', 6],
+  ['ja', '日', 0],
+] as const)('a calendar in %s starts its weeks on %s', (language, initial, sundayIndex) => {
+  expect(listWeekdayInitials(language)[0]).toBe(initial);
+  expect(listCalendarWeeks('2026-11-12', language)[0].indexOf('2026-11-01')).toBe(sundayIndex);
+});
+
+test.each([
+  ['2024-02-10', 29],
+  ['2026-08-31', 31],
+  ['2026-03-08', 31],
+])('the calendar of %s has %d distinct days', (date, dayCount) => {
+  expect(new Set(listCalendarWeeks(date, 'en').flat().filter(Boolean)).size).toBe(dayCount);
 });

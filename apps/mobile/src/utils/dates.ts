@@ -13,13 +13,15 @@ export interface DateFormatter {
   formatShortDate(timestamp: Timestamp): string;
   /** "Today", "Yesterday" or "Tue, Oct 3" */
   formatDayLabel(timestamp: Timestamp): string;
+  /** "October 2026" */
+  formatMonth(timestamp: Timestamp): string;
   /** The time today, then "Yesterday", the weekday within a week, then the short date. */
   formatListTimestamp(timestamp: Timestamp): string;
   /** "5 minutes ago". For past events: a future `timestamp` is clock skew and reads "just now". */
   formatRelativeTime(timestamp: Timestamp): string;
 }
 
-type PatternName = 'date' | 'day' | 'longDay' | 'dayWithYear' | 'weekday';
+type PatternName = 'date' | 'day' | 'longDay' | 'dayWithYear' | 'weekday' | 'month';
 
 export const DATE_PATTERNS: Record<Language, Record<PatternName, string>> = {
   en: {
@@ -28,6 +30,7 @@ export const DATE_PATTERNS: Record<Language, Record<PatternName, string>> = {
     longDay: 'dddd, MMM D',
     dayWithYear: 'ddd, ll',
     weekday: 'ddd',
+    month: 'MMMM YYYY',
   },
   zh: {
     date: 'M月D日',
@@ -35,6 +38,7 @@ export const DATE_PATTERNS: Record<Language, Record<PatternName, string>> = {
     longDay: 'M月D日 dddd',
     dayWithYear: 'll ddd',
     weekday: 'ddd',
+    month: 'YYYY年M月',
   },
   ja: {
     date: 'M月D日',
@@ -42,10 +46,12 @@ export const DATE_PATTERNS: Record<Language, Record<PatternName, string>> = {
     longDay: 'M月D日(ddd)',
     dayWithYear: 'll(ddd)',
     weekday: 'dddd',
+    month: 'YYYY年M月',
   },
 };
 
 const DAYS_PER_WEEK = 7;
+const CALENDAR_WEEK_COUNT = 6;
 
 /** Returns the device's calendar date at `timestamp`, as `YYYY-MM-DD`. */
 export function formatLocalDate(timestamp: Timestamp): string {
@@ -55,6 +61,26 @@ export function formatLocalDate(timestamp: Timestamp): string {
 /** Returns the device's calendar date `daysAgo` days ago, as `YYYY-MM-DD`. */
 export function getLocalDate(daysAgo = 0): string {
   return formatLocalDate(moment().subtract(daysAgo, 'days').toISOString());
+}
+
+/**
+ * Returns the dates of the month of `date` in rows that start on the language's first weekday, with
+ * null for other months' days. Every month has six rows, so a calendar keeps its height.
+ */
+export function listCalendarWeeks(date: string, language: Language): (string | null)[][] {
+  const start = moment(date).locale(MOMENT_LOCALES[language]).startOf('month').startOf('week');
+  return Array.from({ length: CALENDAR_WEEK_COUNT }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) => {
+      const day = start.clone().add({ weeks: weekIndex, days: dayIndex });
+      return day.isSame(date, 'month') ? formatLocalDate(day.valueOf()) : null;
+    }),
+  );
+}
+
+/** Returns the column headings for `listCalendarWeeks`. */
+export function listWeekdayInitials(language: Language): string[] {
+  const day = moment().locale(MOMENT_LOCALES[language]);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => day.weekday(index).format('dd'));
 }
 
 /** `today` is the date from which labels such as "Yesterday" count. */
@@ -90,6 +116,10 @@ export function createDateFormatter(language: Language, today = getLocalDate()):
     return localizeTimestamp(timestamp).format(pattern);
   }
 
+  function formatMonth(timestamp: Timestamp): string {
+    return localizeTimestamp(timestamp).format(patterns.month);
+  }
+
   function formatListTimestamp(timestamp: Timestamp): string {
     const dayCount = countDaysSince(timestamp);
     if (dayCount <= 0) return formatTime(timestamp);
@@ -103,5 +133,12 @@ export function createDateFormatter(language: Language, today = getLocalDate()):
     return isRecent ? t('justNow') : localizeTimestamp(timestamp).fromNow();
   }
 
-  return { formatTime, formatShortDate, formatDayLabel, formatListTimestamp, formatRelativeTime };
+  return {
+    formatTime,
+    formatShortDate,
+    formatDayLabel,
+    formatMonth,
+    formatListTimestamp,
+    formatRelativeTime,
+  };
 }

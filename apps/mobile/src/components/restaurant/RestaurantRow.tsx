@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDistanceText } from '../../hooks/restaurant/useDistanceText';
 import { useHoursSummary } from '../../hooks/restaurant/useHoursSummary';
@@ -16,6 +16,9 @@ import { RatingSummary } from '../RatingSummary';
 import { RestaurantTile } from '../RestaurantTile';
 import { Text } from '../Text';
 import { HoursLine } from './HoursLine';
+
+export const ROW_TILE_SIZE = 72;
+const MIN_LARGE_TILE_WINDOW_WIDTH = 360;
 
 interface RestaurantRowProps extends AccessibilityActionProps {
   restaurant: RestaurantResponse;
@@ -33,6 +36,7 @@ export function RestaurantRow({
   const { t } = useTranslation(['restaurants', 'common', 'facts']);
   const styles = useStyles();
   const { formatShortDate } = useDateFormatter();
+  const tileSize = useWindowDimensions().width < MIN_LARGE_TILE_WINDOW_WIDTH ? 56 : ROW_TILE_SIZE;
   const distance = useDistanceText(restaurant);
   const hoursSummary = useHoursSummary(restaurant.hours, city);
 
@@ -65,7 +69,7 @@ export function RestaurantRow({
       ]
         .filter(Boolean)
         .join(', ')}
-      leading={<RestaurantTile restaurant={restaurant} />}
+      leading={<RestaurantTile restaurant={restaurant} size={tileSize} />}
       trailing={
         <View style={styles.trailing}>
           <RatingSummary average={averageRating} />

@@ -11,21 +11,22 @@ type SubtitleFormatter = (
   maxTagCount?: number,
 ) => string;
 
-/** Returns a function that gives "Ebisu · Ramen". Without an area, it names the group's city. */
+/** Returns a function that gives "Ramen · Ebisu". Without an area, it names the group's city. */
 export function useAreaAndTags(groupId: string): SubtitleFormatter {
   const getAreaName = useAreaName();
   const getCityName = useCityName();
   const getTagLabel = useTagLabel();
   const city = useGroup(groupId)?.city;
 
-  return (restaurant, maxTagCount = 1) =>
-    joinDetails([
-      getAreaName(restaurant) ?? (city && !isOutsideCity(restaurant, city) && getCityName(city)),
-      ...getRestaurantTags(restaurant)
-        .slice(0, maxTagCount)
-        .map(getTagLabel)
-        .map(preventLineBreaks),
-    ]);
+  return (restaurant, maxTagCount = 1) => {
+    const [firstTag, ...otherTags] = getRestaurantTags(restaurant)
+      .slice(0, maxTagCount)
+      .map(getTagLabel)
+      .map(preventLineBreaks);
+    const area =
+      getAreaName(restaurant) ?? (city && !isOutsideCity(restaurant, city) && getCityName(city));
+    return joinDetails([firstTag, area, ...otherTags]);
+  };
 }
 
 /** Like `useAreaAndTags`, after the name in the app's language if that differs. */

@@ -4,12 +4,13 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AvatarStack } from '../../components/AvatarStack';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { OutcomeButtons } from '../../components/plan/OutcomeButtons';
-import { PlanCover } from '../../components/plan/PlanCover';
 import { RsvpButtons } from '../../components/plan/RsvpButtons';
 import { PressableArea } from '../../components/PressableArea';
+import { RestaurantCover } from '../../components/restaurant/RestaurantCover';
 import { Text } from '../../components/Text';
 import { useHeadcountText } from '../../hooks/plan/useHeadcountText';
 import { usePlanPhase } from '../../hooks/plan/usePlanPhase';
@@ -22,7 +23,6 @@ import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { findNextPlan, type GroupPlan } from '../../utils/plans/agenda';
 import { joinDetails } from '../../utils/text';
-import { AvatarStack } from './AvatarStack';
 
 const COVER_HEIGHT = 124;
 
@@ -53,7 +53,7 @@ function MealCard({ group, plan }: GroupPlan): ReactElement {
         label={joinDetails([time, title, subtitle, headcount])}
         onPress={() => navigation.navigate('Plan', target)}
       >
-        <PlanCover restaurant={restaurant} height={COVER_HEIGHT} />
+        <RestaurantCover restaurant={restaurant} height={COVER_HEIGHT} />
         <View style={styles.timeRow}>
           <View style={styles.time}>
             <Icon icon={faCalendarDay} size={13} color="primary" />

@@ -1,3 +1,4 @@
+import { faCalendarPlus } from '@fortawesome/free-solid-svg-icons/faCalendarPlus';
 import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
@@ -31,7 +32,6 @@ import { useRoll } from './useRoll';
 interface Panel {
   content: ReactElement;
   buttons: ButtonProps[];
-  minorButton?: ButtonProps;
   isDieCompact?: boolean;
   isCentered?: boolean;
 }
@@ -120,12 +120,10 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
     }
     if (hasResult) {
       const params = { groupId, restaurantId: roll.restaurant.id };
-      const openButton = {
-        label: t('common:open'),
-        onPress: () => navigation.navigate('RestaurantDetail', params),
-      };
+      const rerollButton = { ...rollButton, label: t('reroll') };
       const planButton = {
         label: t('plan:letsGo'),
+        icon: faCalendarPlus,
         onPress: () =>
           navigation.navigate('CreatePlan', { ...params, pickMessageId: roll.messageId }),
       };
@@ -134,8 +132,7 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
           <ResultCard groupId={groupId} restaurant={roll.restaurant} isPosted={roll.isPosted} />
         ),
         isDieCompact: true,
-        buttons: [{ ...rollButton, label: t('reroll') }, isOnline ? planButton : openButton],
-        minorButton: isOnline ? openButton : undefined,
+        buttons: isOnline ? [rerollButton, planButton] : [rerollButton],
       };
     }
     if (roll.status === 'failed' || roll.status === 'positionUnknown') {
@@ -157,7 +154,7 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
     return createNoticePanel({ title: t('ready.title'), message }, button);
   }
 
-  const { content, buttons, minorButton, isDieCompact = false, isCentered = false } = selectPanel();
+  const { content, buttons, isDieCompact = false, isCentered = false } = selectPanel();
 
   return (
     <>
@@ -190,20 +187,16 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
                 />
               ))}
             </View>
-            <View style={styles.minorButtons}>
-              {minorButton && (
-                <Button {...minorButton} variant="onGradientSecondary" size="small" />
-              )}
-              {canVote && isOnline && (
-                <Button
-                  variant="onGradientSecondary"
-                  size="small"
-                  icon={faSquarePollHorizontal}
-                  label={t('poll:start')}
-                  onPress={() => navigation.navigate('CreatePoll', { groupId })}
-                />
-              )}
-            </View>
+            {canVote && isOnline && (
+              <Button
+                variant="onGradientSecondary"
+                size="small"
+                icon={faSquarePollHorizontal}
+                label={t('poll:start')}
+                onPress={() => navigation.navigate('CreatePoll', { groupId })}
+                style={styles.voteButton}
+              />
+            )}
           </View>
         </Reveal>
       )}
@@ -217,5 +210,5 @@ const styles = StyleSheet.create({
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   buttons: { flexDirection: 'row', gap: 10 },
   button: { flex: 1 },
-  minorButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 10 },
+  voteButton: { alignSelf: 'center' },
 });

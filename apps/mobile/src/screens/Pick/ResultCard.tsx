@@ -9,21 +9,24 @@ import { Icon } from '../../components/Icon';
 import { NoteChip } from '../../components/NoteChip';
 import { RatingSummary } from '../../components/RatingSummary';
 import { HoursLine } from '../../components/restaurant/HoursLine';
+import { RestaurantCover } from '../../components/restaurant/RestaurantCover';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useGroup } from '../../hooks/group/useGroup';
 import { useIsRestaurantRemoved } from '../../hooks/restaurant/useIsRestaurantRemoved';
 import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
 import { useRestaurantFacts } from '../../hooks/restaurant/useRestaurantFacts';
-import { useAreaAndTags } from '../../hooks/restaurant/useRestaurantSubtitle';
-import { useTranslatedName } from '../../hooks/restaurant/useTranslatedName';
+import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
 import type { MessageRestaurant } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getFullName } from '../../utils/restaurantName';
 import { joinDetails } from '../../utils/text';
+import { ResultActions } from './ResultActions';
 
 /** In a shorter window, the buttons would cover the end of the full-size card. */
 const MIN_REGULAR_CARD_WINDOW_HEIGHT = 800;
+const COVER_HEIGHT = 132;
 
 interface ResultCardProps {
   groupId: string;
@@ -38,15 +41,15 @@ export function ResultCard({
   restaurant: snapshot,
   isPosted,
 }: ResultCardProps): ReactElement {
-  const { t } = useTranslation(['pick', 'chat', 'common']);
+  const { t } = useTranslation(['pick', 'chat']);
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_CARD_WINDOW_HEIGHT;
-  const formatAreaAndTags = useAreaAndTags(groupId);
+  const group = useGroup(groupId);
+  const formatSubtitle = useRestaurantSubtitle(groupId);
   const saved = useRestaurant(groupId, snapshot.id);
   const restaurant = saved ?? snapshot;
   const isRemoved = useIsRestaurantRemoved(groupId, snapshot.id);
-  const translatedName = useTranslatedName()(restaurant);
   const { hours, priceAndDistance } = useRestaurantFacts(groupId, saved);
   const rating = saved?.averageRating ?? null;
   useAnnouncement(
@@ -54,65 +57,52 @@ export function ResultCard({
   );
 
   return (
-    <Card style={[styles.card, !isCompact && styles.regularHeight]}>
-      <RestaurantTile restaurant={restaurant} size={isCompact ? 48 : 80} />
-      <View style={styles.name}>
-        <Text
-          testID="picked-name"
-          role="heading"
-          variant={isCompact ? 'title' : 'pageTitle'}
-          align="center"
-        >
-          {getFullName(restaurant)}
-        </Text>
-        {translatedName && <Text align="center">{translatedName}</Text>}
-      </View>
-      <View style={styles.details}>
-        {rating !== null && <RatingSummary average={rating} variant="rowTitle" />}
-        <Text variant="bodySmall" color="textSecondary" align="center" style={styles.shrink}>
-          {joinDetails([
-            isRemoved ? t('chat:card.removed') : rating === null && t('common:noRatings'),
-            formatAreaAndTags(restaurant),
-          ])}
-        </Text>
-      </View>
-      <HoursLine summary={hours} details={priceAndDistance} />
-      {saved?.note ? <NoteChip text={saved.note} numberOfLines={4} style={styles.note} /> : null}
-      <View style={styles.details}>
-        <Icon
-          icon={isPosted ? faCircleCheck : faEyeSlash}
-          size={14}
-          color={isPosted ? 'success' : 'text'}
-        />
-        <Text
-          variant={isPosted ? 'caption' : 'captionStrong'}
-          color={isPosted ? 'textSecondary' : 'text'}
-          align="center"
-          style={styles.shrink}
-        >
-          {t(isPosted ? 'posted' : 'notPosted')}
-        </Text>
+    <Card isPadded={false} style={styles.card}>
+      {!isCompact && <RestaurantCover restaurant={restaurant} height={COVER_HEIGHT} />}
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          {isCompact && <RestaurantTile restaurant={restaurant} />}
+          <View style={styles.texts}>
+            <View style={styles.nameRow}>
+              <Text testID="picked-name" role="heading" variant="title" style={styles.name}>
+                {getFullName(restaurant)}
+              </Text>
+              {rating !== null && <RatingSummary average={rating} variant="cardTitle" />}
+            </View>
+            <Text variant="label" color="textSecondary">
+              {joinDetails([isRemoved && t('chat:card.removed'), formatSubtitle(restaurant)])}
+            </Text>
+            <HoursLine variant="label" summary={hours} details={priceAndDistance} />
+          </View>
+        </View>
+        {saved?.note ? <NoteChip text={saved.note} numberOfLines={4} /> : null}
+        {group && saved && <ResultActions group={group} restaurant={saved} />}
+        <View style={styles.status}>
+          <Icon
+            icon={isPosted ? faCircleCheck : faEyeSlash}
+            size={14}
+            color={isPosted ? 'success' : 'text'}
+          />
+          <Text
+            variant={isPosted ? 'caption' : 'captionStrong'}
+            color={isPosted ? 'textSecondary' : 'text'}
+            style={styles.statusText}
+          >
+            {t(isPosted ? 'posted' : 'notPosted')}
+          </Text>
+        </View>
       </View>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ radii, shadows, spacing }) => ({
-  card: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    borderRadius: radii.sheet,
-    boxShadow: shadows.floating,
-  },
-  regularHeight: { gap: spacing.md, paddingVertical: spacing.xxl },
-  name: { alignSelf: 'stretch' },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
-  shrink: { flexShrink: 1 },
-  note: { alignSelf: 'center' },
+  card: { borderWidth: 0, borderRadius: radii.sheet, boxShadow: shadows.floating },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
+  heading: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  statusText: { flexShrink: 1 },
 }));

@@ -8,9 +8,9 @@ import { Icon } from '../../components/Icon';
 import { InlineAlert } from '../../components/InlineAlert';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ClosedWarning } from '../../components/plan/ClosedWarning';
-import { PlanCover } from '../../components/plan/PlanCover';
 import type { GroupPlanProps } from '../../components/plan/PlanLoader';
 import { RsvpButtons } from '../../components/plan/RsvpButtons';
+import { RestaurantCover } from '../../components/restaurant/RestaurantCover';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { usePlanPhase } from '../../hooks/plan/usePlanPhase';
@@ -59,7 +59,7 @@ export function PlanDetail({
         }
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <PlanCover
+        <RestaurantCover
           restaurant={saved ?? plan.restaurant}
           height={COVER_HEIGHT}
           topInset={insets.top}

@@ -19,26 +19,23 @@ export function NoteCard({ group, restaurant }: GroupRestaurantProps): ReactElem
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
   const { note } = restaurant;
-  const title = joinDetails([
-    t(note ? 'common:privateNote' : 'note.add'),
-    t('common:onlyYouSeeIt'),
-  ]);
+  const prompt = joinDetails([t('note.add'), t('common:onlyYouSeeIt')]);
 
   return (
     <>
       <PressableArea
-        label={note ? `${t('note.edit')}: ${note}` : title}
+        label={note ? `${t('note.edit')}: ${note}` : prompt}
+        accessibilityHint={t('common:privateNote')}
         onPress={() => setIsEditing(true)}
-        style={styles.card}
+        style={styles.target}
       >
-        <View style={styles.heading}>
+        <View style={styles.chip}>
           <Icon icon={faLock} size={12} color="noteText" />
-          <Text variant="captionStrong" color="noteText" style={styles.title}>
-            {title}
+          <Text variant={note ? 'label' : 'caption'} color="noteText" style={styles.text}>
+            {note ?? prompt}
           </Text>
-          <Icon icon={note ? faPen : faPlus} size={14} color="noteText" />
+          <Icon icon={note ? faPen : faPlus} size={12} color="noteText" />
         </View>
-        {note && <Text variant="bodySmall">{note}</Text>}
       </PressableArea>
       <NoteSheet
         groupId={group.id}
@@ -50,15 +47,22 @@ export function NoteCard({ group, restaurant }: GroupRestaurantProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  card: {
+  target: {
+    alignSelf: 'flex-start',
     justifyContent: 'center',
-    gap: spacing.xs,
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    backgroundColor: colors.noteBackground,
-    borderRadius: radii.tile,
+    marginVertical: -6,
+    paddingVertical: 6,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    backgroundColor: colors.noteBackground,
+    borderRadius: radii.control,
+  },
+  text: { flexShrink: 1 },
 }));

@@ -1,18 +1,24 @@
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PlanButton } from '../../components/plan/PlanButton';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
+import { RestaurantCover } from '../../components/restaurant/RestaurantCover';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
+import type { ReviewDraft } from '../../components/restaurant/ReviewSheet';
 import { Screen } from '../../components/Screen';
+import { useDevice } from '../../device/DeviceContext';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
 import { useCurrentMinute } from '../../hooks/time/useCurrentMinute';
 import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getPlanPhase } from '../../utils/plans/agenda';
 import { DetailHeader, type DetailMenuProps } from './DetailHeader';
+import { DetailSection } from './DetailSection';
 import { ActionTiles } from './facts/ActionTiles';
 import { DetailHeading } from './facts/DetailHeading';
 import { FactsCard } from './facts/FactsCard';
@@ -20,15 +26,15 @@ import { SaverTip } from './facts/SaverTip';
 import { MissingPinButton } from './maps/MissingPinButton';
 import { NoteCard } from './NoteCard';
 import { PhotoStrip } from './PhotoStrip';
-import type { ReviewDraft } from './reviews/ReviewSheet';
 import { ReviewsSection } from './reviews/ReviewsSection';
 import { TagsSection } from './TagsSection';
 import { VisitsSection } from './VisitsSection';
 
 /** Below the status bar. */
-const MAP_HEIGHT = 170;
+const COVER_HEIGHT = 190;
+const SHORT_SCREEN_COVER_HEIGHT = 120;
 /** The header gets its background before the content reaches its buttons. */
-const HEADER_COLLAPSE_OFFSET = 100;
+const HEADER_HEIGHT = 70;
 
 type RestaurantDetailProps = GroupRestaurantProps &
   DetailMenuProps & { isRatingInitially: boolean };
@@ -39,8 +45,11 @@ export function RestaurantDetail({
   isRatingInitially,
   ...menuProps
 }: RestaurantDetailProps): ReactElement {
+  const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const coverHeight = useIsShortScreen() ? SHORT_SCREEN_COVER_HEIGHT : COVER_HEIGHT;
+  const { map } = useDevice();
   const target = { groupId: group.id, restaurantId: restaurant.id };
   const reviewsQuery = useListReviewsQuery(target);
   const visitsQuery = useListVisitsQuery(target);
@@ -61,24 +70,23 @@ export function RestaurantDetail({
         refreshControl={<RefreshControl {...refreshProps} progressViewOffset={insets.top} />}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > HEADER_COLLAPSE_OFFSET)
+          setIsScrolled(nativeEvent.contentOffset.y > coverHeight - HEADER_HEIGHT)
         }
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <PlaceMap
-          place={restaurant}
-          city={group.city}
-          style={[styles.map, { height: MAP_HEIGHT + insets.top, paddingTop: insets.top }]}
-        />
+        <RestaurantCover restaurant={restaurant} height={coverHeight} topInset={insets.top} />
         <OfflineBanner />
         <View style={styles.content}>
           <DetailHeading {...sectionProps} />
           <PlanButton {...target} planId={plan?.id} />
           <ActionTiles {...sectionProps} />
           <SaverTip {...sectionProps} />
-          {restaurant.lat === null && <MissingPinButton {...sectionProps} />}
           <NoteCard {...sectionProps} />
           <PhotoStrip {...sectionProps} />
+          {restaurant.lat === null && <MissingPinButton {...sectionProps} />}
+          {restaurant.lat !== null && map.isAvailable && (
+            <PlaceMap place={restaurant} city={group.city} style={styles.map} />
+          )}
           <FactsCard {...sectionProps} />
           <TagsSection {...sectionProps} />
           <VisitsSection
@@ -86,12 +94,14 @@ export function RestaurantDetail({
             visitDates={visitsQuery.data}
             onRate={reviewsQuery.data?.ownReview === null ? () => setReviewDraft({}) : undefined}
           />
-          <ReviewsSection
-            {...sectionProps}
-            query={reviewsQuery}
-            draft={reviewDraft}
-            onDraftChange={setReviewDraft}
-          />
+          <DetailSection title={t('reviews.title')}>
+            <ReviewsSection
+              {...sectionProps}
+              query={reviewsQuery}
+              draft={reviewDraft}
+              onDraftChange={setReviewDraft}
+            />
+          </DetailSection>
         </View>
       </ScrollView>
     </Screen>
@@ -99,10 +109,6 @@ export function RestaurantDetail({
 }
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
-  map: {
-    marginBottom: spacing.xs,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-  content: { gap: spacing.md, padding: spacing.screen, paddingTop: spacing.md },
+  map: { height: 140, borderRadius: radii.tile },
+  content: { gap: spacing.md, padding: spacing.screen },
 }));

@@ -5,22 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { InlineAlert } from '../../components/InlineAlert';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
-import {
-  listRecentDates,
-  RECENT_DAY_COUNT,
-  VisitDaySheet,
-} from '../../components/restaurant/VisitDaySheet';
+import { VisitDaySheet } from '../../components/restaurant/VisitDaySheet';
 import { Text } from '../../components/Text';
 import { useRecordVisit } from '../../hooks/restaurant/useRecordVisit';
 import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getLocalDate } from '../../utils/dates';
+import { DetailSection } from './DetailSection';
 
 const COLLAPSED_VISIT_COUNT = 4;
+/** A visit within these days invites a rating. */
+const RECENT_DAY_COUNT = 7;
 
 interface VisitsSectionProps extends GroupRestaurantProps {
   /** Until it loads, the section shows the last visit from the cached list. */
@@ -45,15 +43,9 @@ export function VisitsSection({
   const listedDates = isExpanded ? visitDates : visitDates.slice(0, COLLAPSED_VISIT_COUNT);
   const isVisitedToday = restaurant.lastVisitedOn === getLocalDate();
   const hasRecentVisit = visitDates.some((date) => date >= getLocalDate(RECENT_DAY_COUNT));
-  const earlierDates = listRecentDates()
-    .slice(1)
-    .filter((date) => !visitDates.includes(date));
 
   return (
-    <Card variant="outlined" style={styles.card}>
-      <Text role="heading" variant="rowTitle">
-        {t('visits.title')}
-      </Text>
+    <DetailSection title={t('visits.title')}>
       <View style={styles.row}>
         {visitDates.length === 0 && (
           <Text variant="caption" color="textSecondary">
@@ -66,7 +58,7 @@ export function VisitsSection({
             label={formatDayLabel(date)}
             accessibilityLabel={t('visits.remove', { date: formatDayLabel(date) })}
             trailingIcon={faXmark}
-            onPress={() => deleteVisit(date)}
+            onPress={() => void deleteVisit(date)}
           />
         ))}
         {listedDates.length < visitDates.length && (
@@ -94,27 +86,24 @@ export function VisitsSection({
             onPress={recordVisit}
           />
         )}
-        {earlierDates.length > 0 && (
-          <Button
-            label={t('visits.recordEarlier')}
-            variant="text"
-            size="small"
-            isDisabled={isRecording}
-            onPress={() => setIsChoosingDay(true)}
-          />
-        )}
+        <Button
+          label={t('visits.recordEarlier')}
+          variant="text"
+          size="small"
+          isDisabled={isRecording}
+          onPress={() => setIsChoosingDay(true)}
+        />
       </View>
       <VisitDaySheet
         isVisible={isChoosingDay}
-        dates={earlierDates}
+        selectedDates={visitDates}
         onSelect={recordVisit}
         onClose={() => setIsChoosingDay(false)}
       />
-    </Card>
+    </DetailSection>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  card: { gap: spacing.xxs, paddingTop: spacing.md, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

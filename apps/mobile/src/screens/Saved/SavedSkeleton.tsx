@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ROW_TILE_SIZE } from '../../components/restaurant/RestaurantRow';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { radii, spacing } from '../../theme/tokens';
@@ -20,7 +21,7 @@ export function SavedSkeleton(): ReactElement {
         </View>
         <Skeleton height={mapHeight} radius={radii.card} />
       </View>
-      <SkeletonRows />
+      <SkeletonRows tileSize={ROW_TILE_SIZE} />
     </View>
   );
 }

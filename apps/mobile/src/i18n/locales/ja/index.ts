@@ -7,6 +7,7 @@ import countries from './countries.json';
 import errors from './errors.json';
 import facts from './facts.json';
 import groups from './groups.json';
+import history from './history.json';
 import imports from './imports.json';
 import members from './members.json';
 import photos from './photos.json';
@@ -29,6 +30,7 @@ export const ja = {
   errors,
   facts,
   groups,
+  history,
   imports,
   members,
   photos,

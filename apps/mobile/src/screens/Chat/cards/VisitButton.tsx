@@ -5,12 +5,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { listRecentDates, VisitDaySheet } from '../../../components/restaurant/VisitDaySheet';
+import { VisitDaySheet } from '../../../components/restaurant/VisitDaySheet';
 import { useRecordVisit } from '../../../hooks/restaurant/useRecordVisit';
 import type { RestaurantResponse } from '../../../services/api/generatedApi';
 import { useListReviewsQuery } from '../../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { formatLocalDate } from '../../../utils/dates';
+import { formatLocalDate, getLocalDate } from '../../../utils/dates';
 
 interface VisitButtonProps {
   groupId: string;
@@ -32,12 +32,11 @@ export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps)
   const reviews = useListReviewsQuery({ groupId, restaurantId }, { skip: !isVisited });
   const rating = reviews.currentData?.ownReview?.rating;
   const ratingLabel = rating ? t('visits.ownRating', { rating }) : t('visits.rate');
-  const listPossibleDates = (): string[] => listRecentDates().filter((date) => date >= pickedOn);
 
   function handlePress(): void {
     if (isVisited)
       navigation.navigate('RestaurantDetail', { groupId, restaurantId, isRating: !rating });
-    else if (listPossibleDates().length > 1) setIsChoosingDay(true);
+    else if (pickedOn < getLocalDate()) setIsChoosingDay(true);
     else recordVisit();
   }
 
@@ -54,7 +53,8 @@ export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps)
       />
       <VisitDaySheet
         isVisible={isChoosingDay}
-        dates={isChoosingDay ? listPossibleDates() : []}
+        selectedDates={[]}
+        earliestDate={pickedOn}
         onSelect={recordVisit}
         onClose={() => setIsChoosingDay(false)}
       />

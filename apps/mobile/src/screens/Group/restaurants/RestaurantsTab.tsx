@@ -10,6 +10,8 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { InviteFriendsButton } from '../../../components/group/InviteFriendsButton';
 import { QueryState } from '../../../components/QueryState';
+import { ROW_TILE_SIZE } from '../../../components/restaurant/RestaurantRow';
+import { SkeletonRows } from '../../../components/SkeletonRows';
 import { usePullToRefresh } from '../../../hooks/request/usePullToRefresh';
 import { useRemovedRestaurants } from '../../../hooks/restaurant/useRemovedRestaurants';
 import type { GroupResponse } from '../../../services/api/generatedApi';
@@ -26,7 +28,7 @@ export function RestaurantsTab({ group }: { group: GroupResponse }): ReactElemen
   const addRestaurant = (): void => navigation.navigate('AddRestaurant', { groupId: group.id });
 
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<SkeletonRows tileSize={ROW_TILE_SIZE} />}>
       {(restaurants) =>
         restaurants.length > 0 ? (
           <RestaurantBrowser {...refreshProps} group={group} onAdd={addRestaurant} />

@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Avatar } from '../../../components/Avatar';
-import { CheckMark } from '../../../components/CheckMark';
 import { FormSheet } from '../../../components/form/FormSheet';
-import { Stepper } from '../../../components/form/Stepper';
-import { ListRow } from '../../../components/ListRow';
-import { PressableArea } from '../../../components/PressableArea';
+import { AttendeeFields } from '../../../components/restaurant/AttendeeFields';
 import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
 import { useSheetForm } from '../../../hooks/form/useSheetForm';
 import type { PlanResponse } from '../../../services/api/generatedApi';
-import { LIMITS } from '../../../services/api/generatedLimits';
 import { useRecordOutcomeMutation } from '../../../services/api/plansApi';
-import { toggleItem } from '../../../utils/toggleItem';
 
 interface AttendeeSheetProps {
   isVisible: boolean;
@@ -33,8 +25,6 @@ export function AttendeeSheet({ groupId, plan, ...sheetProps }: AttendeeSheetPro
     memberIds: goingIds,
     guestCount: plan.goingCount - goingIds.length,
   });
-  const { field: memberIds } = useController({ control: form.control, name: 'memberIds' });
-  const { field: guestCount } = useController({ control: form.control, name: 'guestCount' });
 
   const submit = useFormSubmit(form, async (values) => {
     const recordOutcomeRequest = { ...values, isVisited: true };
@@ -50,31 +40,7 @@ export function AttendeeSheet({ groupId, plan, ...sheetProps }: AttendeeSheetPro
       control={form.control}
       onSubmit={submit}
     >
-      <View>
-        {members.map(({ id, name }) => (
-          <PressableArea
-            key={id}
-            role="checkbox"
-            label={name}
-            aria-checked={memberIds.value.includes(id)}
-            onPress={() => memberIds.onChange(toggleItem(memberIds.value, id))}
-          >
-            <ListRow
-              title={name}
-              leading={<Avatar id={id} name={name} size={34} />}
-              trailing={<CheckMark isChecked={memberIds.value.includes(id)} />}
-              isInset={false}
-              hasSeparator
-            />
-          </PressableArea>
-        ))}
-      </View>
-      <Stepper
-        label={t('outcome.guestLabel')}
-        value={guestCount.value}
-        limits={LIMITS.RecordOutcomeRequest.guestCount}
-        onChange={guestCount.onChange}
-      />
+      <AttendeeFields members={members} control={form.control} />
     </FormSheet>
   );
 }

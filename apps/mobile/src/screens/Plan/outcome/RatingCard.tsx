@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { StarInput } from '../../../components/form/StarInput';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
+import { ReviewSheet, type ReviewDraft } from '../../../components/restaurant/ReviewSheet';
 import { Text } from '../../../components/Text';
 import { useListReviewsQuery } from '../../../services/api/restaurantsApi';
 import { spacing } from '../../../theme/tokens';
-import { ReviewSheet, type ReviewDraft } from '../../RestaurantDetail/reviews/ReviewSheet';
 
 /** Shows only the viewer's own rating. It waits for that, so that saving replaces none unseen. */
 export function RatingCard({ group, restaurant }: GroupRestaurantProps): ReactNode {

@@ -1,12 +1,14 @@
+import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { STAR_VALUES } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
+const MIN_HISTOGRAM_RATING_COUNT = 5;
 const DESCENDING_STAR_VALUES = [...STAR_VALUES].reverse();
 
 export function RatingDistribution({ ratings }: { ratings: readonly number[] }): ReactElement {
@@ -15,25 +17,35 @@ export function RatingDistribution({ ratings }: { ratings: readonly number[] }):
 
   if (ratings.length === 0) {
     return (
-      <Card variant="outlined" style={styles.empty}>
-        <Text variant="rowTitle">{t('noRatings')}</Text>
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('restaurantDetail:reviews.beFirst')}
-        </Text>
-      </Card>
+      <Text variant="caption" color="textSecondary">
+        {t('restaurantDetail:reviews.beFirst')}
+      </Text>
     );
   }
 
   const average = (ratings.reduce((sum, rating) => sum + rating, 0) / ratings.length).toFixed(1);
   const countLabel = t('ratingCount', { count: ratings.length });
+  const summaryProps = {
+    accessible: true,
+    role: 'img',
+    'aria-label': `${t('ratingLabel', { rating: average })}, ${countLabel}`,
+  } as const;
+
+  if (ratings.length < MIN_HISTOGRAM_RATING_COUNT) {
+    return (
+      <View {...summaryProps} style={styles.line}>
+        <Icon icon={faStar} size={15} color="rating" />
+        <Text variant="labelStrong">{average}</Text>
+        <Text variant="caption" color="textSecondary">
+          {countLabel}
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <Card variant="outlined" style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={`${t('ratingLabel', { rating: average })}, ${countLabel}`}
-        style={styles.summary}
-      >
+    <View style={styles.histogram}>
+      <View {...summaryProps} style={styles.summary}>
         <Text variant="display">{average}</Text>
         <Text variant="caption" color="textSecondary">
           {countLabel}
@@ -60,18 +72,13 @@ export function RatingDistribution({ ratings }: { ratings: readonly number[] }):
           );
         })}
       </View>
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  empty: { alignItems: 'center', gap: spacing.xxs },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xl,
-    paddingVertical: spacing.md,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  histogram: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   summary: { alignItems: 'center' },
   bars: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -7,8 +7,8 @@ import { StarInput } from '../../../components/form/StarInput';
 import { IconButton } from '../../../components/IconButton';
 import { InlineAlert } from '../../../components/InlineAlert';
 import type { QueryResult } from '../../../components/QueryState';
-import { RatingSummary } from '../../../components/RatingSummary';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
+import { type ReviewDraft, ReviewSheet } from '../../../components/restaurant/ReviewSheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
@@ -17,7 +17,6 @@ import type { ReviewListResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RatingDistribution } from './RatingDistribution';
 import { ReviewRow } from './ReviewRow';
-import { type ReviewDraft, ReviewSheet } from './ReviewSheet';
 
 interface ReviewsSectionProps extends GroupRestaurantProps {
   query: QueryResult<ReviewListResponse>;
@@ -38,20 +37,17 @@ export function ReviewsSection({
 
   if (!query.data) {
     return query.error && !query.isFetching ? (
-      <>
-        <RatingSummary average={restaurant.averageRating} variant="title" />
-        {toApiError(query.error).code === 'offline' ? (
-          <InlineAlert tone="info" message={t('reviews.offline')} />
-        ) : (
-          <InlineAlert
-            message={getErrorMessage(query.error)}
-            action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
-          />
-        )}
-      </>
+      toApiError(query.error).code === 'offline' ? (
+        <InlineAlert tone="info" message={t('reviews.offline')} />
+      ) : (
+        <InlineAlert
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common:retry'), onPress: () => void query.refetch() }}
+        />
+      )
     ) : (
       <View accessible role="progressbar" aria-label={t('common:loading')}>
-        <Skeleton height={108} radius={20} />
+        <Skeleton height={72} radius={12} />
       </View>
     );
   }
@@ -63,9 +59,7 @@ export function ReviewsSection({
       <RatingDistribution ratings={reviews.map(({ rating }) => rating)} />
       <View style={styles.ownRating}>
         <View>
-          <Text role="heading" variant="rowTitle">
-            {t('reviews.own')}
-          </Text>
+          <Text variant="bodySmall">{t('reviews.own')}</Text>
           <Text variant="caption" color="textSecondary">
             {t('reviews.anonymous')}
           </Text>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../theme/createThemedStyles';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { Avatar } from './Avatar';
+import { Text } from './Text';
 
 const AVATAR_SIZE = 28;
 const OVERLAP = 8;

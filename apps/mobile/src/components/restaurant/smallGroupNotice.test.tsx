@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRestaurant } from '../../../../dev/testing/createRestaurant';
-import { createTestGroup } from '../../../../dev/testing/createTestGroup';
-import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { createRestaurant } from '../../../dev/testing/createRestaurant';
+import { createTestGroup } from '../../../dev/testing/createTestGroup';
+import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { ReviewSheet } from './ReviewSheet';
 
 jest.useFakeTimers();

@@ -4,23 +4,20 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { FormSheet } from '../../../components/form/FormSheet';
-import { FormTextField } from '../../../components/form/FormTextField';
-import { StarInput } from '../../../components/form/StarInput';
-import { InlineAlert } from '../../../components/InlineAlert';
-import { useConfirm } from '../../../components/overlay/DialogProvider';
-import { useToast } from '../../../components/overlay/ToastProvider';
-import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
-import { useFormSubmit } from '../../../hooks/form/useFormSubmit';
-import { useTextRules } from '../../../hooks/form/useTextRules';
-import { useErrorMessage } from '../../../hooks/request/useErrorMessage';
-import type { ReviewResponse } from '../../../services/api/generatedApi';
-import { LIMITS } from '../../../services/api/generatedLimits';
-import {
-  useDeleteReviewMutation,
-  useSetReviewMutation,
-} from '../../../services/api/restaurantsApi';
+import { useFormSubmit } from '../../hooks/form/useFormSubmit';
+import { useTextRules } from '../../hooks/form/useTextRules';
+import { useErrorMessage } from '../../hooks/request/useErrorMessage';
+import type { ReviewResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
+import { useDeleteReviewMutation, useSetReviewMutation } from '../../services/api/restaurantsApi';
+import { Button } from '../Button';
+import { FormSheet } from '../form/FormSheet';
+import { FormTextField } from '../form/FormTextField';
+import { StarInput } from '../form/StarInput';
+import { InlineAlert } from '../InlineAlert';
+import { useConfirm } from '../overlay/DialogProvider';
+import { useToast } from '../overlay/ToastProvider';
+import type { GroupRestaurantProps } from './RestaurantLoader';
 
 const FIELD_LIMITS = LIMITS.SetReviewRequest;
 const NO_RATING = 0;
