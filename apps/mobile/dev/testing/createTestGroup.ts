@@ -8,6 +8,7 @@ export function createTestGroup(overrides: Partial<GroupResponse> = {}): GroupRe
     city: createCity('Tokyo'),
     ownerId: 'user-1',
     isSearchable: true,
+    canMembersInvite: false,
     createdAt: '2026-01-01T00:00:00Z',
     revision: 0,
     memberCount: 2,

@@ -27,10 +27,14 @@ from forkroll.core.request_log import RequestLogMiddleware
 from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.dependencies import Dependencies
 from forkroll.feed.router import router as feed_router
+from forkroll.groups.invite_page import router as invite_page_router
 from forkroll.groups.joining_router import router as joining_router
 from forkroll.groups.router import router as groups_router
+from forkroll.guests.pages import router as guest_pages_router
+from forkroll.guests.router import router as guests_router
 from forkroll.health import router as health_router
 from forkroll.imports.router import router as imports_router
+from forkroll.link_preview import router as link_preview_router
 from forkroll.moderation.router import router as moderation_router
 from forkroll.notifications.router import router as notifications_router
 from forkroll.photos.router import router as photos_router
@@ -63,6 +67,10 @@ ROUTERS = (
     groups_router,
     group_workflows_router,
     joining_router,
+    invite_page_router,
+    guests_router,
+    guest_pages_router,
+    link_preview_router,
     places_router,
     reviews_router,
     visits_router,

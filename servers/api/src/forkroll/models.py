@@ -5,6 +5,7 @@ import forkroll.changes.models
 import forkroll.chat.models
 import forkroll.cities.models
 import forkroll.core.retries
+import forkroll.guests.models
 import forkroll.imports.models
 import forkroll.membership.models
 import forkroll.notification_queue.models

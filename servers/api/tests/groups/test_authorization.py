@@ -5,7 +5,8 @@ import pytest
 from forkroll.app import create_api
 from tests.support.clients import create_id, encode_image, fetch_status, read_json
 from tests.support.fakes import KNOWN_LINK
-from tests.support.plans import build_start_time, post_plan
+from tests.support.guests import add_guest, build_meal_path
+from tests.support.plans import build_start_time, create_plan, post_plan
 
 PREFIX = "/groups/{groupId}"
 ROLES = ("signed_out", "non_member", "requester", "removed_member", "member", "owner")
@@ -32,6 +33,7 @@ EXPECTED_STATUSES = {
     "POST /join-request": (401, 204, 409, 204, 409, 409),
     "DELETE /join-request": (401, 404, 204, 404, 404, 404),
     "GET /join-requests": allow_owner(200),
+    "POST /join-requests/approve": allow_owner(204),
     "POST /join-requests/{requestId}/approve": allow_owner(204),
     "POST /join-requests/{requestId}/reject": allow_owner(204),
     "GET /bars": allow_owner(200),
@@ -79,6 +81,10 @@ EXPECTED_STATUSES = {
     "PUT /polls/{pollId}/votes": allow_members(200),
     "PUT /polls/{pollId}/veto": allow_members(200),
     "POST /polls/{pollId}/close": allow_owner(200),
+    "PUT /meals/{mealId}/guest-link": allow_members(200),
+    "DELETE /meals/{mealId}/guest-link": allow_members(204),
+    "GET /meals/{mealId}/guests": allow_members(200),
+    "DELETE /meals/{mealId}/guests/{guestId}": allow_owner(204),
     "POST /plans": allow_members(200),
     "GET /plans/{planId}": allow_members(200),
     "PATCH /plans/{planId}": allow_owner(200),
@@ -92,6 +98,7 @@ NESTED_ID_NAMES = (
     "{messageId}",
     "{photoKey}",
     "{importId}",
+    "{mealId}",
     "{pollId}",
     "{planId}",
     "{requestId}",
@@ -118,9 +125,12 @@ async def call_route(server, group, owner, member, callers):
     [review] = (await owner.fetch_json(f"{restaurant_path}/reviews"))["otherReviews"]
     photo_key = (await group.send_photo(owner))["photos"][0]["photoKey"]
     await owner.post(f"{restaurant_path}/photos", photoKeys=[photo_key])
+    meal_path = build_meal_path(await create_plan(group, owner))
     path_values = {
-        "handle": review["handle"],
         "photoKey": photo_key,
+        "handle": review["handle"],
+        "mealId": meal_path.rpartition("/")[2],
+        "guestId": await add_guest(owner, meal_path),
         "userId": member.id,
         "requestId": join_request["id"],
         "restaurantId": restaurant_ids[0],
@@ -134,6 +144,7 @@ async def call_route(server, group, owner, member, callers):
     body = {
         "userId": member.id,
         "text": KNOWN_LINK,
+        "requestIds": [join_request["id"]],
         "rating": 4,
         "rows": [{"place": {"name": "Udon"}}],
         "sourceGroupId": group.id,

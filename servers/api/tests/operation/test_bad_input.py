@@ -47,6 +47,7 @@ TEXT_FIELDS = [
 @pytest.fixture
 async def known_ids(group, owner, member, non_member):
     restaurant_ids = await group.save_restaurants(owner, 2)
+    poll_id = read_json(await group.post_poll(owner, restaurant_ids))["pollId"]
     return {
         "groupId": group.id,
         "cityId": TOKYO_ID,
@@ -54,7 +55,8 @@ async def known_ids(group, owner, member, non_member):
         "requestId": (await group.request_to_join(non_member)).rpartition("/")[2],
         "restaurantId": restaurant_ids[0],
         "messageId": (await group.send_text(owner))["id"],
-        "pollId": read_json(await group.post_poll(owner, restaurant_ids))["pollId"],
+        "pollId": poll_id,
+        "mealId": poll_id,
     }
 
 

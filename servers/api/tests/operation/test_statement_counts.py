@@ -16,6 +16,9 @@ MAX_COUNTS_BY_PATH = {
     # Three of them run only if a group has a plan or an open poll.
     "/groups": 7,
     "/groups/{groupId}/plans/{planId}": 5,
+    # A meal is looked up among the plans, and then among the polls.
+    "/groups/{groupId}/meals/{mealId}/guests": 6,
+    "/guest-links/{token}": 5,
 }
 
 

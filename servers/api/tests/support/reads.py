@@ -2,6 +2,7 @@
 
 from forkroll.app import create_api
 from harness.cities import TOKYO_ID
+from tests.support.guests import build_meal_path, share_meal
 
 SKIPPED_PATHS = {
     # They are not JSON resources of a signed-in user.
@@ -28,4 +29,8 @@ async def read_route(path, group, restaurant_id, poll_path):
         values["code"] = (await group.owner.fetch_json(f"{group.path}/invite"))["code"]
     if "{planId}" in path:
         values["planId"] = (await group.find_card(group.owner))["plans"][0]["id"]
+    if "{mealId}" in path:
+        values["mealId"] = values["pollId"]
+    if "{token}" in path:
+        values["token"] = await share_meal(group.owner, build_meal_path(poll_path))
     return await group.owner.get(path.format(**values), query="Ramen", after=0, cityId=TOKYO_ID)

@@ -228,6 +228,13 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests`,
       }),
     }),
+    approveJoinRequests: build.mutation<ApproveJoinRequestsApiResponse, ApproveJoinRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests/approve`,
+        method: 'POST',
+        body: queryArg.approveJoinRequestsRequest,
+      }),
+    }),
     approveJoinRequest: build.mutation<ApproveJoinRequestApiResponse, ApproveJoinRequestApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join-requests/${encodeURIComponent(String(queryArg.requestId))}/approve`,
@@ -248,6 +255,33 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/join-notices/${encodeURIComponent(String(queryArg.noticeId))}`,
         method: 'DELETE',
       }),
+    }),
+    createGuestLink: build.mutation<CreateGuestLinkApiResponse, CreateGuestLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/meals/${encodeURIComponent(String(queryArg.mealId))}/guest-link`,
+        method: 'PUT',
+        body: queryArg.createGuestLinkRequest,
+      }),
+    }),
+    revokeGuestLinks: build.mutation<RevokeGuestLinksApiResponse, RevokeGuestLinksApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/meals/${encodeURIComponent(String(queryArg.mealId))}/guest-link`,
+        method: 'DELETE',
+      }),
+    }),
+    listGuests: build.query<ListGuestsApiResponse, ListGuestsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/meals/${encodeURIComponent(String(queryArg.mealId))}/guests`,
+      }),
+    }),
+    removeGuest: build.mutation<RemoveGuestApiResponse, RemoveGuestApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/meals/${encodeURIComponent(String(queryArg.mealId))}/guests/${encodeURIComponent(String(queryArg.guestId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    getGuestLinkTarget: build.query<GetGuestLinkTargetApiResponse, GetGuestLinkTargetApiArg>({
+      query: (queryArg) => ({ url: `/guest-links/${encodeURIComponent(String(queryArg.token))}` }),
     }),
     searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
       query: (queryArg) => ({
@@ -768,6 +802,11 @@ export type ListJoinRequestsApiResponse =
 export type ListJoinRequestsApiArg = {
   groupId: string;
 };
+export type ApproveJoinRequestsApiResponse = unknown;
+export type ApproveJoinRequestsApiArg = {
+  groupId: string;
+  approveJoinRequestsRequest: ApproveJoinRequestsRequest;
+};
 export type ApproveJoinRequestApiResponse = unknown;
 export type ApproveJoinRequestApiArg = {
   requestId: string;
@@ -783,6 +822,37 @@ export type ListJoinNoticesApiArg = void;
 export type DismissJoinNoticeApiResponse = unknown;
 export type DismissJoinNoticeApiArg = {
   noticeId: string;
+};
+export type CreateGuestLinkApiResponse = /** status 200 Successful Response */ GuestLinkResponse;
+export type CreateGuestLinkApiArg = {
+  /** The id of a plan or of a poll. */
+  mealId: string;
+  groupId: string;
+  createGuestLinkRequest: CreateGuestLinkRequest;
+};
+export type RevokeGuestLinksApiResponse = unknown;
+export type RevokeGuestLinksApiArg = {
+  /** The id of a plan or of a poll. */
+  mealId: string;
+  groupId: string;
+};
+export type ListGuestsApiResponse = /** status 200 Successful Response */ GuestListResponse;
+export type ListGuestsApiArg = {
+  /** The id of a plan or of a poll. */
+  mealId: string;
+  groupId: string;
+};
+export type RemoveGuestApiResponse = unknown;
+export type RemoveGuestApiArg = {
+  /** The id of a plan or of a poll. */
+  mealId: string;
+  guestId: string;
+  groupId: string;
+};
+export type GetGuestLinkTargetApiResponse =
+  /** status 200 Successful Response */ GuestLinkTargetResponse;
+export type GetGuestLinkTargetApiArg = {
+  token: string;
 };
 export type SearchPlacesApiResponse = /** status 200 Successful Response */ PlaceSearchResponse;
 export type SearchPlacesApiArg = {
@@ -1450,6 +1520,7 @@ export type GroupResponse = {
   city: CityResponse;
   ownerId: string;
   isSearchable: boolean;
+  canMembersInvite: boolean;
   createdAt: string;
   /** This response includes every change up to it. */
   revision: number;
@@ -1538,6 +1609,8 @@ export type PollResponse = {
   options: PollOptionResponse[];
   /** The members with at least one vote. A veto is not counted, to keep it anonymous. */
   voterCount: number;
+  /** The guests with at least one vote. */
+  guestCount: number;
   canClose: boolean;
 };
 export type EntityChangesPollResponse = {
@@ -1822,6 +1895,7 @@ export type CreateGroupRequest = {
 export type UpdateGroupRequest = {
   name?: string | null;
   isSearchable?: boolean | null;
+  canMembersInvite?: boolean | null;
   cityId?: string | null;
 };
 export type TransferOwnershipRequest = {
@@ -1851,11 +1925,42 @@ export type JoinRequestResponse = {
   source: JoinRequestSource;
   createdAt: string;
 };
+export type ApproveJoinRequestsRequest = {
+  /** The requests that the owner saw, so that a later one is not approved unseen. */
+  requestIds: string[];
+};
 export type JoinNoticeReason = 'rejected' | 'group_deleted';
 export type JoinNoticeResponse = {
   id: string;
   groupName: string;
   reason: JoinNoticeReason;
+};
+export type GuestLinkResponse = {
+  url: string;
+};
+export type Language = 'en' | 'zh' | 'ja';
+export type CreateGuestLinkRequest = {
+  /** The language of the link's preview in a messenger. */
+  language?: Language;
+};
+export type GuestResponse = {
+  /** Also the guest's id in a plan's `invitees`. */
+  id: string;
+  name: string;
+};
+export type GuestListResponse = {
+  guests: GuestResponse[];
+  maxGuestCount: number;
+  canShare: boolean;
+  /** A link exists that the caller's revocation would end. */
+  canRevoke: boolean;
+  /** The caller can remove guests, and revokes every member's link. */
+  canManage: boolean;
+};
+export type GuestLinkTargetResponse = {
+  groupId: string;
+  planId: string | null;
+  pollId: string | null;
 };
 export type PlaceSearchResponse = {
   places: PlaceResponse[];
@@ -1976,7 +2081,6 @@ export type RecordOutcomeRequest = {
   /** The guests and companions who came. */
   guestCount?: number;
 };
-export type Language = 'en' | 'zh' | 'ja';
 export type BodyUploadPhoto = {
   file: Blob;
 };

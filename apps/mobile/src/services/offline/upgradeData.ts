@@ -46,10 +46,10 @@ interface Defaults {
 const DEFAULTS: Defaults = {
   account: { pendingEmail: null, notifyPlans: true, notifyByMail: true, blockedUserIds: [] },
   city: { regionZh: '', regionJa: '', timeZone: 'UTC', holidays: [] },
-  group: { revision: 0, readSequenceNumber: 0, plans: [], openPolls: [] },
+  group: { canMembersInvite: false, revision: 0, readSequenceNumber: 0, plans: [], openPolls: [] },
   member: {},
   message: {},
-  poll: { isClosingEarly: false },
+  poll: { isClosingEarly: false, guestCount: 0 },
   pollOption: {},
   restaurant: { areaEn: null },
   // No review has this handle, so the server answers that the review has changed.

@@ -17,9 +17,5 @@ def normalize_invite_code(typed_code: str) -> str:
     return "".join(char for char in characters if char.isascii() and char.isalnum())
 
 
-def is_well_formed(code: str) -> bool:
-    return len(code) == INVITE_CODE_LENGTH and set(code) <= set(INVITE_CODE_ALPHABET)
-
-
 def build_deep_link(code: str) -> str:
     return f"forkroll://join/{code}"

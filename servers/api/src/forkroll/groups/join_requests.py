@@ -125,6 +125,18 @@ async def approve_join_request(access: GroupAccess, request_id: UUID) -> None:
     )
 
 
+async def approve_join_requests(access: GroupAccess, request_ids: list[UUID]) -> None:
+    """Ignores an id that is not pending, so a retry or a cancelled request causes no error."""
+    requests = await access.session.execute(
+        select(JoinRequest.id, JoinRequest.user_id)
+        .where(JoinRequest.group_id == access.group_id, JoinRequest.id.in_(request_ids), IS_PENDING)
+        .order_by(JoinRequest.created_at)
+    )
+    for request_id, user_id in requests.all():
+        await approve_join_request(access, request_id)
+        access.member_ids.append(user_id)
+
+
 async def reject_join_request(access: GroupAccess, request_id: UUID) -> None:
     request = await decide_request(access, JoinRequest.id == request_id, JoinRequestStatus.REJECTED)
     await add_join_notices(access.session, JoinNoticeReason.REJECTED, JoinRequest.id == request.id)

@@ -3,17 +3,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Path, Query
-from fastapi.responses import HTMLResponse
+from fastapi import APIRouter, Path, Query
 
 from forkroll.accounts.authentication import CurrentUser
-from forkroll.core.i18n import match_language
 from forkroll.core.injection import AppSettings, Limiter, Work
 from forkroll.core.rate_limits import INVITE_LOOKUPS_PER_USER, JOIN_REQUESTS_PER_USER
-from forkroll.core.templates import render_page
 from forkroll.groups import invites, join_notices, join_requests, listing, search
-from forkroll.groups.invite_codes import build_deep_link, is_well_formed, normalize_invite_code
 from forkroll.groups.schemas import (
+    ApproveJoinRequestsRequest,
     CreateJoinRequestRequest,
     GroupPreviewResponse,
     InviteResponse,
@@ -22,7 +19,13 @@ from forkroll.groups.schemas import (
     TypedInviteCode,
 )
 from forkroll.groups.search import GroupQuery, GroupSearchResponse
-from forkroll.membership.access import GROUP_WRITE_QUEUE, GroupId, OwnerAccess, OwnerWriteAccess
+from forkroll.membership.access import (
+    GROUP_WRITE_QUEUE,
+    GroupId,
+    MemberAccess,
+    OwnerAccess,
+    OwnerWriteAccess,
+)
 from forkroll.membership.models import JoinNotice
 
 router = APIRouter(tags=["joining"])
@@ -48,26 +51,9 @@ async def get_invited_group(
     return await listing.get_invited_group(work.session, user.id, code)
 
 
-@router.get("/join/{code}", include_in_schema=False)
-async def show_invite_page(
-    settings: AppSettings, code: str, accept_language: Annotated[str, Header()] = ""
-) -> HTMLResponse:
-    """The page needs no sign-in, so it does not reveal whether a group has this code."""
-    code = normalize_invite_code(code)
-    is_valid = is_well_formed(code)
-    return render_page(
-        "invite.html",
-        match_language(accept_language),
-        status_code=200 if is_valid else 404,
-        code=code if is_valid else None,
-        deep_link=build_deep_link(code),
-        ios_install_url=settings.ios_install_url,
-        android_install_url=settings.android_install_url,
-    )
-
-
 @router.get("/groups/{groupId}/invite")
-async def get_invite(access: OwnerAccess, settings: AppSettings) -> InviteResponse:
+async def get_invite(access: MemberAccess, settings: AppSettings) -> InviteResponse:
+    """For the owner, and for every member if the group has `canMembersInvite`."""
     return await invites.get_invite(access, settings)
 
 
@@ -96,6 +82,12 @@ async def cancel_join_request(work: Work, user: CurrentUser, group_id: GroupId) 
 @router.get("/groups/{groupId}/join-requests")
 async def list_join_requests(access: OwnerAccess) -> list[JoinRequestResponse]:
     return await join_requests.list_join_requests(access)
+
+
+@router.post("/groups/{groupId}/join-requests/approve", status_code=204)
+async def approve_join_requests(access: OwnerWriteAccess, body: ApproveJoinRequestsRequest) -> None:
+    """Approves none if they would exceed the member limit."""
+    await join_requests.approve_join_requests(access, body.request_ids)
 
 
 @router.post("/groups/{groupId}/join-requests/{requestId}/approve", status_code=204)

@@ -47,6 +47,7 @@ SELECT_GROUPS = (
         GROUP_CITY,
         Group.owner_id,
         Group.is_searchable,
+        Group.can_members_invite,
         Group.created_at,
         Group.revision,
         MEMBER_COUNT,

@@ -7,6 +7,7 @@ from pydantic import Field
 
 from forkroll.cities.schemas import CityResponse
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.groups.limits import MAX_PENDING_REQUESTS_PER_GROUP
 from forkroll.plans.schemas import PlanSummary
 from forkroll.polls.schemas import PollSummary
 from forkroll.schemas.join_requests import JoinNoticeReason, JoinRequestSource
@@ -38,6 +39,7 @@ class GroupResponse(Schema):
     city: CityResponse
     owner_id: UUID
     is_searchable: bool
+    can_members_invite: bool
     created_at: datetime
     revision: int
     """This response includes every change up to it."""
@@ -83,6 +85,7 @@ class UpdateGroupRequest(Schema):
 
     name: GroupName | None = None
     is_searchable: bool | None = None
+    can_members_invite: bool | None = None
     city_id: UUID | None = None
 
 
@@ -107,6 +110,11 @@ class InviteResponse(Schema):
 
 class CreateJoinRequestRequest(Schema):
     invite_code: TypedInviteCode | None = None
+
+
+class ApproveJoinRequestsRequest(Schema):
+    request_ids: list[UUID] = Field(max_length=MAX_PENDING_REQUESTS_PER_GROUP)
+    """The requests that the owner saw, so that a later one is not approved unseen."""
 
 
 class JoinRequestResponse(Schema):

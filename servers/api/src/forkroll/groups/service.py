@@ -73,6 +73,8 @@ async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> Grou
     group = await access.session.get_one(Group, access.group_id)
     if request.is_searchable is not None:
         group.is_searchable = request.is_searchable
+    if request.can_members_invite is not None:
+        group.can_members_invite = request.can_members_invite
     if request.city_id is not None:
         await require_city(access.work, request.city_id)
         group.city_id = request.city_id

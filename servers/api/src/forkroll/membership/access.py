@@ -5,6 +5,7 @@ ownership transfer, leaving, duplicate saves, picks, polls and message order.
 """
 
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
@@ -100,19 +101,27 @@ def require_ownership(access: GroupAccess) -> GroupAccess:
     return access
 
 
-async def queue_group_write(request: Request, group_id: GroupId, work: Work) -> AsyncIterator[None]:
+@asynccontextmanager
+async def admit_group_write(
+    request: Request, work: UnitOfWork, group_id: UUID
+) -> AsyncIterator[None]:
     """Lets one write per group use the connection pool, so that a busy group slows no other."""
     queue = request.app.state.group_write_queues.setdefault(group_id, WriteQueue())
     if work.session.in_transaction():
-        # An earlier dependency of the route holds a connection, which must not wait with it.
+        # An earlier read holds a connection, which must not wait with it.
         await work.commit()
     async with queue.admit_write():
         yield
         await work.commit()
 
 
+async def queue_group_write(request: Request, group_id: GroupId, work: Work) -> AsyncIterator[None]:
+    async with admit_group_write(request, work, group_id):
+        yield
+
+
 GROUP_WRITE_QUEUE = Depends(queue_group_write, scope="function")
-"""The first dependency of each route that calls `lock_group`."""
+"""The first dependency of each route with `{groupId}` that calls `lock_group`."""
 
 
 async def authorize_member(group_id: GroupId, work: Work, user: CurrentUser) -> GroupAccess:

@@ -23,6 +23,7 @@ class Group(Base):
     client_group_id: Mapped[UUID | None]
     invite_code: Mapped[str] = mapped_column(unique=True)
     is_searchable: Mapped[bool] = mapped_column(default=True)
+    can_members_invite: Mapped[bool] = mapped_column(server_default="false")
     # Counts the changes that members can see. Only `changes/recording.py` writes it.
     revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[CreationTime]

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
@@ -32,6 +32,11 @@ class Poll(Base):
     # The `Tally` at closing, which later changes of accounts and restaurants do not affect.
     final_tally: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
+    @property
+    def is_open(self) -> bool:
+        """The deadline holds even while the worker, which posts the result, is down."""
+        return self.closed_at is None and self.closes_at > datetime.now(UTC)
+
 
 class PollVote(Base):
     __tablename__ = "poll_votes"
@@ -39,6 +44,20 @@ class PollVote(Base):
     poll_id: Mapped[UUID] = mapped_column(ForeignKey(Poll.id, ondelete="CASCADE"), primary_key=True)
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    restaurant_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Restaurant.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
+class GuestVote(Base):
+    """It counts like a member's vote, but not toward the turnout that starts the countdown."""
+
+    __tablename__ = "guest_votes"
+
+    poll_id: Mapped[UUID] = mapped_column(ForeignKey(Poll.id, ondelete="CASCADE"), primary_key=True)
+    guest_id: Mapped[UUID] = mapped_column(
+        ForeignKey("guests.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     restaurant_id: Mapped[UUID] = mapped_column(
         ForeignKey(Restaurant.id, ondelete="CASCADE"), primary_key=True, index=True

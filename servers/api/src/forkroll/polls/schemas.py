@@ -67,4 +67,6 @@ class PollResponse(Schema):
     options: list[PollOptionResponse]
     voter_count: int
     """The members with at least one vote. A veto is not counted, to keep it anonymous."""
+    guest_count: int
+    """The guests with at least one vote."""
     can_close: bool

@@ -88,8 +88,7 @@ async def require_poll(access: GroupAccess, poll_id: UUID) -> Poll:
 
 async def require_open_poll(access: GroupAccess, poll_id: UUID, option_ids: Iterable[UUID]) -> Poll:
     poll = await require_poll(access, poll_id)
-    # The deadline holds even while the worker, which posts the result, is down.
-    if poll.closed_at is not None or poll.closes_at <= datetime.now(UTC):
+    if not poll.is_open:
         raise ConflictError(ErrorCode.POLL_CLOSED, f"Poll {poll_id} is closed")
     if unknown_ids := set(option_ids) - set(poll.restaurant_ids):
         raise NotFoundError(
@@ -136,6 +135,7 @@ async def describe_poll(access: GroupAccess, poll: Poll) -> PollResponse:
         winner_id=poll.winner_id,
         options=options,
         voter_count=tally.voter_count,
+        guest_count=tally.guest_count,
         can_close=poll.closed_at is None and access.can_manage(poll.creator_id),
     )
 

@@ -10,7 +10,7 @@ from sqlalchemy import Row, Select, exists, func, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.polls.models import Poll, PollVeto, PollVote
+from forkroll.polls.models import GuestVote, Poll, PollVeto, PollVote
 from forkroll.restaurants.models import Restaurant
 from forkroll.schemas.messages import PickDecision
 
@@ -31,22 +31,32 @@ class Tally(BaseModel):
 
     options: list[OptionTally]
     voter_count: int
+    guest_count: int = 0
 
 
-def select_option_counts(poll: Poll) -> Select[UUID, int, bool, bool, int]:
+def select_option_counts(poll: Poll) -> Select[UUID, int, bool, bool, int, int]:
     """Selects one row of current counts per option, in display order."""
     is_vote = (PollVote.poll_id == poll.id) & (PollVote.restaurant_id == Restaurant.id)
+    is_guest_vote = (GuestVote.poll_id == poll.id) & (GuestVote.restaurant_id == Restaurant.id)
     is_veto = (PollVeto.poll_id == poll.id) & (PollVeto.restaurant_id == Restaurant.id)
     count_voters = select(func.count(PollVote.user_id.distinct())).where(
         PollVote.poll_id == poll.id
     )
+    count_guests = select(func.count(GuestVote.guest_id.distinct())).where(
+        GuestVote.poll_id == poll.id
+    )
+    vote_count = (
+        select(func.count()).where(is_vote).scalar_subquery()
+        + select(func.count()).where(is_guest_vote).scalar_subquery()
+    )
     return (
         select(
             Restaurant.id.label("restaurant_id"),
-            select(func.count()).where(is_vote).label("vote_count"),
+            vote_count.label("vote_count"),
             exists().where(is_veto).label("is_vetoed"),
             Restaurant.removed_at.is_not(None).label("is_removed"),
             count_voters.label("voter_count"),
+            count_guests.label("guest_count"),
         )
         .where(Restaurant.id.in_(poll.restaurant_ids))
         .order_by(func.array_position(array(poll.restaurant_ids), Restaurant.id))
@@ -56,7 +66,7 @@ def select_option_counts(poll: Poll) -> Select[UUID, int, bool, bool, int]:
 def build_tally(rows: Sequence[Row[*tuple[Any, ...]]]) -> Tally:
     """`rows` is the result of `select_option_counts`."""
     options = [OptionTally.model_validate(row, from_attributes=True) for row in rows]
-    return Tally(options=options, voter_count=rows[0].voter_count)
+    return Tally(options=options, voter_count=rows[0].voter_count, guest_count=rows[0].guest_count)
 
 
 async def count_ballots(session: AsyncSession, poll: Poll) -> Tally:
@@ -72,7 +82,7 @@ def choose_winner(tally: Tally, random: Random) -> tuple[UUID, PickDecision] | N
     leaders = [option for option in remaining if option.vote_count == top_vote_count]
     if len(remaining) == 1:
         decision = PickDecision.LAST_OPTION
-    elif tally.voter_count == 0:
+    elif tally.voter_count + tally.guest_count == 0:
         decision = PickDecision.NO_VOTES
     elif top_vote_count == 0:
         decision = PickDecision.FAVORITES_EXCLUDED

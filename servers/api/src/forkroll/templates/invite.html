@@ -1,7 +1,13 @@
 {% extends "page.html" %}
-{% block title %}{{ t("invite_page.title" if code else "invite_page.invalid_title") }}{% endblock %}
+{% from "link_preview.html" import render_tags %}
+{% block title %}{{ t("invite_page.title", group=group_name) if group_name else t("invite_page.invalid_title") }}{% endblock %}
+{% block head %}
+{% if group_name %}
+{{ render_tags(self.title(), t("invite_page.preview"), page_url, public_url) }}
+{% endif %}
+{% endblock %}
 {% block content %}
-{% if code %}
+{% if group_name %}
 <p>{{ t("invite_page.body") }}</p>
 <p class="code">{{ code[:4] }} {{ code[4:] }}</p>
 <a class="button" href="{{ deep_link }}">{{ t("page.open_app") }}</a>

@@ -6,6 +6,7 @@
     <meta name="robots" content="noindex" />
     <link rel="icon" href="data:," />
     <title>{% block title %}{% endblock %} · Forkroll</title>
+    {% block head %}{% endblock %}
     <style>
       :root {
         color-scheme: light dark;
@@ -149,6 +150,7 @@
   </head>
   <body>
     <main>
+      {% block header %}
       <svg width="72" height="72" viewBox="0 0 72 72" aria-hidden="true">
         <linearGradient id="brand" x2="1" y2="1">
           <stop stop-color="#0a6cf0" />
@@ -161,6 +163,7 @@
       </svg>
       <div class="brand">Forkroll</div>
       <h1>{{ self.title() }}</h1>
+      {% endblock %}
       {% block content %}{% endblock %}
     </main>
     {% block footer %}{% endblock %}

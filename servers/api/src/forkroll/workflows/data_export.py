@@ -18,6 +18,7 @@ from forkroll.accounts.schemas import AccountResponse, DataExportResponse
 from forkroll.chat.models import Message
 from forkroll.config import Settings
 from forkroll.core.unit_of_work import UnitOfWork
+from forkroll.guests.models import GuestLink
 from forkroll.membership.models import Bar, Group, JoinNotice, JoinRequest, Membership
 from forkroll.notifications.models import DeviceToken, NotificationMail
 from forkroll.photos.downloads import sign_photo_access
@@ -59,6 +60,12 @@ SECTIONS = {
         select(
             JoinRequest.group_id, JoinRequest.status, JoinRequest.created_at, JoinRequest.decided_at
         ).order_by(JoinRequest.created_at),
+    ),
+    "guestLinks": ExportSection(
+        GuestLink.sharer_id,
+        select(GuestLink.group_id, GuestLink.meal_id, GuestLink.created_at).order_by(
+            GuestLink.created_at
+        ),
     ),
     "joinNotices": ExportSection(
         JoinNotice.user_id,
