@@ -8,16 +8,17 @@ const MAX_SHOWN_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
+  isMuted?: boolean;
 }
 
 /** The label of the enclosing control must state what is counted. */
-export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count, isMuted = false }: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count <= 0) {
     return null;
   }
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, isMuted && styles.muted]}>
       <Text variant="micro" color="onFill" maxFontSizeMultiplier={1.3} style={styles.count}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
@@ -35,5 +36,6 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.badge,
     borderRadius: radii.pill,
   },
+  muted: { backgroundColor: colors.mutedBadge },
   count: { fontWeight: '700' },
 }));

@@ -12,6 +12,7 @@ export interface TopTab<Value extends string> {
   badgeCount?: number;
   /** What a screen reader says for a non-zero `badgeCount`, such as "3 unread messages". */
   badgeLabel?: string;
+  isBadgeMuted?: boolean;
 }
 
 interface TopTabsProps<Value extends string> {
@@ -37,7 +38,7 @@ export function TopTabs<Value extends string>({
       contentContainerStyle={styles.content}
     >
       <View role="tablist" style={styles.row}>
-        {tabs.map(({ value: tabValue, label, badgeCount = 0, badgeLabel }) => {
+        {tabs.map(({ value: tabValue, label, badgeCount = 0, badgeLabel, isBadgeMuted }) => {
           const isSelected = tabValue === value;
           return (
             <PressableArea
@@ -56,7 +57,7 @@ export function TopTabs<Value extends string>({
               >
                 {label}
               </Text>
-              <CountBadge count={badgeCount} />
+              <CountBadge count={badgeCount} isMuted={isBadgeMuted} />
               {isSelected && <View style={styles.underline} />}
             </PressableArea>
           );

@@ -25,12 +25,19 @@ export interface GalleryUpload extends GalleryTarget {
   caption: string;
 }
 
+/** It holds no text, so that the deletion of the original leaves no copy on the device. */
+export interface ReplyTarget {
+  id: string;
+  sequenceNumber: number;
+}
+
 /** A message of this user that is not in the cached chat yet. */
 export interface OutgoingMessage {
   clientMessageId: string;
   groupId: string;
   createdAt: string;
   content: OutgoingContent;
+  replyTo?: ReplyTarget;
   /** Set when the server has accepted the message. */
   sequenceNumber: number | null;
 }

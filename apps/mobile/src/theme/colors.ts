@@ -17,6 +17,7 @@ export const lightColors = {
   error: '#C81E15',
   errorTint: '#FDECEB',
   badge: '#D9261C',
+  mutedBadge: '#70737B',
   /** Icons and switches. Use `successText` for text. */
   success: '#2DB552',
   successText: '#17702F',

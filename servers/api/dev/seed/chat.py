@@ -10,7 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.content import GroupContent, MessageContent, PollContent
 from dev.seed.photo import store_photo
 from forkroll.accounts.models import User
-from forkroll.chat.models import Message
+from forkroll.chat.mentions import parse_mentions
+from forkroll.chat.models import Message, MessageReaction
 from forkroll.membership.models import Membership
 from forkroll.photos.models import Photo
 from forkroll.photos.service import describe_photo
@@ -38,6 +39,7 @@ class ChatBuilder:
     restaurants: dict[str, Restaurant]
     messages: list[Message] = field(default_factory=list)
     photos: list[Photo] = field(default_factory=list)
+    reactions: list[MessageReaction] = field(default_factory=list)
 
     async def add_content(self, content: MessageContent) -> None:
         sent_at = datetime.now(UTC) - timedelta(hours=content.hours_ago)
@@ -47,6 +49,9 @@ class ChatBuilder:
         elif content.text:
             message.kind, message.text = MessageKind.TEXT, content.text
             message.has_map_link = contains_map_link(content.text)
+            names = {user.id: user.display_name for user in self.users.values()}
+            mentions = parse_mentions(content.text, names)
+            message.mentions = [mention.model_dump(mode="json") for mention in mentions] or None
         elif content.pick:
             self.attach_pick(message, content.pick, PickDecision.DICE)
         elif content.saved:
@@ -55,6 +60,23 @@ class ChatBuilder:
             self.attach_restaurant(message, content.saved)
         elif content.poll:
             await self.attach_poll(message, content.poll)
+        if content.reply_to:
+            [original] = [item for item in self.messages if item.text == content.reply_to]
+            message.reply_to_id = original.id
+        self.add_reactions(message, content.reactions)
+
+    def add_reactions(self, message: Message, keys_by_emoji: dict[str, list[str]]) -> None:
+        for index, (emoji, keys) in enumerate(keys_by_emoji.items()):
+            created_at = message.created_at + timedelta(seconds=index)
+            self.reactions += [
+                MessageReaction(
+                    message_id=message.id,
+                    user_id=self.users[key].id,
+                    emoji=emoji,
+                    created_at=created_at,
+                )
+                for key in keys
+            ]
 
     def add_message(self, sent_at: datetime, sender_id: UUID | None) -> Message:
         message = Message(
@@ -143,7 +165,7 @@ async def seed_chat(
         await builder.add_content(message_content)
     session.add_all(builder.messages)
     await session.flush()
-    session.add_all(builder.photos)
+    session.add_all([*builder.photos, *builder.reactions])
     if content.unread_message_count:
         last_read_message = builder.messages[-content.unread_message_count - 1]
         await session.execute(

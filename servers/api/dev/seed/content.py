@@ -44,6 +44,9 @@ class MessageContent(Content):
     sender: str
     text: str | None = None
     photos: list[Dish] = []
+    # The text of an earlier message, and the members who reacted with each emoji.
+    reply_to: str | None = None
+    reactions: dict[str, list[str]] = {}
     pick: str | None = None
     saved: str | None = None
     poll: PollContent | None = None

@@ -3,6 +3,7 @@
 import forkroll.accounts.models
 import forkroll.changes.models
 import forkroll.chat.models
+import forkroll.chat.search.models
 import forkroll.cities.models
 import forkroll.core.retries
 import forkroll.guests.models

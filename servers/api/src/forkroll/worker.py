@@ -7,6 +7,7 @@ from functools import cache, partial
 from celery import Celery
 
 from forkroll.accounts.mail_delivery import deliver_mail
+from forkroll.chat.search.indexing import index_messages
 from forkroll.cleanup import delete_expired_records
 from forkroll.config import Settings
 from forkroll.core.error_handlers import OUTAGE_ERRORS
@@ -30,6 +31,7 @@ JOB_INTERVAL_SECONDS = {
     Job.DELIVER_NOTIFICATION_MAIL: 30,
     Job.CLOSE_DUE_POLLS: 5,
     Job.CREATE_THUMBNAILS: 60,
+    Job.INDEX_MESSAGES: 300,
     Job.DELETE_EXPIRED_PHOTOS: 600,
     Job.DELETE_EXPIRED_RECORDS: 3600,
 }
@@ -49,6 +51,8 @@ async def run_job(
             await close_due_polls(work_factory)
         case Job.CREATE_THUMBNAILS:
             await create_thumbnails(work_factory, dependencies.file_storage)
+        case Job.INDEX_MESSAGES:
+            await index_messages(work_factory)
         case Job.DELETE_EXPIRED_PHOTOS:
             await delete_expired_photos(work_factory, dependencies.file_storage)
         case Job.DELETE_EXPIRED_RECORDS:

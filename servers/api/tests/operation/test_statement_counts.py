@@ -12,6 +12,8 @@ from tests.support.reads import list_read_paths, read_route
 MAX_READ_STATEMENT_COUNT = 4
 # The feed reads each changed entity type separately.
 MAX_COUNTS_BY_PATH = {
+    # Two of them run only if the search index is behind.
+    "/groups/{groupId}/messages/search": 6,
     "/groups/{groupId}/changes": 24,
     # Three of them run only if a group has a plan or an open poll.
     "/groups": 7,

@@ -21,18 +21,19 @@ export interface SheetAction {
   isSelected?: boolean;
 }
 
-interface ActionSheetProps extends Omit<ModalProps, 'children'> {
+interface ActionSheetProps extends ModalProps {
   actions: readonly SheetAction[];
 }
 
-/** Calls `onClose`, then the `onPress` of the chosen action. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+/** Shows `children` above the actions. Calls `onClose`, then the `onPress` of the chosen action. */
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
       {...sheetProps}
       footer={<Button label={t('cancel')} variant="neutral" onPress={sheetProps.onClose} />}
     >
+      {children}
       <View>
         {actions.map((action, index) => (
           <ActionRow

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/overlay/ToastProvider';
@@ -10,9 +11,9 @@ export function useOnlineGuard(): () => boolean {
   const store = useAppStore();
   const showToast = useToast();
 
-  return () => {
+  return useCallback(() => {
     const isOnline = selectIsOnline(store.getState());
     if (!isOnline) showToast({ message: t('offline'), tone: 'error' });
     return isOnline;
-  };
+  }, [showToast, store, t]);
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { mockChatApi } from '../../../dev/testing/mockChatApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { selectChatHistory, updateChatHistory } from '../../services/api/messagesApi';
-import { insertMessages } from '../../services/chat/chatHistory';
+import { applyMessageChanges, insertMessages } from '../../services/chat/chatHistory';
 import { receiveMessage } from '../../services/chat/chatSync';
 import { ChatTab } from './ChatTab';
 import * as textBubbleModule from './rows/TextBubble';
@@ -14,6 +14,7 @@ jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) });
 const MESSAGE_COUNT = 5000;
 /** The mocked list shows 9 rows. The rest is FlashList's draw distance and recycling pool. */
 const MAX_MOUNTED_ROW_COUNT = 40;
+const REACTION = { emoji: '👍', userId: 'user-3', userName: 'Yuna' };
 const group = { id: 'group-1', ownerId: 'user-2', memberCount: 2 };
 
 // A row has no memoized child, so each render of a row is one call of its bubble.
@@ -36,7 +37,7 @@ async function scrollToRow(index) {
 
 async function renderLongChat() {
   const server = mockChatApi();
-  server.addMessages(MESSAGE_COUNT);
+  server.addMessages(MESSAGE_COUNT, { reactions: [REACTION] });
   const { store } = renderWithProviders(<ChatTab group={group} isVisible />);
   await flushUpdates();
   act(() =>
@@ -53,7 +54,7 @@ async function renderLongChat() {
   return { server, store };
 }
 
-describe('with 5,000 messages', () => {
+describe('with 5,000 messages that have reactions', () => {
   test.each([
     ['another sender renders only its own row', { senderId: 'user-3' }, ['Text 5001']],
     ['the same sender also renders the row that loses the avatar', {}, ['Text 5000', 'Text 5001']],
@@ -66,6 +67,20 @@ describe('with 5,000 messages', () => {
     await flushUpdates();
 
     expect(getRenderedTexts().sort()).toEqual(expectedTexts);
+  });
+
+  test('a reaction renders only its own row', async () => {
+    const { server, store } = await renderLongChat();
+    const changed = {
+      ...server.messages.at(-2),
+      reactions: [REACTION, { ...REACTION, emoji: '🍜' }],
+    };
+    act(() =>
+      store.dispatch(updateChatHistory(group.id, (chat) => applyMessageChanges(chat, [changed]))),
+    );
+    await flushUpdates();
+
+    expect(getRenderedTexts()).toEqual(['Text 4999']);
   });
 
   test('a keystroke renders no row', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,12 @@ import { toApiError } from '../../services/api/apiError';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { updateChatHistory, useGetChatQuery } from '../../services/api/messagesApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
-import { findMessage, trimHistory } from '../../services/chat/chatHistory';
+import {
+  findMessage,
+  getNewestSequenceNumber,
+  trimHistory,
+  type ChatHistory,
+} from '../../services/chat/chatHistory';
 import { WITHOUT_REFETCH } from '../../services/feed/feedQueries';
 import { syncGroup } from '../../services/feed/syncGroup';
 import { useChatPresence } from '../../services/realtime/useChatPresence';
@@ -21,10 +26,15 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Composer } from './composer/Composer';
 import type { ChatRow } from './list/chatRows';
 import { ChatSkeleton } from './list/ChatSkeleton';
+import { ExcerptList } from './list/ExcerptList';
 import { MessageList } from './list/MessageList';
+import { useMessageJump } from './list/useMessageJump';
 import { MessageActionSheet } from './MessageActionSheet';
 import { ChatPhotoViewer } from './photos/ChatPhotoViewer';
+import { ReactionsSheet } from './reactions/ReactionsSheet';
 import type { ActionTarget, RowHandlers, ViewedPhoto } from './rows/MessageRow';
+import { ChatSearch } from './search/ChatSearch';
+import { useBubbleMessage } from './useBubbleMessage';
 
 interface ChatTabProps {
   group: GroupResponse;
@@ -41,6 +51,10 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   const [actionTarget, setActionTarget] = useState<ActionTarget | null>(null);
   const [viewedPhoto, setViewedPhoto] = useState<ViewedPhoto>();
+  const viewedMessage = useBubbleMessage(groupId, viewedPhoto?.sequenceNumber);
+  const [reactedNumber, setReactedNumber] = useState<number | null>(null);
+  const jump = useMessageJump(groupId, listRef);
+  const { anchor, showMessage } = jump;
 
   const chatQuery = useGetChatQuery({ groupId });
   const { data: history, error } = chatQuery;
@@ -56,27 +70,32 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
     () => ({
       showActions: setActionTarget,
       viewPhoto: setViewedPhoto,
+      showMessage,
+      showReactions: setReactedNumber,
       saveLink: (linkText) => navigation.navigate('AddRestaurant', { groupId, linkText }),
       openLink,
     }),
-    [groupId, navigation, openLink],
+    [groupId, navigation, openLink, showMessage],
   );
-  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
+
+  function renderList(data: ChatHistory): ReactElement {
+    const props = { group, history: data, jump, isVisible, handlers, listRef };
+    return anchor === null || findMessage(data, anchor) ? (
+      <MessageList key={anchor} {...props} />
+    ) : (
+      <ExcerptList key={anchor} sequenceNumber={anchor} {...props} />
+    );
+  }
 
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
         <QueryState query={chatQuery} skeleton={<ChatSkeleton />}>
-          {(data) => (
-            <MessageList
-              group={group}
-              history={data}
-              isVisible={isVisible}
-              handlers={handlers}
-              listRef={listRef}
-            />
-          )}
+          {renderList}
         </QueryState>
+        {history && getNewestSequenceNumber(history) > 0 && (
+          <ChatSearch groupId={groupId} onSelect={showMessage} />
+        )}
       </View>
       {history && hasRefreshFailed && (
         <InlineAlert
@@ -86,16 +105,21 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
           style={styles.alert}
         />
       )}
-      {history && <Composer groupId={groupId} onSent={scrollToEnd} />}
+      {history && <Composer groupId={groupId} onSent={jump.showLatest} />}
       <MessageActionSheet
         groupId={groupId}
         target={actionTarget}
         onOpenLink={handlers.openLink}
         onClose={() => setActionTarget(null)}
       />
+      <ReactionsSheet
+        groupId={groupId}
+        sequenceNumber={reactedNumber}
+        onClose={() => setReactedNumber(null)}
+      />
       <ChatPhotoViewer
         groupId={groupId}
-        message={history && viewedPhoto && findMessage(history, viewedPhoto.sequenceNumber)}
+        message={viewedMessage}
         initialKey={viewedPhoto?.photoKey ?? null}
         onClose={() => setViewedPhoto(undefined)}
       />

@@ -1,5 +1,6 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
+import { faReply } from '@fortawesome/free-solid-svg-icons/faReply';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { useState, type ReactElement } from 'react';
@@ -12,8 +13,10 @@ import { useCopyText } from '../../hooks/device/useCopyText';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { MessageResponse } from '../../services/api/generatedApi';
 import { useDeleteMessageMutation } from '../../services/api/messagesApi';
-import { useAppSelector } from '../../store/hooks';
+import { replyStarted } from '../../store/chatActivitySlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
+import { ReactionPicker } from './reactions/ReactionPicker';
 import { splitLinks } from './rows/links';
 import type { ActionTarget } from './rows/MessageRow';
 
@@ -31,6 +34,7 @@ export function MessageActionSheet({
   onClose,
 }: MessageActionSheetProps): ReactElement {
   const { t } = useTranslation(['chat', 'common', 'photos']);
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const copyText = useCopyText();
   const showErrorToast = useErrorToast();
@@ -52,6 +56,11 @@ export function MessageActionSheet({
 
   const { text, message } = target ?? {};
   const actions: SheetAction[] = [];
+  if (message) {
+    const replyTarget = { id: message.id, sequenceNumber: message.sequenceNumber };
+    const onPress = (): void => void dispatch(replyStarted({ groupId, target: replyTarget }));
+    actions.push({ label: t('reply.action'), icon: faReply, onPress });
+  }
   if (text) {
     actions.push({ label: t('common:copy'), icon: faCopy, onPress: () => copyText(text) });
     // A screen reader treats the bubble as one element, and reaches its link here.
@@ -78,7 +87,9 @@ export function MessageActionSheet({
         title={t(text ? 'message.actions' : 'photos:photo')}
         actions={actions}
         onClose={onClose}
-      />
+      >
+        {message && <ReactionPicker message={message} onPicked={onClose} />}
+      </ActionSheet>
       <AttachSheet
         groupId={groupId}
         request={attachRequest}

@@ -9,6 +9,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { TopTabs } from '../../components/TopTabs';
 import { useUserCoordinateRefresh } from '../../hooks/device/useUserCoordinateRefresh';
+import { useIsMuted } from '../../hooks/group/useIsMuted';
 import type { GroupTab, RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { syncGroup } from '../../services/feed/syncGroup';
@@ -22,6 +23,7 @@ import { RestaurantsTab } from './restaurants/RestaurantsTab';
 export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): ReactElement {
   const { t } = useTranslation(['groups', 'common']);
   const { groupId, tab = 'restaurants' } = route.params;
+  const isMuted = useIsMuted(groupId);
   const isFocused = useIsFocused();
   useUserCoordinateRefresh();
   const dispatch = useAppDispatch();
@@ -44,6 +46,7 @@ export function GroupScreen({ navigation, route }: RootScreenProps<'Group'>): Re
               value: 'chat',
               label: t('tabs.chat'),
               badgeCount: group.unreadCount,
+              isBadgeMuted: isMuted,
               badgeLabel: t('common:unreadCount', { count: group.unreadCount }),
             },
             {

@@ -15,6 +15,7 @@ import { useIsOwner } from '../../hooks/group/useIsOwner';
 import type { RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MuteCard } from './MuteCard';
 import { OwnerSettings } from './OwnerSettings';
 import { useGroupExit } from './useGroupExit';
 
@@ -38,6 +39,7 @@ function GroupSettings({ group }: { group: GroupResponse }): ReactElement {
       <OfflineBanner />
       <ScrollView contentContainerStyle={styles.content}>
         <GroupProfile group={group} />
+        <MuteCard group={group} />
         {isOwner ? <OwnerSettings group={group} /> : <MemberSettings group={group} />}
       </ScrollView>
     </Screen>

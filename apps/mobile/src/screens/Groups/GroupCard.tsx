@@ -1,3 +1,4 @@
+import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
 import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { useNavigation } from '@react-navigation/native';
@@ -13,6 +14,7 @@ import { Separator } from '../../components/Separator';
 import { Text } from '../../components/Text';
 import { useMessageSummary } from '../../hooks/chat/useMessageSummary';
 import { useGroupSubtitle } from '../../hooks/group/useGroupSubtitle';
+import { useIsMuted } from '../../hooks/group/useIsMuted';
 import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -21,8 +23,9 @@ import { GroupSummary } from './GroupSummary';
 import { OpenVote } from './OpenVote';
 
 export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
-  const { t } = useTranslation(['groups', 'common']);
+  const { t } = useTranslation(['groups', 'common', 'chat']);
   const styles = useStyles();
+  const isMuted = useIsMuted(group.id);
   const navigation = useNavigation();
   const summarizeMessage = useMessageSummary();
   const { formatListTimestamp } = useDateFormatter();
@@ -40,7 +43,14 @@ export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
   return (
     <Card isPadded={false}>
       <PressableArea
-        label={[group.name, subtitle, unreadLabel, requestLabel, summary]
+        label={[
+          group.name,
+          subtitle,
+          isMuted && t('chat:mute.muted'),
+          unreadLabel,
+          requestLabel,
+          summary,
+        ]
           .filter(Boolean)
           .join(', ')}
         onPress={() => navigation.navigate('Group', { groupId: group.id })}
@@ -49,7 +59,12 @@ export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
         <GroupSummary
           group={group}
           subtitle={subtitle}
-          trailing={<CountBadge count={unreadCount} />}
+          trailing={
+            <View style={styles.line}>
+              {isMuted && <Icon icon={faBellSlash} size={14} color="textSecondary" />}
+              <CountBadge count={unreadCount} isMuted={isMuted} />
+            </View>
+          }
         />
         <Separator />
         <View style={styles.line}>

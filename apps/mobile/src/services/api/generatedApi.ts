@@ -24,11 +24,27 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    searchMessages: build.query<SearchMessagesApiResponse, SearchMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages/search`,
+        params: {
+          query: queryArg.query,
+          before: queryArg.before,
+        },
+      }),
+    }),
     sendPhoto: build.mutation<SendPhotoApiResponse, SendPhotoApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages/photo`,
         method: 'POST',
         body: queryArg.sendPhotoRequest,
+      }),
+    }),
+    setReaction: build.mutation<SetReactionApiResponse, SetReactionApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/messages/${encodeURIComponent(String(queryArg.messageId))}/reaction`,
+        method: 'PUT',
+        body: queryArg.setReactionRequest,
       }),
     }),
     deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
@@ -173,6 +189,19 @@ const injectedRtkApi = api.injectEndpoints({
     listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members`,
+      }),
+    }),
+    muteGroup: build.mutation<MuteGroupApiResponse, MuteGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/mute`,
+        method: 'PUT',
+        body: queryArg.muteGroupRequest,
+      }),
+    }),
+    unmuteGroup: build.mutation<UnmuteGroupApiResponse, UnmuteGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/mute`,
+        method: 'DELETE',
       }),
     }),
     removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
@@ -649,10 +678,22 @@ export type ListNewerMessagesApiArg = {
   groupId: string;
   after: number;
 };
+export type SearchMessagesApiResponse = /** status 200 Successful Response */ MessageSearchResponse;
+export type SearchMessagesApiArg = {
+  groupId: string;
+  query: string;
+  before?: number | null;
+};
 export type SendPhotoApiResponse = /** status 200 Successful Response */ MessageResponse;
 export type SendPhotoApiArg = {
   groupId: string;
   sendPhotoRequest: SendPhotoRequest;
+};
+export type SetReactionApiResponse = /** status 200 Successful Response */ MessageResponse;
+export type SetReactionApiArg = {
+  messageId: string;
+  groupId: string;
+  setReactionRequest: SetReactionRequest;
 };
 export type DeleteMessageApiResponse = unknown;
 export type DeleteMessageApiArg = {
@@ -760,6 +801,15 @@ export type TransferOwnershipApiArg = {
 };
 export type ListMembersApiResponse = /** status 200 Successful Response */ MemberResponse[];
 export type ListMembersApiArg = {
+  groupId: string;
+};
+export type MuteGroupApiResponse = unknown;
+export type MuteGroupApiArg = {
+  groupId: string;
+  muteGroupRequest: MuteGroupRequest;
+};
+export type UnmuteGroupApiResponse = unknown;
+export type UnmuteGroupApiArg = {
   groupId: string;
 };
 export type RemoveMemberApiResponse = unknown;
@@ -1121,6 +1171,26 @@ export type FindNearestCityApiResponse = /** status 200 Successful Response */ C
 export type FindNearestCityApiArg = {
   coordinate: Coordinate;
 };
+export type MessageKind = 'text' | 'photo' | 'pick' | 'poll' | 'system';
+export type Quote = {
+  sequenceNumber: number;
+  senderId: string | null;
+  senderName: string | null;
+  kind: MessageKind;
+  /** Its first 200 code points. */
+  text: string | null;
+  isDeleted: boolean;
+};
+export type Reaction = {
+  emoji: string;
+  userId: string;
+  userName: string;
+};
+export type Mention = {
+  userId: string;
+  start: number;
+  end: number;
+};
 export type MessagePhoto = {
   photoKey: string;
   width: number;
@@ -1139,6 +1209,10 @@ export type PhotoMessage = {
   senderName: string | null;
   clientMessageId: string | null;
   isDeleted: boolean;
+  quote?: Quote | null;
+  /** Oldest first. */
+  reactions?: Reaction[] | null;
+  mentions?: Mention[] | null;
   kind: 'photo';
   /** Null once the message is deleted, and never empty. */
   photos: MessagePhoto[] | null;
@@ -1333,6 +1407,10 @@ export type TextMessage = {
   senderName: string | null;
   clientMessageId: string | null;
   isDeleted: boolean;
+  quote?: Quote | null;
+  /** Oldest first. */
+  reactions?: Reaction[] | null;
+  mentions?: Mention[] | null;
   kind: 'text';
   /** Null once the message is deleted. */
   text: string | null;
@@ -1452,6 +1530,8 @@ export type ErrorResponse = {
 export type SendTextRequest = {
   /** A retry with the same value returns the original message. */
   clientMessageId: string;
+  /** A text or photo message of the same group. */
+  replyToId?: string | null;
   text: string;
 };
 export type NewerMessagesResponse = {
@@ -1459,11 +1539,36 @@ export type NewerMessagesResponse = {
   messages: MessageResponse[];
   hasMore: boolean;
 };
+export type MessageSearchResponse = {
+  /** Newest first. */
+  messages: MessageResponse[];
+  /** The `before` value of the next page. */
+  nextBefore: number | null;
+};
 export type SendPhotoRequest = {
   photoKeys: string[];
   caption?: string;
   /** A retry with the same value returns the original message. */
   clientMessageId: string;
+  /** A text or photo message of the same group. */
+  replyToId?: string | null;
+};
+export type ReactionEmoji =
+  | '\uD83D\uDC4D'
+  | '\u2764\uFE0F'
+  | '\uD83D\uDE02'
+  | '\uD83D\uDE0B'
+  | '\uD83D\uDE2E'
+  | '\uD83D\uDE22'
+  | '\uD83D\uDE4F'
+  | '\uD83C\uDF89'
+  | '\uD83D\uDD25'
+  | '\uD83C\uDF5C'
+  | '\uD83C\uDF7B'
+  | '\uD83D\uDC40';
+export type SetReactionRequest = {
+  emoji: ReactionEmoji;
+  isSelected: boolean;
 };
 export type CityResponse = {
   id: string;
@@ -1481,6 +1586,9 @@ export type CityResponse = {
   timeZone: string;
   /** The country's public holidays in the next three months, for evaluating opening hours. */
   holidays: string[];
+};
+export type MuteResponse = {
+  endsAt: string | null;
 };
 export type PlanStatus = 'scheduled' | 'cancelled' | 'visited' | 'skipped';
 export type RsvpStatus = 'going' | 'maybe' | 'declined';
@@ -1532,6 +1640,8 @@ export type GroupResponse = {
   readSequenceNumber: number;
   /** Always 0 for a member who is not the owner. */
   pendingRequestCount: number;
+  /** Present while the caller has muted the group. */
+  mute?: MuteResponse | null;
   latestMessage: MessageResponse | null;
   /** Those that are upcoming or recently started without an outcome, earliest first. */
   plans: PlanSummary[];
@@ -1900,6 +2010,10 @@ export type UpdateGroupRequest = {
 };
 export type TransferOwnershipRequest = {
   userId: string;
+};
+export type MuteGroupRequest = {
+  /** Null mutes the group until the member unmutes it. */
+  durationHours?: number | null;
 };
 export type GroupSearchResponse = {
   /** The exact name comes first, then names that start with the query. */

@@ -101,7 +101,9 @@ export const {
   useCreateGroupMutation,
   useDeleteGroupMutation,
   useLeaveGroupMutation,
+  useMuteGroupMutation,
   useRemoveMemberMutation,
+  useUnmuteGroupMutation,
   useTransferOwnershipMutation,
   useUpdateGroupMutation,
 } = groupsApi;

@@ -87,3 +87,22 @@ test('renameMessageUser removes the id and name of a deleted account', () => {
     subjectName: null,
   });
 });
+
+describe('a user who is quoted and has reacted', () => {
+  const message = createTestMessage(2, {
+    quote: { senderId: 'user-3', senderName: 'Yuna' },
+    reactions: [{ emoji: '👍', userId: 'user-3', userName: 'Yuna' }],
+  });
+
+  test('is renamed in both', () => {
+    const { quote, reactions } = renameMessageUser(message, 'user-3', 'Yu');
+
+    expect([quote.senderName, reactions[0].userName]).toEqual(['Yu', 'Yu']);
+  });
+
+  test('leaves both with their account', () => {
+    const { quote, reactions } = renameMessageUser(message, 'user-3', null);
+
+    expect([quote, reactions]).toEqual([{ senderId: null, senderName: null }, undefined]);
+  });
+});

@@ -1,6 +1,11 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
-import type { MessageResponse, MessageWindowResponse } from '../api/generatedApi';
+import type {
+  MessageResponse,
+  MessageWindowResponse,
+  Reaction,
+  TextMessage,
+} from '../api/generatedApi';
 
 /**
  * A contiguous run of a group's messages: `messages[index].sequenceNumber` is always
@@ -75,14 +80,32 @@ export function renameMessageUser(
   userId: string,
   displayName: string | null,
 ): MessageResponse {
-  const isSubject = 'subjectId' in message && message.subjectId === userId;
-  if (message.senderId !== userId && !isSubject) return message;
   const id = displayName === null ? null : userId;
-  return {
-    ...message,
-    ...(message.senderId === userId && { senderId: id, senderName: displayName }),
-    ...(isSubject && { subjectId: id, subjectName: displayName }),
+  const sender = { senderId: id, senderName: displayName };
+  const { quote, reactions } = message as Partial<TextMessage>;
+  const changes = {
+    ...(message.senderId === userId && sender),
+    ...('subjectId' in message &&
+      message.subjectId === userId && { subjectId: id, subjectName: displayName }),
+    ...(quote?.senderId === userId && { quote: { ...quote, ...sender } }),
+    ...(reactions?.some((reaction) => reaction.userId === userId) && {
+      reactions: renameReactionUser(reactions, userId, displayName),
+    }),
   };
+  return Object.keys(changes).length === 0 ? message : { ...message, ...changes };
+}
+
+/** A deleted account loses its reactions. */
+function renameReactionUser(
+  reactions: Reaction[],
+  userId: string,
+  userName: string | null,
+): Reaction[] | undefined {
+  const renamed = reactions.flatMap((reaction) => {
+    if (reaction.userId !== userId) return reaction;
+    return userName === null ? [] : { ...reaction, userName };
+  });
+  return renamed.length > 0 ? renamed : undefined;
 }
 
 export function mapMessages(

@@ -5,9 +5,15 @@ import { selectIsConnected } from '../../store/realtimeSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import type { MessageResponse } from '../api/generatedApi';
 import { selectChatHistory, updateChatHistory } from '../api/messagesApi';
-import { selectFeedEntries, type FeedEntry } from '../feed/feedEntries';
+import { replaceQueryData } from '../api/queryEntries';
+import { selectFeedEntries } from '../feed/feedEntries';
 import { syncGroup, waitForSync } from '../feed/syncGroup';
-import { getNewestSequenceNumber, insertMessages, mergeHistories } from './chatHistory';
+import {
+  getNewestSequenceNumber,
+  insertMessages,
+  mergeHistories,
+  type ChatHistory,
+} from './chatHistory';
 import { fetchWindow } from './fetchHistory';
 
 /** Shows a message that a request of this user has posted. */
@@ -24,24 +30,36 @@ export function receiveMessage(message: MessageResponse): AppThunk<Promise<void>
   };
 }
 
-function selectChatEntry(state: RootState, groupId: string): FeedEntry | undefined {
-  return selectFeedEntries(state, groupId).find(({ query }) => query.endpointName === 'getChat');
+/** Merges a page into the cache entry whose data is `history`. Rejects with an `ApiError`. */
+export function addPage(
+  groupId: string,
+  history: ChatHistory,
+  fetchPage: AppThunk<Promise<ChatHistory>>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const start = selectFeedEntries(getState(), groupId).find(
+      ({ query }) => query.data === history,
+    );
+    const page = await dispatch(fetchPage);
+    const entry = selectFeedEntries(getState(), groupId).find(
+      ({ cacheKey }) => cacheKey === start?.cacheKey,
+    );
+    if (!entry?.query.data) return;
+    dispatch(replaceQueryData(entry.query, mergeHistories(entry.query.data as ChatHistory, page)));
+
+    // The page can predate a change that the feed applied during the request.
+    if (entry.revision === undefined) return;
+    dispatch(revisionsSet({ [entry.cacheKey]: Math.min(start?.revision ?? 0, entry.revision) }));
+    void dispatch(waitForSync(groupId));
+  };
 }
 
 /** Prepends one window, or one page of a capped window. Rejects with an `ApiError`. */
 export function loadOlderMessages(groupId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const before = selectChatHistory(getState(), groupId)?.nextBefore;
-    if (!before) return;
-    const startRevision = selectChatEntry(getState(), groupId)?.revision;
-    const older = await dispatch(fetchWindow(groupId, before));
-    dispatch(updateChatHistory(groupId, (history) => mergeHistories(history, older)));
-
-    // The page can predate a change that the feed applied during the request.
-    const entry = selectChatEntry(getState(), groupId);
-    if (entry?.revision === undefined) return;
-    dispatch(revisionsSet({ [entry.cacheKey]: Math.min(startRevision ?? 0, entry.revision) }));
-    void dispatch(waitForSync(groupId));
+    const history = selectChatHistory(getState(), groupId);
+    if (!history?.nextBefore) return;
+    await dispatch(addPage(groupId, history, fetchWindow(groupId, history.nextBefore)));
   };
 }
 

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import {
   selectIsSending,
+  selectReplyTarget,
   selectSendAttempt,
   sendAttemptChanged,
   sendAttemptCleared,
@@ -41,11 +42,19 @@ export function sendAlbum(groupId: string, photos: OutgoingPhoto[], caption: str
 }
 
 function addOutgoingMessage(groupId: string, content: OutgoingContent): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    const replyTo = selectReplyTarget(getState(), groupId);
     const clientMessageId = createUuid();
     const createdAt = new Date().toISOString();
     dispatch(
-      outgoingMessageAdded({ clientMessageId, groupId, createdAt, content, sequenceNumber: null }),
+      outgoingMessageAdded({
+        clientMessageId,
+        groupId,
+        createdAt,
+        content,
+        replyTo,
+        sequenceNumber: null,
+      }),
     );
     void dispatch(attemptSend(clientMessageId));
   };
@@ -125,10 +134,10 @@ function findTransientError(state: RootState, clientMessageIds: string[]): ApiEr
 }
 
 function postText(
-  { groupId, clientMessageId }: OutgoingMessage,
+  { groupId, clientMessageId, replyTo }: OutgoingMessage,
   text: string,
 ): AppThunk<Promise<MessageResponse>> {
-  const arg = { groupId, sendTextRequest: { clientMessageId, text } };
+  const arg = { groupId, sendTextRequest: { clientMessageId, text, replyToId: replyTo?.id } };
   return (dispatch) => dispatch(endpoints.sendText.initiate(arg, UNTRACKED)).unwrap();
 }
 
@@ -143,7 +152,7 @@ function attemptPhotoUpload(groupId: string, photoId: string): AppThunk<Promise<
 
 /** A failed upload does not stop the next. The album is posted once it is complete. */
 function postAlbum(
-  { groupId, clientMessageId }: OutgoingMessage,
+  { groupId, clientMessageId, replyTo }: OutgoingMessage,
   caption: string,
   photoIds: string[],
 ): AppThunk<Promise<MessageResponse>> {
@@ -160,7 +169,10 @@ function postAlbum(
       throw uploadError ?? new Error(`Album ${clientMessageId} has a photo without a photoKey.`);
     }
 
-    const arg = { groupId, sendPhotoRequest: { clientMessageId, photoKeys, caption } };
+    const arg = {
+      groupId,
+      sendPhotoRequest: { clientMessageId, photoKeys, caption, replyToId: replyTo?.id },
+    };
     try {
       return await dispatch(endpoints.sendPhoto.initiate(arg, UNTRACKED)).unwrap();
     } catch (error) {

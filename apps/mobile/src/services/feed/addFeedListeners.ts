@@ -6,6 +6,7 @@ import { signedOut } from '../../store/sessionSlice';
 import type { AppThunk } from '../../store/types';
 import type {
   ChangedEntities,
+  MessageResponse,
   PlanResponse,
   PollResponse,
   RestaurantResponse,
@@ -55,6 +56,7 @@ const RESPONSE_ENTITIES: Record<string, ToEntities> = {
   }),
   restoreRestaurant: toRestaurantUpdate,
   saveRestaurant: toRestaurantUpdate,
+  setReaction: (message: MessageResponse) => ({ messages: { updated: [message], removedIds: [] } }),
   setRsvp: toPlanUpdate,
   setCover: toRestaurantUpdate,
   setVeto: toPollUpdate,

@@ -1,6 +1,13 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import type {
+  MessageResponse,
+  UserNameResponse,
+  ChangedEntities,
+  MemberResponse,
+  RestaurantResponse,
+} from '../api/generatedApi';
+import type { ChatHistory } from '../chat/chatHistory';
 
-import type { ChangedEntities, MemberResponse, RestaurantResponse } from '../api/generatedApi';
 import { applyMessageChanges, mapMessages, renameMessageUser } from '../chat/chatHistory';
 import type { FeedQueries, FeedQueryName } from './feedQueries';
 
@@ -69,6 +76,23 @@ function keepRatings(
   });
 }
 
+function updateMessages(
+  history: ChatHistory,
+  { updated }: EntityChanges<MessageResponse>,
+): ChatHistory {
+  return applyMessageChanges(history, updated);
+}
+
+function renameUsers(
+  history: ChatHistory,
+  { updated, removedIds }: EntityChanges<UserNameResponse>,
+): ChatHistory {
+  const users = [...updated, ...removedIds.map((id) => ({ id, displayName: null }))];
+  return mapMessages(history, (message) =>
+    users.reduce((renamed, user) => renameMessageUser(renamed, user.id, user.displayName), message),
+  );
+}
+
 /**
  * How a change of each entity type alters each query that shows it. A reducer can receive the same
  * change twice. It returns its `data` argument if the changes do not concern it.
@@ -84,7 +108,8 @@ export const ENTITY_REDUCERS: {
     getPlan: () => RELOAD,
   },
   messages: {
-    getChat: (history, { updated }) => applyMessageChanges(history, updated),
+    getChat: updateMessages,
+    getChatExcerpt: updateMessages,
   },
   plans: {
     getPlan: (plan, { updated }) => updated.find(({ id }) => id === plan.id) ?? plan,
@@ -121,14 +146,7 @@ export const ENTITY_REDUCERS: {
       const userIds = new Set<string | null>([...updated.map(({ id }) => id), ...removedIds]);
       return photos.some(({ authorId }) => userIds.has(authorId)) ? RELOAD : photos;
     },
-    getChat: (history, { updated, removedIds }) => {
-      const users = [...updated, ...removedIds.map((id) => ({ id, displayName: null }))];
-      return mapMessages(history, (message) =>
-        users.reduce(
-          (renamed, user) => renameMessageUser(renamed, user.id, user.displayName),
-          message,
-        ),
-      );
-    },
+    getChat: renameUsers,
+    getChatExcerpt: renameUsers,
   },
 };

@@ -11,6 +11,7 @@ interface GeneratedQuery<Name extends keyof Endpoints> {
 /** The queries that are loaded once, and from then on follow their group's change feed. */
 export interface FeedQueries {
   getChat: { arg: { groupId: string }; data: ChatHistory };
+  getChatExcerpt: { arg: { groupId: string; sequenceNumber: number }; data: ChatHistory };
   getPlan: GeneratedQuery<'getPlan'>;
   getPoll: GeneratedQuery<'getPoll'>;
   listMembers: GeneratedQuery<'listMembers'>;

@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
-from forkroll.chat.models import Message
+from forkroll.chat.models import Message, MessageReaction
+from forkroll.chat.search.indexing import remove_from_index
 from forkroll.membership.access import GroupContext
 from forkroll.notification_queue.withdrawals import withdraw_message_notification
 from forkroll.photos.models import Photo
@@ -30,7 +31,13 @@ async def erase_message(group: GroupContext, message: Message) -> None:
     message.text = None
     message.has_map_link = False
     message.photos = None
-    await record_change(group, EntityType.MESSAGE, message.id)
+    message.mentions = None
+    message.reply_to_id = None
+    await remove_from_index(group.session, message)
+    await group.session.execute(delete(MessageReaction).filter_by(message_id=message.id))
+    # The replies change too, because they quote it.
+    reply_ids = await group.session.scalars(select(Message.id).filter_by(reply_to_id=message.id))
+    await record_change(group, EntityType.MESSAGE, message.id, *reply_ids)
     withdraw_message_notification(group.work, group.group_id, message.id)
 
 

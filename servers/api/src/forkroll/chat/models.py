@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
-from forkroll.core.database import Base, UuidPrimaryKey
+from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
 from forkroll.membership.models import Group
 from forkroll.schemas.messages import MessageKind, PickDecision, SystemMessageType
 
@@ -25,6 +25,7 @@ class Message(Base):
             postgresql_where=text("kind = 'pick'"),
         ),
         Index(None, "subject_id", postgresql_where=text("subject_id IS NOT NULL")),
+        Index(None, "reply_to_id", postgresql_where=text("reply_to_id IS NOT NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -40,6 +41,9 @@ class Message(Base):
     # The member whom a system message is about.
     subject_id: Mapped[UUID | None] = mapped_column(ForeignKey(User.id, ondelete="SET NULL"))
     text: Mapped[str | None]
+    mentions: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
+    # The quote is read from this message each time, so that its deletion leaves no copy.
+    reply_to_id: Mapped[UUID | None]
     has_map_link: Mapped[bool] = mapped_column(default=False)
     # A `MessagePhoto` for each photo, which `albums.py` keeps current.
     photos: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
@@ -51,3 +55,16 @@ class Message(Base):
     plan_time: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     pick_decision: Mapped[PickDecision | None]
     is_deleted: Mapped[bool] = mapped_column(default=False)
+
+
+class MessageReaction(Base):
+    __tablename__ = "message_reactions"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Message.id, ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
+    emoji: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[CreationTime]

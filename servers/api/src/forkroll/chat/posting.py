@@ -91,7 +91,10 @@ async def post_message(
         [original] = await find_messages(group.session, condition)
         return original
 
-    message = build_message_response(row)
+    if row.reply_to_id is None:
+        message = build_message_response(row)
+    else:
+        [message] = await find_messages(group.session, Message.id == row.id)
     revisions = await advance_revisions(
         group.session, [group.group_id], EntityType.MESSAGE, [message.id]
     )

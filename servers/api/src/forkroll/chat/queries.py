@@ -4,17 +4,31 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    ScalarSelect,
+    SQLColumnExpression,
+    Text,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from forkroll.accounts.models import User
-from forkroll.chat.models import Message
+from forkroll.chat.models import Message, MessageReaction
+from forkroll.core.errors import ErrorCode, NotFoundError
+from forkroll.membership.access import GroupContext
 from forkroll.membership.models import Membership
-from forkroll.schemas.messages import MessageResponse
+from forkroll.schemas.messages import MessageKind, MessageResponse
 
 # Badges show "99+" from here on, so counting further is wasted work.
 MAX_UNREAD_COUNT = 100
+MAX_QUOTE_LENGTH = 200
+BUBBLE_KINDS = {MessageKind.TEXT, MessageKind.PHOTO}
 MESSAGE_ADAPTER = TypeAdapter[MessageResponse](MessageResponse)
 
 
@@ -23,10 +37,43 @@ def select_display_name(user_id: SQLColumnExpression[UUID | None]) -> ScalarSele
     return select(named_user.display_name).where(named_user.id == user_id).scalar_subquery()
 
 
+def build_json_object(**fields: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    pairs = ((literal_column(f"'{name}'", Text), value) for name, value in fields.items())
+    return func.json_build_object(*(item for pair in pairs for item in pair))
+
+
+def select_quote() -> ScalarSelect[Any]:
+    original = aliased(Message)
+    quote = build_json_object(
+        sequence_number=original.sequence_number,
+        sender_id=original.sender_id,
+        sender_name=select_display_name(original.sender_id),
+        kind=original.kind,
+        text=func.left(original.text, MAX_QUOTE_LENGTH),
+        is_deleted=original.is_deleted,
+    )
+    return select(quote).where(original.id == Message.reply_to_id).scalar_subquery()
+
+
+def select_reactions() -> ScalarSelect[Any]:
+    reaction = build_json_object(
+        emoji=MessageReaction.emoji,
+        user_id=MessageReaction.user_id,
+        user_name=select_display_name(MessageReaction.user_id),
+    )
+    return (
+        select(func.json_agg(aggregate_order_by(reaction, MessageReaction.created_at)))
+        .where(MessageReaction.message_id == Message.id)
+        .scalar_subquery()
+    )
+
+
 SELECT_MESSAGES = select(
     Message.__table__,
     select_display_name(Message.sender_id).label("sender_name"),
     select_display_name(Message.subject_id).label("subject_name"),
+    select_quote().label("quote"),
+    select_reactions().label("reactions"),
 )
 
 
@@ -80,3 +127,15 @@ async def find_messages(
 ) -> list[MessageResponse]:
     rows = await session.execute(SELECT_MESSAGES.where(*conditions))
     return [build_message_response(row) for row in rows]
+
+
+def build_message_not_found_error(message_id: UUID) -> NotFoundError:
+    return NotFoundError(ErrorCode.MESSAGE_NOT_FOUND, f"Message {message_id} was not found")
+
+
+async def require_bubble(group: GroupContext, message_id: UUID) -> Message:
+    """Returns a text or photo message of the group, also a deleted one."""
+    message = await group.session.get(Message, message_id)
+    if message is None or message.group_id != group.group_id or message.kind not in BUBBLE_KINDS:
+        raise build_message_not_found_error(message_id)
+    return message

@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -25,14 +26,57 @@ class NewerMessagesResponse(Schema):
     has_more: bool
 
 
+class MessageSearchResponse(Schema):
+    messages: list[MessageResponse]
+    """Newest first."""
+    next_before: int | None
+    """The `before` value of the next page."""
+
+
 class PostingRequest(Schema):
     client_message_id: UUID
     """A retry with the same value returns the original message."""
 
 
-class SendTextRequest(PostingRequest):
+class BubbleRequest(PostingRequest):
+    reply_to_id: UUID | None = None
+    """A text or photo message of the same group."""
+
+
+class SendTextRequest(BubbleRequest):
     text: Annotated[Text, Field(min_length=1, max_length=2000), MULTILINE]
 
 
-class SendPhotoRequest(PostingRequest, AlbumRequest):
+class SendPhotoRequest(BubbleRequest, AlbumRequest):
     pass
+
+
+class ReactionEmoji(StrEnum):
+    """All are in Unicode 8, which Android 7 and iOS 16.4 draw."""
+
+    THUMBS_UP = "👍"
+    HEART = "❤️"
+    LAUGHING = "😂"
+    YUM = "😋"
+    SURPRISED = "😮"
+    CRYING = "😢"
+    THANKS = "🙏"
+    PARTY = "🎉"
+    FIRE = "🔥"
+    NOODLES = "🍜"
+    CHEERS = "🍻"
+    EYES = "👀"
+
+
+class SetReactionRequest(Schema):
+    emoji: ReactionEmoji
+    is_selected: bool
+
+
+class MuteGroupRequest(Schema):
+    duration_hours: Annotated[int, Field(ge=1, le=365 * 24)] | None = None
+    """Null mutes the group until the member unmutes it."""
+
+
+class MuteResponse(Schema):
+    ends_at: datetime | None

@@ -29,6 +29,7 @@ class Job(StrEnum):
     DELIVER_NOTIFICATION_MAIL = auto()
     CLOSE_DUE_POLLS = auto()
     CREATE_THUMBNAILS = auto()
+    INDEX_MESSAGES = auto()
     DELETE_EXPIRED_PHOTOS = auto()
     DELETE_EXPIRED_RECORDS = auto()
 

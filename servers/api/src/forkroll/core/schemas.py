@@ -1,7 +1,7 @@
 """The base class of every JSON body, and input types that several resources share."""
 
 from collections.abc import Callable
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -20,6 +20,11 @@ class Schema(BaseModel):
         use_attribute_docstrings=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+def create_optional_field() -> Any:
+    """For a field that is usually None. The response then omits it."""
+    return Field(default=None, exclude_if=lambda value: value is None)
 
 
 def build_text_normalizer(normalize: Callable[[str], str]) -> BeforeValidator:

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from forkroll.chat.models import Message
+from forkroll.chat.muting import describe_mute
 from forkroll.chat.queries import (
     find_messages,
     select_last_sequence_number,
@@ -50,6 +51,7 @@ SELECT_GROUPS = (
         Group.can_members_invite,
         Group.created_at,
         Group.revision,
+        Membership.muted_until,
         MEMBER_COUNT,
         select_count(Restaurant.group_id == Group.id, IS_SAVED).label("restaurant_count"),
         select_unread_count().label("unread_count"),
@@ -89,6 +91,7 @@ async def find_groups(
     return [
         GroupResponse(
             **row._asdict(),
+            mute=describe_mute(row.muted_until),
             latest_message=messages_by_group_id.get(row.id),
             plans=plans[row.id],
             open_polls=polls[row.id],

@@ -1,6 +1,8 @@
 from fastapi import APIRouter
 
 from forkroll.accounts.authentication import CurrentUser
+from forkroll.chat import muting
+from forkroll.chat.schemas import MuteGroupRequest
 from forkroll.core.injection import Work
 from forkroll.groups import listing, members, service
 from forkroll.groups.schemas import (
@@ -11,7 +13,7 @@ from forkroll.groups.schemas import (
     TransferOwnershipRequest,
     UpdateGroupRequest,
 )
-from forkroll.membership.access import MemberAccess, OwnerWriteAccess
+from forkroll.membership.access import MemberAccess, MemberWriteAccess, OwnerWriteAccess
 
 router = APIRouter(prefix="/groups", tags=["groups"])
 
@@ -39,3 +41,14 @@ async def transfer_ownership(access: OwnerWriteAccess, body: TransferOwnershipRe
 @router.get("/{groupId}/members")
 async def list_members(access: MemberAccess) -> list[MemberResponse]:
     return await members.list_members(access)
+
+
+@router.put("/{groupId}/mute", status_code=204)
+async def mute_group(access: MemberWriteAccess, body: MuteGroupRequest) -> None:
+    """Mentions, plans and join requests still notify the caller."""
+    await muting.mute_group(access, body.duration_hours)
+
+
+@router.delete("/{groupId}/mute", status_code=204)
+async def unmute_group(access: MemberWriteAccess) -> None:
+    await muting.unmute_group(access)

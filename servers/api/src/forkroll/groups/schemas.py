@@ -5,8 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from forkroll.chat.schemas import MuteResponse
 from forkroll.cities.schemas import CityResponse
-from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.core.schemas import SINGLE_LINE, Schema, Text, create_optional_field
 from forkroll.groups.limits import MAX_PENDING_REQUESTS_PER_GROUP
 from forkroll.plans.schemas import PlanSummary
 from forkroll.polls.schemas import PollSummary
@@ -51,6 +52,8 @@ class GroupResponse(Schema):
     """The last message that the caller has read, or 0."""
     pending_request_count: int
     """Always 0 for a member who is not the owner."""
+    mute: MuteResponse | None = create_optional_field()
+    """Present while the caller has muted the group."""
     latest_message: MessageResponse | None
     plans: list[PlanSummary]
     """Those that are upcoming or recently started without an outcome, earliest first."""

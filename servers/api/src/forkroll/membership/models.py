@@ -42,6 +42,7 @@ class Membership(Base):
     )
     last_read_at: Mapped[CreationTime]
     joined_at: Mapped[CreationTime]
+    muted_until: Mapped[datetime | None]
 
 
 class JoinRequest(Base):

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
+from forkroll.chat.muting import PASSES_MUTE
 from forkroll.chat.presence import list_present_user_ids
 from forkroll.core.retries import RowQueue, process_due_batch, process_due_batches
 from forkroll.core.unit_of_work import UnitOfWork, UnitOfWorkFactory
@@ -56,6 +57,7 @@ async def build_recipient_condition(
             .where(
                 Membership.group_id == queued.group_id,
                 Membership.last_read_at < Message.created_at,
+                PASSES_MUTE,
                 Membership.user_id.is_distinct_from(queued.actor_id),
                 Membership.user_id.not_in(await list_present_user_ids(work.redis, queued.group_id)),
             )
@@ -111,10 +113,19 @@ async def expand_queued_batch(work: UnitOfWork, batch_ids: Sequence[int]) -> Non
         if queued.type is not NotificationType.WITHDRAWAL
     }
     newest = set(newest_by_audience.values())
+    # A mention has a wider audience than a later message, which members who muted do not get.
+    mentioning_ids = set(
+        await work.session.scalars(
+            select(Message.id).where(
+                Message.id.in_({queued.message_id for queued in batch if queued not in newest}),
+                Message.mentions.is_not(None),
+            )
+        )
+    )
     for queued in batch:
         if queued.type is NotificationType.WITHDRAWAL:
             await apply_withdrawal(work, queued)
-        elif queued in newest:
+        elif queued in newest or queued.message_id in mentioning_ids:
             is_recipient = await build_recipient_condition(work, queued)
             await write_device_notifications(work, queued, is_recipient)
             await schedule_mail(work.session, queued, is_recipient)

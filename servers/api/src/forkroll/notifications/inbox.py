@@ -1,7 +1,7 @@
 """The notifications that a device has yet to acknowledge.
 
-Toggles, membership and read state are checked each time that a notification is read from here, so
-one that has become irrelevant since it was written is never shown.
+Toggles, membership, muting and read state are checked each time that a notification is read from
+here, so one that has become irrelevant since it was written is never shown.
 """
 
 from datetime import timedelta
@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
+from forkroll.chat.muting import IS_MENTIONED, PASSES_MUTE
 from forkroll.chat.queries import find_messages, select_display_name
 from forkroll.core.i18n import translate_text
 from forkroll.core.unit_of_work import UnitOfWork
@@ -48,6 +49,7 @@ IS_RELEVANT = or_(
         Message.created_at > Membership.last_read_at,
         ~Message.is_deleted,
         ~build_block_condition(Message.sender_id),
+        PASSES_MUTE,
     ),
     and_(
         DeviceNotification.type == NotificationType.REQUEST_NEW,
@@ -68,6 +70,7 @@ SELECT_NOTIFICATIONS = (
         DeviceToken.locale,
         User.language,
         Group.name.label("group_name"),
+        IS_MENTIONED.label("is_mentioned"),
         select_display_name(JoinRequest.user_id).label("requester_name"),
     )
     .select_from(DeviceNotification)
@@ -106,7 +109,7 @@ async def find_pushes(
                 language, f"notification.{row.type}", requester=row.requester_name
             )
         elif message := messages_by_id.get(row.message_id):
-            body = describe_message(message, language)
+            body = describe_message(message, language, is_mentioned=bool(row.is_mentioned))
         else:
             # The group was deleted between the two queries.
             continue

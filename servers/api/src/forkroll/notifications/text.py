@@ -39,7 +39,9 @@ def describe_plan_message(message: PlanMessage, sender: str, language: Language)
     return translate_text(language, key, sender=sender, plan=plan, restaurant=restaurant)
 
 
-def describe_message(message: MessageResponse, language: Language) -> str:
+def describe_message(
+    message: MessageResponse, language: Language, *, is_mentioned: bool = False
+) -> str:
     """Accepts the messages for which `get_message_channel` returns a channel."""
     deleted_user = translate_text(language, "notification.deleted_user")
     sender = message.sender_name or deleted_user
@@ -48,6 +50,8 @@ def describe_message(message: MessageResponse, language: Language) -> str:
         return translate_text(language, f"notification.{key}", sender=sender, **values)
 
     match message:
+        case TextMessage() | PhotoMessage() if is_mentioned:
+            return translate_line("mention", text=build_excerpt(message.text or ""))
         case TextMessage():
             return translate_line("text", text=build_excerpt(message.text or ""))
         case PhotoMessage():

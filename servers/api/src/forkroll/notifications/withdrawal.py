@@ -5,11 +5,12 @@ from sqlalchemy import ColumnElement, case, func, select, update
 from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
+from forkroll.chat.muting import PASSES_MUTE
+from forkroll.chat.queries import BUBBLE_KINDS
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import IS_PENDING, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType, QueuedNotification
 from forkroll.notifications.models import DeviceNotification, DeviceToken
-from forkroll.schemas.messages import MessageKind
 
 NEWEST_UNREAD_MESSAGE_ID = (
     select(Message.id)
@@ -21,9 +22,10 @@ NEWEST_UNREAD_MESSAGE_ID = (
         Message.group_id == DeviceNotification.group_id,
         Message.created_at > Membership.last_read_at,
         Message.sender_id.is_distinct_from(Membership.user_id),
-        Message.kind.in_([MessageKind.TEXT, MessageKind.PHOTO]),
+        Message.kind.in_(BUBBLE_KINDS),
         ~Message.is_deleted,
         ~build_block_condition(Message.sender_id),
+        PASSES_MUTE,
     )
     .order_by(Message.created_at.desc())
     .limit(1)

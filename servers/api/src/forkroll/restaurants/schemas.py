@@ -14,6 +14,7 @@ from forkroll.core.schemas import (
     Schema,
     Text,
     build_text_normalizer,
+    create_optional_field,
 )
 from forkroll.core.text import normalize_width
 from forkroll.places.links.hosts import is_map_link
@@ -28,7 +29,6 @@ from forkroll.restaurants.facts.schemas import (
     PriceBand,
     RestaurantFacts,
     UpdateFactsRequest,
-    create_optional_field,
 )
 
 MAX_NOTE_LENGTH = 300

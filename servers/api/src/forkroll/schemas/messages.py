@@ -12,7 +12,7 @@ from uuid import UUID
 from pydantic import Field
 from typing_extensions import TypeAliasType
 
-from forkroll.core.schemas import Schema
+from forkroll.core.schemas import Schema, create_optional_field
 
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
@@ -98,18 +98,57 @@ class MessageBase(Schema):
     is_deleted: bool
 
 
-class TextContent(Schema):
+class Mention(Schema):
+    """`start` and `end` count the code points of the message's text, and include the at sign."""
+
+    user_id: UUID
+    start: int
+    end: int
+
+
+class Quote(Schema):
+    """The current state of the message that a reply answers."""
+
+    sequence_number: int
+    sender_id: UUID | None
+    sender_name: str | None
+    kind: MessageKind
+    text: str | None
+    """Its first 200 code points."""
+    is_deleted: bool
+
+
+class Reaction(Schema):
+    emoji: str
+    user_id: UUID
+    user_name: str
+
+
+class BubbleContent(Schema):
+    """A bubble is a message that a member wrote: a text or photos."""
+
+    reply_to_id: UUID | None = Field(default=None, exclude=True)
+    mentions: list[Mention] | None = create_optional_field()
+
+
+class BubbleBase(MessageBase):
+    quote: Quote | None = create_optional_field()
+    reactions: list[Reaction] | None = create_optional_field()
+    """Oldest first."""
+
+
+class TextContent(BubbleContent):
     kind: Literal[MessageKind.TEXT] = MessageKind.TEXT
     text: str | None
     """Null once the message is deleted."""
     has_map_link: bool
 
 
-class TextMessage(TextContent, MessageBase):
+class TextMessage(TextContent, BubbleBase):
     pass
 
 
-class PhotoContent(Schema):
+class PhotoContent(BubbleContent):
     kind: Literal[MessageKind.PHOTO] = MessageKind.PHOTO
     photos: list[MessagePhoto] | None
     """Null once the message is deleted, and never empty."""
@@ -117,7 +156,7 @@ class PhotoContent(Schema):
     """The caption."""
 
 
-class PhotoMessage(PhotoContent, MessageBase):
+class PhotoMessage(PhotoContent, BubbleBase):
     pass
 
 

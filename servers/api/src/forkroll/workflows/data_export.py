@@ -15,7 +15,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from forkroll.accounts.authentication import AuthenticatedUser
 from forkroll.accounts.models import MailToken, QueuedMail, User, UserSession
 from forkroll.accounts.schemas import AccountResponse, DataExportResponse
-from forkroll.chat.models import Message
+from forkroll.chat.models import Message, MessageReaction
 from forkroll.config import Settings
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.guests.models import GuestLink
@@ -48,7 +48,13 @@ def select_restaurant_name(restaurant_id: InstrumentedAttribute[Any]) -> Label[s
 SECTIONS = {
     "memberships": ExportSection(
         Membership.user_id,
-        select(Membership.group_id, Group.name, Membership.joined_at, Membership.last_read_at)
+        select(
+            Membership.group_id,
+            Group.name,
+            Membership.joined_at,
+            Membership.last_read_at,
+            Membership.muted_until,
+        )
         .join(Group)
         .order_by(Membership.joined_at),
     ),
@@ -113,6 +119,12 @@ SECTIONS = {
         )
         .where(~Message.is_deleted)
         .order_by(Message.created_at),
+    ),
+    "reactions": ExportSection(
+        MessageReaction.user_id,
+        select(Message.group_id, MessageReaction.emoji, MessageReaction.created_at)
+        .join_from(MessageReaction, Message)
+        .order_by(MessageReaction.created_at),
     ),
     "photos": ExportSection(
         Photo.uploader_id,

@@ -1,7 +1,7 @@
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,10 +13,14 @@ import { Text } from '../../../components/Text';
 import { useOnlineGuard } from '../../../hooks/request/useOnlineGuard';
 import { LIMITS } from '../../../services/api/generatedLimits';
 import { sendText } from '../../../services/chat/sendMessage';
+import { selectReplyTarget } from '../../../store/chatActivitySlice';
 import { draftChanged, selectDraft } from '../../../store/draftsSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { countCharacters, isBlank } from '../../../utils/text';
+import { findEditEnd, findMentionQuery, insertMention } from '../mentions/mentionQuery';
+import { MentionSuggestions } from '../mentions/MentionSuggestions';
+import { ReplyBar } from '../replies/ReplyBar';
 import { AttachmentButton } from './AttachmentButton';
 
 const MAX_LENGTH = LIMITS.SendTextRequest.text.maxLength;
@@ -34,6 +38,27 @@ export function Composer({ groupId, onSent }: ComposerProps): ReactElement {
   const checkOnline = useOnlineGuard();
   const draft = useAppSelector((state) => selectDraft(state, groupId));
   const characterCount = countCharacters(draft);
+  const replyTarget = useAppSelector((state) => selectReplyTarget(state, groupId));
+  const inputRef = useRef<TextInput>(null);
+  const [caret, setCaret] = useState(0);
+  const mentionQuery = findMentionQuery(draft, Math.min(caret, draft.length));
+
+  useEffect(() => {
+    if (replyTarget) inputRef.current?.focus();
+  }, [replyTarget]);
+
+  /** Stores `text` unchanged, because any rewrite would end pinyin or kana composition. */
+  function changeDraft(text: string): void {
+    setCaret(findEditEnd(draft, text));
+    dispatch(draftChanged({ groupId, text }));
+  }
+
+  function completeMention(name: string): void {
+    if (!mentionQuery) return;
+    setCaret(0);
+    dispatch(draftChanged({ groupId, text: insertMention(draft, mentionQuery, name) }));
+    inputRef.current?.focus();
+  }
 
   function submitDraft(): void {
     if (!checkOnline()) return;
@@ -44,14 +69,23 @@ export function Composer({ groupId, onSent }: ComposerProps): ReactElement {
 
   return (
     <View style={styles.composer}>
+      {mentionQuery && (
+        <MentionSuggestions
+          groupId={groupId}
+          queryText={mentionQuery.text}
+          onSelect={completeMention}
+        />
+      )}
+      {replyTarget && <ReplyBar groupId={groupId} sequenceNumber={replyTarget.sequenceNumber} />}
       {characterCount >= MAX_LENGTH * COUNTER_THRESHOLD && <Counter count={characterCount} />}
       <View style={styles.controls}>
         <AttachmentButton groupId={groupId} onSent={onSent} />
         <BaseTextInput
+          ref={inputRef}
           label={t('composer.label')}
           placeholder={t('composer.label')}
           value={draft}
-          onChangeText={(text) => dispatch(draftChanged({ groupId, text }))}
+          onChangeText={changeDraft}
           multiline
           style={styles.input}
         />

@@ -1,26 +1,41 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type RefObject } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { getNewestSequenceNumber, type ChatHistory } from '../../../services/chat/chatHistory';
+import { loadOlderMessages } from '../../../services/chat/chatSync';
 import { useAppSelector } from '../../../store/hooks';
-import { selectOutgoingMessages } from '../../../store/outboxSlice';
+import { selectOutgoingMessages, type OutgoingMessage } from '../../../store/outboxSlice';
+import type { AppThunk } from '../../../store/types';
 import { ChatRowView } from '../rows/ChatRowView';
 import type { RowHandlers } from '../rows/MessageRow';
-import { buildChatRows, type ChatRow } from './chatRows';
+import { buildChatRows, findRowIndex, type ChatRow } from './chatRows';
 import { EmptyChat } from './EmptyChat';
 import { HistoryHeader } from './HistoryHeader';
 import { LatestMessageButton } from './LatestMessageButton';
 import { useChatScroll } from './useChatScroll';
+import type { MessageJump } from './useMessageJump';
 import { useVisibleMessages } from './useVisibleMessages';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 
-interface MessageListProps {
+const NO_OUTGOING_MESSAGES: OutgoingMessage[] = [];
+
+interface Excerpt {
+  history: ChatHistory;
+  loadOlder: AppThunk<Promise<void>>;
+  /** Present until the excerpt reaches the newest message. */
+  gap?: { footer: ReactElement; showLater(): void };
+}
+
+export interface MessageListProps {
   group: GroupResponse;
   history: ChatHistory;
+  /** Shown in place of `history`. */
+  excerpt?: Excerpt;
+  jump: MessageJump;
   isVisible: boolean;
   /** A new object re-renders every row. */
   handlers: RowHandlers;
@@ -38,33 +53,58 @@ function getRowType(row: ChatRow): string {
 export function MessageList({
   group,
   history,
+  excerpt,
+  jump: { anchor, highlightedNumber, clearHighlight, showLatest },
   isVisible,
   handlers,
   listRef,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
-  const visibleMessages = useVisibleMessages(group.id, history);
+  const visibleMessages = useVisibleMessages(
+    excerpt?.history ?? history,
+    anchor,
+    excerpt?.loadOlder ?? loadOlderMessages(group.id),
+  );
   const { messages, pageStartIds } = visibleMessages;
-  const outgoingMessages = useAppSelector((state) => selectOutgoingMessages(state, group.id));
+  const outgoingMessages = useAppSelector((state) =>
+    excerpt?.gap ? NO_OUTGOING_MESSAGES : selectOutgoingMessages(state, group.id),
+  );
   const rows = useMemo(
     () => buildChatRows({ messages, outgoingMessages, pageStartIds }),
     [messages, outgoingMessages, pageStartIds],
   );
 
+  const [anchorIndex] = useState(() => (anchor === null ? undefined : findRowIndex(rows, anchor)));
+  const highlightedIndex = highlightedNumber && findRowIndex(rows, highlightedNumber);
+
   const newestSequenceNumber = getNewestSequenceNumber(history);
   const { seenSequenceNumber, onScroll, onScrollEndDrag } = useChatScroll({
     newestSequenceNumber,
     visibleMessages,
+    startsAtEnd: anchor === null,
+    hasGap: Boolean(excerpt?.gap),
   });
 
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
-    ({ item, index }) => <ChatRowView row={item} isFirst={index === 0} handlers={handlers} />,
-    [handlers],
+    ({ item, index }) => (
+      <ChatRowView
+        row={item}
+        isFirst={index === 0}
+        handlers={handlers}
+        onHighlightEnd={index === highlightedIndex ? clearHighlight : undefined}
+      />
+    ),
+    [clearHighlight, handlers, highlightedIndex],
   );
 
   function followEnd(animated: boolean): void {
     if (seenSequenceNumber !== null) return;
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
+  }
+
+  function showStartPosition(): void {
+    if (anchorIndex === undefined) followEnd(false);
+    else void listRef.current?.scrollToIndex({ index: anchorIndex, viewPosition: 0.5 });
   }
 
   if (rows.length === 0) return <EmptyChat group={group} visibleMessages={visibleMessages} />;
@@ -84,20 +124,23 @@ export function MessageList({
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListHeaderComponent={<HistoryHeader visibleMessages={visibleMessages} />}
+        ListFooterComponent={excerpt?.gap?.footer}
+        initialScrollIndex={anchorIndex}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
         onScrollEndDrag={onScrollEndDrag}
-        onLoad={() => followEnd(false)}
+        onLoad={showStartPosition}
+        onEndReached={excerpt?.gap?.showLater}
         // A detached list runs no animation.
         onContentSizeChange={() => followEnd(isVisible)}
       />
       {seenSequenceNumber !== null && (
         <LatestMessageButton
           newMessageCount={newestSequenceNumber - seenSequenceNumber}
-          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+          onPress={showLatest}
         />
       )}
     </View>

@@ -78,3 +78,15 @@ export function buildChatRows({
   }
   return rows;
 }
+
+/** A folded message has the row of the message that stands for it. */
+export function findRowIndex(rows: readonly ChatRow[], sequenceNumber: number): number | undefined {
+  const index = rows.findIndex(
+    (row) =>
+      row.type === 'message' &&
+      [row.message, ...(row.foldedMessages ?? [])].some(
+        (message) => message.sequenceNumber === sequenceNumber,
+      ),
+  );
+  return index < 0 ? undefined : index;
+}

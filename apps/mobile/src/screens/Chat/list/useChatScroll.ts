@@ -15,6 +15,10 @@ type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 interface ChatScrollOptions {
   newestSequenceNumber: number;
   visibleMessages: VisibleMessages;
+  /** False if the list opens at an earlier message. */
+  startsAtEnd?: boolean;
+  /** True while the end of the list is not the end of the chat. */
+  hasGap?: boolean;
 }
 
 export interface ChatScroll {
@@ -31,8 +35,12 @@ export interface ChatScroll {
 export function useChatScroll({
   newestSequenceNumber,
   visibleMessages,
+  startsAtEnd = true,
+  hasGap = false,
 }: ChatScrollOptions): ChatScroll {
-  const [seenSequenceNumber, setSeenSequenceNumber] = useState<number | null>(null);
+  const [seenSequenceNumber, setSeenSequenceNumber] = useState(
+    startsAtEnd ? null : newestSequenceNumber,
+  );
   const previous = useRef({ offset: 0, distanceToEnd: 0 });
   const lastAttemptTime = useRef(0);
 
@@ -53,7 +61,7 @@ export function useChatScroll({
       distanceToEnd >= Math.max(previous.current.distanceToEnd, 0) + MIN_SCROLL_POINTS;
     previous.current = { offset, distanceToEnd };
 
-    if (distanceToEnd <= END_THRESHOLD_POINTS) {
+    if (distanceToEnd <= END_THRESHOLD_POINTS && !hasGap) {
       setSeenSequenceNumber(null);
     } else if (isScrollingUp) {
       setSeenSequenceNumber(seenSequenceNumber ?? newestSequenceNumber);

@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { useErrorToast } from '../../../hooks/request/useErrorToast';
 import type { MessageResponse } from '../../../services/api/generatedApi';
 import { findMessage, type ChatHistory } from '../../../services/chat/chatHistory';
-import { useLoadOlderMessages } from '../../../services/chat/useLoadOlderMessages';
+import { usePageRequest } from '../../../services/chat/usePageRequest';
+import type { AppThunk } from '../../../store/types';
 import { findWindowCutoff } from './visibleWindow';
 
 export interface VisibleMessages {
@@ -16,13 +17,19 @@ export interface VisibleMessages {
 }
 
 /**
- * Opens on the last 3 days. Older cached messages are hidden rather than dropped, so `showEarlier`
- * can reveal them offline before it asks the server.
+ * Opens on the last 3 days, or with an `anchor` on all of `history`. Older cached messages are
+ * hidden rather than dropped, so `showEarlier` can reveal them offline before it asks the server.
  */
-export function useVisibleMessages(groupId: string, history: ChatHistory): VisibleMessages {
+export function useVisibleMessages(
+  history: ChatHistory,
+  anchor: number | null,
+  loadOlder: AppThunk<Promise<void>>,
+): VisibleMessages {
   const showErrorToast = useErrorToast();
-  const { loadOlder, isLoading, isError } = useLoadOlderMessages(groupId);
-  const [cutoff, setCutoff] = useState(() => findWindowCutoff(history.messages, Date.now()));
+  const { loadPage, isLoading, isError } = usePageRequest(loadOlder);
+  const [cutoff, setCutoff] = useState(() =>
+    anchor === null ? findWindowCutoff(history.messages, Date.now()) : 0,
+  );
   const [pageStartIds, setPageStartIds] = useState<readonly string[]>([]);
 
   const messages = useMemo(
@@ -41,7 +48,7 @@ export function useVisibleMessages(groupId: string, history: ChatHistory): Visib
       setCutoff(findWindowCutoff(history.messages, Date.parse(newestHiddenMessage.createdAt)));
     } else {
       setCutoff(0);
-      loadOlder().catch(showErrorToast);
+      loadPage().catch(showErrorToast);
     }
   }
 

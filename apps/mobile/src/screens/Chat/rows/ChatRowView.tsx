@@ -5,20 +5,29 @@ import type { ChatRow } from '../list/chatRows';
 import { DAY_SEPARATOR_HEIGHT, DaySeparator } from './DaySeparator';
 import { MessageRow, type RowHandlers } from './MessageRow';
 import { OutgoingRow } from './OutgoingRow';
+import { RowHighlight } from './RowHighlight';
 
 interface ChatRowViewProps {
   row: ChatRow;
   isFirst: boolean;
   handlers: RowHandlers;
+  /** Present while the row is highlighted. */
+  onHighlightEnd?(): void;
 }
 
 /** `row` is rebuilt on every change, so the memoized rows receive only its stable fields. */
-export function ChatRowView({ row, isFirst, handlers }: ChatRowViewProps): ReactElement {
+export function ChatRowView({
+  row,
+  isFirst,
+  handlers,
+  onHighlightEnd,
+}: ChatRowViewProps): ReactElement {
   if (row.type === 'day') return <DaySeparator timestamp={row.timestamp} />;
 
   const { createdAt } = row.type === 'message' ? row.message : row.outgoing;
   return (
     <View>
+      {onHighlightEnd && <RowHighlight onEnd={onHighlightEnd} />}
       {isFirst && <DaySeparator timestamp={createdAt} style={styles.firstDay} />}
       {row.type === 'message' ? (
         <MessageRow

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import type { PhotoMessage, TextMessage } from '../../../services/api/generatedApi';
 import { AlbumBubble } from '../photos/AlbumBubble';
+import { QuoteBox, QuoteBubble } from '../replies/QuoteBox';
 import { useBubbleStyles } from './bubbleStyles';
 import type { RowHandlers } from './MessageRow';
 import { TextBubble } from './TextBubble';
@@ -23,12 +24,20 @@ interface MessageBubbleProps {
 export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useBubbleStyles();
-  const { text } = message;
+  const { text, quote } = message;
   const showActions = (): void => handlers.showActions({ text, message });
 
+  const quoteProps = quote && {
+    quote,
+    isOwn,
+    onPress: () => handlers.showMessage(quote.sequenceNumber),
+    onLongPress: showActions,
+  };
   const textBubble = text !== null && (
     <TextBubble
       text={text}
+      mentions={message.mentions ?? undefined}
+      quote={quoteProps && message.kind === 'text' && <QuoteBox {...quoteProps} />}
       isOwn={isOwn}
       onLinkPress={handlers.openLink}
       onLongPress={showActions}
@@ -39,6 +48,7 @@ export function MessageBubble({ message, isOwn, handlers }: MessageBubbleProps):
     const { sequenceNumber } = message;
     return (
       <>
+        {quoteProps && <QuoteBubble {...quoteProps} />}
         <AlbumBubble
           photos={message.photos}
           onPhotoPress={(photoKey) => handlers.viewPhoto({ sequenceNumber, photoKey })}

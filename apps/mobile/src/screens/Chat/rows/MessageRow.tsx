@@ -15,13 +15,14 @@ import { isPlanMessage, PlanCard } from '../cards/PlanCard';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import type { FoldableMessage } from '../list/folding';
 import { PollCard } from '../poll/PollCard';
+import { ReactionPills } from '../reactions/ReactionPills';
 import { MessageBubble, type BubbleMessage } from './MessageBubble';
 import { OwnLayout, ReceivedLayout, WideLayout } from './MessageLayouts';
 
 export interface ActionTarget {
   text: string | null;
   /** Absent for an outgoing message. */
-  message?: MessageResponse;
+  message?: BubbleMessage;
 }
 
 export interface ViewedPhoto {
@@ -32,6 +33,8 @@ export interface ViewedPhoto {
 export interface RowHandlers {
   showActions(target: ActionTarget): void;
   viewPhoto(target: ViewedPhoto): void;
+  showMessage(sequenceNumber: number): void;
+  showReactions(sequenceNumber: number): void;
   openLink(url: string): void;
   saveLink(linkText: string): void;
 }
@@ -112,15 +115,28 @@ function BubbleRow({
   const { formatTime } = useDateFormatter();
   const isOwn = useAppSelector(selectUserId) === message.senderId;
   const bubble = <MessageBubble message={message} isOwn={isOwn} handlers={handlers} />;
+  const reactions = message.reactions && (
+    <ReactionPills
+      reactions={message.reactions}
+      isOwnMessage={isOwn}
+      onPress={() => handlers.showReactions(message.sequenceNumber)}
+    />
+  );
   return isOwn ? (
     <OwnLayout
       startsCluster={startsCluster}
       caption={endsCluster ? formatTime(message.createdAt) : undefined}
     >
       {bubble}
+      {reactions}
     </OwnLayout>
   ) : (
-    <ReceivedLayout message={message} startsCluster={startsCluster} endsCluster={endsCluster}>
+    <ReceivedLayout
+      message={message}
+      startsCluster={startsCluster}
+      endsCluster={endsCluster}
+      footer={reactions}
+    >
       {bubble}
     </ReceivedLayout>
   );

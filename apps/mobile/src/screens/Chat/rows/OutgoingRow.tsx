@@ -19,6 +19,8 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { outgoingMessageRemoved, type OutgoingMessage } from '../../../store/outboxSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { OutgoingAlbum } from '../photos/OutgoingAlbum';
+import { QuoteBox, QuoteBubble } from '../replies/QuoteBox';
+import { useBubbleMessage } from '../useBubbleMessage';
 import { OwnLayout } from './MessageLayouts';
 import type { RowHandlers } from './MessageRow';
 import { TextBubble } from './TextBubble';
@@ -32,7 +34,7 @@ export const OutgoingRow = memo(function OutgoingRow({
   outgoing,
   handlers,
 }: OutgoingRowProps): ReactElement {
-  const { clientMessageId, content, createdAt, sequenceNumber } = outgoing;
+  const { groupId, clientMessageId, content, replyTo, createdAt, sequenceNumber } = outgoing;
   const { t } = useTranslation(['chat', 'common']);
   const { formatTime } = useDateFormatter();
   const dispatch = useAppDispatch();
@@ -47,6 +49,12 @@ export const OutgoingRow = memo(function OutgoingRow({
   const isFailed = !isAccepted && !isUploading && attempt?.status !== 'sending';
   const text = content.kind === 'text' ? content.text : content.caption;
   const caption = isAccepted ? formatTime(createdAt) : t('outgoing.sending');
+  const original = useBubbleMessage(groupId, replyTo?.sequenceNumber);
+  const quoteProps = replyTo && {
+    quote: original,
+    isOwn: true,
+    onPress: () => handlers.showMessage(replyTo.sequenceNumber),
+  };
 
   function retrySend(): void {
     if (checkOnline()) void dispatch(attemptSend(clientMessageId));
@@ -65,10 +73,12 @@ export const OutgoingRow = memo(function OutgoingRow({
 
   return (
     <OwnLayout caption={isFailed ? undefined : caption}>
+      {quoteProps && content.kind === 'photo' && <QuoteBubble {...quoteProps} />}
       {content.kind === 'photo' && <OutgoingAlbum outgoing={outgoing} photos={content.photos} />}
       {text !== '' && (
         <TextBubble
           text={text}
+          quote={quoteProps && content.kind === 'text' && <QuoteBox {...quoteProps} />}
           isOwn
           onLinkPress={handlers.openLink}
           onLongPress={() => handlers.showActions({ text })}

@@ -1,8 +1,8 @@
-from typing import Annotated, Any
+from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from forkroll.core.schemas import SINGLE_LINE, Schema, Text
+from forkroll.core.schemas import SINGLE_LINE, Schema, Text, create_optional_field
 from forkroll.places.facts import (
     MAX_PHONE_LENGTH,
     MAX_WEBSITE_LENGTH,
@@ -59,11 +59,6 @@ class UpdateFactsRequest(Schema):
     diets: Diets | None = None
     tip: Tip | None = None
     """Only the saver can write it."""
-
-
-def create_optional_field() -> Any:
-    """Most restaurants lack most facts, so a list omits them."""
-    return Field(default=None, exclude_if=lambda value: value is None)
 
 
 class RestaurantFacts(Schema):

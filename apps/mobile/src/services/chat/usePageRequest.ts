@@ -1,23 +1,23 @@
 import { useState } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
-import { loadOlderMessages } from './chatSync';
+import type { AppThunk } from '../../store/types';
 
-interface OlderMessagesRequest {
+interface PageRequest {
   /** Rejects with an `ApiError`. */
-  loadOlder(): Promise<void>;
+  loadPage(): Promise<void>;
   isLoading: boolean;
   isError: boolean;
 }
 
-export function useLoadOlderMessages(groupId: string): OlderMessagesRequest {
+export function usePageRequest(thunk: AppThunk<Promise<void>>): PageRequest {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
 
-  async function loadOlder(): Promise<void> {
+  async function loadPage(): Promise<void> {
     setStatus('loading');
     try {
-      await dispatch(loadOlderMessages(groupId));
+      await dispatch(thunk);
       setStatus('idle');
     } catch (error) {
       setStatus('failed');
@@ -25,5 +25,5 @@ export function useLoadOlderMessages(groupId: string): OlderMessagesRequest {
     }
   }
 
-  return { loadOlder, isLoading: status === 'loading', isError: status === 'failed' };
+  return { loadPage, isLoading: status === 'loading', isError: status === 'failed' };
 }

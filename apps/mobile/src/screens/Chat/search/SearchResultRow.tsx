@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '../../../components/Avatar';
+import { ListRow } from '../../../components/ListRow';
+import { Text } from '../../../components/Text';
+import { useMessageSummary } from '../../../hooks/chat/useMessageSummary';
+import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
+import type { MessageResponse } from '../../../services/api/generatedApi';
+import { buildSnippet } from './buildSnippet';
+
+interface SearchResultRowProps {
+  message: MessageResponse;
+  query: string;
+  onPress(): void;
+}
+
+export function SearchResultRow({ message, query, onPress }: SearchResultRowProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const summarizeMessage = useMessageSummary();
+  const { formatListTimestamp } = useDateFormatter();
+  const isBubble = message.kind === 'text' || message.kind === 'photo';
+  const text = (isBubble && message.text) || summarizeMessage(message);
+  const snippet = useMemo(() => buildSnippet(text, query), [text, query]);
+  const isVoteResult = message.kind === 'pick' && message.pickDecision !== 'dice';
+  const sender = message.senderName ?? t(isVoteResult ? 'card.voteResult' : 'common:deletedUser');
+  const time = formatListTimestamp(message.createdAt);
+
+  return (
+    <ListRow
+      title={sender}
+      label={[sender, time, text].join(', ')}
+      leading={<Avatar id={message.senderId} name={sender} size={36} />}
+      trailing={
+        <Text variant="caption" color="textSecondary">
+          {time}
+        </Text>
+      }
+      isTopAligned
+      hasSeparator
+      onPress={onPress}
+    >
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+        {snippet.map((segment, index) =>
+          segment.isMatch ? (
+            <Text key={index} color="primary" style={styles.match}>
+              {segment.text}
+            </Text>
+          ) : (
+            segment.text
+          ),
+        )}
+      </Text>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ match: { fontWeight: '600' } });
