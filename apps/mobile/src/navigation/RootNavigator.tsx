@@ -16,6 +16,7 @@ import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordSc
 import { GalleryScreen } from '../screens/Gallery/GalleryScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
 import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { ImportPlacesScreen } from '../screens/ImportPlaces/ImportPlacesScreen';
 import { JoinGroupScreen } from '../screens/JoinGroup/JoinGroupScreen';
 import { PickScreen } from '../screens/Pick/PickScreen';
@@ -86,6 +87,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ImportPlaces" component={ImportPlacesScreen} />
             <Stack.Screen name="CopyRestaurants" component={CopyRestaurantsScreen} />
             <Stack.Screen name="Gallery" component={GalleryScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="RemovedRestaurants" component={RemovedRestaurantsScreen} />
             <Stack.Screen name="Pick" component={PickScreen} />
             <Stack.Screen name="CreatePoll" component={CreatePollScreen} />

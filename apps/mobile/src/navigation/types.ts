@@ -25,6 +25,7 @@ export type RootStackParamList = {
   /** `isShared` marks text from another app, for which the user can still change the group. */
   AddRestaurant: { groupId: string; linkText?: string; isShared?: boolean };
   RestaurantDetail: { groupId: string; restaurantId: string; isRating?: boolean };
+  History: { groupId: string };
   Gallery: { groupId: string; restaurantId: string };
   EditRestaurant: { groupId: string; restaurantId: string };
   ImportPlaces: { groupId: string; isGuideVisible?: boolean };

@@ -13,7 +13,7 @@ from forkroll.membership.models import Group
 from forkroll.restaurants.facts.catalog import copy_catalog_facts
 from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
-from forkroll.restaurants.visits.models import Visit
+from forkroll.restaurants.visits.models import ChoiceMethod, Visit, VisitAttendee
 
 SAVE_INTERVAL = timedelta(hours=4)
 REVIEW_INTERVAL = timedelta(days=4)
@@ -40,8 +40,6 @@ def build_dependent_rows(
     now = datetime.now(UTC)
     for key, text in content.notes.items():
         yield PersonalNote(user_id=members[key].id, restaurant_id=restaurant.id, text=text)
-    for days_ago in content.visit_days_ago:
-        yield Visit(restaurant_id=restaurant.id, visited_on=(now - timedelta(days_ago)).date())
     reviews = zip(members.values(), zip_longest(content.ratings, content.comments), strict=False)
     for index, (author, (rating, comment)) in enumerate(reviews, start=1):
         written_at = max(now - index * REVIEW_INTERVAL, restaurant.created_at)
@@ -53,6 +51,21 @@ def build_dependent_rows(
             created_at=written_at,
             updated_at=written_at,
         )
+
+
+async def seed_visits(
+    session: AsyncSession, content: RestaurantContent, restaurant: Restaurant, members: list[User]
+) -> None:
+    for days_ago in content.visit_days_ago:
+        visit = Visit(
+            restaurant_id=restaurant.id,
+            visited_on=(datetime.now(UTC) - timedelta(days_ago)).date(),
+            choice_method=ChoiceMethod.VOTE if days_ago % 2 else ChoiceMethod.DICE,
+        )
+        session.add(visit)
+        await session.flush()
+        attendees = members[: max(2, len(members) - days_ago % 3)]
+        session.add_all(VisitAttendee(visit_id=visit.id, user_id=user.id) for user in attendees)
 
 
 async def seed_restaurants(
@@ -89,4 +102,5 @@ async def seed_restaurants(
     for restaurant_content in restaurant_contents:
         restaurant = restaurants[restaurant_content.name]
         session.add_all(build_dependent_rows(restaurant_content, restaurant, members))
+        await seed_visits(session, restaurant_content, restaurant, list(members.values()))
     return restaurants

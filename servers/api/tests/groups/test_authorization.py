@@ -58,6 +58,8 @@ EXPECTED_STATUSES = {
     "DELETE /restaurants/{restaurantId}/reviews/{handle}": allow_owner(204),
     "GET /restaurants/{restaurantId}/visits": allow_members(200),
     "PUT /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
+    "PATCH /restaurants/{restaurantId}/visits/{visitedOn}/attendees": allow_members(204),
+    "GET /history": allow_members(200),
     "DELETE /restaurants/{restaurantId}/visits/{visitedOn}": allow_members(200),
     "POST /imports/preview": allow_members(200),
     "POST /imports": allow_members(200),
@@ -123,6 +125,7 @@ async def callers(server, group, owner, member, non_member):
 @pytest.fixture
 async def call_route(server, group, owner, member, callers):
     restaurant_ids = await group.save_restaurants(owner, 2)
+    await owner.put(f"{group.path}/restaurants/{restaurant_ids[0]}/visits/2024-05-01")
     [join_request] = await owner.fetch_json(f"{group.path}/join-requests")
     restaurant_path = f"{group.path}/restaurants/{restaurant_ids[0]}"
     await member.put(f"{restaurant_path}/review", rating=1)

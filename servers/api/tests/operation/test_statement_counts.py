@@ -17,6 +17,7 @@ MAX_COUNTS_BY_PATH = {
     "/groups/{groupId}/changes": 24,
     # Three of them run only if a group has a plan or an open poll.
     "/groups": 7,
+    "/groups/{groupId}/history": 5,
     "/groups/{groupId}/plans/{planId}": 5,
     # A meal is looked up among the plans, and then among the polls.
     "/groups/{groupId}/meals/{mealId}/guests": 6,

@@ -11,10 +11,17 @@ interface StarInputProps {
   label: string;
   value: number | null;
   onChange(value: number): void;
+  starSize?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function StarInput({ label, value, onChange, style }: StarInputProps): ReactElement {
+export function StarInput({
+  label,
+  value,
+  onChange,
+  starSize = 38,
+  style,
+}: StarInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
@@ -27,7 +34,7 @@ export function StarInput({ label, value, onChange, style }: StarInputProps): Re
           onPress={() => onChange(starValue)}
           style={styles.star}
         >
-          <Star size={38} isFilled={starValue <= (value ?? 0)} />
+          <Star size={starSize} isFilled={starValue <= (value ?? 0)} />
         </PressableArea>
       ))}
     </View>

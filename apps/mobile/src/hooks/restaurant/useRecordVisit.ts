@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { useConfirm } from '../../components/overlay/DialogProvider';
 import { useToast } from '../../components/overlay/ToastProvider';
+import type { ChoiceMethod } from '../../services/api/generatedApi';
 import { useDeleteVisitMutation, useRecordVisitMutation } from '../../services/api/restaurantsApi';
 import { getLocalDate } from '../../utils/dates';
 import { useErrorToast } from '../request/useErrorToast';
@@ -16,7 +17,11 @@ export interface VisitRecorder {
   isRecording: boolean;
 }
 
-export function useRecordVisit(groupId: string, restaurantId: string): VisitRecorder {
+export function useRecordVisit(
+  groupId: string,
+  restaurantId: string,
+  choiceMethod?: ChoiceMethod,
+): VisitRecorder {
   const { t } = useTranslation(['restaurantDetail', 'common']);
   const showToast = useToast();
   const confirm = useConfirm();
@@ -37,7 +42,7 @@ export function useRecordVisit(groupId: string, restaurantId: string): VisitReco
       action: { label: t('common:undo'), onPress: undo },
       isRaised: true,
     };
-    sendRecord(recording)
+    sendRecord({ ...recording, choiceMethod })
       .unwrap()
       .then(() => showToast(toast), showErrorToast);
   }

@@ -362,6 +362,14 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listHistory: build.query<ListHistoryApiResponse, ListHistoryApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/history`,
+        params: {
+          before: queryArg.before,
+        },
+      }),
+    }),
     listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits`,
@@ -373,6 +381,7 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'PUT',
         params: {
           recordingId: queryArg.recordingId,
+          choiceMethod: queryArg.choiceMethod,
         },
       }),
     }),
@@ -383,6 +392,13 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           recordingId: queryArg.recordingId,
         },
+      }),
+    }),
+    editAttendees: build.mutation<EditAttendeesApiResponse, EditAttendeesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/restaurants/${encodeURIComponent(String(queryArg.restaurantId))}/visits/${encodeURIComponent(String(queryArg.visitedOn))}/attendees`,
+        method: 'PATCH',
+        body: queryArg.editAttendeesRequest,
       }),
     }),
     pickRestaurant: build.mutation<PickRestaurantApiResponse, PickRestaurantApiArg>({
@@ -944,6 +960,11 @@ export type RemoveReviewApiArg = {
   handle: string;
   groupId: string;
 };
+export type ListHistoryApiResponse = /** status 200 Successful Response */ HistoryResponse;
+export type ListHistoryApiArg = {
+  groupId: string;
+  before?: string | null;
+};
 export type ListVisitsApiResponse = /** status 200 Successful Response */ string[];
 export type ListVisitsApiArg = {
   restaurantId: string;
@@ -955,6 +976,7 @@ export type RecordVisitApiArg = {
   visitedOn: string;
   groupId: string;
   recordingId?: string | null;
+  choiceMethod?: ChoiceMethod | null;
 };
 export type DeleteVisitApiResponse = /** status 200 Successful Response */ RestaurantResponse;
 export type DeleteVisitApiArg = {
@@ -962,6 +984,13 @@ export type DeleteVisitApiArg = {
   visitedOn: string;
   groupId: string;
   recordingId?: string | null;
+};
+export type EditAttendeesApiResponse = unknown;
+export type EditAttendeesApiArg = {
+  restaurantId: string;
+  visitedOn: string;
+  groupId: string;
+  editAttendeesRequest: EditAttendeesRequest;
 };
 export type PickRestaurantApiResponse = /** status 200 Successful Response */ MessageResponse;
 export type PickRestaurantApiArg = {
@@ -1474,6 +1503,7 @@ export type ErrorCode =
   | 'link_unavailable'
   | 'link_is_list'
   | 'restaurant_not_found'
+  | 'visit_not_found'
   | 'restaurant_already_saved'
   | 'restaurant_limit_reached'
   | 'saver_required'
@@ -2143,6 +2173,54 @@ export type SetReviewRequest = {
   rating: number;
   comment?: string;
 };
+export type ChoiceMethod = 'dice' | 'vote' | 'manual';
+export type AttendeeResponse = {
+  id: string;
+  name: string;
+};
+export type GalleryPhotoResponse = {
+  photoKey: string;
+  width: number;
+  height: number;
+  /** Null until the server has made the thumbnail. */
+  blurhash: string | null;
+  /** The restaurant whose gallery has the photo. */
+  restaurantId: string | null;
+  caption: string | null;
+  authorId: string | null;
+  authorName: string | null;
+  createdAt: string;
+  visitedOn: string | null;
+  isInChat: boolean;
+};
+export type VisitResponse = {
+  id: string;
+  restaurant: MessageRestaurant;
+  visitedOn: string;
+  choiceMethod: ChoiceMethod | null;
+  /** Includes former members. */
+  attendees: AttendeeResponse[];
+  guestCount: number;
+  /** Oldest first. */
+  photos: GalleryPhotoResponse[];
+  /** Whether the caller has not rated the restaurant, and this is their latest visit to it. */
+  isRatingInvited: boolean;
+};
+export type HistoryResponse = {
+  visits: VisitResponse[];
+  /** The `before` of the next page, or null on the last page. */
+  nextBefore: string | null;
+  visitCount: number;
+  /** Like `visit_count`, it covers all pages. */
+  restaurantCount: number;
+};
+export type EditAttendeesRequest = {
+  /** An id of a non-member is ignored. */
+  addedIds?: string[];
+  removedIds?: string[];
+  /** Null keeps the number. */
+  guestCount?: number | null;
+};
 export type PickRequest = {
   /** A retry with the same value returns the original message. */
   clientMessageId: string;
@@ -2213,21 +2291,6 @@ export type FormerReviewResponse = {
   writtenOn: string;
   restaurantId: string;
   restaurantName: string;
-};
-export type GalleryPhotoResponse = {
-  photoKey: string;
-  width: number;
-  height: number;
-  /** Null until the server has made the thumbnail. */
-  blurhash: string | null;
-  /** The restaurant whose gallery has the photo. */
-  restaurantId: string | null;
-  caption: string | null;
-  authorId: string | null;
-  authorName: string | null;
-  createdAt: string;
-  visitedOn: string | null;
-  isInChat: boolean;
 };
 export type AddPhotosRequest = {
   photoKeys: string[];

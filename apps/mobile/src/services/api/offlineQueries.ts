@@ -1,4 +1,5 @@
 import { trimHistory } from '../chat/chatHistory';
+import type { HistoryPages } from '../feed/feedQueries';
 import {
   upgradeAccount,
   upgradeGroupList,
@@ -18,6 +19,10 @@ export interface OfflineQueryRule {
   upgradeData?: (data: never) => unknown;
 }
 
+function keepFirstPage({ pages, pageParams }: HistoryPages): HistoryPages {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
 /** The query endpoints whose results are stored on the device and stay readable offline. */
 export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   getAccount: { hasPriority: true, upgradeData: upgradeAccount },
@@ -27,6 +32,7 @@ export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
   getPlan: {},
   getPoll: { upgradeData: upgradePoll },
   listGroups: { hasPriority: true, upgradeData: upgradeGroupList },
+  listHistoryPages: { trimData: keepFirstPage },
   listMembers: { upgradeData: upgradeMembers },
   listPhotos: {},
   listRestaurants: { upgradeData: upgradeRestaurants },

@@ -130,6 +130,7 @@ export const ENTITY_REDUCERS: {
         { updated: keepRatings(list, updated), removedIds },
         ({ id }) => id,
       ).sort(compareRestaurants),
+    listHistoryPages: () => RELOAD,
     listPhotos: (photos, { updated }, { restaurantId }) =>
       updated.some(({ id }) => id === restaurantId) ? RELOAD : photos,
     listVisits: (visits, { updated }, { restaurantId }) =>
@@ -142,6 +143,7 @@ export const ENTITY_REDUCERS: {
     },
   },
   users: {
+    listHistoryPages: () => RELOAD,
     listPhotos: (photos, { updated, removedIds }) => {
       const userIds = new Set<string | null>([...updated.map(({ id }) => id), ...removedIds]);
       return photos.some(({ authorId }) => userIds.has(authorId)) ? RELOAD : photos;

@@ -1,5 +1,9 @@
-import type { generatedApi } from '../api/generatedApi';
+import type { InfiniteData } from '@reduxjs/toolkit/query';
+
+import type { generatedApi, HistoryResponse } from '../api/generatedApi';
 import type { ChatHistory } from '../chat/chatHistory';
+
+export type HistoryPages = InfiniteData<HistoryResponse, string | null>;
 
 type Endpoints = typeof generatedApi.endpoints;
 
@@ -14,6 +18,7 @@ export interface FeedQueries {
   getChatExcerpt: { arg: { groupId: string; sequenceNumber: number }; data: ChatHistory };
   getPlan: GeneratedQuery<'getPlan'>;
   getPoll: GeneratedQuery<'getPoll'>;
+  listHistoryPages: { arg: { groupId: string }; data: HistoryPages };
   listMembers: GeneratedQuery<'listMembers'>;
   listPhotos: GeneratedQuery<'listPhotos'>;
   listRestaurants: GeneratedQuery<'listRestaurants'>;

@@ -39,6 +39,7 @@ class ErrorCode(StrEnum):
     LINK_UNAVAILABLE = auto()
     LINK_IS_LIST = auto()
     RESTAURANT_NOT_FOUND = auto()
+    VISIT_NOT_FOUND = auto()
     RESTAURANT_ALREADY_SAVED = auto()
     RESTAURANT_LIMIT_REACHED = auto()
     SAVER_REQUIRED = auto()

@@ -7,6 +7,7 @@ from pydantic import AwareDatetime, Field, model_validator
 from forkroll.chat.schemas import PostingRequest
 from forkroll.core.schemas import MULTILINE, Schema, Text
 from forkroll.plans.models import PlanStatus, RsvpStatus
+from forkroll.restaurants.visits.schemas import AttendeeIds, GuestCount
 from forkroll.schemas.messages import MessageRestaurant
 
 PlanNote = Annotated[Text, Field(max_length=300), MULTILINE]
@@ -47,9 +48,9 @@ class SetRsvpRequest(Schema):
 
 class RecordOutcomeRequest(Schema):
     is_visited: bool
-    member_ids: list[UUID] = Field(default_factory=list, max_length=200)
+    member_ids: AttendeeIds = Field(default_factory=list)
     """The members who came. An id of a non-member is ignored."""
-    guest_count: Annotated[int, Field(ge=0, le=999)] = 0
+    guest_count: GuestCount = 0
     """The guests and companions who came."""
 
 

@@ -24,7 +24,7 @@ export function VisitButton({ groupId, restaurant, pickedAt }: VisitButtonProps)
   const styles = useStyles();
   const navigation = useNavigation();
   const { id: restaurantId, lastVisitedOn } = restaurant;
-  const { recordVisit, isRecording } = useRecordVisit(groupId, restaurantId);
+  const { recordVisit, isRecording } = useRecordVisit(groupId, restaurantId, 'dice');
   const [isChoosingDay, setIsChoosingDay] = useState(false);
 
   const pickedOn = formatLocalDate(pickedAt);

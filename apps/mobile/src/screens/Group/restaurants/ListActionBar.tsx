@@ -1,3 +1,4 @@
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faFileCsv } from '@fortawesome/free-solid-svg-icons/faFileCsv';
@@ -25,7 +26,7 @@ interface ListActionBarProps {
 
 /** Lies below the list, because a floating button would cover a row's rating and distance. */
 export function ListActionBar({ group, onAdd }: ListActionBarProps): ReactElement {
-  const { t } = useTranslation(['imports', 'restaurants']);
+  const { t } = useTranslation(['imports', 'history', 'restaurants']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -41,6 +42,12 @@ export function ListActionBar({ group, onAdd }: ListActionBarProps): ReactElemen
         size="medium"
         onPress={onAdd}
         style={styles.addButton}
+      />
+      <IconButton
+        icon={faClockRotateLeft}
+        label={t('history:title')}
+        variant="accent"
+        onPress={() => navigation.navigate('History', params)}
       />
       <IconButton
         icon={faEllipsis}

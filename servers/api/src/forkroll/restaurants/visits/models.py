@@ -29,7 +29,7 @@ class Visit(Base):
     recording_ids: Mapped[list[UUID]] = mapped_column(
         ARRAY(Uuid), server_default=text("ARRAY[gen_random_uuid()]")
     )
-    # Null, like the attendees, unless a plan recorded the visit.
+    # Null unless a plan or a pick card recorded the visit.
     choice_method: Mapped[ChoiceMethod | None]
     # The guests and companions who came.
     guest_count: Mapped[int] = mapped_column(default=0, server_default="0")

@@ -1,15 +1,17 @@
 from datetime import date
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
+from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
 from forkroll.restaurants.schemas import RestaurantResponse
-from forkroll.restaurants.visits.models import Visit, VisitAttendee
+from forkroll.restaurants.visits.models import ChoiceMethod, Visit, VisitAttendee
+from forkroll.restaurants.visits.schemas import EditAttendeesRequest
 
 MAX_LISTED_VISIT_COUNT = 100
 MAX_RECORDING_COUNT = 20
@@ -57,11 +59,36 @@ async def add_attendees(
         await group.session.execute(insert(VisitAttendee).values(rows).on_conflict_do_nothing())
 
 
+async def edit_attendees(
+    access: GroupAccess, restaurant_id: UUID, visited_on: date, request: EditAttendeesRequest
+) -> None:
+    await require_restaurant(access, restaurant_id)
+    visit = await find_visit(access, restaurant_id, visited_on)
+    if visit is None:
+        raise NotFoundError(
+            ErrorCode.VISIT_NOT_FOUND, f"Restaurant {restaurant_id} has no visit on {visited_on}"
+        )
+    await access.session.execute(
+        delete(VisitAttendee).where(
+            VisitAttendee.visit_id == visit.id, VisitAttendee.user_id.in_(request.removed_ids)
+        )
+    )
+    await add_attendees(access, visit, request.added_ids, guest_count=0)
+    if request.guest_count is not None:
+        visit.guest_count = request.guest_count
+    await record_change(access, EntityType.RESTAURANT, restaurant_id)
+
+
 async def record_visit(
-    access: GroupAccess, restaurant_id: UUID, visited_on: date, recording_id: UUID | None
+    access: GroupAccess,
+    restaurant_id: UUID,
+    visited_on: date,
+    recording_id: UUID | None,
+    choice_method: ChoiceMethod | None,
 ) -> RestaurantResponse:
     await require_restaurant(access, restaurant_id)
-    await store_visit(access, restaurant_id, visited_on, recording_id or uuid4())
+    visit = await store_visit(access, restaurant_id, visited_on, recording_id or uuid4())
+    visit.choice_method = visit.choice_method or choice_method
     return await describe_restaurant(access, restaurant_id)
 
 
