@@ -99,6 +99,12 @@ export function DeviceSections({ controls }: { controls: BrowserDeviceControls }
           label="Photo"
           onChange={({ uri }) => runAction(() => controls.choosePhoto(uri))}
         />
+        <SelectField
+          label="Photos to choose"
+          value={String(state.chosenPhotoCount)}
+          options={['1', '2', '3', '5', '10', '12']}
+          onChange={(count) => controls.setState({ chosenPhotoCount: Number(count) })}
+        />
         {errorMessage && <p role="alert">{errorMessage}</p>}
         <CheckboxField
           label="Camera available"

@@ -56,7 +56,7 @@ from forkroll.workflows.group_router import router as group_workflows_router
 
 MAX_BODY_BYTES = 128 * 1024
 # Higher levels take several times as long, and save a few percent.
-GZIP_LEVEL = 4
+GZIP_LEVEL = 5
 ROUTERS = (
     chat_router,
     feed_router,

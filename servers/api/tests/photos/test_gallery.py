@@ -1,7 +1,11 @@
+from io import BytesIO
+
+import blurhash
 import pytest
+from PIL import Image
 
 from forkroll.restaurants.gallery import service
-from tests.support.clients import fetch_error, fetch_status
+from tests.support.clients import fetch_error, fetch_status, read_json
 from tests.support.photos import download_photo, list_keys, send_album, upload_photos
 
 VISITED_ON = "2024-05-01"
@@ -82,6 +86,17 @@ async def test_oldest_photo_is_the_cover(group, member, add_photos):
     photo_keys = await add_photos(member, 2)
 
     assert await fetch_cover_key(group) == photo_keys[0]
+
+
+async def test_placeholder_of_the_cover_has_its_color(group, member, path):
+    jpeg = BytesIO()
+    Image.new("RGB", (40, 30), (200, 40, 10)).save(jpeg, "JPEG")
+    photo_keys = await upload_photos(group, member, data=jpeg.getvalue())
+
+    restaurant = read_json(await member.post(f"{path}/photos", photoKeys=photo_keys))
+
+    [[color]] = blurhash.decode(restaurant["cover"]["blurhash"], 1, 1)
+    assert color == pytest.approx([200, 40, 10], abs=4)
 
 
 async def test_latest_choice_is_the_cover(group, owner, member, path, add_photos):

@@ -1,8 +1,7 @@
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useErrorMessage } from '../../hooks/request/useErrorMessage';
 import { useRestaurantSubtitle } from '../../hooks/restaurant/useRestaurantSubtitle';
@@ -12,14 +11,13 @@ import { useAddPhotosMutation } from '../../services/api/photosApi';
 import { useListRestaurantsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getFullName } from '../../utils/restaurantName';
-import { searchRestaurants } from '../../utils/searchRestaurants';
 import { EmptyState } from '../EmptyState';
-import { SearchField } from '../form/SearchField';
 import { InlineAlert } from '../InlineAlert';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../overlay/Sheet';
 import { useToast } from '../overlay/ToastProvider';
 import { QueryState } from '../QueryState';
+import { RestaurantSearchList } from '../restaurant/RestaurantSearchList';
 import { RestaurantTile } from '../RestaurantTile';
 
 export interface AttachRequest {
@@ -65,10 +63,12 @@ export function AttachSheet({ groupId, request, onClose }: AttachSheetProps): Re
       isVisible={request !== null}
       title={t(visitedRestaurant ? 'attach.visitTitle' : 'attach.title')}
       message={visitedRestaurant && getFullName(visitedRestaurant)}
-      isScrollable={false}
+      isScrollable={visitedRestaurant !== undefined}
       onClose={closeSheet}
     >
-      {error && <InlineAlert message={getErrorMessage(error)} style={styles.inset} />}
+      {error && (
+        <InlineAlert message={getErrorMessage(error)} style={!visitedRestaurant && styles.inset} />
+      )}
       {visitedRestaurant ? (
         <VisitChoices
           groupId={groupId}
@@ -98,54 +98,38 @@ interface RestaurantChoicesProps {
 }
 
 function RestaurantChoices({ groupId, pendingId, onSelect }: RestaurantChoicesProps): ReactElement {
-  const { t } = useTranslation(['photos', 'common']);
-  const styles = useStyles();
+  const { t } = useTranslation('photos');
   const formatSubtitle = useRestaurantSubtitle(groupId);
   const query = useListRestaurantsQuery({ groupId });
-  const [searchText, setSearchText] = useState('');
   // A photo is most likely of the last place that the group went to.
-  const matches = useMemo(
+  const restaurants = useMemo(
     () =>
-      searchRestaurants(query.data ?? [], searchText).sort((first, second) =>
+      [...(query.data ?? [])].sort((first, second) =>
         (second.lastVisitedOn ?? '').localeCompare(first.lastVisitedOn ?? ''),
       ),
-    [query.data, searchText],
+    [query.data],
+  );
+
+  const renderRow = (restaurant: RestaurantResponse): ReactElement => (
+    <ListRow
+      title={getFullName(restaurant)}
+      subtitle={formatSubtitle(restaurant)}
+      leading={<RestaurantTile restaurant={restaurant} size={40} />}
+      trailing={restaurant.id === pendingId && <ActivityIndicator />}
+      onPress={() => onSelect(restaurant)}
+    />
   );
 
   return (
-    <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('common:search')}
-        style={styles.inset}
-      />
-      <QueryState query={query}>
-        {(restaurants) => (
-          <FlashList
-            data={matches}
-            keyExtractor={({ id }) => id}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={
-              <EmptyState
-                icon={faUtensils}
-                title={t(restaurants.length > 0 ? 'attach.noMatch' : 'attach.noRestaurants')}
-              />
-            }
-            renderItem={({ item }) => (
-              <ListRow
-                title={getFullName(item)}
-                subtitle={formatSubtitle(item)}
-                leading={<RestaurantTile restaurant={item} size={40} />}
-                trailing={item.id === pendingId && <ActivityIndicator />}
-                onPress={() => onSelect(item)}
-              />
-            )}
-          />
-        )}
-      </QueryState>
-    </>
+    <QueryState query={query}>
+      {() =>
+        restaurants.length === 0 ? (
+          <EmptyState icon={faUtensils} title={t('attach.noRestaurants')} />
+        ) : (
+          <RestaurantSearchList restaurants={restaurants} renderRow={renderRow} />
+        )
+      }
+    </QueryState>
   );
 }
 
@@ -163,17 +147,18 @@ function VisitChoices({ pendingDate, onSelect, ...target }: VisitChoicesProps): 
   return (
     <QueryState query={useListVisitsQuery(target)}>
       {(dates) => (
-        <ScrollView>
+        <View>
           {[undefined, ...dates].map((date) => (
             <ListRow
               key={date ?? 'none'}
               title={date ? formatDayLabel(date) : t('attach.noVisit')}
               trailing={date === pendingDate && <ActivityIndicator />}
+              isInset={false}
               hasSeparator
               onPress={() => onSelect(date)}
             />
           ))}
-        </ScrollView>
+        </View>
       )}
     </QueryState>
   );

@@ -30,5 +30,5 @@ export const Thumbnail = memo(function Thumbnail({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { overflow: 'hidden', backgroundColor: colors.surface },
+  frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: colors.surface },
 }));

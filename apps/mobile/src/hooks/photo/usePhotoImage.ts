@@ -9,6 +9,7 @@ import { selectIsOnline } from '../../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 const { getPhotoAccess } = photosApi.endpoints;
+const selectPhotoAccess = getPhotoAccess.select();
 const FADE_DURATION_MS = 150;
 /** A failed download renews a signature that is older than this. */
 const MAX_SIGNATURE_AGE_SECONDS = 60;
@@ -29,10 +30,8 @@ export function usePhotoImage({ photoKey, blurhash }: RemotePhoto, size: PhotoSi
   const dispatch = useAppDispatch();
   const apiUrl = useApiUrl();
   const isOnline = useAppSelector(selectIsOnline);
-  const signature = useAppSelector((state) => getPhotoAccess.select()(state).data?.signature);
-  const isAccessFailed = useAppSelector(
-    (state) => !signature && getPhotoAccess.select()(state).isError,
-  );
+  const signature = useAppSelector((state) => selectPhotoAccess(state).data?.signature);
+  const isAccessFailed = useAppSelector((state) => !signature && selectPhotoAccess(state).isError);
   const url = signature && buildPhotoUrl(apiUrl, photoKey, size, signature);
   // A new signature, a reconnection, or another photo in a recycled row ends the failure.
   const attemptId = `${url} ${isOnline}`;

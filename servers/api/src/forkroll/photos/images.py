@@ -31,7 +31,6 @@ STORED_JPEG_QUALITY = 80
 THUMBNAIL_SHORT_SIDE_PIXELS = 480
 THUMBNAIL_LONG_SIDE_PIXELS = 960
 THUMBNAIL_JPEG_QUALITY = 70
-# 22 characters. A restaurant list carries one hash for each cover.
 BLURHASH_COMPONENT_COUNTS = (3, 3)
 BLURHASH_SAMPLE_SIDE_PIXELS = 16
 # `ImageOps.exif_transpose` also serializes the other tags again, which raises on a malformed one.

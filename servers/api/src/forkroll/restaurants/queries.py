@@ -41,8 +41,11 @@ RATINGS = (
     .lateral()
 )
 LAST_VISITED_ON = select(func.max(Visit.visited_on)).where(Visit.restaurant_id == Restaurant.id)
+# A BlurHash of one component, which is the average color. The nine components of 500 covers would
+# add 9 KB to the compressed list.
+COVER_BLURHASH = "00" + func.substr(Photo.blurhash, 3, 4, type_=Text)
 COVER = (
-    select(func.json_build_object("photoKey", Photo.key, "blurhash", Photo.blurhash))
+    select(func.json_build_object("photoKey", Photo.key, "blurhash", COVER_BLURHASH))
     .where(Photo.restaurant_id == Restaurant.id)
     .order_by(Photo.is_cover.desc(), Photo.created_at, Photo.key)
     .limit(1)

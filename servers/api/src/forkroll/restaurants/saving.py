@@ -71,7 +71,7 @@ def _build_restaurant(access: GroupAccess, place: PlaceInput, created_at: dateti
     restaurant_id = uuid4()
     values = {name: None if value == "" else value for name, value in place}
     # An id that derived from the name would still claim that name after a renaming.
-    own_place_id = f"link:{place.link_id}" if place.link_id else f"custom:{restaurant_id.hex}"
+    own_place_id = f"link:{place.link_id}" if place.link_id else f"custom:{restaurant_id}"
     values["place_id"] = place.place_id or own_place_id
     values["area"] = place.area or parse_area(place.address or "")
     return Restaurant(

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlbumGrid } from '../../../components/photo/AlbumGrid';
 import { getBubbleSize, type Size } from '../../../components/photo/photoSize';
+import { spacing } from '../../../theme/tokens';
 import { BUBBLE_RADIUS } from '../rows/bubbleStyles';
 
 const ALBUM_WIDTH = 252;
@@ -27,6 +28,11 @@ export function AlbumFrame<Photo extends Size>({
 export const albumTileStyles = StyleSheet.create({ tile: { flex: 1 } });
 
 const styles = StyleSheet.create({
-  frame: { maxWidth: '100%', overflow: 'hidden', borderRadius: BUBBLE_RADIUS },
+  frame: {
+    maxWidth: '100%',
+    marginBottom: spacing.xxs,
+    overflow: 'hidden',
+    borderRadius: BUBBLE_RADIUS,
+  },
   album: { width: ALBUM_WIDTH },
 });
