@@ -1,7 +1,7 @@
 import { confirmDialog, getButton } from '../support/account';
 import { callApi, createGroup, createUser, saveRestaurant } from '../support/api';
 import { captureScreen } from '../support/capture';
-import { getSettledTop } from '../support/chat';
+import { getMessageList, getSettledTop } from '../support/chat';
 import { createPoll, getOption, setVotes } from '../support/deciding';
 import { openGroup } from '../support/groups';
 import { expect, test } from '../support/test';
@@ -55,7 +55,7 @@ test('poll states', async ({ openApp, t }) => {
   await captureScreen(page, 'open');
 
   await page.clock.setSystemTime(Date.now() + HOUR_MS);
-  await expect(page.getByText(t('poll:counting'))).toBeVisible();
+  await expect(getMessageList(page).getByText(t('poll:counting'))).toBeVisible();
   await captureScreen(page, 'counting');
 
   await getButton(page, t('poll:close.action')).click();

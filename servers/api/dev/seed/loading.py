@@ -12,6 +12,7 @@ from dev.seed.chat import seed_chat
 from dev.seed.content import GroupContent, load_group_contents
 from dev.seed.galleries import seed_galleries
 from dev.seed.groups import seed_group
+from dev.seed.plans import seed_plan
 from dev.seed.restaurants import seed_restaurants
 from dev.seed.users import TEST_LOGINS, build_email, build_user, get_display_name
 from forkroll.accounts.models import User
@@ -36,6 +37,7 @@ async def seed_users_and_groups(
         restaurants = await seed_restaurants(session, content, group, users)
         await seed_galleries(session, storage, content, users, restaurants)
         await seed_chat(session, storage, content, users, restaurants)
+        await seed_plan(session, group, users)
         groups.append(group)
     return users, groups
 

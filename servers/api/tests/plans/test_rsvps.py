@@ -79,3 +79,15 @@ async def test_new_member_has_not_answered(group, non_member, plan_path):
     await group.add_member(non_member)
 
     assert ("Sora", None) in await list_statuses(non_member, plan_path)
+
+
+async def test_group_summary_names_the_first_three_who_are_going(server, group, owner, plan_path):
+    await set_rsvp(owner, plan_path, "maybe")
+    for name in ("Yuna", "Wei", "Alex"):
+        user = await server.create_user(name)
+        await group.add_member(user)
+        await set_rsvp(user, plan_path, "going")
+
+    [summary] = (await group.find_card(owner))["plans"]
+
+    assert [invitee["name"] for invitee in summary["firstGoing"]] == ["Kenji", "Yuna", "Wei"]

@@ -63,7 +63,7 @@ export function SlotStrip<Value extends string | number>({
             {caption}
           </Text>
         )}
-        <Text variant="labelStrong" color={isSelected ? 'onFill' : 'text'} numberOfLines={1}>
+        <Text variant="labelStrong" color={isSelected ? 'onFill' : 'text'} align="center">
           {title}
         </Text>
       </PressableArea>

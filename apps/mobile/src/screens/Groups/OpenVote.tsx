@@ -7,11 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { usePollDeadlineText } from '../../hooks/time/usePollDeadlineText';
+import { usePollTimeLeft } from '../../hooks/time/usePollTimeLeft';
 import type { PollResponse, PollSummary } from '../../services/api/generatedApi';
 import { useGetPollQuery } from '../../services/api/pollsApi';
 import { spacing } from '../../theme/tokens';
 import { getFullName } from '../../utils/restaurantName';
+import { joinDetails } from '../../utils/text';
 import { usePollActions } from '../Chat/poll/usePollActions';
 
 /** A group's open poll, whose options vote with one tap. */
@@ -22,17 +23,17 @@ export function OpenVote({
   groupId: string;
   summary: PollSummary;
 }): ReactElement {
-  const { t } = useTranslation('poll');
+  const { t } = useTranslation(['poll', 'plan']);
+  const timeLeft = usePollTimeLeft(summary.closesAt);
   const { currentData: poll } = useGetPollQuery({ groupId, pollId: summary.id });
   return (
     <View role="group" aria-label={summary.title ?? t('defaultTitle')} style={styles.section}>
       <View style={styles.line}>
         <Icon icon={faSquarePollHorizontal} size={14} color="primary" />
         <Text variant="labelStrong" color="primary" style={styles.text}>
-          {usePollDeadlineText(summary.closesAt)}
+          {joinDetails([summary.title ?? t('plan:vote.open'), timeLeft])}
         </Text>
       </View>
-      {summary.title && <Text variant="label">{summary.title}</Text>}
       {poll && <OptionChips groupId={groupId} poll={poll} />}
     </View>
   );

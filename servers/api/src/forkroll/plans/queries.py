@@ -1,10 +1,10 @@
 """Reading plans, as one member sees them."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Row, ScalarSelect, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.accounts.models import User
@@ -39,13 +39,35 @@ ATTENDEE_IDS = func.array(
 )
 
 
-def select_plans(*conditions: ColumnElement[bool]) -> Select[Plan, Restaurant]:
+def select_headcount(status: RsvpStatus) -> ScalarSelect[int]:
+    headcount = func.coalesce(func.sum(1 + Rsvp.companion_count), 0)
+    return select(headcount).where(Rsvp.plan_id == Plan.id, Rsvp.status == status).scalar_subquery()
+
+
+def select_plans(user_id: UUID, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    own_status = select(Rsvp.status).where(Rsvp.plan_id == Plan.id, Rsvp.user_id == user_id)
     return (
-        select(Plan, Restaurant)
+        select(
+            Plan,
+            Restaurant,
+            select_headcount(RsvpStatus.GOING).label("going_count"),
+            select_headcount(RsvpStatus.MAYBE).label("maybe_count"),
+            own_status.label("own_status"),
+        )
         .outerjoin_from(Plan, Restaurant)
         .where(*conditions)
         .order_by(Plan.starts_at, Plan.id)
     )
+
+
+def select_first_going_ids(plan_ids: list[UUID]) -> Select[UUID]:
+    rank = func.row_number().over(partition_by=Rsvp.plan_id, order_by=(Rsvp.created_at, Rsvp.id))
+    going = (
+        select(Rsvp.id, rank.label("rank"))
+        .where(Rsvp.plan_id.in_(plan_ids), Rsvp.status == RsvpStatus.GOING)
+        .subquery()
+    )
+    return select(going.c.id).where(going.c.rank <= FIRST_GOING_COUNT)
 
 
 def build_plan_not_found_error(plan_id: UUID) -> NotFoundError:
@@ -79,22 +101,18 @@ def reject_closed_plan(plan: Plan) -> None:
 
 
 async def list_rsvps(
-    session: AsyncSession, plan_ids: Sequence[UUID]
+    session: AsyncSession, condition: ColumnElement[bool]
 ) -> defaultdict[UUID, list[InviteeResponse]]:
     """Returns the members' and guests' RSVPs by plan id, oldest first."""
     rsvps_by_plan_id = defaultdict(list)
-    for row in await session.execute(SELECT_RSVPS.where(Rsvp.plan_id.in_(plan_ids))):
+    for row in await session.execute(SELECT_RSVPS.where(condition)):
         rsvps_by_plan_id[row.plan_id].append(InviteeResponse(**row._asdict()))
     return rsvps_by_plan_id
 
 
-def count_people(rsvps: list[InviteeResponse], status: RsvpStatus) -> int:
-    return sum(1 + rsvp.companion_count for rsvp in rsvps if rsvp.status is status)
-
-
-def summarize_plan(
-    plan: Plan, restaurant: Restaurant | None, rsvps: list[InviteeResponse], user_id: UUID
-) -> PlanSummary:
+def summarize_plan(row: Row[*tuple[Any, ...]], rsvps: list[InviteeResponse]) -> PlanSummary:
+    """`row` is from `select_plans`. `rsvps` includes the first who answered Going."""
+    plan, restaurant = row.Plan, row.Restaurant
     return PlanSummary(
         id=plan.id,
         status=plan.status,
@@ -102,10 +120,10 @@ def summarize_plan(
         move_count=plan.move_count,
         restaurant=MessageRestaurant.model_validate(restaurant) if restaurant else None,
         poll_id=plan.poll_id,
-        going_count=count_people(rsvps, RsvpStatus.GOING),
-        maybe_count=count_people(rsvps, RsvpStatus.MAYBE),
+        going_count=row.going_count,
+        maybe_count=row.maybe_count,
         first_going=[rsvp for rsvp in rsvps if rsvp.status is RsvpStatus.GOING][:FIRST_GOING_COUNT],
-        own_status=next((rsvp.status for rsvp in rsvps if rsvp.id == user_id), None),
+        own_status=row.own_status,
     )
 
 
@@ -116,11 +134,12 @@ async def list_active_plans(
     summaries_by_group_id: defaultdict[UUID, list[PlanSummary]] = defaultdict(list)
     if not group_ids:
         return summaries_by_group_id
-    rows = (await session.execute(select_plans(Plan.group_id.in_(group_ids), IS_ACTIVE))).all()
-    rsvps_by_plan_id = await list_rsvps(session, [plan.id for plan, _ in rows])
-    for plan, restaurant in rows:
-        summary = summarize_plan(plan, restaurant, rsvps_by_plan_id[plan.id], user_id)
-        summaries_by_group_id[plan.group_id].append(summary)
+    statement = select_plans(user_id, Plan.group_id.in_(group_ids), IS_ACTIVE)
+    rows = (await session.execute(statement)).all()
+    first_going_ids = select_first_going_ids([row.Plan.id for row in rows])
+    rsvps = await list_rsvps(session, Rsvp.id.in_(first_going_ids))
+    for row in rows:
+        summaries_by_group_id[row.Plan.group_id].append(summarize_plan(row, rsvps[row.Plan.id]))
     return summaries_by_group_id
 
 
@@ -148,24 +167,24 @@ def sort_invitees(
 
 async def list_plans(access: GroupAccess, plan_ids: list[UUID]) -> list[PlanResponse]:
     result = await access.session.execute(
-        select_plans(Plan.id.in_(plan_ids), Plan.group_id == access.group_id)
-        .add_columns(ATTENDEE_IDS, Visit.guest_count)
+        select_plans(access.user.id, Plan.id.in_(plan_ids), Plan.group_id == access.group_id)
+        .add_columns(ATTENDEE_IDS.label("attendee_ids"), Visit.guest_count)
         .outerjoin(Visit, Visit.id == Plan.visit_id)
     )
-    rsvps = await list_rsvps(access.session, plan_ids)
+    rsvps = await list_rsvps(access.session, Rsvp.plan_id.in_(plan_ids))
     members = await list_members(access)
     return [
         PlanResponse(
-            **dict(summarize_plan(plan, restaurant, rsvps[plan.id], access.user.id)),
-            organizer_id=plan.organizer_id,
-            note=plan.note,
-            can_manage=can_manage_plan(access, plan),
-            invitees=sort_invitees(rsvps[plan.id], members),
-            visit=PlanVisitResponse(member_ids=attendee_ids, guest_count=guest_count)
-            if plan.visit_id
+            **dict(summarize_plan(row, rsvps[row.Plan.id])),
+            organizer_id=row.Plan.organizer_id,
+            note=row.Plan.note,
+            can_manage=can_manage_plan(access, row.Plan),
+            invitees=sort_invitees(rsvps[row.Plan.id], members),
+            visit=PlanVisitResponse(member_ids=row.attendee_ids, guest_count=row.guest_count)
+            if row.Plan.visit_id
             else None,
         )
-        for plan, restaurant, attendee_ids, guest_count in result
+        for row in result
     ]
 
 

@@ -4,9 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../../components/Button';
 import { ActionSheet, type SheetAction } from '../../../components/overlay/ActionSheet';
+import { useIsShortScreen } from '../../../hooks/device/useIsShortScreen';
 import { usePlanTimeFormatter } from '../../../hooks/plan/usePlanTimeFormatter';
 import { usePlanTitle } from '../../../hooks/plan/usePlanTitle';
 import { useCurrentMinute } from '../../../hooks/time/useCurrentMinute';
@@ -27,7 +29,10 @@ export function PinnedBar({ group }: { group: GroupResponse }): ReactNode {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const agenda = listAgenda(group, useCurrentMinute());
   const [first] = agenda;
-  if (!first) return null;
+  const isShortScreen = useIsShortScreen();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // On a short screen, the bar and the keyboard would leave no room for the chat.
+  if (!first || (isShortScreen && isKeyboardVisible)) return null;
 
   function createAction(item: AgendaItem): SheetAction {
     if (item.type === 'poll') {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/IconTile';
-import { usePollDeadlineText } from '../../../hooks/time/usePollDeadlineText';
+import { usePollTimeLeft } from '../../../hooks/time/usePollTimeLeft';
 import type { PollSummary } from '../../../services/api/generatedApi';
 import { PINNED_TILE_SIZE, PinnedText } from './PinnedText';
 
@@ -22,7 +22,7 @@ export function PinnedPoll({ poll, title, onOpen }: PinnedPollProps): ReactEleme
       <PinnedText
         tile={<IconTile icon={faSquarePollHorizontal} hue="blue" size={PINNED_TILE_SIZE} />}
         title={title}
-        subtitle={usePollDeadlineText(poll.closesAt)}
+        subtitle={usePollTimeLeft(poll.closesAt)}
         onPress={onOpen}
       />
       <Button
