@@ -28,9 +28,9 @@ import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
 import { VerifyScreen } from '../screens/Verify/VerifyScreen';
-import { useInviteLinks } from '../services/groups/useInviteLinks';
 import { useIncomingText } from '../services/groups/useSharedText';
 import { SignedInServices } from '../services/SignedInServices';
+import { useDeepLinks } from '../services/useDeepLinks';
 import { selectIsOnline } from '../store/connectivitySlice';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSignedIn } from '../store/sessionSlice';
@@ -55,7 +55,7 @@ export function RootNavigator(): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   // Here instead of in `OfflineBanner`, which every mounted screen has.
   useAnnouncement(isOnline ? null : t('offline'));
-  useInviteLinks();
+  useDeepLinks();
   useIncomingText();
 
   return (

@@ -8,6 +8,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { useDevice } from '../../device/DeviceContext';
 import { useCopyText } from '../../hooks/device/useCopyText';
+import { useIsOwner } from '../../hooks/group/useIsOwner';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
 import type { GroupResponse, InviteResponse } from '../../services/api/generatedApi';
 import { useGetInviteQuery, useRegenerateInviteMutation } from '../../services/api/joiningApi';
@@ -39,19 +40,20 @@ interface InviteSheetProps {
 
 export function InviteSheet({ group, isVisible, onClose }: InviteSheetProps): ReactElement {
   const { t } = useTranslation('members');
+  const isOwner = useIsOwner(group);
   return (
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
       title={t('invite.title')}
-      message={t('invite.message')}
+      message={t(isOwner ? 'invite.message' : 'invite.memberMessage')}
     >
-      <Invite group={group} />
+      <Invite group={group} isOwner={isOwner} />
     </Sheet>
   );
 }
 
-function Invite({ group }: { group: GroupResponse }): ReactElement {
+function Invite({ group, isOwner }: { group: GroupResponse; isOwner: boolean }): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const { colors, gradients } = useTheme();
   const styles = useStyles();
@@ -134,13 +136,15 @@ function Invite({ group }: { group: GroupResponse }): ReactElement {
               label={t('invite.share')}
               onPress={() => shareInvite(invite)}
             />
-            <Button
-              variant="text"
-              size="small"
-              label={t('invite.regenerate')}
-              isLoading={isRegenerating}
-              onPress={replaceCode}
-            />
+            {isOwner && (
+              <Button
+                variant="text"
+                size="small"
+                label={t('invite.regenerate')}
+                isLoading={isRegenerating}
+                onPress={replaceCode}
+              />
+            )}
           </View>
         </>
       )}

@@ -11,6 +11,7 @@ jest.useFakeTimers();
 const group = createTestGroup({ isSearchable: true });
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const getHiddenSwitch = () => screen.getByRole('switch', { name: /^Hide/ });
 
 function LoadedSettings() {
   const loadedGroup = useListGroupsQuery().data?.groups[0];
@@ -25,7 +26,7 @@ async function toggleHidden(response, tapCount) {
   renderWithProviders(<LoadedSettings />);
   await advanceTime(100);
   for (let count = 0; count < tapCount; count++) {
-    fireEvent.press(screen.getByRole('switch'));
+    fireEvent.press(getHiddenSwitch());
     await advanceTime(100);
   }
   await advanceTime(2000);
@@ -33,10 +34,10 @@ async function toggleHidden(response, tapCount) {
 
 test('the hidden switch keeps a saved value', async () => {
   await toggleHidden({ data: { ...group, isSearchable: false } }, 1);
-  expect(screen.getByRole('switch')).toBeChecked();
+  expect(getHiddenSwitch()).toBeChecked();
 });
 
 test("the hidden switch returns to the server's value after two failed taps", async () => {
   await toggleHidden({ status: 500 }, 2);
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(getHiddenSwitch()).not.toBeChecked();
 });

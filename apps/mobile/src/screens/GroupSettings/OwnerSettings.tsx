@@ -1,6 +1,7 @@
 import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,7 @@ import { RenameRow } from './RenameRow';
 import { useGroupExit } from './useGroupExit';
 
 export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement {
-  const { t } = useTranslation(['groups', 'errors']);
+  const { t } = useTranslation(['groups', 'members', 'errors']);
   const [updateGroup] = useUpdateGroupMutation();
   const { transferOwnership, isTransferring } = useTransferOwnership(group.id);
   const { exitGroup: deleteGroup, isExiting: isDeleting } = useGroupExit(group, 'delete');
@@ -26,6 +27,9 @@ export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement
   const [isOwnerSheetVisible, setIsOwnerSheetVisible] = useState(false);
   const hiddenSwitch = useServerSwitch(!group.isSearchable, (isHidden) =>
     updateGroup({ groupId: group.id, updateGroupRequest: { isSearchable: !isHidden } }).unwrap(),
+  );
+  const inviteSwitch = useServerSwitch(group.canMembersInvite, (canMembersInvite) =>
+    updateGroup({ groupId: group.id, updateGroupRequest: { canMembersInvite } }).unwrap(),
   );
   const hasOtherMembers = group.memberCount > 1;
 
@@ -52,6 +56,13 @@ export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement
           icon={faEyeSlash}
           hue="purple"
           {...hiddenSwitch}
+        />
+        <SettingsRow
+          label={t('members:invite.allowMembers')}
+          description={t('members:invite.allowMembersDescription')}
+          icon={faUserPlus}
+          hue="green"
+          {...inviteSwitch}
         />
         {hasOtherMembers && (
           <SettingsRow {...transferAction} hue="orange" isLoading={isTransferring} />

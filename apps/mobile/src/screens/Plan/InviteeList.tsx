@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { GuestMenu } from '../../components/guest/GuestMenu';
 import { ListRow } from '../../components/ListRow';
 import type { GroupPlanProps } from '../../components/plan/PlanLoader';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -75,6 +76,16 @@ export function InviteeList({
             >
               {trailing}
             </Text>
+          )
+        }
+        action={
+          invitee.isGuest && (
+            <GuestMenu
+              groupId={group.id}
+              mealId={plan.id}
+              guest={invitee}
+              canManage={plan.canManage}
+            />
           )
         }
         isInset={false}

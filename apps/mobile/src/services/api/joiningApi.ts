@@ -27,12 +27,14 @@ export const joiningApi = generatedApi.enhanceEndpoints({
       providesTags: (_data, _error, { groupId }) => [{ type: 'JoinRequests', id: groupId }],
     },
     approveJoinRequest: decidesRequest,
+    approveJoinRequests: decidesRequest,
     rejectJoinRequest: decidesRequest,
   },
 });
 
 export const {
   useApproveJoinRequestMutation,
+  useApproveJoinRequestsMutation,
   useCancelJoinRequestMutation,
   useCreateJoinRequestMutation,
   useGetInvitedGroupQuery,

@@ -13,13 +13,13 @@ import { WITHOUT_REFETCH } from '../feed/feedQueries';
 /** Bounds the requests after a connection. Other groups are stored when the user opens them. */
 const MAX_PREFETCHED_GROUP_COUNT = 10;
 
-function GroupPrefetch({ groupId, isOwner }: { groupId: string; isOwner: boolean }): null {
+function GroupPrefetch({ groupId, canInvite }: { groupId: string; canInvite: boolean }): null {
   restaurantsApi.endpoints.listRestaurants.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
   groupsApi.endpoints.listMembers.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
   messagesApi.endpoints.getChat.useQuerySubscription({ groupId }, WITHOUT_REFETCH);
   joiningApi.endpoints.getInvite.useQuerySubscription(
     { groupId },
-    { ...WITHOUT_REFETCH, skip: !isOwner },
+    { ...WITHOUT_REFETCH, skip: !canInvite },
   );
   return null;
 }
@@ -37,8 +37,8 @@ export function OfflinePrefetch(): ReactNode {
     <>
       {sortGroupsByActivity(groups)
         .slice(0, MAX_PREFETCHED_GROUP_COUNT)
-        .map(({ id, ownerId }) => (
-          <GroupPrefetch key={id} groupId={id} isOwner={ownerId === userId} />
+        .map(({ id, ownerId, canMembersInvite }) => (
+          <GroupPrefetch key={id} groupId={id} canInvite={canMembersInvite || ownerId === userId} />
         ))}
       {groups.flatMap(({ id: groupId, plans }) =>
         plans.map(({ id }) => <PlanPrefetch key={id} groupId={groupId} planId={id} />),

@@ -7,6 +7,7 @@ import countries from './countries.json';
 import errors from './errors.json';
 import facts from './facts.json';
 import groups from './groups.json';
+import guests from './guests.json';
 import history from './history.json';
 import imports from './imports.json';
 import members from './members.json';
@@ -30,6 +31,7 @@ export const ja = {
   errors,
   facts,
   groups,
+  guests,
   history,
   imports,
   members,

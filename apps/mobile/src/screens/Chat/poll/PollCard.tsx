@@ -20,6 +20,8 @@ import type { PollResponse } from '../../../services/api/generatedApi';
 import { useGetPollQuery } from '../../../services/api/pollsApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radii } from '../../../theme/tokens';
+import { joinDetails } from '../../../utils/text';
+import { PollGuestButton } from './PollGuestButton';
 import { OPTION_HEIGHT, PollOptionRow } from './PollOptionRow';
 import { usePollActions } from './usePollActions';
 
@@ -68,7 +70,7 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
   const { t } = useTranslation('poll');
   const styles = useStyles();
   const { poll, ...actions } = usePollActions(props.groupId, props.poll);
-  const { voterCount, isClosed } = poll;
+  const { voterCount, guestCount, isClosed } = poll;
   const group = useGroup(props.groupId);
   const plan = group?.plans.find(({ pollId }) => pollId === poll.id);
   // The cached group can lag a vote by a new member.
@@ -85,9 +87,13 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
   }
 
   function formatFooter(): string {
-    if (isClosed) return t('finalTurnout', { count: voterCount });
+    if (isClosed) return t('finalTurnout', { count: voterCount + guestCount });
     if (hasCountdown) return `${t('fullTurnout')}\n${t('countdown', { seconds })}`;
-    return `${t('turnout', { voterCount, memberCount })}\n${t('tieRule')}`;
+    const turnout = joinDetails([
+      t('turnout', { voterCount, memberCount }),
+      guestCount > 0 && t('guestTurnout', { count: guestCount }),
+    ]);
+    return `${turnout}\n${t('tieRule')}`;
   }
 
   return (
@@ -104,7 +110,7 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
           groupId={props.groupId}
           startsAt={plan?.startsAt}
           option={option}
-          voterCount={voterCount}
+          voterCount={voterCount + guestCount}
           isOpen={isOpen}
           isWinner={option.restaurant.id === poll.winnerId}
           isVetoPending={option.restaurant.id === actions.pendingVetoId}
@@ -112,14 +118,16 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
           onToggleVeto={() => actions.toggleVeto(option)}
         />
       ))}
-      <View style={styles.row}>
-        <Text
-          variant={hasCountdown ? 'captionStrong' : 'caption'}
-          color={hasCountdown ? 'primary' : 'textSecondary'}
-          style={styles.flexibleText}
-        >
-          {formatFooter()}
-        </Text>
+      <Text
+        variant={hasCountdown ? 'captionStrong' : 'caption'}
+        color={hasCountdown ? 'primary' : 'textSecondary'}
+      >
+        {formatFooter()}
+      </Text>
+      <View style={styles.actions}>
+        {(!isClosed || guestCount > 0) && (
+          <PollGuestButton groupId={props.groupId} pollId={poll.id} />
+        )}
         {poll.canClose && (
           <Button
             variant="tinted"
@@ -176,6 +184,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   // Below this basis, the item beside the text wraps to its own line.
   flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 }));

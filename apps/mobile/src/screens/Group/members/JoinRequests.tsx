@@ -22,6 +22,7 @@ import {
 } from '../../../services/api/joiningApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { joinDetails } from '../../../utils/text';
+import { ApproveAllButton } from './ApproveAllButton';
 
 interface JoinRequestsProps {
   group: GroupResponse;
@@ -36,7 +37,13 @@ export function JoinRequests({ group, query }: JoinRequestsProps): ReactElement 
 
   return (
     <>
-      <SectionTitle title={t('requests.title')} />
+      <SectionTitle
+        title={t('requests.title')}
+        right={
+          requests &&
+          requests.length > 1 && <ApproveAllButton groupId={group.id} requests={requests} />
+        }
+      />
       {requests?.map((request, index) => (
         <JoinRequestCard key={request.id} groupId={group.id} request={request} index={index} />
       ))}

@@ -36,6 +36,7 @@ export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
   const { formatShortDate } = useDateFormatter();
   const userId = useAppSelector(selectUserId);
   const isOwner = useIsOwner(group);
+  const canInvite = isOwner || group.canMembersInvite;
   const membersQuery = useListMembersQuery({ groupId: group.id });
   const requestsQuery = useListJoinRequestsQuery({ groupId: group.id }, { skip: !isOwner });
   const pullToRefresh = usePullToRefresh(membersQuery, ...(isOwner ? [requestsQuery] : []));
@@ -44,8 +45,8 @@ export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
     const owner = members.find((member) => member.userId === group.ownerId);
     return (
       <View style={styles.header}>
-        {isOwner && <InviteButton group={group} label={t('invite.share')} />}
-        {!isOwner && owner && (
+        {canInvite && <InviteButton group={group} label={t('invite.share')} />}
+        {!canInvite && owner && (
           <InlineAlert tone="info" message={t('askOwner', { name: owner.displayName })} />
         )}
         {isOwner && <JoinRequests group={group} query={requestsQuery} />}
