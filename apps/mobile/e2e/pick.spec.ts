@@ -80,7 +80,7 @@ test('a tag chip applies to the next roll, which a tap on the dice starts', asyn
   const { mei, group } = await createScenario();
   const { page } = await openApp(mei);
   await recordRoll(page, () => openPick(page, group));
-  await getButton(page, 'Vegan 1').click();
+  await getButton(page, 'Vegan').click();
 
   const roll = await recordRoll(page, () => getButton(page, 'Roll the dice').click());
 
@@ -103,19 +103,18 @@ test('a flick starts a roll', async ({ openApp }) => {
   expect(await listStoredMessages(mei, group)).toHaveLength(2);
 });
 
-test('a visit removes a restaurant from the "Not tried yet" candidates', async ({ openApp }) => {
+test('a visit removes a restaurant from the "Not tried" candidates', async ({ openApp }) => {
   const { mei, group } = await createScenario(NAMES.slice(0, 2));
   const { page } = await openApp(mei);
   const firstRoll = await recordRoll(page, () => openPick(page, group));
-  await getButton(page, 'Last visit').click();
-  await page.getByRole('radio', { name: /Not tried yet/ }).click();
-  await expect(page.getByRole('button', { name: /Not tried yet 2/ })).toBeVisible();
+  await getButton(page, 'Not tried').click();
+  await expect(getButton(page, 'Filters, 2 places')).toBeVisible();
 
   await getButton(page, 'Open').click();
   await getButton(page, 'We went here').click();
   await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('button', { name: /Not tried yet 1/ })).toBeVisible();
+  await expect(getButton(page, 'Filters, 1 place')).toBeVisible();
   const roll = await recordRoll(page, () => getButton(page, 'Roll').click());
   expect(roll.candidateIds).toHaveLength(1);
   expect(roll.name).not.toBe(firstRoll.name);

@@ -1,4 +1,6 @@
+import { confirmDialog, getButton, getField } from './support/account';
 import { callApi, recordVisit } from './support/api';
+import { closeFilterSheet, getSheetChip, openFilterSheet } from './support/filters';
 import { openGroup } from './support/groups';
 import {
   createGroupWithRestaurants,
@@ -6,6 +8,7 @@ import {
   getRow,
   getRowNames,
   KOHARU,
+  savePlace,
   SHIOSAI,
 } from './support/restaurantList';
 import { readStoredValues } from './support/storage';
@@ -21,7 +24,7 @@ test('a tag chip shows only the restaurants with that tag', async ({ openApp }) 
   await expect.poll(() => getRowNames(page)).toEqual([FORNO, KOHARU]);
 });
 
-test('the filter ends when the last restaurant with its tag is removed', async ({ openApp }) => {
+test('a chip stays when the last restaurant with its tag is removed', async ({ openApp }) => {
   const { mei, group, shiosai } = await createGroupWithRestaurants();
   const { page } = await openApp(mei);
   await openGroup(page, group);
@@ -30,8 +33,8 @@ test('the filter ends when the last restaurant with its tag is removed', async (
 
   await callApi(mei, 'DELETE', `/groups/${group.id}/restaurants/${shiosai.id}`);
 
-  await expect.poll(() => getRowNames(page)).toEqual([FORNO, KOHARU]);
-  await expect(page.getByRole('button', { name: 'All', pressed: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No matches' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sushi', pressed: true })).toBeVisible();
 });
 
 test('a visit changes what the visit filters show', async ({ openApp }) => {
@@ -39,15 +42,15 @@ test('a visit changes what the visit filters show', async ({ openApp }) => {
   await recordVisit(kenji, forno, 45);
   const { page } = await openApp(mei);
   await openGroup(page, group);
-  await page.getByRole('button', { name: 'Last visit', exact: true }).click();
-  await page.getByRole('radio', { name: 'Not tried yet' }).click();
+  await getButton(page, 'Not tried').click();
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, KOHARU]);
 
   await recordVisit(kenji, koharu, 0);
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI]);
 
-  await page.getByRole('button', { name: 'Not tried yet' }).click();
-  await page.getByRole('radio', { name: 'Not in the last 30 days' }).click();
+  await openFilterSheet(page);
+  await getButton(page, 'Not in the last 30 days').click();
+  await closeFilterSheet(page);
   await expect.poll(() => getRowNames(page)).toEqual([SHIOSAI, FORNO]);
 });
 
@@ -115,4 +118,56 @@ test('the map follows the filter', async ({ openApp }) => {
 
   await expect(page.getByRole('button', { name: SHIOSAI, exact: true })).toBeHidden();
   await expect(pins).toHaveCount(2);
+});
+
+test('a filter survives a restart, and the search text does not', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await openGroup(page, group);
+  await getField(page, 'Search restaurants').fill('forno');
+  await getButton(page, 'Cheap').click();
+  await expect
+    .poll(async () => (await readStoredValues(phone, 'persist:restaurantFilter')).join())
+    .toContain('cheap');
+
+  await phone.restart();
+  await openGroup(page, group);
+
+  await expect.poll(() => getRowNames(page)).toEqual([FORNO, KOHARU]);
+});
+
+test('a saved "Near me" filter is around the member who applies it', async ({ openApp }) => {
+  const { mei, kenji, group } = await createGroupWithRestaurants();
+  const [{ page }, phone] = [await openApp(mei), await openApp(kenji)];
+  await phone.setDeviceState({ coordinate: { lat: 35.667123, lng: 139.772123 } });
+  await openGroup(phone.page, group);
+  await openGroup(page, group);
+  await openFilterSheet(page);
+  await getSheetChip(page, 'Distance', 'Near me').click();
+  await getButton(page, 'Save filter').click();
+  await getField(page, 'Filter name').fill('Walkable');
+  await confirmDialog(page, 'Save');
+
+  await getButton(phone.page, 'Walkable').click();
+
+  await expect.poll(() => getRowNames(phone.page)).toEqual([SHIOSAI]);
+});
+
+test('a radius around a chosen point says what it left out for lack of a pin', async ({
+  openApp,
+}) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  await savePlace(mei, group, { name: 'Pop-up Tacos' });
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+  await openFilterSheet(page);
+
+  await getButton(page, 'Choose a point').click();
+  await getButton(page, 'Use my location').click();
+  await getButton(page, 'Use this point').click();
+
+  await expect(page.getByRole('dialog', { name: 'Filters' })).toContainText(
+    '1 left out for having no pin',
+  );
 });

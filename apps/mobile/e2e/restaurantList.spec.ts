@@ -1,5 +1,6 @@
 import { callApi, createGroup, createUser, saveRestaurant, sendMessage } from './support/api';
 import { setReview } from './support/detail';
+import { closeFilterSheet, getSheetChip, openFilterSheet } from './support/filters';
 import { openGroup } from './support/groups';
 import {
   createGroupWithRestaurants,
@@ -104,8 +105,9 @@ test('the list sorts by rating, by name and by newest', async ({ openApp }) => {
     ['Name', [FORNO, SHIOSAI, KOHARU]],
     ['Newest', [SHIOSAI, FORNO, KOHARU]],
   ] as const) {
-    await page.getByRole('button', { name: 'Sort by' }).click();
-    await page.getByRole('radio', { name: sortOrder }).click();
+    await openFilterSheet(page);
+    await getSheetChip(page, 'Sort by', sortOrder).click();
+    await closeFilterSheet(page);
     await expect.poll(() => getRowNames(page)).toEqual(expectedNames);
   }
 });

@@ -25,6 +25,8 @@ from forkroll.membership.access import lock_group
 from forkroll.membership.models import Membership
 from forkroll.plans.models import Plan
 from forkroll.polls.models import Poll
+from forkroll.routines.models import Routine, RoutineStatus
+from forkroll.routines.service import load_zone
 
 router = APIRouter(prefix="/e2e")
 
@@ -125,3 +127,20 @@ async def set_plan_start(
     group = await lock_group(work, plan.group_id)
     plan.starts_at = datetime.now(UTC) + timedelta(seconds=seconds)
     await record_change(group, EntityType.PLAN, plan_id)
+
+
+@router.post("/groups/{group_id}/run-routines", status_code=204)
+async def run_routines(group_id: UUID, work: Work) -> None:
+    """Makes the group's routines daily ones at the current minute, and due."""
+    zone = await load_zone(await lock_group(work, group_id))
+    now = datetime.now(zone).replace(second=0, microsecond=0)
+    await work.session.execute(
+        update(Routine)
+        .where(Routine.group_id == group_id, Routine.status == RoutineStatus.ACTIVE)
+        .values(
+            weekdays=list(range(7)),
+            minute_of_day=now.hour * 60 + now.minute,
+            next_run_at=now,
+        )
+    )
+    work.add_job(Job.RUN_DUE_ROUTINES)

@@ -19,6 +19,8 @@ export function createTestGroup(overrides: Partial<GroupResponse> = {}): GroupRe
     latestMessage: null,
     plans: [],
     openPolls: [],
+    savedFilters: [],
+    routines: [],
     ...overrides,
   };
 }

@@ -54,7 +54,7 @@ test('pick states', async ({ openApp, t }) => {
   await captureScreen(page, 'result');
 
   await phone.setDeviceState({ coordinate: { lat: 34.7, lng: 135.5 } });
-  await getButton(page, t('restaurants:filter.nearby')).click();
+  await getButton(page, t('filters:nearMe')).click();
   await expect(getButton(page, t('pick:clearFilter'))).toBeVisible();
   await captureScreen(page, 'no-match');
 
@@ -82,12 +82,13 @@ test('ways to decide, and folded cards', async ({ openApp, t }) => {
   await getButton(page, t('pick:menu.title')).click();
   await captureScreen(page, 'menu');
   await confirmDialog(page, t('pick:menu.filter'));
-  await getButton(page, `${t('tags:pizza')} 1`).click();
+  await getButton(page, t('tags:pizza')).click();
   const restore = await phone.dropResponses(PICK_REQUEST);
   await getButton(page, t('pick:roll')).click();
   await expect(getButton(page, t('common:retry'))).toBeVisible();
   await restore();
-  await getButton(page, `${t('tags:ramen')} 1`).click();
+  await getButton(page, t('tags:pizza')).click();
+  await getButton(page, t('tags:ramen')).click();
   await getButton(page, t('common:retry')).click();
   await expect(page.getByRole('heading', { name: t('pick:postedEarlier.title') })).toBeVisible();
   await captureScreen(page, 'posted-earlier');

@@ -12,6 +12,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScree
 import { CreatePlanScreen } from '../screens/EditPlan/CreatePlanScreen';
 import { EditPlanScreen } from '../screens/EditPlan/EditPlanScreen';
 import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantScreen';
+import { EditRoutineScreen } from '../screens/EditRoutine/EditRoutineScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
 import { GalleryScreen } from '../screens/Gallery/GalleryScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
@@ -24,6 +25,7 @@ import { PlanScreen } from '../screens/Plan/PlanScreen';
 import { PollScreen } from '../screens/Poll/PollScreen';
 import { RemovedRestaurantsScreen } from '../screens/RemovedRestaurants/RemovedRestaurantsScreen';
 import { RestaurantDetailScreen } from '../screens/RestaurantDetail/RestaurantDetailScreen';
+import { RoutinesScreen } from '../screens/Routines/RoutinesScreen';
 import { ScanInviteScreen } from '../screens/ScanInvite/ScanInviteScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignUpScreen } from '../screens/SignUp/SignUpScreen';
@@ -45,6 +47,7 @@ const SLIDE_UP_ROUTES = new Set<keyof RootStackParamList>([
   'ImportPlaces',
   'Pick',
   'CreatePoll',
+  'EditRoutine',
   'CreatePlan',
   'EditPlan',
 ]);
@@ -92,6 +95,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Pick" component={PickScreen} />
             <Stack.Screen name="CreatePoll" component={CreatePollScreen} />
             <Stack.Screen name="Poll" component={PollScreen} />
+            <Stack.Screen name="Routines" component={RoutinesScreen} />
+            <Stack.Screen name="EditRoutine" component={EditRoutineScreen} />
             <Stack.Screen name="CreatePlan" component={CreatePlanScreen} />
             <Stack.Screen name="EditPlan" component={EditPlanScreen} />
             <Stack.Screen

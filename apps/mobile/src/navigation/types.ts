@@ -34,6 +34,8 @@ export type RootStackParamList = {
   Pick: { groupId: string; isRollDeferred?: boolean };
   CreatePoll: { groupId: string; isRandom?: boolean; planId?: string };
   Poll: { groupId: string; pollId: string };
+  Routines: { groupId: string };
+  EditRoutine: { groupId: string; routineId?: string };
   CreatePlan: { groupId: string; restaurantId?: string; pickMessageId?: string };
   EditPlan: { groupId: string; planId: string };
   Plan: { groupId: string; planId: string; isRecordingVisit?: boolean };

@@ -76,7 +76,11 @@ export function createRootReducer(storage: StorageAdapter) {
     }),
     preferences: addSlice(preferencesSlice, { owner: 'device', isPersisted: true }),
     realtime: addSlice(realtimeSlice, { owner: 'account', isPersisted: false }),
-    restaurantFilter: addSlice(restaurantFilterSlice, { owner: 'account', isPersisted: false }),
+    restaurantFilter: addSlice(restaurantFilterSlice, {
+      owner: 'account',
+      isPersisted: true,
+      persistedKeys: ['filtersByGroupId'],
+    }),
     serverClock: addSlice(serverClockSlice, { owner: 'device', isPersisted: true }),
     sharedText: addSlice(sharedTextSlice, { owner: 'device', isPersisted: true }),
     session: addSlice(sessionSlice, {

@@ -1,6 +1,7 @@
 """The shape of groups.toml."""
 
 import tomllib
+from datetime import time
 from pathlib import Path
 from uuid import UUID
 
@@ -52,6 +53,14 @@ class MessageContent(Content):
     poll: PollContent | None = None
 
 
+class RoutineContent(Content):
+    name: str
+    run_time: time
+    filter_name: str
+    excluded_tags: list[str]
+    unvisited_day_count: int
+
+
 class GroupContent(Content):
     # The app derives a group's icon from its id.
     id: UUID
@@ -70,6 +79,7 @@ class GroupContent(Content):
     filler_message_count: int = 0
     messages: list[MessageContent] = []
     unread_message_count: int = 0
+    routine: RoutineContent | None = None
 
 
 def load_group_contents() -> list[GroupContent]:

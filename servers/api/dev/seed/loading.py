@@ -14,6 +14,7 @@ from dev.seed.galleries import seed_galleries
 from dev.seed.groups import seed_group
 from dev.seed.plans import seed_plan
 from dev.seed.restaurants import seed_restaurants
+from dev.seed.routines import seed_routine
 from dev.seed.users import TEST_LOGINS, build_email, build_user, get_display_name
 from forkroll.accounts.models import User
 from forkroll.config import Settings
@@ -38,6 +39,8 @@ async def seed_users_and_groups(
         await seed_galleries(session, storage, content, users, restaurants)
         await seed_chat(session, storage, content, users, restaurants)
         await seed_plan(session, group, users)
+        if content.routine:
+            await seed_routine(session, content.routine, group)
         groups.append(group)
     return users, groups
 

@@ -51,6 +51,7 @@ from forkroll.restaurants.reviews.router import router as reviews_router
 from forkroll.restaurants.router import router as restaurants_router
 from forkroll.restaurants.router import saved_places_router
 from forkroll.restaurants.visits.router import router as visits_router
+from forkroll.routines.router import router as routines_router
 from forkroll.workflows.account_router import router as account_workflows_router
 from forkroll.workflows.group_router import router as group_workflows_router
 
@@ -77,6 +78,7 @@ ROUTERS = (
     picks_router,
     polls_router,
     plans_router,
+    routines_router,
     photos_router,
     moderation_router,
     photo_deletion_router,

@@ -126,7 +126,7 @@ def serve_api(
 
 @app.command("worker")
 def run_worker(concurrency: int = 2) -> None:
-    """Run a Celery worker, which delivers mail and notifications and closes polls."""
+    """Run a Celery worker, which sends mail and notifications, closes polls and runs routines."""
     from forkroll.dependencies import create_dependencies
     from forkroll.worker import create_worker
 

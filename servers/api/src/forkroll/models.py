@@ -6,6 +6,7 @@ import forkroll.chat.models
 import forkroll.chat.search.models
 import forkroll.cities.models
 import forkroll.core.retries
+import forkroll.filters.models
 import forkroll.guests.models
 import forkroll.imports.models
 import forkroll.membership.models
@@ -17,7 +18,8 @@ import forkroll.plans.models
 import forkroll.polls.models
 import forkroll.restaurants.models
 import forkroll.restaurants.reviews.models
-import forkroll.restaurants.visits.models  # noqa: F401
+import forkroll.restaurants.visits.models
+import forkroll.routines.models  # noqa: F401
 from forkroll.core.database import Base
 
 METADATA = Base.metadata

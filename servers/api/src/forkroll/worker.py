@@ -19,6 +19,7 @@ from forkroll.notifications.delivery import deliver_notifications
 from forkroll.notifications.mail_delivery import deliver_notification_mail
 from forkroll.photos.service import delete_expired_photos
 from forkroll.polls.closing import close_due_polls
+from forkroll.routines.running import run_due_routines
 from forkroll.workflows.thumbnails import create_thumbnails
 
 logger = logging.getLogger(__name__)
@@ -29,6 +30,7 @@ JOB_INTERVAL_SECONDS = {
     Job.DELIVER_MAIL: 10,
     Job.DELIVER_NOTIFICATIONS: 10,
     Job.DELIVER_NOTIFICATION_MAIL: 30,
+    Job.RUN_DUE_ROUTINES: 5,
     Job.CLOSE_DUE_POLLS: 5,
     Job.CREATE_THUMBNAILS: 60,
     Job.INDEX_MESSAGES: 300,
@@ -47,6 +49,8 @@ async def run_job(
             await deliver_notifications(work_factory, dependencies.push_gateway)
         case Job.DELIVER_NOTIFICATION_MAIL:
             await deliver_notification_mail(work_factory, settings, dependencies.mailer)
+        case Job.RUN_DUE_ROUTINES:
+            await run_due_routines(work_factory)
         case Job.CLOSE_DUE_POLLS:
             await close_due_polls(work_factory)
         case Job.CREATE_THUMBNAILS:

@@ -7,6 +7,7 @@ from tests.support.clients import create_id, encode_image, fetch_status, read_js
 from tests.support.fakes import KNOWN_LINK
 from tests.support.guests import add_guest, build_meal_path
 from tests.support.plans import build_start_time, create_plan, post_plan
+from tests.support.routines import EMPTY_CRITERIA, ROUTINE_BODY, create_filter, create_routine
 
 PREFIX = "/groups/{groupId}"
 ROLES = ("signed_out", "non_member", "requester", "removed_member", "member", "owner")
@@ -98,6 +99,12 @@ EXPECTED_STATUSES = {
     "PUT /plans/{planId}/rsvp": allow_members(200),
     "PUT /plans/{planId}/outcome": allow_members(200),
     "GET /plans/{planId}/calendar": allow_members(200),
+    "PUT /filters/{filterId}": allow_members(200),
+    "DELETE /filters/{filterId}": allow_members(204),
+    "PUT /routines/{routineId}": allow_owner(200),
+    "DELETE /routines/{routineId}": allow_owner(204),
+    "PUT /routines/{routineId}/pause": allow_members(200),
+    "PUT /routines/{routineId}/skips/{runDate}": allow_members(200),
 }
 NESTED_ID_NAMES = (
     "{restaurantId}",
@@ -107,6 +114,8 @@ NESTED_ID_NAMES = (
     "{mealId}",
     "{pollId}",
     "{planId}",
+    "{filterId}",
+    "{routineId}",
     "{requestId}",
     "{userId}",
 )
@@ -142,6 +151,9 @@ async def call_route(server, group, owner, member, callers):
         "requestId": join_request["id"],
         "restaurantId": restaurant_ids[0],
         "importId": (await group.import_rows(owner, [{"place": {"name": "Soba"}}]))["importId"],
+        "filterId": await create_filter(group, owner),
+        "routineId": (await create_routine(group, owner)).rpartition("/")[2],
+        "runDate": build_start_time(days=3)[:10],
         "visitedOn": "2024-05-01",
         "messageId": (await group.send_text(owner))["id"],
         "pollId": read_json(await group.post_poll(owner, restaurant_ids))["pollId"],
@@ -165,6 +177,10 @@ async def call_route(server, group, owner, member, callers):
         "status": "going",
         "moveCount": 0,
         "isVisited": False,
+        "criteria": EMPTY_CRITERIA,
+        **ROUTINE_BODY,
+        "isPaused": False,
+        "isSkipped": True,
     }
 
     async def call_route(route, role, group_path=group.path):

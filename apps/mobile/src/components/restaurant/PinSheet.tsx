@@ -23,6 +23,8 @@ import { useLocateUser } from './useLocateUser';
 export interface PinPickerProps {
   place: TaggedRestaurant & OptionalCoordinate & { name: string };
   group: GroupResponse;
+  /** Replaces the texts, which are about a restaurant's pin. */
+  texts?: { title: string; hint: string; confirm: string };
   /** If it rejects, the sheet stays open and shows the error. */
   onConfirm(coordinate: Coordinate): Promise<void> | void;
   onClose(): void;
@@ -38,8 +40,10 @@ export function PinSheet({
     <Sheet
       isVisible={isVisible}
       onClose={pickerProps.onClose}
-      title={t('pin.title')}
-      message={t(map.isAvailable ? 'pin.hint' : 'pin.hintWithoutMap')}
+      title={pickerProps.texts?.title ?? t('pin.title')}
+      message={
+        map.isAvailable ? (pickerProps.texts?.hint ?? t('pin.hint')) : t('pin.hintWithoutMap')
+      }
       isScrollable={false}
     >
       <PinPicker {...pickerProps} />
@@ -47,7 +51,7 @@ export function PinSheet({
   );
 }
 
-function PinPicker({ place, group, onConfirm, onClose }: PinPickerProps): ReactElement {
+function PinPicker({ place, group, texts, onConfirm, onClose }: PinPickerProps): ReactElement {
   const { t } = useTranslation('restaurantDetail');
   const styles = useStyles();
   const store = useAppStore();
@@ -90,7 +94,7 @@ function PinPicker({ place, group, onConfirm, onClose }: PinPickerProps): ReactE
         onPress={moveToUser}
       />
       <Button
-        label={t('pin.confirm')}
+        label={texts?.confirm ?? t('pin.confirm')}
         isDisabled={!coordinate}
         isLoading={form.formState.isSubmitting}
         onPress={submit}

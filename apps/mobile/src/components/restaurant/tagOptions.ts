@@ -1,4 +1,4 @@
-import { countTags } from '../../utils/restaurantFilter';
+import { countTags } from '../../utils/filters/options';
 import { SUGGESTED_TAGS } from '../../utils/tags';
 import { normalizeForSearch } from '../../utils/text';
 

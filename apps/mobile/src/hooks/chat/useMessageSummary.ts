@@ -8,11 +8,12 @@ import type { MessageResponse, PlanMessage, SystemMessage } from '../../services
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { handleNewerVariant } from '../../utils/handleNewerVariant';
+import { getSenderName } from '../../utils/messageSender';
 import { createPlanTimeFormatter } from '../../utils/plans/planTimeFormatter';
 import { getFullName } from '../../utils/restaurantName';
 import { joinDetails } from '../../utils/text';
 
-type Translate = TFunction<['chat', 'common']>;
+type Translate = TFunction<['chat', 'common', 'routines']>;
 
 function describePlan({ planTime, restaurant }: PlanMessage, language: Language): string {
   const time = createPlanTimeFormatter(language, planTime, Date.now()).formatAbsolute(
@@ -43,6 +44,9 @@ function summarizeSystemMessage(
       const key = message.isDeleted ? 'system.import_undone' : 'system.places_imported';
       return t(key, { sender, count: message.placeImport.savedCount });
     }
+    case 'routine_paused':
+    case 'routine_unmatched':
+      return t(`routines:${message.systemType}`, { name: message.routineName });
     case 'poll_cancelled':
       return t('system.poll_cancelled');
     case 'plan_created':
@@ -62,7 +66,7 @@ function summarizeMessage(
   userId: string | null,
   language: Language,
 ): string {
-  const sender = message.senderName ?? t('common:deletedUser');
+  const sender = getSenderName(message) ?? t('common:deletedUser');
   const prefixSender = (text: string): string =>
     t('summary.message', { sender: message.senderId === userId ? t('common:you') : sender, text });
 
@@ -91,7 +95,7 @@ function summarizeMessage(
 
 /** Returns a function that describes a message in one line, with its sender. */
 export function useMessageSummary(): (message: MessageResponse) => string {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'routines']);
   const userId = useAppSelector(selectUserId);
   const language = useLanguage();
   return useCallback(

@@ -4,6 +4,7 @@ import { createRestaurant } from '../../../dev/testing/createRestaurant';
 import { mockApi } from '../../../dev/testing/mockApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { filterChanged, userCoordinateChanged } from '../../store/restaurantFilterSlice';
+import { NEARBY_RADIUS } from '../../utils/filters/criteria';
 import { CreatePollScreen } from './CreatePollScreen';
 
 jest.useFakeTimers();
@@ -48,7 +49,7 @@ test('a random poll opens with its options drawn', async () => {
 
 test('a draw obeys a filter with one match', async () => {
   const { updateFilter } = await renderScreen();
-  updateFilter({ tag: 'ramen' });
+  updateFilter({ tags: ['ramen'] });
 
   await pressButton('Draw at random');
 
@@ -58,7 +59,7 @@ test('a draw obeys a filter with one match', async () => {
 test('a draw with "Near me" uses the current position', async () => {
   const { store, controls, updateFilter } = await renderScreen();
   act(() => void store.dispatch(userCoordinateChanged(SHIBUYA)));
-  updateFilter({ isNearby: true });
+  updateFilter({ radius: NEARBY_RADIUS });
   controls.setState({ coordinate: UENO });
 
   await pressButton('Draw at random');

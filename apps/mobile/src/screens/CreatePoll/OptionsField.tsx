@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FilterChips } from '../../components/filter/FilterChips';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { FilterChips } from '../../components/restaurant/FilterChips';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
@@ -69,7 +69,7 @@ export function OptionsField({ isInvalid, draw, ...selection }: OptionsFieldProp
         />
       </View>
       <View style={styles.chips}>
-        <FilterChips groupId={groupId} hasCounts hasSearchChip />
+        <FilterChips groupId={groupId} isStandalone />
       </View>
       {isActive && (
         <Text variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
+import { SlotStrip, type SlotText } from '../../components/form/SlotStrip';
 import { Text } from '../../components/Text';
 import { usePlanTimeFormatter } from '../../hooks/plan/usePlanTimeFormatter';
 import { useCurrentMinute } from '../../hooks/time/useCurrentMinute';
@@ -14,7 +15,6 @@ import type { CityResponse } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/tokens';
 import { MS_PER_MINUTE, type CityTime } from '../../utils/cityTime';
 import { DATE_PATTERNS } from '../../utils/dates';
-import { SlotStrip, type SlotText } from './SlotStrip';
 import {
   findUpcomingInstant,
   listDates,

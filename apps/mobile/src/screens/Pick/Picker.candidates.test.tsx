@@ -5,6 +5,7 @@ import { createTestMessage } from '../../../dev/testing/createTestMessage';
 import { mockApi } from '../../../dev/testing/mockApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { filterChanged, userCoordinateChanged } from '../../store/restaurantFilterSlice';
+import { NEARBY_RADIUS } from '../../utils/filters/criteria';
 import { Picker } from './Picker';
 
 jest.useFakeTimers();
@@ -61,7 +62,7 @@ test('a deferred opening posts no roll', async () => {
 test('"Near me" rolls from the current position', async () => {
   const { updateFilter, moveDevice } = await renderPicker();
   moveDevice(SHIBUYA, UENO);
-  updateFilter({ isNearby: true });
+  updateFilter({ radius: NEARBY_RADIUS });
 
   await rollDie();
 
@@ -71,7 +72,7 @@ test('"Near me" rolls from the current position', async () => {
 test('"Near me" posts nothing if the position is unavailable', async () => {
   const { server, updateFilter, moveDevice } = await renderPicker();
   moveDevice(SHIBUYA, null);
-  updateFilter({ isNearby: true });
+  updateFilter({ radius: NEARBY_RADIUS });
 
   await rollDie();
 
@@ -95,7 +96,7 @@ test.each([
   const { updateFilter } = await renderPicker();
   await rollDie();
 
-  updateFilter({ tag });
+  updateFilter({ tags: [tag] });
 
   expect(getResultName()).toBe(expected);
 });
@@ -105,7 +106,7 @@ test('a retry under another filter says that the first attempt was posted', asyn
   server.isResponseLost = true;
   await rollDie();
   server.isResponseLost = false;
-  updateFilter({ tag: 'ramen' });
+  updateFilter({ tags: ['ramen'] });
 
   await rollDie();
 

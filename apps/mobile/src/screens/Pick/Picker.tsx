@@ -10,7 +10,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { FilterChips } from '../../components/restaurant/FilterChips';
+import { FilterChips } from '../../components/filter/FilterChips';
 import { useErrorMessage } from '../../hooks/request/useErrorMessage';
 import { useRestaurantFilter } from '../../hooks/restaurant/useRestaurantFilter';
 import type { RootScreenProps } from '../../navigation/types';
@@ -158,9 +158,7 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
 
   return (
     <>
-      {restaurantCount > 0 && (
-        <FilterChips groupId={groupId} tone="onGradient" hasCounts hasSearchChip />
-      )}
+      {restaurantCount > 0 && <FilterChips groupId={groupId} tone="onGradient" isStandalone />}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, isCentered && styles.centered]}

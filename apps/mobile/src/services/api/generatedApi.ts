@@ -487,6 +487,46 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    saveFilter: build.mutation<SaveFilterApiResponse, SaveFilterApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/filters/${encodeURIComponent(String(queryArg.filterId))}`,
+        method: 'PUT',
+        body: queryArg.saveFilterRequest,
+      }),
+    }),
+    deleteFilter: build.mutation<DeleteFilterApiResponse, DeleteFilterApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/filters/${encodeURIComponent(String(queryArg.filterId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    saveRoutine: build.mutation<SaveRoutineApiResponse, SaveRoutineApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/routines/${encodeURIComponent(String(queryArg.routineId))}`,
+        method: 'PUT',
+        body: queryArg.saveRoutineRequest,
+      }),
+    }),
+    deleteRoutine: build.mutation<DeleteRoutineApiResponse, DeleteRoutineApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/routines/${encodeURIComponent(String(queryArg.routineId))}`,
+        method: 'DELETE',
+      }),
+    }),
+    setRoutinePaused: build.mutation<SetRoutinePausedApiResponse, SetRoutinePausedApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/routines/${encodeURIComponent(String(queryArg.routineId))}/pause`,
+        method: 'PUT',
+        body: queryArg.setPausedRequest,
+      }),
+    }),
+    setRoutineSkipped: build.mutation<SetRoutineSkippedApiResponse, SetRoutineSkippedApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/routines/${encodeURIComponent(String(queryArg.routineId))}/skips/${encodeURIComponent(String(queryArg.runDate))}`,
+        method: 'PUT',
+        body: queryArg.setSkippedRequest,
+      }),
+    }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photos`,
@@ -1063,6 +1103,41 @@ export type ExportPlanApiArg = {
   groupId: string;
   language?: Language;
 };
+export type SaveFilterApiResponse = /** status 200 Successful Response */ SavedFilterResponse;
+export type SaveFilterApiArg = {
+  filterId: string;
+  groupId: string;
+  saveFilterRequest: SaveFilterRequest;
+};
+export type DeleteFilterApiResponse = unknown;
+export type DeleteFilterApiArg = {
+  filterId: string;
+  groupId: string;
+};
+export type SaveRoutineApiResponse = /** status 200 Successful Response */ RoutineResponse;
+export type SaveRoutineApiArg = {
+  routineId: string;
+  groupId: string;
+  saveRoutineRequest: SaveRoutineRequest;
+};
+export type DeleteRoutineApiResponse = unknown;
+export type DeleteRoutineApiArg = {
+  routineId: string;
+  groupId: string;
+};
+export type SetRoutinePausedApiResponse = /** status 200 Successful Response */ RoutineResponse;
+export type SetRoutinePausedApiArg = {
+  routineId: string;
+  groupId: string;
+  setPausedRequest: SetPausedRequest;
+};
+export type SetRoutineSkippedApiResponse = /** status 200 Successful Response */ RoutineResponse;
+export type SetRoutineSkippedApiArg = {
+  routineId: string;
+  runDate: string;
+  groupId: string;
+  setSkippedRequest: SetSkippedRequest;
+};
 export type UploadPhotoApiResponse = /** status 201 Successful Response */ MessagePhoto;
 export type UploadPhotoApiArg = {
   groupId: string;
@@ -1277,6 +1352,8 @@ export type PickMessage = {
   text: string | null;
   /** The plan that goes to this result. It is null again once that plan no longer does. */
   planId: string | null;
+  /** The routine that posted it, in place of a sender. */
+  routineName: string | null;
 };
 export type PollMessage = {
   id: string;
@@ -1291,6 +1368,8 @@ export type PollMessage = {
   pollId: string;
   /** The poll's title. */
   text: string | null;
+  /** The routine that posted it, in place of a sender. */
+  routineName: string | null;
 };
 export type GroupRenamedMessage = {
   id: string;
@@ -1387,6 +1466,19 @@ export type RestaurantSavedMessage = {
   systemType: 'restaurant_saved';
   restaurant: MessageRestaurant;
 };
+export type RoutineNoticeMessage = {
+  id: string;
+  groupId: string;
+  sequenceNumber: number;
+  createdAt: string;
+  senderId: string | null;
+  senderName: string | null;
+  clientMessageId: string | null;
+  isDeleted: boolean;
+  kind: 'system';
+  systemType: 'routine_unmatched' | 'routine_paused';
+  routineName: string;
+};
 export type SystemMessage =
   | ({
       systemType: 'group_renamed';
@@ -1426,7 +1518,13 @@ export type SystemMessage =
     } & PollCancelledMessage)
   | ({
       systemType: 'restaurant_saved';
-    } & RestaurantSavedMessage);
+    } & RestaurantSavedMessage)
+  | ({
+      systemType: 'routine_paused';
+    } & RoutineNoticeMessage)
+  | ({
+      systemType: 'routine_unmatched';
+    } & RoutineNoticeMessage);
 export type TextMessage = {
   id: string;
   groupId: string;
@@ -1541,7 +1639,16 @@ export type ErrorCode =
   | 'plan_moved'
   | 'plan_not_started'
   | 'plan_time_invalid'
-  | 'plan_limit_reached';
+  | 'plan_limit_reached'
+  | 'filter_not_found'
+  | 'filter_name_taken'
+  | 'filter_limit_reached'
+  | 'filter_in_use'
+  | 'filter_needs_position'
+  | 'routine_not_found'
+  | 'routine_creator_required'
+  | 'routine_limit_reached'
+  | 'routine_date_invalid';
 export type FieldError = {
   /** The dotted path of the value, such as `place.name`. */
   field: string;
@@ -1652,6 +1759,57 @@ export type PollSummary = {
   closesAt: string;
   hasOwnVote: boolean;
 };
+export type Diet = 'vegetarian' | 'vegan' | 'halal' | 'kosher' | 'gluten_free';
+export type Coordinate = {
+  lat: number;
+  lng: number;
+};
+export type Radius = {
+  meters: number;
+  /** A point that a member chose. Null stands for the position of whoever applies the filter. */
+  center: Coordinate | null;
+};
+export type FilterCriteria = {
+  tags: string[];
+  /** If false, one of `tags` is enough. */
+  requiresAllTags: boolean;
+  excludedTags: string[];
+  diets: Diet[];
+  priceBands: number[];
+  areas: string[];
+  radius: Radius | null;
+  /** Excludes what is known to be closed at the time of the meal. */
+  isOpen: boolean;
+  isUntried: boolean;
+  /** Excludes what the group visited this many days ago, or since. */
+  unvisitedDayCount: number | null;
+};
+export type SavedFilterResponse = {
+  id: string;
+  name: string;
+  criteria: FilterCriteria;
+};
+export type RoutineAction = 'roll' | 'vote';
+export type RoutineStatus = 'active' | 'paused' | 'idle';
+export type RoutineResponse = {
+  name: string;
+  action: RoutineAction;
+  /** Null draws from every saved restaurant. */
+  filterId: string | null;
+  /** 0 is Monday. */
+  weekdays: number[];
+  /** When it runs, in minutes after midnight in the group's city. */
+  minuteOfDay: number;
+  /** From the run to the meal. */
+  leadMinutes: number;
+  id: string;
+  creatorId: string | null;
+  status: RoutineStatus;
+  skippedDates: string[];
+  /** It runs again on a later date only, also after its time is edited. */
+  lastRunOn: string | null;
+  lastPlanId: string | null;
+};
 export type GroupResponse = {
   id: string;
   name: string;
@@ -1677,6 +1835,8 @@ export type GroupResponse = {
   plans: PlanSummary[];
   /** The one that closes first comes first. */
   openPolls: PollSummary[];
+  savedFilters: SavedFilterResponse[];
+  routines: RoutineResponse[];
 };
 export type MemberResponse = {
   userId: string;
@@ -1758,7 +1918,6 @@ export type EntityChangesPollResponse = {
   updated: PollResponse[];
   removedIds: string[];
 };
-export type Diet = 'vegetarian' | 'vegan' | 'halal' | 'kosher' | 'gluten_free';
 export type CoverResponse = {
   photoKey: string;
   blurhash: string | null;
@@ -1890,10 +2049,6 @@ export type RemovedRestaurantResponse = {
   removedAt: string;
   /** Whether the caller can restore it. Any member can save the place again. */
   canManage: boolean;
-};
-export type Coordinate = {
-  lat: number;
-  lng: number;
 };
 export type UpdateRestaurantRequest = {
   /** Another name clears the translated names that the request does not set. */
@@ -2272,6 +2427,28 @@ export type RecordOutcomeRequest = {
   memberIds?: string[];
   /** The guests and companions who came. */
   guestCount?: number;
+};
+export type SaveFilterRequest = {
+  name: string;
+  criteria: FilterCriteria;
+};
+export type SaveRoutineRequest = {
+  name: string;
+  action: RoutineAction;
+  /** Null draws from every saved restaurant. */
+  filterId: string | null;
+  /** 0 is Monday. */
+  weekdays: number[];
+  /** When it runs, in minutes after midnight in the group's city. */
+  minuteOfDay: number;
+  /** From the run to the meal. */
+  leadMinutes: number;
+};
+export type SetPausedRequest = {
+  isPaused: boolean;
+};
+export type SetSkippedRequest = {
+  isSkipped: boolean;
 };
 export type BodyUploadPhoto = {
   file: Blob;

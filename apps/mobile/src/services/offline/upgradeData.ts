@@ -46,7 +46,15 @@ interface Defaults {
 const DEFAULTS: Defaults = {
   account: { pendingEmail: null, notifyPlans: true, notifyByMail: true, blockedUserIds: [] },
   city: { regionZh: '', regionJa: '', timeZone: 'UTC', holidays: [] },
-  group: { canMembersInvite: false, revision: 0, readSequenceNumber: 0, plans: [], openPolls: [] },
+  group: {
+    canMembersInvite: false,
+    revision: 0,
+    readSequenceNumber: 0,
+    plans: [],
+    openPolls: [],
+    savedFilters: [],
+    routines: [],
+  },
   member: {},
   message: {},
   poll: { isClosingEarly: false, guestCount: 0 },

@@ -10,6 +10,7 @@ import { createPlanTimeFormatter } from '../../utils/plans/planTimeFormatter';
 import { getFullName } from '../../utils/restaurantName';
 import { joinDetails } from '../../utils/text';
 import type { AccountResponse, GroupResponse } from '../api/generatedApi';
+import { listRoutineReminders } from './routineReminders';
 
 export interface ReminderSources {
   account: Pick<AccountResponse, 'notifyPlans'>;
@@ -49,7 +50,8 @@ function listPlanReminders({ group, plan }: GroupPlan, language: Language): Remi
 /** Includes past reminders, which the adapter ignores. */
 export function listReminders({ account, groups, language }: ReminderSources): Reminder[] {
   if (!account.notifyPlans) return [];
-  return groups.flatMap((group) =>
-    group.plans.flatMap((plan) => listPlanReminders({ group, plan }, language)),
-  );
+  return groups.flatMap((group) => [
+    ...group.plans.flatMap((plan) => listPlanReminders({ group, plan }, language)),
+    ...listRoutineReminders(group, language, Date.now()),
+  ]);
 }

@@ -16,6 +16,8 @@ export interface PlanZone {
 export interface PlanTimeFormatter {
   /** Whether the texts for `startsAt` name the zone, as in "7:30 PM Tokyo time". */
   hasZoneName(startsAt: Timestamp): boolean;
+  /** "7:30 PM" or "7:30 PM Tokyo time" */
+  formatTime(startsAt: Timestamp): string;
   /** "Tonight, 7:30 PM", "Fri 7:30 PM" within a week, and otherwise as `formatAbsolute`. */
   formatRelative(startsAt: Timestamp): string;
   /** "Fri, Jan 15, 7:30 PM" */
@@ -84,5 +86,5 @@ export function createPlanTimeFormatter(
     return joinDetails([formatDate(startsAt, patterns.longDay), formatTime(startsAt)]);
   }
 
-  return { hasZoneName, formatRelative, formatAbsolute, formatLong };
+  return { hasZoneName, formatTime, formatRelative, formatAbsolute, formatLong };
 }

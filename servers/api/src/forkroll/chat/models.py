@@ -53,6 +53,7 @@ class Message(Base):
     poll_id: Mapped[UUID | None]
     plan_id: Mapped[UUID | None]
     plan_time: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    routine_name: Mapped[str | None]
     pick_decision: Mapped[PickDecision | None]
     is_deleted: Mapped[bool] = mapped_column(default=False)
 

@@ -78,6 +78,15 @@ class ErrorCode(StrEnum):
     PLAN_NOT_STARTED = auto()
     PLAN_TIME_INVALID = auto()
     PLAN_LIMIT_REACHED = auto()
+    FILTER_NOT_FOUND = auto()
+    FILTER_NAME_TAKEN = auto()
+    FILTER_LIMIT_REACHED = auto()
+    FILTER_IN_USE = auto()
+    FILTER_NEEDS_POSITION = auto()
+    ROUTINE_NOT_FOUND = auto()
+    ROUTINE_CREATOR_REQUIRED = auto()
+    ROUTINE_LIMIT_REACHED = auto()
+    ROUTINE_DATE_INVALID = auto()
 
 
 class FieldError(Schema):

@@ -27,6 +27,7 @@ class Job(StrEnum):
     DELIVER_MAIL = auto()
     DELIVER_NOTIFICATIONS = auto()
     DELIVER_NOTIFICATION_MAIL = auto()
+    RUN_DUE_ROUTINES = auto()
     CLOSE_DUE_POLLS = auto()
     CREATE_THUMBNAILS = auto()
     INDEX_MESSAGES = auto()

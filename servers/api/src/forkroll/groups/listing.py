@@ -18,6 +18,8 @@ from forkroll.chat.queries import (
 )
 from forkroll.cities.models import City
 from forkroll.core.errors import ErrorCode, NotFoundError
+from forkroll.filters.models import SavedFilter
+from forkroll.filters.service import list_saved_filters
 from forkroll.groups.invite_codes import normalize_invite_code
 from forkroll.groups.schemas import (
     GroupListResponse,
@@ -31,6 +33,8 @@ from forkroll.plans.queries import list_active_plans
 from forkroll.polls.models import Poll
 from forkroll.polls.summaries import list_open_polls
 from forkroll.restaurants.models import IS_SAVED, Restaurant
+from forkroll.routines.models import Routine
+from forkroll.routines.service import list_routines
 
 GROUP_CITY = aliased(City, name="city")
 ANY_MEMBERSHIP = aliased(Membership)
@@ -66,6 +70,8 @@ SELECT_GROUPS = (
         ).label("pending_request_count"),
         exists().where(Plan.group_id == Group.id, IS_ACTIVE).label("has_plans"),
         exists().where(Poll.group_id == Group.id, Poll.closed_at.is_(None)).label("has_polls"),
+        exists().where(SavedFilter.group_id == Group.id).label("has_filters"),
+        exists().where(Routine.group_id == Group.id).label("has_routines"),
     )
     .select_from(Membership)
     .join(Group)
@@ -88,6 +94,8 @@ async def find_groups(
     messages_by_group_id = {message.group_id: message for message in latest_messages}
     plans = await list_active_plans(session, user_id, [row.id for row in rows if row.has_plans])
     polls = await list_open_polls(session, user_id, [row.id for row in rows if row.has_polls])
+    filters = await list_saved_filters(session, [row.id for row in rows if row.has_filters])
+    routines = await list_routines(session, [row.id for row in rows if row.has_routines])
     return [
         GroupResponse(
             **row._asdict(),
@@ -95,6 +103,8 @@ async def find_groups(
             latest_message=messages_by_group_id.get(row.id),
             plans=plans[row.id],
             open_polls=polls[row.id],
+            saved_filters=filters[row.id],
+            routines=routines[row.id],
         )
         for row in rows
     ]

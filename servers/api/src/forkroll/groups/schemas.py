@@ -8,9 +8,11 @@ from pydantic import Field
 from forkroll.chat.schemas import MuteResponse
 from forkroll.cities.schemas import CityResponse
 from forkroll.core.schemas import SINGLE_LINE, Schema, Text, create_optional_field
+from forkroll.filters.schemas import SavedFilterResponse
 from forkroll.groups.limits import MAX_PENDING_REQUESTS_PER_GROUP
 from forkroll.plans.schemas import PlanSummary
 from forkroll.polls.schemas import PollSummary
+from forkroll.routines.schemas import RoutineResponse
 from forkroll.schemas.join_requests import JoinNoticeReason, JoinRequestSource
 from forkroll.schemas.messages import MessageResponse
 
@@ -59,6 +61,8 @@ class GroupResponse(Schema):
     """Those that are upcoming or recently started without an outcome, earliest first."""
     open_polls: list[PollSummary]
     """The one that closes first comes first."""
+    saved_filters: list[SavedFilterResponse]
+    routines: list[RoutineResponse]
 
 
 class GroupListResponse(Schema):

@@ -24,6 +24,7 @@ from forkroll.groups.schemas import (
 from forkroll.membership.access import GroupAccess, load_group
 from forkroll.membership.models import Group, Membership
 from forkroll.restaurants.models import Restaurant
+from forkroll.routines.service import reschedule_routines
 from forkroll.schemas.messages import GroupRenamedContent
 
 
@@ -77,7 +78,8 @@ async def update_group(access: GroupAccess, request: UpdateGroupRequest) -> Grou
         group.can_members_invite = request.can_members_invite
     if request.city_id is not None:
         await require_city(access.work, request.city_id)
-        group.city_id = request.city_id
+        access.city_id = group.city_id = request.city_id
+        await reschedule_routines(access)
         await access.session.execute(
             update(Restaurant).where(Restaurant.group_id == group.id).values(city_id=group.city_id)
         )

@@ -20,6 +20,7 @@ from forkroll.schemas.messages import (
     PollCancelledMessage,
     PollMessage,
     RestaurantSavedMessage,
+    RoutineNoticeMessage,
     SystemMessageType,
     TextMessage,
 )
@@ -40,7 +41,7 @@ def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
             return NotificationChannel.PLANS
         case PickMessage() | PollMessage() | RestaurantSavedMessage() | PlacesImportedMessage():
             return NotificationChannel.ACTIVITY
-        case PollCancelledMessage():
+        case PollCancelledMessage() | RoutineNoticeMessage():
             return NotificationChannel.ACTIVITY
         case MemberChangeMessage():
             is_notified = message.system_type in NOTIFIED_MEMBER_CHANGES

@@ -17,6 +17,7 @@ from forkroll.schemas.messages import (
     PollCancelledMessage,
     PollMessage,
     RestaurantSavedMessage,
+    RoutineNoticeMessage,
     TextMessage,
 )
 
@@ -49,6 +50,9 @@ def describe_message(
     def translate_line(key: str, **values: str) -> str:
         return translate_text(language, f"notification.{key}", sender=sender, **values)
 
+    def translate_routine_line(key: str, routine: str, **values: str) -> str:
+        return translate_text(language, f"routine_notification.{key}", routine=routine, **values)
+
     match message:
         case TextMessage() | PhotoMessage() if is_mentioned:
             return translate_line("mention", text=build_excerpt(message.text or ""))
@@ -56,6 +60,12 @@ def describe_message(
             return translate_line("text", text=build_excerpt(message.text or ""))
         case PhotoMessage():
             return translate_line("photo")
+        case PickMessage(routine_name=str(routine)):
+            return translate_routine_line("pick", routine, restaurant=message.restaurant.name)
+        case PollMessage(routine_name=str(routine)):
+            return translate_routine_line("poll", routine)
+        case RoutineNoticeMessage():
+            return translate_routine_line(message.system_type, message.routine_name)
         case PickMessage():
             key = "dice_pick" if message.pick_decision is PickDecision.DICE else "poll_pick"
             return translate_line(key, restaurant=message.restaurant.name)

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from forkroll.chat.models import Message
 from forkroll.chat.posting import find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode
-from forkroll.membership.access import GroupAccess
+from forkroll.membership.access import GroupAccess, GroupContext
 from forkroll.picks.schemas import PickRequest
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 from forkroll.schemas.messages import (
@@ -29,14 +29,19 @@ def draw_restaurant(
     return random.choice(other_ids or candidate_ids)
 
 
-async def find_previous_pick(access: GroupAccess) -> UUID | None:
-    restaurant = await access.session.scalar(
+async def find_previous_pick(group: GroupContext) -> UUID | None:
+    restaurant = await group.session.scalar(
         select(Message.restaurant)
-        .where(Message.group_id == access.group_id, Message.kind == MessageKind.PICK)
+        .where(Message.group_id == group.group_id, Message.kind == MessageKind.PICK)
         .order_by(Message.sequence_number.desc())
         .limit(1)
     )
     return MessageRestaurant.model_validate(restaurant).id if restaurant else None
+
+
+async def draw_next_pick(group: GroupContext, candidate_ids: Sequence[UUID]) -> Restaurant:
+    picked_id = draw_restaurant(candidate_ids, await find_previous_pick(group), SystemRandom())
+    return await group.session.get_one(Restaurant, picked_id)
 
 
 async def pick_restaurant(access: GroupAccess, request: PickRequest) -> MessageResponse:
@@ -49,9 +54,7 @@ async def pick_restaurant(access: GroupAccess, request: PickRequest) -> MessageR
     if not candidate_ids:
         raise ConflictError(ErrorCode.NO_CANDIDATES, "No saved restaurant is a candidate")
 
-    previous_id = await find_previous_pick(access)
-    picked_id = draw_restaurant(list(candidate_ids), previous_id, SystemRandom())
-    restaurant = await access.session.get_one(Restaurant, picked_id)
+    restaurant = await draw_next_pick(access, list(candidate_ids))
     content = PickContent(
         restaurant=MessageRestaurant.model_validate(restaurant),
         pick_decision=PickDecision.DICE,

@@ -39,6 +39,8 @@ class SystemMessageType(StrEnum):
     PLAN_DECIDED = auto()
     PLAN_CANCELLED = auto()
     PLAN_VISITED = auto()
+    ROUTINE_UNMATCHED = auto()
+    ROUTINE_PAUSED = auto()
 
 
 class PickDecision(StrEnum):
@@ -170,6 +172,8 @@ class PickContent(Schema):
     """The poll's title."""
     plan_id: UUID | None = None
     """The plan that goes to this result. It is null again once that plan no longer does."""
+    routine_name: str | None = None
+    """The routine that posted it, in place of a sender."""
 
 
 class PickMessage(PickContent, MessageBase):
@@ -181,6 +185,8 @@ class PollContent(Schema):
     poll_id: UUID
     text: str | None
     """The poll's title."""
+    routine_name: str | None = None
+    """The routine that posted it, in place of a sender."""
 
 
 class PollMessage(PollContent, MessageBase):
@@ -270,6 +276,18 @@ class PlanMessage(PlanContent, MessageBase):
     pass
 
 
+RoutineNoticeType = Literal[SystemMessageType.ROUTINE_UNMATCHED, SystemMessageType.ROUTINE_PAUSED]
+
+
+class RoutineNoticeContent(SystemContent):
+    system_type: RoutineNoticeType
+    routine_name: str
+
+
+class RoutineNoticeMessage(RoutineNoticeContent, MessageBase):
+    pass
+
+
 MessageContent = (
     TextContent
     | PhotoContent
@@ -281,6 +299,7 @@ MessageContent = (
     | PlacesImportedContent
     | PollCancelledContent
     | PlanContent
+    | RoutineNoticeContent
 )
 SystemMessage = TypeAliasType(
     "SystemMessage",
@@ -290,7 +309,8 @@ SystemMessage = TypeAliasType(
         | RestaurantSavedMessage
         | PlacesImportedMessage
         | PollCancelledMessage
-        | PlanMessage,
+        | PlanMessage
+        | RoutineNoticeMessage,
         Field(discriminator="system_type"),
     ],
 )

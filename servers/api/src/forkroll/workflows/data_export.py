@@ -28,6 +28,7 @@ from forkroll.polls.models import Poll, PollVeto, PollVote
 from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.visits.models import Visit, VisitAttendee
+from forkroll.routines.models import Routine
 
 
 @dataclass(frozen=True)
@@ -157,6 +158,11 @@ SECTIONS = {
             (Membership.group_id == Plan.group_id) & (Membership.user_id == Plan.organizer_id),
         )
         .order_by(Plan.starts_at),
+    ),
+    "routines": ExportSection(
+        Routine.creator_id,
+        # Others can edit every other column, which a former member must not see.
+        select(Routine.id, Routine.group_id, Routine.created_at).order_by(Routine.created_at),
     ),
     "rsvps": ExportSection(
         Rsvp.user_id,

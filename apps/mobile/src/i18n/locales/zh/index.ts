@@ -6,6 +6,7 @@ import common from './common.json';
 import countries from './countries.json';
 import errors from './errors.json';
 import facts from './facts.json';
+import filters from './filters.json';
 import groups from './groups.json';
 import guests from './guests.json';
 import history from './history.json';
@@ -17,6 +18,7 @@ import plan from './plan.json';
 import poll from './poll.json';
 import restaurantDetail from './restaurantDetail.json';
 import restaurants from './restaurants.json';
+import routines from './routines.json';
 import saved from './saved.json';
 import settings from './settings.json';
 import tags from './tags.json';
@@ -30,6 +32,7 @@ export const zh = {
   countries,
   errors,
   facts,
+  filters,
   groups,
   guests,
   history,
@@ -41,6 +44,7 @@ export const zh = {
   poll,
   restaurantDetail,
   restaurants,
+  routines,
   saved,
   settings,
   tags,

@@ -22,6 +22,7 @@ import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { PickMessage } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
+import { getSenderName } from '../../../utils/messageSender';
 import { getFullName } from '../../../utils/restaurantName';
 import { joinDetails } from '../../../utils/text';
 import type { FoldableMessage } from '../list/folding';
@@ -118,7 +119,7 @@ function PickHeader({ message, foldedMessages }: PickCardProps): ReactElement {
   const styles = useStyles();
   const isDice = message.pickDecision === 'dice';
   const title = isDice
-    ? t('card.rolled', { sender: message.senderName ?? t('common:deletedUser') })
+    ? t('card.rolled', { sender: getSenderName(message) ?? t('common:deletedUser') })
     : joinDetails([t('card.voteResult'), message.text]);
 
   return (

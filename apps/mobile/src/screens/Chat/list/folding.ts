@@ -16,7 +16,7 @@ export interface Fold {
 
 function isFoldable(message: MessageResponse): message is MessageResponse & FoldableMessage {
   return (
-    (message.kind === 'pick' && message.pickDecision === 'dice') ||
+    (message.kind === 'pick' && message.pickDecision === 'dice' && !message.routineName) ||
     (message.kind === 'system' && message.systemType === 'restaurant_saved')
   );
 }

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { MessageResponse, PlanMessage } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { getSenderName } from '../../../utils/messageSender';
 import { AVATAR_SIZE } from './bubbleStyles';
 
 interface SenderLineProps {
@@ -25,7 +26,7 @@ function SenderLine({ message, action, style }: SenderLineProps): ReactElement {
   return (
     <View accessible style={[styles.senderLine, style]}>
       <Text variant="micro" color="textSecondary" numberOfLines={1} style={styles.senderName}>
-        {message.senderName ?? t('common:deletedUser')}
+        {getSenderName(message) ?? t('common:deletedUser')}
       </Text>
       <Text variant="micro" color="textSecondary" style={styles.senderDetails}>
         {t(`senderLine.${action ?? 'message'}`, { time })}

@@ -12,6 +12,7 @@ import { FoldedMessages } from '../cards/FoldedMessages';
 import { ImportCard } from '../cards/ImportCard';
 import { PickCard } from '../cards/PickCard';
 import { isPlanMessage, PlanCard } from '../cards/PlanCard';
+import { RoutinesButton } from '../cards/RoutinesButton';
 import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import type { FoldableMessage } from '../list/folding';
 import { PollCard } from '../poll/PollCard';
@@ -150,6 +151,7 @@ function SummaryRow({ message }: { message: MessageResponse }): ReactElement {
       <Text variant="caption" color="textSecondary" align="center">
         {joinDetails([summarizeMessage(message), preventLineBreaks(formatTime(message.createdAt))])}
       </Text>
+      {'routineName' in message && <RoutinesButton groupId={message.groupId} />}
     </WideLayout>
   );
 }

@@ -3,6 +3,7 @@ import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faDice } from '@fortawesome/free-solid-svg-icons/faDice';
 import { faFilter } from '@fortawesome/free-solid-svg-icons/faFilter';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
@@ -22,7 +23,7 @@ import { useTheme } from '../../../theme/useTheme';
 
 /** A split button: one part rolls at once, and the other opens the ways that post no roll. */
 export function PickButton({ groupId }: { groupId: string }): ReactElement {
-  const { t } = useTranslation(['groups', 'pick', 'plan']);
+  const { t } = useTranslation(['groups', 'routines', 'pick', 'plan']);
   const { gradients, radii } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -77,6 +78,11 @@ export function PickButton({ groupId }: { groupId: string }): ReactElement {
             label: t('plan:startWithTime'),
             icon: faCalendarPlus,
             onPress: () => navigation.navigate('CreatePlan', { groupId }),
+          },
+          {
+            label: t('routines:title'),
+            icon: faRepeat,
+            onPress: () => navigation.navigate('Routines', { groupId }),
           },
         ]}
       />

@@ -1,21 +1,22 @@
-import { faArrowDownWideShort } from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
 import { faList } from '@fortawesome/free-solid-svg-icons/faList';
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
+import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FilterSheet } from '../../../components/filter/FilterSheet';
+import { OptionChips } from '../../../components/filter/OptionChips';
 import { SearchField } from '../../../components/form/SearchField';
 import { IconButton } from '../../../components/IconButton';
-import { ActionSheet } from '../../../components/overlay/ActionSheet';
 import { useDevice } from '../../../device/DeviceContext';
+import type { FilterControls } from '../../../hooks/filter/useFilterResult';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { countCriteria } from '../../../utils/filters/criteria';
 import { SORT_ORDERS, type SortOrder } from '../../../utils/sortRestaurants';
 
 interface ListToolbarProps {
-  restaurantCount: number;
-  query: string;
-  onQueryChange(query: string): void;
+  controls: FilterControls;
   sortOrder: SortOrder;
   onSortOrderChange(sortOrder: SortOrder): void;
   isMapVisible: boolean;
@@ -23,37 +24,34 @@ interface ListToolbarProps {
 }
 
 export function ListToolbar({
-  restaurantCount,
-  query,
-  onQueryChange,
+  controls,
   sortOrder,
   onSortOrderChange,
   isMapVisible,
   onMapToggle,
 }: ListToolbarProps): ReactElement {
-  const { t } = useTranslation('restaurants');
+  const { t } = useTranslation(['restaurants', 'filters']);
   const styles = useStyles();
   const { map } = useDevice();
-  const [isSortMenuVisible, setIsSortMenuVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const activeCount = countCriteria(controls.filter);
 
   return (
     <View style={styles.toolbar}>
       <SearchField
-        value={query}
-        onChangeText={onQueryChange}
+        value={controls.filter.searchText}
+        onChangeText={(searchText) => controls.updateFilter({ searchText })}
         label={t('search.label')}
-        placeholder={t('search.placeholder', { count: restaurantCount })}
+        placeholder={t('search.placeholder', { count: controls.matches.length })}
         style={styles.search}
       />
-      {!isMapVisible && (
-        <IconButton
-          icon={faArrowDownWideShort}
-          label={t('sort.title')}
-          variant="accent"
-          shape="square"
-          onPress={() => setIsSortMenuVisible(true)}
-        />
-      )}
+      <IconButton
+        icon={faSliders}
+        label={activeCount > 0 ? t('filters:openActive', { activeCount }) : t('filters:title')}
+        variant={activeCount > 0 ? 'primary' : 'accent'}
+        shape="square"
+        onPress={() => setIsSheetVisible(true)}
+      />
       {map.isAvailable && (
         <IconButton
           icon={isMapVisible ? faList : faMap}
@@ -63,16 +61,21 @@ export function ListToolbar({
           onPress={onMapToggle}
         />
       )}
-      <ActionSheet
-        isVisible={isSortMenuVisible}
-        onClose={() => setIsSortMenuVisible(false)}
-        title={t('sort.title')}
-        actions={SORT_ORDERS.map((option) => ({
-          label: t(`sort.${option}`),
-          isSelected: option === sortOrder,
-          onPress: () => onSortOrderChange(option),
-        }))}
-      />
+      <FilterSheet
+        controls={controls}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {!isMapVisible && (
+          <OptionChips
+            title={t('sort.title')}
+            options={SORT_ORDERS}
+            selectedOptions={[sortOrder]}
+            getLabel={(option) => t(`sort.${option}`)}
+            onToggle={onSortOrderChange}
+          />
+        )}
+      </FilterSheet>
     </View>
   );
 }

@@ -7,23 +7,31 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { formatDistance } from '../../../utils/distance';
-import { NEARBY_RADIUS_METERS } from '../../../utils/restaurantFilter';
 
 interface NoMatchesProps {
-  cause: 'search' | 'filter' | 'nearby';
+  isCausedBySearch: boolean;
+  radiusMeters: number | undefined;
   onReset(): void;
   onAdd(): void;
 }
 
 /** Stays at the top instead of the center, where the search keyboard would cover it. */
-export function NoMatches({ cause, onReset, onAdd }: NoMatchesProps): ReactElement {
+export function NoMatches({
+  isCausedBySearch,
+  radiusMeters,
+  onReset,
+  onAdd,
+}: NoMatchesProps): ReactElement {
   const { t } = useTranslation('restaurants');
+  const filterMessage = radiusMeters
+    ? t('noMatch.nearby', { distance: formatDistance(radiusMeters) })
+    : t('noMatch.filter');
   return (
     <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
       <EmptyState
         icon={faMagnifyingGlass}
         title={t('noMatch.title')}
-        message={t(`noMatch.${cause}`, { distance: formatDistance(NEARBY_RADIUS_METERS) })}
+        message={isCausedBySearch ? t('noMatch.search') : filterMessage}
       >
         <Button label={t('noMatch.reset')} variant="tinted" onPress={onReset} />
         <Button label={t('addRestaurant')} icon={faPlus} variant="text" onPress={onAdd} />

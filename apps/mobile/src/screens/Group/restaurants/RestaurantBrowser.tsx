@@ -3,7 +3,8 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FilterChips } from '../../../components/restaurant/FilterChips';
+import { FilterChips } from '../../../components/filter/FilterChips';
+import { FilterNotice } from '../../../components/filter/FilterNotice';
 import { NoteSheet } from '../../../components/restaurant/NoteSheet';
 import { RestaurantMap } from '../../../components/restaurant/RestaurantMap';
 import { RestaurantRow } from '../../../components/restaurant/RestaurantRow';
@@ -14,6 +15,7 @@ import { useRestaurantSubtitle } from '../../../hooks/restaurant/useRestaurantSu
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { GroupResponse, RestaurantResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { filterRestaurants } from '../../../utils/filters/matching';
 import { type SortOrder, sortRestaurants } from '../../../utils/sortRestaurants';
 import { ListActionBar } from './ListActionBar';
 import { ListToolbar } from './ListToolbar';
@@ -39,8 +41,8 @@ export function RestaurantBrowser({
   const navigation = useNavigation();
   const language = useLanguage();
   const formatSubtitle = useRestaurantSubtitle(groupId);
-  const { filter, matches, previewMatches, updateFilter, clearFilter } =
-    useRestaurantFilter(groupId);
+  const controls = useRestaurantFilter(groupId);
+  const { filter, context, restaurants, matches, clearFilter } = controls;
   const { removeRestaurant, removingId } = useRemoveRestaurant(groupId);
 
   const [sortOrder, setSortOrder] = useState<SortOrder>('newest');
@@ -62,10 +64,10 @@ export function RestaurantBrowser({
 
   function renderResults(): ReactElement {
     if (results.length === 0) {
-      const filterCause = filter.isNearby ? 'nearby' : 'filter';
       return (
         <NoMatches
-          cause={previewMatches({ searchText: '' }).length > 0 ? 'search' : filterCause}
+          isCausedBySearch={filterRestaurants(restaurants, filter, context).length > 0}
+          radiusMeters={filter.radius?.meters}
           onReset={clearFilter}
           onAdd={onAdd}
         />
@@ -109,15 +111,14 @@ export function RestaurantBrowser({
   return (
     <View style={styles.container}>
       <ListToolbar
-        restaurantCount={matches.length}
-        query={filter.searchText}
-        onQueryChange={(searchText) => updateFilter({ searchText })}
+        controls={controls}
         sortOrder={sortOrder}
         onSortOrderChange={setSortOrder}
         isMapVisible={isMapVisible}
         onMapToggle={() => setIsMapVisible(!isMapVisible)}
       />
       <FilterChips groupId={groupId} />
+      <FilterNotice result={controls} style={styles.notice} />
       <View style={styles.results}>{renderResults()}</View>
       <NoteSheet
         groupId={groupId}
@@ -130,5 +131,6 @@ export function RestaurantBrowser({
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   container: { flex: 1 },
+  notice: { paddingHorizontal: spacing.screen },
   results: { flex: 1, marginTop: spacing.xs },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { DayChips } from '../../../components/form/DayChips';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { Separator } from '../../../components/Separator';
 import { Text } from '../../../components/Text';
@@ -14,7 +15,6 @@ import { useCityName } from '../../../hooks/group/useCityName';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { HOLIDAY_INDEX } from '../../../utils/hours/weeklyHours';
 import { type FactsSheetProps, useUpdateFacts } from '../facts/useUpdateFacts';
-import { DayChips } from './DayChips';
 import {
   createDraft,
   EMPTY_SHIFT,

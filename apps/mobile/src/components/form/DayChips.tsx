@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../../../components/Chip';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { useHoursFormatter } from '../../../hooks/restaurant/useHoursFormatter';
-import { HOLIDAY_INDEX, WEEKDAYS } from '../../../utils/hours/weeklyHours';
+import { useHoursFormatter } from '../../hooks/restaurant/useHoursFormatter';
+import { HOLIDAY_INDEX, WEEKDAYS } from '../../utils/hours/weeklyHours';
+import { Chip } from '../Chip';
+import { ChipGroup } from '../ChipGroup';
 
 interface DayChipsProps {
   title: string;
+  /** Indexes of `WeeklyHours`. The default is all of them. */
+  options?: readonly number[];
   days: number[];
   onToggle(day: number, isSelected: boolean): void;
 }
 
-export function DayChips({ title, days, onToggle }: DayChipsProps): ReactElement {
+export function DayChips({
+  title,
+  options = [...WEEKDAYS, HOLIDAY_INDEX],
+  days,
+  onToggle,
+}: DayChipsProps): ReactElement {
   const { formatLongDay, formatShortDay } = useHoursFormatter();
   return (
     <ChipGroup title={title}>
-      {[...WEEKDAYS, HOLIDAY_INDEX].map((day) => (
+      {options.map((day) => (
         <Chip
           key={day}
           label={formatShortDay(day)}

@@ -1,10 +1,10 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { PressableArea } from '../../components/PressableArea';
-import { MAX_FONT_SCALE, Text } from '../../components/Text';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { PressableArea } from '../PressableArea';
+import { MAX_FONT_SCALE, Text } from '../Text';
 
 export interface SlotText {
   caption?: string;
