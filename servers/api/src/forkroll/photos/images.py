@@ -143,7 +143,7 @@ def create_thumbnail(image: Image.Image) -> Image.Image:
         THUMBNAIL_LONG_SIDE_PIXELS / max(image.size),
     )
     width, height = (max(1, round(side * scale)) for side in image.size)
-    return image.resize((width, height), reducing_gap=2)
+    return image.resize((width, height), reducing_gap=1)
 
 
 def encode_blurhash(image: Image.Image) -> str:
