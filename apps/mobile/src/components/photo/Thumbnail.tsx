@@ -21,13 +21,20 @@ export const Thumbnail = memo(function Thumbnail({
   style,
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
-  const { imageProps } = usePhotoImage(photo, size);
+  const { imageProps } = usePhotoImage(photo, 'thumbnail');
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Image {...imageProps} style={StyleSheet.absoluteFill} />
+      {size === 'full' && <FullImage photo={photo} />}
     </View>
   );
 });
+
+/** Lies over the thumbnail, which a list has usually cached. */
+function FullImage({ photo }: { photo: RemotePhoto }): ReactElement {
+  const { imageProps } = usePhotoImage(photo, 'full');
+  return <Image {...imageProps} placeholder={null} style={StyleSheet.absoluteFill} />;
+}
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: colors.surface },
