@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useVisibleCover } from '../hooks/safety/useVisibleCover';
 import type { RestaurantResponse } from '../services/api/generatedApi';
 import { getRestaurantAppearance, type TaggedRestaurant } from '../utils/tags';
 import { EmojiPicture } from './EmojiPicture';
@@ -17,7 +18,8 @@ interface RestaurantTileProps {
 export function RestaurantTile({ restaurant, size = 56 }: RestaurantTileProps): ReactElement {
   const borderRadius = Math.min(size * TILE_RADIUS_RATIO, MAX_RADIUS);
   const style = { width: size, height: size, borderRadius };
-  if (restaurant.cover) return <Thumbnail photo={restaurant.cover} style={style} />;
+  const cover = useVisibleCover(restaurant.cover);
+  if (cover) return <Thumbnail photo={cover} style={style} />;
   return (
     <EmojiPicture
       {...getRestaurantAppearance(restaurant)}

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../components/useAnnouncement';
 import { AddRestaurantScreen } from '../screens/AddRestaurant/AddRestaurantScreen';
 import { AttributionsScreen } from '../screens/Attributions/AttributionsScreen';
+import { BarredUsersScreen } from '../screens/BarredUsers/BarredUsersScreen';
+import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
 import { CopyRestaurantsScreen } from '../screens/CopyRestaurants/CopyRestaurantsScreen';
 import { CreateGroupScreen } from '../screens/CreateGroup/CreateGroupScreen';
 import { CreatePollScreen } from '../screens/CreatePoll/CreatePollScreen';
@@ -14,6 +16,7 @@ import { EditPlanScreen } from '../screens/EditPlan/EditPlanScreen';
 import { EditRestaurantScreen } from '../screens/EditRestaurant/EditRestaurantScreen';
 import { EditRoutineScreen } from '../screens/EditRoutine/EditRoutineScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPassword/ForgotPasswordScreen';
+import { FormerReviewsScreen } from '../screens/FormerReviews/FormerReviewsScreen';
 import { GalleryScreen } from '../screens/Gallery/GalleryScreen';
 import { GroupScreen } from '../screens/Group/GroupScreen';
 import { GroupSettingsScreen } from '../screens/GroupSettings/GroupSettingsScreen';
@@ -104,6 +107,9 @@ export function RootNavigator(): ReactElement {
               component={PlanScreen}
               getId={({ params }) => params.planId}
             />
+            <Stack.Screen name="BarredUsers" component={BarredUsersScreen} />
+            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+            <Stack.Screen name="FormerReviews" component={FormerReviewsScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="Attributions" component={AttributionsScreen} />
           </>

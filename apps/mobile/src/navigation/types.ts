@@ -39,6 +39,9 @@ export type RootStackParamList = {
   CreatePlan: { groupId: string; restaurantId?: string; pickMessageId?: string };
   EditPlan: { groupId: string; planId: string };
   Plan: { groupId: string; planId: string; isRecordingVisit?: boolean };
+  BlockedUsers: undefined;
+  BarredUsers: { groupId: string };
+  FormerReviews: undefined;
   DeleteAccount: undefined;
   Attributions: undefined;
 };

@@ -45,6 +45,7 @@ from forkroll.polls.router import router as polls_router
 from forkroll.realtime.heartbeats import create_heartbeat_batcher
 from forkroll.realtime.hub import SocketHub
 from forkroll.realtime.router import router as realtime_router
+from forkroll.reports.router import router as reports_router
 from forkroll.restaurants.facts.router import router as facts_router
 from forkroll.restaurants.gallery.router import router as gallery_router
 from forkroll.restaurants.reviews.router import router as reviews_router
@@ -81,6 +82,7 @@ ROUTERS = (
     routines_router,
     photos_router,
     moderation_router,
+    reports_router,
     photo_deletion_router,
     gallery_router,
     notifications_router,

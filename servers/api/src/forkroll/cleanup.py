@@ -14,9 +14,11 @@ from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.models import JoinNotice
 from forkroll.notifications.inbox import NOTIFICATION_LIFETIME
 from forkroll.notifications.models import DeviceNotification, NotificationMail
+from forkroll.reports.models import Report
 
 QUEUED_MAIL_LIFETIME = timedelta(days=3)
 JOIN_NOTICE_LIFETIME = timedelta(days=30)
+RESOLVED_REPORT_LIFETIME = timedelta(days=180)
 # After this, a row that was set aside and still exists starts its retries again.
 ROW_FAILURE_LIFETIME = timedelta(days=7)
 DELETION_BATCH_SIZE = 1000
@@ -24,7 +26,7 @@ DELETION_BATCH_SIZE = 1000
 
 def build_expiry_queue(
     id_column: InstrumentedAttribute[Any],
-    time_column: InstrumentedAttribute[datetime],
+    time_column: InstrumentedAttribute[datetime | None],
     lifetime: timedelta = timedelta(0),
 ) -> RowQueue[Any]:
     name = f"{id_column.class_.__tablename__}_expiry"
@@ -36,6 +38,7 @@ EXPIRY_QUEUES = (
     build_expiry_queue(UserSession.id, UserSession.expires_at),
     build_expiry_queue(QueuedMail.id, QueuedMail.created_at, QUEUED_MAIL_LIFETIME),
     build_expiry_queue(JoinNotice.id, JoinNotice.created_at, JOIN_NOTICE_LIFETIME),
+    build_expiry_queue(Report.id, Report.resolved_at, RESOLVED_REPORT_LIFETIME),
     build_expiry_queue(DeviceNotification.id, DeviceNotification.created_at, NOTIFICATION_LIFETIME),
     build_expiry_queue(NotificationMail.id, NotificationMail.created_at, NOTIFICATION_LIFETIME),
 )

@@ -5,28 +5,19 @@ import json
 import sys
 from contextlib import ExitStack
 from pathlib import Path
-from typing import TYPE_CHECKING, Annotated, TypeVar
+from typing import TYPE_CHECKING, Annotated
 
 import typer
-from pydantic import ValidationError
 
-from forkroll.config import DatabaseSettings, Settings
+from forkroll.config import DatabaseSettings, Settings, load_settings
+from forkroll.moderation.commands import accounts_app, reports_app
 
 if TYPE_CHECKING:
     from fastapi import FastAPI
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-
-SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
-
-
-def load_settings(settings_class: type[SettingsType]) -> SettingsType:
-    """Exits with the name of each environment variable that is missing or invalid."""
-    try:
-        return settings_class()
-    except ValidationError as error:
-        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        sys.exit("\n".join(["Invalid environment variables:", *lines]))
+app.add_typer(reports_app, name="reports")
+app.add_typer(accounts_app, name="accounts")
 
 
 def prepare_server_process() -> Settings:

@@ -1,11 +1,13 @@
 """Settings, read from environment variables with the same names in upper case."""
 
+import sys
 from dataclasses import dataclass
 from email.utils import parseaddr
 from pathlib import Path
+from typing import TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import exc, make_url
 
@@ -87,3 +89,15 @@ class Settings(DatabaseSettings):
         sender_name, sender_email = parseaddr(self.mail_from)
         email = self.support_email or sender_email
         return Contact(self.operator_name or sender_name or email, email)
+
+
+SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Exits with the name of each environment variable that is missing or invalid."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("\n".join(["Invalid environment variables:", *lines]))

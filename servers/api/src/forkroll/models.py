@@ -16,6 +16,7 @@ import forkroll.photos.models
 import forkroll.places.models
 import forkroll.plans.models
 import forkroll.polls.models
+import forkroll.reports.models
 import forkroll.restaurants.models
 import forkroll.restaurants.reviews.models
 import forkroll.restaurants.visits.models

@@ -19,6 +19,7 @@ from forkroll.notifications.delivery import deliver_notifications
 from forkroll.notifications.mail_delivery import deliver_notification_mail
 from forkroll.photos.service import delete_expired_photos
 from forkroll.polls.closing import close_due_polls
+from forkroll.reports.mail_delivery import deliver_report_mail
 from forkroll.routines.running import run_due_routines
 from forkroll.workflows.thumbnails import create_thumbnails
 
@@ -31,6 +32,7 @@ JOB_INTERVAL_SECONDS = {
     Job.DELIVER_NOTIFICATIONS: 10,
     Job.DELIVER_NOTIFICATION_MAIL: 30,
     Job.RUN_DUE_ROUTINES: 5,
+    Job.DELIVER_REPORT_MAIL: 60,
     Job.CLOSE_DUE_POLLS: 5,
     Job.CREATE_THUMBNAILS: 60,
     Job.INDEX_MESSAGES: 300,
@@ -51,6 +53,8 @@ async def run_job(
             await deliver_notification_mail(work_factory, settings, dependencies.mailer)
         case Job.RUN_DUE_ROUTINES:
             await run_due_routines(work_factory)
+        case Job.DELIVER_REPORT_MAIL:
+            await deliver_report_mail(work_factory, settings, dependencies.mailer)
         case Job.CLOSE_DUE_POLLS:
             await close_due_polls(work_factory)
         case Job.CREATE_THUMBNAILS:

@@ -7,8 +7,10 @@ import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGroup } from '../../hooks/group/useGroup';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
 import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
+import { useReportSheet } from '../../hooks/safety/useReportSheet';
 import type { GalleryPhotoResponse } from '../../services/api/generatedApi';
 import {
   useDeletePhotoMutation,
@@ -35,6 +37,8 @@ export function PhotoMenu({ groupId, photo }: PhotoMenuProps): ReactElement {
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const userId = useAppSelector(selectUserId);
+  const group = useGroup(groupId);
+  const { listSafetyActions, reportSheet } = useReportSheet(groupId);
   const restaurant = useRestaurant(groupId, photo.restaurantId);
   const [setCover, coverState] = useSetCoverMutation();
   const [detachPhoto, detachmentState] = useDetachPhotoMutation();
@@ -78,7 +82,9 @@ export function PhotoMenu({ groupId, photo }: PhotoMenuProps): ReactElement {
     const onPress = (): void => reportOutcome(detachPhoto(arg), t('menu.detached'));
     actions.push({ label: t('menu.detach'), icon: faLinkSlash, onPress });
   }
-  if (photo.authorId === userId) {
+  const author = { id: photo.authorId, name: photo.authorName };
+  actions.push(...listSafetyActions({ targetType: 'photo', targetId: photoKey }, author));
+  if (photo.authorId === userId || group?.ownerId === userId) {
     const onPress = (): void => void confirmDeletion();
     actions.push({ label: t('menu.delete'), icon: faTrash, isDestructive: true, onPress });
   }
@@ -103,6 +109,7 @@ export function PhotoMenu({ groupId, photo }: PhotoMenuProps): ReactElement {
         request={attachRequest}
         onClose={() => setAttachRequest(null)}
       />
+      {reportSheet}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useVisibleCover } from '../../hooks/safety/useVisibleCover';
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { getRestaurantAppearance, type TaggedRestaurant } from '../../utils/tags';
 import { EmojiPicture } from '../EmojiPicture';
@@ -22,7 +23,8 @@ export function RestaurantCover({
   topInset = 0,
 }: RestaurantCoverProps): ReactElement {
   const style = { height: height + topInset, paddingTop: topInset };
-  if (restaurant?.cover) return <Thumbnail photo={restaurant.cover} size="full" style={style} />;
+  const cover = useVisibleCover(restaurant?.cover);
+  if (cover) return <Thumbnail photo={cover} size="full" style={style} />;
   return (
     <EmojiPicture
       {...(restaurant ? getRestaurantAppearance(restaurant) : UNDECIDED_APPEARANCE)}

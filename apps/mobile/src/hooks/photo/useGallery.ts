@@ -6,6 +6,7 @@ import { useListPhotosQuery } from '../../services/api/photosApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectGalleryUploads, type GalleryUpload } from '../../store/outboxSlice';
 import type { RefetchableQuery } from '../request/usePullToRefresh';
+import { useIsBlocked } from '../safety/useIsBlocked';
 
 const NO_PHOTOS: GalleryPhotoResponse[] = [];
 const EMPTY_QUERY = {
@@ -16,7 +17,7 @@ const EMPTY_QUERY = {
 
 export interface Gallery {
   query: QueryResult<GalleryPhotoResponse[]> & RefetchableQuery;
-  /** Newest first. Empty until `query` has loaded. */
+  /** Newest first, without those of blocked people. Empty until `query` has loaded. */
   photos: GalleryPhotoResponse[];
   /** This user's photos that are uploading or have failed, newest first. */
   uploads: GalleryUpload[];
@@ -32,5 +33,10 @@ export function useGallery(groupId: string, restaurant: RestaurantResponse): Gal
     () => allUploads.filter((upload) => upload.restaurantId === restaurantId).reverse(),
     [allUploads, restaurantId],
   );
-  return { query, photos: query.data ?? NO_PHOTOS, uploads };
+  const isBlocked = useIsBlocked();
+  const photos = useMemo(
+    () => (query.data ?? NO_PHOTOS).filter(({ authorId }) => !isBlocked(authorId)),
+    [isBlocked, query.data],
+  );
+  return { query, photos, uploads };
 }

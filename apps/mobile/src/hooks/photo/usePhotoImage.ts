@@ -15,7 +15,7 @@ const FADE_DURATION_MS = 150;
 const MAX_SIGNATURE_AGE_SECONDS = 60;
 
 /** What every photo in a response has. */
-export type RemotePhoto = CoverResponse;
+export type RemotePhoto = Pick<CoverResponse, 'photoKey' | 'blurhash'>;
 
 export interface PhotoImage {
   /** Undefined until the signature has loaded. */

@@ -2,6 +2,8 @@ import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +21,8 @@ import { RenameRow } from './RenameRow';
 import { useGroupExit } from './useGroupExit';
 
 export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement {
-  const { t } = useTranslation(['groups', 'members', 'errors']);
+  const { t } = useTranslation(['groups', 'members', 'errors', 'safety']);
+  const navigation = useNavigation();
   const [updateGroup] = useUpdateGroupMutation();
   const { transferOwnership, isTransferring } = useTransferOwnership(group.id);
   const { exitGroup: deleteGroup, isExiting: isDeleting } = useGroupExit(group, 'delete');
@@ -63,6 +66,12 @@ export function OwnerSettings({ group }: { group: GroupResponse }): ReactElement
           icon={faUserPlus}
           hue="green"
           {...inviteSwitch}
+        />
+        <SettingsRow
+          label={t('safety:barredList.title')}
+          icon={faUserSlash}
+          hue="red"
+          onPress={() => navigation.navigate('BarredUsers', { groupId: group.id })}
         />
         {hasOtherMembers && (
           <SettingsRow {...transferAction} hue="orange" isLoading={isTransferring} />

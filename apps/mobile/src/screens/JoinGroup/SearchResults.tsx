@@ -1,15 +1,18 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { GroupTile } from '../../components/GroupTile';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
+import { MenuButton } from '../../components/overlay/MenuButton';
 import { QueryState } from '../../components/QueryState';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useCityName } from '../../hooks/group/useCityName';
 import { useGroupSubtitle } from '../../hooks/group/useGroupSubtitle';
+import { useReportSheet } from '../../hooks/safety/useReportSheet';
 import type { CityResponse, GroupPreviewResponse } from '../../services/api/generatedApi';
 import { useSearchGroupsQuery } from '../../services/api/joiningApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -70,19 +73,36 @@ export function SearchResults({
 }
 
 function SearchResult({ group }: { group: GroupPreviewResponse }): ReactElement {
+  const { t } = useTranslation('members');
+  const styles = useStyles();
   const subtitle = useGroupSubtitle(group);
   const joinRequest = useJoinRequest(group);
+  const { listSafetyActions, reportSheet } = useReportSheet(group.id);
   return (
-    <ListRow
-      title={group.name}
-      subtitle={subtitle}
-      leading={<GroupTile groupId={group.id} size={TILE_SIZE} />}
-      action={<JoinButton group={group} joinRequest={joinRequest} size="small" />}
-      hasSeparator
-    />
+    <>
+      <ListRow
+        title={group.name}
+        subtitle={subtitle}
+        leading={<GroupTile groupId={group.id} size={TILE_SIZE} />}
+        action={
+          <View style={styles.actions}>
+            <JoinButton group={group} joinRequest={joinRequest} size="small" />
+            <MenuButton
+              label={t('options', { name: group.name })}
+              title={group.name}
+              actions={listSafetyActions({ targetType: 'group', targetId: group.id })}
+            />
+          </View>
+        }
+        hasSeparator
+      />
+      {reportSheet}
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
+  // The menu's icon, not its touch target, ends at the screen margin.
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   notice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
 }));

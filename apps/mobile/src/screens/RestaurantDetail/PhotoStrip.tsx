@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { TextActionButton } from '../../components/TextActionButton';
 import { useAddPhotos } from '../../hooks/photo/useAddPhotos';
 import { useGallery } from '../../hooks/photo/useGallery';
+import { useVisibleCover } from '../../hooks/safety/useVisibleCover';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 const MAX_TILE_COUNT = 8;
@@ -30,7 +31,8 @@ export function PhotoStrip({ group, restaurant }: GroupRestaurantProps): ReactEl
   const { addPhotos, overlay } = useAddPhotos();
   const [viewedKey, setViewedKey] = useState<string | null>(null);
   const target = { groupId: group.id, restaurantId: restaurant.id };
-  const isEmpty = !restaurant.cover && uploads.length === 0;
+  const cover = useVisibleCover(restaurant.cover);
+  const isEmpty = !cover && photos.length === 0 && uploads.length === 0;
 
   return (
     <View>
@@ -78,9 +80,7 @@ export function PhotoStrip({ group, restaurant }: GroupRestaurantProps): ReactEl
             />
           ))}
           {/* The cover stands in until the list has loaded. "See all" shows a failure. */}
-          {photos.length === 0 && restaurant.cover && (
-            <Thumbnail photo={restaurant.cover} style={styles.tile} />
-          )}
+          {photos.length === 0 && cover && <Thumbnail photo={cover} style={styles.tile} />}
         </ScrollView>
       )}
       {overlay}

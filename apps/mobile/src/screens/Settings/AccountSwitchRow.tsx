@@ -15,6 +15,7 @@ interface AccountSwitchRowProps {
   user: AccountResponse;
   field: SwitchField;
   label: string;
+  description?: string;
   icon: IconDefinition;
   hue: Hue;
 }

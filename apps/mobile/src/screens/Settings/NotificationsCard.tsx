@@ -1,6 +1,7 @@
 import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import type { ReactElement } from 'react';
@@ -26,7 +27,7 @@ const TOGGLES = [
 ] as const;
 
 export function NotificationsCard({ user }: { user: AccountResponse }): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'safety']);
   const { notifications, reminders, foregroundService } = useDevice();
   const dispatch = useAppDispatch();
   const hasInstantNotifications = useAppSelector(selectHasInstantNotifications);
@@ -44,6 +45,14 @@ export function NotificationsCard({ user }: { user: AccountResponse }): ReactEle
           hue={hue}
         />
       ))}
+      <AccountSwitchRow
+        user={user}
+        field="notifyByMail"
+        label={t('safety:mail.label')}
+        description={t('safety:mail.description')}
+        icon={faEnvelope}
+        hue="green"
+      />
       {foregroundService.isAvailable && (
         <SettingsRow
           label={t('notifications.instant')}

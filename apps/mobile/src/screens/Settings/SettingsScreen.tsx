@@ -19,9 +19,10 @@ import { ExitCard } from './ExitCard';
 import { NotificationsCard } from './NotificationsCard';
 import { PreferencesCard } from './PreferencesCard';
 import { ProfileCard } from './ProfileCard';
+import { SafetyCard } from './SafetyCard';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'safety']);
   const styles = useStyles();
   const tabBarHeight = useBottomTabBarHeight();
   const userQuery = useGetAccountQuery();
@@ -49,6 +50,8 @@ export function SettingsScreen(): ReactElement {
               <NotificationsCard user={user} />
               <SectionTitle title={t('account')} />
               <AccountCard user={user} />
+              <SectionTitle title={t('safety:settingsTitle')} />
+              <SafetyCard />
             </>
           )}
         </QueryState>

@@ -49,6 +49,7 @@ export const baseApi = createApi({
   invalidationBehavior: 'immediately',
   tagTypes: [
     'Account',
+    'Bars',
     'GroupList',
     'Invite',
     'InvitedGroup',

@@ -587,6 +587,13 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/reports`,
+        method: 'POST',
+        body: queryArg.createReportRequest,
+      }),
+    }),
     deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/photos/${encodeURIComponent(String(queryArg.photoKey))}`,
@@ -1183,6 +1190,11 @@ export type UnbarUserApiResponse = unknown;
 export type UnbarUserApiArg = {
   userId: string;
   groupId: string;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  groupId: string;
+  createReportRequest: CreateReportRequest;
 };
 export type DeletePhotoApiResponse = unknown;
 export type DeletePhotoApiArg = {
@@ -1921,6 +1933,7 @@ export type EntityChangesPollResponse = {
 export type CoverResponse = {
   photoKey: string;
   blurhash: string | null;
+  authorId: string | null;
 };
 export type RestaurantResponse = {
   /** From 1, the cheapest, to 4. */
@@ -2468,6 +2481,18 @@ export type FormerReviewResponse = {
   writtenOn: string;
   restaurantId: string;
   restaurantName: string;
+};
+export type ReportTargetType =
+  'message' | 'photo' | 'review' | 'tip' | 'member' | 'guest' | 'group';
+export type ReportReason = 'spam' | 'harassment' | 'sexual_or_violent' | 'child_safety' | 'other';
+export type CreateReportRequest = {
+  targetType: ReportTargetType;
+  /** A photo's key, a review's handle, a tip's restaurant id, or the id of anything else. */
+  targetId: string;
+  /** Required for a review. */
+  restaurantId?: string | null;
+  reason: ReportReason;
+  details?: string;
 };
 export type AddPhotosRequest = {
   photoKeys: string[];

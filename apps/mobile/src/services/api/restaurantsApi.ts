@@ -8,7 +8,7 @@ interface GroupArg {
   groupId: string;
 }
 
-const changesRatings = {
+export const changesRatings = {
   invalidatesTags: (_data: unknown, _error: unknown, arg: GroupArg & { restaurantId: string }) =>
     [
       { type: 'Reviews', id: arg.restaurantId },

@@ -50,19 +50,24 @@ async def send_photo(access: GroupAccess, request: SendPhotoRequest) -> MessageR
     return message
 
 
+def authorize_deletion(access: GroupAccess, author_id: UUID | None) -> None:
+    if access.user.id not in (author_id, access.owner_id):
+        raise ForbiddenError(
+            ErrorCode.SENDER_REQUIRED, "The caller is neither the author nor the group's owner"
+        )
+
+
 async def delete_message(access: GroupAccess, message_id: UUID) -> None:
     message = await access.session.get(Message, message_id)
     if message is None or message.group_id != access.group_id:
         raise build_message_not_found_error(message_id)
-    if message.sender_id != access.user.id or message.kind not in BUBBLE_KINDS:
-        raise ForbiddenError(
-            ErrorCode.SENDER_REQUIRED, "Only the sender can delete a text or photo message"
-        )
+    if message.kind not in BUBBLE_KINDS:
+        raise ForbiddenError(ErrorCode.SENDER_REQUIRED, f"A {message.kind} message is permanent")
+    authorize_deletion(access, message.sender_id)
     await erase_message(access, message)
 
 
 async def delete_photo(access: GroupAccess, photo_key: UUID) -> None:
     [photo] = await require_photos(access, [photo_key])
-    if photo.uploader_id != access.user.id:
-        raise ForbiddenError(ErrorCode.SENDER_REQUIRED, "Only its author can delete a photo")
+    authorize_deletion(access, photo.uploader_id)
     await erase_photo(access, photo)

@@ -28,6 +28,7 @@ class Job(StrEnum):
     DELIVER_NOTIFICATIONS = auto()
     DELIVER_NOTIFICATION_MAIL = auto()
     RUN_DUE_ROUTINES = auto()
+    DELIVER_REPORT_MAIL = auto()
     CLOSE_DUE_POLLS = auto()
     CREATE_THUMBNAILS = auto()
     INDEX_MESSAGES = auto()

@@ -45,7 +45,11 @@ LAST_VISITED_ON = select(func.max(Visit.visited_on)).where(Visit.restaurant_id =
 # add 9 KB to the compressed list.
 COVER_BLURHASH = "00" + func.substr(Photo.blurhash, 3, 4, type_=Text)
 COVER = (
-    select(func.json_build_object("photoKey", Photo.key, "blurhash", COVER_BLURHASH))
+    select(
+        func.json_build_object(
+            "photoKey", Photo.key, "blurhash", COVER_BLURHASH, "authorId", Photo.uploader_id
+        )
+    )
     .where(Photo.restaurant_id == Restaurant.id)
     .order_by(Photo.is_cover.desc(), Photo.created_at, Photo.key)
     .limit(1)

@@ -134,6 +134,7 @@ class SetNoteRequest(Schema):
 class CoverResponse(Schema):
     photo_key: UUID
     blurhash: str | None
+    author_id: UUID | None
 
 
 class RestaurantResponse(RestaurantFacts):

@@ -25,6 +25,7 @@ from forkroll.photos.downloads import sign_photo_access
 from forkroll.photos.models import Photo
 from forkroll.plans.models import Plan, Rsvp
 from forkroll.polls.models import Poll, PollVeto, PollVote
+from forkroll.reports.models import Report
 from forkroll.restaurants.models import PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
 from forkroll.restaurants.visits.models import Visit, VisitAttendee
@@ -174,6 +175,12 @@ SECTIONS = {
         .join_from(VisitAttendee, Visit)
         .order_by(Visit.visited_on),
     ),
+    "reports": ExportSection(
+        Report.reporter_id,
+        select(
+            Report.group_id, Report.target_type, Report.reason, Report.details, Report.created_at
+        ).order_by(Report.created_at),
+    ),
     "sessions": ExportSection(UserSession.user_id, select(UserSession.expires_at)),
     "devices": ExportSection(
         DeviceToken.user_id,
@@ -189,6 +196,8 @@ EXEMPT_COLUMNS = (
     Message.subject_id,
     # Listing bars would tell them from blocks, which are never revealed.
     Bar.user_id,
+    # A report about the user could identify its reporter.
+    Report.author_id,
 )
 
 

@@ -19,6 +19,7 @@ import poll from './poll.json';
 import restaurantDetail from './restaurantDetail.json';
 import restaurants from './restaurants.json';
 import routines from './routines.json';
+import safety from './safety.json';
 import saved from './saved.json';
 import settings from './settings.json';
 import tags from './tags.json';
@@ -45,6 +46,7 @@ export const zh = {
   restaurantDetail,
   restaurants,
   routines,
+  safety,
   saved,
   settings,
   tags,

@@ -23,6 +23,7 @@ import {
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { joinDetails } from '../../../utils/text';
 import { ApproveAllButton } from './ApproveAllButton';
+import { RequestMenu } from './RequestMenu';
 
 interface JoinRequestsProps {
   group: GroupResponse;
@@ -99,6 +100,7 @@ function JoinRequestCard({ groupId, request, index }: JoinRequestCardProps): Rea
           t(`requests.source.${request.source}`),
         ])}
         leading={<Avatar id={request.userId} name={name} />}
+        action={<RequestMenu groupId={groupId} request={request} />}
         isInset={false}
       />
       <View style={styles.actions}>

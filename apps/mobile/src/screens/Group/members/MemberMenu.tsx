@@ -1,72 +1,61 @@
 import { faCrown } from '@fortawesome/free-solid-svg-icons/faCrown';
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faUserMinus } from '@fortawesome/free-solid-svg-icons/faUserMinus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../components/IconButton';
-import { ActionSheet } from '../../../components/overlay/ActionSheet';
-import { useConfirm } from '../../../components/overlay/DialogProvider';
-import { useToast } from '../../../components/overlay/ToastProvider';
+import { MenuButton } from '../../../components/overlay/MenuButton';
+import { useIsOwner } from '../../../hooks/group/useIsOwner';
 import { useTransferOwnership } from '../../../hooks/group/useTransferOwnership';
-import { useErrorToast } from '../../../hooks/request/useErrorToast';
-import type { MemberResponse } from '../../../services/api/generatedApi';
+import { useConfirmedRequest } from '../../../hooks/request/useConfirmedRequest';
+import { useBarAction } from '../../../hooks/safety/useBarAction';
+import { useReportSheet } from '../../../hooks/safety/useReportSheet';
+import type { GroupResponse, MemberResponse } from '../../../services/api/generatedApi';
 import { useRemoveMemberMutation } from '../../../services/api/groupsApi';
 
-/** The owner's actions on another member. */
-export function MemberMenu({
-  groupId,
-  member,
-}: {
-  groupId: string;
+interface MemberMenuProps {
+  group: GroupResponse;
   member: MemberResponse;
-}): ReactElement {
-  const { t } = useTranslation('members');
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
-  const { transferOwnership, isTransferring } = useTransferOwnership(groupId);
-  const [sendRemoval, { isLoading: isRemoving }] = useRemoveMemberMutation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const name = member.displayName;
+}
 
-  async function removeMember(): Promise<void> {
-    const isConfirmed = await confirm({
+/** The actions on another member. */
+export function MemberMenu({ group, member }: MemberMenuProps): ReactElement {
+  const { t } = useTranslation('members');
+  const isOwner = useIsOwner(group);
+  const sendConfirmed = useConfirmedRequest();
+  const { listSafetyActions, reportSheet } = useReportSheet(group.id);
+  const { transferOwnership, isTransferring } = useTransferOwnership(group.id);
+  const [sendRemoval, { isLoading: isRemoving }] = useRemoveMemberMutation();
+  const barAction = useBarAction(group.id, member, 'member');
+  const { userId: id, displayName: name } = member;
+
+  const removeMember = (): void =>
+    void sendConfirmed({
       title: t('remove.title', { name }),
       message: t('remove.message'),
       confirmLabel: t('remove.confirm'),
       icon: faUserMinus,
       isDestructive: true,
+      send: () => sendRemoval({ groupId: group.id, userId: id }),
+      successMessage: t('remove.done', { name }),
     });
-    if (!isConfirmed) return;
-    const { error } = await sendRemoval({ groupId, userId: member.userId });
-    if (error) showErrorToast(error);
-    else showToast({ message: t('remove.done', { name }) });
-  }
+
+  const safetyActions = listSafetyActions({ targetType: 'member', targetId: id }, { id, name });
+  const ownerActions = [
+    { label: t('transfer.action'), icon: faCrown, onPress: () => transferOwnership(member) },
+    ...safetyActions,
+    { label: t('remove.action'), icon: faUserMinus, isDestructive: true, onPress: removeMember },
+    barAction,
+  ];
 
   return (
     <>
-      <IconButton
-        variant="plain"
-        icon={faEllipsis}
+      <MenuButton
         label={t('options', { name })}
-        isLoading={isRemoving || isTransferring}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <ActionSheet
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
         title={name}
-        actions={[
-          { label: t('transfer.action'), icon: faCrown, onPress: () => transferOwnership(member) },
-          {
-            label: t('remove.action'),
-            icon: faUserMinus,
-            isDestructive: true,
-            onPress: removeMember,
-          },
-        ]}
+        actions={isOwner ? ownerActions : safetyActions}
+        isLoading={isRemoving || isTransferring}
       />
+      {reportSheet}
     </>
   );
 }

@@ -18,6 +18,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useIsOwner } from '../../../hooks/group/useIsOwner';
 import { usePullToRefresh } from '../../../hooks/request/usePullToRefresh';
+import { useIsBlocked } from '../../../hooks/safety/useIsBlocked';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { GroupResponse, MemberResponse } from '../../../services/api/generatedApi';
 import { useListMembersQuery } from '../../../services/api/groupsApi';
@@ -25,11 +26,12 @@ import { useListJoinRequestsQuery } from '../../../services/api/joiningApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { joinDetails } from '../../../utils/text';
 import { JoinRequests } from './JoinRequests';
 import { MemberMenu } from './MemberMenu';
 
 export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
-  const { t } = useTranslation(['members', 'groups', 'common']);
+  const { t } = useTranslation(['members', 'groups', 'common', 'safety']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -37,6 +39,7 @@ export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
   const userId = useAppSelector(selectUserId);
   const isOwner = useIsOwner(group);
   const canInvite = isOwner || group.canMembersInvite;
+  const isBlocked = useIsBlocked();
   const membersQuery = useListMembersQuery({ groupId: group.id });
   const requestsQuery = useListJoinRequestsQuery({ groupId: group.id }, { skip: !isOwner });
   const pullToRefresh = usePullToRefresh(membersQuery, ...(isOwner ? [requestsQuery] : []));
@@ -61,12 +64,15 @@ export function MembersTab({ group }: { group: GroupResponse }): ReactElement {
     return (
       <ListRow
         title={isCurrentUser ? t('you', { name }) : name}
-        subtitle={t('joined', { date: formatShortDate(member.joinedAt) })}
+        subtitle={joinDetails([
+          isBlocked(member.userId) && t('safety:blocked.label'),
+          t('joined', { date: formatShortDate(member.joinedAt) }),
+        ])}
         leading={<Avatar id={member.userId} name={name} />}
         trailing={
           member.userId === group.ownerId && <StatusPill label={t('common:owner')} icon={faCrown} />
         }
-        action={isOwner && !isCurrentUser && <MemberMenu groupId={group.id} member={member} />}
+        action={!isCurrentUser && <MemberMenu group={group} member={member} />}
       />
     );
   }

@@ -8,9 +8,12 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { useConfirm } from '../../../components/overlay/DialogProvider';
+import { MenuButton } from '../../../components/overlay/MenuButton';
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
 import { Text } from '../../../components/Text';
 import { useErrorToast } from '../../../hooks/request/useErrorToast';
+import { useIsBlocked } from '../../../hooks/safety/useIsBlocked';
+import { useReportSheet } from '../../../hooks/safety/useReportSheet';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -19,8 +22,11 @@ import { useUpdateFacts } from './useUpdateFacts';
 
 /** Names the saver, with their tip. Unlike the private note, it has a face and no lock. */
 export function SaverTip(props: GroupRestaurantProps): ReactElement | null {
-  const { addedById, addedByName, canManage, tip } = props.restaurant;
-  const { t } = useTranslation(['facts', 'restaurantDetail', 'common']);
+  const { id, addedById, addedByName, canManage } = props.restaurant;
+  const isBlocked = useIsBlocked();
+  const tip = isBlocked(addedById) ? null : props.restaurant.tip;
+  const { listSafetyActions, reportSheet } = useReportSheet(props.group.id);
+  const { t } = useTranslation(['facts', 'restaurantDetail', 'common', 'safety']);
   const styles = useStyles();
   const confirm = useConfirm();
   const showErrorToast = useErrorToast();
@@ -43,6 +49,17 @@ export function SaverTip(props: GroupRestaurantProps): ReactElement | null {
     if (isConfirmed) await updateFacts({ tip: null }).catch(showErrorToast);
   }
 
+  const author = { id: addedById, name: addedByName };
+  const actions = listSafetyActions({ targetType: 'tip', targetId: id }, author);
+  if (canManage) {
+    actions.push({
+      label: t('tip.delete'),
+      icon: faTrash,
+      isDestructive: true,
+      onPress: deleteTip,
+    });
+  }
+
   return (
     <View style={styles.row}>
       <Avatar id={addedById} name={name} size={32} />
@@ -62,14 +79,8 @@ export function SaverTip(props: GroupRestaurantProps): ReactElement | null {
       {isSaver && tip && (
         <IconButton icon={faPen} label={t('tip.edit')} variant="plain" onPress={openEditor} />
       )}
-      {!isSaver && canManage && tip && (
-        <IconButton
-          icon={faTrash}
-          label={t('tip.delete')}
-          variant="plain"
-          onPress={() => void deleteTip()}
-        />
-      )}
+      {!isSaver && tip && <MenuButton label={t('safety:tip.options')} actions={actions} />}
+      {reportSheet}
       <TipSheet {...sheetProps} />
     </View>
   );

@@ -90,9 +90,8 @@ export function ReviewsSection({
       )}
       {otherReviews.length > 0 && (
         <View role="list">
-          {/* A review has no id, because an id could identify its author. */}
-          {otherReviews.map((review, index) => (
-            <ReviewRow key={index} review={review} />
+          {otherReviews.map((review) => (
+            <ReviewRow key={review.handle} group={group} restaurant={restaurant} review={review} />
           ))}
         </View>
       )}
