@@ -7,10 +7,14 @@ import { getButton } from '../support/account';
 import { callApi, sendMessage, type TestUser } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { createPoll, getOption, getPickedName, setVotes } from '../support/deciding';
+import { getPlaceRow } from '../support/detail';
 import { getGroupCard, openGroup } from '../support/groups';
+import { getVisitCard } from '../support/history';
+import { createPlan, setRsvp } from '../support/plans';
 import { expect, test } from '../support/test';
 
 const OPTION_NAMES = ['Forno Piccolo', '鮨 しおさい', 'Green Table'] as const;
+const PLANNED_NAME = '麺屋 こはる';
 
 /** The seed's own groups have fixed ids and therefore fixed icons, unlike `createSampleData`. */
 async function signInSeedUser(key: string): Promise<TestUser> {
@@ -25,19 +29,19 @@ test('the screens of docs/screenshots.png', async ({ openApp, t }, { project }) 
   const [kenji, yuna] = [await signInSeedUser('kenji'), await signInSeedUser('yuna')];
   const { groups } = await callApi<GroupListResponse>(mei, 'GET', '/groups');
   const group = groups.find(({ name }) => name === 'Friday Ramen Club')!;
-  const { page } = await openApp(mei);
-  await expect(getGroupCard(page, group)).toBeVisible();
-  await captureScreen(page, 'groups');
-  await openGroup(page, group);
-  await expect(page.getByText(OPTION_NAMES[0])).toBeVisible();
-  await captureScreen(page, 'restaurants');
-  await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
-  await expect(page.getByRole('article').first()).toBeAttached();
-  await captureScreen(page, 'chat');
-
   const path = `/groups/${group.id}/restaurants`;
   const restaurants = await callApi<RestaurantResponse[]>(mei, 'GET', path);
   const options = OPTION_NAMES.map((name) => restaurants.find((item) => item.name === name)!);
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+  await expect(getPlaceRow(page, PLANNED_NAME)).toBeVisible();
+  await captureScreen(page, 'restaurants');
+  await getButton(page, t('history:title')).click();
+  await expect(getVisitCard(page, '蜀香楼').first()).toBeVisible();
+  await captureScreen(page, 'history');
+  await getButton(page, t('common:back')).click();
+
+  await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
   await sendMessage(yuna, group, 'Same again on Saturday?');
   await sendMessage(mei, group, 'Anything but ramen');
   await sendMessage(kenji, group, 'Then we vote');
@@ -52,4 +56,12 @@ test('the screens of docs/screenshots.png', async ({ openApp, t }, { project }) 
   await getButton(page, t('groups:pick')).click();
   await expect(getPickedName(page)).toBeVisible();
   await captureScreen(page, 'pick');
+
+  const restaurantId = restaurants.find(({ name }) => name === PLANNED_NAME)!.id;
+  const plan = await createPlan(mei, group, { restaurantId });
+  for (const user of [kenji, yuna]) await setRsvp(user, plan, 'going');
+  await getButton(page, t('common:close')).click();
+  await getButton(page, t('common:back')).click();
+  await expect(getGroupCard(page, group).last()).toBeVisible();
+  await captureScreen(page, 'groups');
 });

@@ -1,11 +1,13 @@
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { useTheme } from '../theme/useTheme';
+import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { ActionSheet, type SheetAction } from './overlay/ActionSheet';
 import { ScreenHeader } from './ScreenHeader';
@@ -13,6 +15,8 @@ import { ScreenHeader } from './ScreenHeader';
 interface FloatingHeaderProps {
   title: string;
   isOpaque: boolean;
+  /** Whether the picture is a photo, which needs a scrim to keep the status bar legible. */
+  hasPhoto: boolean;
   /** The menu, whose button is hidden if it is empty. */
   actions: SheetAction[];
   /** Whether one of `actions` is running. */
@@ -23,6 +27,7 @@ interface FloatingHeaderProps {
 export function FloatingHeader({
   title,
   isOpaque,
+  hasPhoto,
   actions,
   isLoading,
 }: FloatingHeaderProps): ReactElement {
@@ -30,10 +35,18 @@ export function FloatingHeader({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { gradients } = useTheme();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (
     <View style={[styles.header, isOpaque && styles.opaque, { paddingTop: insets.top }]}>
+      {hasPhoto && !isOpaque && (
+        <>
+          <Gradient colors={gradients.scrim} direction="vertical" />
+          {isFocused && <StatusBar barStyle="light-content" />}
+        </>
+      )}
       <ScreenHeader
         title={isOpaque ? title : undefined}
         tone={isOpaque ? 'default' : 'floating'}

@@ -86,9 +86,10 @@ export type Hue = (typeof HUES)[number];
 
 export type GradientColors = readonly [from: string, to: string];
 
-export const gradients: Record<Hue | 'brand' | 'pick', GradientColors> = {
+export const gradients: Record<Hue | 'brand' | 'pick' | 'scrim', GradientColors> = {
   brand: ['#0A6CF0', '#5856D6'],
   pick: ['#0A6CF0', '#5145D4'],
+  scrim: ['#0000008C', '#00000000'],
   orange: ['#FFB340', '#FF7A1A'],
   red: ['#FF7B6B', '#F0383B'],
   teal: ['#4FD1C5', '#0E9F9A'],

@@ -50,7 +50,7 @@ export function PlanDetail({
 
   return (
     <Screen edges={[]}>
-      <PlanHeader {...props} isOpaque={isScrolled} />
+      <PlanHeader {...props} isOpaque={isScrolled} hasPhoto={Boolean(saved?.cover)} />
       <ScrollView
         refreshControl={<RefreshControl {...refreshProps} progressViewOffset={insets.top} />}
         scrollEventThrottle={32}

@@ -14,8 +14,8 @@ import { useCancelPlanMutation } from '../../services/api/plansApi';
 export function PlanHeader({
   group,
   plan,
-  isOpaque,
-}: GroupPlanProps & { isOpaque: boolean }): ReactElement {
+  ...headerProps
+}: GroupPlanProps & { isOpaque: boolean; hasPhoto: boolean }): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -53,7 +53,7 @@ export function PlanHeader({
   return (
     <FloatingHeader
       title={getTitle(plan)}
-      isOpaque={isOpaque}
+      {...headerProps}
       actions={plan.canManage && plan.status === 'scheduled' ? actions : []}
       isLoading={isLoading}
     />

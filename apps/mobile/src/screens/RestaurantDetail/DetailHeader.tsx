@@ -47,6 +47,7 @@ export function DetailHeader({
       <FloatingHeader
         title={restaurant.name}
         isOpaque={isOpaque}
+        hasPhoto={Boolean(restaurant.cover)}
         actions={restaurant.canManage ? [editAction, copyAction, removeAction] : [copyAction]}
         isLoading={isRemoving}
       />

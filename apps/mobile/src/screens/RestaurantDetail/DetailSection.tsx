@@ -14,7 +14,7 @@ export function DetailSection({ title, children }: DetailSectionProps): ReactEle
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="cardTitle">
+      <Text role="heading" variant="rowTitle">
         {title}
       </Text>
       {children}

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { PlanButton } from '../../components/plan/PlanButton';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
-import { RestaurantCover } from '../../components/restaurant/RestaurantCover';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import type { ReviewDraft } from '../../components/restaurant/ReviewSheet';
 import { Screen } from '../../components/Screen';
@@ -17,6 +16,7 @@ import { useCurrentMinute } from '../../hooks/time/useCurrentMinute';
 import { useListReviewsQuery, useListVisitsQuery } from '../../services/api/restaurantsApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { getPlanPhase } from '../../utils/plans/agenda';
+import { DetailCover } from './DetailCover';
 import { DetailHeader, type DetailMenuProps } from './DetailHeader';
 import { DetailSection } from './DetailSection';
 import { ActionTiles } from './facts/ActionTiles';
@@ -74,7 +74,7 @@ export function RestaurantDetail({
         }
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <RestaurantCover restaurant={restaurant} height={coverHeight} topInset={insets.top} />
+        <DetailCover {...sectionProps} height={coverHeight} />
         <OfflineBanner />
         <View style={styles.content}>
           <DetailHeading {...sectionProps} />
