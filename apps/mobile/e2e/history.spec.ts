@@ -21,7 +21,10 @@ test('a member adds a visit of last year, with who came', async ({ scenario, ope
   await expect(getVisitCard(page, RESTAURANT_NAME)).toContainText(/ 15, \d{4} · 2\swent/);
 });
 
-test('rating shows the small-group notice and ends the invitation', async ({ scenario, openApp }) => {
+test('rating shows the small-group notice and ends the invitation', async ({
+  scenario,
+  openApp,
+}) => {
   const { mei, group, restaurant } = scenario;
   await addVisit(mei, restaurant, '2024-05-01', [mei]);
   const { page } = await openApp(mei);
