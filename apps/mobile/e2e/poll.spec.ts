@@ -137,7 +137,7 @@ test('a poll with chosen options, a title and a deadline opens in the chat', asy
   await getButton(page, 'Start the vote').click();
 
   await expect(page.getByRole('heading', { name: 'Friday dinner' })).toBeVisible();
-  await expect(page.getByText(/^1[45] min left$/)).toBeVisible();
+  await expect(getMessageList(page).getByText(/^1[45] min left$/)).toBeVisible();
   await expect(page.getByRole('checkbox')).toContainText([PIZZA, RAMEN]);
 });
 

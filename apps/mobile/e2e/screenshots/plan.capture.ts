@@ -147,7 +147,7 @@ test('a plan whose place a vote chooses', async ({ openApp, t }) => {
   await restore();
   const release = await phone.holdRequests('GET /groups/*/plans/*');
   await getButton(page, t('common:retry')).click();
-  await captureScreen(page, 'loading');
+  await captureScreen(page, 'retrying');
   await release();
   await expect(getButton(page, t('poll:start'))).toBeVisible();
   await captureScreen(page, 'undecided');
@@ -156,4 +156,14 @@ test('a plan whose place a vote chooses', async ({ openApp, t }) => {
   await expect(page.getByRole('heading', { name: t('plan:voting') })).toBeVisible();
   await expect(page.getByRole('status')).toHaveCount(0);
   await captureScreen(page, 'voting');
+});
+
+test('a plan that is loading', async ({ openApp, t }) => {
+  const mei = await createUser('Mei');
+  await createPlan(mei, await createGroup(mei));
+  const { page } = await openApp(mei, {
+    beforeLaunch: (phone) => phone.holdRequests('GET /groups/*/plans/*'),
+  });
+  await page.getByRole('button', { name: t('plan:undecided') }).click();
+  await captureScreen(page, 'loading');
 });
