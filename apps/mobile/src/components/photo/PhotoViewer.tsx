@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import type { GalleryPhotoResponse } from '../../services/api/generatedApi';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { MediaHeader, MediaOverlay } from './MediaOverlay';
 import { PhotoMenu } from './PhotoMenu';
 import { PhotoPager } from './PhotoPager';
@@ -52,7 +52,10 @@ function ViewerContent({ groupId, photos, initialKey, onClose }: PhotoViewerProp
     <>
       <MediaHeader
         title={photo.authorName ?? t('deletedUser')}
-        subtitle={joinDetails([formatDayLabel(photo.createdAt), formatTime(photo.createdAt)])}
+        subtitle={joinDetails([
+          formatDayLabel(photo.createdAt),
+          preventLineBreaks(formatTime(photo.createdAt)),
+        ])}
         right={<PhotoMenu key={photo.photoKey} groupId={groupId} photo={photo} />}
       />
       <PhotoPager photos={photos} index={index} onIndexChange={selectIndex} onDismiss={onClose} />
