@@ -8,12 +8,12 @@ import {
   sendNumberedMessages,
   submitText,
 } from './support/chat';
+import { openGroup } from './support/groups';
 import { expect, test } from './support/test';
 
 async function openChat(openApp, user, group) {
   const { page } = await openApp(user);
-  await page.getByRole('button', { name: group.name }).click();
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openGroup(page, group, 'Chat');
   return page;
 }
 

@@ -2,14 +2,10 @@ import { getButton } from '../support/account';
 import { callApi, createSampleData, sendMessage } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { getBubble, pressAndHold } from '../support/chat';
+import { openGroup } from '../support/groups';
 import { expect, test } from '../support/test';
 
 const REPLY_TEXT = 'Five minutes from the west exit';
-
-async function openChat(page, t, group) {
-  await page.getByRole('button', { name: group.name }).first().click();
-  await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
-}
 
 test('replies, reactions, mentions and search', async ({ openApp, t }) => {
   const { users, groups } = await createSampleData();
@@ -22,7 +18,7 @@ test('replies, reactions, mentions and search', async ({ openApp, t }) => {
   await callApi(users.alex, 'PUT', `${path}/${id}/reaction`, { emoji: '😂', isSelected: true });
   const phone = await openApp(users.mei);
   const { page } = phone;
-  await openChat(page, t, group);
+  await openGroup(page, group, t('groups:tabs.chat'));
   await expect(getBubble(page, text)).toBeInViewport();
   await captureScreen(page, 'reply');
 
@@ -69,7 +65,7 @@ test('muting', async ({ openApp, t }) => {
   const group = groups['Office Lunch'];
   await sendMessage(users.kenji, group, 'Lunch at 12?');
   const { page } = await openApp(users.mei);
-  await page.getByRole('button', { name: group.name }).first().click();
+  await openGroup(page, group);
   await getButton(page, t('groups:openSettings', { name: group.name })).click();
   await getButton(page, t('chat:mute.title')).click();
   await captureScreen(page, 'mute-choices');

@@ -11,12 +11,7 @@ import { toApiError } from '../../services/api/apiError';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { updateChatHistory, useGetChatQuery } from '../../services/api/messagesApi';
 import { restaurantsApi } from '../../services/api/restaurantsApi';
-import {
-  findMessage,
-  getNewestSequenceNumber,
-  trimHistory,
-  type ChatHistory,
-} from '../../services/chat/chatHistory';
+import { findMessage, trimHistory, type ChatHistory } from '../../services/chat/chatHistory';
 import { WITHOUT_REFETCH } from '../../services/feed/feedQueries';
 import { syncGroup } from '../../services/feed/syncGroup';
 import { useChatPresence } from '../../services/realtime/useChatPresence';
@@ -33,7 +28,6 @@ import { MessageActionSheet } from './MessageActionSheet';
 import { ChatPhotoViewer } from './photos/ChatPhotoViewer';
 import { ReactionsSheet } from './reactions/ReactionsSheet';
 import type { ActionTarget, RowHandlers, ViewedPhoto } from './rows/MessageRow';
-import { ChatSearch } from './search/ChatSearch';
 import { useBubbleMessage } from './useBubbleMessage';
 
 interface ChatTabProps {
@@ -93,9 +87,6 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
         <QueryState query={chatQuery} skeleton={<ChatSkeleton />}>
           {renderList}
         </QueryState>
-        {history && getNewestSequenceNumber(history) > 0 && (
-          <ChatSearch groupId={groupId} onSelect={showMessage} />
-        )}
       </View>
       {history && hasRefreshFailed && (
         <InlineAlert
@@ -105,7 +96,9 @@ export function ChatTab({ group, isVisible }: ChatTabProps): ReactElement {
           style={styles.alert}
         />
       )}
-      {history && <Composer groupId={groupId} onSent={jump.showLatest} />}
+      {history && (
+        <Composer groupId={groupId} onSent={jump.showLatest} onShowMessage={showMessage} />
+      )}
       <MessageActionSheet
         groupId={groupId}
         target={actionTarget}

@@ -60,10 +60,11 @@ export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
           group={group}
           subtitle={subtitle}
           trailing={
-            <View style={styles.line}>
-              {isMuted && <Icon icon={faBellSlash} size={14} color="textSecondary" />}
+            isMuted && unreadCount === 0 ? (
+              <Icon icon={faBellSlash} size={14} color="textSecondary" />
+            ) : (
               <CountBadge count={unreadCount} isMuted={isMuted} />
-            </View>
+            )
           }
         />
         <Separator />

@@ -21,6 +21,7 @@ import { countCharacters, isBlank } from '../../../utils/text';
 import { findEditEnd, findMentionQuery, insertMention } from '../mentions/mentionQuery';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { ReplyBar } from '../replies/ReplyBar';
+import { ChatSearch } from '../search/ChatSearch';
 import { AttachmentButton } from './AttachmentButton';
 
 const MAX_LENGTH = LIMITS.SendTextRequest.text.maxLength;
@@ -29,9 +30,10 @@ const MAX_INPUT_HEIGHT = 132;
 interface ComposerProps {
   groupId: string;
   onSent(): void;
+  onShowMessage(sequenceNumber: number): void;
 }
 
-export function Composer({ groupId, onSent }: ComposerProps): ReactElement {
+export function Composer({ groupId, onSent, onShowMessage }: ComposerProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -79,7 +81,10 @@ export function Composer({ groupId, onSent }: ComposerProps): ReactElement {
       {replyTarget && <ReplyBar groupId={groupId} sequenceNumber={replyTarget.sequenceNumber} />}
       {characterCount >= MAX_LENGTH * COUNTER_THRESHOLD && <Counter count={characterCount} />}
       <View style={styles.controls}>
-        <AttachmentButton groupId={groupId} onSent={onSent} />
+        <View style={styles.tools}>
+          <AttachmentButton groupId={groupId} onSent={onSent} />
+          <ChatSearch groupId={groupId} onSelect={onShowMessage} />
+        </View>
         <BaseTextInput
           ref={inputRef}
           label={t('composer.label')}
@@ -138,6 +143,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingHorizontal: 10,
     paddingVertical: 6,
   },
+  tools: { flexDirection: 'row' },
   input: {
     minHeight: 44,
     maxHeight: MAX_INPUT_HEIGHT,

@@ -20,6 +20,8 @@ import type { MessageJump } from './useMessageJump';
 import { useVisibleMessages } from './useVisibleMessages';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
+/** Leaves room above the anchor for what led up to it. */
+const ANCHOR_POSITION = { viewOffset: -120 };
 
 const NO_OUTGOING_MESSAGES: OutgoingMessage[] = [];
 
@@ -102,11 +104,6 @@ export function MessageList({
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated });
   }
 
-  function showStartPosition(): void {
-    if (anchorIndex === undefined) followEnd(false);
-    else void listRef.current?.scrollToIndex({ index: anchorIndex, viewPosition: 0.5 });
-  }
-
   if (rows.length === 0) return <EmptyChat group={group} visibleMessages={visibleMessages} />;
 
   return (
@@ -126,13 +123,14 @@ export function MessageList({
         ListHeaderComponent={<HistoryHeader visibleMessages={visibleMessages} />}
         ListFooterComponent={excerpt?.gap?.footer}
         initialScrollIndex={anchorIndex}
+        initialScrollIndexParams={anchorIndex === undefined ? undefined : ANCHOR_POSITION}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
         onScrollEndDrag={onScrollEndDrag}
-        onLoad={showStartPosition}
+        onLoad={() => followEnd(false)}
         onEndReached={excerpt?.gap?.showLater}
         // A detached list runs no animation.
         onContentSizeChange={() => followEnd(isVisible)}

@@ -1,5 +1,5 @@
 import { createTestMessage } from '../../../../dev/testing/createTestMessage';
-import { buildChatRows } from './chatRows';
+import { buildChatRows, findRowIndex } from './chatRows';
 
 const buildRows = (messages, source = {}) =>
   buildChatRows({ messages, outgoingMessages: [], pageStartIds: [], ...source });
@@ -37,4 +37,11 @@ test('an outgoing message that is already in the chat has no second row', () => 
   const outgoing = { clientMessageId: 'client-1', createdAt: message.createdAt };
 
   expect(buildRows([message], { outgoingMessages: [outgoing] })).toHaveLength(1);
+});
+
+test('a folded message is found in the row of its fold', () => {
+  const roll = { kind: 'pick', pickDecision: 'dice' };
+  const rows = buildRows([{}, roll, roll].map((item, index) => createTestMessage(index + 1, item)));
+
+  expect(findRowIndex(rows, 2)).toBe(1);
 });

@@ -16,7 +16,7 @@ interface ChatSearchProps {
   onSelect(sequenceNumber: number): void;
 }
 
-/** A button over the chat, and its sheet. The text stays, so the next result is two taps away. */
+/** A button and its sheet. The text stays, so the next result is two taps away. */
 export function ChatSearch({ groupId, onSelect }: ChatSearchProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
@@ -38,9 +38,8 @@ export function ChatSearch({ groupId, onSelect }: ChatSearchProps): ReactElement
       <IconButton
         icon={faMagnifyingGlass}
         label={t('search.title')}
-        variant="floating"
+        variant="accent"
         onPress={() => setIsOpen(true)}
-        style={styles.button}
       />
       <Sheet isVisible={isOpen} title={t('search.title')} isScrollable={false} onClose={closeSheet}>
         <SearchField
@@ -61,6 +60,5 @@ export function ChatSearch({ groupId, onSelect }: ChatSearchProps): ReactElement
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  button: { position: 'absolute', top: spacing.sm, right: spacing.screen - spacing.xxs },
   field: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
 }));
