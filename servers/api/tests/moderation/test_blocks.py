@@ -35,6 +35,21 @@ async def test_blocked_user_causes_no_notification(server, group, blocker, membe
     assert await server.deliver_pushes(blocker) == []
 
 
+async def test_blocked_users_reply_and_mention_cause_no_notification(
+    server, group, blocker, member
+):
+    message = await group.send_text(blocker)
+
+    await member.post(
+        f"{group.path}/messages",
+        text="@Mei hello",
+        replyToId=message["id"],
+        clientMessageId=create_id(),
+    )
+
+    assert await server.deliver_pushes(blocker) == []
+
+
 async def test_other_members_are_still_notified(server, group, blocker, member, non_member):
     await group.add_member(non_member)
     await non_member.register_device()

@@ -182,6 +182,22 @@ async def test_join_request_is_mailed_to_the_owner(receive_mail, group, owner, n
     assert "Sora wants to join" in read_text(mail)
 
 
+async def test_muted_group_mails_no_request(receive_mail, group, owner, non_member):
+    await owner.put(f"{group.path}/mute", durationHours=1)
+
+    await group.request_to_join(non_member)
+
+    assert await receive_mail(owner) == []
+
+
+async def test_muted_group_still_mails_a_plan(receive_mail, group, owner, member):
+    await member.put(f"{group.path}/mute", durationHours=1)
+
+    await create_plan(group, owner)
+
+    assert len(await receive_mail(member)) == 1
+
+
 async def test_cancelled_request_is_not_mailed(receive_mail, group, owner, non_member):
     await group.request_to_join(non_member)
 

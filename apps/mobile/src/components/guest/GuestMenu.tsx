@@ -1,15 +1,12 @@
-import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faUserMinus } from '@fortawesome/free-solid-svg-icons/faUserMinus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorToast } from '../../hooks/request/useErrorToast';
+import { useConfirmedRequest } from '../../hooks/request/useConfirmedRequest';
+import { useReportSheet } from '../../hooks/safety/useReportSheet';
 import type { GuestResponse } from '../../services/api/generatedApi';
 import { useRemoveGuestMutation } from '../../services/api/guestsApi';
-import { IconButton } from '../IconButton';
-import { ActionSheet, type SheetAction } from '../overlay/ActionSheet';
-import { useConfirm } from '../overlay/DialogProvider';
-import { useToast } from '../overlay/ToastProvider';
+import { MenuButton } from '../overlay/MenuButton';
 
 interface GuestMenuProps {
   groupId: string;
@@ -24,48 +21,36 @@ export function GuestMenu({
   mealId,
   guest: { id: guestId, name },
   canManage,
-}: GuestMenuProps): ReactElement | null {
+}: GuestMenuProps): ReactElement {
   const { t } = useTranslation(['guests', 'members']);
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const showErrorToast = useErrorToast();
+  const sendConfirmed = useConfirmedRequest();
+  const { listSafetyActions, reportSheet } = useReportSheet(groupId);
   const [sendRemoval, { isLoading }] = useRemoveGuestMutation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
 
-  async function removeGuest(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('members:remove.title', { name }),
-      message: t('remove.message'),
-      confirmLabel: t('members:remove.confirm'),
-      icon: faUserMinus,
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    const { error } = await sendRemoval({ groupId, mealId, guestId });
-    if (error) showErrorToast(error);
-    else showToast({ message: t('members:remove.done', { name }) });
+  const actions = listSafetyActions({ targetType: 'guest', targetId: guestId });
+  if (canManage) {
+    const onPress = (): void =>
+      void sendConfirmed({
+        title: t('members:remove.title', { name }),
+        message: t('remove.message'),
+        confirmLabel: t('members:remove.confirm'),
+        icon: faUserMinus,
+        isDestructive: true,
+        send: () => sendRemoval({ groupId, mealId, guestId }),
+        successMessage: t('members:remove.done', { name }),
+      });
+    actions.push({ label: t('remove.action'), icon: faUserMinus, isDestructive: true, onPress });
   }
-
-  const actions: SheetAction[] = canManage
-    ? [{ label: t('remove.action'), icon: faUserMinus, isDestructive: true, onPress: removeGuest }]
-    : [];
-  if (actions.length === 0) return null;
 
   return (
     <>
-      <IconButton
-        variant="plain"
-        icon={faEllipsis}
+      <MenuButton
         label={t('members:options', { name })}
-        isLoading={isLoading}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <ActionSheet
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
         title={name}
         actions={actions}
+        isLoading={isLoading}
       />
+      {reportSheet}
     </>
   );
 }

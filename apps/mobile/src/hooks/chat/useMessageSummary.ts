@@ -12,8 +12,9 @@ import { getSenderName } from '../../utils/messageSender';
 import { createPlanTimeFormatter } from '../../utils/plans/planTimeFormatter';
 import { getFullName } from '../../utils/restaurantName';
 import { joinDetails } from '../../utils/text';
+import { useIsBlocked } from '../safety/useIsBlocked';
 
-type Translate = TFunction<['chat', 'common', 'routines']>;
+type Translate = TFunction<['chat', 'common', 'routines', 'safety']>;
 
 function describePlan({ planTime, restaurant }: PlanMessage, language: Language): string {
   const time = createPlanTimeFormatter(language, planTime, Date.now()).formatAbsolute(
@@ -95,11 +96,15 @@ function summarizeMessage(
 
 /** Returns a function that describes a message in one line, with its sender. */
 export function useMessageSummary(): (message: MessageResponse) => string {
-  const { t } = useTranslation(['chat', 'common', 'routines']);
+  const { t } = useTranslation(['chat', 'common', 'routines', 'safety']);
   const userId = useAppSelector(selectUserId);
   const language = useLanguage();
+  const isBlocked = useIsBlocked();
   return useCallback(
-    (message) => summarizeMessage(t, message, userId, language),
-    [t, userId, language],
+    (message) =>
+      (message.kind === 'text' || message.kind === 'photo') && isBlocked(message.senderId)
+        ? t('safety:blocked.message')
+        : summarizeMessage(t, message, userId, language),
+    [isBlocked, t, userId, language],
   );
 }

@@ -6,7 +6,7 @@ import { useListPhotosQuery } from '../../services/api/photosApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectGalleryUploads, type GalleryUpload } from '../../store/outboxSlice';
 import type { RefetchableQuery } from '../request/usePullToRefresh';
-import { useIsBlocked } from '../safety/useIsBlocked';
+import { useVisiblePhotos } from '../safety/useVisiblePhotos';
 
 const NO_PHOTOS: GalleryPhotoResponse[] = [];
 const EMPTY_QUERY = {
@@ -33,10 +33,6 @@ export function useGallery(groupId: string, restaurant: RestaurantResponse): Gal
     () => allUploads.filter((upload) => upload.restaurantId === restaurantId).reverse(),
     [allUploads, restaurantId],
   );
-  const isBlocked = useIsBlocked();
-  const photos = useMemo(
-    () => (query.data ?? NO_PHOTOS).filter(({ authorId }) => !isBlocked(authorId)),
-    [isBlocked, query.data],
-  );
+  const photos = useVisiblePhotos(query.data);
   return { query, photos, uploads };
 }

@@ -10,7 +10,9 @@ import { ActionSheet, type SheetAction } from '../../components/overlay/ActionSh
 import { useConfirm } from '../../components/overlay/DialogProvider';
 import { AttachSheet, type AttachRequest } from '../../components/photo/AttachSheet';
 import { useCopyText } from '../../hooks/device/useCopyText';
+import { useGroup } from '../../hooks/group/useGroup';
 import { useErrorToast } from '../../hooks/request/useErrorToast';
+import { useReportSheet } from '../../hooks/safety/useReportSheet';
 import type { MessageResponse } from '../../services/api/generatedApi';
 import { useDeleteMessageMutation } from '../../services/api/messagesApi';
 import { replyStarted } from '../../store/chatActivitySlice';
@@ -39,6 +41,8 @@ export function MessageActionSheet({
   const copyText = useCopyText();
   const showErrorToast = useErrorToast();
   const userId = useAppSelector(selectUserId);
+  const group = useGroup(groupId);
+  const { listSafetyActions, reportSheet } = useReportSheet(groupId);
   const [sendDeletion] = useDeleteMessageMutation();
   const [attachRequest, setAttachRequest] = useState<AttachRequest | null>(null);
 
@@ -75,7 +79,11 @@ export function MessageActionSheet({
     const onPress = (): void => setAttachRequest({ photoKeys });
     actions.push({ label: t('photos:attach.title'), icon: faUtensils, onPress });
   }
-  if (message && message.senderId === userId) {
+  if (message) {
+    const author = { id: message.senderId, name: message.senderName };
+    actions.push(...listSafetyActions({ targetType: 'message', targetId: message.id }, author));
+  }
+  if (message && (message.senderId === userId || group?.ownerId === userId)) {
     const onPress = (): void => void deleteMessage(message).catch(showErrorToast);
     actions.push({ label: t('common:delete'), icon: faTrash, isDestructive: true, onPress });
   }
@@ -84,7 +92,7 @@ export function MessageActionSheet({
     <>
       <ActionSheet
         isVisible={actions.length > 0}
-        title={t(text ? 'message.actions' : 'photos:photo')}
+        title={t(text || message?.kind === 'text' ? 'message.actions' : 'photos:photo')}
         actions={actions}
         onClose={onClose}
       >
@@ -95,6 +103,7 @@ export function MessageActionSheet({
         request={attachRequest}
         onClose={() => setAttachRequest(null)}
       />
+      {reportSheet}
     </>
   );
 }

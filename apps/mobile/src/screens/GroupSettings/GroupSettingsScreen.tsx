@@ -10,8 +10,10 @@ import { InlineAlert } from '../../components/InlineAlert';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Separator } from '../../components/Separator';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useIsOwner } from '../../hooks/group/useIsOwner';
+import { useReportSheet } from '../../hooks/safety/useReportSheet';
 import type { RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -47,12 +49,19 @@ function GroupSettings({ group }: { group: GroupResponse }): ReactElement {
 }
 
 function MemberSettings({ group }: { group: GroupResponse }): ReactElement {
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'safety']);
+  const { openReport, reportSheet } = useReportSheet(group.id);
   const { exitGroup, isExiting } = useGroupExit(group, 'leave');
   return (
     <>
       <InlineAlert tone="info" message={t('settings.ownerOnly')} />
       <Card isPadded={false}>
+        <SettingsRow
+          label={t('safety:report.titles.group')}
+          tone="destructive"
+          onPress={() => openReport({ targetType: 'group', targetId: group.id })}
+        />
+        <Separator isInset />
         <SettingsRow
           label={t('leave.action')}
           tone="destructive"
@@ -60,6 +69,7 @@ function MemberSettings({ group }: { group: GroupResponse }): ReactElement {
           onPress={exitGroup}
         />
       </Card>
+      {reportSheet}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { Text } from '../../components/Text';
 import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
+import { useVisiblePhotos } from '../../hooks/safety/useVisiblePhotos';
 import { useDateFormatter } from '../../hooks/time/useDateFormatter';
 import type { VisitResponse } from '../../services/api/generatedApi';
 import { useAppSelector } from '../../store/hooks';
@@ -39,7 +40,8 @@ export const VisitCard = memo(function VisitCard({
   const { t } = useTranslation(['history', 'restaurantDetail']);
   const styles = useStyles();
   const { formatDayLabel } = useDateFormatter();
-  const { attendees, choiceMethod, photos, restaurant, visitedOn } = visit;
+  const { attendees, choiceMethod, restaurant, visitedOn } = visit;
+  const photos = useVisiblePhotos(visit.photos);
   const saved = useRestaurant(groupId, restaurant.id);
   const uploads = useAppSelector(selectGalleryUploads).filter(
     (upload) => upload.restaurantId === restaurant.id && upload.visitedOn === visitedOn,

@@ -4,6 +4,7 @@ import { PhotoViewer } from '../../components/photo/PhotoViewer';
 import { type ReviewDraft, ReviewSheet } from '../../components/restaurant/ReviewSheet';
 import { useAddPhotos } from '../../hooks/photo/useAddPhotos';
 import { useRestaurant } from '../../hooks/restaurant/useRestaurant';
+import { useVisiblePhotos } from '../../hooks/safety/useVisiblePhotos';
 import type { GroupResponse, VisitResponse } from '../../services/api/generatedApi';
 import { VisitMenu } from './VisitMenu';
 
@@ -25,6 +26,7 @@ export function useVisitActions(
   const [viewedKey, setViewedKey] = useState<string | null>(null);
   const [reviewDraft, setReviewDraft] = useState<ReviewDraft | null>(null);
   const currentVisit = visits.find(({ id }) => id === selectedVisit?.id);
+  const photos = useVisiblePhotos(currentVisit?.photos);
   // A typed comment outlives a visit that another member removes.
   const visit = currentVisit ?? selectedVisit;
   const restaurant = useRestaurant(group.id, visit?.restaurant.id);
@@ -55,7 +57,7 @@ export function useVisitActions(
       {photoOverlay}
       <PhotoViewer
         groupId={group.id}
-        photos={currentVisit?.photos ?? []}
+        photos={photos}
         initialKey={viewedKey}
         onClose={() => setViewedKey(null)}
       />

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message
+from forkroll.chat.muting import describe_mute
 from forkroll.chat.queries import find_messages, select_display_name
 from forkroll.cities.models import City
 from forkroll.core.i18n import Language, translate_text
@@ -66,6 +67,9 @@ async def describe_pending_request(
         .limit(1)
     )
     if requester_name is None or group.owner_id != mail.user_id:
+        return None
+    membership = await session.get_one(Membership, (group.id, mail.user_id))
+    if describe_mute(membership.muted_until):
         return None
     text = translate_text(language, f"notification.{mail.type}", requester=requester_name)
     return MailContent(mail.type, text)

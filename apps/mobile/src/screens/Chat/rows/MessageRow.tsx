@@ -17,6 +17,7 @@ import { SavedRestaurantCard } from '../cards/SavedRestaurantCard';
 import type { FoldableMessage } from '../list/folding';
 import { PollCard } from '../poll/PollCard';
 import { ReactionPills } from '../reactions/ReactionPills';
+import { BlockedBubble } from './BlockedBubble';
 import { MessageBubble, type BubbleMessage } from './MessageBubble';
 import { OwnLayout, ReceivedLayout, WideLayout } from './MessageLayouts';
 
@@ -115,7 +116,14 @@ function BubbleRow({
 }: MessageRowProps & { message: BubbleMessage }): ReactElement {
   const { formatTime } = useDateFormatter();
   const isOwn = useAppSelector(selectUserId) === message.senderId;
-  const bubble = <MessageBubble message={message} isOwn={isOwn} handlers={handlers} />;
+  const bubble = (
+    <BlockedBubble
+      message={message}
+      onLongPress={() => handlers.showActions({ text: null, message })}
+    >
+      <MessageBubble message={message} isOwn={isOwn} handlers={handlers} />
+    </BlockedBubble>
+  );
   const reactions = message.reactions && (
     <ReactionPills
       reactions={message.reactions}

@@ -6,6 +6,7 @@ import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useMessageSummary } from '../../../hooks/chat/useMessageSummary';
+import { useIsBlocked } from '../../../hooks/safety/useIsBlocked';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { MessageResponse } from '../../../services/api/generatedApi';
 import { buildSnippet } from './buildSnippet';
@@ -21,7 +22,9 @@ export function SearchResultRow({ message, query, onPress }: SearchResultRowProp
   const summarizeMessage = useMessageSummary();
   const { formatListTimestamp } = useDateFormatter();
   const isBubble = message.kind === 'text' || message.kind === 'photo';
-  const text = (isBubble && message.text) || summarizeMessage(message);
+  const isBlocked = useIsBlocked();
+  const text =
+    (isBubble && !isBlocked(message.senderId) && message.text) || summarizeMessage(message);
   const snippet = useMemo(() => buildSnippet(text, query), [text, query]);
   const isVoteResult = message.kind === 'pick' && message.pickDecision !== 'dice';
   const sender = message.senderName ?? t(isVoteResult ? 'card.voteResult' : 'common:deletedUser');
