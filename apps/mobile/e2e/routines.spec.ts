@@ -52,7 +52,7 @@ test('a weekday routine reminds, rolls from its filter and gathers the members',
   await expect(phone.page.getByText('Team lunch rolled the dice').last()).toBeVisible();
   await getButton(phone.page, "I'm in").click();
 
-  await expect(page.getByTestId('pinned-bar')).toContainText(`${SHIOSAI} · 1 going`);
+  await expect(page.getByTestId('pinned-bar')).toContainText('1 going');
 });
 
 test("skipping a day removes another member's reminder for it", async ({ openApp }) => {

@@ -181,8 +181,6 @@ async def call_route(server, group, owner, member, callers):
         "targetId": path_values["messageId"],
         "reason": "spam",
         "isVisited": False,
-        "criteria": EMPTY_CRITERIA,
-        **ROUTINE_BODY,
         "isPaused": False,
         "isSkipped": True,
     }
@@ -190,6 +188,9 @@ async def call_route(server, group, owner, member, callers):
     async def call_route(route, role, group_path=group.path):
         method, path = route.split(" ")
         options = {"json": {**body, "clientMessageId": create_id(), "place": {"name": role}}}
+        if path in ("/filters/{filterId}", "/routines/{routineId}"):
+            # A `name` in the shared body would rename the restaurant, which a member cannot.
+            options = {"json": {**ROUTINE_BODY, "criteria": EMPTY_CRITERIA}}
         if path == "/photos":
             options = {"files": {"file": encode_image()}}
         if path == "/imports/preview":
