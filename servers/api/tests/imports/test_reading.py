@@ -160,3 +160,19 @@ async def test_short_link_to_a_list_is_recognized():
 
     with pytest.raises(ListLinkError):
         await CatalogPlaceProvider(transport).read_link(KNOWN_LINK)
+
+
+@pytest.mark.parametrize(
+    ("column", "field", "expected"),
+    [("Note", "note", "cheap\nquiet"), ("Tags", "tags", ["cheap", "quiet"])],
+)
+async def test_repeated_place_keeps_the_values_of_both_rows(read_rows, column, field, expected):
+    rows = await read_rows(f"Name,{column}\nSoba Hana,cheap\nSoba Hana,quiet", "list.csv")
+
+    assert rows[0][field] == expected
+
+
+async def test_repeated_place_is_incomplete_if_its_notes_are_too_long_together(read_rows):
+    rows = await read_rows(f"Name,Note\nSoba,{'a' * 200}\nSoba,{'b' * 200}", "list.csv")
+
+    assert (len(rows[0]["note"]), rows[0]["isIncomplete"]) == (300, True)

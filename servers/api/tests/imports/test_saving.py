@@ -132,3 +132,32 @@ async def test_import_after_an_undo_restores_the_reviews(group, owner, member, i
     await group.import_rows(member, ROWS)
 
     assert (await group.list_restaurants(owner))[0]["averageRating"] == 4
+
+
+async def test_row_that_resembles_a_removed_place_is_kept_beside_that_place(group, member):
+    restaurant = await group.save_restaurant(member, "Soba", placeId="osm:1")
+    await member.delete(group.build_restaurant_path(restaurant))
+    places = [{"name": "Soba", "address": "1-8-4 Ebisu"}, {"name": "Soba", "placeId": "osm:1"}]
+
+    result = await group.import_rows(member, [{"place": place} for place in places])
+
+    assert result["savedCount"] == 2
+
+
+@pytest.mark.parametrize(
+    ("edited_note", "expected_note"),
+    [
+        ("Window seat", "Try Soba Hana\nWindow seat"),
+        ("Try Soba Hana, cold", "Try Soba Hana, cold"),
+    ],
+)
+async def test_import_after_an_undo_keeps_an_edited_note(
+    group, member, import_path, edited_note, expected_note
+):
+    path = group.build_restaurant_path((await group.list_restaurants(member))[0])
+    await member.put(f"{path}/note", text=edited_note)
+    await member.delete(import_path)
+
+    await group.import_rows(member, ROWS)
+
+    assert (await group.list_restaurants(member))[0]["note"] == expected_note

@@ -22,6 +22,7 @@ from forkroll.places.schemas import (
 )
 from forkroll.restaurants.facts.schemas import RestaurantFacts
 from forkroll.restaurants.identity.names import build_text_key
+from forkroll.restaurants.notes import join_notes
 from forkroll.restaurants.schemas import MAX_NOTE_LENGTH, MAX_TAG_COUNT, MAX_TAG_LENGTH, split_tags
 
 # The `PlaceResponse` field of each column of one line, and its maximum length.
@@ -133,6 +134,13 @@ def _build_draft(entry: ListEntry, link: EntryLink) -> RowDraft:
         name=place.name, address=place.address, coordinate=coordinate, link=link.place
     )
     return RowDraft(row, reference)
+
+
+def merge_repeat(row: ImportRow, repeat: ImportRow) -> None:
+    """The same place can be in several lists, each with its own note and tags."""
+    row.note = _shorten_text(row, join_notes(row.note, repeat.note), MAX_NOTE_LENGTH)
+    row.tags = _parse_tags(row, "\n".join(row.tags + repeat.tags))
+    row.list_names = list(dict.fromkeys(row.list_names + repeat.list_names))
 
 
 def _is_link_of(link: EntryLink, previous_entry: ListEntry) -> bool:

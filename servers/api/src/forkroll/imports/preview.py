@@ -8,7 +8,7 @@ from forkroll.cities.models import City
 from forkroll.cities.schemas import CityResponse
 from forkroll.cities.table import NEIGHBOR_RADIUS_METERS
 from forkroll.core.geo import compute_distance_meters
-from forkroll.imports.drafts import RowDraft, build_drafts
+from forkroll.imports.drafts import RowDraft, build_drafts, merge_repeat
 from forkroll.imports.links import read_links
 from forkroll.imports.reading.files import read_file
 from forkroll.imports.schemas import ImportPreviewResponse, ImportRow, RowReason, RowStatus
@@ -55,13 +55,6 @@ def _is_likely_repeat(row: ImportRow, earlier: Match[RowDraft]) -> bool:
     return earlier.likelihood is Likelihood.LIKELY and not have_ids and earlier_row.city is None
 
 
-def _merge_repeat(first_row: ImportRow, repeat: ImportRow) -> None:
-    """The same place is often starred without a note, and in a list with one."""
-    first_row.note = first_row.note or repeat.note
-    first_row.tags = first_row.tags or repeat.tags
-    first_row.list_names = list(dict.fromkeys(first_row.list_names + repeat.list_names))
-
-
 def _classify_rows(drafts: Sequence[RowDraft], places: GroupPlaces, city: City) -> None:
     earlier_rows: PlaceIndex[RowDraft] = PlaceIndex()
     for draft in drafts:
@@ -73,7 +66,7 @@ def _classify_rows(drafts: Sequence[RowDraft], places: GroupPlaces, city: City) 
             row.status, row.reason = RowStatus.ALREADY_SAVED, RowReason.SAVED
         elif earlier and earlier.likelihood is Likelihood.CERTAIN:
             row.status, row.reason = RowStatus.SKIPPED, RowReason.REPEAT
-            _merge_repeat(earlier.item.row, row)
+            merge_repeat(earlier.item.row, row)
         elif row.city:
             row.status = RowStatus.OTHER_CITY
         elif row.place.name is None:

@@ -1,17 +1,34 @@
 """Private notes, which only their writer sees."""
 
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.models import PersonalNote
 from forkroll.restaurants.queries import describe_restaurant, require_restaurant
-from forkroll.restaurants.schemas import (
-    RestaurantResponse,
-)
+from forkroll.restaurants.schemas import RestaurantResponse
 from forkroll.schemas.events import NoteChangedEvent
+
+
+def join_notes(first: str, second: str) -> str:
+    """Omits a note that the other contains. The result can exceed `MAX_NOTE_LENGTH`."""
+    if first in second or second in first:
+        return max(first, second, key=len)
+    return f"{first}\n{second}"
+
+
+async def load_notes(access: GroupAccess, restaurant_ids: Collection[UUID]) -> dict[UUID, str]:
+    if not restaurant_ids:
+        return {}
+    rows = await access.session.execute(
+        select(PersonalNote.restaurant_id, PersonalNote.text).where(
+            PersonalNote.user_id == access.user.id, PersonalNote.restaurant_id.in_(restaurant_ids)
+        )
+    )
+    return {row.restaurant_id: row.text for row in rows}
 
 
 async def write_notes(access: GroupAccess, texts_by_restaurant_id: dict[UUID, str]) -> None:

@@ -19,9 +19,10 @@ from forkroll.restaurants.facts.service import add_initial_facts
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import Match
 from forkroll.restaurants.models import Restaurant
-from forkroll.restaurants.notes import write_notes
+from forkroll.restaurants.notes import join_notes, load_notes, write_notes
 from forkroll.restaurants.queries import describe_restaurant
 from forkroll.restaurants.schemas import (
+    MAX_NOTE_LENGTH,
     MAX_TAG_COUNT,
     PlaceInput,
     RestaurantResponse,
@@ -47,6 +48,27 @@ def _match_removed(places: GroupPlaces, request: SaveRestaurantRequest) -> Match
     match = places.removed.find_match(PlaceDescription.from_attributes(request.place))
     min_likelihood = Likelihood.CERTAIN if request.is_different_place else Likelihood.LIKELY
     return match if match and match.likelihood >= min_likelihood else None
+
+
+def _assign_removed_ids(
+    places: GroupPlaces, requests: Sequence[SaveRestaurantRequest]
+) -> list[UUID | None]:
+    """Returns the removed entry that each request restores.
+
+    Several branches can resemble one entry. It goes to a certain match, or else to the first.
+    """
+    matches = [_match_removed(places, request) for request in requests]
+    taken_ids = {
+        match.item for match in matches if match and match.likelihood is Likelihood.CERTAIN
+    }
+    removed_ids: list[UUID | None] = []
+    for match in matches:
+        if match and (match.likelihood is Likelihood.CERTAIN or match.item not in taken_ids):
+            taken_ids.add(match.item)
+            removed_ids.append(match.item)
+        else:
+            removed_ids.append(None)
+    return removed_ids
 
 
 async def _load_restaurants(access: GroupAccess, ids: list[UUID]) -> dict[UUID, Restaurant]:
@@ -100,28 +122,28 @@ async def store_restaurants(
 ) -> list[Restaurant]:
     """Saves `requests`, none of which is a duplicate, in a constant number of statements."""
     await enforce_restaurant_limit(access, len(requests))
-    matches = [_match_removed(places, request) for request in requests]
-    removed_by_id = await _load_restaurants(access, [match.item for match in matches if match])
+    removed_ids = _assign_removed_ids(places, requests)
+    removed_by_id = await _load_restaurants(access, list(filter(None, removed_ids)))
+    notes = await load_notes(access, list(removed_by_id))
     catalog_places = await _load_catalog_places(access, requests)
     spellings = await load_tag_spellings(access)
 
     now = datetime.now(UTC)
     restaurants: dict[UUID, Restaurant] = {}
-    notes = {}
-    for index, (request, match) in enumerate(zip(requests, matches, strict=True)):
+    for index, (request, removed_id) in enumerate(zip(requests, removed_ids, strict=True)):
         # The list is newest first, so earlier times keep the order of `requests`. The app compares
         # whole milliseconds.
         restaurant = _build_restaurant(access, request.place, now - timedelta(milliseconds=index))
-        # Several branches can resemble one removed entry, and only the first takes it.
-        if match and (match.item not in restaurants or match.likelihood is Likelihood.CERTAIN):
-            restaurant = _restore_entry(removed_by_id[match.item], restaurant)
+        if removed_id:
+            restaurant = _restore_entry(removed_by_id[removed_id], restaurant)
         restaurant.tags = spellings.unify_tags(restaurant.tags + request.tags)[:MAX_TAG_COUNT]
         if request.facts:
             catalog_place = catalog_places.get(restaurant.place_id)
             add_initial_facts(access, restaurant, request.facts, catalog_place)
         restaurants[restaurant.id] = restaurant
         if request.note:
-            notes[restaurant.id] = request.note
+            note = join_notes(request.note, notes.get(restaurant.id, ""))
+            notes[restaurant.id] = note[:MAX_NOTE_LENGTH].rstrip()
     access.session.add_all(restaurants.values())
     await access.session.flush()
     await copy_catalog_facts(access.session, Restaurant.id.in_(restaurants))
