@@ -70,6 +70,16 @@ async def test_deleting_an_earlier_message_keeps_the_later_notification(
     assert await receive_bodies(owner) == []
 
 
+async def test_undone_import_is_withdrawn(group, owner, member, receive_bodies):
+    await group.send_text(member, "dinner at 7")
+    result = await group.import_rows(member, [{"place": {"name": "Soba Hana"}}])
+    await receive_bodies(owner)
+
+    await member.delete(f"{group.path}/imports/{result['importId']}")
+
+    assert await receive_bodies(owner) == [WITHDRAWN]
+
+
 async def test_cancelled_request_is_withdrawn(group, owner, non_member, receive_bodies):
     await group.request_to_join(non_member)
     await receive_bodies(owner)

@@ -16,6 +16,7 @@ from forkroll.imports.exporting import list_portable_rows
 from forkroll.imports.models import Import
 from forkroll.imports.schemas import CopyRestaurantsRequest, ImportResponse
 from forkroll.membership.access import GroupAccess, load_group, require_membership
+from forkroll.notification_queue.withdrawals import withdraw_import_notification
 from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import PlaceIndex
@@ -115,3 +116,4 @@ async def undo_import(access: GroupAccess, import_id: UUID) -> None:
     message.is_deleted = True
     await record_change(access, EntityType.RESTAURANT, *record.restaurant_ids)
     await record_change(access, EntityType.MESSAGE, import_id)
+    withdraw_import_notification(access.work, access.group_id, import_id)

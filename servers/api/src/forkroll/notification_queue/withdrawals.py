@@ -24,6 +24,10 @@ def withdraw_message_notification(work: UnitOfWork, group_id: UUID, message_id: 
     _queue_withdrawal(work, group_id, NotificationChannel.MESSAGES, message_id=message_id)
 
 
+def withdraw_import_notification(work: UnitOfWork, group_id: UUID, message_id: UUID) -> None:
+    _queue_withdrawal(work, group_id, NotificationChannel.ACTIVITY, message_id=message_id)
+
+
 def withdraw_request_notification(work: UnitOfWork, request: JoinRequest) -> None:
     """Withdraws what told the owner about `request`."""
     channel = NotificationChannel.REQUESTS

@@ -11,6 +11,7 @@ from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import IS_PENDING, JoinRequest, Membership
 from forkroll.notification_queue.models import NotificationType, QueuedNotification
 from forkroll.notifications.models import DeviceNotification, DeviceToken
+from forkroll.schemas.notifications import NotificationChannel
 
 NEWEST_UNREAD_MESSAGE_ID = (
     select(Message.id)
@@ -19,6 +20,7 @@ NEWEST_UNREAD_MESSAGE_ID = (
     .join(User, User.id == Membership.user_id)
     .where(
         DeviceToken.token == DeviceNotification.device_token,
+        DeviceNotification.channel == NotificationChannel.MESSAGES,
         Message.group_id == DeviceNotification.group_id,
         Message.created_at > Membership.last_read_at,
         Message.sender_id.is_distinct_from(Membership.user_id),
