@@ -10,9 +10,14 @@ import {
   upgradeReviews,
 } from '../offline/upgradeData';
 
+/** Every other entry is unreachable offline without these. */
+const ACCOUNT_PRIORITY = 2;
+/** These are fetched once and then follow the feed, so their age says nothing about their use. */
+const GROUP_PRIORITY = 1;
+
 export interface OfflineQueryRule {
-  /** Stored before all other entries, which are unreachable offline without it. */
-  hasPriority?: boolean;
+  /** When storage is full, an entry with a higher priority is kept. The default is 0. */
+  priority?: number;
   /** Returns the part of the cached data to store. Required when the data can grow without bound. */
   trimData?: (data: never) => unknown;
   /** Completes data that another version of the app stored. */
@@ -25,17 +30,17 @@ function keepFirstPage({ pages, pageParams }: HistoryPages): HistoryPages {
 
 /** The query endpoints whose results are stored on the device and stay readable offline. */
 export const OFFLINE_QUERIES: Record<string, OfflineQueryRule> = {
-  getAccount: { hasPriority: true, upgradeData: upgradeAccount },
-  getChat: { trimData: trimHistory, upgradeData: upgradeHistory },
-  getInvite: {},
+  getAccount: { priority: ACCOUNT_PRIORITY, upgradeData: upgradeAccount },
+  getChat: { priority: GROUP_PRIORITY, trimData: trimHistory, upgradeData: upgradeHistory },
+  getInvite: { priority: GROUP_PRIORITY },
   getPhotoAccess: {},
-  getPlan: {},
+  getPlan: { priority: GROUP_PRIORITY },
   getPoll: { upgradeData: upgradePoll },
-  listGroups: { hasPriority: true, upgradeData: upgradeGroupList },
+  listGroups: { priority: ACCOUNT_PRIORITY, upgradeData: upgradeGroupList },
   listHistoryPages: { trimData: keepFirstPage },
-  listMembers: { upgradeData: upgradeMembers },
+  listMembers: { priority: GROUP_PRIORITY, upgradeData: upgradeMembers },
   listPhotos: {},
-  listRestaurants: { upgradeData: upgradeRestaurants },
+  listRestaurants: { priority: GROUP_PRIORITY, upgradeData: upgradeRestaurants },
   listReviews: { upgradeData: upgradeReviews },
   listSavedPlaces: {},
   listVisits: {},

@@ -1,20 +1,19 @@
 import type { StorageAdapter } from '../../device/types';
 import { OFFLINE_QUERIES } from '../api/offlineQueries';
 import type { QueryEntry } from '../api/queryEntries';
+import { readText, removeText, replaceText } from './chunkedValues';
 import { isOfflineEntry } from './retention';
 import { parseQuery, serializeQuery, type StoredQuery } from './storedQuery';
 
 const KEY_PREFIX = 'query:';
 
 export interface StorageLimits {
-  maxEntryBytes: number;
   maxTotalBytes: number;
   maxEntryCount: number;
 }
 
-/** Android cannot read a value of 2 MB, and its 6 MB of storage must also hold the session. */
+/** Android's 6 MB of storage must also hold the session. */
 const DEFAULT_LIMITS: StorageLimits = {
-  maxEntryBytes: 1_000_000,
   maxTotalBytes: 4_000_000,
   maxEntryCount: 200,
 };
@@ -27,12 +26,19 @@ interface SerializedEntry {
   byteCount: number;
 }
 
-/** The entries with the highest rank are stored first. */
-function getStorageRank({ endpointName = '', fulfilledTimeStamp = 0 }: QueryEntry): number {
-  return OFFLINE_QUERIES[endpointName]?.hasPriority ? Number.MAX_SAFE_INTEGER : fulfilledTimeStamp;
+function getPriority({ endpointName = '' }: QueryEntry): number {
+  return OFFLINE_QUERIES[endpointName]?.priority ?? 0;
 }
 
-/** Mirrors the offline entries of the query cache to storage, one value per query. */
+/** Orders by priority, and then the most recently fetched first. */
+function compareEntries(first: QueryEntry, second: QueryEntry): number {
+  return (
+    getPriority(second) - getPriority(first) ||
+    (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0)
+  );
+}
+
+/** Mirrors the offline entries of the query cache to storage, one text per query. */
 export class QueryStorage {
   /** The text under each of our storage keys. */
   private readonly storedTexts = new Map<string, string>();
@@ -54,21 +60,22 @@ export class QueryStorage {
   /** Stores the highest-ranked entries that fit the limits, and removes all others. */
   async save(queries: Queries, userId: string | null): Promise<void> {
     const texts = userId === null ? new Map<string, string>() : this.selectTexts(queries, userId);
-    for (const key of [...this.storedTexts.keys()]) {
+    for (const [key, storedText] of [...this.storedTexts]) {
       if (texts.has(key)) continue;
-      await this.storage.removeItem(key);
+      await removeText(this.storage, key, storedText);
       this.storedTexts.delete(key);
       this.serializedEntries.delete(key);
     }
     for (const [key, text] of texts) {
-      if (this.storedTexts.get(key) === text) continue;
-      await this.storage.setItem(key, text);
+      const storedText = this.storedTexts.get(key) ?? '';
+      if (storedText === text) continue;
+      await replaceText(this.storage, key, storedText, text);
       this.storedTexts.set(key, text);
     }
   }
 
   private async loadQuery(key: string, userId: string | null): Promise<StoredQuery | null> {
-    const text = (await this.storage.getItem(key).catch(() => null)) ?? '';
+    const text = await readText(this.storage, key).catch(() => '');
     const query = parseQuery(text, userId);
     this.storedTexts.set(key, text);
     if (query) this.recordText(key, query.value, text);
@@ -82,12 +89,12 @@ export class QueryStorage {
   }
 
   private selectTexts(queries: Queries, userId: string): Map<string, string> {
-    const { maxEntryBytes, maxTotalBytes, maxEntryCount } = this.limits;
+    const { maxTotalBytes, maxEntryCount } = this.limits;
     const rankedEntries = Object.entries(queries)
       .flatMap(([cacheKey, entry]) =>
         isOfflineEntry(entry) ? [{ key: KEY_PREFIX + cacheKey, entry }] : [],
       )
-      .sort((a, b) => getStorageRank(b.entry) - getStorageRank(a.entry))
+      .sort((a, b) => compareEntries(a.entry, b.entry))
       .slice(0, maxEntryCount);
 
     const texts = new Map<string, string>();
@@ -98,7 +105,7 @@ export class QueryStorage {
         previous && previous.data === entry.data
           ? previous
           : this.recordText(key, entry.data, serializeQuery(entry, userId));
-      if (byteCount > Math.min(maxEntryBytes, remainingBytes)) continue;
+      if (byteCount > remainingBytes) continue;
       remainingBytes -= byteCount;
       texts.set(key, text);
     }
