@@ -88,6 +88,10 @@ export function AddRestaurantForm({
     setSelectedPlace(nextPlace);
   }
 
+  function selectSuggestion(suggestion: DraftPlace): void {
+    selectPlace({ ...suggestion, suggestedName: textDraft.place?.suggestedName });
+  }
+
   async function deselectPlace(): Promise<void> {
     if (hasInput && !(await confirmDiscard())) return;
     form.reset(createDraft(), { keepDirtyValues: false });
@@ -156,7 +160,10 @@ export function AddRestaurantForm({
         <FormProvider {...form}>
           <DraftFields group={group} place={place}>
             {!selectedPlace && linkedPlace && (
-              <PlaceSuggestions places={linkedPlace.suggestions ?? []} onSelect={selectPlace} />
+              <PlaceSuggestions
+                places={linkedPlace.suggestions ?? []}
+                onSelect={selectSuggestion}
+              />
             )}
           </DraftFields>
         </FormProvider>

@@ -13,9 +13,9 @@ export interface DraftPlace extends Partial<PlaceResponse> {
   suggestedName?: string;
 }
 
-/** A link's suggestions have the link's key, and so does another link with the same id. */
+/** The suggestions for a link or text have its key, and so does another link with the same id. */
 export function getPlaceKey({ placeId, linkId, sourceUrl, suggestedName }: DraftPlace): string {
-  return linkId ?? sourceUrl ?? placeId ?? suggestedName ?? 'manual';
+  return linkId ?? sourceUrl ?? suggestedName ?? placeId ?? 'manual';
 }
 
 export function createDraft(place: DraftPlace = {}): RestaurantDraft {
