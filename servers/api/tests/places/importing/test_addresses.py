@@ -109,3 +109,11 @@ def test_station_keeps_its_own_english_name():
         index.add_landmark(landmark)
     record = PlaceRecord(place_id="test:1", name="Lantern", lat=LAT, lng=LNG)
     assert index.complete_record(record).landmark_en == "Shimbashi Station"
+
+
+@pytest.mark.parametrize(
+    ("parts", "expected"),
+    [({"quarter": "Jinnan"}, None), ({"quarter": "Jinnan", "housename": "Parco"}, "Parco")],
+)
+def test_address_without_a_street_line_has_no_blank_part(parts, expected):
+    assert format_address(build_tags(parts), "JP") == expected

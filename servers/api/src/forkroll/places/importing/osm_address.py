@@ -58,7 +58,7 @@ def format_address(tags: Tags, country_code: str) -> str | None:
     else:
         address = _format_chinese_address(tags, country_code)
     building = tags.get("addr:housename", "")
-    return address if building in address else f"{address} {building}"
+    return (address if building in address else f"{address} {building}").strip() or None
 
 
 def strip_chome(name: str) -> str:
