@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SHIELD_DURATION_MS } from './TapShieldProvider';
 
 /**
- * Covers its parent briefly after `index` changes. Render it last in a row with an irreversible
- * action, if another user can shift the list just before a tap.
+ * Covers its parent briefly after `index` changes. Render it last in a row whose action asks for
+ * no confirmation, if a response or another user can shift the list just before a tap.
  */
 export function MoveShield({ index }: { index: number }): ReactNode {
   const [settledIndex, setSettledIndex] = useState(index);

@@ -2,12 +2,14 @@ import { faTrashCanArrowUp } from '@fortawesome/free-solid-svg-icons/faTrashCanA
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FullHeightScrollView } from '../../components/FullHeightScrollView';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { MoveShield } from '../../components/overlay/MoveShield';
 import { QueryState } from '../../components/QueryState';
 import { RestaurantTile } from '../../components/RestaurantTile';
 import { Screen } from '../../components/Screen';
@@ -52,8 +54,13 @@ export function RemovedRestaurantsScreen({
         {...refreshProps}
         data={restaurants}
         keyExtractor={({ id }) => id}
-        // The key keeps a recycled row from passing its spinner to another restaurant.
-        renderItem={({ item }) => <RemovedRow key={item.id} groupId={groupId} restaurant={item} />}
+        // The key keeps a recycled row from passing its spinner or shield to another restaurant.
+        renderItem={({ item, index }) => (
+          <View key={item.id}>
+            <RemovedRow groupId={groupId} restaurant={item} />
+            <MoveShield index={index} />
+          </View>
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Text variant="caption" color="textSecondary" style={styles.hint}>
