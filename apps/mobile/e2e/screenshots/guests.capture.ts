@@ -139,7 +139,7 @@ test('the guest sheet', async ({ browser, openApp, t, variant }) => {
 
   const restore = await phone.failRequests('GET /groups/*/meals/*/guests');
   const release = await phone.holdRequests('GET /groups/*/meals/*/guests');
-  await getButton(page, t('guests:action')).first().click();
+  await getButton(page, t('guests:action')).click();
   await captureScreen(page, 'sheet-loading');
   await release();
   await expect(getButton(page, t('common:retry'))).toBeVisible();
@@ -159,6 +159,21 @@ test('the guest sheet', async ({ browser, openApp, t, variant }) => {
   await phone.goOffline();
   await getButton(page, t('guests:share')).click();
   await captureScreen(page, 'sheet-offline');
+});
+
+test('a vote with a guest', async ({ browser, openApp, t, variant }) => {
+  const { mei, group, restaurants } = await createDinner();
+  const url = await createGuestLink(mei, await createPoll(mei, group, restaurants));
+  const phone = await openApp(mei);
+  const { page } = phone;
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await phone.openDeepLink(url);
+  const guest = await openGuestPage(browser, variant, url);
+  await submitAnswer(guest, { name: 'Tom', votes: NAMES.slice(0, 2) });
+  await captureScreen(guest, 'page-voted');
+  await guest.close();
+  await expect(page.getByText(t('poll:guestTurnout', { count: 1 }))).toBeVisible();
+  await captureScreen(page, 'vote');
 });
 
 test('approving all requests', async ({ openApp, t }) => {

@@ -103,3 +103,20 @@ async def test_late_votes_do_not_lose_the_rsvp(server, member, plan_with_poll, o
 
     assert "the vote had ended" in read_text(page)
     assert (await member.fetch_json(plan_path))["goingCount"] == 2
+
+
+async def test_closed_poll_of_a_plan_lists_the_plan_guests(
+    server, member, plan_with_poll, option_ids
+):
+    plan_path, poll_path = plan_with_poll
+    browser = GuestBrowser(server, await share_meal(member, build_meal_path(plan_path)))
+    await browser.submit_answer(restaurant_ids=option_ids)
+    await member.post(f"{poll_path}/close")
+
+    assert len(await list_guests(member, build_meal_path(poll_path))) == 1
+
+
+async def test_page_explains_the_wait_for_the_result(server, group, voter):
+    await expire_poll(server, group)
+
+    assert "Reload in a moment" in await voter.read_page()

@@ -8,8 +8,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.core.errors import ErrorCode, NotFoundError
+from forkroll.guests.models import Guest
 from forkroll.plans.models import Plan, PlanStatus
-from forkroll.polls.models import Poll
+from forkroll.polls.models import GuestVote, Poll
 
 LIFETIME_AFTER_PLAN_START = timedelta(hours=6)
 # A poll without a plan does not state when its meal is.
@@ -42,10 +43,15 @@ class Meal:
 
 
 async def require_meal(session: AsyncSession, group_id: UUID, meal_id: UUID) -> Meal:
-    """`meal_id` is a plan's or a poll's id. The poll that a plan waits for yields that plan."""
+    """`meal_id` is a plan's or a poll's id. A plan's poll yields that plan."""
+    # A plan forgets its poll when that closes. The votes of its guests still connect the two.
+    select_voter_meal_ids = (
+        select(Guest.meal_id).join(GuestVote).where(GuestVote.poll_id == meal_id)
+    )
     plan = await session.scalar(
         select(Plan).where(
-            Plan.group_id == group_id, (Plan.id == meal_id) | (Plan.poll_id == meal_id)
+            Plan.group_id == group_id,
+            (Plan.id == meal_id) | (Plan.poll_id == meal_id) | Plan.id.in_(select_voter_meal_ids),
         )
     )
     poll_id = plan.poll_id if plan else meal_id

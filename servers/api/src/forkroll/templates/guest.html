@@ -73,8 +73,9 @@
   <a href="{{ url }}" rel="noreferrer">{{ render_icon("arrow") }}{{ t("guest_page." ~ app) }}</a>
   {% endfor %}
   {% if has_calendar %}
+  {% set calendar_key = "update_calendar" if is_cancelled else "calendar" if map_urls else "add_to_calendar" %}
   <a href="../guest/{{ token }}/calendar.ics?language={{ language }}">
-    {{ render_icon("calendar") }}{{ t("guest_page.update_calendar" if is_cancelled else "guest_page.calendar") }}
+    {{ render_icon("calendar") }}{{ t("guest_page." ~ calendar_key) }}
   </a>
   {% endif %}
 </div>

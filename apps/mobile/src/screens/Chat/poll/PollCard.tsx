@@ -125,9 +125,8 @@ function PollContent(props: { groupId: string; poll: PollResponse }): ReactEleme
         {formatFooter()}
       </Text>
       <View style={styles.actions}>
-        {(!isClosed || guestCount > 0) && (
-          <PollGuestButton groupId={props.groupId} pollId={poll.id} />
-        )}
+        {/* The plan's own screen has the guest link of a plan's poll. */}
+        {!plan && <PollGuestButton groupId={props.groupId} poll={poll} />}
         {poll.canClose && (
           <Button
             variant="tinted"
@@ -184,7 +183,12 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   // Below this basis, the item beside the text wraps to its own line.
   flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
 }));

@@ -4,16 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { GuestSheet } from '../../../components/guest/GuestSheet';
+import { useCurrentMinute } from '../../../hooks/time/useCurrentMinute';
+import type { PollResponse } from '../../../services/api/generatedApi';
+
+/** A link shows the result for this long after the poll, so it must stay revocable. */
+const LINK_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;
 
 export function PollGuestButton({
   groupId,
-  pollId,
+  poll,
 }: {
   groupId: string;
-  pollId: string;
-}): ReactElement {
+  poll: PollResponse;
+}): ReactElement | null {
   const { t } = useTranslation('guests');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const nowMs = useCurrentMinute();
+  if (nowMs > Date.parse(poll.closesAt) + LINK_LIFETIME_MS) return null;
+
   return (
     <>
       <Button
@@ -25,7 +33,7 @@ export function PollGuestButton({
       />
       <GuestSheet
         groupId={groupId}
-        mealId={pollId}
+        mealId={poll.id}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
