@@ -11,7 +11,7 @@ const EMOJI_SIZE_RATIO = 0.56;
 const MAX_RADIUS = 18;
 
 interface RestaurantTileProps {
-  restaurant: TaggedRestaurant & Pick<RestaurantResponse, 'cover'>;
+  restaurant: TaggedRestaurant & Partial<Pick<RestaurantResponse, 'cover'>>;
   size?: number;
 }
 

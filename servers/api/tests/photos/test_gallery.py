@@ -36,7 +36,7 @@ async def message(group, owner, member, path):
 
 async def fetch_cover_key(group):
     [restaurant] = await group.list_restaurants(group.owner)
-    return restaurant.get("cover", {}).get("photoKey")
+    return (restaurant["cover"] or {}).get("photoKey")
 
 
 async def test_gallery_is_newest_first(owner, member, path, add_photos):
@@ -141,7 +141,7 @@ async def test_deleting_the_message_removes_the_cover_through_the_feed(group, me
 
     changes = await member.fetch_json(f"{group.path}/changes", after=revision)
     [restaurant] = changes["entities"]["restaurants"]["updated"]
-    assert "cover" not in restaurant
+    assert restaurant["cover"] is None
 
 
 async def test_chat_photo_moves_to_another_restaurant(group, owner, path, message):

@@ -169,3 +169,9 @@ async def test_future_visit_is_refused(member, path):
     future_date = (datetime.now(UTC) + timedelta(days=2)).date()
 
     assert await fetch_error(member.put(f"{path}/visits/{future_date}")) == (422, "invalid_request")
+
+
+async def test_area_in_latin_letters_follows_an_edit(member, path):
+    edited = read_json(await member.patch(path, area="渋谷区"))
+
+    assert edited["areaEn"] == "Shibuya"

@@ -57,7 +57,7 @@ async def test_two_members_edit_different_facts(group, owner, member, path):
 async def test_cleared_fact_is_omitted(group, owner, path):
     await owner.patch(path, phone="03-1234-5678")
     await owner.patch(path, phone="")
-    assert "phone" not in await fetch_restaurant(group)
+    assert (await fetch_restaurant(group))["phone"] is None
 
 
 async def test_group_sees_the_tip_of_the_saver(group, member, path):
@@ -78,7 +78,7 @@ async def test_owner_cannot_write_under_the_name_of_a_former_member(group, owner
 async def test_owner_deletes_the_tip_of_a_former_member(group, owner, member, path):
     await member.patch(path, tip="Outdated")
     await group.remove_member(member)
-    assert "tip" not in read_json(await owner.patch(path, tip=None))
+    assert read_json(await owner.patch(path, tip=None))["tip"] is None
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ const EMOJI_SIZE_RATIO = 0.6;
 const UNDECIDED_APPEARANCE = { emoji: '🎲', hue: 'blue' } as const;
 
 interface RestaurantCoverProps {
-  restaurant: (TaggedRestaurant & Pick<RestaurantResponse, 'cover'>) | null;
+  restaurant: (TaggedRestaurant & Partial<Pick<RestaurantResponse, 'cover'>>) | null;
   height: number;
   /** Extends the cover under the status bar. */
   topInset?: number;

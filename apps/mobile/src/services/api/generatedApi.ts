@@ -1937,17 +1937,17 @@ export type CoverResponse = {
 };
 export type RestaurantResponse = {
   /** From 1, the cheapest, to 4. */
-  priceBand?: number | null;
+  priceBand: number | null;
   /** Monday to Sunday, then optionally public holidays, between semicolons.
     
     A day is `off`, `?` (unknown), `=` (as the previous one), or shifts in the city's time zone
     such as `1130-1400,1800-2600`. */
-  hours?: string | null;
-  phone?: string | null;
-  website?: string | null;
-  diets?: Diet[] | null;
+  hours: string | null;
+  phone: string | null;
+  website: string | null;
+  diets: Diet[] | null;
   /** The saver's advice, which every member sees. */
-  tip?: string | null;
+  tip: string | null;
   id: string;
   placeId: string;
   name: string;
@@ -1976,7 +1976,7 @@ export type RestaurantResponse = {
   /** The caller's own note. */
   note: string | null;
   /** The photo that a member chose, or else the oldest one. */
-  cover?: CoverResponse | null;
+  cover: CoverResponse | null;
 };
 export type EntityChangesRestaurantResponse = {
   /** The current state of each entity that was created or edited, in no particular order. */
@@ -2112,17 +2112,17 @@ export type PlaceResponse = {
 };
 export type RestaurantFacts = {
   /** From 1, the cheapest, to 4. */
-  priceBand?: number | null;
+  priceBand: number | null;
   /** Monday to Sunday, then optionally public holidays, between semicolons.
     
     A day is `off`, `?` (unknown), `=` (as the previous one), or shifts in the city's time zone
     such as `1130-1400,1800-2600`. */
-  hours?: string | null;
-  phone?: string | null;
-  website?: string | null;
-  diets?: Diet[] | null;
+  hours: string | null;
+  phone: string | null;
+  website: string | null;
+  diets: Diet[] | null;
   /** The saver's advice, which every member sees. */
-  tip?: string | null;
+  tip: string | null;
 };
 export type RowStatus = 'ready' | 'needs_name' | 'other_city' | 'already_saved' | 'skipped';
 export type RowReason =

@@ -59,7 +59,16 @@ const DEFAULTS: Defaults = {
   message: {},
   poll: { isClosingEarly: false, guestCount: 0 },
   pollOption: {},
-  restaurant: { areaEn: null },
+  restaurant: {
+    priceBand: null,
+    hours: null,
+    phone: null,
+    website: null,
+    diets: null,
+    tip: null,
+    cover: null,
+    areaEn: null,
+  },
   // No review has this handle, so the server answers that the review has changed.
   review: { handle: '00000000-0000-0000-0000-000000000000' },
 };

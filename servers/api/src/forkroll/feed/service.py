@@ -23,7 +23,7 @@ from forkroll.membership.models import Membership
 from forkroll.plans.queries import list_plans
 from forkroll.polls.service import get_poll
 from forkroll.restaurants.models import IS_SAVED, Restaurant
-from forkroll.restaurants.queries import list_restaurants
+from forkroll.restaurants.queries import find_restaurants
 
 MAX_CHANGE_COUNT = 500
 
@@ -110,7 +110,7 @@ async def load_entities(
         case EntityType.PHOTO:
             entities.photos = EntityChanges.from_entities(ids, {})
         case EntityType.RESTAURANT:
-            restaurants = await list_restaurants(access, Restaurant.id.in_(ids))
+            restaurants = await find_restaurants(access, ids)
             entities.restaurants = EntityChanges.from_entities(
                 ids, {restaurant.id: restaurant for restaurant in restaurants}
             )

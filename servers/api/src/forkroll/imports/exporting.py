@@ -16,7 +16,7 @@ from forkroll.imports.facts import FACT_FIELDS, format_facts
 from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.facts.schemas import UpdateFactsRequest
 from forkroll.restaurants.models import Restaurant
-from forkroll.restaurants.queries import select_restaurant_rows
+from forkroll.restaurants.queries import build_viewer_parameters, select_restaurant_rows
 from forkroll.restaurants.schemas import PlaceInput, SaveRestaurantRequest
 
 KML_NAMESPACE = "http://www.opengis.net/kml/2.2"
@@ -43,9 +43,10 @@ async def list_portable_rows(
 ) -> list[SaveRestaurantRequest]:
     """Returns what would save the restaurants again, newest first, with the caller's notes."""
     result = await access.session.execute(
-        select_restaurant_rows(access, *Restaurant.__table__.columns)
+        select_restaurant_rows(*Restaurant.__table__.columns)
         .where(*conditions)
-        .order_by(Restaurant.created_at.desc(), Restaurant.id)
+        .order_by(Restaurant.created_at.desc(), Restaurant.id),
+        build_viewer_parameters(access),
     )
     # Not validated, because a rule may have changed since a value was saved.
     return [

@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, SmallInteger, Text, UniqueConstraint
+from sqlalchemy.event import listens_for
 from sqlalchemy.orm import Mapped, mapped_column
 
 from forkroll.accounts.models import User
@@ -32,6 +33,8 @@ class Restaurant(Base):
     branch: Mapped[str | None]
     address: Mapped[str | None]
     area: Mapped[str | None]
+    # Follows `area`, through `update_area_en`.
+    area_en: Mapped[str | None]
     cuisine: Mapped[str | None]
     lat: Mapped[float | None]
     lng: Mapped[float | None]
@@ -52,9 +55,13 @@ class Restaurant(Base):
     # Removal keeps the row, because other members' notes and reviews depend on it.
     removed_at: Mapped[datetime | None]
 
-    @property
-    def area_en(self) -> str | None:
-        return romanize_area_at(self.area, self.lat, self.lng, self.city_id)
+
+@listens_for(Restaurant, "before_insert")
+@listens_for(Restaurant, "before_update")
+def update_area_en(_mapper: object, _connection: object, restaurant: Restaurant) -> None:
+    restaurant.area_en = romanize_area_at(
+        restaurant.area, restaurant.lat, restaurant.lng, restaurant.city_id
+    )
 
 
 IS_SAVED = Restaurant.removed_at.is_(None)

@@ -6,7 +6,7 @@ from sqlalchemy import or_
 
 from forkroll.membership.access import GroupAccess
 from forkroll.restaurants.models import PersonalNote, Restaurant
-from forkroll.restaurants.queries import RATINGS, select_restaurant_rows
+from forkroll.restaurants.queries import RATINGS, build_viewer_parameters, select_restaurant_rows
 from forkroll.restaurants.schemas import RatingsResponse, RestaurantRatingResponse
 
 DIGEST_NAMESPACE = UUID(int=0)
@@ -24,9 +24,10 @@ def compute_digest(ratings: list[RestaurantRatingResponse]) -> UUID:
 
 async def list_ratings(access: GroupAccess, known_digest: UUID | None) -> RatingsResponse:
     result = await access.session.execute(
-        select_restaurant_rows(access, Restaurant.id).where(
-            or_(RATINGS.c.rating_count > 0, PersonalNote.text.is_not(None))
-        )
+        select_restaurant_rows(Restaurant.id).where(
+            or_(RATINGS.c.ratingCount > 0, PersonalNote.text.is_not(None))
+        ),
+        build_viewer_parameters(access),
     )
     ratings = [RestaurantRatingResponse.model_validate(row) for row in result.mappings()]
     return RatingsResponse(restaurants=None if compute_digest(ratings) == known_digest else ratings)

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from pydantic_core import to_json
 
 from forkroll.accounts.authentication import CurrentUser
 from forkroll.core.injection import Work
@@ -32,9 +31,7 @@ async def list_saved_places(work: Work, user: CurrentUser) -> SavedPlacesRespons
 @router.get("", response_model=list[RestaurantResponse])
 async def list_restaurants(access: MemberAccess) -> Response:
     """Returns the whole list, newest first, so that the app can filter it and show it offline."""
-    # A model for each restaurant would double the time of this request.
-    items = await queries.fetch_restaurant_items(access)
-    return Response(to_json(items), media_type="application/json")
+    return Response(await queries.fetch_list_json(access), media_type="application/json")
 
 
 @router.get("/ratings")

@@ -14,7 +14,6 @@ from forkroll.core.schemas import (
     Schema,
     Text,
     build_text_normalizer,
-    create_optional_field,
 )
 from forkroll.core.text import normalize_width
 from forkroll.places.links.hosts import is_map_link
@@ -165,7 +164,7 @@ class RestaurantResponse(RestaurantFacts):
     last_visited_on: date | None
     note: str | None
     """The caller's own note."""
-    cover: CoverResponse | None = create_optional_field()
+    cover: CoverResponse | None = None
     """The photo that a member chose, or else the oldest one."""
 
 

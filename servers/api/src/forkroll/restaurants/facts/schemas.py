@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from forkroll.core.schemas import SINGLE_LINE, Schema, Text, create_optional_field
+from forkroll.core.schemas import SINGLE_LINE, Schema, Text
 from forkroll.places.facts import (
     MAX_PHONE_LENGTH,
     MAX_WEBSITE_LENGTH,
@@ -62,16 +62,16 @@ class UpdateFactsRequest(Schema):
 
 
 class RestaurantFacts(Schema):
-    price_band: int | None = create_optional_field()
+    price_band: int | None = None
     """From 1, the cheapest, to 4."""
-    hours: str | None = create_optional_field()
+    hours: str | None = None
     """Monday to Sunday, then optionally public holidays, between semicolons.
 
     A day is `off`, `?` (unknown), `=` (as the previous one), or shifts in the city's time zone
     such as `1130-1400,1800-2600`.
     """
-    phone: str | None = create_optional_field()
-    website: str | None = create_optional_field()
-    diets: list[Diet] | None = create_optional_field()
-    tip: str | None = create_optional_field()
+    phone: str | None = None
+    website: str | None = None
+    diets: list[Diet] | None = None
+    tip: str | None = None
     """The saver's advice, which every member sees."""
