@@ -16,13 +16,8 @@ import {
   pressAndHold,
   scrollMessages,
 } from '../support/chat';
-import { pressDialogButton } from '../support/groups';
+import { openGroup, pressDialogButton } from '../support/groups';
 import { expect, test } from '../support/test';
-
-async function openChat(page, t, group) {
-  await page.getByRole('button', { name: group.name }).click();
-  await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
-}
 
 test('conversation', async ({ openApp, t }) => {
   const { users, groups } = await createSampleData();
@@ -34,7 +29,7 @@ test('conversation', async ({ openApp, t }) => {
     },
   });
   const { page } = phone;
-  await openChat(page, t, group);
+  await openGroup(page, group, t('groups:tabs.chat'));
   await captureScreen(page, 'loading');
   await releaseRequests();
   await expect(page.getByRole('article').first()).toBeAttached();
@@ -67,7 +62,7 @@ test('a message that is newer than the app', async ({ openApp, t }) => {
       });
     },
   });
-  await openChat(page, t, group);
+  await openGroup(page, group, t('groups:tabs.chat'));
   await expect(page.getByText(t('chat:message.unsupported'))).toBeVisible();
   await captureScreen(page, 'unsupported');
 });
@@ -82,7 +77,7 @@ test('sending and deleting', async ({ openApp, t }) => {
   await callApi(mei, 'PATCH', `/groups/${group.id}`, { name: `${group.name} 2` });
   const phone = await openApp(mei);
   const { page } = phone;
-  await openChat(page, t, group);
+  await openGroup(page, group, t('groups:tabs.chat'));
 
   await pressAndHold(getBubble(page, 'Wrong chat'));
   await captureScreen(page, 'actions');
@@ -119,17 +114,17 @@ test('empty, quiet and failed', async ({ openApp, t }) => {
     },
   });
   const { page } = phone;
-  await openChat(page, t, quietGroup);
+  await openGroup(page, quietGroup, t('groups:tabs.chat'));
   await expect(page.getByText(t('chat:history.quietTitle'))).toBeVisible();
   await captureScreen(page, 'quiet');
   await getButton(page, t('common:back')).click();
 
   await phone.failRequests(`GET /groups/${quietGroup.id}/changes`);
-  await openChat(page, t, quietGroup);
+  await openGroup(page, quietGroup, t('groups:tabs.chat'));
   await expect(page.getByText(t('chat:history.refreshFailed'))).toBeVisible();
   await captureScreen(page, 'refresh-failed');
   await getButton(page, t('common:back')).click();
-  await openChat(page, t, emptyGroup);
+  await openGroup(page, emptyGroup, t('groups:tabs.chat'));
   await expect(getButton(page, t('common:retry'))).toBeVisible();
   await captureScreen(page, 'error');
   await restoreRequests();
