@@ -117,3 +117,36 @@ test('blocked people and reviews in former groups', async ({ openApp, t }) => {
   await pressDialogButton(page, t('restaurantDetail:reviews.deleteTitle'), t('common:delete'));
   await expect(page.getByText(t('safety:formerReviews.emptyTitle'))).toBeVisible();
 });
+
+test("a member's controls, and the mail switch", async ({ openApp, t }) => {
+  const [mei, kenji] = [await createUser('Mei'), await createUser('Kenji')];
+  const group = await createGroup(kenji, { members: [mei] });
+  const otherGroup = await createGroup(kenji);
+  const { id } = await saveRestaurant(kenji, group, PLACE_NAME);
+  await callApi(kenji, 'PATCH', `/groups/${group.id}/restaurants/${id}/facts`, { tip: SPAM });
+  const { page } = await openApp(mei);
+  const backButton = getButton(page, t('common:back'));
+
+  await openGroup(page, group);
+  await getPlaceRow(page, PLACE_NAME).click();
+  await getButton(page, t('safety:tip.options')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tip');
+  await backButton.click();
+  await page.getByRole('tab', { name: t('groups:tabs.members') }).click();
+  await getButton(page, t('groups:settings.title')).click();
+  await captureScreen(page, 'group-settings');
+  await backButton.click();
+  await backButton.click();
+
+  await getButton(page, t('groups:add')).click();
+  await getButton(page, t('groups:join.title')).click();
+  await page.getByLabel(t('groups:join.searchLabel')).fill(otherGroup.name);
+  const menuButton = getButton(page, t('members:options', { name: otherGroup.name }));
+  await expect(menuButton).toBeVisible();
+  await captureScreen(page, 'search');
+  await backButton.click();
+
+  await page.getByRole('tab', { name: t('settings:title') }).click();
+  await page.getByRole('switch', { name: t('safety:mail.label') }).click();
+  await captureScreen(page, 'mail-switch');
+});
