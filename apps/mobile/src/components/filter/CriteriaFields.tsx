@@ -62,7 +62,7 @@ export function CriteriaFields({ controls, isForRoutine }: CriteriaFieldsProps):
         title={t('tags')}
         options={tags}
         selectedOptions={filter.tags}
-        collapsedCount={8}
+        collapsedCount={7}
         getLabel={labels.getTagLabel}
         onToggle={(tag) => updateFilter(toggleTag(filter, tag, restaurants))}
       />

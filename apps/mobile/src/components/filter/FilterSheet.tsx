@@ -56,6 +56,7 @@ export function FilterSheet({
           variant="tinted"
           isDisabled={!isFilterActive(filter)}
           onPress={() => updateFilter(EMPTY_FILTER)}
+          style={styles.resetButton}
         />
         <Button
           label={t(isForRoutine ? 'saveWithCount' : 'show', { count: matches.length })}
@@ -109,7 +110,8 @@ export function FilterSheet({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.xs },
+  fields: { gap: spacing.md },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1 },
+  resetButton: { flex: 1 },
+  mainButton: { flex: 2 },
 });

@@ -18,7 +18,7 @@ const MINUTES_OF_DAY = Array.from(
   { length: MINUTES_PER_DAY / SLOT_MINUTES },
   (_, index) => index * SLOT_MINUTES,
 );
-const LEAD_MINUTES = [15, 30, 60, 120, 240];
+const LEAD_MINUTES = [15, 30, 60, 120];
 
 interface ScheduleFieldsProps {
   values: SaveRoutineRequest;
