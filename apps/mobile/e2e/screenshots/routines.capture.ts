@@ -29,6 +29,8 @@ test('filter sheet', async ({ openApp, t }) => {
   await getSheetChip(page, t('filters:tags'), t('tags:sushi')).click();
   await getSheetChip(page, t('filters:visits'), t('filters:unvisited', { dayCount: 7 })).click();
   await captureScreen(page, 'sheet-end');
+  await getSheetChip(page, t('filters:tags'), t('tags:ramen')).click();
+  await getSheetChip(page, t('filters:tags'), t('tags:sushi')).click();
 
   await getButton(page, t('filters:save.title')).click();
   await getField(page, t('filters:save.name')).fill('Quick lunch');

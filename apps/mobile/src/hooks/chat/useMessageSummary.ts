@@ -8,7 +8,6 @@ import type { MessageResponse, PlanMessage, SystemMessage } from '../../services
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { handleNewerVariant } from '../../utils/handleNewerVariant';
-import { getSenderName } from '../../utils/messageSender';
 import { createPlanTimeFormatter } from '../../utils/plans/planTimeFormatter';
 import { getFullName } from '../../utils/restaurantName';
 import { joinDetails } from '../../utils/text';
@@ -67,7 +66,7 @@ function summarizeMessage(
   userId: string | null,
   language: Language,
 ): string {
-  const sender = getSenderName(message) ?? t('common:deletedUser');
+  const sender = message.senderName ?? t('common:deletedUser');
   const prefixSender = (text: string): string =>
     t('summary.message', { sender: message.senderId === userId ? t('common:you') : sender, text });
 
@@ -80,10 +79,14 @@ function summarizeMessage(
         joinDetails([t('message.photos', { count: message.photos.length }), message.text]),
       );
     case 'pick': {
+      const restaurant = getFullName(message.restaurant);
+      if (message.routineName)
+        return t('summary.routinePick', { sender: message.routineName, restaurant });
       const key = message.pickDecision === 'dice' ? 'summary.dicePick' : 'summary.pollPick';
-      return t(key, { sender, restaurant: getFullName(message.restaurant) });
+      return t(key, { sender, restaurant });
     }
     case 'poll':
+      if (message.routineName) return t('summary.routinePoll', { sender: message.routineName });
       return message.text
         ? t('summary.titledPoll', { sender, text: message.text })
         : t('summary.poll', { sender });

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { PressableArea } from '../../components/PressableArea';
 import { Text } from '../../components/Text';
@@ -47,7 +47,13 @@ export function UpcomingDays({ occurrences, busyDate, onChange }: UpcomingDaysPr
 
   return (
     <View style={styles.container}>
-      <View style={styles.days}>{occurrences.map(renderDay)}</View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.days}
+      >
+        {occurrences.map(renderDay)}
+      </ScrollView>
       <Text variant="caption" color="textSecondary">
         {t('skipHint')}
       </Text>
@@ -57,14 +63,14 @@ export function UpcomingDays({ occurrences, busyDate, onChange }: UpcomingDaysPr
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   container: { gap: spacing.sm },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  days: { flexGrow: 1, gap: spacing.xs },
   day: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '18%',
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,

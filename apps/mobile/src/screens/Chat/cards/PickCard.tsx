@@ -119,7 +119,9 @@ function PickHeader({ message, foldedMessages }: PickCardProps): ReactElement {
   const styles = useStyles();
   const isDice = message.pickDecision === 'dice';
   const title = isDice
-    ? t('card.rolled', { sender: getSenderName(message) ?? t('common:deletedUser') })
+    ? t(message.routineName ? 'card.routineRolled' : 'card.rolled', {
+        sender: getSenderName(message) ?? t('common:deletedUser'),
+      })
     : joinDetails([t('card.voteResult'), message.text]);
 
   return (

@@ -13,7 +13,7 @@ import { AVATAR_SIZE } from './bubbleStyles';
 interface SenderLineProps {
   message: MessageResponse;
   /** The sentence that follows the name. */
-  action?: 'savedPlace' | 'startedVote' | PlanMessage['systemType'];
+  action?: 'savedPlace' | 'startedVote' | 'routineVote' | PlanMessage['systemType'];
   style?: StyleProp<ViewStyle>;
 }
 
