@@ -121,3 +121,18 @@ async def test_correct_password_checks_do_not_count(group, owner):
     attempt_count = rate_limits.FAILED_PASSWORD_CHECKS_PER_USER.max_count + 1
 
     assert {await fetch_status(owner.delete_account()) for _ in range(attempt_count)} == {409}
+
+
+async def test_reset_restarts_the_count_of_wrong_password_checks(server, owner):
+    for _ in range(rate_limits.FAILED_PASSWORD_CHECKS_PER_USER.max_count):
+        await fetch_status(owner.post("/account/deletion", password="a guess"))
+    await reset_password(server, owner)
+    token = (await server.log_in(owner.email, NEW_PASSWORD)).json()["accessToken"]
+
+    request = server.http.post(
+        "/account/deletion",
+        json={"password": NEW_PASSWORD},
+        headers={"Authorization": f"Bearer {token}"},
+    )
+
+    assert await fetch_status(request) == 204

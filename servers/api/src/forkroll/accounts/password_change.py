@@ -56,7 +56,7 @@ async def reset_password(
     if mail_token is None:
         return TokenStatus.INVALID
     try:
-        await confirm_password(work, limiter.limiter, mail_token.user_id, password)
+        await confirm_password(work, limiter.rate_limiter, mail_token.user_id, password)
     except ForbiddenError:
         return TokenStatus.USED
     return TokenStatus.VALID
@@ -69,7 +69,9 @@ async def change_password(
     request: ChangePasswordRequest,
 ) -> None:
     # After a lost response, the repeated request finds the new password in place.
-    await confirm_password(work, limiter.limiter, caller.id, request.password, request.new_password)
+    await confirm_password(
+        work, limiter.rate_limiter, caller.id, request.password, request.new_password
+    )
     password_hash = await hash_password(request.new_password)
     user = await lock_signed_in_user(work.session, caller)
     await set_password(work, limiter, user, password_hash)

@@ -28,19 +28,19 @@ class LoginLimiter:
     count again. For any other email address, it is the address.
     """
 
-    limiter: RateLimiter
+    rate_limiter: RateLimiter
     client_address: str
 
     async def trust_client(self, account_key: str) -> None:
         """Other clients' guesses no longer lock this one out of the account."""
-        await self.limiter.add_exemption(
+        await self.rate_limiter.add_exemption(
             FAILED_LOGINS_PER_EMAIL, f"{self.client_address} {account_key}", TRUSTED_CLIENT_SECONDS
         )
 
     @asynccontextmanager
     async def limit_failures(self, account_key: str) -> AsyncIterator[None]:
         """The block checks a password, and raises `UnauthorizedError` if it is wrong."""
-        limiter, client_address = self.limiter, self.client_address
+        limiter, client_address = self.rate_limiter, self.client_address
         client_key = f"{client_address} {account_key}"
         await limiter.enforce_limit(rate_limits.LOGINS_PER_CLIENT, client_address)
         # This one counts afterwards, because a whole office can be signing in at once.
@@ -73,7 +73,9 @@ async def confirm_password(
     """Raises `ForbiddenError` unless one of `candidates` is the password. Commits `work`."""
     password_hash = await work.session.scalar(select(User.password_hash).where(User.id == user_id))
     await work.commit()
-    async with limiter.limit_failures(rate_limits.FAILED_PASSWORD_CHECKS_PER_USER, user_id):
+    # As for logins, a new password starts the count again.
+    subject = f"{user_id} {password_hash}"
+    async with limiter.limit_failures(rate_limits.FAILED_PASSWORD_CHECKS_PER_USER, subject):
         for candidate in candidates:
             if await verify_password(candidate, password_hash):
                 return

@@ -67,7 +67,7 @@ async def change_password(
     work: Work, user: CurrentUser, limiter: ClientLoginLimiter, body: ChangePasswordRequest
 ) -> None:
     """Signs out the other devices."""
-    await limiter.limiter.enforce_limit(PASSWORD_CHANGES_PER_USER, user.id)
+    await limiter.rate_limiter.enforce_limit(PASSWORD_CHANGES_PER_USER, user.id)
     await password_change.change_password(work, limiter, user, body)
 
 
