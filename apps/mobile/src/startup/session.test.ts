@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { AppState } from 'react-native';
 
 import { createMemoryPlatform } from '../../dev/fakes/fakePlatform';
 import { TEST_CREDENTIALS } from '../../dev/testing/createTestStore';
@@ -141,7 +142,7 @@ test.each(['accountDeleted', 'expired'])('the reason %s ends with a restart', as
 test('the reason ends when the user leaves the app', async () => {
   const { store } = await launchSignedIn();
   await signOut(store, 'accountDeleted');
-  store.dispatch(accountApi.internalActions.onFocusLost());
+  jest.mocked(AppState.addEventListener).mock.lastCall[1]('background');
   expect(selectSignOutReason(store.getState())).toBeNull();
 });
 

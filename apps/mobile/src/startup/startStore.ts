@@ -5,6 +5,7 @@ import { persistStore } from 'redux-persist';
 import type { Device, Unsubscribe } from '../device/types';
 import { startCachePersistence } from '../services/offline/startCachePersistence';
 import { connectivityChanged } from '../store/connectivitySlice';
+import { signOutReasonDismissed } from '../store/sessionSlice';
 import type { AppStore } from '../store/types';
 
 function subscribeToDevice(store: AppStore, device: Device): Unsubscribe {
@@ -17,6 +18,8 @@ function subscribeToDevice(store: AppStore, device: Device): Unsubscribe {
       });
       const appStateSubscription = AppState.addEventListener('change', (status) => {
         dispatch(status === 'active' ? onFocus() : onFocusLost());
+        // Whoever opens the app next can be another person.
+        if (status !== 'active') dispatch(signOutReasonDismissed());
       });
       return () => {
         unsubscribeFromNetwork();

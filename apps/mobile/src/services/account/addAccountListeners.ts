@@ -7,12 +7,7 @@ import {
   languageSaved,
   selectUnsavedLanguage,
 } from '../../store/preferencesSlice';
-import {
-  deletionRuledOut,
-  selectIsSignedIn,
-  signedIn,
-  signOutReasonDismissed,
-} from '../../store/sessionSlice';
+import { deletionRuledOut, selectIsSignedIn, signedIn } from '../../store/sessionSlice';
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { accountApi } from '../api/accountApi';
 import { baseQuery } from '../api/baseApi';
@@ -53,11 +48,5 @@ export function addAccountListeners(startListening: StartListening): void {
   startListening({
     matcher: getAccount.matchFulfilled,
     effect: (_action, { dispatch }) => void dispatch(deletionRuledOut()),
-  });
-
-  // Whoever opens the app next can be another person.
-  startListening({
-    actionCreator: accountApi.internalActions.onFocusLost,
-    effect: (_action, { dispatch }) => void dispatch(signOutReasonDismissed()),
   });
 }
