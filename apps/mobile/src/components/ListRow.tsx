@@ -27,7 +27,7 @@ interface ListRowProps extends AccessibilityActionProps {
   label?: string;
   hasChevron?: boolean;
   hasSeparator?: boolean;
-  /** Also lets `children` extend under `trailing`. */
+  /** Also lets the subtitle and `children` extend under `trailing`. */
   isTopAligned?: boolean;
   /** Pads both sides by the screen margin. */
   isInset?: boolean;
@@ -64,18 +64,16 @@ export function ListRow({
       {leading}
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <View style={styles.texts}>
-            <Text variant="rowTitle" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
           {isTopAligned && trailing}
         </View>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </View>
       {!isTopAligned && trailing}
@@ -119,7 +117,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   topAligned: { alignItems: 'flex-start' },
   inset: { paddingHorizontal: spacing.screen },
   beforeAction: { paddingRight: spacing.sm },
-  heading: { flexDirection: 'row', gap: spacing.md },
+  heading: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
   texts: { flex: 1, gap: spacing.xxs },
   actionInset: { paddingRight: spacing.screen },
 }));

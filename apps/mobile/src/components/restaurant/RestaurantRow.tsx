@@ -76,8 +76,9 @@ export function RestaurantRow({
         </View>
       }
     >
-      <HoursLine summary={hoursSummary} details={distance} />
-      {lastVisit && (
+      {/* Without hours, the last visit fits beside the distance. */}
+      <HoursLine summary={hoursSummary} details={joinDetails([distance, !hoursSummary.text && lastVisit])} />
+      {hoursSummary.text && lastVisit && (
         <Text variant="caption" color="textSecondary">
           {lastVisit}
         </Text>

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InlineAlert } from '../../components/InlineAlert';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -32,6 +33,7 @@ export function HistoryList({
   ...refreshProps
 }: HistoryListProps): ReactElement {
   const { t } = useTranslation(['history', 'common']);
+  const insets = useSafeAreaInsets();
   const { formatMonth } = useDateFormatter();
   const { actions, overlays } = useVisitActions(group, visits);
   const rows = useMemo(() => buildHistoryRows(visits), [visits]);
@@ -73,6 +75,7 @@ export function HistoryList({
         onEndReached={hasNextPage && !isFetching && !isFailed ? onLoadNextPage : undefined}
         onEndReachedThreshold={1}
         ListFooterComponent={<View style={styles.item}>{renderFooter()}</View>}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
         maintainVisibleContentPosition={{ disabled: true }}
       />
       {overlays}

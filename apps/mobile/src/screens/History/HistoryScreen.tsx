@@ -70,7 +70,7 @@ function History({ group }: { group: GroupResponse }): ReactElement {
   }
 
   return (
-    <Screen background="grouped">
+    <Screen background="grouped" edges={['top']}>
       <ScreenHeader
         onBack={navigation.goBack}
         right={

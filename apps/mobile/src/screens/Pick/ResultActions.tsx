@@ -11,7 +11,7 @@ import { useDirections } from '../../hooks/restaurant/useDirections';
 import { spacing } from '../../theme/tokens';
 
 export function ResultActions({ group, restaurant }: GroupRestaurantProps): ReactElement {
-  const { t } = useTranslation(['facts', 'common']);
+  const { t } = useTranslation(['facts', 'pick']);
   const navigation = useNavigation();
   const { openDirections, mapAppSheet } = useDirections(restaurant, group.city);
   const params = { groupId: group.id, restaurantId: restaurant.id };
@@ -27,7 +27,7 @@ export function ResultActions({ group, restaurant }: GroupRestaurantProps): Reac
         style={styles.button}
       />
       <Button
-        label={t('common:open')}
+        label={t('pick:details')}
         icon={faCircleInfo}
         variant="tinted"
         size="medium"

@@ -8,6 +8,7 @@ import { PlanButton } from '../../components/plan/PlanButton';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import type { ReviewDraft } from '../../components/restaurant/ReviewSheet';
+import { Separator } from '../../components/Separator';
 import { Screen } from '../../components/Screen';
 import { useDevice } from '../../device/DeviceContext';
 import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
@@ -82,26 +83,27 @@ export function RestaurantDetail({
           <ActionTiles {...sectionProps} />
           <SaverTip {...sectionProps} />
           <NoteCard {...sectionProps} />
-          <PhotoStrip {...sectionProps} />
           {restaurant.lat === null && <MissingPinButton {...sectionProps} />}
           {restaurant.lat !== null && map.isAvailable && (
             <PlaceMap place={restaurant} city={group.city} style={styles.map} />
           )}
           <FactsCard {...sectionProps} />
           <TagsSection {...sectionProps} />
+          <Separator />
+          <PhotoStrip {...sectionProps} />
           <VisitsSection
             {...sectionProps}
             visitDates={visitsQuery.data}
             onRate={reviewsQuery.data?.ownReview === null ? () => setReviewDraft({}) : undefined}
           />
           <DetailSection title={t('reviews.title')}>
-            <ReviewsSection
+<View style={styles.reviews}><ReviewsSection
               {...sectionProps}
               query={reviewsQuery}
               draft={reviewDraft}
               onDraftChange={setReviewDraft}
             />
-          </DetailSection>
+</View></DetailSection>
         </View>
       </ScrollView>
     </Screen>
@@ -110,5 +112,6 @@ export function RestaurantDetail({
 
 const useStyles = createThemedStyles(({ radii, spacing }) => ({
   map: { height: 140, borderRadius: radii.tile },
+  reviews: { gap: spacing.md },
   content: { gap: spacing.md, padding: spacing.screen },
 }));

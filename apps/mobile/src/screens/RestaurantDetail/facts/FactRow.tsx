@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },

@@ -5,12 +5,12 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GroupRestaurantProps } from '../../../components/restaurant/RestaurantLoader';
 import { useCopyText } from '../../../hooks/device/useCopyText';
 import { useOpenLink } from '../../../hooks/device/useOpenLink';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { spacing } from '../../../theme/tokens';
 import { joinDetails } from '../../../utils/text';
 import { getHost } from '../../../utils/url';
 import { HoursRow } from '../hours/HoursRow';
@@ -21,14 +21,13 @@ import { FactsSheet } from './FactsSheet';
 export function FactsCard(props: GroupRestaurantProps): ReactElement {
   const { diets, phone, priceBand, sourceUrl, website } = props.restaurant;
   const { t } = useTranslation(['facts', 'restaurantDetail']);
-  const styles = useStyles();
   const copyText = useCopyText();
   const openLink = useOpenLink();
   const [isEditing, setIsEditing] = useState(false);
   const openEditor = (): void => setIsEditing(true);
 
   return (
-    <View style={styles.card}>
+    <View style={styles.rows}>
       <AddressRow {...props} />
       <HoursRow {...props} />
       {diets && (
@@ -72,11 +71,5 @@ export function FactsCard(props: GroupRestaurantProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
-  card: {
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderRadius: radii.tile,
-    overflow: 'hidden',
-  },
-}));
+// The rows have their own padding, and their pressed highlight spans the screen.
+const styles = StyleSheet.create({ rows: { marginHorizontal: -spacing.screen } });
