@@ -110,7 +110,7 @@ test('a visit removes a restaurant from the "Not tried" candidates', async ({ op
   await getButton(page, 'Not tried').click();
   await expect(getButton(page, 'Filters, 2 places')).toBeVisible();
 
-  await getButton(page, 'Details').click();
+  await getButton(page, 'Open details').click();
   await getButton(page, 'We went here').click();
   await getButton(page, 'Back').click();
 

@@ -7,14 +7,11 @@ import { getButton } from '../support/account';
 import { callApi, sendMessage, type TestUser } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { createPoll, getOption, getPickedName, setVotes } from '../support/deciding';
-import { getPlaceRow, getVisibleText } from '../support/detail';
-import { openGroup } from '../support/groups';
+import { getGroupCard, openGroup } from '../support/groups';
 import { getVisitCard } from '../support/history';
-import { createPlan, setRsvp } from '../support/plans';
 import { expect, test } from '../support/test';
 
 const OPTION_NAMES = ['Forno Piccolo', '蜀香楼', 'Green Table'] as const;
-const PLANNED_NAME = '麺屋 こはる';
 
 /** The seed's own groups have fixed ids and therefore fixed icons, unlike `createSampleData`. */
 async function signInSeedUser(key: string): Promise<TestUser> {
@@ -33,34 +30,25 @@ test('the screens of docs/screenshots.png', async ({ openApp, t }, { project }) 
   const restaurants = await callApi<RestaurantResponse[]>(mei, 'GET', path);
   const options = OPTION_NAMES.map((name) => restaurants.find((item) => item.name === name)!);
   const { page } = await openApp(mei);
+  await expect(getGroupCard(page, group).last()).toBeVisible();
+  await captureScreen(page, 'groups');
   await openGroup(page, group);
-  await expect(getPlaceRow(page, PLANNED_NAME)).toBeVisible();
+  await getButton(page, t('filters:openNow')).click();
   await captureScreen(page, 'restaurants');
   await getButton(page, t('history:title')).click();
   await expect(getVisitCard(page, '蜀香楼').first()).toBeVisible();
   await captureScreen(page, 'history');
   await getButton(page, t('common:back')).click();
 
-  await getButton(page, t('filters:openNow')).click();
-  await getButton(page, t('groups:pick')).click();
-  await expect(getPickedName(page)).toBeVisible();
-  await captureScreen(page, 'pick');
-  await getButton(page, t('common:close')).click();
-
-  const restaurantId = restaurants.find(({ name }) => name === PLANNED_NAME)!.id;
-  const plan = await createPlan(mei, group, { restaurantId });
-  for (const user of [kenji, yuna]) await setRsvp(user, plan, 'going');
-  await sendMessage(yuna, group, 'See you there!');
-  await getButton(page, t('common:back')).click();
-  await expect(getVisibleText(page, 'See you there!')).toBeVisible();
-  await captureScreen(page, 'groups');
-
-  await getVisibleText(page, 'See you there!').click();
   await page.getByRole('tab', { name: t('groups:tabs.chat') }).click();
   await sendMessage(kenji, group, 'And on Saturday? Anything but ramen');
   const poll = await createPoll(kenji, group, options, 'Saturday dinner');
   await setVotes(kenji, poll, options.slice(0, 2));
   await setVotes(yuna, poll, options);
-  await getOption(page, OPTION_NAMES[0]).click();
+  await getOption(page, OPTION_NAMES[0]).last().click();
   await captureScreen(page, 'vote');
+
+  await getButton(page, t('groups:pickFiltered')).click();
+  await expect(getPickedName(page)).toBeVisible();
+  await captureScreen(page, 'pick');
 });

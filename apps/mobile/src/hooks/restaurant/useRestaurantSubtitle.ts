@@ -19,13 +19,13 @@ export function useAreaAndTags(groupId: string): SubtitleFormatter {
   const city = useGroup(groupId)?.city;
 
   return (restaurant, maxTagCount = 1) => {
-    const [firstTag, ...otherTags] = getRestaurantTags(restaurant)
+    const labels = getRestaurantTags(restaurant)
       .slice(0, maxTagCount)
       .map(getTagLabel)
       .map(preventLineBreaks);
     const area =
       getAreaName(restaurant) ?? (city && !isOutsideCity(restaurant, city) && getCityName(city));
-    return joinDetails([firstTag, area, ...otherTags]);
+    return joinDetails([...labels, area]);
   };
 }
 

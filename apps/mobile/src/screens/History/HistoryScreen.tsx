@@ -18,7 +18,7 @@ import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/types';
 import type { GroupResponse } from '../../services/api/generatedApi';
 import { useListHistoryPagesInfiniteQuery } from '../../services/api/historyApi';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { AddVisitSheets } from './AddVisitSheets';
 import { HistoryList } from './HistoryList';
 import { HistorySkeleton } from './HistorySkeleton';
@@ -86,8 +86,8 @@ function History({ group }: { group: GroupResponse }): ReactElement {
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {joinDetails([
             group.name,
-            visitCount > 0 && t('mealCount', { count: visitCount }),
-            visitCount > 0 && t('placeCount', { count: restaurantCount }),
+            visitCount > 0 && preventLineBreaks(t('mealCount', { count: visitCount })),
+            visitCount > 0 && preventLineBreaks(t('placeCount', { count: restaurantCount })),
           ])}
         </Text>
       </ScreenHeader>

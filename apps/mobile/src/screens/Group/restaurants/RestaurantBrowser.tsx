@@ -22,8 +22,6 @@ import { ListToolbar } from './ListToolbar';
 import { NoMatches } from './NoMatches';
 import { RestaurantList } from './RestaurantList';
 
-const MAX_ROW_TAG_COUNT = 3;
-
 interface RestaurantBrowserProps extends PullToRefreshProps {
   group: GroupResponse;
   onAdd(): void;
@@ -54,8 +52,6 @@ export function RestaurantBrowser({
     [language, matches, sortOrder],
   );
 
-  const getSubtitle = (restaurant: RestaurantResponse): string =>
-    formatSubtitle(restaurant, MAX_ROW_TAG_COUNT);
   const openRestaurant = useCallback(
     ({ id }: RestaurantResponse) =>
       navigation.navigate('RestaurantDetail', { groupId, restaurantId: id }),
@@ -83,7 +79,7 @@ export function RestaurantBrowser({
             <RestaurantRow
               restaurant={restaurant}
               city={city}
-              subtitle={getSubtitle(restaurant)}
+              subtitle={formatSubtitle(restaurant)}
               onPress={() => openRestaurant(restaurant)}
             />
           )}
@@ -98,7 +94,7 @@ export function RestaurantBrowser({
           city={city}
           criteriaKey={JSON.stringify([filter, sortOrder])}
           removingId={removingId}
-          getSubtitle={getSubtitle}
+          getSubtitle={formatSubtitle}
           onOpen={openRestaurant}
           onEditNote={setNoteRestaurant}
           onRemove={removeRestaurant}
