@@ -172,5 +172,5 @@ test('consecutive rolls fold into one card, which lists the earlier ones', async
   await expect(getMessageList(page).getByText('Mei rolled the dice')).toHaveCount(1);
   await getButton(page, '2 earlier rolls').click();
   await page.getByRole('dialog').getByRole('button', { name: /Mei/ }).first().click();
-  await expect(page.getByRole('heading', { name: 'Your rating' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ratings' })).toBeVisible();
 });

@@ -77,7 +77,10 @@ export function RestaurantRow({
       }
     >
       {/* Without hours, the last visit fits beside the distance. */}
-      <HoursLine summary={hoursSummary} details={joinDetails([distance, !hoursSummary.text && lastVisit])} />
+      <HoursLine
+        summary={hoursSummary}
+        details={joinDetails([distance, !hoursSummary.text && lastVisit])}
+      />
       {hoursSummary.text && lastVisit && (
         <Text variant="caption" color="textSecondary">
           {lastVisit}

@@ -8,8 +8,8 @@ import { PlanButton } from '../../components/plan/PlanButton';
 import { PlaceMap } from '../../components/restaurant/PlaceMap';
 import type { GroupRestaurantProps } from '../../components/restaurant/RestaurantLoader';
 import type { ReviewDraft } from '../../components/restaurant/ReviewSheet';
-import { Separator } from '../../components/Separator';
 import { Screen } from '../../components/Screen';
+import { Separator } from '../../components/Separator';
 import { useDevice } from '../../device/DeviceContext';
 import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { usePullToRefresh } from '../../hooks/request/usePullToRefresh';
@@ -97,13 +97,15 @@ export function RestaurantDetail({
             onRate={reviewsQuery.data?.ownReview === null ? () => setReviewDraft({}) : undefined}
           />
           <DetailSection title={t('reviews.title')}>
-<View style={styles.reviews}><ReviewsSection
-              {...sectionProps}
-              query={reviewsQuery}
-              draft={reviewDraft}
-              onDraftChange={setReviewDraft}
-            />
-</View></DetailSection>
+            <View style={styles.reviews}>
+              <ReviewsSection
+                {...sectionProps}
+                query={reviewsQuery}
+                draft={reviewDraft}
+                onDraftChange={setReviewDraft}
+              />
+            </View>
+          </DetailSection>
         </View>
       </ScrollView>
     </Screen>
