@@ -73,7 +73,7 @@ test("the owner's menus and the barred people", async ({ openApp, t }) => {
   await getButton(page, t('members:options', { name })).click();
   await getButton(page, t('safety:bar.requesterAction')).click();
   await pressDialogButton(page, t('safety:bar.title', { name }), t('safety:bar.requesterAction'));
-  await expect(page.getByText(t('members:requests.title'))).toBeHidden();
+  await expect(getButton(page, t('members:options', { name }))).toBeHidden();
   await getButton(page, t('groups:settings.title')).click();
   await getButton(page, t('safety:barredList.title')).click();
   await captureScreen(page, 'barred');
