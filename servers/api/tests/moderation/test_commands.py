@@ -79,7 +79,7 @@ async def test_removal_erases_a_tip(remove_target, group, member, restaurant):
 
     await remove_target("tip", restaurant["id"])
 
-    assert "tip" not in (await group.list_restaurants(member))[0]
+    assert (await group.list_restaurants(member))[0]["tip"] is None
 
 
 async def test_removal_withdraws_a_guest(remove_target, group, member):
