@@ -9,7 +9,7 @@ from typing import Annotated
 
 import typer
 
-from faults import overload, recovery, stalls
+from faults import overload, recovery, routines, stalls
 from faults.deployment import start_deployment
 
 SCENARIOS = {
@@ -19,6 +19,7 @@ SCENARIOS = {
     "locked-group": stalls.check_locked_group,
     "busy-group": overload.check_busy_group,
     "large-uploads": overload.check_large_uploads,
+    "routines": routines.check_routines,
     "recovery": recovery.check_recovery,
 }
 

@@ -24,6 +24,7 @@ class Deployment:
     redis: ManagedProcess
     smtp_server: ManagedProcess
     worker: ManagedProcess
+    scheduler: ManagedProcess
     apis: list[ApiProcess]
     maildir: Path
     http: httpx.AsyncClient
@@ -49,11 +50,13 @@ async def start_deployment(directory: Path) -> AsyncIterator[Deployment]:
         await services.wait_for_postgresql(settings.database_url)
         upgrade_database(settings.database_url)
         worker = start(create_command_process(settings, directory, "worker"))
-        start(create_command_process(settings, directory, "scheduler"))
+        scheduler = start(create_command_process(settings, directory, "scheduler"))
         apis = [start(ApiProcess(settings, directory)) for _ in range(2)]
         for api in apis:
             await api.wait_until_ready()
         async with httpx.AsyncClient(
             base_url=apis[0].url, timeout=HTTP_TIMEOUT_SECONDS, trust_env=False
         ) as http:
-            yield Deployment(settings, postgresql, redis, smtp_server, worker, apis, maildir, http)
+            yield Deployment(
+                settings, postgresql, redis, smtp_server, worker, scheduler, apis, maildir, http
+            )
