@@ -1,19 +1,10 @@
 import { callApi, createGroup, createUser, saveRestaurant } from './support/api';
-import { API_URL } from './support/environment';
 import { openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
 import { readQueryCache } from './support/queryCache';
 import { createJoinedGroup, launchWithProxy } from './support/realtime';
+import { recordRequestPaths } from './support/requests';
 import { expect, test } from './support/test';
-
-/** Returns the list that collects the paths of the app's later API requests. */
-function recordRequestPaths({ page }: Phone): string[] {
-  const paths: string[] = [];
-  page.on('request', (request) => {
-    if (request.url().startsWith(API_URL)) paths.push(new URL(request.url()).pathname);
-  });
-  return paths;
-}
 
 async function waitForStoredQueries(phone: Phone, count: number): Promise<void> {
   await expect.poll(async () => Object.keys(await readQueryCache(phone)).length).toBe(count);
