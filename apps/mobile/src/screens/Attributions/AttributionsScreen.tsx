@@ -18,7 +18,7 @@ const SOURCES = [
   { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org/about.html' },
   {
     key: 'timeZones',
-    name: 'Timezone Boundary Builder',
+    name: 'timezone-boundary-builder',
     url: 'https://github.com/evansiroky/timezone-boundary-builder',
   },
   {
@@ -28,7 +28,7 @@ const SOURCES = [
   },
   {
     key: 'brands',
-    name: 'Name Suggestion Index',
+    name: 'name-suggestion-index',
     url: 'https://github.com/osmlab/name-suggestion-index',
   },
   { key: 'holidays', name: 'Nager.Date', url: 'https://date.nager.at' },
