@@ -4,8 +4,9 @@ from datetime import datetime, timedelta
 import pytest
 
 from forkroll.core.jobs import Job
+from forkroll.plans.service import MAX_ACTIVE_PLAN_COUNT
 from forkroll.routines.running import MAX_IDLE_RUN_COUNT
-from tests.support.plans import set_rsvp
+from tests.support.plans import post_plan, set_rsvp
 from tests.support.polls import cast_votes, expire_poll
 from tests.support.routines import (
     check_turnout,
@@ -76,6 +77,15 @@ async def test_occurrence_whose_meal_has_started_is_dropped(server, group, routi
     await run_routine(server, group, minutes_ago=20)
 
     assert await list_routine_messages(group) == []
+
+
+async def test_routine_runs_in_a_group_at_its_plan_limit(server, group, member, routine_path):
+    for _ in range(MAX_ACTIVE_PLAN_COUNT):
+        await post_plan(group, member)
+
+    await run_routine(server, group)
+
+    assert len(await list_routine_messages(group)) == 1
 
 
 async def test_only_matching_restaurants_are_options(server, group, member):

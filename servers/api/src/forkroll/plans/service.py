@@ -37,8 +37,8 @@ def validate_start_time(starts_at: datetime) -> datetime:
     return starts_at.astimezone(UTC)
 
 
-async def insert_plan(group: GroupContext, plan: Plan) -> None:
-    """Requires the group's lock. The caller posts the message that announces `plan`."""
+async def enforce_plan_limit(group: GroupContext) -> None:
+    """A routine's plan is exempt, because the number of routines bounds those."""
     active_count = await group.session.execute(
         select(func.count()).where(Plan.group_id == group.group_id, IS_ACTIVE)
     )
@@ -47,6 +47,10 @@ async def insert_plan(group: GroupContext, plan: Plan) -> None:
             ErrorCode.PLAN_LIMIT_REACHED,
             f"A group has at most {MAX_ACTIVE_PLAN_COUNT} active plans",
         )
+
+
+async def insert_plan(group: GroupContext, plan: Plan) -> None:
+    """Requires the group's lock. The caller posts the message that announces `plan`."""
     group.session.add(plan)
     await group.session.flush()
     await record_change(group, EntityType.PLAN, plan.id)
@@ -72,6 +76,7 @@ async def create_plan(access: GroupAccess, request: CreatePlanRequest) -> PlanRe
         choice_method=ChoiceMethod.MANUAL if request.restaurant_id else None,
         note=request.note or None,
     )
+    await enforce_plan_limit(access)
     await insert_plan(access, plan)
     if request.pick_message_id:
         await link_pick(access, plan, request.pick_message_id)
