@@ -63,6 +63,28 @@ async def test_visited_plan_cannot_be_skipped(owner, started_path):
     assert await fetch_error(request) == (409, "plan_closed")
 
 
+async def delete_visit(group, restaurant):
+    [visited_on] = await list_visits(group, restaurant)
+    await group.owner.delete(f"{group.build_restaurant_path(restaurant)}/visits/{visited_on}")
+
+
+async def test_plan_whose_visit_was_deleted_is_skipped(group, owner, restaurant, started_path):
+    await record_visit(owner, started_path)
+
+    await delete_visit(group, restaurant)
+
+    assert (await owner.fetch_json(started_path))["status"] == "skipped"
+
+
+async def test_deleted_visit_can_be_recorded_again(group, owner, restaurant, started_path):
+    await record_visit(owner, started_path)
+    await delete_visit(group, restaurant)
+
+    response = await record_visit(owner, started_path, memberIds=[owner.id])
+
+    assert read_json(response)["visit"] == {"memberIds": [owner.id], "guestCount": 0}
+
+
 async def test_outcome_before_the_start_is_refused(owner, plan_path):
     assert await fetch_error(record_visit(owner, plan_path)) == (409, "plan_not_started")
 

@@ -58,6 +58,12 @@ class Plan(Base):
         ForeignKey(Visit.id, ondelete="SET NULL"), index=True
     )
 
+    @property
+    def effective_status(self) -> PlanStatus:
+        """Deleting the visit leaves `status` alone, and makes the plan count as skipped."""
+        has_lost_visit = self.status is PlanStatus.VISITED and self.visit_id is None
+        return PlanStatus.SKIPPED if has_lost_visit else self.status
+
 
 IS_ACTIVE = (Plan.status == PlanStatus.SCHEDULED) & (Plan.starts_at > func.now() - OUTCOME_PERIOD)
 

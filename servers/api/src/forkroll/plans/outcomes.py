@@ -39,9 +39,9 @@ async def record_outcome(
 ) -> PlanResponse:
     """The first member's outcome holds, except that a skipped plan can still become a visit."""
     plan = await require_plan(access, plan_id)
-    if plan.status is (PlanStatus.VISITED if request.is_visited else PlanStatus.SKIPPED):
+    if plan.effective_status is (PlanStatus.VISITED if request.is_visited else PlanStatus.SKIPPED):
         return await get_plan(access, plan_id)
-    if plan.status is not PlanStatus.SKIPPED:
+    if plan.effective_status is not PlanStatus.SKIPPED:
         reject_closed_plan(plan)
     if plan.starts_at > datetime.now(UTC) + CLOCK_TOLERANCE:
         raise ConflictError(ErrorCode.PLAN_NOT_STARTED, f"Plan {plan_id} has not started")

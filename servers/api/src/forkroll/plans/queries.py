@@ -115,7 +115,7 @@ def summarize_plan(row: Row[*tuple[Any, ...]], rsvps: list[InviteeResponse]) -> 
     plan, restaurant = row.Plan, row.Restaurant
     return PlanSummary(
         id=plan.id,
-        status=plan.status,
+        status=plan.effective_status,
         starts_at=plan.starts_at,
         move_count=plan.move_count,
         restaurant=MessageRestaurant.model_validate(restaurant) if restaurant else None,
