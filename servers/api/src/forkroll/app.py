@@ -55,6 +55,7 @@ from forkroll.restaurants.visits.router import router as visits_router
 from forkroll.routines.router import router as routines_router
 from forkroll.workflows.account_router import router as account_workflows_router
 from forkroll.workflows.group_router import router as group_workflows_router
+from forkroll.workflows.plan_router import router as plan_workflows_router
 
 MAX_BODY_BYTES = 128 * 1024
 # Higher levels take several times as long, and save a few percent.
@@ -79,6 +80,7 @@ ROUTERS = (
     picks_router,
     polls_router,
     plans_router,
+    plan_workflows_router,
     routines_router,
     photos_router,
     moderation_router,

@@ -1,5 +1,6 @@
 import pytest
 
+from forkroll.core.jobs import Job
 from forkroll.polls.closing import close_due_polls
 from tests.support.clients import fetch_error, fetch_responses, read_json
 from tests.support.plans import create_plan, post_plan
@@ -79,6 +80,32 @@ async def test_restaurant_chosen_by_hand_outlasts_the_poll(
     await member.post(f"{poll_path}/close")
 
     assert (await group.find_card(member))["plans"][0]["restaurant"]["id"] == restaurant["id"]
+
+
+async def test_restaurant_chosen_by_hand_ends_the_poll(
+    group, member, restaurant, undecided_plan, poll_path
+):
+    await member.patch(f"{group.path}/plans/{undecided_plan['id']}", restaurantId=restaurant["id"])
+
+    poll = await member.fetch_json(poll_path)
+    assert (poll["isClosed"], poll["winnerId"]) == (True, None)
+
+
+async def test_poll_of_a_cancelled_plan_posts_no_result(
+    server, group, member, undecided_plan, poll_path
+):
+    await member.post(f"{group.path}/plans/{undecided_plan['id']}/cancel")
+
+    await expire_poll(server, group)
+    await server.run_job(Job.CLOSE_DUE_POLLS)
+
+    assert await list_results(group) == []
+
+
+async def test_note_edit_keeps_the_poll_open(group, member, undecided_plan, poll_path):
+    await member.patch(f"{group.path}/plans/{undecided_plan['id']}", note="Bring cash")
+
+    assert not (await member.fetch_json(poll_path))["isClosed"]
 
 
 async def test_second_poll_is_refused(group, member, option_ids, undecided_plan, poll_path):

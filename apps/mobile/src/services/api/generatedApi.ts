@@ -459,12 +459,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updatePlanRequest,
       }),
     }),
-    cancelPlan: build.mutation<CancelPlanApiResponse, CancelPlanApiArg>({
-      query: (queryArg) => ({
-        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/cancel`,
-        method: 'POST',
-      }),
-    }),
     setRsvp: build.mutation<SetRsvpApiResponse, SetRsvpApiArg>({
       query: (queryArg) => ({
         url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/rsvp`,
@@ -485,6 +479,12 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           language: queryArg.language,
         },
+      }),
+    }),
+    cancelPlan: build.mutation<CancelPlanApiResponse, CancelPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/plans/${encodeURIComponent(String(queryArg.planId))}/cancel`,
+        method: 'POST',
       }),
     }),
     saveFilter: build.mutation<SaveFilterApiResponse, SaveFilterApiArg>({
@@ -1087,11 +1087,6 @@ export type UpdatePlanApiArg = {
   groupId: string;
   updatePlanRequest: UpdatePlanRequest;
 };
-export type CancelPlanApiResponse = /** status 200 Successful Response */ PlanResponse;
-export type CancelPlanApiArg = {
-  planId: string;
-  groupId: string;
-};
 export type SetRsvpApiResponse = /** status 200 Successful Response */ PlanResponse;
 export type SetRsvpApiArg = {
   planId: string;
@@ -1109,6 +1104,11 @@ export type ExportPlanApiArg = {
   planId: string;
   groupId: string;
   language?: Language;
+};
+export type CancelPlanApiResponse = /** status 200 Successful Response */ PlanResponse;
+export type CancelPlanApiArg = {
+  planId: string;
+  groupId: string;
 };
 export type SaveFilterApiResponse = /** status 200 Successful Response */ SavedFilterResponse;
 export type SaveFilterApiArg = {
@@ -1916,7 +1916,7 @@ export type PollResponse = {
   /** Every member has voted, so `closesAt` is the end of a short countdown. */
   isClosingEarly: boolean;
   isClosed: boolean;
-  /** Null while the poll is open, and if it closed with no option left. */
+  /** Null while the poll is open, and if no option was left or its plan no longer needed it. */
   winnerId: string | null;
   options: PollOptionResponse[];
   /** The members with at least one vote. A veto is not counted, to keep it anonymous. */

@@ -11,7 +11,6 @@ from forkroll.plans.schemas import (
     PlanResponse,
     RecordOutcomeRequest,
     SetRsvpRequest,
-    UpdatePlanRequest,
 )
 
 router = APIRouter(prefix="/groups/{groupId}/plans", tags=["plans"])
@@ -28,19 +27,6 @@ async def create_plan(access: MemberWriteAccess, body: CreatePlanRequest) -> Pla
 @router.get("/{planId}")
 async def get_plan(access: MemberAccess, plan_id: PlanId) -> PlanResponse:
     return await queries.get_plan(access, plan_id)
-
-
-@router.patch("/{planId}")
-async def update_plan(
-    access: MemberWriteAccess, plan_id: PlanId, body: UpdatePlanRequest
-) -> PlanResponse:
-    """Another time or restaurant resets every RSVP except the caller's."""
-    return await service.update_plan(access, plan_id, body)
-
-
-@router.post("/{planId}/cancel")
-async def cancel_plan(access: MemberWriteAccess, plan_id: PlanId) -> PlanResponse:
-    return await service.cancel_plan(access, plan_id)
 
 
 @router.put("/{planId}/rsvp")

@@ -1,4 +1,4 @@
-"""Closing a poll, by its creator or at its deadline."""
+"""Closing a poll, by its creator, at its deadline or with its plan."""
 
 from contextlib import suppress
 from datetime import UTC, datetime
@@ -16,7 +16,7 @@ from forkroll.core.unit_of_work import UnitOfWorkFactory
 from forkroll.membership.access import GroupContext, lock_group
 from forkroll.plans.picks import apply_poll_result
 from forkroll.polls.models import Poll
-from forkroll.polls.tally import choose_winner, count_ballots
+from forkroll.polls.tally import Tally, choose_winner, count_ballots
 from forkroll.restaurants.models import Restaurant
 from forkroll.schemas.messages import (
     MessageRestaurant,
@@ -30,6 +30,18 @@ DUE_POLLS = RowQueue(
     Poll.closed_at.is_(None) & (Poll.closes_at <= func.now()),
     Poll.closes_at,
 )
+
+
+async def record_closing(group: GroupContext, poll: Poll, tally: Tally) -> None:
+    poll.closed_at = datetime.now(UTC)
+    poll.final_tally = tally.model_dump(mode="json")
+    await record_change(group, EntityType.POLL, poll.id)
+
+
+async def close_without_result(group: GroupContext, poll_id: UUID) -> None:
+    """Closes an open poll with no winner and no message. Requires the group's lock."""
+    poll = await group.session.get_one(Poll, poll_id)
+    await record_closing(group, poll, await count_ballots(group.session, poll))
 
 
 async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | None) -> None:
@@ -52,9 +64,7 @@ async def post_poll_result(group: GroupContext, poll: Poll, closer_id: UUID | No
         )
     else:
         content = PollCancelledContent(poll_id=poll.id, text=poll.title)
-    poll.closed_at = datetime.now(UTC)
-    poll.final_tally = tally.model_dump(mode="json")
-    await record_change(group, EntityType.POLL, poll.id)
+    await record_closing(group, poll, tally)
     await post_message(group, closer_id, content)
 
 

@@ -63,7 +63,7 @@ class PollResponse(Schema):
     """Every member has voted, so `closesAt` is the end of a short countdown."""
     is_closed: bool
     winner_id: UUID | None
-    """Null while the poll is open, and if it closed with no option left."""
+    """Null while the poll is open, and if no option was left or its plan no longer needed it."""
     options: list[PollOptionResponse]
     voter_count: int
     """The members with at least one vote. A veto is not counted, to keep it anonymous."""
