@@ -9,12 +9,19 @@ import { useMessageSummary } from '../../../hooks/chat/useMessageSummary';
 import { useIsBlocked } from '../../../hooks/safety/useIsBlocked';
 import { useDateFormatter } from '../../../hooks/time/useDateFormatter';
 import type { MessageResponse } from '../../../services/api/generatedApi';
+import { getSenderName } from '../../../utils/messageSender';
 import { buildSnippet } from './buildSnippet';
 
 interface SearchResultRowProps {
   message: MessageResponse;
   query: string;
   onPress(): void;
+}
+
+/** A poll that reaches its deadline posts its result with no sender. */
+function isPollResult(message: MessageResponse): boolean {
+  if (message.kind === 'pick') return message.pickDecision !== 'dice';
+  return message.kind === 'system' && message.systemType === 'poll_cancelled';
 }
 
 export function SearchResultRow({ message, query, onPress }: SearchResultRowProps): ReactElement {
@@ -26,8 +33,8 @@ export function SearchResultRow({ message, query, onPress }: SearchResultRowProp
   const text =
     (isBubble && !isBlocked(message.senderId) && message.text) || summarizeMessage(message);
   const snippet = useMemo(() => buildSnippet(text, query), [text, query]);
-  const isVoteResult = message.kind === 'pick' && message.pickDecision !== 'dice';
-  const sender = message.senderName ?? t(isVoteResult ? 'card.voteResult' : 'common:deletedUser');
+  const sender =
+    getSenderName(message) ?? t(isPollResult(message) ? 'card.voteResult' : 'common:deletedUser');
   const time = formatListTimestamp(message.createdAt);
 
   return (
