@@ -109,7 +109,9 @@ test('search marks a saved place', async ({ openApp }) => {
   const { page } = await openApp(mei);
   await openAddRestaurant(page, group);
   await searchPlaces(page, 'ramen');
-  await expect(page.getByRole('button', { name: / · Saved$/ })).toHaveText(/^らーめん 大黒/);
+  await expect(page.getByRole('button', { name: / · Saved$/ })).toHaveAccessibleName(
+    /^らーめん 大黒/,
+  );
 });
 
 test('a late search response does not replace a newer one', async ({ scenario: { page } }) => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestGroup } from '../../../dev/testing/createTestGroup';
 import { mockChatApi } from '../../../dev/testing/mockChatApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
 import { selectChatHistory, updateChatHistory } from '../../services/api/messagesApi';
@@ -101,4 +102,17 @@ describe('with 5,000 messages that have reactions', () => {
       expect(getMountedTexts().length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
     }
   });
+});
+
+test('a card that an incoming message moves ignores the next tap', async () => {
+  const server = mockChatApi();
+  const restaurant = { id: 'restaurant-1', name: 'Forno Piccolo', tags: [] };
+  server.addMessages(1, { kind: 'pick', pickDecision: 'dice', restaurant });
+  const { store } = renderWithProviders(<ChatTab group={createTestGroup()} isVisible />);
+  await flushUpdates();
+
+  await act(() => store.dispatch(receiveMessage(server.addMessages(1))));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(screen.getByTestId('move-shield', { includeHiddenElements: true })).toBeOnTheScreen();
 });

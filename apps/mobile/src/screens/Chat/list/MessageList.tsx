@@ -87,16 +87,18 @@ export function MessageList({
     hasGap: Boolean(excerpt?.gap),
   });
 
+  const followedSequenceNumber = seenSequenceNumber ?? newestSequenceNumber;
   const renderRow = useCallback<ListRenderItem<ChatRow>>(
     ({ item, index }) => (
       <ChatRowView
         row={item}
         isFirst={index === 0}
+        followedSequenceNumber={followedSequenceNumber}
         handlers={handlers}
         onHighlightEnd={index === highlightedIndex ? clearHighlight : undefined}
       />
     ),
-    [clearHighlight, handlers, highlightedIndex],
+    [clearHighlight, followedSequenceNumber, handlers, highlightedIndex],
   );
 
   function followEnd(animated: boolean): void {

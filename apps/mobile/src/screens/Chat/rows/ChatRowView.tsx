@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MoveShield } from '../../../components/overlay/MoveShield';
 import type { ChatRow } from '../list/chatRows';
 import { DAY_SEPARATOR_HEIGHT, DaySeparator } from './DaySeparator';
 import { MessageRow, type RowHandlers } from './MessageRow';
 import { OutgoingRow } from './OutgoingRow';
 import { RowHighlight } from './RowHighlight';
 
+/** One tap on these cards votes, answers or records a visit, without a confirmation. */
+const ONE_TAP_KINDS = new Set(['pick', 'plan', 'poll']);
+
 interface ChatRowViewProps {
   row: ChatRow;
   isFirst: boolean;
+  /** The newest message that has pushed the rows up. */
+  followedSequenceNumber: number;
   handlers: RowHandlers;
   /** Present while the row is highlighted. */
   onHighlightEnd?(): void;
@@ -19,6 +25,7 @@ interface ChatRowViewProps {
 export function ChatRowView({
   row,
   isFirst,
+  followedSequenceNumber,
   handlers,
   onHighlightEnd,
 }: ChatRowViewProps): ReactElement {
@@ -39,6 +46,9 @@ export function ChatRowView({
         />
       ) : (
         <OutgoingRow outgoing={row.outgoing} handlers={handlers} />
+      )}
+      {row.type === 'message' && ONE_TAP_KINDS.has(row.message.kind) && (
+        <MoveShield index={followedSequenceNumber} />
       )}
     </View>
   );
