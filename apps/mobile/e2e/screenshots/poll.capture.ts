@@ -17,7 +17,7 @@ test('poll states', async ({ openApp, t }) => {
   const { page } = phone;
   await openGroup(page, group, t('groups:tabs.chat'));
   await getButton(page, t('chat:composer.attach')).click();
-  await getButton(page, t('chat:composer.startVote')).click();
+  await getButton(page, t('chat:composer.startPoll')).click();
   await expect(page.getByText(t('poll:create.tooFew'))).toBeVisible();
   await captureScreen(page, 'create-too-few');
 
@@ -77,7 +77,7 @@ test('a random poll with option details and a countdown', async ({ openApp, t })
   const { page } = phone;
   await openGroup(page, group);
   await getButton(page, t('pick:menu.title')).click();
-  await confirmDialog(page, t('pick:menu.randomVote'));
+  await confirmDialog(page, t('pick:menu.randomPoll'));
   await captureScreen(page, 'create-random');
 
   const restore = await phone.dropResponses('POST /groups/*/polls');

@@ -46,7 +46,7 @@ test('routines', async ({ openApp, t }) => {
   const group = groups['Office Lunch'];
   const values = {
     name: 'Friday drinks',
-    action: 'vote',
+    action: 'poll',
     weekdays: [4],
     minuteOfDay: 990,
   } as const;

@@ -60,7 +60,7 @@ async def seed_visits(
         visit = Visit(
             restaurant_id=restaurant.id,
             visited_on=(datetime.now(UTC) - timedelta(days_ago)).date(),
-            choice_method=ChoiceMethod.VOTE if days_ago % 2 else ChoiceMethod.DICE,
+            choice_method=ChoiceMethod.POLL if days_ago % 2 else ChoiceMethod.DICE,
         )
         session.add(visit)
         await session.flush()

@@ -111,7 +111,7 @@ async def test_deleted_account_leaves_the_visit(owner, member, started_path):
     assert (await owner.fetch_json(started_path))["visit"]["memberIds"] == [owner.id]
 
 
-@pytest.mark.parametrize("expected_method", ["dice", "vote", "manual"])
+@pytest.mark.parametrize("expected_method", ["dice", "poll", "manual"])
 async def test_visit_has_the_choice_method(server, group, owner, expected_method):
     restaurant_ids = await group.save_restaurants(owner, 2)
     body = {"restaurantId": restaurant_ids[0], "startsAt": build_start_time()}

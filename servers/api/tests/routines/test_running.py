@@ -95,7 +95,7 @@ async def test_only_matching_restaurants_are_options(server, group, member):
     ]
     await group.save_restaurants(member, 3)
     filter_id = await create_filter(group, member, tags=["ramen"])
-    await create_routine(group, member, action="vote", filterId=filter_id)
+    await create_routine(group, member, action="poll", filterId=filter_id)
 
     await run_routine(server, group)
 
@@ -104,9 +104,9 @@ async def test_only_matching_restaurants_are_options(server, group, member):
     assert {option["restaurant"]["id"] for option in poll["options"]} == set(ramen_ids)
 
 
-async def test_winner_of_the_vote_becomes_the_plans_restaurant(server, group, member):
+async def test_winner_of_the_poll_becomes_the_plans_restaurant(server, group, member):
     restaurant_ids = await group.save_restaurants(member, 3)
-    await create_routine(group, member, action="vote")
+    await create_routine(group, member, action="poll")
     await run_routine(server, group)
     [plan] = await fetch_plans(group)
 
@@ -117,8 +117,8 @@ async def test_winner_of_the_vote_becomes_the_plans_restaurant(server, group, me
     assert (await fetch_plans(group))[0]["restaurant"]["id"] == restaurant_ids[1]
 
 
-async def test_vote_with_one_candidate_is_a_roll(server, group, member, restaurant):
-    await create_routine(group, member, action="vote")
+async def test_poll_with_one_candidate_is_a_roll(server, group, member, restaurant):
+    await create_routine(group, member, action="poll")
 
     await run_routine(server, group)
 

@@ -23,12 +23,12 @@ export function CreatePlanScreen({
   const [clientMessageId] = useState(() => createUuid());
 
   /** Back from the plan must not return to the form, or to the dice that led to it. */
-  function openPlan(planId: string, needsVote: boolean): void {
+  function openPlan(planId: string, needsPoll: boolean): void {
     navigation.dispatch((state) => {
       const routes = [
         ...state.routes.filter(({ name }) => name !== 'CreatePlan' && name !== 'Pick'),
         { key: createUuid(), name: 'Plan', params: { groupId, planId } },
-        ...(needsVote
+        ...(needsPoll
           ? [{ key: createUuid(), name: 'CreatePoll', params: { groupId, planId, isRandom: true } }]
           : []),
       ];

@@ -29,7 +29,7 @@ interface PlaceFieldProps {
   restaurants: RestaurantResponse[];
   /** Null lets a vote choose. */
   restaurant: MessageRestaurant | null;
-  canVote: boolean;
+  canStartPoll: boolean;
   onChange: (restaurantId: string | null) => void;
 }
 
@@ -37,7 +37,7 @@ export function PlaceField({
   groupId,
   restaurants,
   restaurant,
-  canVote,
+  canStartPoll,
   onChange,
 }: PlaceFieldProps): ReactElement {
   const { t } = useTranslation('plan');
@@ -52,8 +52,8 @@ export function PlaceField({
           leading: <RestaurantTile restaurant={place} size={size} />,
         }
       : {
-          title: t('form.byVote'),
-          subtitle: t('form.byVoteHint'),
+          title: t('form.byPoll'),
+          subtitle: t('form.byPollHint'),
           leading: <IconTile icon={faSquarePollHorizontal} hue="blue" size={size} />,
         };
   }
@@ -96,7 +96,7 @@ export function PlaceField({
       >
         <RestaurantSearchList
           restaurants={restaurants}
-          header={canVote ? renderChoice(null) : null}
+          header={canStartPoll ? renderChoice(null) : null}
           renderRow={renderChoice}
         />
       </Sheet>

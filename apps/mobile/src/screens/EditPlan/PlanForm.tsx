@@ -54,7 +54,7 @@ export function PlanForm({ group, plan, initialValues, savePlan }: PlanFormProps
 
   const saved = listQuery.currentData?.find(({ id }) => id === restaurantId.value);
   const isMove = plan && (dirtyFields.startTime || (dirtyFields.restaurantId && plan.restaurant));
-  const createLabel = t(restaurantId.value ? 'form.create' : 'form.createWithVote');
+  const createLabel = t(restaurantId.value ? 'form.create' : 'form.createWithPoll');
   const editLabel = t(isMove ? 'form.move' : 'common:save');
 
   return (
@@ -88,7 +88,7 @@ export function PlanForm({ group, plan, initialValues, savePlan }: PlanFormProps
               groupId={group.id}
               restaurants={restaurants}
               restaurant={saved ?? plan?.restaurant ?? null}
-              canVote={!plan?.restaurant}
+              canStartPoll={!plan?.restaurant}
               onChange={restaurantId.onChange}
             />
             <TimeField

@@ -150,7 +150,7 @@ function RoutineForm({
       <SegmentedControl
         options={[
           { value: 'roll', label: t('form.action.roll'), icon: faDice },
-          { value: 'vote', label: t('form.action.vote'), icon: faSquarePollHorizontal },
+          { value: 'poll', label: t('form.action.poll'), icon: faSquarePollHorizontal },
         ]}
         value={values.action}
         onChange={(action) => updateValues({ action })}

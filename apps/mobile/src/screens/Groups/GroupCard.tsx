@@ -20,7 +20,7 @@ import type { GroupResponse } from '../../services/api/generatedApi';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { joinDetails } from '../../utils/text';
 import { GroupSummary } from './GroupSummary';
-import { OpenVote } from './OpenVote';
+import { OpenPoll } from './OpenPoll';
 
 export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
   const { t } = useTranslation(['groups', 'common', 'chat']);
@@ -93,7 +93,7 @@ export function GroupCard({ group }: { group: GroupResponse }): ReactElement {
           </View>
         )}
       </PressableArea>
-      {poll && <OpenVote key={poll.id} groupId={group.id} summary={poll} />}
+      {poll && <OpenPoll key={poll.id} groupId={group.id} summary={poll} />}
     </Card>
   );
 }

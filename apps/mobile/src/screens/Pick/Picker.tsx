@@ -69,7 +69,7 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
   const hasResult =
     roll.status === 'landed' &&
     (!filter.isActive || filter.matches.some(({ id }) => id === roll.restaurant.id));
-  const canVote = restaurantCount >= LIMITS.CreatePollRequest.restaurantIds.minItems;
+  const canStartPoll = restaurantCount >= LIMITS.CreatePollRequest.restaurantIds.minItems;
 
   // Only opening the screen rolls by itself. A later change of the filter or the network does not.
   const isOpening = useRef(!isRollDeferred);
@@ -185,7 +185,7 @@ export function Picker({ groupId, isRollDeferred = false }: PickerProps): ReactE
                 />
               ))}
             </View>
-            {canVote && isOnline && (
+            {canStartPoll && isOnline && (
               <Button
                 variant="onGradientSecondary"
                 size="small"

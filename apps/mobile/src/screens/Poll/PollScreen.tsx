@@ -27,7 +27,7 @@ export function PollScreen({ navigation, route }: RootScreenProps<'Poll'>): Reac
         <PollCard groupId={groupId} pollId={pollId} title={null} />
         {poll?.isClosed && (
           <Button
-            label={t('vote.seeResult')}
+            label={t('poll.seeResult')}
             onPress={() => navigation.popTo('Group', { groupId, tab: 'chat' })}
           />
         )}

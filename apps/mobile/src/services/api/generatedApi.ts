@@ -1801,7 +1801,7 @@ export type SavedFilterResponse = {
   name: string;
   criteria: FilterCriteria;
 };
-export type RoutineAction = 'roll' | 'vote';
+export type RoutineAction = 'roll' | 'poll';
 export type RoutineStatus = 'active' | 'paused' | 'idle';
 export type RoutineResponse = {
   name: string;
@@ -2341,7 +2341,7 @@ export type SetReviewRequest = {
   rating: number;
   comment?: string;
 };
-export type ChoiceMethod = 'dice' | 'vote' | 'manual';
+export type ChoiceMethod = 'dice' | 'poll' | 'manual';
 export type AttendeeResponse = {
   id: string;
   name: string;

@@ -34,7 +34,7 @@ async def link_pick(group: GroupContext, plan: Plan, message_id: UUID) -> None:
         )
     message.plan_id = plan.id
     is_dice = message.pick_decision is PickDecision.DICE
-    plan.choice_method = ChoiceMethod.DICE if is_dice else ChoiceMethod.VOTE
+    plan.choice_method = ChoiceMethod.DICE if is_dice else ChoiceMethod.POLL
     await record_change(group, EntityType.MESSAGE, message_id)
 
 
@@ -77,6 +77,6 @@ async def apply_poll_result(
     plan.poll_id = None
     if winner_id is not None:
         plan.restaurant_id = winner_id
-        plan.choice_method = ChoiceMethod.VOTE
+        plan.choice_method = ChoiceMethod.POLL
     await record_plan_edit(group, plan)
     return plan.id

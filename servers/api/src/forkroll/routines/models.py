@@ -13,7 +13,7 @@ from forkroll.membership.models import Group
 
 class RoutineAction(StrEnum):
     ROLL = auto()
-    VOTE = auto()
+    POLL = auto()
 
 
 class RoutineStatus(StrEnum):

@@ -103,7 +103,7 @@ async def start_run(group: GroupContext, routine: Routine, meal_time: datetime) 
     plan = Plan(group_id=group.group_id, organizer_id=organizer_id, starts_at=meal_time)
     await insert_plan(group, plan)
     routine.last_plan_id = plan.id
-    is_poll = routine.action is RoutineAction.VOTE and len(candidate_ids) > 1
+    is_poll = routine.action is RoutineAction.POLL and len(candidate_ids) > 1
     await (start_poll if is_poll else roll_dice)(group, routine, plan, candidate_ids)
 
 

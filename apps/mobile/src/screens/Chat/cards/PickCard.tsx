@@ -122,7 +122,7 @@ function PickHeader({ message, foldedMessages }: PickCardProps): ReactElement {
     ? t(message.routineName ? 'card.routineRolled' : 'card.rolled', {
         sender: getSenderName(message) ?? t('common:deletedUser'),
       })
-    : joinDetails([t('card.voteResult'), message.text]);
+    : joinDetails([t('card.pollResult'), message.text]);
 
   return (
     <View style={styles.header}>

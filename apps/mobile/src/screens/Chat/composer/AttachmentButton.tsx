@@ -53,7 +53,7 @@ export const AttachmentButton = memo(function AttachmentButton({
           { label: t('photos:take'), icon: faCamera, onPress: composer.openCamera },
           { label: t('photos:chooseFromLibrary'), icon: faImages, onPress: composer.openLibrary },
           {
-            label: t('composer.startVote'),
+            label: t('composer.startPoll'),
             icon: faSquarePollHorizontal,
             onPress: () => navigation.navigate('CreatePoll', { groupId }),
           },

@@ -13,7 +13,7 @@ import { AVATAR_SIZE } from './bubbleStyles';
 interface SenderLineProps {
   message: MessageResponse;
   /** The sentence that follows the name. */
-  action?: 'savedPlace' | 'startedVote' | 'routineVote' | PlanMessage['systemType'];
+  action?: 'savedPlace' | 'startedPoll' | 'routinePoll' | PlanMessage['systemType'];
   style?: StyleProp<ViewStyle>;
 }
 

@@ -66,7 +66,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
       );
     case 'poll':
       return (
-        <WideLayout message={message} action={message.routineName ? 'routineVote' : 'startedVote'}>
+        <WideLayout message={message} action={message.routineName ? 'routinePoll' : 'startedPoll'}>
           <PollCard
             key={message.id}
             groupId={groupId}

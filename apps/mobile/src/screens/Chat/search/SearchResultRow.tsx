@@ -34,7 +34,7 @@ export function SearchResultRow({ message, query, onPress }: SearchResultRowProp
     (isBubble && !isBlocked(message.senderId) && message.text) || summarizeMessage(message);
   const snippet = useMemo(() => buildSnippet(text, query), [text, query]);
   const sender =
-    getSenderName(message) ?? t(isPollResult(message) ? 'card.voteResult' : 'common:deletedUser');
+    getSenderName(message) ?? t(isPollResult(message) ? 'card.pollResult' : 'common:deletedUser');
   const time = formatListTimestamp(message.createdAt);
 
   return (

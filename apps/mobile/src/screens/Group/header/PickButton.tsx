@@ -65,12 +65,12 @@ export function PickButton({ groupId }: { groupId: string }): ReactElement {
             onPress: () => navigation.navigate('Pick', { groupId, isRollDeferred: true }),
           },
           {
-            label: t('pick:menu.randomVote'),
+            label: t('pick:menu.randomPoll'),
             icon: faSquarePollHorizontal,
             onPress: () => navigation.navigate('CreatePoll', { groupId, isRandom: true }),
           },
           {
-            label: t('pick:menu.chosenVote'),
+            label: t('pick:menu.chosenPoll'),
             icon: faListCheck,
             onPress: () => navigation.navigate('CreatePoll', { groupId }),
           },

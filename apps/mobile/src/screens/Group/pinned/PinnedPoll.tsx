@@ -26,7 +26,7 @@ export function PinnedPoll({ poll, title, onOpen }: PinnedPollProps): ReactEleme
         onPress={onOpen}
       />
       <Button
-        label={t(poll.hasOwnVote ? 'vote.done' : 'vote.action')}
+        label={t(poll.hasOwnVote ? 'poll.done' : 'poll.action')}
         icon={poll.hasOwnVote ? faCheck : undefined}
         variant={poll.hasOwnVote ? 'text' : 'primary'}
         size="small"

@@ -12,7 +12,7 @@ from forkroll.restaurants.models import Restaurant
 
 class ChoiceMethod(StrEnum):
     DICE = auto()
-    VOTE = auto()
+    POLL = auto()
     MANUAL = auto()
 
 

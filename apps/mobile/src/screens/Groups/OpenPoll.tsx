@@ -16,7 +16,7 @@ import { joinDetails } from '../../utils/text';
 import { usePollActions } from '../Chat/poll/usePollActions';
 
 /** A group's open poll, whose options vote with one tap. */
-export function OpenVote({
+export function OpenPoll({
   groupId,
   summary,
 }: {
@@ -31,7 +31,7 @@ export function OpenVote({
       <View style={styles.line}>
         <Icon icon={faSquarePollHorizontal} size={14} color="primary" />
         <Text variant="labelStrong" color="primary" style={styles.text}>
-          {joinDetails([summary.title ?? t('plan:vote.open'), timeLeft])}
+          {joinDetails([summary.title ?? t('plan:poll.open'), timeLeft])}
         </Text>
       </View>
       {poll && <OptionChips groupId={groupId} poll={poll} />}
