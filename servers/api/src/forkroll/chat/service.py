@@ -51,7 +51,7 @@ async def send_photo(access: GroupAccess, request: SendPhotoRequest) -> MessageR
 
 
 def authorize_deletion(access: GroupAccess, author_id: UUID | None) -> None:
-    if access.user.id not in (author_id, access.owner_id):
+    if not access.is_author_or_owner(author_id):
         raise ForbiddenError(
             ErrorCode.SENDER_REQUIRED, "The caller is neither the author nor the group's owner"
         )

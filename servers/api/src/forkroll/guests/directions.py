@@ -15,7 +15,7 @@ def build_url(base_url: str, **parameters: str) -> str:
 def build_map_urls(restaurant: Restaurant, city: City) -> dict[str, str]:
     """Returns the URLs by app. In mainland China, Google is blocked and maps use GCJ-02."""
     is_mainland = city.country_code == "CN"
-    name = " ".join(filter(None, [restaurant.name, restaurant.branch]))
+    name = restaurant.full_name
     if restaurant.lat is None or restaurant.lng is None:
         query = f"{name}, {restaurant.address or city.name_en}"
         apple_url = build_url("https://maps.apple.com/", q=query)

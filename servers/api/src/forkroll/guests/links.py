@@ -31,7 +31,7 @@ def build_link_url(settings: Settings, link: GuestLink) -> str:
 
 
 def can_manage_guests(access: GroupAccess, meal: Meal) -> bool:
-    return access.user.id in (meal.organizer_id, access.owner_id)
+    return access.is_author_or_owner(meal.organizer_id)
 
 
 def can_share_meal(meal: Meal) -> bool:

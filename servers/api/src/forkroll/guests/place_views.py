@@ -54,7 +54,7 @@ def build_place_view(
     price = format_price_band(restaurant.price_band, city.country_code)
     return PlaceView(
         id=restaurant.id,
-        name=" ".join(filter(None, [restaurant.name, restaurant.branch])),
+        name=restaurant.full_name,
         appearance=get_appearance(restaurant.cuisine, restaurant.tags),
         details=" · ".join(filter(None, [cuisine.get(language), area, price])),
         address=restaurant.address,

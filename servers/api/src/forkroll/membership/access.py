@@ -69,6 +69,10 @@ class GroupAccess(GroupContext):
         manager_id = author_id if author_id in self.member_ids else self.owner_id
         return self.user.id == manager_id
 
+    def is_author_or_owner(self, author_id: UUID | None) -> bool:
+        """Unlike `can_manage`, it admits the owner while the author is a member."""
+        return self.user.id in (author_id, self.owner_id)
+
 
 def build_group_not_found_error(group_id: UUID) -> NotFoundError:
     return NotFoundError(ErrorCode.GROUP_NOT_FOUND, f"Group {group_id} was not found")

@@ -34,7 +34,7 @@ def build_calendar(
     if restaurant is None:
         event.add("summary", translate_text(language, "plan_calendar.undecided_title"))
     else:
-        name = " ".join(filter(None, [restaurant.name, restaurant.branch]))
+        name = restaurant.full_name
         event.add("summary", name)
         event.add("location", ", ".join(filter(None, [name, restaurant.address])))
         if restaurant.lat is not None and restaurant.lng is not None:

@@ -82,7 +82,7 @@ async def require_plan(group: GroupContext, plan_id: UUID) -> Plan:
 
 
 def can_manage_plan(access: GroupAccess, plan: Plan) -> bool:
-    return access.user.id in (plan.organizer_id, access.owner_id)
+    return access.is_author_or_owner(plan.organizer_id)
 
 
 async def require_managed_plan(access: GroupAccess, plan_id: UUID) -> Plan:

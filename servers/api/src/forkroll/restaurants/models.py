@@ -55,6 +55,10 @@ class Restaurant(Base):
     # Removal keeps the row, because other members' notes and reviews depend on it.
     removed_at: Mapped[datetime | None]
 
+    @property
+    def full_name(self) -> str:
+        return f"{self.name} {self.branch}" if self.branch else self.name
+
 
 @listens_for(Restaurant, "before_insert")
 @listens_for(Restaurant, "before_update")

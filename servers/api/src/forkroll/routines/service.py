@@ -61,7 +61,7 @@ async def require_routine(group: GroupContext, routine_id: UUID) -> Routine:
 
 async def require_managed_routine(access: GroupAccess, routine_id: UUID) -> Routine:
     routine = await require_routine(access, routine_id)
-    if access.user.id not in (routine.creator_id, access.owner_id):
+    if not access.is_author_or_owner(routine.creator_id):
         raise ForbiddenError(
             ErrorCode.ROUTINE_CREATOR_REQUIRED,
             f"The caller is neither the creator of routine {routine_id} nor the group's owner",
