@@ -59,6 +59,15 @@ async def test_deleted_account_of_a_former_member_is_a_change(group, member, rec
     assert changes["entities"]["users"]["removedIds"] == [member.id]
 
 
+async def test_name_of_a_member_who_left_is_a_change(group, member, record_changes):
+    await group.send_text(member)
+    await member.delete(f"{group.path}/membership")
+
+    changes = await record_changes(member.patch("/account", displayName="Sora"))
+
+    assert changes["entities"]["users"]["updated"] == [{"id": member.id, "displayName": "Sora"}]
+
+
 async def test_name_of_a_requester_is_no_change(group, non_member, record_changes):
     await group.request_to_join(non_member)
 

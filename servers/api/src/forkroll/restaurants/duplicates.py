@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.membership.access import GroupAccess
@@ -26,7 +26,6 @@ class Entry(NamedTuple):
     id: UUID
     group_id: UUID
     city_id: UUID
-    is_saved: bool
     place: PlaceDescription
 
 
@@ -37,23 +36,30 @@ class GroupPlaces(NamedTuple):
     removed: PlaceIndex[UUID]
 
 
-async def _list_entries(session: AsyncSession, condition: ColumnElement[bool]) -> list[Entry]:
+async def _list_user_entries(session: AsyncSession, user_id: UUID) -> list[Entry]:
+    group_ids = select(Membership.group_id).where(Membership.user_id == user_id)
     rows = await session.execute(
-        select(Restaurant.id, Restaurant.group_id, Group.city_id, IS_SAVED, *DESCRIPTION_COLUMNS)
+        select(Restaurant.id, Restaurant.group_id, Group.city_id, *DESCRIPTION_COLUMNS)
         .join(Group)
-        .where(condition)
+        .where(Restaurant.group_id.in_(group_ids), IS_SAVED)
         .order_by(Restaurant.created_at)
     )
     return [
-        Entry(restaurant_id, group_id, city_id, is_saved, PlaceDescription(*description))
-        for restaurant_id, group_id, city_id, is_saved, *description in rows
+        Entry(restaurant_id, group_id, city_id, PlaceDescription(*description))
+        for restaurant_id, group_id, city_id, *description in rows
     ]
 
 
 async def load_group_places(access: GroupAccess) -> GroupPlaces:
+    rows = await access.session.execute(
+        select(Restaurant.id, IS_SAVED, *DESCRIPTION_COLUMNS)
+        .where(Restaurant.group_id == access.group_id)
+        .order_by(Restaurant.created_at)
+    )
     places = GroupPlaces(PlaceIndex(), PlaceIndex())
-    for entry in await _list_entries(access.session, Restaurant.group_id == access.group_id):
-        (places.saved if entry.is_saved else places.removed).add_place(entry.id, entry.place)
+    for restaurant_id, is_saved, *description in rows:
+        index = places.saved if is_saved else places.removed
+        index.add_place(restaurant_id, PlaceDescription(*description))
     return places
 
 
@@ -82,6 +88,5 @@ def _cluster_entries(entries: Sequence[Entry]) -> list[list[UUID]]:
 
 async def list_same_restaurant_ids(session: AsyncSession, user_id: UUID) -> list[list[UUID]]:
     """Returns the ids of each place that several of the user's groups in one city have saved."""
-    group_ids = select(Membership.group_id).where(Membership.user_id == user_id)
-    entries = await _list_entries(session, Restaurant.group_id.in_(group_ids) & IS_SAVED)
+    entries = await _list_user_entries(session, user_id)
     return await asyncio.to_thread(_cluster_entries, entries)

@@ -6,19 +6,20 @@ from sqlalchemy import CompoundSelect, func, select, union
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import advance_revisions
-from forkroll.chat.models import Message, MessageReaction
+from forkroll.chat.models import Message
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import IS_PENDING, Group, JoinRequest, Membership
 from forkroll.schemas.events import GroupChangedEvent
 
 
 def select_naming_group_ids(user_id: UUID) -> CompoundSelect[UUID]:
-    """A former member is still named by their messages and reactions, and by system messages."""
+    """A former member is still named by their messages and reactions.
+
+    The system message of their departure finds that group, so their messages need no scan.
+    """
     return union(
         select(Membership.group_id).where(Membership.user_id == user_id),
-        select(Message.group_id).where(Message.sender_id == user_id),
         select(Message.group_id).where(Message.subject_id == user_id),
-        select(Message.group_id).join(MessageReaction).where(MessageReaction.user_id == user_id),
     )
 
 
