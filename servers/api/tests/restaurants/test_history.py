@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -8,6 +8,7 @@ from tests.support.photos import list_keys, upload_photos
 from tests.support.plans import build_start_time, create_plan, set_start_time
 
 DAY = "2024-05-01"
+RECENT_DAY = datetime.now(UTC).date() - timedelta(days=1)
 
 
 @pytest.fixture
@@ -150,6 +151,18 @@ async def test_only_an_attendee_is_invited_to_rate(group, owner, member, path):
 
     assert await list_values(group, "isRatingInvited", member) == [True]
     assert await list_values(group, "isRatingInvited", owner) == [False]
+
+
+async def test_recent_visit_without_attendees_invites_every_member(group, owner, member, path):
+    await record_visit(owner, path, RECENT_DAY)
+
+    assert await list_values(group, "isRatingInvited", member) == [True]
+
+
+async def test_recent_visit_with_other_attendees_invites_no_rating(group, owner, member, path):
+    await record_visit(owner, path, RECENT_DAY, attendees=[owner])
+
+    assert await list_values(group, "isRatingInvited", member) == [False]
 
 
 async def test_only_the_latest_attended_visit_invites_a_rating(group, owner, path):

@@ -20,6 +20,7 @@ from forkroll.restaurants.visits.schemas import HistoryResponse, VisitResponse
 from forkroll.schemas.messages import MessageRestaurant
 
 PAGE_SIZE = 20
+RECENT_VISIT_DAY_COUNT = 7
 
 ATTENDEE = func.json_build_object("id", User.id, "name", User.display_name)
 ATTENDEES = (
@@ -33,11 +34,17 @@ VisitKey = tuple[UUID | None, date | None]
 
 
 def build_rating_invitation(user_id: UUID) -> ColumnElement[bool]:
+    """A recent visit without attendees counts as everyone's.
+
+    "We went here" names nobody, because a sole attendee would identify the review that follows.
+    """
     attended = aliased(Visit)
+    has_attendee = exists().where(VisitAttendee.visit_id == attended.id)
+    is_recent = attended.visited_on >= func.current_date() - RECENT_VISIT_DAY_COUNT
+    is_attended = has_attendee.where(VisitAttendee.user_id == user_id) | (is_recent & ~has_attendee)
     last_attended_on = (
         select(func.max(attended.visited_on))
-        .join(VisitAttendee, VisitAttendee.visit_id == attended.id)
-        .where(attended.restaurant_id == Restaurant.id, VisitAttendee.user_id == user_id)
+        .where(attended.restaurant_id == Restaurant.id, is_attended)
         .scalar_subquery()
     )
     has_rated = exists().where(Review.restaurant_id == Restaurant.id, Review.author_id == user_id)
