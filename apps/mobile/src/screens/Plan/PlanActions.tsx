@@ -27,14 +27,8 @@ export function PlanActions({
       isLoading: isExporting,
       onPress: exportPlan,
     },
+    { label: t('guests:action'), icon: faLink, onPress: () => setIsGuestSheetVisible(true) },
   ];
-  if (!isCancelled) {
-    planActions.push({
-      label: t('guests:action'),
-      icon: faLink,
-      onPress: () => setIsGuestSheetVisible(true),
-    });
-  }
 
   return (
     <>
