@@ -46,16 +46,18 @@ export function MessageActionSheet({
   const [sendDeletion] = useDeleteMessageMutation();
   const [attachRequest, setAttachRequest] = useState<AttachRequest | null>(null);
 
-  async function deleteMessage({ id: messageId }: MessageResponse): Promise<void> {
+  async function deleteMessage(deleted: MessageResponse): Promise<void> {
+    const isInGallery =
+      deleted.kind === 'photo' && deleted.photos?.some(({ restaurantId }) => restaurantId);
     const isConfirmed = await confirm({
       title: t('message.deleteTitle'),
-      message: t('message.deleteMessage'),
+      message: t(isInGallery ? 'photos:menu.deleteFromBoth' : 'message.deleteMessage'),
       confirmLabel: t('common:delete'),
       icon: faTrash,
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await sendDeletion({ groupId, messageId }).unwrap();
+    await sendDeletion({ groupId, messageId: deleted.id }).unwrap();
   }
 
   const { text, message } = target ?? {};
