@@ -49,10 +49,10 @@ test('the second tap on Approve does not admit the next requester', async ({ ope
   for (const name of ['Sora', 'Noa']) await requestToJoin(await createUser(name), group);
   const { page } = await openApp(mei);
   await openGroup(page, group, 'Members');
-  const approveButtons = page.getByRole('button', { name: /^Approve / });
+  const approveButtons = page.getByRole('button', { name: /^Approve (Sora|Noa)/ });
 
   await tapAgainAfterChange(page, approveButtons.first(), {
-    selector: '[aria-label^="Approve "]',
+    selector: '[aria-label^="Reject "]',
     count: 1,
   });
 
