@@ -6,7 +6,7 @@ import { openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
 import { openPinnedItem } from './support/plans';
 import { createGroupWithRestaurants, SHIOSAI } from './support/restaurantList';
-import { createRoutine, openRoutines, runRoutines } from './support/routines';
+import { createRoutine, openRoutines, runRoutines, setAlwaysOpen } from './support/routines';
 import { expect, test } from './support/test';
 
 const ENGLISH = createTranslator('en');
@@ -25,7 +25,8 @@ test('a weekday routine reminds, rolls from its filter and gathers the members',
   openApp,
 }) => {
   test.slow();
-  const { mei, kenji, group } = await createGroupWithRestaurants();
+  const { mei, kenji, group, shiosai } = await createGroupWithRestaurants();
+  await setAlwaysOpen(mei, shiosai);
   const [{ page }, phone] = [await openApp(mei), await openApp(kenji)];
   await openGroup(page, group);
   await openRoutines(page, ENGLISH);

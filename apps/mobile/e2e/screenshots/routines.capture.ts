@@ -6,7 +6,7 @@ import { captureScreen } from '../support/capture';
 import { getSheetChip } from '../support/filters';
 import { openGroup } from '../support/groups';
 import { createGroupWithRestaurants, savePlace } from '../support/restaurantList';
-import { createRoutine, openRoutines, runRoutines } from '../support/routines';
+import { createRoutine, openRoutines, runRoutines, setAlwaysOpen } from '../support/routines';
 import { expect, test } from '../support/test';
 
 test('filter sheet', async ({ openApp, t }) => {
@@ -71,7 +71,8 @@ test('routines', async ({ openApp, t }) => {
 });
 
 test('first routine and its runs', async ({ openApp, t }) => {
-  const { mei, group } = await createGroupWithRestaurants();
+  const { mei, group, koharu } = await createGroupWithRestaurants();
+  await setAlwaysOpen(mei, koharu);
   const { page } = await openApp(mei);
   await openGroup(page, group, t('groups:tabs.chat'));
   await openRoutines(page, t);

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { RoutineResponse, SaveRoutineRequest } from '../../src/services/api/generatedApi';
 import { confirmDialog, getButton } from './account';
-import { callApi, type TestGroup, type TestUser } from './api';
+import { callApi, type TestGroup, type TestRestaurant, type TestUser } from './api';
 import type { Translate } from './createTranslator';
 
 export function createRoutine(
@@ -21,6 +21,12 @@ export function createRoutine(
     leadMinutes: 15,
     ...values,
   });
+}
+
+/** A run excludes closed restaurants, and `runRoutines` runs at any time of day. */
+export function setAlwaysOpen(user: TestUser, { groupId, id }: TestRestaurant): Promise<void> {
+  const facts = { hours: '0000-2400;=;=;=;=;=;=' };
+  return callApi(user, 'PATCH', `/groups/${groupId}/restaurants/${id}/facts`, facts);
 }
 
 export function runRoutines(group: TestGroup): Promise<void> {

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createRestaurant } from '../../../dev/testing/createRestaurant';
+import { createTestGroup } from '../../../dev/testing/createTestGroup';
+import { createTestPlan } from '../../../dev/testing/createTestPlan';
 import { mockApi } from '../../../dev/testing/mockApi';
 import { renderWithProviders } from '../../../dev/testing/renderWithProviders';
+import { groupsApi } from '../../services/api/groupsApi';
 import { filterChanged, userCoordinateChanged } from '../../store/restaurantFilterSlice';
 import { NEARBY_RADIUS } from '../../utils/filters/criteria';
 import { CreatePollScreen } from './CreatePollScreen';
@@ -26,14 +29,17 @@ async function pressButton(name: string) {
   await advanceTime();
 }
 
-async function renderScreen(params = {}) {
+async function renderScreen(params = {}, restaurants = RESTAURANTS) {
+  const groups = [createTestGroup({ plans: [createTestPlan()] })];
   const requests = mockApi({
-    'GET /groups/group-1/restaurants': { data: RESTAURANTS },
+    'GET /groups': { data: { groups, pendingGroups: [] } },
+    'GET /groups/group-1/restaurants': { data: restaurants },
     'POST /groups/group-1/polls': { status: 409, data: { code: 'poll_already_started' } },
   });
   const navigation = { goBack: jest.fn(), popTo: jest.fn() };
   const route = { params: { groupId: 'group-1', ...params } };
   const testStore = renderWithProviders(<CreatePollScreen navigation={navigation} route={route} />);
+  act(() => void testStore.store.dispatch(groupsApi.endpoints.listGroups.initiate()));
   await advanceTime();
   await advanceTime();
   const updateFilter = (changes) =>
@@ -65,6 +71,29 @@ test('a draw with "Near me" uses the current position', async () => {
   await pressButton('Draw at random');
 
   expect(listOptionNames()).toEqual(['Koharu', 'Shiosai']);
+});
+
+describe("a draw for a plan's Friday dinner", () => {
+  const LUNCH_HOURS = '1100-1400;=;=;=;=;=;=';
+  const DINNER_HOURS = '1800-2200;=;=;=;=;=;=';
+
+  async function drawOptions(hours) {
+    const restaurants = RESTAURANTS.map((row, index) => ({ ...row, hours: hours[index] }));
+    await renderScreen({ planId: 'plan-1' }, restaurants);
+    await pressButton('Draw at random');
+  }
+
+  test('excludes a restaurant that is closed at that time', async () => {
+    await drawOptions([LUNCH_HOURS, DINNER_HOURS, null]);
+
+    expect(listOptionNames()).toEqual(['Koharu', 'Shiosai']);
+  });
+
+  test('includes closed restaurants if too few others match', async () => {
+    await drawOptions([LUNCH_HOURS, LUNCH_HOURS, DINNER_HOURS]);
+
+    expect(listOptionNames()).toHaveLength(3);
+  });
 });
 
 describe('after an edited retry of a request that had succeeded', () => {

@@ -43,7 +43,7 @@ export function CreatePollScreen({
     return isRandom ? RANDOM_POLL_DURATION_MINUTES : DEFAULT_DURATION_MINUTES;
   });
   const [hasChosenOptions, setHasChosenOptions] = useState(false);
-  const draw = useOptionDraw(groupId, setSelectedIds);
+  const draw = useOptionDraw(groupId, plan, setSelectedIds);
   const form = useForm({ defaultValues: { title: '' } });
   const { isDirty, isSubmitted, isSubmitting } = form.formState;
 

@@ -32,7 +32,8 @@ export function FilterField({
   const [draft, setDraft] = useState(EMPTY_FILTER);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const criteria = group.savedFilters.find(({ id }) => id === filterId)?.criteria;
-  const filter = useMemo(() => ({ ...EMPTY_FILTER, ...criteria }), [criteria]);
+  // A run excludes closed restaurants, whatever its filter.
+  const filter = useMemo(() => ({ ...EMPTY_FILTER, ...criteria, isOpen: true }), [criteria]);
   const matchCount = useFilterResult(group.id, filter, mealTime).matches.length;
   const draftResult = useFilterResult(group.id, draft, mealTime);
   const usableFilters = group.savedFilters.filter((saved) => !needsPosition(saved.criteria));

@@ -48,6 +48,10 @@ def _matches_visit(last_visited_on: date | None, criteria: FilterCriteria, meal_
     return not (criteria.is_untried or is_recent)
 
 
+def _is_closed(restaurant: Restaurant, city: City, meal_time: datetime) -> bool:
+    return get_opening_state(restaurant.hours, city, meal_time) is OpeningState.CLOSED
+
+
 def matches_criteria(
     restaurant: Restaurant,
     last_visited_on: date | None,
@@ -63,17 +67,14 @@ def matches_criteria(
         and (not criteria.areas or restaurant.area in criteria.areas)
         and _matches_radius(restaurant, criteria.radius)
         and _matches_visit(last_visited_on, criteria, meal_date)
-        and not (
-            criteria.is_open
-            and get_opening_state(restaurant.hours, city, meal_time) is OpeningState.CLOSED
-        )
+        and not (criteria.is_open and _is_closed(restaurant, city, meal_time))
     )
 
 
 async def list_matches(
     group: GroupContext, criteria: FilterCriteria | None, meal_time: datetime
 ) -> list[Restaurant]:
-    """Without `criteria`, returns every saved restaurant."""
+    """Excludes restaurants that are closed at `meal_time`, with or without `criteria`."""
     city = await group.session.get_one(City, group.city_id)
     rows = await group.session.execute(
         select(Restaurant, LAST_VISITED_ON.scalar_subquery()).where(
@@ -83,6 +84,6 @@ async def list_matches(
     return [
         restaurant
         for restaurant, last_visited_on in rows
-        if criteria is None
-        or matches_criteria(restaurant, last_visited_on, criteria, city, meal_time)
+        if not _is_closed(restaurant, city, meal_time)
+        and (criteria is None or matches_criteria(restaurant, last_visited_on, criteria, city, meal_time))
     ]
