@@ -2,7 +2,7 @@ import { confirmDialog, getButton, getField } from './support/account';
 import { callApi, createGroup, createUser, saveRestaurant } from './support/api';
 import { getOption, getPickedName } from './support/deciding';
 import { getPlaceRow } from './support/detail';
-import { openGroup } from './support/groups';
+import { getGroupCard, openGroup } from './support/groups';
 import type { Phone } from './support/Phone';
 import {
   createPlan,
@@ -173,4 +173,16 @@ test('a plan that was never opened is readable offline, and an answer is refused
   const bannerAndToast = page.getByRole('alert').filter({ hasText: "You're offline" });
   await expect(bannerAndToast).toHaveCount(2);
   await expect(getRadio(page, 'Going')).not.toBeChecked();
+});
+
+test('on a short screen, the first group stays above the tab bar under a plan', async ({ openApp }) => {
+  const { mei, group, ramen } = await createDinnerClub();
+  await createPlan(mei, group, { restaurantId: ramen.id });
+  const { page } = await openApp(mei, { viewport: { width: 320, height: 568 } });
+  await expect(getRadio(page, 'Going')).toBeVisible();
+
+  const card = (await getGroupCard(page, group).boundingBox())!;
+  const tab = (await page.getByRole('tab', { name: 'Groups' }).boundingBox())!;
+
+  expect(card.y + card.height).toBeLessThanOrEqual(tab.y);
 });

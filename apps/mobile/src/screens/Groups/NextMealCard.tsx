@@ -12,6 +12,7 @@ import { RsvpButtons } from '../../components/plan/RsvpButtons';
 import { PressableArea } from '../../components/PressableArea';
 import { RestaurantCover } from '../../components/restaurant/RestaurantCover';
 import { Text } from '../../components/Text';
+import { useIsShortScreen } from '../../hooks/device/useIsShortScreen';
 import { useHeadcountText } from '../../hooks/plan/useHeadcountText';
 import { usePlanPhase } from '../../hooks/plan/usePlanPhase';
 import { usePlanTimeFormatter } from '../../hooks/plan/usePlanTimeFormatter';
@@ -44,6 +45,8 @@ function MealCard({ group, plan }: GroupPlan): ReactElement {
   const title = usePlanTitle()(plan);
   const headcount = useHeadcountText(plan);
   const hasEnded = usePlanPhase(plan) === 'ended';
+  // On a short screen, the cover would push the first group under the tab bar.
+  const hasCover = !useIsShortScreen();
   const subtitle = joinDetails([group.name, restaurant && getAreaName(restaurant)]);
   const target = { groupId: group.id, planId: plan.id };
 
@@ -53,6 +56,7 @@ function MealCard({ group, plan }: GroupPlan): ReactElement {
         label={joinDetails([time, title, subtitle, headcount])}
         onPress={() => navigation.navigate('Plan', target)}
       >
+        {hasCover && (<>
         <RestaurantCover restaurant={restaurant} height={COVER_HEIGHT} />
         <View style={styles.timeRow}>
           <View style={styles.time}>
@@ -62,8 +66,10 @@ function MealCard({ group, plan }: GroupPlan): ReactElement {
             </Text>
           </View>
         </View>
+</>)}
         <View style={styles.heading}>
           <View style={styles.texts}>
+            {!hasCover && (<Text variant="captionStrong" color="primary">{time}</Text>)}
             <Text variant="cardTitle" numberOfLines={2}>
               {title}
             </Text>
