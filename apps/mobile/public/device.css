@@ -37,6 +37,11 @@ body,
   display: flex;
 }
 
+/* On a phone, a double tap selects only text that is marked `selectable`. */
+body {
+  user-select: none;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {
