@@ -2,7 +2,7 @@ import { confirmDialog, getButton, getField } from './support/account';
 import { callApi, createGroup, createUser, saveRestaurant } from './support/api';
 import { getOption, getPickedName } from './support/deciding';
 import { getPlaceRow } from './support/detail';
-import { getGroupCard, openGroup } from './support/groups';
+import { getGroupCard, openGroup, pressDialogButton } from './support/groups';
 import type { Phone } from './support/Phone';
 import {
   createPlan,
@@ -175,7 +175,9 @@ test('a plan that was never opened is readable offline, and an answer is refused
   await expect(getRadio(page, 'Going')).not.toBeChecked();
 });
 
-test('on a short screen, the first group stays above the tab bar under a plan', async ({ openApp }) => {
+test('on a short screen, the first group stays above the tab bar under a plan', async ({
+  openApp,
+}) => {
   const { mei, group, ramen } = await createDinnerClub();
   await createPlan(mei, group, { restaurantId: ramen.id });
   const { page } = await openApp(mei, { viewport: { width: 320, height: 568 } });
@@ -185,4 +187,21 @@ test('on a short screen, the first group stays above the tab bar under a plan', 
   const tab = (await page.getByRole('tab', { name: 'Groups' }).boundingBox())!;
 
   expect(card.y + card.height).toBeLessThanOrEqual(tab.y);
+});
+
+test('a photo added from a recorded plan belongs to its visit', async ({ openApp }) => {
+  const { mei, group, ramen } = await createDinnerClub();
+  const plan = await createPlan(mei, group, { restaurantId: ramen.id });
+  await setPlanStart(plan.id, -3 * 60 * 60);
+  const { page } = await openApp(mei, { timezoneId: 'America/Los_Angeles' });
+  await getButton(page, 'We went').click();
+  await confirmDialog(page, 'Record the visit');
+
+  await getButton(page, 'Add photos').click();
+  await pressDialogButton(page, 'Add photos', 'Choose photos');
+  await pressDialogButton(page, 'Add photos', 'Add');
+
+  await expect
+    .poll(() => callApi(mei, 'GET', `/groups/${group.id}/history`))
+    .toMatchObject({ visits: [{ photos: [{ authorId: mei.id }] }] });
 });

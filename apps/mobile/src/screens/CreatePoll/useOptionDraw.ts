@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/overlay/ToastProvider';
 import { useRestaurantFilter } from '../../hooks/restaurant/useRestaurantFilter';
 import type { PlanSummary, RestaurantResponse } from '../../services/api/generatedApi';
+import { LIMITS } from '../../services/api/generatedLimits';
 import { drawSample } from '../../utils/drawSample';
 import { getOpeningState } from '../../utils/hours/openingStatus';
-import { LIMITS } from '../../services/api/generatedLimits';
 
 const MIN_DRAW_SIZE = 3;
 
@@ -16,7 +16,11 @@ export interface OptionDraw {
   isDrawing: boolean;
 }
 
-export function useOptionDraw(groupId: string, plan: PlanSummary | undefined, onDrawn: (ids: string[]) => void): OptionDraw {
+export function useOptionDraw(
+  groupId: string,
+  plan: PlanSummary | undefined,
+  onDrawn: (ids: string[]) => void,
+): OptionDraw {
   const { t } = useTranslation('restaurants');
   const showToast = useToast();
   const { context, findCurrentMatches } = useRestaurantFilter(groupId);
@@ -26,8 +30,12 @@ export function useOptionDraw(groupId: string, plan: PlanSummary | undefined, on
   function selectCandidates(matches: RestaurantResponse[]): RestaurantResponse[] {
     if (!plan) return matches;
     const mealTime = Date.parse(plan.startsAt);
-    const candidates = matches.filter(({ hours }) => getOpeningState(hours, context.city, mealTime) !== 'closed');
-    return candidates.length >= LIMITS.CreatePollRequest.restaurantIds.minItems ? candidates : matches;
+    const candidates = matches.filter(
+      ({ hours }) => getOpeningState(hours, context.city, mealTime) !== 'closed',
+    );
+    return candidates.length >= LIMITS.CreatePollRequest.restaurantIds.minItems
+      ? candidates
+      : matches;
   }
 
   async function drawOptions(optionCount = 0): Promise<void> {

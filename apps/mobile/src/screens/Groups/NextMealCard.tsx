@@ -56,20 +56,26 @@ function MealCard({ group, plan }: GroupPlan): ReactElement {
         label={joinDetails([time, title, subtitle, headcount])}
         onPress={() => navigation.navigate('Plan', target)}
       >
-        {hasCover && (<>
-        <RestaurantCover restaurant={restaurant} height={COVER_HEIGHT} />
-        <View style={styles.timeRow}>
-          <View style={styles.time}>
-            <Icon icon={faCalendarDay} size={13} color="primary" />
-            <Text variant="captionStrong" style={styles.shrink}>
-              {time}
-            </Text>
-          </View>
-        </View>
-</>)}
+        {hasCover && (
+          <>
+            <RestaurantCover restaurant={restaurant} height={COVER_HEIGHT} />
+            <View style={styles.timeRow}>
+              <View style={styles.time}>
+                <Icon icon={faCalendarDay} size={13} color="primary" />
+                <Text variant="captionStrong" style={styles.shrink}>
+                  {time}
+                </Text>
+              </View>
+            </View>
+          </>
+        )}
         <View style={styles.heading}>
           <View style={styles.texts}>
-            {!hasCover && (<Text variant="captionStrong" color="primary">{time}</Text>)}
+            {!hasCover && (
+              <Text variant="captionStrong" color="primary">
+                {time}
+              </Text>
+            )}
             <Text variant="cardTitle" numberOfLines={2}>
               {title}
             </Text>

@@ -85,5 +85,8 @@ async def list_matches(
         restaurant
         for restaurant, last_visited_on in rows
         if not _is_closed(restaurant, city, meal_time)
-        and (criteria is None or matches_criteria(restaurant, last_visited_on, criteria, city, meal_time))
+        and (
+            criteria is None
+            or matches_criteria(restaurant, last_visited_on, criteria, city, meal_time)
+        )
     ]

@@ -11,6 +11,7 @@ import type { RestaurantResponse } from '../../../services/api/generatedApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUserId } from '../../../store/sessionSlice';
 import { spacing } from '../../../theme/tokens';
+import { AddPhotosButton } from './AddPhotosButton';
 import { AttendeeSheet } from './AttendeeSheet';
 import { RatingCard } from './RatingCard';
 
@@ -19,7 +20,7 @@ interface OutcomeSectionProps extends GroupPlanProps {
   isRecordingInitially: boolean;
 }
 
-/** Asks whether the group went, and then invites those who came to rate. */
+/** Asks whether the group went, and then invites those who came to rate and add photos. */
 export function OutcomeSection({
   group,
   plan,
@@ -51,6 +52,7 @@ export function OutcomeSection({
       )}
       {plan.visit && <InlineAlert tone="success" message={t('outcome.wasVisited')} />}
       {isAttendee && saved && <RatingCard group={group} restaurant={saved} />}
+      {isAttendee && saved && <AddPhotosButton group={group} plan={plan} restaurantId={saved.id} />}
       <AttendeeSheet
         isVisible={isRecording && (plan.status === 'scheduled' || plan.status === 'skipped')}
         onClose={() => setIsRecording(false)}
