@@ -120,7 +120,7 @@ test("the dark appearance reaches the system's views", async ({ openApp }) => {
 test('a data source opens its license page', async ({ openApp }) => {
   const phone = await openSettings(openApp, await createUser());
   await getButton(phone.page, 'Data sources').click();
-  await phone.page.getByRole('button', { name: '© OpenStreetMap contributors' }).click();
+  await phone.page.getByRole('button', { name: /^OpenStreetMap, / }).click();
 
   const { openedUrls } = await phone.getDeviceState();
   expect(openedUrls).toEqual(['https://www.openstreetmap.org/copyright']);
