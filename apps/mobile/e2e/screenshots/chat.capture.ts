@@ -74,7 +74,8 @@ test('sending and deleting', async ({ openApp, t }) => {
   await sendMessage(member, group, 'Are we still on for tonight?');
   await sendMessage(member, group, 'I can book');
   await sendMessage(mei, group, 'Wrong chat');
-  await callApi(mei, 'PATCH', `/groups/${group.id}`, { name: `${group.name} 2` });
+  group.name += ' 2';
+  await callApi(mei, 'PATCH', `/groups/${group.id}`, { name: group.name });
   const phone = await openApp(mei);
   const { page } = phone;
   await openGroup(page, group, t('groups:tabs.chat'));

@@ -121,6 +121,7 @@ test('copying and removed places', async ({ openApp, t }) => {
   await pressButton(page, t('restaurants:removed.restoreNamed', { name: FORNO }));
   await expect(page.getByText(t('restaurants:removed.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'removed-empty');
+  await expect(page.getByRole('status').filter({ hasText: FORNO })).toBeHidden();
 
   await pressButton(page, t('common:back'));
   await pressButton(page, t('imports:menu'));

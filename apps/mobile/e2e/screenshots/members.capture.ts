@@ -9,10 +9,12 @@ test('members, requests and invite before their data arrives', async ({ openApp,
   const owner = await createUser('Mei');
   const group = await createGroup(owner, { members: [await createUser('Kenji')] });
   await requestToJoin(await createUser('Maximiliane Featherstonehaugh'), group);
-  let releaseMembers, restoreMembers, restoreJoinRequests;
+  let releaseInvite, releaseMembers, restoreMembers, restoreJoinRequests;
   const phone = await openApp(owner, {
     async beforeLaunch(launching) {
       await blockSocket(launching);
+      await launching.failRequests('GET /groups/*/invite');
+      releaseInvite = await launching.holdRequests('GET /groups/*/invite');
       restoreJoinRequests = await launching.failRequests('GET /groups/*/join-requests');
       restoreMembers = await launching.failRequests('GET /groups/*/members');
       releaseMembers = await launching.holdRequests('GET /groups/*/members');
@@ -36,8 +38,6 @@ test('members, requests and invite before their data arrives', async ({ openApp,
   await captureScreen(page, 'offline');
   await phone.goOnline();
 
-  await phone.failRequests('GET /groups/*/invite');
-  const releaseInvite = await phone.holdRequests('GET /groups/*/invite');
   await getButton(page, t('members:invite.share')).click();
   await captureScreen(page, 'invite-loading');
   await releaseInvite();

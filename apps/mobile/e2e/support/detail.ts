@@ -18,7 +18,8 @@ export const LINKS = {
 
 /** Matches a row of the group's list or of the search results. */
 export function getPlaceRow(page: Page, name: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^${name}`) });
+  const outsidePinnedBar = page.locator(':not([data-testid=pinned-bar] *)');
+  return page.getByRole('button', { name: new RegExp(`^${name}`) }).and(outsidePinnedBar);
 }
 
 export function getVisibleText(page: Page, text: string): Locator {

@@ -305,6 +305,7 @@ nav {
   text-align: center;
 }
 nav a {
+  display: inline-block;
   padding: 13px 10px;
   color: var(--secondary);
   font-size: 13px;

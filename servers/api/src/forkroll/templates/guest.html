@@ -88,5 +88,6 @@
 <nav>
   <a href="forkroll://meal/{{ token }}">{{ t("guest_page.open_app") }}</a>
   <a href="../privacy?language={{ language }}">{{ t("privacy_page.title") }}</a>
+  <a href="https://www.openstreetmap.org/copyright" rel="noreferrer">© OpenStreetMap</a>
 </nav>
 {% endblock %}
