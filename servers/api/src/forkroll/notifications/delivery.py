@@ -75,16 +75,18 @@ async def build_recipient_condition(
 async def write_device_notifications(
     work: UnitOfWork, queued: QueuedNotification, is_recipient: ColumnElement[bool]
 ) -> None:
+    # A batch shares one transaction, in which `now()` would not keep its notifications in order.
+    created_at = func.clock_timestamp()
     # A device that is being deleted is skipped. Waiting for it could deadlock with the revocation
     # of several sessions.
     select_rows = (
-        select(func.gen_random_uuid(), DeviceToken.token, *list_copied_values(queued))
+        select(func.gen_random_uuid(), created_at, DeviceToken.token, *list_copied_values(queued))
         .join(User, User.id == DeviceToken.user_id)
         .where(is_recipient)
         .with_for_update(read=True, key_share=True, of=DeviceToken, skip_locked=True)
     )
     statement = insert(DeviceNotification).from_select(
-        ["id", "device_token", *COPIED_COLUMN_NAMES], select_rows
+        ["id", "created_at", "device_token", *COPIED_COLUMN_NAMES], select_rows
     )
     # The replacement has a new id, so a late acknowledgement of the old one does not apply to it.
     await work.session.execute(
