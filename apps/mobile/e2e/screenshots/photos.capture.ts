@@ -1,8 +1,8 @@
 import { getButton } from '../support/account';
-import { createSampleData } from '../support/api';
+import { callApi, createSampleData } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { createTwoMemberGroup } from '../support/chat';
-import { getPlaceRow } from '../support/detail';
+import { getPlaceRow, listRestaurants } from '../support/detail';
 import { openGroup, pressDialogButton } from '../support/groups';
 import { expect, test } from '../support/test';
 
@@ -98,4 +98,30 @@ test('a gallery', async ({ openApp, t }) => {
   await getButton(page, t('common:back')).click();
   await getButton(page, t('photos:upload.retry')).first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'strip');
+});
+
+test('a gallery while loading, offline and empty', async ({ openApp, t }) => {
+  const { users, groups } = await createSampleData();
+  const group = groups['Friday Ramen Club'];
+  const phone = await openApp(users.mei);
+  const { page } = phone;
+  phone.allowAccessErrors();
+  await openGroup(page, group, t('groups:tabs.restaurants'));
+  const releaseList = await phone.holdRequests('GET /groups/*/restaurants/*/photos');
+  await getPlaceRow(page, '麺屋 こはる').click();
+  await getButton(page, t('photos:seeAll')).click();
+  await captureScreen(page, 'gallery-loading');
+  await releaseList();
+  await expect(getButton(page, t('photos:photoAt', { position: 1, total: 3 }))).toBeVisible();
+  await phone.goOffline();
+  await captureScreen(page, 'gallery-offline');
+  await phone.goOnline();
+
+  const { id } = (await listRestaurants(users.mei, group)).find(({ name }) => name === '麺屋 こはる');
+  const photos = await callApi(users.mei, 'GET', `/groups/${group.id}/restaurants/${id}/photos`);
+  for (const { photoKey } of photos) {
+    await callApi(users.mei, 'DELETE', `/groups/${group.id}/photos/${photoKey}`);
+  }
+  await expect(page.getByText(t('photos:emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'gallery-empty');
 });
