@@ -117,7 +117,9 @@ test('a gallery while loading, offline and empty', async ({ openApp, t }) => {
   await captureScreen(page, 'gallery-offline');
   await phone.goOnline();
 
-  const { id } = (await listRestaurants(users.mei, group)).find(({ name }) => name === '麺屋 こはる');
+  const { id } = (await listRestaurants(users.mei, group)).find(
+    ({ name }) => name === '麺屋 こはる',
+  );
   const photos = await callApi(users.mei, 'GET', `/groups/${group.id}/restaurants/${id}/photos`);
   for (const { photoKey } of photos) {
     await callApi(users.mei, 'DELETE', `/groups/${group.id}/photos/${photoKey}`);
