@@ -142,7 +142,7 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app = create_api()
-    job_batcher = create_job_batcher(create_celery(settings))
+    job_batcher = create_job_batcher(create_celery(settings), dependencies.redis)
     app.state.settings = settings
     app.state.dependencies = dependencies
     app.state.job_batcher = job_batcher

@@ -1,6 +1,7 @@
 """The `forkroll` command. Each command imports what it needs, to keep the others small."""
 
 import asyncio
+import gc
 import json
 import sys
 from contextlib import ExitStack
@@ -48,7 +49,10 @@ def create_production_app() -> "FastAPI":
     from forkroll.dependencies import create_dependencies
 
     settings = prepare_server_process()
-    return create_app(settings, create_dependencies(settings))
+    api = create_app(settings, create_dependencies(settings))
+    # Without this, each full collection scans the modules, models and routes, and stalls requests.
+    gc.freeze()
+    return api
 
 
 @app.command("migrate")

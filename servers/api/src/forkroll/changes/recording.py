@@ -3,7 +3,18 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, func, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,25 +23,35 @@ from forkroll.membership.access import GroupContext
 from forkroll.membership.models import Group
 from forkroll.schemas.events import GroupChangedEvent
 
-NEXT_REVISIONS = (
-    update(Group)
-    .where(Group.id == any_(bindparam("group_ids", type_=ARRAY(Uuid))))
-    .values(revision=Group.revision + 1)
-    .returning(Group.id, Group.revision)
-    .cte("next_revisions")
+
+def select_next_revisions(
+    is_changed_group: ColumnElement[bool],
+    entity_type: ColumnElement[str],
+    entity_id: ColumnElement[UUID],
+) -> Select[UUID, int]:
+    """Advances each group's revision, records the change under it, and returns id and revision."""
+    next_revisions = (
+        update(Group)
+        .where(is_changed_group)
+        .values(revision=Group.revision + 1)
+        .returning(Group.id, Group.revision)
+        .cte("next_revisions")
+    )
+    insert_changes = insert(Change).from_select(
+        ["group_id", "revision", "entity_type", "entity_id"],
+        select(next_revisions, entity_type, entity_id),
+    )
+    upsert_changes = insert_changes.on_conflict_do_update(
+        constraint="pk_changes", set_={"revision": insert_changes.excluded.revision}
+    )
+    return select(next_revisions).add_cte(upsert_changes.cte("new_changes"))
+
+
+ADVANCE_REVISIONS = select_next_revisions(
+    Group.id == any_(bindparam("group_ids", type_=ARRAY(Uuid))),
+    bindparam("changed_type", type_=Text),
+    func.unnest(bindparam("changed_ids", type_=ARRAY(Uuid))),
 )
-INSERT_CHANGES = insert(Change).from_select(
-    ["group_id", "revision", "entity_type", "entity_id"],
-    select(
-        NEXT_REVISIONS,
-        bindparam("changed_type", type_=Text),
-        func.unnest(bindparam("changed_ids", type_=ARRAY(Uuid))),
-    ),
-)
-UPSERT_CHANGES = INSERT_CHANGES.on_conflict_do_update(
-    constraint="pk_changes", set_={"revision": INSERT_CHANGES.excluded.revision}
-)
-ADVANCE_REVISIONS = select(NEXT_REVISIONS).add_cte(UPSERT_CHANGES.cte("new_changes"))
 
 
 async def advance_revisions(

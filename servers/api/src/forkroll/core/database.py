@@ -91,5 +91,6 @@ async def fetch_row(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
 ) -> Row[*tuple[Any, ...]] | None:
     """Runs a prebuilt statement of a hot path without the ORM's overhead or its autoflush."""
-    connection = await session.connection()
-    return (await connection.execute(statement, parameters)).first()
+    return await session.run_sync(
+        lambda sync_session: sync_session.connection().execute(statement, parameters).first()
+    )

@@ -11,14 +11,19 @@ from enum import StrEnum, auto
 
 from celery import Celery
 from kombu.exceptions import OperationalError
+from redis import RedisError
 
 from forkroll.config import Settings
 from forkroll.core.batching import Batcher
+from forkroll.core.redis import RedisNamespace
 
 logger = logging.getLogger(__name__)
 
 BROKER_TIMEOUT_SECONDS = 2
 MIN_DISPATCH_INTERVAL_SECONDS = 0.25
+# A notification replaces the previous one, so more frequent deliveries would only take CPU time
+# from the busy chats that cause them.
+MIN_NOTIFICATION_INTERVAL_MILLISECONDS = 1000
 # Queued requests older than this are dropped; a newer periodic run covers the same rows.
 JOB_EXPIRY_SECONDS = 60
 
@@ -65,9 +70,25 @@ def send_job(celery: Celery, job: Job) -> None:
         logger.warning("The broker is unreachable; job %s waits for its periodic run", job)
 
 
-def create_job_batcher(celery: Celery) -> Batcher[Job]:
+async def claim_notification_interval(redis: RedisNamespace) -> bool:
+    """Returns True to one API process in each interval."""
+    key = redis.build_key("notification-interval")
+    try:
+        return bool(
+            await redis.client.set(key, 1, nx=True, px=MIN_NOTIFICATION_INTERVAL_MILLISECONDS)
+        )
+    except RedisError:
+        # Redis is also the broker, so `send_job` reports the outage.
+        return True
+
+
+def create_job_batcher(celery: Celery, redis: RedisNamespace) -> Batcher[Job]:
     async def send_jobs(jobs: set[Job]) -> None:
         for job in jobs:
-            await asyncio.to_thread(send_job, celery, job)
+            if job is Job.DELIVER_NOTIFICATIONS and not await claim_notification_interval(redis):
+                batcher.add_item(job)
+            else:
+                await asyncio.to_thread(send_job, celery, job)
 
-    return Batcher(send_jobs, MIN_DISPATCH_INTERVAL_SECONDS)
+    batcher = Batcher(send_jobs, MIN_DISPATCH_INTERVAL_SECONDS)
+    return batcher

@@ -3,82 +3,89 @@
 from typing import assert_never
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import CTE, Insert, Text, Uuid, bindparam, insert, literal, select
 
 from forkroll.core.jobs import Job
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.membership.models import JoinRequest
 from forkroll.notification_queue.models import NotificationType, QueuedNotification
 from forkroll.schemas.messages import (
-    GroupRenamedMessage,
-    MemberChangeMessage,
-    MessageResponse,
-    PhotoMessage,
-    PickMessage,
-    PlacesImportedMessage,
-    PlanMessage,
-    PollCancelledMessage,
-    PollMessage,
-    RestaurantSavedMessage,
-    RoutineNoticeMessage,
+    GroupRenamedContent,
+    MemberChangeContent,
+    MessageContent,
+    PhotoContent,
+    PickContent,
+    PlacesImportedContent,
+    PlanContent,
+    PollCancelledContent,
+    PollContent,
+    RestaurantSavedContent,
+    RoutineNoticeContent,
     SystemMessageType,
-    TextMessage,
+    TextContent,
 )
 from forkroll.schemas.notifications import NotificationChannel
 
-INSERT_NOTIFICATION = insert(QueuedNotification)
 NOTIFIED_MEMBER_CHANGES = {SystemMessageType.MEMBER_JOINED, SystemMessageType.OWNER_CHANGED}
 
 
-def get_message_channel(message: MessageResponse) -> NotificationChannel | None:
+def get_message_channel(content: MessageContent) -> NotificationChannel | None:
     """Returns None for a message that causes no notification."""
-    match message:
-        case TextMessage() | PhotoMessage():
+    match content:
+        case TextContent() | PhotoContent():
             return NotificationChannel.MESSAGES
-        case PlanMessage(system_type=SystemMessageType.PLAN_VISITED):
+        case PlanContent(system_type=SystemMessageType.PLAN_VISITED):
             return None  # See `queue_rating_invitations`.
-        case PlanMessage() | PickMessage(plan_id=UUID()):
+        case PlanContent() | PickContent(plan_id=UUID()):
             return NotificationChannel.PLANS
-        case PickMessage() | PollMessage() | RestaurantSavedMessage() | PlacesImportedMessage():
+        case PickContent() | PollContent() | RestaurantSavedContent() | PlacesImportedContent():
             return NotificationChannel.ACTIVITY
-        case PollCancelledMessage() | RoutineNoticeMessage():
+        case PollCancelledContent() | RoutineNoticeContent():
             return NotificationChannel.ACTIVITY
-        case MemberChangeMessage():
-            is_notified = message.system_type in NOTIFIED_MEMBER_CHANGES
+        case MemberChangeContent():
+            is_notified = content.system_type in NOTIFIED_MEMBER_CHANGES
             return NotificationChannel.ACTIVITY if is_notified else None
-        case GroupRenamedMessage():
+        case GroupRenamedContent():
             return None
         case _:
-            assert_never(message)
+            assert_never(content)
 
 
-def get_sole_recipient_id(message: MessageResponse) -> UUID | None:
+def get_sole_recipient_id(content: MessageContent) -> UUID | None:
     """Returns None if every member except the sender is notified."""
-    match message:
-        case MemberChangeMessage(system_type=SystemMessageType.OWNER_CHANGED):
-            return message.subject_id
+    match content:
+        case MemberChangeContent(system_type=SystemMessageType.OWNER_CHANGED):
+            return content.subject_id
         case _:
             return None
 
 
-async def queue_message_notification(work: UnitOfWork, message: MessageResponse) -> None:
-    channel = get_message_channel(message)
-    if channel is None:
-        return
-    connection = await work.session.connection()
-    await connection.execute(
-        INSERT_NOTIFICATION,
-        {
-            "group_id": message.group_id,
-            "channel": channel,
-            "type": NotificationType.MESSAGE,
-            "message_id": message.id,
-            "plan_id": message.plan_id if isinstance(message, PlanMessage | PickMessage) else None,
-            "actor_id": message.sender_id,
-            "recipient_id": get_sole_recipient_id(message),
-        },
+def build_notification_insert(new_message: CTE) -> Insert:
+    """Its parameters come from `prepare_message_notification`."""
+    channel = bindparam("notification_channel", type_=Text)
+    values = {
+        "group_id": new_message.c.group_id,
+        "channel": channel,
+        "type": literal(NotificationType.MESSAGE.value),
+        "message_id": new_message.c.id,
+        "plan_id": new_message.c.plan_id,
+        "actor_id": new_message.c.sender_id,
+        "recipient_id": bindparam("notification_recipient_id", type_=Uuid),
+    }
+    return insert(QueuedNotification).from_select(
+        list(values), select(*values.values()).where(channel.is_not(None))
     )
-    work.add_job(Job.DELIVER_NOTIFICATIONS)
+
+
+def prepare_message_notification(work: UnitOfWork, content: MessageContent) -> dict[str, object]:
+    """Requests the delivery job, and returns the parameters of `build_notification_insert`."""
+    channel = get_message_channel(content)
+    if channel is not None:
+        work.add_job(Job.DELIVER_NOTIFICATIONS)
+    return {
+        "notification_channel": channel and channel.value,
+        "notification_recipient_id": get_sole_recipient_id(content),
+    }
 
 
 async def queue_request_notification(
