@@ -1,22 +1,13 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
-import type { Unsubscribe } from '../../device/types';
+import { useIsAppInState } from '../../hooks/device/useIsAppInState';
 import { useAppDispatch } from '../../store/hooks';
 import { chatHidden, chatShown } from '../../store/realtimeSlice';
-
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** While the chat is visible, its messages count as read and cause no notification. */
 export function useChatPresence(groupId: string, isVisible: boolean): void {
   const dispatch = useAppDispatch();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
+  const isInBackground = useIsAppInState('background');
 
   useEffect(() => {
     if (!isVisible || isInBackground) return;

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestGroup } from '../../../dev/testing/createTestGroup';
 import { createTestPlan } from '../../../dev/testing/createTestPlan';
@@ -30,6 +31,13 @@ function mockPlans(...plans: PlanSummary[]) {
   mockApi({
     'GET /account': { data: createTestUser() },
     'GET /groups': { data: { groups: [createTestGroup({ plans })], pendingGroups: [] } },
+  });
+}
+
+function changeAppState(status: AppStateStatus) {
+  AppState.currentState = status;
+  act(() => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(status);
   });
 }
 
@@ -95,6 +103,27 @@ describe('useReminders', () => {
     await loadPlans(createTestPlan({ goingCount: 5 }));
 
     expect(setReminders).not.toHaveBeenCalled();
+  });
+
+  test('schedules again after a system prompt, which can grant a permission', async () => {
+    const { device } = await renderHost();
+    changeAppState('inactive');
+    const setReminders = jest.spyOn(device.reminders, 'setReminders');
+
+    changeAppState('active');
+
+    expect(setReminders).toHaveBeenCalledTimes(1);
+  });
+
+  test('repeats a failed scheduling at the next change', async () => {
+    const { device, controls, loadPlans } = await renderHost();
+    jest.spyOn(device.crashReporter, 'reportError').mockImplementation();
+    jest.spyOn(device.reminders, 'setReminders').mockRejectedValueOnce(new Error('Alarm failed'));
+    await loadPlans(MOVED_PLAN);
+
+    await loadPlans({ ...MOVED_PLAN, goingCount: 5 });
+
+    expect(listTimes(controls.getState().reminders)).toEqual(['2027-01-16T02:00:00.000Z']);
   });
 });
 

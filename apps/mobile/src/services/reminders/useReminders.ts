@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../device/DeviceContext';
+import { useIsAppInState } from '../../hooks/device/useIsAppInState';
 import { useLanguage } from '../../i18n/useLanguage';
 import { selectIsOnline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
@@ -15,6 +16,7 @@ export function useReminders(): void {
   const { reminders: adapter, crashReporter } = useDevice();
   const language = useLanguage();
   const isOnline = useAppSelector(selectIsOnline);
+  const isActive = useIsAppInState('active');
   const { data: account } = accountApi.endpoints.getAccount.useQueryState();
   const groups = groupsApi.endpoints.listGroups.useQueryState().data?.groups;
   const reminders = useMemo(
@@ -27,6 +29,11 @@ export function useReminders(): void {
     adapter.setChannelName(t('reminder.channel')).catch(crashReporter.reportError);
   }, [adapter, crashReporter, t]);
 
+  // A permission can change in a system prompt or in the settings, while the app is not active.
+  useEffect(() => {
+    if (isActive) scheduledJson.current = null;
+  }, [isActive]);
+
   useEffect(() => {
     // Offline, the cache can be older than what `refreshReminders` has scheduled.
     if (!reminders || !isOnline) return;
@@ -34,6 +41,9 @@ export function useReminders(): void {
     const json = JSON.stringify(reminders);
     if (json === scheduledJson.current) return;
     scheduledJson.current = json;
-    adapter.setReminders(reminders).catch(crashReporter.reportError);
-  }, [adapter, crashReporter, isOnline, reminders]);
+    adapter.setReminders(reminders).catch((error: unknown) => {
+      scheduledJson.current = null;
+      crashReporter.reportError(error);
+    });
+  }, [adapter, crashReporter, isActive, isOnline, reminders]);
 }
