@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '../../utils/cityTime';
 
 function getCurrentMinute(): number {
-  return Date.now() - (Date.now() % MS_PER_MINUTE);
+  return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
 function subscribeToMinutes(onChange: () => void): () => void {
