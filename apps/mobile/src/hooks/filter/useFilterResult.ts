@@ -49,17 +49,22 @@ export function useFilterResult(
     { selectFromResult: ({ currentData }) => ({ currentData }) },
   );
 
-  return useMemo(() => {
+  // Every message changes `group`, but neither of these.
+  const city = group?.city ?? UNKNOWN_CITY;
+  const plans = group?.plans;
+
+  const result = useMemo(() => {
     const restaurants = currentData ?? [];
-    const upcomingPlans = (group?.plans ?? []).filter(({ startsAt }) => Date.parse(startsAt) > now);
+    const upcomingPlans = (plans ?? []).filter(({ startsAt }) => Date.parse(startsAt) > now);
     const plan = upcomingPlans.find(({ id }) => id === filter.planId);
     const context = {
-      city: group?.city ?? UNKNOWN_CITY,
+      city,
       mealTime: mealTime ?? (plan ? Date.parse(plan.startsAt) : now),
       userCoordinate,
     };
     const searchResults = searchRestaurants(restaurants, filter.searchText);
     const matches = filterRestaurants(searchResults, filter, context);
-    return { filter, group, context, upcomingPlans, plan, restaurants, searchResults, matches };
-  }, [currentData, filter, group, mealTime, now, userCoordinate]);
+    return { filter, context, upcomingPlans, plan, restaurants, searchResults, matches };
+  }, [city, currentData, filter, mealTime, now, plans, userCoordinate]);
+  return { ...result, group };
 }

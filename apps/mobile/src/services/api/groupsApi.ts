@@ -36,14 +36,13 @@ export function updateGroupSummary(
   update: (group: GroupResponse) => GroupResponse,
 ): AppThunk {
   return (dispatch, getState) => {
-    const group = selectGroup(getState(), groupId);
-    const updated = group && copyWithStructuralSharing(group, update(group));
-    if (!updated || updated === group) return;
-    dispatch(
-      updateGroupList((groupList) => {
-        groupList.groups[groupList.groups.findIndex(({ id }) => id === groupId)] = updated;
-      }),
-    );
+    const groupList = selectGroupList(getState()).data;
+    if (!groupList) return;
+    const groups = groupList.groups.map((group) => (group.id === groupId ? update(group) : group));
+    const updatedList = copyWithStructuralSharing(groupList, { ...groupList, groups });
+    // RTK Query clones a value that is assigned to the draft, so its unchanged parts would render
+    // again. It keeps a returned value as it is.
+    if (updatedList !== groupList) dispatch(updateGroupList(() => updatedList));
   };
 }
 

@@ -3,9 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { createRestaurant } from '../../../../dev/testing/createRestaurant';
 import { MockGroupApi } from '../../../../dev/testing/mockGroupApi';
 import { renderWithProviders } from '../../../../dev/testing/renderWithProviders';
+import { GroupLoader } from '../../../components/group/GroupLoader';
 import * as rowModule from '../../../components/restaurant/RestaurantRow';
 import { groupsApi } from '../../../services/api/groupsApi';
 import { syncGroup } from '../../../services/feed/syncGroup';
+import { applyServerEvent } from '../../../services/realtime/applyServerEvent';
+import * as filterModule from '../../../utils/filters/matching';
 import { RestaurantsTab } from './RestaurantsTab';
 
 jest.useFakeTimers();
@@ -15,6 +18,7 @@ const RESTAURANT_COUNT = 500;
 const MAX_MOUNTED_ROW_COUNT = 40;
 
 const renderRow = jest.spyOn(rowModule, 'RestaurantRow');
+const filterRestaurants = jest.spyOn(filterModule, 'filterRestaurants');
 const getRenderedIds = () => renderRow.mock.calls.map(([{ restaurant }]) => restaurant.id);
 const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const createCover = (photoKey) => ({ photoKey, blurhash: 'LEHV6nWB2yk8pyo0adR*.7kCMdnj' });
@@ -29,19 +33,26 @@ async function renderLongList() {
       cover: createCover(`photo-${index}`),
     }),
   );
-  const { store } = renderWithProviders(<RestaurantsTab group={server.getGroup()} />);
+  const { store } = renderWithProviders(
+    <GroupLoader groupId="group-1">{(group) => <RestaurantsTab group={group} />}</GroupLoader>,
+  );
   act(() => void store.dispatch(groupsApi.endpoints.listGroups.initiate()));
   await flushUpdates();
   await flushUpdates();
   expect(screen.getByText('Place 0')).toBeOnTheScreen();
   renderRow.mockClear();
+  filterRestaurants.mockClear();
 
   async function changeCover(id) {
     server.saveRestaurant(id, { cover: createCover('new-photo') });
     act(() => void store.dispatch(syncGroup('group-1')));
     await flushUpdates();
   }
-  return { changeCover };
+  async function receiveMessage() {
+    act(() => store.dispatch(applyServerEvent(server.postMessages())));
+    await flushUpdates();
+  }
+  return { changeCover, receiveMessage };
 }
 
 describe('with 500 places with covers', () => {
@@ -65,5 +76,21 @@ describe('with 500 places with covers', () => {
     await changeCover('restaurant-400');
 
     expect(getRenderedIds()).toEqual([]);
+  });
+
+  test('a chat message renders no row', async () => {
+    const { receiveMessage } = await renderLongList();
+
+    await receiveMessage();
+
+    expect(getRenderedIds()).toEqual([]);
+  });
+
+  test('a chat message does not filter the list again', async () => {
+    const { receiveMessage } = await renderLongList();
+
+    await receiveMessage();
+
+    expect(filterRestaurants).not.toHaveBeenCalled();
   });
 });
