@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findInstant, getCityTime, getUtcOffset, MS_PER_MINUTE } from './cityTime';
 
