@@ -35,6 +35,20 @@ async def test_blocked_user_causes_no_notification(server, group, blocker, membe
     assert await server.deliver_pushes(blocker) == []
 
 
+async def test_blocked_users_messages_are_not_unread(group, blocker, member):
+    await group.send_text(member)
+
+    assert (await group.find_card(blocker))["unreadCount"] == 0
+
+
+async def test_blocked_users_messages_are_unread_for_others(group, blocker, member, non_member):
+    await group.add_member(non_member)
+
+    await group.send_text(member)
+
+    assert (await group.find_card(non_member))["unreadCount"] == 1
+
+
 async def test_blocked_users_reply_and_mention_cause_no_notification(
     server, group, blocker, member
 ):

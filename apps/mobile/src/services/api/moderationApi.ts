@@ -9,22 +9,11 @@ const changesBars = {
     ] as const,
 };
 
-export const {
-  useBarUserMutation,
-  useBlockUserMutation,
-  useCreateReportMutation,
-  useDeleteFormerReviewMutation,
-  useListBarredUsersQuery,
-  useListBlockedUsersQuery,
-  useListFormerReviewsQuery,
-  useRemoveReviewMutation,
-  useUnbarUserMutation,
-  useUnblockUserMutation,
-} = generatedApi.enhanceEndpoints({
+export const moderationApi = generatedApi.enhanceEndpoints({
   endpoints: {
     listBlockedUsers: { providesTags: ['Account'] },
-    blockUser: { invalidatesTags: ['Account', 'JoinRequests'] },
-    unblockUser: { invalidatesTags: ['Account'] },
+    blockUser: { invalidatesTags: ['Account', 'GroupList', 'JoinRequests'] },
+    unblockUser: { invalidatesTags: ['Account', 'GroupList'] },
     listBarredUsers: {
       providesTags: (_data, _error, { groupId }) => [{ type: 'Bars', id: groupId }],
     },
@@ -39,3 +28,16 @@ export const {
     deleteFormerReview: { invalidatesTags: [{ type: 'Reviews', id: 'former' }] },
   },
 });
+
+export const {
+  useBarUserMutation,
+  useBlockUserMutation,
+  useCreateReportMutation,
+  useDeleteFormerReviewMutation,
+  useListBarredUsersQuery,
+  useListBlockedUsersQuery,
+  useListFormerReviewsQuery,
+  useRemoveReviewMutation,
+  useUnbarUserMutation,
+  useUnblockUserMutation,
+} = moderationApi;

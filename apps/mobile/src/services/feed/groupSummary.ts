@@ -29,13 +29,15 @@ export function mergeGroups(cached: GroupResponse, fetched: GroupResponse): Grou
   return copyWithStructuralSharing(cached, markRead(newer, readSequenceNumber));
 }
 
-/** `event` must have the revision that follows the group's. */
+/** `event` must have the group's next revision. A message of `ignoredSenderIds` is not unread. */
 export function addMessage(
   group: GroupResponse,
   { message, revision }: MessageNewEvent,
-  userId: string | null,
+  ignoredSenderIds: readonly (string | null)[],
 ): GroupResponse {
-  const isUnread = message.senderId !== userId && message.sequenceNumber > group.readSequenceNumber;
+  const isUnread =
+    !ignoredSenderIds.includes(message.senderId) &&
+    message.sequenceNumber > group.readSequenceNumber;
   const unreadCount = Math.min(group.unreadCount + Number(isUnread), MAX_UNREAD_COUNT);
   return { ...group, revision, latestMessage: message, unreadCount };
 }

@@ -1,6 +1,7 @@
 import { revisionsCleared, revisionsSet, syncEnded } from '../../store/feedSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { selectAccount } from '../api/accountApi';
 import { toApiError } from '../api/apiError';
 import { baseApi } from '../api/baseApi';
 import { fetchJson } from '../api/fetchJson';
@@ -114,10 +115,11 @@ export function receiveMessageEvent(event: MessageNewEvent): AppThunk {
     const { message, revision } = event;
     const group = selectGroup(getState(), message.groupId);
     if (group?.revision === revision - 1) {
+      const blockedUserIds = selectAccount(getState())?.blockedUserIds ?? [];
       dispatch(
         applyChanges({
           after: group.revision,
-          group: addMessage(group, event, selectUserId(getState())),
+          group: addMessage(group, event, [selectUserId(getState()), ...blockedUserIds]),
           entities: { messages: { updated: [message], removedIds: [] } },
         }),
       );

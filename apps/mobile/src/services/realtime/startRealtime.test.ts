@@ -1,12 +1,15 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { connectApp, waitForRequests } from '../../../dev/testing/connectApp';
+import { createTestUser } from '../../../dev/testing/createTestUser';
 import { delayResponse } from '../../../dev/testing/mockApi';
 import { MESSAGES_PATH } from '../../../dev/testing/mockChatApi';
 import { MockGroupApi } from '../../../dev/testing/mockGroupApi';
 import { chatHidden, chatShown } from '../../store/realtimeSlice';
 import { selectIsSignedIn, signedIn } from '../../store/sessionSlice';
+import { accountApi } from '../api/accountApi';
 import { groupsApi } from '../api/groupsApi';
+import { moderationApi } from '../api/moderationApi';
 import { MIN_RETRY_DELAY_MS, SESSION_EXPIRED_CLOSE_CODE } from './SocketClient';
 
 const groupId = 'group-1';
@@ -28,6 +31,29 @@ describe('the group list', () => {
 
     expect(getGroup()).toMatchObject({ unreadCount: 2, latestMessage: { id: 'message-3' } });
     expect(server.requests).toEqual([]);
+  });
+
+  test("does not count a blocked person's message", async () => {
+    const { store, deliverEvent, getGroup } = await connectApp(server);
+    server.routes['GET /account'] = () => ({
+      data: createTestUser({ blockedUserIds: ['user-2'] }),
+    });
+    await store.dispatch(accountApi.endpoints.getAccount.initiate());
+
+    await deliverEvent(server.postMessages(1, { senderId: 'user-2' }));
+
+    expect(getGroup()?.unreadCount).toBe(0);
+  });
+
+  test.each(['blockUser', 'unblockUser'] as const)('is fetched after %s', async (endpointName) => {
+    const { store } = await connectApp(server);
+    server.routes['PUT /account/blocks/user-2'] = () => ({ data: null });
+    server.routes['DELETE /account/blocks/user-2'] = () => ({ data: null });
+
+    void store.dispatch(moderationApi.endpoints[endpointName].initiate({ userId: 'user-2' }));
+    await waitForRequests();
+
+    expect(server.requests.at(-1)).toMatchObject({ url: '/groups' });
   });
 
   test('keeps a message that arrives during an older fetch', async () => {

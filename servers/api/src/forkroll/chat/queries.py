@@ -18,6 +18,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from forkroll.accounts.blocks import build_block_condition
 from forkroll.accounts.models import User
 from forkroll.chat.models import Message, MessageReaction
 from forkroll.core.errors import ErrorCode, NotFoundError
@@ -105,10 +106,12 @@ def select_unread_count() -> ScalarSelect[int]:
     unread_messages = (
         select(Message.id)
         .where(
+            User.id == Membership.user_id,
             Message.group_id == Membership.group_id,
             Message.created_at > Membership.last_read_at,
             Message.sender_id.is_distinct_from(Membership.user_id),
             ~Message.is_deleted,
+            ~build_block_condition(Message.sender_id),
         )
         .limit(MAX_UNREAD_COUNT)
         .correlate(Membership)
