@@ -35,6 +35,49 @@ def test_caption_gives_its_marked_name_and_address(text, name, address):
 
 
 @pytest.mark.parametrize(
+    "prose",
+    [
+        "这家餐厅 真的太好吃了！",
+        "#上海餐厅 #美食探店",
+        "お店の住所 はこちら",
+        "Email address: a@example.com",
+    ],
+)
+def test_label_word_inside_prose_marks_nothing(prose):
+    place = parse_caption(f"{prose}\n📍蜀香楼", NEW_YORK)
+
+    assert (place.name, place.address) == ("蜀香楼", None)
+
+
+@pytest.mark.parametrize("label", ["店名 ", "🏠店名 ", "1. 餐厅 ", "人气餐厅：", "店名：\n"])
+def test_label_marks_the_name(label):
+    assert parse_caption(f"{label}蜀香楼", NEW_YORK).name == "蜀香楼"
+
+
+@pytest.mark.parametrize("mark", ["📍 ", "店名："])
+def test_hashtag_is_not_a_name(mark):
+    assert parse_caption(f"{mark}#nyc #pasta {POST}", NEW_YORK).name is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "店名：蜀香楼，地址：愚园路68号，人均：120",
+        "店名：蜀香楼 电话：021-12345678 地址：愚园路68号 营业时间：11:00",
+        "📍蜀香楼#川菜#探店\n住所：愚园路68号 定休日：月曜",
+    ],
+)
+def test_value_ends_at_the_next_field_of_its_line(text):
+    place = parse_caption(text, NEW_YORK)
+
+    assert (place.name, place.address) == ("蜀香楼", "愚园路68号")
+
+
+def test_field_that_adjoins_a_url_is_read():
+    assert parse_caption("http://xhslink.com/a/a1B2，店名：蜀香楼", NEW_YORK).name == "蜀香楼"
+
+
+@pytest.mark.parametrize(
     "title", ["上海必吃的十家川菜", "86 小美发布了一篇小红书笔记，快来看吧！ 😆 a1B2 😆"]
 )
 def test_title_of_a_post_is_not_a_name(title):

@@ -30,6 +30,15 @@ def test_google_identifiers_give_one_link_id(url):
     assert parse_link(url).link_id == f"google:{CID}"
 
 
+@pytest.mark.parametrize("base_url", [GOOGLE, "https://maps.apple.com/", "geo:0,0"])
+def test_search_for_two_integers_is_not_a_position(base_url):
+    assert parse_link(f"{base_url}?q=7+11") is None
+
+
+def test_two_integers_can_be_a_name():
+    assert parse_link("https://maps.apple.com/?q=7+11&ll=35.6,139.7").name == "7 11"
+
+
 def test_two_forms_of_one_link_are_one_place():
     assert parse_link(f"{GOOGLE}?cid={CID} {GOOGLE}?ftid={FEATURE_ID}") is not None
 

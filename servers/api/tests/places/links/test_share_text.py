@@ -1,7 +1,7 @@
 import pytest
 
 from forkroll.places.links.model import UnreadableLinkError
-from forkroll.places.links.resolver import MAX_TEXT_LENGTH
+from forkroll.places.schemas import MAX_LINK_TEXT_LENGTH
 
 GOOGLE = "https://maps.google.com/?cid=12"
 AMAP = "https://www.amap.com/place/B0FFG12345"
@@ -91,4 +91,4 @@ async def test_links_to_two_branches_are_refused(resolve_text):
 
 async def test_text_over_the_length_limit_is_refused(resolve_text):
     with pytest.raises(UnreadableLinkError, match="limit"):
-        await resolve_text(GOOGLE.ljust(MAX_TEXT_LENGTH + 1))
+        await resolve_text(GOOGLE.ljust(MAX_LINK_TEXT_LENGTH + 1))

@@ -13,6 +13,7 @@ from forkroll.places.links.fields import clean_address, clean_name, sanitize_tex
 from forkroll.places.links.hosts import is_map_host
 from forkroll.places.links.parsers.google import parse_google_query
 from forkroll.places.links.share_text import parse_own_share_text
+from forkroll.places.match_rules import MAX_SUGGESTION_COUNT
 from forkroll.places.provider import PlaceProvider
 from forkroll.places.schemas import (
     MAX_LINK_TEXT_LENGTH,
@@ -21,8 +22,7 @@ from forkroll.places.schemas import (
     ResolvedPlace,
 )
 
-MAX_SUGGESTION_COUNT = 3
-_URL_TEXT = re.compile(r"https?://\S+", re.IGNORECASE)
+_URL_TEXT = re.compile(r"https?://[^\s。，、！？；]+", re.IGNORECASE)
 
 
 def parse_caption(text: str, city: City) -> PlaceResponse | None:

@@ -4,15 +4,25 @@ import re
 
 from forkroll.places.links.addresses import is_address_line, is_street_address, split_at_address
 
-_LABEL_END = r"(?:[】\]］][:：]?|\s?[:：]|(?<=[^\x00-\x7f])\s)\s*"
-_NAME_LABEL = (
-    rf"[【\[［]?(?:店[铺舖鋪舗]?名[称稱]?|店[铺舖鋪]|餐[厅廳]|\bName|\bRestaurant){_LABEL_END}"
+
+def _build_label_pattern(cjk_words: str, latin_words: str) -> str:
+    """A colon or a bracket ends a label. So does a space, if a CJK label is a whole word."""
+    punctuated = rf"[【\[［]?(?:{cjk_words}|\b(?:{latin_words}))(?:[】\]］][:：]?|\s?[:：])"
+    return rf"(?:{punctuated}|(?<![\w#＃])(?:{cjk_words})\s)\s*+"
+
+
+_SHOP = "(?:店[铺舖鋪舗]|餐[厅廳])"
+_NAME_LABEL = _build_label_pattern(
+    f"(?:店|{_SHOP})名[称稱]?|店[铺舖鋪]|餐[厅廳]", "Name|Restaurant"
 )
-_ADDRESS_LABEL = rf"[【\[［]?(?:地址|住所|所在地|\bAddress){_LABEL_END}"
+_ADDRESS_LABEL = _build_label_pattern(f"{_SHOP}?(?:地址|住所|所在地)", "(?<!mail )Address")
+_OTHER_LABEL = _build_label_pattern(
+    "人均|予算|电话|電話|营业时间|営業時間|定休日", "Tel|Phone|Hours"
+)
+_DELIMITER = r"[\U0001f300-\U0001faff⏰☎]|[#＃][^\d\s]|\s[|｜]"
 # A value ends with its line, or where a collapsed line continues with another field or a hashtag.
-_VALUE = (
-    rf"((?:(?!{_NAME_LABEL}|{_ADDRESS_LABEL}|[\U0001f300-\U0001faff⏰☎]|\s[#＃]\D|\s[|｜])[^\n])+)"
-)
+_VALUE = rf"((?:(?!{_NAME_LABEL}|{_ADDRESS_LABEL}|{_OTHER_LABEL}|{_DELIMITER})[^\n])+)"
+_FIELD_SEPARATORS = " ,;，；、"
 _NAME = re.compile(_NAME_LABEL + _VALUE, re.IGNORECASE)
 _ADDRESS = re.compile(_ADDRESS_LABEL + _VALUE, re.IGNORECASE)
 _PIN = re.compile(rf"📍\ufe0f?\s*[:：]?{_VALUE}")
@@ -31,7 +41,8 @@ def find_marked_fields(text: str) -> tuple[str, str]:
         pinned_name, pinned_address = _split_pinned_text(match[1].strip(), has_name=bool(name))
         name, address = name or pinned_name, address or pinned_address
     lines = (line.strip() for line in text.splitlines())
-    return name, address or next((line for line in lines if _is_only_address(line)), "")
+    address = address or next((line for line in lines if _is_only_address(line)), "")
+    return name.rstrip(_FIELD_SEPARATORS), address.rstrip(_FIELD_SEPARATORS)
 
 
 def _split_pinned_text(text: str, *, has_name: bool) -> tuple[str, str]:

@@ -18,7 +18,12 @@ Datum = Literal[
 ]
 
 NUMBER_PATTERN = r"[-+]?[0-9]{1,9}(?:\.[0-9]{1,20})?"
-_PAIR = re.compile(rf"\s*({NUMBER_PATTERN})\s*[,，\s]\s*({NUMBER_PATTERN})\s*")
+_DECIMAL_PATTERN = r"[-+]?[0-9]{1,9}\.[0-9]{1,20}"
+# Two integers without a comma are a name, such as "7 11".
+PAIR_PATTERN = (
+    rf"(?:{NUMBER_PATTERN} ?[,，] {{0,3}}{NUMBER_PATTERN}"
+    rf"|{_DECIMAL_PATTERN} {{1,4}}{_DECIMAL_PATTERN})"
+)
 # The GCJ-02 formula divides by cos(latitude), and no region is near a pole.
 _MAX_OFFSET_LATITUDE = 60
 
@@ -33,8 +38,10 @@ class Position:
 
 
 def parse_pair(text: str) -> tuple[float, float] | None:
-    match = _PAIR.fullmatch(" ".join(text.split()))
-    return (float(match[1]), float(match[2])) if match else None
+    if not re.fullmatch(PAIR_PATTERN, " ".join(text.split())):
+        return None
+    first, second = re.findall(NUMBER_PATTERN, text)
+    return float(first), float(second)
 
 
 def parse_position(text: str, datum: Datum = "wgs84") -> Position | None:

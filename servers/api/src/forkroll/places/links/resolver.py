@@ -20,8 +20,8 @@ from forkroll.places.links.redirects import expand_short_link
 from forkroll.places.links.share_text import parse_own_share_text, parse_share_text
 from forkroll.places.links.typed_positions import parse_typed_position
 from forkroll.places.links.urls import LinkUrl
+from forkroll.places.schemas import MAX_LINK_TEXT_LENGTH
 
-MAX_TEXT_LENGTH = 4096
 MAX_LINK_COUNT = 3
 TIMEOUT_SECONDS = 8.0
 
@@ -37,9 +37,9 @@ async def resolve_link(
     Raises UnreadableLinkError if they identify none or several, and LinkUnavailableError if a
     short link's server fails or the requests together exceed TIMEOUT_SECONDS.
     """
-    if len(text) > MAX_TEXT_LENGTH:
+    if len(text) > MAX_LINK_TEXT_LENGTH:
         raise UnreadableLinkError(
-            f"text has {len(text)} characters; the limit is {MAX_TEXT_LENGTH}"
+            f"text has {len(text)} characters; the limit is {MAX_LINK_TEXT_LENGTH}"
         )
     if typed_link := _parse_typed_link(text, origin):
         return typed_link
@@ -64,7 +64,7 @@ def parse_link(text: str, origin: Coordinate | None = None) -> ParsedLink | None
 
     A short link therefore gives None.
     """
-    if len(text) > MAX_TEXT_LENGTH:
+    if len(text) > MAX_LINK_TEXT_LENGTH:
         return None
     links = [link for found in find_urls(text) if (link := _build_link(found, found.url))]
     try:
@@ -92,7 +92,7 @@ def _select_link(links: list[ParsedLink]) -> ParsedLink:
 
 def contains_map_link(text: str) -> bool:
     """Whether `text` has a place link or an allow-listed short link. Makes no request."""
-    return len(text) <= MAX_TEXT_LENGTH and bool(_find_map_links(text))
+    return len(text) <= MAX_LINK_TEXT_LENGTH and bool(_find_map_links(text))
 
 
 def _find_map_links(text: str) -> list[FoundUrl]:

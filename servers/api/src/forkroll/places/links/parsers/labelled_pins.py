@@ -3,9 +3,9 @@
 import re
 
 from forkroll.places.links.fields import PlaceFields
-from forkroll.places.links.positions import NUMBER_PATTERN, Datum, parse_position
+from forkroll.places.links.positions import PAIR_PATTERN, Datum, parse_position
 
-_PAIR = rf"(?P<pair>{NUMBER_PATTERN}[, ] {{0,3}}{NUMBER_PATTERN})"
+_PAIR = rf"(?P<pair>{PAIR_PATTERN})"
 _FORMS = (
     re.compile(rf"(?:loc: ?)?{_PAIR} ?(?:\((?P<name>.*)\))?"),
     re.compile(rf"(?P<name>.*)@ ?{_PAIR}"),
