@@ -130,6 +130,19 @@ def test_directions_in_mainland_china_use_its_datum():
     assert "position=121.5315" in urls["amap"]
 
 
+@pytest.mark.parametrize(
+    ("country_code", "lat", "lng", "expected"),
+    [("CN", 22.28, 114.16, "ll=22.280000%2C114.160000"), ("HK", 22.56, 114.06, "ll=22.557")],
+    ids=["Hong Kong pin of a Shenzhen group", "Shenzhen pin of a Hong Kong group"],
+)
+def test_datum_of_directions_follows_the_pin(country_code, lat, lng, expected):
+    restaurant = Restaurant(name="南翔", lat=lat, lng=lng)
+
+    urls = build_map_urls(restaurant, City(country_code=country_code))
+
+    assert expected in urls["apple"]
+
+
 def test_directions_without_a_pin_search_by_name():
     urls = build_map_urls(Restaurant(name="A&B"), City(name_en="Tokyo", name_zh="东京"))
 
