@@ -95,6 +95,16 @@ async def test_link_tells_a_member_the_poll(voter, group, owner, poll_path):
     assert f"/groups/{target['groupId']}/polls/{target['pollId']}" == poll_path
 
 
+async def test_removal_erases_the_guests_name(server, member, meal_path):
+    guest_id = await add_guest(member, meal_path)
+
+    await member.delete(f"{meal_path}/guests/{guest_id}")
+
+    assert await server.execute_sql("SELECT name FROM guests WHERE id = :id", id=guest_id) == [
+        ("",)
+    ]
+
+
 async def test_removing_a_guest_twice_lowers_the_headcount_once(member, plan_path, meal_path):
     guest_id = await add_guest(member, meal_path)
 

@@ -45,7 +45,7 @@ class Guest(Base):
     # Hashes the browser key together with `meal_id`, so it links no two meals.
     key_hash: Mapped[str]
     created_at: Mapped[CreationTime]
-    # Removal keeps the row, so that the same browser cannot answer again.
+    # Removal keeps the row with an empty name, so that the same browser cannot answer again.
     removed_at: Mapped[datetime | None]
 
 

@@ -37,8 +37,9 @@ async def list_guests(access: GroupAccess, meal_id: UUID) -> GuestListResponse:
 
 
 async def withdraw_guest(group: GroupContext, guest: Guest) -> None:
-    """Deletes the RSVP and the votes of `guest`, and bars their browser. Requires the lock."""
+    """Deletes the name, RSVP and votes of `guest`, and bars their browser. Requires the lock."""
     guest.removed_at = datetime.now(UTC)
+    guest.name = ""
     plan_id = await group.session.scalar(
         delete(Rsvp).where(Rsvp.id == guest.id).returning(Rsvp.plan_id)
     )

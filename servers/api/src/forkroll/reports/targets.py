@@ -11,7 +11,7 @@ from forkroll.chat.models import Message
 from forkroll.chat.queries import BUBBLE_KINDS, build_message_not_found_error
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.groups.members import require_known_user
-from forkroll.guests.models import Guest
+from forkroll.guests.models import IS_PRESENT, Guest
 from forkroll.membership.access import GroupAccess, GroupContext, require_membership
 from forkroll.membership.models import Group
 from forkroll.photos.schemas import PhotoSize
@@ -72,7 +72,7 @@ async def load_member_target(access: GroupAccess, user_id: UUID) -> Target:
 
 async def load_guest_target(access: GroupAccess, guest_id: UUID) -> Target:
     guest = await access.session.scalar(
-        select(Guest).filter_by(id=guest_id, group_id=access.group_id)
+        select(Guest).filter_by(id=guest_id, group_id=access.group_id).where(IS_PRESENT)
     )
     if guest is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, f"Guest {guest_id} was not found")
