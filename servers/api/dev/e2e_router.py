@@ -5,6 +5,7 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Body
+from fastapi.responses import HTMLResponse
 from sqlalchemy import func, update
 
 from dev.seed.content import load_group_contents
@@ -16,14 +17,17 @@ from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
 from forkroll.config import Settings
-from forkroll.core.injection import AppSettings, FileStorage, Work
+from forkroll.core.injection import AppSettings, FileStorage, Limiter, Work, WorkFactory
 from forkroll.core.jobs import Job
+from forkroll.core.rate_limits import RateLimit
+from forkroll.core.retries import RETRY_DELAYS, record_failure
 from forkroll.core.schemas import Schema
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.groups.invite_codes import generate_invite_code
 from forkroll.membership.access import lock_group
 from forkroll.membership.models import Membership
 from forkroll.plans.models import Plan
+from forkroll.polls.closing import DUE_POLLS
 from forkroll.polls.models import Poll
 from forkroll.routines.models import Routine, RoutineStatus
 from forkroll.routines.service import load_zone
@@ -116,6 +120,19 @@ async def set_poll_deadline(
         .values(closes_at=func.now() + timedelta(seconds=seconds))
     )
     work.add_job(Job.CLOSE_DUE_POLLS)
+
+
+@router.post("/polls/{poll_id}/defer-closing", status_code=204)
+async def defer_poll_closing(poll_id: UUID, work_factory: WorkFactory) -> None:
+    """Records a failure, after which the worker leaves the poll open for hours."""
+    error = TimeoutError(f"A test deferred the closing of poll {poll_id}")
+    await record_failure(work_factory, DUE_POLLS.name, str(poll_id), len(RETRY_DELAYS), error)
+
+
+@router.get("/rate-limited-page", response_class=HTMLResponse)
+async def show_rate_limited_page(limiter: Limiter) -> None:
+    """Fails as any page does past its limit, which a test cannot reach under the multiplier."""
+    await limiter.enforce_limit(RateLimit("e2e-page", max_count=0, window_seconds=60), "anyone")
 
 
 @router.put("/plans/{plan_id}/start", status_code=204)

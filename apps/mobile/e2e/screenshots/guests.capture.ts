@@ -43,7 +43,8 @@ async function createDinner() {
     planId: plan.id,
   });
   const pollPath = `/groups/${group.id}/polls/${pollId}`;
-  return { mei, kenji, group, restaurants, plan, pollPath, url: await createGuestLink(mei, plan) };
+  const url = await createGuestLink(mei, plan);
+  return { mei, kenji, group, restaurants, plan, pollId, pollPath, url };
 }
 
 test('the guest page of a plan', async ({ browser, variant }) => {
@@ -118,6 +119,27 @@ test('the guest page of a vote, and of a full or finished plan', async ({ browse
   await captureScreen(page, 'page-over');
   await page.goto(`${API_URL}/join/K7PM`);
   await captureScreen(page, 'page-invite-replaced');
+  await page.close();
+});
+
+test('the guest page while votes are counted', async ({ browser, variant }) => {
+  const { mei, group, restaurants, pollId, url } = await createDinner();
+  const poll = await createPoll(mei, group, restaurants);
+  const pollUrl = await createGuestLink(mei, poll);
+  for (const id of [pollId, poll.id]) {
+    await callApi(null, 'POST', `/e2e/polls/${id}/defer-closing`);
+    await setPollDeadline(id, -1);
+  }
+  const page = await openGuestPage(browser, variant, url);
+  await captureScreen(page, 'page-counting');
+  await page.goto(pollUrl);
+  await captureScreen(page, 'page-vote-counting');
+  await page.close();
+});
+
+test('the guest page past its rate limit', async ({ browser, variant }) => {
+  const page = await openGuestPage(browser, variant, `${API_URL}/e2e/rate-limited-page`);
+  await captureScreen(page, 'page-rate-limited');
   await page.close();
 });
 

@@ -119,4 +119,4 @@ async def test_closed_poll_of_a_plan_lists_the_plan_guests(
 async def test_page_explains_the_wait_for_the_result(server, group, voter):
     await expire_poll(server, group)
 
-    assert "Reload in a moment" in await voter.read_page()
+    assert "will be ready in a moment. See the result" in await voter.read_page()

@@ -61,6 +61,12 @@
 {% elif meal.state %}
 <p class="banner{{ ' warning' if is_cancelled }}">{{ t("guest_state." ~ meal.state) }}</p>
 {% endif %}
+{% if meal.state == "counting" %}
+{# A messenger's built-in browser can lack a reload button. #}
+<div class="actions single">
+  <a href="../guest/{{ token }}?language={{ language }}">{{ t("guest_page.show_result") }}</a>
+</div>
+{% endif %}
 {% if meal.place %}
 <div class="place chosen">{{ render_place(meal.place, [meal.place.details, meal.place.address]) }}</div>
 {% endif %}
