@@ -1,4 +1,3 @@
-import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
@@ -15,6 +14,7 @@ import { toggleItem } from '../../utils/toggleItem';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { FilterSheet } from './FilterSheet';
+import { SavedFilterChips } from './SavedFilterChips';
 import { useChipScroll } from './useChipScroll';
 import { useFilterActions } from './useFilterActions';
 import { useFilterLabels } from './useFilterLabels';
@@ -24,7 +24,7 @@ const MAX_SUGGESTED_TAG_COUNT = 12;
 interface FilterChipsProps {
   groupId: string;
   tone?: 'default' | 'onGradient';
-  /** For a screen without the list's toolbar: adds its search text and its way to the sheet. */
+  /** For a screen without the list's toolbar: adds chips for its search text and the sheet. */
   isStandalone?: boolean;
 }
 
@@ -38,7 +38,8 @@ export const FilterChips = memo(function FilterChips({
   const controls = useRestaurantFilter(groupId);
   const { filter, group, restaurants, updateFilter } = controls;
   const labels = useFilterLabels(controls);
-  const { appliedFilter, toggleSavedFilter, toggleNearMe, isLocating } = useFilterActions(controls);
+  const actions = useFilterActions(controls);
+  const { appliedFilter, toggleNearMe, isLocating } = actions;
   const { rowRef, recordOffset } = useChipScroll(
     appliedFilter ? null : (filter.tags.at(-1) ?? null),
   );
@@ -93,16 +94,7 @@ export const FilterChips = memo(function FilterChips({
           onPress={() => updateFilter({ searchText: '' })}
         />
       )}
-      {group?.savedFilters.map((savedFilter) => (
-        <Chip
-          key={savedFilter.id}
-          tone={tone}
-          icon={faBookmark}
-          label={savedFilter.name}
-          isSelected={savedFilter === appliedFilter}
-          onPress={() => toggleSavedFilter(savedFilter)}
-        />
-      ))}
+      <SavedFilterChips group={group} actions={actions} tone={tone} />
       {renderToggle(labels.getOpenLabel(controls.plan), filter.isOpen, () => ({
         isOpen: !filter.isOpen,
         planId: null,

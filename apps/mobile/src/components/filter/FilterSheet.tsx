@@ -1,4 +1,3 @@
-import { faBookmark } from '@fortawesome/free-solid-svg-icons/faBookmark';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -19,6 +18,7 @@ import { ChipGroup } from '../ChipGroup';
 import { Sheet } from '../overlay/Sheet';
 import { CriteriaFields } from './CriteriaFields';
 import { FilterNotice } from './FilterNotice';
+import { SavedFilterChips } from './SavedFilterChips';
 import { SaveFilterSheet } from './SaveFilterSheet';
 import { useFilterActions } from './useFilterActions';
 
@@ -42,7 +42,8 @@ export function FilterSheet({
 }: FilterSheetProps): ReactElement {
   const { t } = useTranslation('filters');
   const { filter, group, matches, updateFilter } = controls;
-  const { appliedFilter, toggleSavedFilter } = useFilterActions(controls);
+  const actions = useFilterActions(controls);
+  const { appliedFilter } = actions;
   const [isSaving, setIsSaving] = useState(false);
   const isForRoutine = onSaved !== undefined;
   const hasCriteria = countCriteria(filter) > 0;
@@ -74,15 +75,7 @@ export function FilterSheet({
         <View style={styles.fields}>
           {!isForRoutine && (
             <ChipGroup title={t('savedFilters')}>
-              {group?.savedFilters.map((savedFilter) => (
-                <Chip
-                  key={savedFilter.id}
-                  icon={faBookmark}
-                  label={savedFilter.name}
-                  isSelected={savedFilter === appliedFilter}
-                  onPress={() => toggleSavedFilter(savedFilter)}
-                />
-              ))}
+              <SavedFilterChips group={group} actions={actions} />
               <Chip
                 icon={appliedFilter ? faPen : faPlus}
                 label={t(appliedFilter ? 'save.editTitle' : 'save.title')}

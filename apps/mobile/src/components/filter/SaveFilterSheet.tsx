@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -49,8 +49,11 @@ export function SaveFilterSheet({
   const [saveFilter] = useSaveFilterMutation();
   const [deleteFilter, deletion] = useDeleteFilterMutation();
   const form = useSheetForm(isVisible, { name: savedFilter?.name ?? '' });
-  // It is kept until a response arrives, so a retry after a lost response saves no second filter.
+  // It is kept while the sheet is open, so a retry after a lost response saves no second filter.
   const newFilterId = useRef<string | null>(null);
+  useEffect(() => {
+    newFilterId.current = null;
+  }, [isVisible]);
 
   const nameKey = useWatch({ control: form.control, name: 'name' }).trim().toLowerCase();
   const replacedFilter = savedFilter
@@ -61,7 +64,6 @@ export function SaveFilterSheet({
     const filterId = (savedFilter ?? replacedFilter)?.id ?? (newFilterId.current ??= createUuid());
     const saveFilterRequest = { name, criteria };
     await saveFilter({ groupId: group.id, filterId, saveFilterRequest }).unwrap();
-    newFilterId.current = null;
     onClose();
     onSaved?.(filterId);
     showToast({ message: t('save.done') });

@@ -27,8 +27,9 @@ export function useFilterActions({ filter, group, updateFilter }: FilterControls
     appliedFilter,
     isLocating,
     async toggleSavedFilter({ id, criteria }) {
-      if (id === appliedFilter?.id) updateFilter({ ...EMPTY_CRITERIA, planId: null });
-      else if (!needsPosition(criteria) || (await locateUser())) updateFilter(criteria);
+      const newCriteria = id === appliedFilter?.id ? EMPTY_CRITERIA : criteria;
+      if (needsPosition(newCriteria) && !(await locateUser())) return;
+      updateFilter({ ...newCriteria, planId: null });
     },
     async toggleNearMe() {
       const radius = { ...NEARBY_RADIUS, ...filter.radius, center: null };
