@@ -113,6 +113,16 @@ async def test_every_restaurant_keeps_its_note(group, users, name):
     assert select_fields(await group.list_restaurants(users[name]), expected) == expected
 
 
+async def test_every_restaurant_is_found_as_a_duplicate(group, users):
+    restaurants = RELEASED["users"]["kenji"]["restaurants"]
+
+    preview = await group.preview_import(
+        users["kenji"], "\n".join(restaurant["name"] for restaurant in restaurants)
+    )
+
+    assert [row["restaurantId"] for row in preview["rows"]] == [item["id"] for item in restaurants]
+
+
 @for_each_user
 async def test_every_review_is_kept(group, users, name):
     expected = RELEASED["users"][name]["reviews"]

@@ -16,9 +16,10 @@ from forkroll.membership.access import GroupAccess
 from forkroll.places.provider import PlaceProvider
 from forkroll.places.references import PlaceReference
 from forkroll.places.schemas import PlaceResponse, ResolvedPlace
-from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
+from forkroll.restaurants.duplicates import Candidates, load_candidates
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import Match, PlaceIndex
+from forkroll.restaurants.identity.match_keys import collect_searched_keys
 from forkroll.restaurants.service import count_free_slots
 
 # One file at a time, because parsing the largest takes a few hundred megabytes.
@@ -55,12 +56,13 @@ def _is_likely_repeat(row: ImportRow, earlier: Match[RowDraft]) -> bool:
     return earlier.likelihood is Likelihood.LIKELY and not have_ids and earlier_row.city is None
 
 
-def _classify_rows(drafts: Sequence[RowDraft], places: GroupPlaces, city: City) -> None:
+def _classify_rows(drafts: Sequence[RowDraft], candidates: Candidates, city: City) -> None:
     earlier_rows: PlaceIndex[RowDraft] = PlaceIndex()
     for draft in drafts:
         row = draft.row
         description = PlaceDescription.from_attributes(row.place)
-        saved, earlier = places.saved.find_match(description), earlier_rows.find_match(description)
+        saved = candidates.saved.find_match(description)
+        earlier = earlier_rows.find_match(description)
         row.city = _find_other_city(draft.reference, city)
         if saved and saved.likelihood is Likelihood.CERTAIN:
             row.status, row.reason = RowStatus.ALREADY_SAVED, RowReason.SAVED
@@ -97,10 +99,12 @@ async def preview_import(
     for draft, resolved_place in zip(unresolved_drafts, resolved_places, strict=True):
         draft.row.place = _merge_place(draft.row.place, resolved_place)
 
-    places = await load_group_places(access)
+    places = [draft.row.place for draft in place_drafts]
+    searched_keys = await asyncio.to_thread(collect_searched_keys, places)
+    candidates = await load_candidates(access, searched_keys)
     free_slot_count = await count_free_slots(access)
     await access.work.commit()
-    await asyncio.to_thread(_classify_rows, place_drafts, places, city)
+    await asyncio.to_thread(_classify_rows, place_drafts, candidates, city)
     return ImportPreviewResponse(
         rows=[draft.row for draft in drafts], free_slot_count=free_slot_count
     )

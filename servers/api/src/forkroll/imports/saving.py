@@ -17,9 +17,10 @@ from forkroll.imports.models import Import
 from forkroll.imports.schemas import CopyRestaurantsRequest, ImportResponse
 from forkroll.membership.access import GroupAccess, load_group, require_membership
 from forkroll.notification_queue.withdrawals import withdraw_import_notification
-from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
+from forkroll.restaurants.duplicates import Candidates, load_candidates
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import PlaceIndex
+from forkroll.restaurants.identity.match_keys import collect_searched_keys
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 from forkroll.restaurants.saving import find_duplicate, store_restaurants
 from forkroll.restaurants.schemas import SaveRestaurantRequest
@@ -35,7 +36,7 @@ CARD_RESTAURANT_COUNT = 3
 
 
 def _select_new_rows(
-    places: GroupPlaces, rows: Sequence[SaveRestaurantRequest]
+    candidates: Candidates, rows: Sequence[SaveRestaurantRequest]
 ) -> list[SaveRestaurantRequest]:
     """The user has chosen the rows, so among themselves only a certain repeat is dropped."""
     new_rows = []
@@ -44,7 +45,7 @@ def _select_new_rows(
         description = PlaceDescription.from_attributes(row.place)
         earlier = earlier_rows.find_match(description)
         is_repeat = earlier is not None and earlier.likelihood is Likelihood.CERTAIN
-        if not is_repeat and not find_duplicate(places, row):
+        if not is_repeat and not find_duplicate(candidates, row):
             earlier_rows.add_place(row, description)
             new_rows.append(row)
     return new_rows
@@ -59,12 +60,13 @@ async def save_import(
         return ImportResponse(import_id=original.id, saved_count=original.place_import.saved_count)
     if original is not None:
         raise ConflictError(ErrorCode.CONFLICT, "clientMessageId belongs to another message")
-    places = await load_group_places(access)
-    new_rows = await asyncio.to_thread(_select_new_rows, places, rows)
+    searched_keys = await asyncio.to_thread(collect_searched_keys, [row.place for row in rows])
+    candidates = await load_candidates(access, searched_keys)
+    new_rows = await asyncio.to_thread(_select_new_rows, candidates, rows)
     if not new_rows:
         return ImportResponse(import_id=None, saved_count=0)
 
-    restaurants = await store_restaurants(access, places, new_rows)
+    restaurants = await store_restaurants(access, candidates, new_rows)
     summary = MessageImport(
         saved_count=len(restaurants),
         restaurants=list(

@@ -6,10 +6,11 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import cast, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.membership.access import GroupAccess
+from forkroll.membership.access import GroupContext
 from forkroll.membership.models import Group, Membership
 from forkroll.restaurants.identity.comparison import (
     PlaceDescription,
@@ -29,8 +30,8 @@ class Entry(NamedTuple):
     place: PlaceDescription
 
 
-class GroupPlaces(NamedTuple):
-    """The ids of a group's restaurants, by place."""
+class Candidates(NamedTuple):
+    """A group's restaurant ids, by place. Complete only for the places that were searched for."""
 
     saved: PlaceIndex[UUID]
     removed: PlaceIndex[UUID]
@@ -50,17 +51,21 @@ async def _list_user_entries(session: AsyncSession, user_id: UUID) -> list[Entry
     ]
 
 
-async def load_group_places(access: GroupAccess) -> GroupPlaces:
-    rows = await access.session.execute(
+async def load_candidates(group: GroupContext, searched_keys: set[str]) -> Candidates:
+    """Loads the group's restaurants that have one of the keys from `collect_searched_keys`."""
+    # PostgreSQL finds a key of a JSON object by binary search. The overlap of two arrays would
+    # compare each restaurant with every key of a large import.
+    is_candidate = cast(dict.fromkeys(searched_keys), JSONB).has_any(Restaurant.match_keys)
+    rows = await group.session.execute(
         select(Restaurant.id, IS_SAVED, *DESCRIPTION_COLUMNS)
-        .where(Restaurant.group_id == access.group_id)
+        .where(Restaurant.group_id == group.group_id, is_candidate)
         .order_by(Restaurant.created_at)
     )
-    places = GroupPlaces(PlaceIndex(), PlaceIndex())
+    candidates = Candidates(PlaceIndex(), PlaceIndex())
     for restaurant_id, is_saved, *description in rows:
-        index = places.saved if is_saved else places.removed
+        index = candidates.saved if is_saved else candidates.removed
         index.add_place(restaurant_id, PlaceDescription(*description))
-    return places
+    return candidates
 
 
 def _can_join(entry: Entry, cluster: list[Entry]) -> bool:

@@ -10,6 +10,8 @@ from forkroll.cities.models import City
 from forkroll.core.database import Base, CreationTime, UuidPrimaryKey
 from forkroll.membership.models import Group
 from forkroll.places.romanization import romanize_area_at
+from forkroll.restaurants.identity.comparison import PlaceDescription
+from forkroll.restaurants.identity.match_keys import list_own_keys
 
 
 class Restaurant(Base):
@@ -30,6 +32,8 @@ class Restaurant(Base):
     name_en: Mapped[str | None]
     name_zh: Mapped[str | None]
     name_ja: Mapped[str | None]
+    # Follows the ids and the names, through `update_match_keys`.
+    match_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
     branch: Mapped[str | None]
     address: Mapped[str | None]
     area: Mapped[str | None]
@@ -66,6 +70,12 @@ def update_area_en(_mapper: object, _connection: object, restaurant: Restaurant)
     restaurant.area_en = romanize_area_at(
         restaurant.area, restaurant.lat, restaurant.lng, restaurant.city_id
     )
+
+
+@listens_for(Restaurant, "before_insert")
+@listens_for(Restaurant, "before_update")
+def update_match_keys(_mapper: object, _connection: object, restaurant: Restaurant) -> None:
+    restaurant.match_keys = list_own_keys(PlaceDescription.from_attributes(restaurant))
 
 
 IS_SAVED = Restaurant.removed_at.is_(None)

@@ -13,11 +13,12 @@ from forkroll.core.errors import ConflictError, ErrorCode
 from forkroll.membership.access import GroupAccess
 from forkroll.places.areas import parse_area
 from forkroll.places.models import Place
-from forkroll.restaurants.duplicates import GroupPlaces, load_group_places
+from forkroll.restaurants.duplicates import Candidates, load_candidates
 from forkroll.restaurants.facts.catalog import copy_catalog_facts
 from forkroll.restaurants.facts.service import add_initial_facts
 from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
 from forkroll.restaurants.identity.index import Match
+from forkroll.restaurants.identity.match_keys import collect_searched_keys
 from forkroll.restaurants.models import Restaurant
 from forkroll.restaurants.notes import join_notes, load_notes, write_notes
 from forkroll.restaurants.queries import describe_restaurant
@@ -36,28 +37,28 @@ from forkroll.schemas.messages import MessageRestaurant, RestaurantSavedContent
 COMPLETED_FIELDS = ("address", "area", "cuisine", "lat", "lng", "link_id", "source_url")
 
 
-def find_duplicate(places: GroupPlaces, request: SaveRestaurantRequest) -> Match[UUID] | None:
+def find_duplicate(candidates: Candidates, request: SaveRestaurantRequest) -> Match[UUID] | None:
     """Returns the saved entry that prevents saving `request`."""
-    match = places.saved.find_match(PlaceDescription.from_attributes(request.place))
+    match = candidates.saved.find_match(PlaceDescription.from_attributes(request.place))
     if match and request.is_different_place and match.likelihood < Likelihood.CERTAIN:
         return None
     return match
 
 
-def _match_removed(places: GroupPlaces, request: SaveRestaurantRequest) -> Match[UUID] | None:
-    match = places.removed.find_match(PlaceDescription.from_attributes(request.place))
+def _match_removed(candidates: Candidates, request: SaveRestaurantRequest) -> Match[UUID] | None:
+    match = candidates.removed.find_match(PlaceDescription.from_attributes(request.place))
     min_likelihood = Likelihood.CERTAIN if request.is_different_place else Likelihood.LIKELY
     return match if match and match.likelihood >= min_likelihood else None
 
 
 def _assign_removed_ids(
-    places: GroupPlaces, requests: Sequence[SaveRestaurantRequest]
+    candidates: Candidates, requests: Sequence[SaveRestaurantRequest]
 ) -> list[UUID | None]:
     """Returns the removed entry that each request restores.
 
     Several branches can resemble one entry. It goes to a certain match, or else to the first.
     """
-    matches = [_match_removed(places, request) for request in requests]
+    matches = [_match_removed(candidates, request) for request in requests]
     taken_ids = {
         match.item for match in matches if match and match.likelihood is Likelihood.CERTAIN
     }
@@ -118,11 +119,11 @@ def _restore_entry(removed: Restaurant, new: Restaurant) -> Restaurant:
 
 
 async def store_restaurants(
-    access: GroupAccess, places: GroupPlaces, requests: Sequence[SaveRestaurantRequest]
+    access: GroupAccess, candidates: Candidates, requests: Sequence[SaveRestaurantRequest]
 ) -> list[Restaurant]:
     """Saves `requests`, none of which is a duplicate, in a constant number of statements."""
     await enforce_restaurant_limit(access, len(requests))
-    removed_ids = _assign_removed_ids(places, requests)
+    removed_ids = _assign_removed_ids(candidates, requests)
     removed_by_id = await _load_restaurants(access, list(filter(None, removed_ids)))
     notes = await load_notes(access, list(removed_by_id))
     catalog_places = await _load_catalog_places(access, requests)
@@ -155,15 +156,15 @@ async def store_restaurants(
 async def save_restaurant(
     access: GroupAccess, request: SaveRestaurantRequest
 ) -> RestaurantResponse:
-    places = await load_group_places(access)
-    if duplicate := find_duplicate(places, request):
+    candidates = await load_candidates(access, collect_searched_keys([request.place]))
+    if duplicate := find_duplicate(candidates, request):
         raise ConflictError(
             ErrorCode.RESTAURANT_ALREADY_SAVED,
             "Already saved in this group",
             restaurant_id=duplicate.item,
             is_certain=duplicate.likelihood is Likelihood.CERTAIN,
         )
-    [restaurant] = await store_restaurants(access, places, [request])
+    [restaurant] = await store_restaurants(access, candidates, [request])
     response = await describe_restaurant(access, restaurant.id)
     content = RestaurantSavedContent(restaurant=MessageRestaurant.model_validate(response))
     await post_message(access, access.user.id, content)

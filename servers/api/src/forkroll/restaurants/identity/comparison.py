@@ -6,6 +6,7 @@ Saving, importing and the Saved tab all use it, through `PlaceIndex`.
 from dataclasses import dataclass
 from enum import IntEnum
 from functools import lru_cache
+from operator import attrgetter
 from typing import NamedTuple, Self
 
 from forkroll.core.geo import compute_distance_meters
@@ -15,7 +16,7 @@ from forkroll.places.street_numbers import (
     compare_street_numbers,
     parse_address_numbers,
 )
-from forkroll.restaurants.identity.names import build_name_keys, build_text_key
+from forkroll.restaurants.identity.names import NameKeys, build_name_keys, build_text_key
 
 SAME_PLACE_METERS = 50
 # A pin that a member placed by hand can be this far from the catalog's pin of the same address.
@@ -38,7 +39,10 @@ class PlaceDescription(NamedTuple):
 
     @classmethod
     def from_attributes(cls, place: object) -> Self:
-        return cls._make(getattr(place, field) for field in cls._fields)
+        return cls._make(_get_description_values(place))
+
+
+_get_description_values = attrgetter(*PlaceDescription._fields)
 
 
 class Likelihood(IntEnum):
@@ -65,11 +69,15 @@ class PlaceKeys:
     """Equal for two places that nothing but a `place_id` distinguishes."""
 
 
+def list_name_keys(place: PlaceDescription) -> list[NameKeys]:
+    texts = (place.name, place.name_en, place.name_zh, place.name_ja)
+    return [build_name_keys(text) for text in texts if text]
+
+
 @lru_cache(maxsize=20_000)
 def build_place_keys(place: PlaceDescription) -> PlaceKeys:
-    """Cached, because every save compares against all of a group's places."""
-    texts = (place.name, place.name_en, place.name_zh, place.name_ja)
-    names = [build_name_keys(text) for text in texts if text]
+    """Cached, because an import compares each row in several indexes."""
+    names = list_name_keys(place)
     branch, address = build_text_key(place.branch or ""), build_text_key(place.address or "")
     coordinate = None if place.lat is None or place.lng is None else (place.lat, place.lng)
     return PlaceKeys(
@@ -129,7 +137,10 @@ def _compare_locations(first: PlaceKeys, second: PlaceKeys) -> bool | None:
 
 
 def compare_places(first: PlaceKeys, second: PlaceKeys) -> Likelihood | None:
-    """Returns None for different places. The order of the arguments does not matter."""
+    """Returns None for different places. The order of the arguments does not matter.
+
+    Only places that share an id or a name may match, because `match_keys.py` finds no others.
+    """
     if first.place.place_id and first.place.place_id == second.place.place_id:
         return Likelihood.CERTAIN
     if first.place.link_id and first.place.link_id == second.place.link_id:

@@ -13,6 +13,11 @@ from forkroll.restaurants.identity.comparison import (
     build_place_keys,
     compare_places,
 )
+from forkroll.restaurants.identity.match_keys import (
+    collect_own_name_keys,
+    collect_searched_name_keys,
+    list_id_keys,
+)
 
 Item = TypeVar("Item")
 
@@ -39,27 +44,18 @@ def _list_cells(keys: PlaceKeys, offsets: tuple[int, ...]) -> list[Hashable]:
 
 
 def _list_exact_buckets(keys: PlaceKeys) -> list[Hashable]:
-    identifiers = filter(None, [keys.place.place_id, keys.place.link_id])
-    return [keys.content, *identifiers]
+    return [keys.content, *list_id_keys(keys.place)]
 
 
 def _list_own_buckets(keys: PlaceKeys) -> list[Hashable]:
     # None stands for any location.
     locations = [None, keys.numbers.street_number, *_list_cells(keys, (0,))]
-    return [
-        *_list_exact_buckets(keys),
-        *product(["name"], keys.names, locations),
-        *product(["stem"], keys.remainders_by_stem, locations),
-    ]
+    return [*_list_exact_buckets(keys), *product(collect_own_name_keys(keys.place), locations)]
 
 
 def _list_searched_buckets(keys: PlaceKeys) -> list[Hashable]:
     locations = [None, keys.numbers.street_number, *_list_cells(keys, (-1, 0, 1))]
-    return [
-        *_list_exact_buckets(keys),
-        *product(["name"], [*keys.names, *keys.remainders_by_stem], locations),
-        *product(["stem"], keys.names, locations),
-    ]
+    return [*_list_exact_buckets(keys), *product(collect_searched_name_keys(keys.place), locations)]
 
 
 class PlaceIndex(Generic[Item]):

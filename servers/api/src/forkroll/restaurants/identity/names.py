@@ -15,10 +15,14 @@ class NameKeys(NamedTuple):
     """Each way to read the name as a shorter name and a branch: 一蘭 and 渋谷 for 一蘭 渋谷店."""
 
 
-def build_text_key(text: str) -> str:
+def _join_words(words: list[str], text: str) -> str:
     """Text with no letter or digit, such as an emoji, is its own key."""
-    key = "".join(split_search_words(text)) or text
+    key = "".join(words) or text
     return key.removesuffix(BRANCH_SUFFIX) or key
+
+
+def build_text_key(text: str) -> str:
+    return _join_words(split_search_words(text), text) if text else ""
 
 
 def _list_stems(words: list[str]) -> list[str]:
@@ -30,11 +34,12 @@ def _list_stems(words: list[str]) -> list[str]:
 
 @lru_cache(maxsize=20_000)
 def build_name_keys(name: str) -> NameKeys:
-    """Cached, because every save compares against all of a group's names."""
-    key = build_text_key(name)
+    """Cached, because a name is read for the lookup, the comparison and the stored keys."""
+    words = split_search_words(name)
+    key = _join_words(words, name)
     remainders_by_stem = {
         stem: key.removeprefix(stem)
-        for stem in _list_stems(split_search_words(name))[:MAX_STEM_COUNT]
+        for stem in _list_stems(words)[:MAX_STEM_COUNT]
         if is_distinctive(stem) and not key.removeprefix(stem).isdigit()
     }
     return NameKeys(key, remainders_by_stem)
