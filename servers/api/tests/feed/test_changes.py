@@ -95,6 +95,22 @@ async def test_departure_does_not_reveal_a_veto(group, owner, member, record_cha
     assert len(changes["entities"]["polls"]["updated"]) == len(poll_paths)
 
 
+async def test_each_changed_poll_has_its_own_options_and_ballots(group, owner, member):
+    first_id, second_id, third_id = await group.save_restaurants(owner, 3)
+    poll_paths = [
+        await group.create_poll(owner, option_ids)
+        for option_ids in ([first_id, second_id], [third_id, second_id, first_id])
+    ]
+    await owner.put(f"{poll_paths[0]}/votes", restaurantIds=[first_id])
+    await owner.put(f"{poll_paths[1]}/veto", restaurantId=first_id)
+    await member.put(f"{poll_paths[1]}/votes", restaurantIds=[second_id, third_id])
+
+    changes = await owner.fetch_json(f"{group.path}/changes", after=0)
+
+    polls = sorted(changes["entities"]["polls"]["updated"], key=lambda poll: len(poll["options"]))
+    assert polls == [await owner.fetch_json(path) for path in poll_paths]
+
+
 async def test_client_that_is_too_far_behind_must_reload(group, owner, record_changes, monkeypatch):
     monkeypatch.setattr(service, "MAX_CHANGE_COUNT", 3)
 

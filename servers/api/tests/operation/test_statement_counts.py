@@ -77,6 +77,16 @@ async def test_read_takes_a_constant_and_small_number(groups, count_statements, 
     assert 0 < small == large <= MAX_COUNTS_BY_PATH.get(path, MAX_READ_STATEMENT_COUNT)
 
 
+async def test_feed_reads_any_number_of_polls_together(group, owner, count_statements):
+    restaurant_ids = await group.save_restaurants(owner, 2)
+    counts = []
+    for _ in range(2):
+        await group.create_poll(owner, restaurant_ids)
+        counts.append(count_statements(await owner.get(f"{group.path}/changes", after=0)))
+
+    assert 0 < counts[0] == counts[1]
+
+
 @pytest.mark.parametrize(
     "write",
     [

@@ -21,7 +21,7 @@ from forkroll.membership.access import (
 )
 from forkroll.membership.models import Membership
 from forkroll.plans.queries import list_plans
-from forkroll.polls.service import get_poll
+from forkroll.polls.queries import find_polls
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 from forkroll.restaurants.queries import find_restaurants
 
@@ -104,9 +104,8 @@ async def load_entities(
             plans = await list_plans(access, list(ids))
             entities.plans = EntityChanges.from_entities(ids, {plan.id: plan for plan in plans})
         case EntityType.POLL:
-            entities.polls = EntityChanges.from_entities(
-                ids, {poll_id: await get_poll(access, poll_id) for poll_id in ids}
-            )
+            polls = await find_polls(access, ids)
+            entities.polls = EntityChanges.from_entities(ids, {poll.id: poll for poll in polls})
         case EntityType.PHOTO:
             entities.photos = EntityChanges.from_entities(ids, {})
         case EntityType.RESTAURANT:

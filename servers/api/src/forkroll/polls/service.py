@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 
 from forkroll.changes.models import EntityType
 from forkroll.changes.recording import record_change
@@ -15,12 +15,12 @@ from forkroll.plans.picks import link_poll
 from forkroll.polls.closing import post_poll_result
 from forkroll.polls.countdown import update_countdown
 from forkroll.polls.models import Poll, PollVeto, PollVote
-from forkroll.polls.schemas import CreatePollRequest, PollOptionResponse, PollResponse
-from forkroll.polls.tally import Tally, build_tally, count_ballots, select_option_counts
+from forkroll.polls.queries import describe_polls
+from forkroll.polls.schemas import CreatePollRequest, PollResponse
+from forkroll.polls.tally import count_ballots
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 from forkroll.schemas.messages import (
     MessageResponse,
-    MessageRestaurant,
     PollContent,
     PollMessage,
 )
@@ -98,46 +98,9 @@ async def require_open_poll(access: GroupAccess, poll_id: UUID, option_ids: Iter
 
 
 async def describe_poll(access: GroupAccess, poll: Poll) -> PollResponse:
-    has_own_vote, has_own_veto = (
-        exists().where(
-            ballot.poll_id == poll.id,
-            ballot.user_id == access.user.id,
-            ballot.restaurant_id == Restaurant.id,
-        )
-        for ballot in (PollVote, PollVeto)
-    )
-    result = await access.session.execute(
-        select_option_counts(poll).add_columns(
-            Restaurant, has_own_vote.label("has_own_vote"), has_own_veto.label("has_own_veto")
-        )
-    )
-    if not (rows := result.all()):
-        # A read takes no lock, so the group can be deleted after `poll` was loaded.
+    if not (responses := await describe_polls(access, [poll])):
         raise NotFoundError(ErrorCode.POLL_NOT_FOUND, f"Poll {poll.id} was deleted")
-    tally = Tally.model_validate(poll.final_tally) if poll.final_tally else build_tally(rows)
-    options = [
-        PollOptionResponse(
-            restaurant=MessageRestaurant.model_validate(row.Restaurant),
-            vote_count=option.vote_count,
-            is_vetoed=option.is_vetoed,
-            is_removed=option.is_removed,
-            has_own_vote=row.has_own_vote,
-            has_own_veto=row.has_own_veto,
-        )
-        for option, row in zip(tally.options, rows, strict=True)
-    ]
-    return PollResponse(
-        id=poll.id,
-        title=poll.title,
-        closes_at=poll.closes_at,
-        is_closing_early=poll.closed_at is None and poll.original_closes_at is not None,
-        is_closed=poll.closed_at is not None,
-        winner_id=poll.winner_id,
-        options=options,
-        voter_count=tally.voter_count,
-        guest_count=tally.guest_count,
-        can_close=poll.closed_at is None and access.can_manage(poll.creator_id),
-    )
+    return responses[0]
 
 
 async def get_poll(access: GroupAccess, poll_id: UUID) -> PollResponse:

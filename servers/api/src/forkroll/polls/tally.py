@@ -6,8 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Row, Select, exists, func, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import Row, Select, any_, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.polls.models import GuestVote, Poll, PollVeto, PollVote
@@ -34,16 +33,16 @@ class Tally(BaseModel):
     guest_count: int = 0
 
 
-def select_option_counts(poll: Poll) -> Select[UUID, int, bool, bool, int, int]:
-    """Selects one row of current counts per option, in display order."""
-    is_vote = (PollVote.poll_id == poll.id) & (PollVote.restaurant_id == Restaurant.id)
-    is_guest_vote = (GuestVote.poll_id == poll.id) & (GuestVote.restaurant_id == Restaurant.id)
-    is_veto = (PollVeto.poll_id == poll.id) & (PollVeto.restaurant_id == Restaurant.id)
+def select_option_counts(*polls: Poll) -> Select[UUID, int, bool, bool, int, int]:
+    """Selects one row of current counts per option of each poll, in display order."""
+    is_vote = (PollVote.poll_id == Poll.id) & (PollVote.restaurant_id == Restaurant.id)
+    is_guest_vote = (GuestVote.poll_id == Poll.id) & (GuestVote.restaurant_id == Restaurant.id)
+    is_veto = (PollVeto.poll_id == Poll.id) & (PollVeto.restaurant_id == Restaurant.id)
     count_voters = select(func.count(PollVote.user_id.distinct())).where(
-        PollVote.poll_id == poll.id
+        PollVote.poll_id == Poll.id
     )
     count_guests = select(func.count(GuestVote.guest_id.distinct())).where(
-        GuestVote.poll_id == poll.id
+        GuestVote.poll_id == Poll.id
     )
     vote_count = (
         select(func.count()).where(is_vote).scalar_subquery()
@@ -58,13 +57,14 @@ def select_option_counts(poll: Poll) -> Select[UUID, int, bool, bool, int, int]:
             count_voters.label("voter_count"),
             count_guests.label("guest_count"),
         )
-        .where(Restaurant.id.in_(poll.restaurant_ids))
-        .order_by(func.array_position(array(poll.restaurant_ids), Restaurant.id))
+        .join_from(Poll, Restaurant, Restaurant.id == any_(Poll.restaurant_ids))
+        .where(Poll.id.in_([poll.id for poll in polls]))
+        .order_by(func.array_position(Poll.restaurant_ids, Restaurant.id))
     )
 
 
 def build_tally(rows: Sequence[Row[*tuple[Any, ...]]]) -> Tally:
-    """`rows` is the result of `select_option_counts`."""
+    """`rows` are one poll's rows of `select_option_counts`."""
     options = [OptionTally.model_validate(row, from_attributes=True) for row in rows]
     return Tally(options=options, voter_count=rows[0].voter_count, guest_count=rows[0].guest_count)
 
