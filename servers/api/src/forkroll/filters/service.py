@@ -12,6 +12,7 @@ from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.filters.models import SavedFilter
 from forkroll.filters.schemas import FilterCriteria, SavedFilterResponse, SaveFilterRequest
 from forkroll.membership.access import GroupContext
+from forkroll.membership.group_rows import list_group_rows
 
 MAX_FILTER_COUNT = 12
 
@@ -20,15 +21,7 @@ async def list_saved_filters(
     session: AsyncSession, group_ids: list[UUID]
 ) -> defaultdict[UUID, list[SavedFilterResponse]]:
     """Returns the filters by group id, oldest first."""
-    filters_by_group_id = defaultdict(list)
-    if group_ids:
-        for row in await session.scalars(
-            select(SavedFilter)
-            .where(SavedFilter.group_id.in_(group_ids))
-            .order_by(SavedFilter.created_at, SavedFilter.id)
-        ):
-            filters_by_group_id[row.group_id].append(SavedFilterResponse.model_validate(row))
-    return filters_by_group_id
+    return await list_group_rows(session, SavedFilter, SavedFilterResponse, group_ids)
 
 
 def build_filter_not_found_error(filter_id: UUID) -> NotFoundError:

@@ -19,6 +19,7 @@ from forkroll.core.errors import (
 )
 from forkroll.filters.service import load_criteria
 from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.membership.group_rows import list_group_rows
 from forkroll.plans.publishing import get_time_zone
 from forkroll.routines.filters import reject_own_position
 from forkroll.routines.models import Routine, RoutineStatus
@@ -33,15 +34,7 @@ async def list_routines(
     session: AsyncSession, group_ids: list[UUID]
 ) -> defaultdict[UUID, list[RoutineResponse]]:
     """Returns the routines by group id, oldest first."""
-    routines_by_group_id = defaultdict(list)
-    if group_ids:
-        for row in await session.scalars(
-            select(Routine)
-            .where(Routine.group_id.in_(group_ids))
-            .order_by(Routine.created_at, Routine.id)
-        ):
-            routines_by_group_id[row.group_id].append(RoutineResponse.model_validate(row))
-    return routines_by_group_id
+    return await list_group_rows(session, Routine, RoutineResponse, group_ids)
 
 
 async def load_zone(group: GroupContext) -> ZoneInfo:
