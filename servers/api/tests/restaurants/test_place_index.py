@@ -2,11 +2,12 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from forkroll.restaurants.identity.comparison import (
+    Likelihood,
     PlaceDescription,
     build_place_keys,
     compare_places,
 )
-from forkroll.restaurants.identity.index import MAX_SCAN_COUNT, PlaceIndex
+from forkroll.restaurants.identity.index import MAX_SCAN_COUNT, PlaceIndex, PlaceSet
 
 NAMES = ["一蘭", "一蘭 渋谷店", "一蘭新宿店", "Ichiran", "Ichiran Shibuya", "Daikoku", "🍜"]
 EMPTY_PLACE = PlaceDescription._make([None] * len(PlaceDescription._fields))
@@ -40,6 +41,17 @@ def test_buckets_find_what_a_scan_finds(places, place):
     results = [index.list_matches(place) for _ in range(MAX_SCAN_COUNT + 1)]
 
     assert results[-1] == results[0]
+
+
+@given(st.lists(PLACES, max_size=12), PLACES)
+def test_set_finds_the_certain_match_that_a_scan_finds(places, place):
+    place_set = PlaceSet()
+    for other in places:
+        place_set.add_place(other)
+
+    likelihoods = [compare_descriptions(place, other) for other in places]
+
+    assert place_set.has_certain_match(place) == (Likelihood.CERTAIN in likelihoods)
 
 
 def test_branch_is_found_among_hundreds_of_a_chain():

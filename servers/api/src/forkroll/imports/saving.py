@@ -18,8 +18,8 @@ from forkroll.imports.schemas import CopyRestaurantsRequest, ImportResponse
 from forkroll.membership.access import GroupAccess, load_group, require_membership
 from forkroll.notification_queue.withdrawals import withdraw_import_notification
 from forkroll.restaurants.duplicates import Candidates, load_candidates
-from forkroll.restaurants.identity.comparison import Likelihood, PlaceDescription
-from forkroll.restaurants.identity.index import PlaceIndex
+from forkroll.restaurants.identity.comparison import PlaceDescription
+from forkroll.restaurants.identity.index import PlaceSet
 from forkroll.restaurants.identity.match_keys import collect_searched_keys
 from forkroll.restaurants.models import IS_SAVED, Restaurant
 from forkroll.restaurants.saving import find_duplicate, store_restaurants
@@ -40,13 +40,12 @@ def _select_new_rows(
 ) -> list[SaveRestaurantRequest]:
     """The user has chosen the rows, so among themselves only a certain repeat is dropped."""
     new_rows = []
-    earlier_rows: PlaceIndex[SaveRestaurantRequest] = PlaceIndex()
+    earlier_places = PlaceSet()
     for row in rows:
         description = PlaceDescription.from_attributes(row.place)
-        earlier = earlier_rows.find_match(description)
-        is_repeat = earlier is not None and earlier.likelihood is Likelihood.CERTAIN
+        is_repeat = earlier_places.has_certain_match(description)
         if not is_repeat and not find_duplicate(candidates, row):
-            earlier_rows.add_place(row, description)
+            earlier_places.add_place(description)
             new_rows.append(row)
     return new_rows
 

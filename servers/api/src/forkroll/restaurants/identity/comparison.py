@@ -1,6 +1,6 @@
 """The one rule for whether two descriptions are the same place.
 
-Saving, importing and the Saved tab all use it, through `PlaceIndex`.
+Saving, importing and the Saved tab all use it, through `index.py`.
 """
 
 from dataclasses import dataclass

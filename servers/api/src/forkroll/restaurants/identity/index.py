@@ -44,6 +44,7 @@ def _list_cells(keys: PlaceKeys, offsets: tuple[int, ...]) -> list[Hashable]:
 
 
 def _list_exact_buckets(keys: PlaceKeys) -> list[Hashable]:
+    """Two places that match with `Likelihood.CERTAIN` share one of these."""
     return [keys.content, *list_id_keys(keys.place)]
 
 
@@ -98,3 +99,23 @@ class PlaceIndex(Generic[Item]):
 
     def find_match(self, place: PlaceDescription) -> Match[Item] | None:
         return next(iter(self.list_matches(place)), None) if self._entries else None
+
+
+class PlaceSet:
+    """Finds only certain matches, in a fraction of the time of a `PlaceIndex`."""
+
+    def __init__(self) -> None:
+        self._buckets: defaultdict[Hashable, list[PlaceKeys]] = defaultdict(list)
+
+    def add_place(self, place: PlaceDescription) -> None:
+        keys = build_place_keys(place)
+        for bucket in _list_exact_buckets(keys):
+            self._buckets[bucket].append(keys)
+
+    def has_certain_match(self, place: PlaceDescription) -> bool:
+        keys = build_place_keys(place)
+        return any(
+            compare_places(keys, other_keys) is Likelihood.CERTAIN
+            for bucket in _list_exact_buckets(keys)
+            for other_keys in self._buckets.get(bucket, [])[:MAX_BUCKET_SIZE]
+        )
