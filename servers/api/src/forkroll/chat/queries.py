@@ -23,6 +23,7 @@ from forkroll.accounts.models import User
 from forkroll.chat.models import Message, MessageReaction
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.membership.access import GroupContext
+from forkroll.membership.group_rows import find_group_row
 from forkroll.membership.models import Membership
 from forkroll.schemas.messages import MessageKind, MessageResponse
 
@@ -138,7 +139,7 @@ def build_message_not_found_error(message_id: UUID) -> NotFoundError:
 
 async def require_bubble(group: GroupContext, message_id: UUID) -> Message:
     """Returns a text or photo message of the group, also a deleted one."""
-    message = await group.session.get(Message, message_id)
-    if message is None or message.group_id != group.group_id or message.kind not in BUBBLE_KINDS:
+    message = await find_group_row(group, Message, message_id)
+    if message is None or message.kind not in BUBBLE_KINDS:
         raise build_message_not_found_error(message_id)
     return message

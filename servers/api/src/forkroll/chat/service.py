@@ -10,6 +10,7 @@ from forkroll.chat.queries import BUBBLE_KINDS, build_message_not_found_error, r
 from forkroll.chat.schemas import SendPhotoRequest, SendTextRequest
 from forkroll.core.errors import ErrorCode, ForbiddenError
 from forkroll.membership.access import GroupAccess
+from forkroll.membership.group_rows import find_group_row
 from forkroll.photos.service import describe_photo, publish_uploads, require_photos, select_by_keys
 from forkroll.places.links.resolver import contains_map_link
 from forkroll.schemas.messages import (
@@ -58,8 +59,8 @@ def authorize_deletion(access: GroupAccess, author_id: UUID | None) -> None:
 
 
 async def delete_message(access: GroupAccess, message_id: UUID) -> None:
-    message = await access.session.get(Message, message_id)
-    if message is None or message.group_id != access.group_id:
+    message = await find_group_row(access, Message, message_id)
+    if message is None:
         raise build_message_not_found_error(message_id)
     if message.kind not in BUBBLE_KINDS:
         raise ForbiddenError(ErrorCode.SENDER_REQUIRED, f"A {message.kind} message is permanent")

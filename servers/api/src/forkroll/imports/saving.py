@@ -16,6 +16,7 @@ from forkroll.imports.exporting import list_portable_rows
 from forkroll.imports.models import Import
 from forkroll.imports.schemas import CopyRestaurantsRequest, ImportResponse
 from forkroll.membership.access import GroupAccess, load_group, require_membership
+from forkroll.membership.group_rows import find_group_row
 from forkroll.notification_queue.withdrawals import withdraw_import_notification
 from forkroll.restaurants.duplicates import Candidates, load_candidates
 from forkroll.restaurants.identity.comparison import PlaceDescription
@@ -94,12 +95,8 @@ async def copy_restaurants(access: GroupAccess, request: CopyRestaurantsRequest)
 
 async def undo_import(access: GroupAccess, import_id: UUID) -> None:
     """Removes the restaurants as usual, so that each can be restored with its notes and reviews."""
-    message = await access.session.get(Message, import_id)
-    if (
-        message is None
-        or message.group_id != access.group_id
-        or message.system_type is not SystemMessageType.PLACES_IMPORTED
-    ):
+    message = await find_group_row(access, Message, import_id)
+    if message is None or message.system_type is not SystemMessageType.PLACES_IMPORTED:
         raise NotFoundError(ErrorCode.MESSAGE_NOT_FOUND, f"Import {import_id} was not found")
     if not access.can_manage(message.sender_id):
         raise ForbiddenError(

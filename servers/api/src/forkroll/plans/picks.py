@@ -9,6 +9,7 @@ from forkroll.changes.recording import record_change
 from forkroll.chat.models import Message
 from forkroll.core.errors import ConflictError, ErrorCode, NotFoundError
 from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.membership.group_rows import find_group_row
 from forkroll.plans.models import Plan
 from forkroll.plans.publishing import record_plan_edit
 from forkroll.plans.queries import reject_closed_plan, require_managed_plan
@@ -17,10 +18,9 @@ from forkroll.schemas.messages import MessageKind, MessageRestaurant, PickDecisi
 
 
 async def link_pick(group: GroupContext, plan: Plan, message_id: UUID) -> None:
-    message = await group.session.get(Message, message_id)
+    message = await find_group_row(group, Message, message_id)
     if (
         message is None
-        or message.group_id != group.group_id
         or message.kind is not MessageKind.PICK
         or MessageRestaurant.model_validate(message.restaurant).id != plan.restaurant_id
     ):

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from forkroll.accounts.models import User
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.membership.group_rows import find_group_row
 from forkroll.membership.models import Membership
 from forkroll.plans.models import IS_ACTIVE, Plan, PlanStatus, Rsvp, RsvpStatus
 from forkroll.plans.schemas import InviteeResponse, PlanResponse, PlanSummary, PlanVisitResponse
@@ -75,8 +76,8 @@ def build_plan_not_found_error(plan_id: UUID) -> NotFoundError:
 
 
 async def require_plan(group: GroupContext, plan_id: UUID) -> Plan:
-    plan = await group.session.get(Plan, plan_id)
-    if plan is None or plan.group_id != group.group_id:
+    plan = await find_group_row(group, Plan, plan_id)
+    if plan is None:
         raise build_plan_not_found_error(plan_id)
     return plan
 

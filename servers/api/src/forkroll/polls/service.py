@@ -11,6 +11,7 @@ from forkroll.changes.recording import record_change
 from forkroll.chat.posting import find_original_message, post_message
 from forkroll.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from forkroll.membership.access import GroupAccess, GroupContext
+from forkroll.membership.group_rows import find_group_row
 from forkroll.plans.picks import link_poll
 from forkroll.polls.closing import post_poll_result
 from forkroll.polls.countdown import update_countdown
@@ -80,8 +81,8 @@ async def create_poll(access: GroupAccess, request: CreatePollRequest) -> Messag
 
 
 async def require_poll(access: GroupAccess, poll_id: UUID) -> Poll:
-    poll = await access.session.get(Poll, poll_id)
-    if poll is None or poll.group_id != access.group_id:
+    poll = await find_group_row(access, Poll, poll_id)
+    if poll is None:
         raise NotFoundError(ErrorCode.POLL_NOT_FOUND, f"Poll {poll_id} was not found")
     return poll
 

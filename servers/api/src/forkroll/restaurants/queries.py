@@ -26,6 +26,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from forkroll.chat.queries import select_display_name
 from forkroll.core.errors import ErrorCode, NotFoundError
 from forkroll.membership.access import GroupAccess
+from forkroll.membership.group_rows import find_group_row
 from forkroll.photos.models import Photo
 from forkroll.restaurants.models import IS_SAVED, PersonalNote, Restaurant
 from forkroll.restaurants.reviews.models import Review
@@ -137,12 +138,8 @@ async def describe_restaurant(access: GroupAccess, restaurant_id: UUID) -> Resta
 async def require_restaurant(
     access: GroupAccess, restaurant_id: UUID, *, include_removed: bool = False
 ) -> Restaurant:
-    restaurant = await access.session.get(Restaurant, restaurant_id)
-    if (
-        restaurant is None
-        or restaurant.group_id != access.group_id
-        or (restaurant.removed_at is not None and not include_removed)
-    ):
+    restaurant = await find_group_row(access, Restaurant, restaurant_id)
+    if restaurant is None or (restaurant.removed_at is not None and not include_removed):
         raise NotFoundError(
             ErrorCode.RESTAURANT_NOT_FOUND, f"Restaurant {restaurant_id} was not found"
         )

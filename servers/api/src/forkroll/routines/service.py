@@ -19,7 +19,7 @@ from forkroll.core.errors import (
 )
 from forkroll.filters.service import load_criteria
 from forkroll.membership.access import GroupAccess, GroupContext
-from forkroll.membership.group_rows import list_group_rows
+from forkroll.membership.group_rows import find_group_row, list_group_rows
 from forkroll.plans.publishing import get_time_zone
 from forkroll.routines.filters import reject_own_position
 from forkroll.routines.models import Routine, RoutineStatus
@@ -46,8 +46,8 @@ def build_routine_not_found_error(routine_id: UUID) -> NotFoundError:
 
 
 async def require_routine(group: GroupContext, routine_id: UUID) -> Routine:
-    routine = await group.session.get(Routine, routine_id)
-    if routine is None or routine.group_id != group.group_id:
+    routine = await find_group_row(group, Routine, routine_id)
+    if routine is None:
         raise build_routine_not_found_error(routine_id)
     return routine
 
