@@ -35,6 +35,18 @@ describe('listAgenda', () => {
     expect(listIds([createPlan('tonight', 7)], [createPoll(true)])).toEqual(['tonight', 'poll']);
   });
 
+  test("lists only a plan's poll until the user has voted", () => {
+    const plan = createPlan('tonight', 7, { pollId: 'poll' });
+
+    expect(listIds([plan], [createPoll(false)])).toEqual(['poll']);
+  });
+
+  test('lists only the plan after the user has voted in its poll', () => {
+    const plan = createPlan('distant', 100, { pollId: 'poll' });
+
+    expect(listIds([plan], [createPoll(true)])).toEqual(['distant']);
+  });
+
   test('asks about an ended plan after an imminent one, and before a distant one', () => {
     const plans = [createPlan('ended', -16), createPlan('tonight', 7), createPlan('distant', 100)];
 

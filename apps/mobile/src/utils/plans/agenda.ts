@@ -5,7 +5,10 @@ import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../cityTime';
 
 export type PlanPhase = 'upcoming' | 'started' | 'ended';
 
-export type AgendaItem = { type: 'plan'; plan: PlanSummary } | { type: 'poll'; poll: PollSummary };
+export type AgendaItem =
+  | { type: 'plan'; plan: PlanSummary }
+  /** `planId` is that of the plan whose restaurant the poll chooses. */
+  | { type: 'poll'; poll: PollSummary; planId?: string };
 
 export interface GroupPlan {
   group: GroupResponse;
@@ -46,10 +49,23 @@ function listPlanItems(plans: PlanSummary[], now: number): (AgendaItem & { type:
   return plans.filter((plan) => isRelevant(plan, now)).map((plan) => ({ type: 'plan', plan }));
 }
 
-/** Returns the group's plans and open polls, most urgent first. */
+/**
+ * Returns the group's plans and open polls, most urgent first. A plan and its poll are one item:
+ * the poll until the user has voted, and then the plan.
+ */
 export function listAgenda({ plans, openPolls }: GroupResponse, now: number): AgendaItem[] {
-  const pollItems = openPolls.map((poll): AgendaItem => ({ type: 'poll', poll }));
-  return [...pollItems, ...listPlanItems(plans, now)].sort(
+  const planItems = listPlanItems(plans, now);
+  const pollItems = openPolls
+    .map((poll) => ({
+      type: 'poll' as const,
+      poll,
+      planId: planItems.find(({ plan }) => plan.pollId === poll.id)?.plan.id,
+    }))
+    .filter(({ poll, planId }) => planId === undefined || !poll.hasOwnVote);
+  const otherPlanItems = planItems.filter(
+    ({ plan }) => !pollItems.some(({ planId }) => planId === plan.id),
+  );
+  return [...pollItems, ...otherPlanItems].sort(
     (first, second) => getDueTime(first, now) - getDueTime(second, now),
   );
 }

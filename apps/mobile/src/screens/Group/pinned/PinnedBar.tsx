@@ -34,18 +34,25 @@ export function PinnedBar({ group }: { group: GroupResponse }): ReactNode {
   // On a short screen, the bar and the keyboard would leave no room for the chat.
   if (!first || (isShortScreen && isKeyboardVisible)) return null;
 
+  function openPlan(planId: string): void {
+    navigation.navigate('Plan', { groupId: group.id, planId });
+  }
+
   function createAction(item: AgendaItem): SheetAction {
     if (item.type === 'poll') {
       return {
         label: item.poll.title ?? t('poll:defaultTitle'),
         icon: faSquarePollHorizontal,
-        onPress: () => navigation.navigate('Poll', { groupId: group.id, pollId: item.poll.id }),
+        onPress: () =>
+          item.planId
+            ? openPlan(item.planId)
+            : navigation.navigate('Poll', { groupId: group.id, pollId: item.poll.id }),
       };
     }
     return {
       label: joinDetails([formatRelative(item.plan.startsAt), getPlanTitle(item.plan)]),
       icon: faCalendarDay,
-      onPress: () => navigation.navigate('Plan', { groupId: group.id, planId: item.plan.id }),
+      onPress: () => openPlan(item.plan.id),
     };
   }
 
