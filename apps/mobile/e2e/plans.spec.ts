@@ -205,3 +205,19 @@ test('a photo added from a recorded plan belongs to its visit', async ({ openApp
     .poll(() => callApi(mei, 'GET', `/groups/${group.id}/history`))
     .toMatchObject({ visits: [{ photos: [{ authorId: mei.id }] }] });
 });
+
+test('the agenda tells an ended plan from an upcoming one', async ({ openApp }) => {
+  const { mei, group, ramen } = await createDinnerClub();
+  const endedPlan = await createPlan(mei, group, { restaurantId: ramen.id });
+  await setPlanStart(endedPlan.id, -3 * 60 * 60);
+  await createPlan(mei, group, { restaurantId: ramen.id });
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+
+  await getButton(page, 'Plans and votes').click();
+
+  await expect(page.getByRole('dialog').getByRole('button', { name: RAMEN })).toHaveText([
+    /^Did you go\?/,
+    /^(?!Did you go)/,
+  ]);
+});

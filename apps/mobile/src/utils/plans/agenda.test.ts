@@ -53,6 +53,12 @@ describe('listAgenda', () => {
     expect(listIds(plans)).toEqual(['tonight', 'ended', 'distant']);
   });
 
+  test('asks about the latest ended plan first', () => {
+    const plans = [createPlan('yesterday', -26), createPlan('today', -2)];
+
+    expect(listIds(plans)).toEqual(['today', 'yesterday']);
+  });
+
   test('keeps a plan that has just started', () => {
     expect(listIds([createPlan('started', -0.5, { ownStatus: null })])).toEqual(['started']);
   });
@@ -71,6 +77,10 @@ describe('findNextPlan', () => {
 
   test('returns the earliest plan of all groups', () => {
     expect(findNextId([createPlan('later', 30), createPlan('earlier', 7)])).toBe('earlier');
+  });
+
+  test('returns the latest ended plan of all groups', () => {
+    expect(findNextId([createPlan('yesterday', -26), createPlan('today', -2)])).toBe('today');
   });
 
   test('skips a declined plan', () => {

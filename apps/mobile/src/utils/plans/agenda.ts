@@ -45,6 +45,19 @@ function getDueTime(item: AgendaItem, now: number): number {
   return item.poll.hasOwnVote ? Math.max(closingTime, deferredTime) : closingTime;
 }
 
+function getStartTime(item: AgendaItem): number {
+  return item.type === 'plan' ? Date.parse(item.plan.startsAt) : 0;
+}
+
+/** Ended plans share one due time. The latest goes first, as the meal that the user has in mind. */
+function sortByUrgency<Item extends AgendaItem>(items: Item[], now: number): Item[] {
+  return [...items].sort(
+    (first, second) =>
+      getDueTime(first, now) - getDueTime(second, now) ||
+      getStartTime(second) - getStartTime(first),
+  );
+}
+
 function listPlanItems(plans: PlanSummary[], now: number): (AgendaItem & { type: 'plan' })[] {
   return plans.filter((plan) => isRelevant(plan, now)).map((plan) => ({ type: 'plan', plan }));
 }
@@ -65,9 +78,7 @@ export function listAgenda({ plans, openPolls }: GroupResponse, now: number): Ag
   const otherPlanItems = planItems.filter(
     ({ plan }) => !pollItems.some(({ planId }) => planId === plan.id),
   );
-  return [...pollItems, ...otherPlanItems].sort(
-    (first, second) => getDueTime(first, now) - getDueTime(second, now),
-  );
+  return sortByUrgency([...pollItems, ...otherPlanItems], now);
 }
 
 /**
@@ -79,9 +90,10 @@ export function findNextPlan(
   now: number,
   shownPlanId?: string,
 ): GroupPlan | undefined {
-  const items = groups
-    .flatMap((group) => listPlanItems(group.plans, now).map((item) => ({ ...item, group })))
-    .sort((first, second) => getDueTime(first, now) - getDueTime(second, now));
+  const items = sortByUrgency(
+    groups.flatMap((group) => listPlanItems(group.plans, now).map((item) => ({ ...item, group }))),
+    now,
+  );
   return (
     items.find(({ plan }) => plan.ownStatus !== 'declined' || plan.id === shownPlanId) ?? items[0]
   );

@@ -1,5 +1,6 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faSquarePollHorizontal } from '@fortawesome/free-solid-svg-icons/faSquarePollHorizontal';
+import { faUtensils } from '@fortawesome/free-solid-svg-icons/faUtensils';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { usePlanTitle } from '../../../hooks/plan/usePlanTitle';
 import { useCurrentMinute } from '../../../hooks/time/useCurrentMinute';
 import type { GroupResponse } from '../../../services/api/generatedApi';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { listAgenda, type AgendaItem } from '../../../utils/plans/agenda';
+import { getPlanPhase, listAgenda, type AgendaItem } from '../../../utils/plans/agenda';
 import { joinDetails } from '../../../utils/text';
 import { PinnedPlan } from './PinnedPlan';
 import { PinnedPoll } from './PinnedPoll';
@@ -27,7 +28,8 @@ export function PinnedBar({ group }: { group: GroupResponse }): ReactNode {
   const getPlanTitle = usePlanTitle();
   const { formatRelative } = usePlanTimeFormatter(group.city);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const agenda = listAgenda(group, useCurrentMinute());
+  const now = useCurrentMinute();
+  const agenda = listAgenda(group, now);
   const [first] = agenda;
   const isShortScreen = useIsShortScreen();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
@@ -49,9 +51,14 @@ export function PinnedBar({ group }: { group: GroupResponse }): ReactNode {
             : navigation.navigate('Poll', { groupId: group.id, pollId: item.poll.id }),
       };
     }
+    const hasEnded = getPlanPhase(item.plan, now) === 'ended';
     return {
-      label: joinDetails([formatRelative(item.plan.startsAt), getPlanTitle(item.plan)]),
-      icon: faCalendarDay,
+      label: joinDetails([
+        hasEnded && t('outcome.question'),
+        formatRelative(item.plan.startsAt),
+        getPlanTitle(item.plan),
+      ]),
+      icon: hasEnded ? faUtensils : faCalendarDay,
       onPress: () => openPlan(item.plan.id),
     };
   }
