@@ -1,7 +1,7 @@
-import { getButton } from './support/account';
+import { getButton, getField } from './support/account';
 import { getVisibleText } from './support/detail';
 import { RESTAURANT_NAME, test } from './support/detailScenario';
-import { pressDialogButton } from './support/groups';
+import { openGroup, pressDialogButton } from './support/groups';
 import { addVisit, getVisitCard, openHistory } from './support/history';
 import { readStoredValues } from './support/storage';
 import { expect } from './support/test';
@@ -87,4 +87,32 @@ test('a viewed history opens offline after a restart', async ({ scenario, openAp
   await openHistory(phone.page, scenario.group);
 
   await expect(getVisitCard(phone.page, RESTAURANT_NAME)).toBeVisible();
+});
+
+test('a visit can be added at a place that is not saved yet', async ({ scenario, openApp }) => {
+  const { page } = await openApp(scenario.mei);
+  await openHistory(page, scenario.group);
+  await getButton(page, 'Add a visit').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Night market stall');
+
+  await pressDialogButton(page, 'Where did you eat?', 'Add restaurant');
+  await getButton(page, 'Add it yourself').click();
+  await getField(page, 'Name').fill('Night market stall');
+  await getButton(page, `Save to ${scenario.group.name}`).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Night market stall' }).click();
+  await pressDialogButton(page, 'Night market stall', 'Save');
+
+  await expect(getVisitCard(page, 'Night market stall')).toBeVisible();
+});
+
+test('the history opens after every place has been tried', async ({ scenario, openApp }) => {
+  await addVisit(scenario.mei, scenario.restaurant, '2024-05-01');
+  const { page } = await openApp(scenario.mei);
+  await openGroup(page, scenario.group);
+  await getButton(page, 'Not tried').click();
+  await expect(getVisibleText(page, 'No matches')).toBeVisible();
+
+  await getButton(page, 'Where we ate').click();
+
+  await expect(getVisitCard(page, RESTAURANT_NAME)).toBeVisible();
 });

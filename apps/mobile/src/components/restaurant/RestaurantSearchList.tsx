@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { RestaurantResponse } from '../../services/api/generatedApi';
 import { spacing } from '../../theme/tokens';
@@ -12,6 +12,8 @@ import { Text } from '../Text';
 interface RestaurantSearchListProps {
   restaurants: RestaurantResponse[];
   header?: ReactElement | null;
+  /** Shown under the hint when nothing matches. */
+  emptyAction?: ReactElement;
   renderRow: (restaurant: RestaurantResponse) => ReactElement;
 }
 
@@ -19,6 +21,7 @@ interface RestaurantSearchListProps {
 export function RestaurantSearchList({
   restaurants,
   header,
+  emptyAction,
   renderRow,
 }: RestaurantSearchListProps): ReactElement {
   const { t } = useTranslation('restaurants');
@@ -43,9 +46,12 @@ export function RestaurantSearchList({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.empty}>
-            {t('noMatch.search')}
-          </Text>
+          <View style={styles.empty}>
+            <Text color="textSecondary" align="center">
+              {t('noMatch.search')}
+            </Text>
+            {emptyAction}
+          </View>
         }
       />
     </>
@@ -54,5 +60,5 @@ export function RestaurantSearchList({
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
-  empty: { padding: spacing.xxl },
+  empty: { gap: spacing.lg, padding: spacing.xxl },
 });

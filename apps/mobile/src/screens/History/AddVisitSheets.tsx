@@ -1,6 +1,9 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlay/Sheet';
 import { QueryState } from '../../components/QueryState';
@@ -19,8 +22,11 @@ interface AddVisitSheetsProps {
 }
 
 /** Asks for the place, and then for the day and who came. */
-export function AddVisitSheets({ groupId, ...sheetProps }: AddVisitSheetsProps): ReactElement {
-  const { t } = useTranslation('history');
+export function AddVisitSheets({ groupId, isVisible, onClose }: AddVisitSheetsProps): ReactElement {
+  const { t } = useTranslation(['history', 'restaurants']);
+  const navigation = useNavigation();
+  // The list yields to Add restaurant, and returns with the new place.
+  const isFocused = useIsFocused();
   const formatSubtitle = useRestaurantSubtitle(groupId);
   const query = useListRestaurantsQuery({ groupId });
   const [restaurant, setRestaurant] = useState<RestaurantResponse>();
@@ -34,7 +40,7 @@ export function AddVisitSheets({ groupId, ...sheetProps }: AddVisitSheetsProps):
         leading={<RestaurantTile restaurant={place} size={40} />}
         hasSeparator
         onPress={() => {
-          sheetProps.onClose();
+          onClose();
           setRestaurant(place);
           setIsFormOpen(true);
         }}
@@ -44,10 +50,26 @@ export function AddVisitSheets({ groupId, ...sheetProps }: AddVisitSheetsProps):
 
   return (
     <>
-      <Sheet {...sheetProps} title={t('choosePlace')} isScrollable={false}>
+      <Sheet
+        isVisible={isVisible && isFocused}
+        onClose={onClose}
+        title={t('choosePlace')}
+        isScrollable={false}
+      >
         <QueryState query={query}>
           {(restaurants) => (
-            <RestaurantSearchList restaurants={restaurants} renderRow={renderRow} />
+            <RestaurantSearchList
+              restaurants={restaurants}
+              renderRow={renderRow}
+              emptyAction={
+                <Button
+                  label={t('restaurants:addRestaurant')}
+                  icon={faPlus}
+                  variant="tinted"
+                  onPress={() => navigation.navigate('AddRestaurant', { groupId })}
+                />
+              }
+            />
           )}
         </QueryState>
       </Sheet>

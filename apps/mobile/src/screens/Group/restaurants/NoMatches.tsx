@@ -1,5 +1,4 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -12,7 +11,6 @@ interface NoMatchesProps {
   isCausedBySearch: boolean;
   radiusMeters: number | undefined;
   onReset(): void;
-  onAdd(): void;
 }
 
 /** Stays at the top instead of the center, where the search keyboard would cover it. */
@@ -20,7 +18,6 @@ export function NoMatches({
   isCausedBySearch,
   radiusMeters,
   onReset,
-  onAdd,
 }: NoMatchesProps): ReactElement {
   const { t } = useTranslation('restaurants');
   const filterMessage = radiusMeters
@@ -34,7 +31,6 @@ export function NoMatches({
         message={isCausedBySearch ? t('noMatch.search') : filterMessage}
       >
         <Button label={t('noMatch.reset')} variant="tinted" onPress={onReset} />
-        <Button label={t('addRestaurant')} icon={faPlus} variant="text" onPress={onAdd} />
       </EmptyState>
     </ScrollView>
   );

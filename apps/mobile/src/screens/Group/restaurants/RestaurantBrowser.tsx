@@ -51,6 +51,7 @@ export function RestaurantBrowser({
     () => sortRestaurants(matches, sortOrder, language),
     [language, matches, sortOrder],
   );
+  const hasMap = isMapVisible && results.length > 0;
 
   const openRestaurant = useCallback(
     ({ id }: RestaurantResponse) =>
@@ -65,11 +66,10 @@ export function RestaurantBrowser({
           isCausedBySearch={filterRestaurants(restaurants, filter, context).length > 0}
           radiusMeters={filter.radius?.meters}
           onReset={clearFilter}
-          onAdd={onAdd}
         />
       );
     }
-    if (isMapVisible) {
+    if (hasMap) {
       return (
         <RestaurantMap
           restaurants={results}
@@ -87,20 +87,17 @@ export function RestaurantBrowser({
       );
     }
     return (
-      <>
-        <RestaurantList
-          {...refreshProps}
-          restaurants={results}
-          city={city}
-          criteriaKey={JSON.stringify([filter, sortOrder])}
-          removingId={removingId}
-          getSubtitle={formatSubtitle}
-          onOpen={openRestaurant}
-          onEditNote={setNoteRestaurant}
-          onRemove={removeRestaurant}
-        />
-        <ListActionBar group={group} onAdd={onAdd} />
-      </>
+      <RestaurantList
+        {...refreshProps}
+        restaurants={results}
+        city={city}
+        criteriaKey={JSON.stringify([filter, sortOrder])}
+        removingId={removingId}
+        getSubtitle={formatSubtitle}
+        onOpen={openRestaurant}
+        onEditNote={setNoteRestaurant}
+        onRemove={removeRestaurant}
+      />
     );
   }
 
@@ -116,6 +113,7 @@ export function RestaurantBrowser({
       <FilterChips groupId={groupId} />
       <FilterNotice result={controls} style={styles.notice} />
       <View style={styles.results}>{renderResults()}</View>
+      {!hasMap && <ListActionBar group={group} onAdd={onAdd} />}
       <NoteSheet
         groupId={groupId}
         restaurant={noteRestaurant}
