@@ -7,7 +7,7 @@ import type { Phone } from './support/Phone';
 import { openPinnedItem } from './support/plans';
 import { createGroupWithRestaurants, SHIOSAI } from './support/restaurantList';
 import { createRoutine, openRoutines, runRoutines, setAlwaysOpen } from './support/routines';
-import { expect, test } from './support/test';
+import { expect, type OpenApp, test } from './support/test';
 
 const ENGLISH = createTranslator('en');
 const TOKYO_FORMAT = new Intl.DateTimeFormat('en-GB', {
@@ -91,4 +91,39 @@ test('a retry after a lost response saves one routine', async ({ openApp }) => {
 
   await expect(getButton(page, 'Pause')).toBeVisible();
   expect((await callApi(mei, 'GET', '/groups')).groups[0].routines).toHaveLength(1);
+});
+
+async function openRenamedRoutine(openApp: OpenApp) {
+  const { mei, group } = await createGroupWithRestaurants();
+  const routine = await createRoutine(mei, group);
+  const { page } = await openApp(mei);
+  await openGroup(page, group);
+  await openRoutines(page, ENGLISH);
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await getField(page, 'Name').fill('Renamed');
+  return { mei, page, routine, path: `/groups/${group.id}/routines/${routine.id}` };
+}
+
+test('a rename keeps the days that another device changed meanwhile', async ({ openApp }) => {
+  const { mei, page, routine, path } = await openRenamedRoutine(openApp);
+  await callApi(mei, 'PUT', path, { ...routine, weekdays: [5, 6] });
+  // The covered Routines screen shows that the change has arrived.
+  await expect(page.getByText('Weekends')).toBeAttached();
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await callApi(mei, 'GET', '/groups')).groups[0].routines)
+    .toMatchObject([{ name: 'Renamed', weekdays: [5, 6] }]);
+});
+
+test('saving does not recreate a routine that another device deleted', async ({ openApp }) => {
+  const { mei, page, path } = await openRenamedRoutine(openApp);
+  await callApi(mei, 'DELETE', path);
+  await expect(getButton(page, 'Delete routine')).toBeHidden();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('deleted');
+  expect((await callApi(mei, 'GET', '/groups')).groups[0].routines).toEqual([]);
 });

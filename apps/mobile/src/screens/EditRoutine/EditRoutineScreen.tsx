@@ -29,6 +29,7 @@ import { useDeleteRoutineMutation, useSaveRoutineMutation } from '../../services
 import { waitForSync } from '../../services/feed/syncGroup';
 import { useAppDispatch } from '../../store/hooks';
 import { MINUTES_PER_HOUR, MS_PER_MINUTE } from '../../utils/cityTime';
+import { pickChangedValues } from '../../utils/pickChangedValues';
 import { listOccurrences } from '../../utils/routines/occurrences';
 import { FilterField } from './FilterField';
 import { ScheduleFields } from './ScheduleFields';
@@ -58,7 +59,7 @@ function RoutineForm({
   group: GroupResponse;
   editedId?: string;
 }): ReactElement {
-  const { t } = useTranslation(['routines', 'common']);
+  const { t } = useTranslation(['routines', 'common', 'errors']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -96,7 +97,15 @@ function RoutineForm({
     leaveScreen(navigation.goBack);
   }
 
-  const submit = useFormSubmit(form, async (saveRoutineRequest) => {
+  const submit = useFormSubmit(form, async (submittedValues) => {
+    // The request would create the deleted routine again.
+    if (editedId && !routine) {
+      form.setError('root', { message: t('errors:codes.routine_not_found') });
+      return;
+    }
+    const saveRoutineRequest = routine
+      ? { ...routine, ...pickChangedValues(submittedValues, form.formState.defaultValues) }
+      : submittedValues;
     await saveRoutine({ ...ids, saveRoutineRequest }).unwrap();
     await closeAfterSync();
   });

@@ -11,6 +11,7 @@ import { useSheetForm } from '../../../hooks/form/useSheetForm';
 import { useTextRules } from '../../../hooks/form/useTextRules';
 import { LIMITS } from '../../../services/api/generatedLimits';
 import { DIETS } from '../../../utils/diets';
+import { pickChangedValues } from '../../../utils/pickChangedValues';
 import { formatPriceBand, PRICE_BANDS } from '../../../utils/price';
 import { toggleItem } from '../../../utils/toggleItem';
 import { type FactsSheetProps, useUpdateFacts } from './useUpdateFacts';
@@ -30,13 +31,9 @@ export function FactsSheet(props: FactsSheetProps): ReactElement {
   const { field: price } = useController({ control, name: 'priceBand' });
   const { field: diets } = useController({ control, name: 'diets' });
 
-  const submit = useFormSubmit(form, (values) => {
-    const initialValues: Record<string, unknown> = form.formState.defaultValues ?? {};
-    const changes = Object.entries(values).filter(
-      ([name, value]) => String(value) !== String(initialValues[name]),
-    );
-    return updateFacts(Object.fromEntries(changes));
-  });
+  const submit = useFormSubmit(form, (values) =>
+    updateFacts(pickChangedValues(values, form.formState.defaultValues)),
+  );
 
   return (
     <FormSheet
