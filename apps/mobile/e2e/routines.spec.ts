@@ -127,3 +127,15 @@ test('saving does not recreate a routine that another device deleted', async ({ 
   await expect(page.getByRole('alert')).toContainText('deleted');
   expect((await callApi(mei, 'GET', '/groups')).groups[0].routines).toEqual([]);
 });
+
+test('a time fits its slot with large text', async ({ openApp }) => {
+  const { mei, group } = await createGroupWithRestaurants();
+  const { page } = await openApp(mei, { fontScale: 1.5 });
+  await openGroup(page, group);
+  await openRoutines(page, ENGLISH);
+  await getButton(page, 'New routine').click();
+
+  const slot = page.getByRole('radio', { name: /^11:45\sAM$/ });
+
+  expect(await slot.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+});

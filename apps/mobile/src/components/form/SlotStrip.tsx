@@ -11,7 +11,7 @@ export interface SlotText {
   title: string;
 }
 
-interface SlotStripProps<Value> {
+export interface SlotStripProps<Value> {
   label: string;
   values: Value[];
   selectedValue: Value;

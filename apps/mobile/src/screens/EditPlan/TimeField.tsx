@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { SlotStrip, type SlotText } from '../../components/form/SlotStrip';
+import { TimeSlotStrip } from '../../components/form/TimeSlotStrip';
 import { Text } from '../../components/Text';
 import { usePlanTimeFormatter } from '../../hooks/plan/usePlanTimeFormatter';
 import { useCurrentMinute } from '../../hooks/time/useCurrentMinute';
@@ -57,15 +58,6 @@ export function TimeField({ city, startTime, onChange }: TimeFieldProps): ReactE
     };
   }
 
-  function describeMinute(minute: number): SlotText {
-    return {
-      title: moment
-        .utc(minute * MS_PER_MINUTE)
-        .locale(MOMENT_LOCALES[language])
-        .format('LT'),
-    };
-  }
-
   return (
     <View style={styles.field}>
       <ChipGroup title={t('form.when')}>
@@ -85,11 +77,10 @@ export function TimeField({ city, startTime, onChange }: TimeFieldProps): ReactE
         describeValue={describeDate}
         onSelect={(date) => selectTime({ date })}
       />
-      <SlotStrip
+      <TimeSlotStrip
         label={t('form.time')}
         values={listMinutes(selected, current)}
         selectedValue={selected.minute}
-        describeValue={describeMinute}
         onSelect={(minute) => selectTime({ minute })}
       />
       <Text variant="rowTitle" color="primary" aria-live="polite" style={styles.summary}>

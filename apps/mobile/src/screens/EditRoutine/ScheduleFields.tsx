@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import { OptionChips } from '../../components/filter/OptionChips';
 import { DayChips } from '../../components/form/DayChips';
-import { SlotStrip } from '../../components/form/SlotStrip';
+import { TimeSlotStrip } from '../../components/form/TimeSlotStrip';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import { useHoursFormatter } from '../../hooks/restaurant/useHoursFormatter';
 import type { SaveRoutineRequest } from '../../services/api/generatedApi';
 import { MINUTES_PER_HOUR } from '../../utils/cityTime';
 import { MINUTES_PER_DAY, WEEKDAYS } from '../../utils/hours/weeklyHours';
@@ -27,7 +26,6 @@ interface ScheduleFieldsProps {
 
 export function ScheduleFields({ values, onChange }: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation(['routines', 'poll']);
-  const { formatMinute } = useHoursFormatter();
   const timeTitle = t(`form.time.${values.action}`);
 
   return (
@@ -46,11 +44,10 @@ export function ScheduleFields({ values, onChange }: ScheduleFieldsProps): React
         )}
       </View>
       <SectionTitle title={timeTitle} />
-      <SlotStrip
+      <TimeSlotStrip
         label={timeTitle}
         values={MINUTES_OF_DAY}
         selectedValue={values.minuteOfDay}
-        describeValue={(minute) => ({ title: formatMinute(minute) })}
         onSelect={(minuteOfDay) => onChange({ minuteOfDay })}
       />
       <OptionChips
