@@ -52,6 +52,8 @@ def create_production_app() -> "FastAPI":
     api = create_app(settings, create_dependencies(settings))
     # Without this, each full collection scans the modules, models and routes, and stalls requests.
     gc.freeze()
+    # One request allocates more objects than the default threshold of 700.
+    gc.set_threshold(10_000)
     return api
 
 

@@ -2,12 +2,11 @@
 
 from forkroll.groups import limits
 from tests.support.clients import fetch_error, fetch_status
-from tests.support.locks import hold_locks
+from tests.support.locks import LOCK_GROUP, hold_locks
 from tests.support.mail import request_mail, sign_up, submit_link_form
 from tests.support.server import create_email
 
 LOCK_USER = "SELECT FROM users WHERE email = :email FOR UPDATE"
-LOCK_GROUP = "SELECT FROM groups WHERE id = :id FOR UPDATE"
 
 
 async def test_sign_up_cancels_a_link_that_is_being_used(server):

@@ -6,7 +6,7 @@ import pytest
 
 from forkroll.groups import invites
 from tests.support.clients import fetch_error, fetch_response, fetch_responses
-from tests.support.locks import hold_locks
+from tests.support.locks import LOCK_GROUP, hold_locks
 
 repeat_race = pytest.mark.parametrize("round_index", range(5))
 
@@ -64,6 +64,14 @@ async def test_no_message_follows_its_senders_removal(group, owner, member, roun
     )
 
     assert (await group.list_messages(owner))[-1]["systemType"] == "member_removed"
+
+
+async def test_write_sees_a_removal_that_commits_during_its_wait(server, group, member):
+    async with hold_locks(server, LOCK_GROUP, id=group.id) as transaction:
+        write = await transaction.start_blocked_request(group.post_text(member))
+        await transaction.execute_sql("DELETE FROM memberships WHERE user_id = :id", id=member.id)
+
+    assert await fetch_error(write) == (404, "group_not_found")
 
 
 async def test_poll_of_a_group_deleted_during_the_read_is_not_found(server, group, owner):

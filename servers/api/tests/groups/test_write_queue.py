@@ -1,9 +1,7 @@
 """Writes that wait for one group leave the connection pool to the others."""
 
 from tests.support.clients import fetch_responses, fetch_status, read_error
-from tests.support.locks import hold_locks
-
-LOCK_GROUP = "SELECT FROM groups WHERE id = :id FOR UPDATE"
+from tests.support.locks import LOCK_GROUP, hold_locks
 
 
 async def test_locked_group_does_not_block_another_group(server, group, member, non_member):

@@ -10,7 +10,7 @@ from tests.support.guests import (
     read_text,
     share_meal,
 )
-from tests.support.locks import hold_locks
+from tests.support.locks import LOCK_GROUP, hold_locks
 from tests.support.plans import build_start_time, create_plan
 
 
@@ -177,9 +177,7 @@ async def test_answers_are_rate_limited(browser, use_production_limits):
 async def test_answers_to_a_locked_group_leave_the_server_ready(server, group, browser):
     await browser.open_page()
 
-    async with hold_locks(
-        server, "SELECT FROM groups WHERE id = :id FOR UPDATE", id=group.id
-    ) as lock:
+    async with hold_locks(server, LOCK_GROUP, id=group.id) as lock:
         requests = [
             await lock.start_blocked_request(browser.submit_answer())
             for _ in range(server.settings.database_pool_size)

@@ -70,7 +70,7 @@ class UserClient:
         self.id = login["user"]["id"]
         self.email = login["user"]["email"]
         self.access_token = login["accessToken"]
-        self.session_id = decode_session_id(server.settings, self.access_token)
+        self.session_id = decode_session_id(server.settings.secret_key, self.access_token)
         self.headers = {"Authorization": f"Bearer {self.access_token}"}
 
     async def request(self, method, path, **options):

@@ -7,6 +7,7 @@ from sqlalchemy import text
 
 from harness.waiting import wait_until
 
+LOCK_GROUP = "SELECT FROM groups WHERE id = :id FOR UPDATE"
 COUNT_WAITING_BACKENDS = """
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'

@@ -2,12 +2,14 @@
 
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from jose import JWTError, jwt
+from pydantic import SecretStr
 from redis import RedisError
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -38,11 +40,13 @@ def create_access_token(settings: Settings, user_session: UserSession) -> str:
     return jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
-def decode_session_id(settings: Settings, access_token: str) -> UUID:
+@lru_cache(maxsize=10_000)
+def decode_session_id(secret_key: SecretStr, access_token: str) -> UUID:
+    """A cached token can expire, but its session, which is read next, expires with it."""
     try:
         claims = jwt.decode(
             access_token,
-            settings.secret_key.get_secret_value(),
+            secret_key.get_secret_value(),
             algorithms=[JWT_ALGORITHM],
             audience=JWT_AUDIENCE,
             options={"require_exp": True, "require_aud": True, "require_sub": True},
@@ -66,9 +70,8 @@ async def require_user(
     work: Work,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
 ) -> AuthenticatedUser:
-    session_id = decode_session_id(
-        await get_settings(request), bearer.credentials if bearer else ""
-    )
+    settings = await get_settings(request)
+    session_id = decode_session_id(settings.secret_key, bearer.credentials if bearer else "")
     user = await load_session_user(work.session, session_id)
     limiter = await get_rate_limiter(request)
     # This limit only sheds load, so signed-in users keep working while Redis is down.

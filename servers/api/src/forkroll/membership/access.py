@@ -7,12 +7,12 @@ ownership transfer, leaving, duplicate saves, picks, polls and message order.
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Path, Request
 from pydantic import BaseModel
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Executable, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.accounts.authentication import AuthenticatedUser, CurrentUser
@@ -21,23 +21,30 @@ from forkroll.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from forkroll.core.injection import Work
 from forkroll.core.unit_of_work import UnitOfWork
 from forkroll.core.write_queue import WriteQueue
-from forkroll.membership.models import Group, Membership
+from forkroll.membership.models import Group
 
 GroupId = Annotated[UUID, Path(alias="groupId")]
 
+SELECT_GROUP = select(Group.id, Group.owner_id, Group.city_id).where(
+    Group.id == bindparam("group_id")
+)
 # If the lock's holder is paused or cut off, PostgreSQL ends its transaction after this idle time.
 SET_IDLE_TIMEOUT = func.set_config("idle_in_transaction_session_timeout", "4s", True)
-LOCK_GROUP = (
-    select(Group.id, SET_IDLE_TIMEOUT)
-    .where(Group.id == bindparam("group_id"))
-    .with_for_update(key_share=True)
-)
-SELECT_GROUP_MEMBERS = (
-    select(Group.owner_id, Group.city_id, func.array_agg(Membership.user_id).label("member_ids"))
-    .join(Membership)
-    .where(Group.id == bindparam("group_id"))
-    .group_by(Group.id)
-)
+LOCK_GROUP = SELECT_GROUP.add_columns(SET_IDLE_TIMEOUT).with_for_update(key_share=True)
+
+
+def select_with_members(select_group: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+    """A join would see the members from before the wait for a lock.
+
+    `list_member_ids` is a volatile SQL function, which sees what is committed when it is called.
+    """
+    group = select_group.subquery()
+    member_ids = func.list_member_ids(group.c.id).label("member_ids")
+    return select(group.c.owner_id, group.c.city_id, member_ids)
+
+
+SELECT_GROUP_WITH_MEMBERS = select_with_members(SELECT_GROUP)
+LOCK_GROUP_WITH_MEMBERS = select_with_members(LOCK_GROUP)
 
 
 @dataclass
@@ -78,18 +85,19 @@ def build_group_not_found_error(group_id: UUID) -> NotFoundError:
     return NotFoundError(ErrorCode.GROUP_NOT_FOUND, f"Group {group_id} was not found")
 
 
-async def load_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
-    row = await fetch_row(work.session, SELECT_GROUP_MEMBERS, {"group_id": group_id})
+async def _fetch_group(work: UnitOfWork, statement: Executable, group_id: UUID) -> GroupContext:
+    row = await fetch_row(work.session, statement, {"group_id": group_id})
     if row is None:
         raise build_group_not_found_error(group_id)
     return GroupContext(work, group_id, row.owner_id, row.city_id, row.member_ids)
 
 
+async def load_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
+    return await _fetch_group(work, SELECT_GROUP_WITH_MEMBERS, group_id)
+
+
 async def lock_group(work: UnitOfWork, group_id: UUID) -> GroupContext:
-    # A statement that waited for the lock still sees the members from before the wait, so
-    # they are read by a second statement.
-    await fetch_row(work.session, LOCK_GROUP, {"group_id": group_id})
-    return await load_group(work, group_id)
+    return await _fetch_group(work, LOCK_GROUP_WITH_MEMBERS, group_id)
 
 
 def require_membership(group: GroupContext, user: AuthenticatedUser) -> GroupAccess:

@@ -76,8 +76,9 @@ async def serve_socket(
     # A refusal before the handshake completes would reach the client without its close code.
     await socket.accept(subprotocol)
     try:
+        session_id = decode_session_id(settings.secret_key, access_token)
         async with work_factory.begin() as work:
-            user = await load_session_user(work.session, decode_session_id(settings, access_token))
+            user = await load_session_user(work.session, session_id)
     except (UnauthorizedError, *OUTAGE_ERRORS) as error:
         is_expired = isinstance(error, UnauthorizedError)
         with suppress(WebSocketDisconnect):
