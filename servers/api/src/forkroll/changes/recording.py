@@ -19,6 +19,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from forkroll.changes.models import Change, EntityType
+from forkroll.core.database import execute_prebuilt
 from forkroll.membership.access import GroupContext
 from forkroll.membership.models import Group
 from forkroll.schemas.events import GroupChangedEvent
@@ -66,8 +67,8 @@ async def advance_revisions(
         "changed_type": entity_type.value,
         "changed_ids": list(set(entity_ids)),
     }
-    connection = await session.connection()
-    return {row.id: row.revision for row in await connection.execute(ADVANCE_REVISIONS, parameters)}
+    rows = await execute_prebuilt(session, ADVANCE_REVISIONS, parameters)
+    return {row.id: row.revision for row in rows}
 
 
 async def record_change(group: GroupContext, entity_type: EntityType, *entity_ids: UUID) -> None:

@@ -12,6 +12,7 @@ from sqlalchemy import (
     Enum,
     Executable,
     MetaData,
+    Result,
     Row,
     Text,
     event,
@@ -87,10 +88,16 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return engine
 
 
+async def execute_prebuilt(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> Result[*tuple[Any, ...]]:
+    """Runs a prebuilt statement of a hot path without the ORM's overhead or its autoflush."""
+    return await session.run_sync(
+        lambda sync_session: sync_session.connection().execute(statement, parameters)
+    )
+
+
 async def fetch_row(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
 ) -> Row[*tuple[Any, ...]] | None:
-    """Runs a prebuilt statement of a hot path without the ORM's overhead or its autoflush."""
-    return await session.run_sync(
-        lambda sync_session: sync_session.connection().execute(statement, parameters).first()
-    )
+    return (await execute_prebuilt(session, statement, parameters)).first()

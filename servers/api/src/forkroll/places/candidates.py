@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, TextualSelect, bindparam, column, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from forkroll.core.database import fetch_row
+from forkroll.core.database import execute_prebuilt, fetch_row
 from forkroll.places.links.model import Coordinate
 from forkroll.places.terms import LAST_CHARACTER, compute_signature, format_name_term
 
@@ -113,19 +113,24 @@ def _build_lookup_statement(limits: Limits) -> TextualSelect:
     )
 
 
-SELECT_BRANCHES = _declare_candidates(f"""
-    SELECT {", ".join(f"place.{name}" for name in Candidate._fields)}
-    FROM unnest({_format_list("city_ids", "uuid")}) AS searched_city_id
-    CROSS JOIN LATERAL (
-        SELECT place_row_id FROM place_terms
-        WHERE city_id = searched_city_id AND term = :name_term LIMIT {MAX_BRANCH_COUNT}
-    ) AS terms
-    CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
-    ORDER BY
-        search_text LIKE ALL ({_format_list("word_patterns")}) DESC,
-        point(lat, lng * :lng_scale) <-> point(:lat, :scaled_lng)
-    LIMIT :branch_count
-""")
+@cache
+def _build_branches_statement(branch_count: int) -> TextualSelect:
+    """A constant LIMIT, and a subquery that hides the name, let one cached plan serve all."""
+    return _declare_candidates(f"""
+        SELECT {", ".join(f"place.{name}" for name in Candidate._fields)}
+        FROM unnest({_format_list("city_ids", "uuid")}) AS searched_city_id
+        CROSS JOIN LATERAL (
+            SELECT place_row_id FROM place_terms
+            WHERE city_id = searched_city_id AND term = (SELECT CAST(:name_term AS text))
+            LIMIT {MAX_BRANCH_COUNT}
+        ) AS terms
+        CROSS JOIN LATERAL (SELECT * FROM places WHERE row_id = place_row_id LIMIT 1) AS place
+        ORDER BY
+            search_text LIKE ALL ({_format_list("word_patterns")}) DESC,
+            point(lat, lng * :lng_scale) <-> point(:lat, :scaled_lng)
+        LIMIT {branch_count}
+    """)
+
 
 SELECT_HAS_PLACES = text(f"""
     SELECT EXISTS (
@@ -148,8 +153,7 @@ def _join_patterns(substrings: Sequence[str]) -> str:
 async def _fetch_rows(
     session: AsyncSession, statement: TextualSelect, parameters: dict[str, Any]
 ) -> list[Candidate]:
-    connection = await session.connection()
-    rows = await connection.execute(statement, parameters)
+    rows = await execute_prebuilt(session, statement, parameters)
     return list(map(Candidate._make, rows.all()))
 
 
@@ -190,9 +194,8 @@ async def fetch_nearest_branches(
         "lat": origin.lat,
         "scaled_lng": origin.lng * lng_scale,
         "lng_scale": lng_scale,
-        "branch_count": branch_count,
     }
-    return await _fetch_rows(session, SELECT_BRANCHES, parameters)
+    return await _fetch_rows(session, _build_branches_statement(branch_count), parameters)
 
 
 async def has_places(session: AsyncSession, city_ids: Sequence[UUID]) -> bool:

@@ -39,13 +39,17 @@ def _starts_with_typo(text: str, typed: str) -> bool:
     )
 
 
+def contains_half(text: str, typed: str) -> bool:
+    """A cheap test: one edit leaves the part before or after the middle character intact."""
+    middle = len(typed) // 2
+    return typed[:middle] in text or typed[middle + 1 :] in text
+
+
 def _contains_with_typo(names: Sequence[str], typed: str) -> bool:
-    # One edit leaves the text before or after the middle character intact.
-    head, tail = typed[: len(typed) // 2], typed[len(typed) // 2 + 1 :]
     return any(
         _starts_with_typo(suffix, typed)
         for name in names
-        if head in (compact_name := name.replace(" ", "")) or tail in compact_name
+        if contains_half(name.replace(" ", ""), typed)
         for suffix in list_suffixes(name)
     )
 

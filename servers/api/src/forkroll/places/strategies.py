@@ -13,7 +13,7 @@ from forkroll.places.query import (
     list_prefixes,
     list_typo_prefixes,
 )
-from forkroll.places.ranking import rank_match
+from forkroll.places.ranking import contains_half, rank_match
 from forkroll.places.schemas import SEARCH_PAGE_SIZE
 from forkroll.places.terms import MAX_TERM_LENGTH, format_name_term
 
@@ -39,6 +39,14 @@ def _rank_complete_match(query: PlaceQuery, place: Candidate) -> PlaceRank:
         return None
     lengths = [len(name) for name in place.search_names for word in query.words if word in name]
     return rank, min(lengths, default=0)
+
+
+def _rank_typo_match(query: PlaceQuery, place: Candidate) -> PlaceRank:
+    """Most candidates share only a common word with the query, and are rejected unranked."""
+    for word in query.plain_words:
+        if not contains_half(place.search_text, word):
+            return None
+    return _rank_complete_match(query, place)
 
 
 def _rank_partial_match(query: PlaceQuery, place: Candidate) -> PlaceRank:
@@ -71,7 +79,7 @@ def build_typo_strategy(query: PlaceQuery, city_ids: Sequence[UUID]) -> Strategy
         required_words=query.plain_words,
         allows_typo=True,
     )
-    return Strategy(lookup, NARROW_LIMITS, lambda place: _rank_complete_match(query, place))
+    return Strategy(lookup, NARROW_LIMITS, lambda place: _rank_typo_match(query, place))
 
 
 def build_partial_strategy(query: PlaceQuery, city_ids: Sequence[UUID]) -> Strategy | None:
