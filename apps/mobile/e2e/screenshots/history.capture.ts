@@ -57,6 +57,8 @@ test('the first meals of a group', async ({ openApp, t }) => {
   await expect(page.getByRole('radiogroup')).toBeVisible();
   await captureScreen(page, 'without-photos');
 
+  // Axe would measure the contrast of the toast while it fades.
+  await expect(page.getByRole('status')).toBeHidden();
   await getVisitCard(page, salad.name).click();
   await getButton(page, t('history:remove')).click();
   await captureScreen(page, 'remove');
