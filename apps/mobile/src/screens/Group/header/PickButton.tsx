@@ -16,10 +16,12 @@ import { ActionSheet } from '../../../components/overlay/ActionSheet';
 import { PressableArea } from '../../../components/PressableArea';
 import { Text } from '../../../components/Text';
 import { useIsShortScreen } from '../../../hooks/device/useIsShortScreen';
-import { useRestaurantFilter } from '../../../hooks/restaurant/useRestaurantFilter';
+import { useAppSelector } from '../../../store/hooks';
+import { selectFilter } from '../../../store/restaurantFilterSlice';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
+import { isFilterActive } from '../../../utils/filters/criteria';
 
 /** A split button: one part rolls at once, and the other opens the ways that post no roll. */
 export function PickButton({ groupId }: { groupId: string }): ReactElement {
@@ -27,7 +29,7 @@ export function PickButton({ groupId }: { groupId: string }): ReactElement {
   const { gradients, radii } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isFiltered = useRestaurantFilter(groupId).isActive;
+  const isFiltered = useAppSelector((state) => isFilterActive(selectFilter(state, groupId)));
   const isShortScreen = useIsShortScreen();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
